@@ -1,0 +1,125 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
+const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
+
+const SCREENS = inSrc(['app', 'components', 'contexts', 'hooks']);
+const STORES = inSrc(['store']);
+const RULES = inSrc([
+  'backup',
+  'diagnostics',
+  'importers',
+  'passwords',
+  'security',
+  'sync',
+  'vault',
+]);
+
+const WHOLE_SETS = [
+  '@expo-google-fonts/archivo',
+  '@expo-google-fonts/ibm-plex-mono',
+  '@expo/vector-icons',
+  'lucide-react-native',
+].map((name) => ({ name, allowTypeImports: true, message: 'Import one icon or font at a time.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'dist', 'coverage', 'test-results', '**/.expo']),
+  expo,
+  {
+    rules: {
+      // Libraries such as dayjs and axios document exactly this use of their default export.
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    name: 'Source has type annotations',
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    name: 'The app',
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './src', from: ['./bench', './dev', './server', './test'] },
+            { target: [...SCREENS, ...STORES, ...RULES], from: './src/services/device' },
+            { target: [...STORES, ...RULES, './src/services'], from: SCREENS },
+            { target: [...RULES, './src/services'], from: STORES },
+            { target: './src/services', from: RULES },
+          ],
+        },
+      ],
+      'no-console': 'error',
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-imports': [
+        'error',
+        ...WHOLE_SETS,
+        {
+          name: 'react-native',
+          importNames: ['Alert', 'Modal'],
+          message: 'These escape the app-switcher cover. Use Dialog or Sheet.',
+        },
+      ],
+      'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ObjectExpression > Property[key.name=/^(left|right)$|^(margin|padding|border).*(Left|Right)/]',
+          message: 'Use start and end, which mirror in Arabic.',
+        },
+      ],
+    },
+  },
+  {
+    name: 'Rules and stores are plain TypeScript',
+    files: [...RULES, ...STORES].map((folder) => `${folder.slice(2)}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+    },
+  },
+  {
+    name: 'Screens hold no literal strings',
+    files: ['src/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['.*([Ll]abel|[Tt]itle|[Hh]int)', 'description', 'message', 'placeholder'],
+          },
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,38 @@
+import type { Api, Network } from './api';
+import type { Billing } from './billing';
+import type { Biometrics, Keychain } from './biometrics';
+import type { Clipboard } from './clipboard';
+import type { Crypto } from './crypto';
+import type { Files, Printer } from './files';
+import type { Notifications } from './notifications';
+import type { Scanner } from './scanner';
+import type { DatabaseFile, Preferences } from './storage';
+import type { AppConfig, Mail, Review } from './support';
+import type { Clock, Haptics, Lifecycle, Locale, Runtime, ScreenGuard } from './system';
+
+/** Everything the app needs from outside. An entry point builds one and hands it to the root. */
+export interface Services {
+  /** Null when the build has no API address. */
+  api: Api | null;
+  billing: Billing;
+  biometrics: Biometrics;
+  clipboard: Clipboard;
+  clock: Clock;
+  config: AppConfig;
+  crypto: Crypto;
+  databaseFile: DatabaseFile;
+  files: Files;
+  haptics: Haptics;
+  keychain: Keychain;
+  lifecycle: Lifecycle;
+  locale: Locale;
+  mail: Mail;
+  network: Network;
+  notifications: Notifications;
+  preferences: Preferences;
+  printer: Printer;
+  review: Review;
+  runtime: Runtime;
+  scanner: Scanner;
+  screenGuard: ScreenGuard;
+}

@@ -1,0 +1,40 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  now(): Date;
+}
+
+export type AppPresence = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  /** True on Android, which reports `background` under pickers, share sheets and prompts. */
+  systemUiCausesBackground: boolean;
+  current(): AppPresence;
+  onChange(listener: (presence: AppPresence) => void): Unsubscribe;
+}
+
+export interface ScreenGuard {
+  /** Blocks screenshots and recordings, and hides the app in the app switcher. Call it once. */
+  protect(): Promise<void>;
+}
+
+export interface Haptics {
+  tick(): void;
+}
+
+export type Direction = 'ltr' | 'rtl';
+
+export interface Locale {
+  /** The user's languages as BCP 47 tags, most wanted first. */
+  preferredLanguages(): string[];
+  /** The direction that this run of the app is laid out in. */
+  direction(): Direction;
+  /** Takes effect at the next start. */
+  setDirection(direction: Direction): void;
+}
+
+export interface Runtime {
+  restart(): Promise<void>;
+  /** Hears the errors that nothing caught. */
+  onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
+}
