@@ -1,0 +1,25 @@
+// Hermes has no Intl.PluralRules, and without it i18next picks wrong plural forms in silence.
+import 'intl-pluralrules';
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { english } from './english';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+/** Starts in English. Another language's strings are loaded when it is chosen. */
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: english } },
+    initAsync: false,
+    // React Native draws text as text, so there is no markup to escape.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
