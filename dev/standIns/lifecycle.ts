@@ -1,0 +1,55 @@
+import { createListeners } from './listeners';
+import type { AppConfig } from '../../src/services/support';
+import type { AppPresence, Lifecycle } from '../../src/services/system';
+
+export interface StandInLifecycle extends Lifecycle {
+  moveTo(presence: AppPresence): void;
+  /** The user goes to another app. iOS passes through `inactive` on the way. */
+  leave(): void;
+  comeBack(): void;
+  /** A biometric, permission or store prompt comes and goes. */
+  showPrompt(): Promise<void>;
+  /** A picker, share sheet or composer comes and goes. iOS stays active under these. */
+  showSheet(): Promise<void>;
+  /** Keeps the next prompt or sheet up until `action` has finished. */
+  duringNextSystemUi(action: () => unknown): void;
+}
+
+export function createLifecycle(platform: AppConfig['platform']): StandInLifecycle {
+  const isAndroid = platform === 'android';
+  const listeners = createListeners<AppPresence>();
+  const plannedActions: (() => unknown)[] = [];
+  let presence: AppPresence = 'active';
+  let userIsAway = false;
+
+  function moveTo(next: AppPresence): void {
+    if (next === presence) return;
+    presence = next;
+    listeners.tell(next);
+  }
+
+  function travelTo(destination: AppPresence): void {
+    userIsAway = destination === 'background';
+    if (!isAndroid && presence !== destination) moveTo('inactive');
+    moveTo(destination);
+  }
+
+  async function showSystemUi(presenceUnderIt: AppPresence): Promise<void> {
+    const coversTheApp = presence === 'active';
+    if (coversTheApp) moveTo(presenceUnderIt);
+    await plannedActions.shift()?.();
+    if (coversTheApp && presence === presenceUnderIt && !userIsAway) moveTo('active');
+  }
+
+  return {
+    systemUiCausesBackground: isAndroid,
+    current: () => presence,
+    onChange: listeners.add,
+    moveTo,
+    leave: () => travelTo('background'),
+    comeBack: () => travelTo('active'),
+    showPrompt: () => showSystemUi(isAndroid ? 'background' : 'inactive'),
+    showSheet: () => showSystemUi(isAndroid ? 'background' : 'active'),
+    duringNextSystemUi: (action) => void plannedActions.push(action),
+  };
+}

@@ -1,0 +1,12 @@
+import type { Slot } from './slot';
+import type { Direction, Locale } from '../../src/services/system';
+
+/** The locale of one run of the app, which keeps the direction that it started with. */
+export function createLocale(languages: readonly string[], nextDirection: Slot<Direction>): Locale {
+  const direction = nextDirection.get() ?? 'ltr';
+  return {
+    preferredLanguages: () => [...languages],
+    direction: () => direction,
+    setDirection: nextDirection.set,
+  };
+}

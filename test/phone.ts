@@ -1,0 +1,108 @@
+import { nodeCrypto } from './phone/crypto';
+import { createDatabase, type TestDatabase } from './phone/database';
+import { createFaults, type Faults } from './phone/faults';
+import { createFiles, type TestFiles } from './phone/files';
+import { createRecorders, type Recorders } from './phone/recorders';
+import { type Run, startRun } from './phone/run';
+import { createFakeBilling, type FakeBilling } from '../dev/fakeBilling';
+import {
+  createBiometrics,
+  type StandInBiometrics,
+  type StandInKeychain,
+} from '../dev/standIns/biometrics';
+import { createClipboard, type StandInClipboard } from '../dev/standIns/clipboard';
+import { createClock, type StandInClock } from '../dev/standIns/clock';
+import { createLifecycle, type StandInLifecycle } from '../dev/standIns/lifecycle';
+import { createLocale } from '../dev/standIns/locale';
+import { createNotifications, type StandInNotifications } from '../dev/standIns/notifications';
+import { createScanner, type StandInScanner } from '../dev/standIns/scanner';
+import { memorySlot } from '../dev/standIns/slot';
+import type { Api } from '../src/services/api';
+import type { Crypto } from '../src/services/crypto';
+import type { Services } from '../src/services/services';
+import type { AppConfig } from '../src/services/support';
+import type { Direction } from '../src/services/system';
+
+export interface PhoneOptions {
+  platform?: AppConfig['platform'];
+  api?: Api | null;
+  languages?: string[];
+  /** The direction of the first run. */
+  direction?: Direction;
+  config?: Partial<AppConfig>;
+  crypto?: Crypto;
+}
+
+interface StandIns extends Recorders {
+  billing: FakeBilling;
+  biometrics: StandInBiometrics;
+  clipboard: StandInClipboard;
+  clock: StandInClock;
+  database: TestDatabase;
+  files: TestFiles;
+  keychain: StandInKeychain;
+  lifecycle: StandInLifecycle;
+  notifications: StandInNotifications;
+  scanner: StandInScanner;
+}
+
+/** The app gets `services`. The rest is for a test to play the user and the system with. */
+export interface Phone extends StandIns {
+  /** The services of the current run. Read it again after `kill`. */
+  services: Services;
+  faults: Faults;
+  /** The app's process dies. The disk, the keychain and the preferences stay for the next run. */
+  kill(): void;
+}
+
+function createStandIns(platform: AppConfig['platform']): StandIns {
+  const clock = createClock();
+  const lifecycle = createLifecycle(platform);
+  return {
+    ...createBiometrics(platform, lifecycle),
+    ...createRecorders(lifecycle),
+    billing: createFakeBilling({ clock, showPrompt: lifecycle.showPrompt }),
+    clipboard: createClipboard(clock),
+    clock,
+    database: createDatabase(),
+    files: createFiles(platform, lifecycle),
+    lifecycle,
+    notifications: createNotifications(lifecycle),
+    scanner: createScanner(lifecycle),
+  };
+}
+
+export function createPhone(options: PhoneOptions = {}): Phone {
+  const { platform = 'ios', api = null, languages = ['en-US'], crypto = nodeCrypto } = options;
+  const config = {
+    version: '1.0.0',
+    platform,
+    feedbackAddress: null,
+    storePage: null,
+    ...options.config,
+  };
+  const standIns = createStandIns(platform);
+  const { faults, gate } = createFaults();
+  const nextDirection = memorySlot<Direction>();
+  nextDirection.set(options.direction ?? 'ltr');
+
+  function launch(): Run {
+    const locale = createLocale(languages, nextDirection);
+    const databaseFile = standIns.database;
+    return startRun({ ...standIns, api, config, crypto, databaseFile, locale }, gate);
+  }
+
+  let run = launch();
+  const phone: Phone = {
+    ...standIns,
+    faults,
+    services: run.services,
+    kill() {
+      run.end();
+      standIns.database.dropConnection();
+      run = launch();
+      phone.services = run.services;
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,20 @@
+import { pbkdf2Sync, randomFillSync } from 'node:crypto';
+
+import type { Crypto } from '../../src/services/crypto';
+
+const KEY_BYTES = 32;
+const QUICK_ITERATIONS = 3;
+
+export const nodeCrypto: Crypto = {
+  randomBytes: (length) => randomFillSync(new Uint8Array(length)),
+  // On this thread, because a test's fake timers would run out while another thread worked.
+  pbkdf2: async (password, salt, iterations) =>
+    new Uint8Array(pbkdf2Sync(password, salt, iterations, KEY_BYTES, 'sha256')),
+};
+
+/** For tests that derive many keys. It cannot open what `nodeCrypto` sealed. */
+export const quickCrypto: Crypto = {
+  ...nodeCrypto,
+  pbkdf2: (password, salt, iterations) =>
+    nodeCrypto.pbkdf2(password, salt, Math.min(iterations, QUICK_ITERATIONS)),
+};

@@ -1,0 +1,117 @@
+import type { Gate } from './faults';
+import type { Services } from '../../src/services/services';
+import type { Unsubscribe } from '../../src/services/system';
+
+const WRITING_CALLS = [
+  'databaseFile.remove',
+  'files.write',
+  'keychain.remove',
+  'keychain.write',
+  'preferences.set',
+];
+const WRITING_SQL =
+  /(^|;)\s*(ALTER|COMMIT|CREATE|DELETE|DROP|INSERT|REPLACE|UPDATE|VACUUM|PRAGMA user_version\s*=)/im;
+
+type AsyncMethod = (...parameters: unknown[]) => Promise<unknown>;
+
+/** One run of the app, from its launch to the death of its process. */
+export interface Run {
+  services: Services;
+  /** Forgets the run's listeners. Its asynchronous calls reject from now on. */
+  end(): void;
+}
+
+function isWrite(call: string, [statement]: unknown[]): boolean {
+  return call.startsWith('sql.')
+    ? WRITING_SQL.test(String(statement))
+    : WRITING_CALLS.includes(call);
+}
+
+export function startRun(device: Services, gate: Gate): Run {
+  let hasEnded = false;
+
+  function refuseIfEnded(): void {
+    if (hasEnded) throw new Error('This run of the app was killed.');
+  }
+
+  /** The named methods of a service, each of which now passes through the gate. */
+  function gated<Service, Method extends keyof Service & string>(
+    name: string,
+    service: Service,
+    methods: Method[],
+  ): Pick<Service, Method> {
+    const gatedMethod =
+      (method: Method): AsyncMethod =>
+      async (...parameters) => {
+        const call = `${name}.${method}`;
+        refuseIfEnded();
+        await gate.passCall(call);
+        refuseIfEnded();
+        if (isWrite(call, parameters)) gate.passWrite(call);
+        return (service[method] as AsyncMethod)(...parameters);
+      };
+    const entries = methods.map((method) => [method, gatedMethod(method)]);
+    return Object.fromEntries(entries);
+  }
+
+  function untilTheEnd<Event = void>(
+    subscribe: (listener: (event: Event) => void) => Unsubscribe,
+  ): typeof subscribe {
+    return (listener) =>
+      subscribe((event) => {
+        if (!hasEnded) listener(event);
+      });
+  }
+
+  const databaseFile: Services['databaseFile'] = {
+    open: async () =>
+      gated('sql', await device.databaseFile.open(), ['exec', 'run', 'all', 'close']),
+    remove: () => device.databaseFile.remove(),
+  };
+  const outgoingFiles: Pick<Services['files'], 'write'> = {
+    write: async (name, text) =>
+      gated('file', await device.files.write(name, text), ['read', 'share', 'saveToFolder']),
+  };
+
+  const services: Services = {
+    api: device.api && gated('api', device.api, ['send']),
+    billing: gated('billing', device.billing, ['getPlans', 'buy', 'restore', 'currentEntitlement']),
+    biometrics: gated('biometrics', device.biometrics, ['support', 'confirm']),
+    clipboard: gated('clipboard', device.clipboard, ['copy', 'paste']),
+    clock: device.clock,
+    config: device.config,
+    crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },
+    databaseFile: gated('databaseFile', databaseFile, ['open', 'remove']),
+    files: {
+      offersSaveToFolder: device.files.offersSaveToFolder,
+      ...gated('files', device.files, ['pick', 'sweep']),
+      ...gated('files', outgoingFiles, ['write']),
+    },
+    haptics: device.haptics,
+    keychain: gated('keychain', device.keychain, ['write', 'read', 'remove']),
+    lifecycle: { ...device.lifecycle, onChange: untilTheEnd(device.lifecycle.onChange) },
+    locale: device.locale,
+    mail: gated('mail', device.mail, ['compose']),
+    network: { onReconnect: untilTheEnd<void>(device.network.onReconnect) },
+    notifications: gated('notifications', device.notifications, [
+      'requestPermission',
+      'replaceAll',
+    ]),
+    preferences: gated('preferences', device.preferences, ['get', 'set']),
+    printer: gated('printer', device.printer, ['print']),
+    review: gated('review', device.review, ['request']),
+    runtime: {
+      ...gated('runtime', device.runtime, ['restart']),
+      onUncaughtError: untilTheEnd(device.runtime.onUncaughtError),
+    },
+    scanner: { ...device.scanner, ...gated('scanner', device.scanner, ['requestPermission']) },
+    screenGuard: gated('screenGuard', device.screenGuard, ['protect']),
+  };
+
+  return {
+    services,
+    end() {
+      hasEnded = true;
+    },
+  };
+}
