@@ -1,0 +1,60 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+
+import { answerError } from './errors';
+import { logRequest } from './logging';
+import { Refusal } from './refusal';
+import { blobRoutes } from './routes/blobs';
+import { diagnosticsRoutes } from './routes/diagnostics';
+import { healthRoutes } from './routes/health';
+import { pairingRoutes } from './routes/pairings';
+import type { Store } from './store';
+import type { Clock } from '../../src/services/system';
+import { HEADERS } from '../../src/sync/wire';
+
+export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+  store: Store;
+  clock: Clock;
+  rateLimitPerMinute: number;
+}
+
+export function buildApp(options: AppOptions): FastifyInstance {
+  const { store, clock } = options;
+  const app = fastify({
+    logger: options.logger,
+    trustProxy: options.trustProxy,
+    // Fastify's own request lines hold the URL and the client's address.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
+    bodyLimit: 16 * 1024,
+    requestTimeout: 60_000,
+  });
+
+  // Some HTTP clients label every request as JSON, and an empty JSON body would be refused.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+
+  app.addHook('onResponse', logRequest);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'There is no such route.');
+  });
+
+  // Any origin may call: there are no cookies, so a page gains nothing without the vault ID.
+  app.register(cors, {
+    methods: ['GET', 'PUT', 'POST', 'DELETE'],
+    exposedHeaders: [HEADERS.cursor, HEADERS.more, HEADERS.retryAfter],
+    maxAge: 2 * 60 * 60,
+  });
+  app.register(rateLimit, {
+    max: options.rateLimitPerMinute,
+    timeWindow: '1 minute',
+    errorResponseBuilder: () => new Refusal(429, 'Too many requests from this address.'),
+  });
+
+  app.register(blobRoutes, { store });
+  app.register(pairingRoutes, { store, clock });
+  app.register(diagnosticsRoutes, { store, clock });
+  app.register(healthRoutes, { store });
+  return app;
+}

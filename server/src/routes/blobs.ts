@@ -1,0 +1,84 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+
+import {
+  blobIdSchema,
+  blobSchema,
+  ciphertextBytes,
+  HEADERS,
+  MAX_BLOB_BYTES,
+} from '../../../src/sync/wire';
+import { authenticate } from '../bearer';
+import { formatCursor, parseCursor } from '../cursor';
+import type { PutRequest } from '../putRules';
+import { parsePart, Refusal } from '../refusal';
+import type { SpaceKey, Store } from '../store';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on the blob routes only. */
+    space: SpaceKey;
+  }
+}
+
+const ERASED = 'This space was erased.';
+
+const pathSchema = v.object({ id: blobIdSchema });
+const querySchema = v.object({ since: v.optional(v.string()) });
+const preconditionSchema = v.object({
+  [HEADERS.ifMatch]: v.optional(v.pipe(v.string(), v.regex(/^"[^"]*"$/))),
+  [HEADERS.ifNoneMatch]: v.optional(v.literal('*')),
+});
+
+export async function blobRoutes(app: FastifyInstance, { store }: { store: Store }): Promise<void> {
+  app.decorateRequest('space', '');
+  // After the rate limit has counted the request, and before its body is read.
+  app.addHook('preParsing', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    request.space = authenticate(request);
+  });
+
+  app.get('/blobs', async (request, reply) => {
+    const { since } = parsePart('query', querySchema, request.query);
+    const cursor = since ? parseCursor(since) : null;
+    const page = await store.readPage(request.space, cursor?.position ?? 0);
+
+    if (page.erased) throw new Refusal(410, ERASED);
+    const cursorFits = cursor?.epoch === page.epoch && cursor.position <= page.counter;
+    if (since && !cursorFits) throw new Refusal(409, 'Unknown cursor. Pull from the start.');
+
+    const position = page.changes.at(-1)?.position ?? page.counter;
+    return reply
+      .header(HEADERS.cursor, formatCursor({ epoch: page.epoch, position }))
+      .header(HEADERS.more, String(position < page.counter))
+      .send(page.changes.map((change) => change.blob));
+  });
+
+  // The body limit leaves room for base64 and for JSON's escapes.
+  app.put('/blobs/:id', { bodyLimit: 2 * MAX_BLOB_BYTES }, async (request, reply) => {
+    const outcome = await store.putBlob(request.space, parsePut(request));
+    if (outcome === 'erased') throw new Refusal(410, ERASED);
+    if (outcome === 'stale') throw new Refusal(412, 'The stored blob has changed. Pull first.');
+    if (outcome === 'full') throw new Refusal(507, 'This space is full.');
+    return reply.code(204).send();
+  });
+
+  app.delete('/blobs', async (request, reply) => {
+    const erasedNow = await store.eraseSpace(request.space);
+    if (!erasedNow) throw new Refusal(410, ERASED);
+    return reply.code(204).send();
+  });
+}
+
+function parsePut(request: FastifyRequest): PutRequest {
+  const { id } = parsePart('path', pathSchema, request.params);
+  const headers = parsePart('headers', preconditionSchema, request.headers);
+  const blob = parsePart('body', blobSchema, request.body);
+  if (blob.id !== id) throw new Refusal(400, 'The path and the body name different blobs.');
+  if (ciphertextBytes(blob) > MAX_BLOB_BYTES) throw new Refusal(413, 'The blob is too large.');
+  return {
+    blob,
+    expectedNonce: headers[HEADERS.ifMatch]?.slice(1, -1),
+    mustBeNew: headers[HEADERS.ifNoneMatch] === '*',
+  };
+}

@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+
+import { timeSchema } from '../vault/entry';
+
+/** Sizes count the bytes of ciphertext, tag included, and not its base64. */
+export const MAX_BLOB_BYTES = 256 * 1024;
+export const MAX_PAIRING_BYTES = 4 * 1024;
+export const MAX_SPACE_BYTES = 64 * 1024 * 1024;
+export const MAX_SPACE_BLOBS = 50_000;
+
+/** 1 MiB once it is base64. */
+export const MAX_PAGE_BYTES = 768 * 1024;
+export const MAX_PAGE_BLOBS = 200;
+
+export const PAIRING_LIFETIME_MS = 10 * 60 * 1000;
+
+/** The one blob that holds the sealed VaultMeta and not an entry. */
+export const VAULT_META_BLOB_ID = 'vault-meta-0000000000';
+
+/** In lower case, as `Api` and Node report them. */
+export const HEADERS = {
+  authorization: 'authorization',
+  ifMatch: 'if-match',
+  ifNoneMatch: 'if-none-match',
+  cursor: 'x-cursor',
+  more: 'x-more',
+  retryAfter: 'retry-after',
+} as const;
+
+export const blobIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{21}$/));
+
+/** Both are 32 bytes as unpadded base64url. */
+export const vaultIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
+export const pairingIdSchema = vaultIdSchema;
+
+/** 12 bytes. */
+const nonceSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{16}$/));
+
+/** The bits left over before the padding must be zero, so that the same bytes have one spelling. */
+const ciphertextSchema = v.pipe(
+  v.string(),
+  v.regex(/^[A-Za-z0-9+/]+([AQgw]==|[AEIMQUYcgkosw048]=)?$/),
+  v.check((text) => text.length % 4 === 0),
+);
+
+export const pairingSchema = v.strictObject({ nonce: nonceSchema, ciphertext: ciphertextSchema });
+export type WirePairing = v.InferOutput<typeof pairingSchema>;
+
+export const blobSchema = v.strictObject({
+  id: blobIdSchema,
+  revision: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+  /** Part of the associated data, so it travels and is stored as text, never as a date. */
+  updatedAt: timeSchema,
+  deleted: v.boolean(),
+  nonce: nonceSchema,
+  ciphertext: ciphertextSchema,
+});
+export type WireBlob = v.InferOutput<typeof blobSchema>;
+
+/** The body of `GET /blobs`. A reader passes over keys that a later server may add. */
+export const blobPageSchema = v.array(v.object(blobSchema.entries));
+
+/** The size that the limits count. */
+export function ciphertextBytes({ ciphertext }: { ciphertext: string }): number {
+  const digits = ciphertext.endsWith('=') ? ciphertext.indexOf('=') : ciphertext.length;
+  return Math.floor((digits * 3) / 4);
+}

@@ -1,0 +1,97 @@
+import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
+
+import {
+  appendChange,
+  copyTables,
+  createMemoryStore,
+  emptyTables,
+  type MemoryTables,
+  spaceIn,
+} from './memorySyncStore';
+import { type AppOptions, buildApp } from '../server/src/app';
+import { spaceKeyOf } from '../server/src/bearer';
+import type { SpaceKey } from '../server/src/store';
+import type { Report } from '../src/diagnostics/report';
+import type { Api, ApiRequest, ApiResponse } from '../src/services/api';
+import type { WireBlob } from '../src/sync/wire';
+
+/** Where a method takes a vault ID, it can be left out while only one space holds blobs. */
+export interface FakeSyncServer {
+  app: FastifyInstance;
+  /** Reaches `app` without a socket. */
+  api: Api;
+  /** Everything sent through `api`, oldest first. */
+  requests: ApiRequest[];
+  /** A dump of the database. */
+  snapshot(): MemoryTables;
+  /** Keeps the dump's epoch, like an operator who skips a step, unless `newEpoch` is set. */
+  restore(snapshot: MemoryTables, options?: { newEpoch?: boolean }): void;
+  /** Oldest change first. */
+  blobs(vaultId?: string): WireBlob[];
+  /** Stores a blob as the newest change, past every rule, as a dishonest server could. */
+  overwriteBlob(blob: WireBlob, vaultId?: string): void;
+  /** The diagnostics that the server accepted. */
+  reports(): Report[];
+}
+
+/** The real routes over an in-memory store. It has no rate limit unless it is given one. */
+export function createFakeSyncServer(
+  options: Partial<Omit<AppOptions, 'store'>> = {},
+): FakeSyncServer {
+  const tables = emptyTables();
+  const requests: ApiRequest[] = [];
+  const app = buildApp({
+    store: createMemoryStore(tables),
+    clock: { now: () => new Date() },
+    rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
+    ...options,
+  });
+
+  function findSpaceKey(vaultId?: string): SpaceKey | undefined {
+    if (vaultId) return spaceKeyOf(vaultId);
+    const used = [...tables.spaces.keys()].filter((key) => spaceIn(tables, key).changes.size > 0);
+    if (used.length > 1) throw new Error('Several spaces hold blobs. Pass a vault ID.');
+    return used[0];
+  }
+
+  return {
+    app,
+    requests,
+    api: {
+      send(request) {
+        requests.push(request);
+        return inject(app, request);
+      },
+    },
+    snapshot: () => copyTables(tables),
+    restore(snapshot, { newEpoch = false } = {}) {
+      Object.assign(tables, copyTables(snapshot));
+      if (newEpoch) tables.epoch = randomUUID();
+    },
+    blobs(vaultId) {
+      const key = findSpaceKey(vaultId);
+      if (!key) return [];
+      return Array.from(spaceIn(tables, key).changes.values(), ({ blob }) => ({ ...blob }));
+    },
+    overwriteBlob(blob, vaultId) {
+      const key = findSpaceKey(vaultId);
+      if (!key) throw new Error('No space holds blobs. Pass a vault ID.');
+      appendChange(spaceIn(tables, key), { ...blob });
+    },
+    reports: () => tables.reports.map(({ report }) => report),
+  };
+}
+
+async function inject(app: FastifyInstance, request: ApiRequest): Promise<ApiResponse> {
+  const { method, path, query, headers, body, signal } = request;
+  if (signal?.aborted) throw new Error('The request was cancelled.');
+  const response = await app.inject({ method, path, query, headers, body });
+  return {
+    status: response.statusCode,
+    headers: Object.fromEntries(
+      Object.entries(response.headers).map(([name, value]) => [name, String(value)]),
+    ),
+    body: response.body === '' ? '' : response.json(),
+  };
+}
