@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { strengthOf } from './strength';
 import type { Category, Entry, Field } from '../vault/entry';
+import { groupBy } from '../vault/groupBy';
 
 export const OLD_AFTER_DAYS = 365;
 
@@ -35,36 +36,25 @@ export interface Analysis {
 export const FINDING_ORDERS = ['title', 'weakest', 'oldest'] as const;
 export type FindingOrder = (typeof FINDING_ORDERS)[number];
 
+interface CheckedField {
+  value: string;
+  isWeak: boolean;
+  finding: Finding;
+}
+
 export function analyse(entries: readonly Entry[], now: Date): Analysis {
+  const fields = entries.flatMap((entry) =>
+    passwordFields(entry).map((field) => check(entry, field)),
+  );
   const oldBefore = dayjs(now).subtract(OLD_AFTER_DAYS, 'day').valueOf();
-  const findingsByValue = new Map<string, Finding[]>();
-  const weak: Finding[] = [];
-  const old: Finding[] = [];
-  let checked = 0;
-
-  for (const entry of entries) {
-    for (const field of passwordFields(entry)) {
-      const { bits, rating, isCommon } = strengthOf(field.value);
-      const finding: Finding = {
-        entryId: entry.id,
-        fieldId: field.id,
-        title: entry.title,
-        label: field.label,
-        category: entry.category,
-        bits,
-        isCommon,
-        valueChangedAt: field.valueChangedAt,
-      };
-      checked++;
-      if (rating === 'weak') weak.push(finding);
-      if (Date.parse(field.valueChangedAt) < oldBefore) old.push(finding);
-
-      const sharing = findingsByValue.get(field.value);
-      if (sharing) sharing.push(finding);
-      else findingsByValue.set(field.value, [finding]);
-    }
-  }
-  return { checked, weak, reused: reusedAmong([...findingsByValue.values()]), old };
+  return {
+    checked: fields.length,
+    weak: fields.filter((field) => field.isWeak).map((field) => field.finding),
+    reused: reusedAmong(fields),
+    old: fields
+      .map((field) => field.finding)
+      .filter((finding) => Date.parse(finding.valueChangedAt) < oldBefore),
+  };
 }
 
 function passwordFields(entry: Entry): Field[] {
@@ -72,11 +62,26 @@ function passwordFields(entry: Entry): Field[] {
   return entry.fields.filter((field) => field.kind === 'password' && field.value !== '');
 }
 
-function reusedAmong(groups: Finding[][]): ReusedFinding[] {
-  return groups
-    .filter((findings) => findings.length > 1)
-    .flatMap((findings, index) =>
-      findings.map((finding) => ({ ...finding, sharedBy: findings.length, group: index + 1 })),
+function check(entry: Entry, field: Field): CheckedField {
+  const { bits, rating, isCommon } = strengthOf(field.value);
+  const finding = {
+    entryId: entry.id,
+    fieldId: field.id,
+    title: entry.title,
+    label: field.label,
+    category: entry.category,
+    bits,
+    isCommon,
+    valueChangedAt: field.valueChangedAt,
+  };
+  return { value: field.value, isWeak: rating === 'weak', finding };
+}
+
+function reusedAmong(fields: CheckedField[]): ReusedFinding[] {
+  return [...groupBy(fields, (field) => field.value).values()]
+    .filter((sharing) => sharing.length > 1)
+    .flatMap((sharing, index) =>
+      sharing.map(({ finding }) => ({ ...finding, sharedBy: sharing.length, group: index + 1 })),
     );
 }
 

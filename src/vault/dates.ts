@@ -37,7 +37,7 @@ const LAYOUTS = [
 ].map((layout) => new RegExp(`^${layout}$`));
 
 /** Dates copied from Arabic text carry these invisible marks. */
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const DIRECTION_MARKS = /\p{Cf}/gu;
 const SEPARATORS = /[\s,./\u2010-\u2015-]+/g;
 
 /** `YYYY-MM-DD` or `YYYY-MM`. Null unless the text can mean exactly one real date. */

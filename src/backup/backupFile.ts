@@ -1,0 +1,148 @@
+import { base64 } from '@scure/base';
+import * as v from 'valibot';
+
+import { decrypt, encrypt, NONCE_BYTES, type Sealed } from '../security/aes';
+import {
+  freshKdfParameters,
+  KDF,
+  MAX_ITERATIONS,
+  SALT_BYTES,
+  withPasswordKey,
+  type KdfParameters,
+} from '../security/passwordKey';
+import type { Crypto } from '../services/crypto';
+import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/entry';
+import { jsonByteLength } from '../vault/limits';
+
+export const MAX_FILE_BYTES = 64 * 1024 * 1024;
+
+/** Base64 writes three bytes as four, and a kibibyte covers all that surrounds the entries. */
+const MAX_ENTRIES_BYTES = ((MAX_FILE_BYTES - 1024) * 3) / 4;
+
+const FORMAT = 'vault-backup';
+const VERSION = 1;
+const TAG_BYTES = 16;
+
+export type BackupErrorReason = 'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations';
+
+/** Stands in for the parsers' own errors, which quote what they were reading. */
+export class BackupError extends Error {
+  readonly reason: BackupErrorReason;
+
+  constructor(reason: BackupErrorReason) {
+    super(reason);
+    this.name = 'BackupError';
+    this.reason = reason;
+  }
+}
+
+/** A well-formed file that is still encrypted. */
+export interface BackupFile extends KdfParameters, Sealed {}
+
+export interface BackupContents {
+  entries: Entry[];
+  exportedAt: string;
+}
+
+const fileSchema = v.object({
+  format: v.literal(FORMAT),
+  version: v.literal(VERSION),
+  kdf: v.literal(KDF),
+  iterations: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  salt: v.string(),
+  nonce: v.string(),
+  ciphertext: v.string(),
+});
+
+const contentsSchema = v.object({
+  entries: v.pipe(
+    v.array(entrySchema),
+    v.check((entries) => hasUniqueIds(entries)),
+  ),
+  exportedAt: timeSchema,
+});
+
+export function fitsInBackup(entries: readonly Entry[]): boolean {
+  const bytes = liveEntries(entries).reduce(
+    (sum, entry) => sum + jsonByteLength(entry) + ','.length,
+    0,
+  );
+  return bytes <= MAX_ENTRIES_BYTES;
+}
+
+/** The text of a backup of the live entries. Refuses what could not be read back. */
+export async function writeBackup(
+  crypto: Crypto,
+  { entries, exportedAt }: { entries: readonly Entry[]; exportedAt: string },
+  password: string,
+): Promise<string> {
+  if (!fitsInBackup(entries)) throw new BackupError('tooLarge');
+  const contents = checked(contentsSchema, { entries: liveEntries(entries), exportedAt });
+
+  const parameters = freshKdfParameters(crypto);
+  const { nonce, ciphertext } = await withPasswordKey(crypto, password, parameters, (key) =>
+    encrypt(crypto, key, new TextEncoder().encode(JSON.stringify(contents))),
+  );
+  return JSON.stringify({
+    format: FORMAT,
+    version: VERSION,
+    kdf: KDF,
+    iterations: parameters.iterations,
+    salt: base64.encode(parameters.salt),
+    nonce: base64.encode(nonce),
+    ciphertext: base64.encode(ciphertext),
+  });
+}
+
+/** Checks all that can be checked without the password. */
+export function parseBackup(bytes: Uint8Array): BackupFile {
+  if (bytes.length > MAX_FILE_BYTES) throw new BackupError('tooLarge');
+  const json = checked(fileSchema, decodeJson(bytes));
+  if (json.iterations > MAX_ITERATIONS) throw new BackupError('tooManyIterations');
+
+  const salt = decodeBase64(json.salt);
+  const nonce = decodeBase64(json.nonce);
+  if (salt.length !== SALT_BYTES || nonce.length !== NONCE_BYTES) throw new BackupError('invalid');
+  const ciphertext = decodeBase64(json.ciphertext);
+  if (ciphertext.length < TAG_BYTES) throw new BackupError('invalid');
+  return { iterations: json.iterations, salt, nonce, ciphertext };
+}
+
+/** An altered ciphertext also reads as a wrong password: AES-GCM cannot tell the two apart. */
+export async function openBackup(
+  crypto: Crypto,
+  file: BackupFile,
+  password: string,
+): Promise<BackupContents> {
+  const plaintext = await withPasswordKey(crypto, password, file, (key) => decrypt(key, file));
+  if (!plaintext) throw new BackupError('wrongPassword');
+  const { entries, exportedAt } = checked(contentsSchema, decodeJson(plaintext));
+  return { entries: liveEntries(entries), exportedAt };
+}
+
+function liveEntries(entries: readonly Entry[]): Entry[] {
+  return entries.filter((entry) => !entry.deleted);
+}
+
+function checked<Output>(schema: v.GenericSchema<unknown, Output>, value: unknown): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (!result.success) throw new BackupError('invalid');
+  return result.output;
+}
+
+/** The decoder drops a byte order mark. */
+function decodeJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw new BackupError('invalid');
+  }
+}
+
+function decodeBase64(text: string): Uint8Array {
+  try {
+    return base64.decode(text);
+  } catch {
+    throw new BackupError('invalid');
+  }
+}
