@@ -1,0 +1,9 @@
+import { getStringAsync } from 'expo-clipboard';
+
+import { copyExpiring } from '../../../modules/expiring-clipboard';
+import type { Clipboard } from '../clipboard';
+
+export const clipboard: Clipboard = {
+  copy: copyExpiring,
+  paste: () => getStringAsync(),
+};

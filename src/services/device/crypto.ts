@@ -1,0 +1,18 @@
+import { getRandomValues } from 'expo-crypto';
+import { pbkdf2 } from 'react-native-quick-crypto';
+
+import type { Crypto } from '../crypto';
+
+const DERIVED_KEY_BYTES = 32;
+
+export const crypto: Crypto = {
+  // Not `getRandomBytes`, which can fall back to Math.random in a development build.
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  pbkdf2: (password, salt, iterations) =>
+    new Promise((resolve, reject) => {
+      pbkdf2(password, salt, iterations, DERIVED_KEY_BYTES, 'sha256', (error, key) => {
+        if (key) resolve(key);
+        else reject(error);
+      });
+    }),
+};

@@ -1,0 +1,53 @@
+import type { Services } from '../services';
+import type { Clock } from '../system';
+import { createApi } from './api';
+import { billing } from './billing';
+import { biometrics } from './biometrics';
+import { clipboard } from './clipboard';
+import { readApiUrl, readAppConfig } from './config';
+import { crypto } from './crypto';
+import { databaseFile } from './databaseFile';
+import { files } from './files';
+import { haptics } from './haptics';
+import { keychain } from './keychain';
+import { lifecycle } from './lifecycle';
+import { locale } from './locale';
+import { mail } from './mail';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { preferences } from './preferences';
+import { printer } from './printer';
+import { review } from './review';
+import { runtime } from './runtime';
+import { scanner } from './scanner';
+import { screenGuard } from './screenGuard';
+
+const clock: Clock = { now: () => new Date() };
+
+export function createDeviceServices(): Services {
+  const apiUrl = readApiUrl();
+  return {
+    api: apiUrl ? createApi(apiUrl) : null,
+    billing,
+    biometrics,
+    clipboard,
+    clock,
+    config: readAppConfig(),
+    crypto,
+    databaseFile,
+    files,
+    haptics,
+    keychain,
+    lifecycle,
+    locale,
+    mail,
+    network: createNetwork(),
+    notifications: createNotifications(clock),
+    preferences,
+    printer,
+    review,
+    runtime,
+    scanner,
+    screenGuard,
+  };
+}

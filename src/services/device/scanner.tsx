@@ -1,0 +1,20 @@
+import { Camera, CameraView } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Scanner, ViewfinderProps } from '../scanner';
+
+function Viewfinder({ onScan }: ViewfinderProps): ReactElement {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+    />
+  );
+}
+
+export const scanner: Scanner = {
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  Viewfinder,
+};

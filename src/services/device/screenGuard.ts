@@ -1,0 +1,19 @@
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import type { ScreenGuard } from '../system';
+
+const STRONGEST_BLUR = 1;
+
+let windowCount = 0;
+
+export const screenGuard: ScreenGuard = {
+  async protect() {
+    // On Android, blocking captures also blanks the app in Recents.
+    if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(STRONGEST_BLUR);
+    // Android can mount the running app in a new, unprotected window, as after a change of text
+    // size. The library ignores a key that it has seen, so each window gets its own.
+    windowCount += 1;
+    await preventScreenCaptureAsync(`window-${windowCount}`);
+  },
+};
