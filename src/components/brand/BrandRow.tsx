@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Mark } from './Mark';
+import { Column } from '../ui/Column';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+export function BrandRow(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="md">
+      <Mark size={44} />
+      <Column grow>
+        <Text variant="subtitle">{t('app.name')}</Text>
+        <Text variant="mono" tone="muted">
+          {t('app.tagline')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

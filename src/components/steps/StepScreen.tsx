@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles } from '../../contexts/ThemeContext';
+import { BrandRow } from '../brand/BrandRow';
+import { BackButton } from '../ui/BackButton';
+import { Column } from '../ui/Column';
+import { Page } from '../ui/Page';
+import { PageBody } from '../ui/PageBody';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
+
+interface StepScreenProps {
+  /** Counted from 1. */
+  step: number;
+  steps: number;
+  /** Says in words where the user is, such as "Step 2 · Master password". */
+  caption: string;
+  title: string;
+  message?: string;
+  onBack?: () => void;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** One step of a guided task: setting up, linking a device or importing. */
+export function StepScreen({
+  step,
+  steps,
+  caption,
+  title,
+  message,
+  onBack,
+  footer,
+  children,
+}: StepScreenProps): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(title);
+
+  // The key starts each step scrolled to the top, and fades it in.
+  return (
+    <Page>
+      <PageBody key={step} footer={footer}>
+        <Row gap="md">
+          {onBack && <BackButton onPress={onBack} />}
+          <Column grow>
+            <BrandRow />
+          </Column>
+        </Row>
+        <Column gap="sm" style={styles.progress}>
+          <Row gap="xs">
+            {Array.from({ length: steps }, (_, index) => (
+              <View key={index} style={[styles.segment, index < step && styles.reached]} />
+            ))}
+          </Row>
+          <Text variant="mono" tone="muted">
+            {caption}
+          </Text>
+        </Column>
+        <Column gap="sm">
+          <Text variant="display">{title}</Text>
+          {!!message && <Text tone="secondary">{message}</Text>}
+        </Column>
+        {children}
+      </PageBody>
+    </Page>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  progress: { paddingTop: space.xs },
+  segment: { flex: 1, height: 3, borderRadius: radius.round, backgroundColor: colors.divider },
+  reached: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+import { Column } from './Column';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { Hue } from '../../constants/colors';
+import { makeStyles } from '../../contexts/ThemeContext';
+
+interface ListRowProps {
+  icon: IconComponent;
+  hue?: Hue;
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  selected?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Names the long press in a screen reader's list of actions. */
+  longPressLabel?: string;
+}
+
+export function ListRow({
+  icon,
+  hue,
+  title,
+  subtitle,
+  trailing,
+  selected,
+  onPress,
+  onLongPress,
+  longPressLabel,
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <IconTile icon={icon} hue={hue} />
+      <Column grow>
+        <Text variant="subtitle">{title}</Text>
+        {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+      </Column>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <Column style={styles.row}>{content}</Column>;
+
+  return (
+    <Touchable
+      aria-selected={selected}
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: longPressLabel }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === 'longpress') onLongPress?.();
+      }}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={[styles.row, selected && styles.selected]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    // The highlight reaches into the gutter, so that the tile lines up with the rest of the page.
+    marginHorizontal: -space.sm,
+    borderRadius: radius.card,
+  },
+  selected: { backgroundColor: washes.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+}));

@@ -1,0 +1,52 @@
+import { createContext, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+interface Layers {
+  /** A new layer goes on top. A known one keeps its place. */
+  draw(id: string, content: ReactNode): void;
+  remove(id: string): void;
+}
+
+export const LayersContext = createContext<Layers | null>(null);
+
+/**
+ * Draws dialogs and sheets over the app but inside its root view, because a native modal would
+ * escape the app-switcher cover. They see only the providers that stand above this host.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [contents, setContents] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const layers = useMemo<Layers>(
+    () => ({
+      draw: (id, content) => setContents((current) => new Map(current).set(id, content)),
+      remove: (id) => setContents((current) => new Map([...current].filter(([key]) => key !== id))),
+    }),
+    [],
+  );
+
+  // Without `collapsable`, hiding a view would rebuild the native tree under it.
+  return (
+    <LayersContext value={layers}>
+      <GestureHandlerRootView style={styles.host}>
+        <View aria-hidden={contents.size > 0} collapsable={false} style={styles.app}>
+          {children}
+        </View>
+        {[...contents].map(([id, content], index) => (
+          <View
+            key={id}
+            aria-hidden={index < contents.size - 1}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            {content}
+          </View>
+        ))}
+      </GestureHandlerRootView>
+    </LayersContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
+  app: { flex: 1 },
+});

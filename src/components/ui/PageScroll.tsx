@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { FadeIn } from './FadeIn';
+import { MAX_WIDTH } from '../../constants/layout';
+import { makeStyles } from '../../contexts/ThemeContext';
+
+/** Under the caret: the rest of its input, and one line of hint or error. */
+const ROOM_UNDER_CARET = 56;
+
+interface PageScrollProps {
+  /** The height of what covers the end of the page, such as the home bar or the tab bar. */
+  bottomInset: number;
+  /** The height of what rides on top of the keyboard. */
+  keyboardInset?: number;
+  children: ReactNode;
+}
+
+/** A column of readable width that scrolls the focused input clear of the keyboard. */
+export function PageScroll({
+  bottomInset,
+  keyboardInset = 0,
+  children,
+}: PageScrollProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={keyboardInset + ROOM_UNDER_CARET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+    >
+      <FadeIn style={styles.column}>{children}</FadeIn>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_WIDTH.content,
+    gap: space.lg,
+    padding: space.lg,
+  },
+}));

@@ -1,0 +1,53 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { encode } from 'uqr';
+
+import { PALETTES } from '../../constants/colors';
+import { makeStyles } from '../../contexts/ThemeContext';
+
+/** The margin that the QR standard asks for, in modules. */
+const QUIET_ZONE = 4;
+
+interface QrCodeProps {
+  value: string;
+  label: string;
+}
+
+function drawCode(value: string): { size: number; path: string } {
+  const { size, data } = encode(value, { ecc: 'M', border: QUIET_ZONE });
+  const squares = data.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return { size, path: squares.join('') };
+}
+
+/** Dark on white in every theme, since not every scanner reads an inverted code. */
+export function QrCode({ value, label }: QrCodeProps): ReactNode {
+  const styles = useStyles();
+  const { size, path } = useMemo(() => drawCode(value), [value]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      accessibilityIgnoresInvertColors
+      style={styles.paper}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
+        <Path d={path} fill={PALETTES.light.text} />
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, isTablet }) => ({
+  paper: {
+    alignSelf: 'center',
+    width: isTablet ? 320 : 248,
+    aspectRatio: 1,
+    borderRadius: radius.card,
+    backgroundColor: PALETTES.light.surface,
+  },
+}));

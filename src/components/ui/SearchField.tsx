@@ -1,0 +1,47 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+import { useTheme } from '../../contexts/ThemeContext';
+
+interface SearchFieldProps {
+  label: string;
+  clearLabel: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({
+  label,
+  clearLabel,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
+  const { colors, space } = useTheme();
+
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      returnKeyType="search"
+      value={value}
+      onChangeText={onChangeText}
+      quiet
+      leading={
+        <View style={{ marginStart: space.md, marginEnd: -space.xs }}>
+          <Icon icon={Search} color={colors.muted} />
+        </View>
+      }
+      trailing={
+        value !== '' && (
+          <IconButton icon={X} label={clearLabel} tone="muted" onPress={() => onChangeText('')} />
+        )
+      }
+    />
+  );
+}

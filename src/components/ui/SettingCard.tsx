@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { Card } from './Card';
+import { Column } from './Column';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Text } from './Text';
+import type { Hue } from '../../constants/colors';
+import { makeStyles } from '../../contexts/ThemeContext';
+
+export interface Setting {
+  icon?: IconComponent;
+  hue?: Hue;
+  title: string;
+  description?: string;
+}
+
+interface SettingCardProps extends Setting {
+  value?: string;
+  danger?: boolean;
+  control: ReactNode;
+}
+
+/** The look that SettingRow and SettingSwitch share. */
+export function SettingCard({
+  icon,
+  hue,
+  title,
+  description,
+  value,
+  danger,
+  control,
+}: SettingCardProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      {icon && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
+      <Column grow gap="xxs">
+        <Row wrap justify="space-between" style={styles.headline}>
+          <Text variant="subtitle" tone={danger ? 'danger' : 'default'}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="label" tone="accent">
+              {value}
+            </Text>
+          )}
+        </Row>
+        {!!description && (
+          <Text variant="caption" tone="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {control}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.md },
+  headline: { columnGap: space.md },
+}));

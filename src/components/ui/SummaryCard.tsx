@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { Icon, type IconComponent } from './Icon';
+import { Meter, type MeterSegment } from './Meter';
+import { Row } from './Row';
+import { Text } from './Text';
+import { useTheme } from '../../contexts/ThemeContext';
+
+interface SummaryCardProps {
+  icon: IconComponent;
+  label: string;
+  figure: string;
+  pill?: string | BadgeProps;
+  segments?: readonly MeterSegment[];
+  children?: ReactNode;
+}
+
+export function SummaryCard({
+  icon,
+  label,
+  figure,
+  pill,
+  segments,
+  children,
+}: SummaryCardProps): ReactNode {
+  const { colors } = useTheme();
+  const badge = typeof pill === 'string' ? { label: pill } : pill;
+
+  return (
+    <Card gap="sm">
+      <Row wrap gap="sm" justify="space-between">
+        <Row gap="sm" style={{ flexShrink: 1 }}>
+          <Icon icon={icon} size={18} color={colors.accent} />
+          <Text variant="label" tone="secondary">
+            {label}
+          </Text>
+        </Row>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <Text variant="display" role={undefined}>
+        {figure}
+      </Text>
+      {segments && <Meter label={`${label}: ${figure}`} segments={segments} />}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+import { TAB_BAR_HEIGHT, useTabBarLift } from './useTabBarClearance';
+import { ICON_SIZE } from '../../constants/layout';
+import { makeStyles, useTheme } from '../../contexts/ThemeContext';
+
+export interface Tab {
+  key: string;
+  label: string;
+  icon: IconComponent;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TabBar({ tabs }: { tabs: readonly Tab[] }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const bottom = useTabBarLift();
+
+  return (
+    <View style={[styles.dock, { bottom }]}>
+      <Row role="tablist" gap="md" style={styles.capsule}>
+        {tabs.map(({ key, label, icon, selected, onPress }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={label}
+            aria-selected={selected}
+            onPress={() => onPress()}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Icon
+              icon={icon}
+              size={ICON_SIZE.large}
+              color={selected ? colors.onPrimary : colors.muted}
+            />
+          </Touchable>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, shadows }) => ({
+  dock: { position: 'absolute', start: 0, end: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  capsule: {
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  tab: { width: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  selected: { backgroundColor: colors.primary },
+}));
