@@ -33,17 +33,21 @@ export function withCodeUsed(field: Field, code: string, used: boolean): Field {
   return { ...field, usedCodes: used ? [...others, code] : others };
 }
 
-/** Clear codes that repeat a shape or have a line to themselves, and items that resemble them. */
+/** Clear codes that have a line to themselves or repeat a shape, and items that look like them. */
 function listedCodes(lines: Piece[][]): Piece[] {
-  const clearByShape = groupBy(lines.flat().filter(isClearCode), shapeOf);
+  const clearCodes = lines.flat().filter(isClearCode);
+  const looks = new Set(clearCodes.map(lookOf));
+  const shapes = repeatedShapes(clearCodes);
+  const shapesInSentences = repeatedShapes(clearCodes.filter((code) => !code.standsAlone));
+
   return lines.flatMap((line) => {
     if (line.every(isClearCode)) return line;
     const isRowOfCodes = new Set(line.map(shapeOf)).size === 1;
-    return line.filter((piece) => {
-      const alike = clearByShape.get(shapeOf(piece)) ?? [];
-      if (isClearCode(piece)) return alike.length > 1;
+    return line.filter((piece, index) => {
       const isListed = piece.standsAlone || isRowOfCodes;
-      return isListed && alike.some((code) => caseOf(code) === caseOf(piece));
+      if (!isClearCode(piece)) return isListed && looks.has(lookOf(piece));
+      // An account name in a heading can have the codes' shape by chance.
+      return (isListed || index === 0 ? shapes : shapesInSentences).has(shapeOf(piece));
     });
   });
 }
@@ -69,6 +73,7 @@ function withColumnsParted(codes: string[]): string[] {
   return pairs.length === 10 && pairs.join(' ') === codes.join(' ') ? pairs : codes;
 }
 
+/** Could hardly be a word, a name or a date. */
 function isClearCode({ text }: Piece): boolean {
   if (text.length < MIN_CODE_LENGTH || !CODE_CHARACTERS.test(text)) return false;
   if (DATE.test(text) || WORD_WITH_NUMBER.test(text)) return false;
@@ -80,7 +85,12 @@ function shapeOf({ text }: Piece): string {
   return text.replace(/[A-Za-z\p{Nd}]/gu, 'x');
 }
 
-function caseOf({ text }: Piece): 'none' | 'lower' | 'upper' | 'mixed' {
-  if (/[a-z]/.test(text)) return /[A-Z]/.test(text) ? 'mixed' : 'lower';
-  return /[A-Z]/.test(text) ? 'upper' : 'none';
+/** The shape, and which letter cases occur in it. */
+function lookOf(piece: Piece): string {
+  return [shapeOf(piece), /[a-z]/.test(piece.text), /[A-Z]/.test(piece.text)].join();
+}
+
+function repeatedShapes(pieces: Piece[]): Set<string> {
+  const groups = [...groupBy(pieces, shapeOf)];
+  return new Set(groups.filter(([, alike]) => alike.length > 1).map(([shape]) => shape));
 }
