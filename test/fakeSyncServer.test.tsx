@@ -58,3 +58,12 @@ it('serves an overwritten blob to a reader that was up to date', async () => {
 
   expect((await pull(server, { since })).body).toEqual([{ ...blob, deleted: true }]);
 });
+
+it('refuses earlier cursors after a restore with a new epoch', async () => {
+  const server = await serverHolding(newBlob());
+  const since = (await pull(server)).headers['x-cursor'];
+
+  server.restore(server.snapshot(), { newEpoch: true });
+
+  expect((await pull(server, { since })).status).toBe(409);
+});

@@ -83,7 +83,8 @@ export function createFakeSyncServer(
   };
 }
 
-async function inject(app: FastifyInstance, request: ApiRequest): Promise<ApiResponse> {
+/** Sends one request to an app without a socket. */
+export async function inject(app: FastifyInstance, request: ApiRequest): Promise<ApiResponse> {
   const { method, path, query, headers, body, signal } = request;
   if (signal?.aborted) throw new Error('The request was cancelled.');
   const response = await app.inject({ method, path, query, headers, body });

@@ -1,0 +1,65 @@
+import { DatabaseError, Pool, type PoolClient, type QueryResultRow } from 'pg';
+
+import { DatabaseUnavailableError } from '../store';
+
+/** Short enough that a client, which waits ten seconds, gets a 503 and not silence. */
+export const DATABASE_TIMEOUT_MS = 4000;
+
+/**
+ * The SQLSTATEs that are no fault of the statement: connection lost, read-only or timed-out
+ * transaction, login refused, database missing, out of resources, shutting down, system error.
+ */
+const UNAVAILABLE_STATES = /^(08|25006|25P03|28|3D|53|57|58)/;
+
+export type Query = <Row extends QueryResultRow>(sql: string, values?: unknown[]) => Promise<Row[]>;
+
+export interface Database {
+  query: Query;
+  transaction<Result>(work: (query: Query) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export function openDatabase(url: string): Database {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    query_timeout: DATABASE_TIMEOUT_MS,
+    statement_timeout: DATABASE_TIMEOUT_MS,
+    // A process that hangs must not keep a space locked for the others.
+    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+  });
+  // Unheard, a lost connection would end the process. The pool drops it, and its query rejects.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return {
+    query: queryOn(pool),
+    async transaction(work) {
+      const client = await pool.connect().catch(rethrow);
+      const query = queryOn(client);
+      try {
+        // At this level a statement that follows a lock sees what the lock's last holder wrote.
+        await query('BEGIN ISOLATION LEVEL READ COMMITTED');
+        const result = await work(query);
+        await query('COMMIT');
+        client.release();
+        return result;
+      } catch (error) {
+        // Closing the connection rolls back, and unlike ROLLBACK it cannot fail or hang.
+        client.release(true);
+        throw error;
+      }
+    },
+    close: () => pool.end(),
+  };
+}
+
+function queryOn(connection: Pool | PoolClient): Query {
+  return async (sql, values) => (await connection.query(sql, values).catch(rethrow)).rows;
+}
+
+/** An error that PostgreSQL did not send itself comes from the connection. */
+function rethrow(error: unknown): never {
+  if (error instanceof DatabaseError && !UNAVAILABLE_STATES.test(error.code ?? '')) throw error;
+  throw new DatabaseUnavailableError('The database is unavailable.', { cause: error });
+}

@@ -1,0 +1,23 @@
+import type { Database } from './database';
+
+const DIAGNOSTICS_DAYS = 90;
+
+/** A whole day of reports expires at once, which one statement might not finish in time. */
+const BATCH_ROWS = 5000;
+
+/** Removes expired pairings and old diagnostics. Several processes may run it at once. */
+export async function removeExpired(database: Database, now: Date): Promise<void> {
+  await database.query('DELETE FROM pairings WHERE expires_at <= $1', [now]);
+
+  let removed: unknown[];
+  do {
+    removed = await database.query(
+      `DELETE FROM diagnostics WHERE ctid = ANY (ARRAY(
+         SELECT ctid FROM diagnostics
+         WHERE day < ($1::timestamptz AT TIME ZONE 'UTC')::date - $2::integer
+         LIMIT $3 FOR UPDATE SKIP LOCKED
+       )) RETURNING 1`,
+      [now, DIAGNOSTICS_DAYS, BATCH_ROWS],
+    );
+  } while (removed.length === BATCH_ROWS);
+}

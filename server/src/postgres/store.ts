@@ -1,0 +1,36 @@
+import type { Database } from './database';
+import { eraseSpace, putBlob, readPage } from './spaces';
+import type { WirePairing } from '../../../src/sync/wire';
+import type { Store } from '../store';
+
+export function createPostgresStore(database: Database): Store {
+  return {
+    readPage: (space, afterPosition) => readPage(database, space, afterPosition),
+    putBlob: (space, request) => putBlob(database, space, request),
+    eraseSpace: (space) => eraseSpace(database, space),
+
+    async putPairing(id, pairing, expiresAt) {
+      await database.query(
+        `INSERT INTO pairings (id, body, expires_at) VALUES ($1, $2, $3)
+         ON CONFLICT (id) DO UPDATE SET body = $2, expires_at = $3`,
+        [id, pairing, expiresAt],
+      );
+    },
+
+    async claimPairing(id, now) {
+      const [row] = await database.query<{ body: WirePairing; live: boolean }>(
+        'DELETE FROM pairings WHERE id = $1 RETURNING body, expires_at > $2 AS live',
+        [id, now],
+      );
+      return row?.live ? row.body : null;
+    },
+
+    async addReport(report, day) {
+      await database.query('INSERT INTO diagnostics (day, report) VALUES ($1, $2)', [day, report]);
+    },
+
+    async ping() {
+      await database.query('SELECT 1');
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { newMemoryStore } from './apps';
+import { describeContract } from './contract';
+
+describeContract(newMemoryStore());

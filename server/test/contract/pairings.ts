@@ -1,0 +1,57 @@
+import { MAX_PAIRING_BYTES } from '../../../src/sync/wire';
+import { appOn } from '../apps';
+import { apiOf, claimPairing, offerPairing, statusesOf, times } from '../client';
+import { newPairingId, newSealed } from '../samples';
+
+export function describePairings(store) {
+  describe('a pairing', () => {
+    let now;
+    let id;
+    const api = apiOf(appOn(store, { clock: { now: () => now } }));
+    const pairing = newSealed();
+
+    beforeEach(async () => {
+      now = new Date('2026-03-01T09:00:00.000Z');
+      id = newPairingId();
+      await offerPairing(api, id, pairing);
+    });
+
+    it('is handed to the device that claims it', async () => {
+      expect(await claimPairing(api, id)).toMatchObject({ status: 200, body: pairing });
+    });
+
+    it('is handed out once, even to devices that race', async () => {
+      const responses = await Promise.all(times(3, () => claimPairing(api, id)));
+
+      expect(statusesOf(responses).sort()).toEqual([200, 404, 404]);
+    });
+
+    it('is not found under another ID', async () => {
+      expect((await claimPairing(api, newPairingId())).status).toBe(404);
+    });
+
+    it('can be claimed until ten minutes have passed', async () => {
+      now = new Date('2026-03-01T09:09:59.999Z');
+
+      expect((await claimPairing(api, id)).status).toBe(200);
+    });
+
+    it('is gone after ten minutes', async () => {
+      now = new Date('2026-03-01T09:10:00.000Z');
+
+      expect((await claimPairing(api, id)).status).toBe(404);
+    });
+
+    it('can be sent again after a lost answer', async () => {
+      expect((await offerPairing(api, id, pairing)).status).toBe(204);
+    });
+
+    it('gets 413 when it is over the limit', async () => {
+      expect((await offerPairing(api, id, newSealed(MAX_PAIRING_BYTES + 1))).status).toBe(413);
+    });
+
+    it('gets 400 under an ID that is short enough to guess', async () => {
+      expect((await offerPairing(api, '1234', pairing)).status).toBe(400);
+    });
+  });
+}

@@ -1,0 +1,35 @@
+import { appOn, newMemoryStore } from './apps';
+import { newBlob } from './samples';
+
+const origin = 'https://client.example';
+
+it('lets a page on another origin send a conditional PUT', async () => {
+  const response = await appOn(newMemoryStore()).inject({
+    method: 'OPTIONS',
+    url: `/blobs/${newBlob().id}`,
+    headers: {
+      origin,
+      'access-control-request-method': 'PUT',
+      'access-control-request-headers': 'authorization,content-type,if-match',
+    },
+  });
+
+  expect(response.headers).toMatchObject({
+    'access-control-allow-origin': '*',
+    'access-control-allow-methods': expect.stringContaining('PUT'),
+    'access-control-allow-headers': 'authorization,content-type,if-match',
+  });
+});
+
+it("lets that page read the API's headers, even on a 429", async () => {
+  const app = appOn(newMemoryStore(), { rateLimitPerMinute: 1 });
+  await app.inject('/blobs');
+
+  expect(await app.inject({ url: '/blobs', headers: { origin } })).toMatchObject({
+    statusCode: 429,
+    headers: {
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': 'x-cursor, x-more, retry-after',
+    },
+  });
+});

@@ -1,0 +1,84 @@
+import { appOn } from './apps';
+import { apiOf, cursorOf, sendReport, statusesOf, times, vaultOn } from './client';
+import { newBlob, newSealed, usageReport } from './samples';
+import { openTestDatabase } from './testDatabase';
+import { MAX_SPACE_BLOBS } from '../../src/sync/wire';
+import { removeExpired } from '../src/postgres/removeExpired';
+import { createPostgresStore } from '../src/postgres/store';
+
+const NOW = new Date('2026-04-01T23:30:00.000Z');
+
+const database = openTestDatabase();
+const store = createPostgresStore(database);
+const api = apiOf(appOn(store, { clock: { now: () => NOW } }));
+
+beforeEach(() => database.query('TRUNCATE spaces, blobs, pairings, diagnostics'));
+
+it('files a space under the SHA-256 of its vault ID', async () => {
+  const vault = vaultOn(api);
+
+  await vault.put(newBlob());
+
+  const rows = await database.query('SELECT key = sha256($1) AS hashed FROM spaces', [vault.id]);
+  expect(rows).toEqual([{ hashed: true }]);
+});
+
+it('keeps no blob of an erased space, even one written at that moment', async () => {
+  const vault = vaultOn(api);
+  const write = () => vault.put(newBlob());
+  await write();
+
+  await Promise.all([...times(8, write), vault.erase(), ...times(8, write)]);
+
+  expect(await database.query('SELECT id FROM blobs')).toEqual([]);
+});
+
+it('gives the last place in a space to one of several racing blobs', async () => {
+  const vault = vaultOn(api);
+  await vault.put(newBlob());
+  await database.query('UPDATE spaces SET blob_count = $1', [MAX_SPACE_BLOBS - 1]);
+
+  const responses = await Promise.all(times(4, () => vault.put(newBlob())));
+
+  expect(statusesOf(responses).sort()).toEqual([204, 507, 507, 507]);
+});
+
+it('answers 409 to earlier cursors once the epoch is replaced', async () => {
+  const vault = vaultOn(api);
+  await vault.put(newBlob());
+  const cursor = cursorOf(await vault.pull());
+
+  await database.query('UPDATE epoch SET value = gen_random_uuid()');
+
+  expect((await vault.pull(cursor)).status).toBe(409);
+});
+
+it('stores a report with its day and nothing else', async () => {
+  await sendReport(api, usageReport);
+
+  expect(await database.query('SELECT to_jsonb(diagnostics) AS row FROM diagnostics')).toEqual([
+    { row: { day: '2026-04-01', report: usageReport } },
+  ]);
+});
+
+it('removes only the pairings that have expired', async () => {
+  await store.putPairing('expired', newSealed(), NOW);
+  await store.putPairing('live', newSealed(), new Date(NOW.getTime() + 1));
+
+  await removeExpired(database, NOW);
+
+  expect(await database.query('SELECT id FROM pairings')).toEqual([{ id: 'live' }]);
+});
+
+it('removes only the reports that are over 90 days old, however many', async () => {
+  await store.addReport(usageReport, '2026-01-01');
+  await database.query(
+    `INSERT INTO diagnostics SELECT '2025-12-31', '{}' FROM generate_series(1, 12000)`,
+  );
+
+  await removeExpired(database, NOW);
+
+  expect(await database.query('SELECT day::text FROM diagnostics')).toEqual([
+    { day: '2026-01-01' },
+  ]);
+});
