@@ -1,0 +1,92 @@
+import { completeTemplate } from './completeTemplate';
+import { isFilled, type Draft, type DraftField } from './draft';
+import type { Labels } from './labels';
+import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
+import { parseDate } from '../vault/dates';
+import { toAsciiDigits } from '../vault/digits';
+import type { Category, Field, FieldKind } from '../vault/entry';
+import { ROLES, type Role } from '../vault/templates';
+
+export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role'>;
+
+const ONE_TIME_CODE_KEY = /^(?:login)?t?otp(?:auth|secret|ur[il])?$/;
+const LONGEST_DATE = 40;
+
+/** Gives an item its category, and its values their roles, kinds and labels. */
+export function arrange(
+  draft: Draft,
+  labels: Labels,
+): { category: Category; fields: FieldContent[] } {
+  const given = draft.fields.filter(hasValue);
+  const category = draft.category ?? guessCategory(given);
+  const filled = completeTemplate(given, category);
+
+  const roles = assignRoles(filled, category);
+  const fields: FieldContent[] = [];
+  roles.forEach((role, field) => fields.push(templateField(field, role, labels)));
+  for (const field of filled) {
+    if (!roles.has(field)) fields.push(customField(field, labels));
+  }
+  if (draft.note && isFilled(draft.note)) {
+    const note = { ...ROLES.note, label: labels.note, value: draft.note };
+    fields.push(category === 'note' ? { ...note, role: 'note' } : note);
+  }
+  return { category, fields };
+}
+
+/** The folder and tags stay visible, so that a search finds them. */
+export function filingFields(draft: Draft, labels: Labels): FieldContent[] {
+  return (['folder', 'tags'] as const).flatMap((name) => {
+    const value = draft[name]?.trim();
+    return value ? { label: labels[name], hidden: false, ...typedValue('text', value) } : [];
+  });
+}
+
+function hasValue(field: DraftField): boolean {
+  // Even a password made of spaces is a password.
+  return isFilled(field.value) || (field.value !== '' && isPassword(field));
+}
+
+function isPassword(field: DraftField): boolean {
+  return field.key.endsWith('password') || field.key.endsWith('passphrase');
+}
+
+function templateField(field: DraftField, role: Role, labels: Labels): FieldContent {
+  const template = ROLES[role];
+  const label = (keepsOwnLabel(field) && field.label.trim()) || labels[role];
+  const hidden = template.hidden || field.isConcealed === true;
+  const { kind, value } = typedValue(template.kind, field.value);
+  // No reminder may be set by a date that could not be read.
+  if (template.kind === 'date' && kind !== 'date') return { label, kind, value, hidden };
+  return { label, kind, value, hidden, role };
+}
+
+/** Nothing says what a field outside the template holds, so it arrives hidden. */
+function customField(field: DraftField, labels: Labels): FieldContent {
+  const name = ONE_TIME_CODE_KEY.test(field.key)
+    ? labels.oneTimeCode
+    : field.label.trim() || labels.untitled;
+  const label = field.section ? `${field.section}: ${name}` : name;
+  return { label, hidden: true, ...typedValue(customKind(field), field.value) };
+}
+
+function customKind(field: DraftField): FieldKind {
+  // Only an expiry is known to mean a month and a year by something as short as 03/27.
+  if (field.isDate && field.value.replace(/\s/g, '').length > 'MM/YY'.length) return 'date';
+  return isPassword(field) ? 'password' : 'text';
+}
+
+/** A value that does not fit the wanted kind stays text, exactly as it came. */
+function typedValue(kind: FieldKind, value: string): Pick<Field, 'kind' | 'value'> {
+  if (value.includes('\n')) return { kind: 'multiline', value };
+  if (kind === 'date') {
+    const date = value.length <= LONGEST_DATE ? parseDate(value) : null;
+    return date ? { kind, value: date } : { kind: 'text', value };
+  }
+  if (kind === 'pin' || kind === 'number') {
+    const digits = toAsciiDigits(value.trim());
+    const fits = kind === 'pin' ? /^\d+$/.test(digits) : /^[\d -]+$/.test(digits);
+    return fits ? { kind, value: digits } : { kind: 'text', value };
+  }
+  return { kind, value };
+}

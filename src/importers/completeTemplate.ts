@@ -1,0 +1,43 @@
+import { draftField, type DraftField } from './draft';
+import { isNetworkKey, isRoleKey } from './roles';
+import { parseDate } from '../vault/dates';
+import type { Category } from '../vault/entry';
+
+const NAME_PARTS = ['firstname', 'givenname', 'middlename', 'lastname', 'surname'];
+
+/** Makes the template fields that a source gives only in parts, or in another place. */
+export function completeTemplate(fields: DraftField[], category: Category): DraftField[] {
+  if (category === 'card') return withJoinedExpiry(fields);
+  if (category === 'idDocument') return withFullName(fields);
+  if (category === 'wifi') return withRouterAsNetwork(fields);
+  return fields;
+}
+
+function withJoinedExpiry(fields: DraftField[]): DraftField[] {
+  const month = fields.find((field) => /^exp(?:iry|iration)?month$/.test(field.key));
+  const year = fields.find((field) => /^exp(?:iry|iration)?year$/.test(field.key));
+  const expiry = month && year && parseDate(`${month.value}/${year.value}`);
+  if (!expiry) return fields;
+  const others = fields.filter((field) => field !== month && field !== year);
+  return [draftField('Expiry', expiry), ...others];
+}
+
+/** The parts stay too, because a full name does not show where the surname begins. */
+function withFullName(fields: DraftField[]): DraftField[] {
+  if (fields.some((field) => isRoleKey(field.key, 'fullName'))) return fields;
+  const parts = NAME_PARTS.flatMap((key) => fields.find((field) => field.key === key)?.value ?? []);
+  return parts.length === 0 ? fields : [...fields, draftField('Full name', parts.join(' '))];
+}
+
+/**
+ * A router item has the router's own name and password beside the network's. They stand in only
+ * when nothing is said of the network, so that an open network's QR code holds no admin password.
+ */
+function withRouterAsNetwork(fields: DraftField[]): DraftField[] {
+  if (fields.some((field) => isNetworkKey(field.key))) return fields;
+  return fields.map((field) => {
+    if (field.key === 'basestationname') return { ...field, key: 'routerasnetwork' };
+    if (field.key === 'basestationpassword') return { ...field, key: 'routeraspassword' };
+    return field;
+  });
+}

@@ -1,0 +1,95 @@
+import { nameKey, readableLabel } from '../draft';
+import { isRoleKey } from '../roles';
+
+/** The apps whose files need more than their column names, each with the columns that give it away. */
+const APP_COLUMNS = {
+  bitwarden: ['loginuri', 'loginusername', 'fields'],
+  dashlaneIds: ['type', 'number', 'name', 'issuedate', 'placeofissue'],
+  dashlaneLogins: ['username2', 'username3', 'category'],
+  dashlanePayments: ['type', 'accountname', 'ccnumber'],
+  dashlanePersonal: ['type', 'itemname', 'placeofbirth'],
+  keePassXc: ['group', 'title', 'username', 'password', 'url', 'notes'],
+  lastPass: ['url', 'extra', 'grouping'],
+  nordPass: ['cardholdername', 'cardnumber', 'zipcode', 'fullname'],
+  onePassword: ['otpauth', 'favorite', 'archived'],
+};
+export type App = keyof typeof APP_COLUMNS;
+
+/** What a column holds. A `setting` is the exporting app's own, and means nothing here. */
+type Use =
+  | 'title'
+  | 'note'
+  | 'folder'
+  | 'tags'
+  | 'type'
+  | 'favorite'
+  | 'changedAt'
+  | 'setting'
+  | 'fieldLines'
+  | 'fieldsJson'
+  | 'field';
+
+export interface Column {
+  key: string;
+  label: string;
+  use: Use;
+}
+
+export interface Layout {
+  app?: App;
+  columns: Column[];
+}
+
+/** Best first. */
+const TITLE_KEYS = ['itemname', 'title', 'name', 'item', 'label', 'service', 'site', 'what'];
+
+/** By a column's key, or by an app and a key where the name is too common to trust elsewhere. */
+const USES = new Map<string, Use>([
+  ['folder', 'folder'],
+  ['tags', 'tags'],
+  ['type', 'type'],
+  ['category', 'type'],
+  ['kind', 'type'],
+  ['fav', 'favorite'],
+  ['favorite', 'favorite'],
+  ['favourite', 'favorite'],
+  ['bitwarden collections', 'folder'],
+  ['bitwarden fields', 'fieldLines'],
+  ['bitwarden reprompt', 'setting'],
+  ['dashlaneIds name', 'field'],
+  ['dashlaneLogins category', 'folder'],
+  ['keePassXc created', 'setting'],
+  ['keePassXc group', 'folder'],
+  ['keePassXc icon', 'setting'],
+  ['keePassXc lastmodified', 'changedAt'],
+  ['lastPass extra', 'note'],
+  ['lastPass grouping', 'folder'],
+  ['nordPass additionalurls', 'fieldsJson'],
+  ['nordPass customfields', 'fieldsJson'],
+  ['onePassword archived', 'setting'],
+]);
+
+export function isKnownColumn(name: string): boolean {
+  const key = nameKey(name);
+  return TITLE_KEYS.includes(key) || USES.has(key) || isRoleKey(key);
+}
+
+export function layoutOf(header: string[]): Layout {
+  const keys = header.map(nameKey);
+  const apps = Object.keys(APP_COLUMNS) as App[];
+  const app = apps.find((name) => APP_COLUMNS[name].every((key) => keys.includes(key)));
+  const titleKey = TITLE_KEYS.find((key) => keys.includes(key));
+
+  function findUse(key: string): Use {
+    const use = USES.get(`${app} ${key}`) ?? USES.get(key);
+    if (use) return use;
+    if (key === titleKey) return 'title';
+    return isRoleKey(key, 'note') ? 'note' : 'field';
+  }
+
+  const columns = header.map((name) => {
+    const key = nameKey(name);
+    return { key, label: readableLabel(name.trim().replace(/\s+/g, ' ')), use: findUse(key) };
+  });
+  return { app, columns };
+}

@@ -1,0 +1,32 @@
+import type { Category } from '../../vault/entry';
+import { nameKey, type Draft, type DraftField } from '../draft';
+
+/** Types that say no more than their category does. */
+const PLAIN_TYPES: [RegExp, Category][] = [
+  [/^(?:credit|payment)?cards?$/, 'card'],
+  [/^pins?$/, 'pin'],
+  [/^wifi(?:password)?$/, 'wifi'],
+  [/^id(?:document)?s?$/, 'idDocument'],
+  [/^(?:recovery|backup)codes?$/, 'recoveryCodes'],
+  [/^(?:secure)?notes?$/, 'note'],
+  [/^(?:login|password)s?$/, 'password'],
+  [/^other$/, 'other'],
+];
+
+const NARROWER_TYPES: [RegExp, Category][] = [
+  [/^(?:debit|bank)card$/, 'card'],
+  [/^(?:wlan|router)$/, 'wifi'],
+  [/^(?:passport|(?:drivers?|driving)?licen[cs]e|idcard|socialsecurity|taxnumber)$/, 'idDocument'],
+  [/^(?:bank|bankaccount|identity)$/, 'other'],
+];
+
+/** Sets the category that a type names. A type that says more than that is also kept as a field. */
+export function applyType(draft: Draft, type: DraftField): void {
+  const key = nameKey(type.value);
+  const categoryIn = (types: [RegExp, Category][]): Category | undefined =>
+    types.find(([pattern]) => pattern.test(key))?.[1];
+
+  const plain = categoryIn(PLAIN_TYPES);
+  draft.category ??= plain ?? categoryIn(NARROWER_TYPES);
+  if (!plain || plain !== draft.category) draft.fields.push(type);
+}

@@ -1,0 +1,58 @@
+import { draftField, type Draft, type DraftField } from '../draft';
+import { applyType } from './itemTypes';
+import { fieldsIn, isNode, list, text } from '../formats/tree';
+
+const LASTPASS_TYPE = 'NoteType:';
+const LASTPASS_NOTES = '\nNotes:';
+/** LastPass gives a note the first of these addresses, and a login without one the second. */
+const LASTPASS_NO_ADDRESS = /^http:\/\/(?:sn)?$/;
+
+/** One field a line. A line without the separator continues the value above it. */
+export function fieldsInLines(lines: string, separator: string): DraftField[] {
+  const fields: DraftField[] = [];
+  let isInKey = false;
+  for (const line of lines.split('\n')) {
+    const at = isInKey ? -1 : line.indexOf(separator);
+    const above = fields[fields.length - 1];
+    if (at !== -1) fields.push(draftField(line.slice(0, at), line.slice(at + separator.length)));
+    else if (above) above.value += `\n${line}`;
+    else fields.push(draftField('', line));
+
+    // An encrypted private key has lines such as "Proc-Type: 4,ENCRYPTED".
+    if (line.includes('-----BEGIN')) isInKey = true;
+    if (line.includes('-----END')) isInKey = false;
+  }
+  return fields;
+}
+
+/** NordPass writes further addresses and the user's own fields as a JSON list in one cell. */
+export function fieldsInJson(cell: DraftField): DraftField[] {
+  try {
+    return list(JSON.parse(cell.value)).flatMap((part) => {
+      if (!isNode(part) || !('value' in part)) return fieldsIn(part, cell.label);
+      const field = draftField(text(part.label), text(part.value));
+      return { ...field, isDate: part.type === 'date', isConcealed: part.type === 'hidden' };
+    });
+  } catch {
+    return [cell];
+  }
+}
+
+/** LastPass keeps a card, passport and so on as a note of "Label:value" lines, with its type first. */
+export function unpackLastPass(row: Draft): Draft {
+  const fields = row.fields.filter(
+    ({ key, value }) => key !== 'url' || !LASTPASS_NO_ADDRESS.test(value),
+  );
+  if (!row.note?.startsWith(LASTPASS_TYPE)) return { ...row, fields };
+
+  const [lines = '', ...notes] = row.note.split(LASTPASS_NOTES);
+  const draft = { ...row, fields, note: notes.join(LASTPASS_NOTES) };
+  for (const field of fieldsInLines(lines, ':')) {
+    const isLocale = field.key === 'language' && /^[a-z]{2}-[A-Z]{2}$/.test(field.value);
+    const isEmptyDate = /^,,?$/.test(field.value);
+    const isDate = /^[A-Z][a-z]+,(?:\d*,)?\d{4}$/.test(field.value);
+    if (field.key === 'notetype') applyType(draft, { ...field, label: 'Note type' });
+    else if (!isLocale && !isEmptyDate) fields.push({ ...field, isDate });
+  }
+  return { ...draft, category: draft.category ?? 'other' };
+}

@@ -1,0 +1,63 @@
+import { cbc } from '@noble/ciphers/aes.js';
+import { clean, concatBytes, equalBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { expand } from '@noble/hashes/hkdf.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { base64 } from '@scure/base';
+
+import { KEY_BYTES } from '../../security/aes';
+import { MAX_ITERATIONS } from '../../security/passwordKey';
+import type { Crypto } from '../../services/crypto';
+import { text, type Node } from '../formats/tree';
+import { ImportError, orDamaged } from '../importError';
+
+interface Encrypted {
+  iv: Uint8Array;
+  ciphertext: Uint8Array;
+  mac: Uint8Array;
+}
+
+const ARGON2 = '1';
+/** Bitwarden's mark for AES-256-CBC with HMAC-SHA256. */
+const CIPHER_PREFIX = '2.';
+
+/** The JSON inside a password-protected export. */
+export async function decryptBitwarden(
+  file: Node,
+  crypto: Crypto,
+  password?: string,
+): Promise<Uint8Array> {
+  if (!file.passwordProtected) throw new ImportError('accountLocked');
+  if (text(file.kdfType) === ARGON2) throw new ImportError('argon2');
+  const iterations = Number(text(file.kdfIterations));
+  if (!Number.isInteger(iterations) || iterations < 1 || iterations > MAX_ITERATIONS) {
+    throw new ImportError('damaged');
+  }
+  const check = parseEncrypted(text(file.encKeyValidation_DO_NOT_EDIT));
+  const data = parseEncrypted(text(file.data));
+  if (password === undefined) throw new ImportError('needsPassword');
+
+  // Bitwarden does not normalise the password, and uses the salt's base64 text without decoding it.
+  const key = await crypto.pbkdf2(utf8ToBytes(password), utf8ToBytes(text(file.salt)), iterations);
+  const cipherKey = expand(sha256, key, utf8ToBytes('enc'), KEY_BYTES);
+  const macKey = expand(sha256, key, utf8ToBytes('mac'), KEY_BYTES);
+  try {
+    if (!isAuthentic(check, macKey)) throw new ImportError('wrongPassword');
+    if (!isAuthentic(data, macKey)) throw new ImportError('damaged');
+    return orDamaged(() => cbc(cipherKey, data.iv).decrypt(data.ciphertext));
+  } finally {
+    clean(key, cipherKey, macKey);
+  }
+}
+
+function parseEncrypted(encoded: string): Encrypted {
+  if (!encoded.startsWith(CIPHER_PREFIX)) throw new ImportError('damaged');
+  const parts = encoded.slice(CIPHER_PREFIX.length).split('|', 3);
+  const [iv, ciphertext, mac] = parts.map((part) => orDamaged(() => base64.decode(part)));
+  if (!iv || !ciphertext || !mac) throw new ImportError('damaged');
+  return { iv, ciphertext, mac };
+}
+
+function isAuthentic({ iv, ciphertext, mac }: Encrypted, macKey: Uint8Array): boolean {
+  return equalBytes(hmac(sha256, macKey, concatBytes(iv, ciphertext)), mac);
+}

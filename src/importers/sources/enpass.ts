@@ -1,0 +1,92 @@
+import type { Category } from '../../vault/entry';
+import { draftField, nameKey, type Draft, type DraftField, type Export } from '../draft';
+import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
+import { identityCategory } from '../roles';
+
+/** By template, such as "creditcard.default" or "travel.passport". */
+const CATEGORIES: [RegExp, Category][] = [
+  [/^creditcard\./, 'card'],
+  [/^(?:login|password)\./, 'password'],
+  [/^note\./, 'note'],
+  [/^travel\.(?:passport|visa)|^license\.(?!software)|socialsecurity/, 'idDocument'],
+  [/wifi|wireless|router/, 'wifi'],
+];
+
+/** Labels are in the user's language, so fields are known by their type or number where possible. */
+const TELLING_TYPE = /^(?:cc\w+|username|email|password|url|totp)$/;
+const KEYS_BY_NUMBER = new Map([
+  ['travel.passport 0', 'fullname'],
+  ['travel.passport 2', 'number'],
+  ['travel.passport 7', 'issuedon'],
+  ['travel.passport 8', 'expiry'],
+  ['travel.passport 9', 'issuingcountry'],
+  ['travel.passport 10', 'issuer'],
+  ['license.driving 0', 'fullname'],
+  ['license.driving 1', 'number'],
+  ['license.driving 5', 'expiry'],
+  ['license.driving 6', 'issuedon'],
+]);
+
+export function readEnpass(file: Node): Export {
+  const tagNames = new Map(nodes(file.folders).map((tag) => [tag.uuid, text(tag.title)]));
+  return {
+    source: 'Enpass',
+    items: nodes(file.items).map((item) => () => toDraft(item, tagNames)),
+  };
+}
+
+function toDraft(item: Node, tagNames: Map<unknown, string>): Draft {
+  const template = text(item.template_type);
+  const category = CATEGORIES.find(([pattern]) => pattern.test(template))?.[1] ?? 'other';
+  const stored = nodes(item.fields);
+  const fields = toFields(stored, template, category);
+  // A subtitle repeats a field or a note's start. Without either, it is the only copy.
+  if (stored.length === 0 && category !== 'note') {
+    fields.push(draftField('Subtitle', text(item.subtitle)));
+  }
+  return {
+    title: text(item.title),
+    category: item.category === 'identity' ? identityCategory(fields) : category,
+    fields,
+    note: text(item.note),
+    tags: list(item.folders)
+      .flatMap((id) => tagNames.get(id) ?? [])
+      .join(', '),
+    favorite: isSet(item.favorite),
+    trashed: isSet(item.trashed),
+    changedAt: fromUnixSeconds(item.updated_at),
+    leftBehind: {
+      attachment: list(item.attachments).length > 0,
+      oldVersions: stored.some(hasOldValue),
+    },
+  };
+}
+
+function toFields(stored: Node[], template: string, category: Category): DraftField[] {
+  const fields: DraftField[] = [];
+  let section = '';
+  for (const field of stored.filter(({ deleted }) => !isSet(deleted))) {
+    const type = text(field.type);
+    const label = text(field.label);
+    if (type === 'section') section = label;
+    // A router has several fields of the type "password", and only the label tells them apart.
+    const name = TELLING_TYPE.test(type) && category !== 'wifi' ? type : label;
+    fields.push({
+      key: KEYS_BY_NUMBER.get(`${template} ${text(field.uid)}`) ?? nameKey(name),
+      label,
+      value: text(field.value),
+      section,
+      isDate: type === 'date',
+      isConcealed: isSet(field.sensitive),
+    });
+  }
+  return fields;
+}
+
+function hasOldValue({ history, deleted, value }: Node): boolean {
+  return list(history).length > 0 || (isSet(deleted) && text(value) !== '');
+}
+
+function isSet(flag: unknown): boolean {
+  return flag === true || text(flag) === '1';
+}

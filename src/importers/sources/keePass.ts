@@ -1,0 +1,87 @@
+import { base64 } from '@scure/base';
+import dayjs from 'dayjs';
+
+import { draftField, isFilled, type Draft, type DraftField, type Export } from '../draft';
+import { attributesOf, everyNamed, named, textOf, type XmlElement } from '../formats/xml';
+import { ImportError } from '../importError';
+import { cutEntries, parseEntry, type EntryText } from './keePassOutline';
+
+const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
+const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
+const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
+
+export function readKeePass(xml: string): Export {
+  if (!xml.includes('<KeePassFile')) throw new ImportError('unknownFile');
+  const { outline, entries } = cutEntries(xml);
+  const recycleBin = textOf(named(outline, 'Meta'), 'RecycleBinUUID').trim();
+  const found: Required<Export> = { source: 'KeePass', items: [], skipped: [] };
+
+  function readGroup(group: XmlElement[], path: string[], isInBin: boolean): void {
+    const trashed = isInBin || (recycleBin !== '' && textOf(group, 'UUID').trim() === recycleBin);
+    const folder = path.filter(isFilled).join('/');
+    if (isFilled(textOf(group, 'Notes'))) {
+      found.skipped.push({ title: textOf(group, 'Name'), reason: 'outsideItems', whole: false });
+    }
+    for (const [index] of everyNamed(group, 'Entry')) {
+      const entry = entries[Number(index?.['#text'])];
+      if (entry) found.items.push(() => toDraft(entry, folder, trashed));
+    }
+    for (const inner of everyNamed(group, 'Group')) {
+      readGroup(inner, [...path, textOf(inner, 'Name')], trashed);
+    }
+  }
+
+  // The top group is the database itself, and not a folder.
+  for (const top of everyNamed(named(outline, 'Root'), 'Group')) readGroup(top, [], false);
+  if (found.items.length !== entries.length) throw new ImportError('damaged');
+  return found;
+}
+
+function toDraft(entryText: EntryText, folder: string, trashed: boolean): Draft {
+  const entry = parseEntry(entryText);
+  const times = named(entry, 'Times');
+  const leftBehind = {
+    attachment: named(entry, 'Binary').length > 0,
+    oldVersions: entryText.hadOldVersions,
+    passkey: false,
+  };
+  const draft: Draft = {
+    title: '',
+    fields: [],
+    folder,
+    tags: textOf(entry, 'Tags'),
+    trashed,
+    changedAt: parseTime(textOf(times, 'LastModificationTime')),
+    leftBehind,
+  };
+
+  for (const field of everyNamed(entry, 'String').map(toField)) {
+    if (field.label === 'Title' && !draft.title) draft.title = field.value;
+    else if (field.label === 'Notes' && !draft.note) draft.note = field.value;
+    else if (field.label.startsWith(PASSKEY_PREFIX)) leftBehind.passkey = true;
+    else draft.fields.push(field);
+  }
+  draft.fields.push(draftField('Override URL', textOf(entry, 'OverrideURL')));
+  if (textOf(times, 'Expires').trim().toLowerCase() === 'true') {
+    const day = dayjs(parseTime(textOf(times, 'ExpiryTime')));
+    const value = day.isValid() ? day.format('YYYY-MM-DD') : textOf(times, 'ExpiryTime');
+    draft.fields.push({ ...draftField('Expires', value), isDate: true });
+  }
+  return draft;
+}
+
+function toField(string: XmlElement[]): DraftField {
+  const attributes = attributesOf(string, 'Value');
+  // The XML from inside a database, where these values are still encrypted.
+  if (attributes.Protected === 'True') throw new ImportError('keePassDatabase');
+  const field = draftField(textOf(string, 'Key'), textOf(string, 'Value'));
+  field.isConcealed = attributes.ProtectInMemory === 'True';
+  return field;
+}
+
+/** KeePass writes ISO times. KeePassXC may write the seconds since the year 1, in base64. */
+function parseTime(time: string): number {
+  if (!EIGHT_BYTES_IN_BASE64.test(time)) return Date.parse(time);
+  const seconds = base64.decode(time).reduceRight((sum, byte) => sum * 256 + byte, 0);
+  return (seconds - SECONDS_FROM_YEAR_1_TO_1970) * 1000;
+}

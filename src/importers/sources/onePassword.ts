@@ -1,0 +1,120 @@
+import type { Category } from '../../vault/entry';
+import {
+  draftField,
+  nameKey,
+  readableLabel,
+  type Draft,
+  type DraftField,
+  type Export,
+} from '../draft';
+import {
+  fieldsIn,
+  fromUnixSeconds,
+  isNode,
+  list,
+  node,
+  nodes,
+  text,
+  type Node,
+} from '../formats/tree';
+
+const ROUTER = '109';
+const CATEGORIES = new Map<string, Category>([
+  ['001', 'password'], // Login
+  ['002', 'card'],
+  ['003', 'note'],
+  ['005', 'password'],
+  ['103', 'idDocument'], // Driver licence
+  ['104', 'idDocument'], // Outdoor licence
+  ['106', 'idDocument'], // Passport
+  ['108', 'idDocument'], // Social security number
+  [ROUTER, 'wifi'],
+]);
+
+/** A template's section is named by one short word. A section that the user added has a long ID. */
+const TEMPLATE_SECTION = /^[A-Za-z]{0,20}$/;
+
+export function readOnePassword(file: Node): Export {
+  const vaults = nodes(file.accounts).flatMap((account) => nodes(account.vaults));
+  const items = vaults.flatMap((vault) => {
+    const folder = text(node(vault.attrs).name);
+    // Early exports wrap each item in an object.
+    return nodes(vault.items).map((item) => () => toDraft(node(item.item ?? item), folder));
+  });
+  return { source: '1Password', items };
+}
+
+function toDraft(item: Node, folder: string): Draft {
+  const type = text(item.categoryUuid);
+  const overview = node(item.overview);
+  const details = node(item.details);
+  const sections = nodes(details.sections);
+  const addresses = new Set([overview.url, ...nodes(overview.urls).map(({ url }) => url)]);
+  const hasFile = sections.some(({ fields }) =>
+    nodes(fields).some(({ value }) => node(value).file),
+  );
+  return {
+    title: text(overview.title),
+    category: CATEGORIES.get(type) ?? 'other',
+    fields: [
+      ...loginFields(nodes(details.loginFields)),
+      draftField('Password', text(details.password)),
+      ...Array.from(addresses, (address) => draftField('URL', text(address))),
+      ...sections.flatMap((section) => sectionFields(section, type)),
+    ],
+    note: text(details.notesPlain),
+    folder,
+    tags: list(overview.tags).map(text).join(', '),
+    favorite: Number(text(item.favIndex)) > 0,
+    trashed: item.trashed === true || item.state === 'trashed',
+    changedAt: fromUnixSeconds(item.updatedAt),
+    leftBehind: {
+      attachment: hasFile || Boolean(details.documentAttributes ?? item.file),
+      passkey: Boolean(details.passkey),
+      oldVersions: list(details.passwordHistory).length > 0,
+    },
+  };
+}
+
+/** The inputs of a saved web form. Those that 1Password marked as the sign-in come first. */
+function loginFields(inputs: Node[]): DraftField[] {
+  const marked = inputs.filter((input) => input.designation);
+  const unmarked = inputs.filter((input) => !input.designation);
+  return [...marked, ...unmarked].map(({ designation, name, id, value, fieldType }) => ({
+    ...draftField(readableLabel(text(designation || name || id)), text(value)),
+    isConcealed: fieldType === 'P',
+  }));
+}
+
+function sectionFields({ name, title, fields }: Node, type: string): DraftField[] {
+  const section = TEMPLATE_SECTION.test(text(name)) ? '' : text(title);
+  return nodes(fields)
+    .flatMap((field) => toFields(field, type))
+    .map((field) => ({ ...field, section }));
+}
+
+function toFields(field: Node, type: string): DraftField[] {
+  // Titles are in the user's language, so a template field is known by its ID.
+  const id = text(field.id);
+  const isOfRouter = type === ROUTER && (id === 'name' || id === 'password');
+  const key = nameKey(isOfRouter ? `base station ${id}` : id);
+
+  // A value is an object whose one key names its type.
+  return Object.entries(node(field.value)).flatMap(([valueType, value]): DraftField[] => {
+    const label = text(field.title) || readableLabel(valueType);
+    if (valueType === 'file') return [];
+    if (valueType === 'date') return [{ key, label, value: dayOf(value), isDate: true }];
+    if (valueType === 'monthYear') return [{ key, label, value: text(value || ''), isDate: true }];
+    if (valueType === 'email' && isNode(value)) {
+      return [{ key, label, value: text(value.email_address) }];
+    }
+    if (typeof value === 'object') return fieldsIn(value, label);
+    return [{ key, label, value: text(value), isConcealed: valueType === 'concealed' }];
+  });
+}
+
+function dayOf(seconds: unknown): string {
+  if (typeof seconds !== 'number') return text(seconds);
+  const date = new Date(fromUnixSeconds(seconds));
+  return Number.isNaN(date.getTime()) ? text(seconds) : date.toISOString().replace(/T.*/, '');
+}

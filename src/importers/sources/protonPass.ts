@@ -1,0 +1,84 @@
+import type { Category } from '../../vault/entry';
+import { draftField, type Draft, type DraftField, type Export } from '../draft';
+import {
+  fieldsIn,
+  fromUnixSeconds,
+  isNode,
+  list,
+  node,
+  nodes,
+  text,
+  type Node,
+} from '../formats/tree';
+import { identityCategory } from '../roles';
+
+const CATEGORIES = new Map<unknown, Category>([
+  ['login', 'password'],
+  ['note', 'note'],
+  ['creditCard', 'card'],
+  ['wifi', 'wifi'],
+  ['alias', 'other'],
+  ['sshKey', 'other'],
+]);
+const TRASHED = '2';
+const WIFI_SECURITY = ['', 'WPA', 'WPA2', 'WPA3', 'WEP'];
+
+export function readProtonPass(file: Node): Export {
+  const vaults = Object.values(node(file.vaults)).map(node);
+  const items = vaults.flatMap((vault) =>
+    nodes(vault.items).map((item) => () => toDraft(item, text(vault.name))),
+  );
+  return { source: 'Proton Pass', items };
+}
+
+function toDraft(item: Node, folder: string): Draft {
+  const data = node(item.data);
+  const metadata = node(data.metadata);
+  const { itemUsername, itemEmail, urls, passkeys, security, cardType, ...content } = node(
+    data.content,
+  );
+  const fields = [
+    draftField('Username', text(itemUsername)),
+    draftField('Email', text(itemEmail)),
+    draftField('Email', text(item.aliasEmail)),
+    ...list(urls).map((url) => draftField('URL', text(url))),
+    ...Object.entries(content).flatMap(([name, value]) => contentFields(name, value)),
+    draftField('Security', WIFI_SECURITY[Number(text(security))] ?? text(security)),
+    ...extraFields(data.extraFields),
+  ];
+  return {
+    title: text(metadata.name),
+    // A custom item has no category, so its fields decide.
+    category: data.type === 'identity' ? identityCategory(fields) : CATEGORIES.get(data.type),
+    fields,
+    note: text(metadata.note),
+    folder,
+    favorite: item.pinned === true,
+    trashed: text(item.state) === TRASHED,
+    changedAt: fromUnixSeconds(item.modifyTime),
+    leftBehind: { attachment: list(item.files).length > 0, passkey: list(passkeys).length > 0 },
+  };
+}
+
+/** Lists hold the user's own fields, alone or in sections. */
+function contentFields(name: string, value: unknown): DraftField[] {
+  if (!Array.isArray(value)) return fieldsIn(value, name);
+  return value.flatMap((part) => {
+    if (isNode(part) && 'fieldName' in part) return extraFields([part]);
+    if (isNode(part) && 'sectionFields' in part) {
+      return extraFields(part.sectionFields, text(part.sectionName));
+    }
+    return fieldsIn(part, name);
+  });
+}
+
+function extraFields(fields: unknown, section?: string): DraftField[] {
+  return nodes(fields).flatMap(({ fieldName, type, data }) =>
+    fieldsIn(data).map(({ value }) => ({
+      ...draftField(text(fieldName), value),
+      section,
+      isDate: type === 'timestamp',
+      isConcealed: type === 'hidden' || type === 'totp',
+    })),
+  );
+}
