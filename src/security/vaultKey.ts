@@ -1,0 +1,45 @@
+import { decrypt, encrypt, type Sealed } from './aes';
+import type { Crypto } from '../services/crypto';
+
+/** Thrown by work that was still under way when the vault locked. It needs no message. */
+export class VaultLockedError extends Error {
+  override name = 'VaultLockedError';
+}
+
+/** The key that every entry is sealed under. Once it is zeroed, every use of it throws. */
+export class VaultKey {
+  private isZeroed = false;
+
+  constructor(
+    private readonly crypto: Crypto,
+    private readonly secret: Uint8Array,
+  ) {}
+
+  isUnlocked(): boolean {
+    return !this.isZeroed;
+  }
+
+  assertUnlocked(): void {
+    if (this.isZeroed) throw new VaultLockedError();
+  }
+
+  /** The key's own bytes, not a copy. Use them at once and keep no reference. */
+  bytes(): Uint8Array {
+    this.assertUnlocked();
+    return this.secret;
+  }
+
+  seal(plaintext: Uint8Array, associatedData: string): Sealed {
+    return encrypt(this.crypto, this.bytes(), plaintext, associatedData);
+  }
+
+  /** Null when it was altered, or sealed under another key or as something else. */
+  open(sealed: Sealed, associatedData: string): Uint8Array | null {
+    return decrypt(this.bytes(), sealed, associatedData);
+  }
+
+  zero(): void {
+    this.secret.fill(0);
+    this.isZeroed = true;
+  }
+}
