@@ -1,3 +1,5 @@
+import { toJsonBytes } from './json';
+
 /** These bind the editor and the importers. Sync and backups take whatever was once stored. */
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_LABEL_LENGTH = 40;
@@ -21,5 +23,5 @@ export function shorten(text: string, limit: number): string {
 }
 
 export function jsonByteLength(value: object): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return toJsonBytes(value).length;
 }

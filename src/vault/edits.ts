@@ -1,0 +1,19 @@
+/** A version vector: for each device, how many changes it made to one entry. */
+export type Edits = Record<string, number>;
+
+export function countEdit(edits: Edits, deviceId: string): Edits {
+  return { ...edits, [deviceId]: (edits[deviceId] ?? 0) + 1 };
+}
+
+/** True when `edits` includes every change in `others`. */
+export function covers(edits: Edits, others: Edits): boolean {
+  return Object.entries(others).every(([deviceId, count]) => (edits[deviceId] ?? 0) >= count);
+}
+
+export function joinEdits(a: Edits, b: Edits): Edits {
+  const joined = { ...a };
+  for (const [deviceId, count] of Object.entries(b)) {
+    joined[deviceId] = Math.max(count, a[deviceId] ?? 0);
+  }
+  return joined;
+}

@@ -1,0 +1,42 @@
+import type { Category, Entry } from './entry';
+import { fold } from './fold';
+import { forEachInSlices } from './slices';
+import type { VaultKey } from '../security/vaultKey';
+
+export type Filter = 'all' | 'favorites' | Category;
+
+/** Weak, so that an entry's text goes when the entry does, as on lock. */
+const searchTexts = new WeakMap<Entry, string>();
+
+/** What search looks at: the title, the labels, and the values that are not hidden. */
+function searchTextOf(entry: Entry): string {
+  let text = searchTexts.get(entry);
+  if (text === undefined) {
+    const fields = entry.fields
+      .filter((field) => field.value !== '')
+      .map((field) => (field.hidden ? field.label : `${field.label} ${field.value}`));
+    text = fold([entry.title, ...fields].join(' '));
+    searchTexts.set(entry, text);
+  }
+  return text;
+}
+
+/** Folds every entry's text ahead of time, so that the first keystroke does not have to. */
+export function prepareSearch(entries: Entry[], key: VaultKey): Promise<void> {
+  return forEachInSlices(entries, (entry) => key.isUnlocked() && searchTextOf(entry));
+}
+
+/** The entries that hold every word of the query, in any order. */
+export function search(entries: Entry[], query: string): Entry[] {
+  let found = entries;
+  for (const word of fold(query).split(/\s+/).filter(Boolean)) {
+    found = found.filter((entry) => searchTextOf(entry).includes(word));
+  }
+  return found;
+}
+
+export function applyFilter(entries: Entry[], filter: Filter): Entry[] {
+  if (filter === 'all') return entries;
+  if (filter === 'favorites') return entries.filter((entry) => entry.favorite);
+  return entries.filter((entry) => entry.category === filter);
+}
