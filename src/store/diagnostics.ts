@@ -1,0 +1,21 @@
+import type { SettingsStore } from './settingsStore';
+import type { Report, UsageEvent } from '../diagnostics/report';
+import type { Services } from '../services/services';
+
+/** Anonymous usage reports. With the setting off, nothing is sent or queued. */
+export interface Diagnostics {
+  record(event: UsageEvent): void;
+}
+
+export function createDiagnostics(
+  { api, config }: Pick<Services, 'api' | 'config'>,
+  { settings }: { settings: SettingsStore },
+): Diagnostics {
+  function record(event: Report['event']): void {
+    if (!api || !settings.getState().diagnosticsEnabled) return;
+    const body: Report = { appVersion: config.version, platform: config.platform, event };
+    api.send({ method: 'POST', path: '/diagnostics', body }).catch(() => undefined);
+  }
+
+  return { record };
+}

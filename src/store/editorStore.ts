@@ -1,0 +1,141 @@
+import type { TFunction } from 'i18next';
+
+import type { Diagnostics } from './diagnostics';
+import { createDraftStash } from './draftStash';
+import type { PresenceStore } from './presenceStore';
+import type { ReadableStore } from './readableStore';
+import { createSecretStore } from './secretStore';
+import type { SessionStore } from './sessionStore';
+import type { VaultStore } from './vaultStore';
+import { randomId } from '../security/randomId';
+import type { Services } from '../services/services';
+import {
+  draftOf,
+  withCategory,
+  withField,
+  withFieldChanged,
+  withFieldMoved,
+  withoutField,
+  type Draft,
+  type DraftField,
+  type FieldOptions,
+} from '../vault/draft';
+import { problemsOf, type DraftProblems } from '../vault/draftProblems';
+import type { Category, Entry } from '../vault/entry';
+import { entryOf, saveOver, type SaveOutcome } from '../vault/saveDraft';
+import { ROLES, type Role } from '../vault/templates';
+
+export interface EditorState {
+  draft: Draft | null;
+  /** Found when the user first tries to save, and kept up to date from then on. */
+  problems: DraftProblems | null;
+  /** True when the draft came back from before a lock. */
+  isRestored: boolean;
+}
+
+/** The entry being edited. It is set aside, sealed, whenever the user leaves the app. */
+export interface EditorStore extends ReadableStore<EditorState> {
+  startNew(category: Category): void;
+  startEditing(entry: Entry): void;
+  setTitle(title: string): void;
+  setCategory(category: Category): void;
+  addCustomField(options: FieldOptions): void;
+  addTemplateField(role: Role): void;
+  changeField(id: string, changes: Partial<DraftField>): void;
+  moveField(id: string, step: -1 | 1): void;
+  removeField(id: string): void;
+  /** A failed write rejects, and leaves both the draft and the stored entry as they were. */
+  save(): Promise<SaveOutcome | 'invalid'>;
+  discard(): Promise<void>;
+}
+
+interface Dependencies {
+  diagnostics: Diagnostics;
+  presence: PresenceStore;
+  session: SessionStore;
+  t: TFunction;
+  vault: VaultStore;
+}
+
+const CLOSED: EditorState = { draft: null, problems: null, isRestored: false };
+
+export function createEditorStore(
+  { crypto }: Pick<Services, 'crypto'>,
+  { diagnostics, presence, session, t, vault }: Dependencies,
+): EditorStore {
+  const store = createSecretStore(session, CLOSED);
+  const stash = createDraftStash();
+
+  function templateField(role: Role): DraftField {
+    return { id: randomId(crypto), label: t(`roles.${role}`), value: '', role, ...ROLES[role] };
+  }
+
+  function startNew(category: Category): void {
+    const blank: Draft = { id: randomId(crypto), title: '', category, fields: [], base: null };
+    store.setState({ ...CLOSED, draft: withCategory(blank, category, templateField) });
+  }
+
+  function edit(edited: (draft: Draft) => Draft): void {
+    const { draft, problems } = store.getState();
+    if (!draft) return;
+    const next = edited(draft);
+    store.setState({ draft: next, problems: problems && problemsOf(next) });
+  }
+
+  async function save(): Promise<SaveOutcome | 'invalid'> {
+    const { draft } = store.getState();
+    const problems = draft && problemsOf(draft);
+    store.setState({ problems });
+    if (!draft || problems) return 'invalid';
+
+    const outcome = await vault.change(async (transaction): Promise<SaveOutcome> => {
+      await stash.clear(transaction.sql);
+      const stored = await transaction.read(draft.id);
+      if (stored) return saveOver(transaction, stored.entry, draft, randomId(crypto));
+      vault.requireRoomFor(1);
+      await transaction.save(entryOf(draft, transaction.now));
+      return 'saved';
+    });
+    store.setState(CLOSED);
+    diagnostics.record({ name: 'save' });
+    return outcome;
+  }
+
+  async function discard(): Promise<void> {
+    store.setState(CLOSED);
+    // At worst the discarded draft is offered once more after the next unlock.
+    await session
+      .vault()
+      .database.write(stash.clear)
+      .catch(() => undefined);
+  }
+
+  async function setAside(): Promise<void> {
+    const { draft } = store.getState();
+    if (draft) await stash.put(session.vault(), draft);
+  }
+
+  async function restore(): Promise<void> {
+    const draft = await stash.read(session.vault()).catch(() => null);
+    if (draft && !store.getState().draft) store.setState({ draft, isRestored: true });
+  }
+
+  presence.onLeave(setAside);
+  session.onPhase('unlocked', restore);
+
+  return {
+    ...store,
+    startNew,
+    startEditing: (entry) => store.setState({ ...CLOSED, draft: draftOf(entry) }),
+    setTitle: (title) => edit((draft) => ({ ...draft, title })),
+    setCategory: (category) => edit((draft) => withCategory(draft, category, templateField)),
+    addCustomField: (options) =>
+      edit((draft) => withField(draft, { id: randomId(crypto), value: '', ...options })),
+    addTemplateField: (role) => edit((draft) => withField(draft, templateField(role))),
+    changeField: (id, changes) => edit((draft) => withFieldChanged(draft, id, changes)),
+    moveField: (id, step) => edit((draft) => withFieldMoved(draft, id, step)),
+    removeField: (id) => edit((draft) => withoutField(draft, id)),
+    save,
+    discard,
+  };
+}

@@ -1,0 +1,59 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadableStore } from './readableStore';
+import type { SettingsStore } from './settingsStore';
+import { ENGLISH, type Language } from '../i18n/languages';
+import { matchLanguage } from '../i18n/matchLanguage';
+import type { Services } from '../services/services';
+
+/** The language in use. A `tag` of null stands for the device's language. */
+export interface LanguageStore extends ReadableStore<Language> {
+  /** Applies the stored choice. It restarts the app when the layout has to change direction. */
+  apply(): Promise<void>;
+  choose(tag: string | null): Promise<void>;
+  needsRestartFor(tag: string | null): boolean;
+}
+
+export function createLanguageStore(
+  { locale, runtime }: Pick<Services, 'locale' | 'runtime'>,
+  { i18n, settings }: { i18n: I18n; settings: SettingsStore },
+): LanguageStore {
+  const store = createStore<Language>(() => ENGLISH);
+
+  function languageFor(tag: string | null): Language {
+    return matchLanguage(tag === null ? locale.preferredLanguages() : [tag]);
+  }
+
+  function needsRestartFor(tag: string | null): boolean {
+    return languageFor(tag).direction !== locale.direction();
+  }
+
+  async function apply(): Promise<void> {
+    const { language: tag, restartedForDirection } = settings.getState();
+    const language = languageFor(tag);
+    i18n.addResourceBundle(language.tag, 'translation', language.strings());
+    await i18n.changeLanguage(language.tag);
+    store.setState(language);
+
+    locale.setDirection(language.direction);
+    if (!needsRestartFor(tag)) {
+      if (restartedForDirection) await settings.record({ restartedForDirection: null });
+    } else if (restartedForDirection !== language.direction) {
+      await restartFor(language).catch(() => undefined);
+    }
+  }
+
+  /** The attempt is stored first, or a restart that did not help would repeat for ever. */
+  async function restartFor({ direction }: Language): Promise<void> {
+    await settings.update({ restartedForDirection: direction });
+    await runtime.restart();
+  }
+
+  async function choose(tag: string | null): Promise<void> {
+    await settings.update({ language: tag });
+    await apply();
+  }
+
+  return { ...store, apply, choose, needsRestartFor };
+}

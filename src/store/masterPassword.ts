@@ -1,0 +1,88 @@
+import type { Diagnostics } from './diagnostics';
+import type { Fill, SessionStore } from './sessionStore';
+import type { SettingsStore } from './settingsStore';
+import { delaySeconds, NO_LOCKOUT, secondsLeft, startLockout } from '../security/lockout';
+import type { VaultKey } from '../security/vaultKey';
+import { createVaultKeys, unwrapKey, withNewPassword } from '../security/vaultMeta';
+import type { Services } from '../services/services';
+
+/** Everything that takes the master password. Each wrong one counts towards the same delay. */
+export interface MasterPassword {
+  createVault(password: string, fill?: Fill): Promise<void>;
+  unlock(password: string): Promise<boolean>;
+  check(password: string): Promise<boolean>;
+  /** False when `current` is wrong. */
+  change(current: string, next: string): Promise<boolean>;
+  /** Locks so that biometrics alone will not open the vault. */
+  lockAndRequire(): Promise<void>;
+  /** How long until another password may be tried. */
+  secondsToWait(): number;
+}
+
+interface Dependencies {
+  diagnostics: Diagnostics;
+  session: SessionStore;
+  settings: SettingsStore;
+}
+
+export function createMasterPassword(
+  { clock, crypto }: Pick<Services, 'clock' | 'crypto'>,
+  { diagnostics, session, settings }: Dependencies,
+): MasterPassword {
+  function secondsToWait(): number {
+    const { failedAttempts } = settings.getState();
+    // A clock that was set back would stretch the wait, so the wait starts again from now instead.
+    if (secondsLeft(settings.getState(), clock.now()) > delaySeconds(failedAttempts)) {
+      void settings.record(startLockout(failedAttempts, clock.now()));
+    }
+    return secondsLeft(settings.getState(), clock.now());
+  }
+
+  async function attempt(password: string): Promise<VaultKey | null> {
+    if (secondsToWait() > 0) return null;
+    // It counts as wrong until proven right, so that killing the app does not undo an attempt.
+    await settings.record(startLockout(settings.getState().failedAttempts + 1, clock.now()));
+    const key = await unwrapKey(crypto, session.meta(), password);
+    if (key) await recordTyped();
+    return key;
+  }
+
+  function recordTyped(): Promise<void> {
+    const passwordTypedAt = clock.now().toISOString();
+    return settings.record({ ...NO_LOCKOUT, passwordRequired: false, passwordTypedAt });
+  }
+
+  async function createVault(password: string, fill?: Fill): Promise<void> {
+    await session.create(() => createVaultKeys(crypto, password, clock.now()), fill);
+    await recordTyped();
+    diagnostics.record({ name: 'createVault' });
+  }
+
+  async function unlock(password: string): Promise<boolean> {
+    const isRight = await session.unlock(() => attempt(password));
+    if (isRight) diagnostics.record({ name: 'unlock', method: 'password' });
+    return isRight;
+  }
+
+  async function check(password: string): Promise<boolean> {
+    const key = await attempt(password);
+    key?.zero();
+    return key !== null;
+  }
+
+  async function change(current: string, next: string): Promise<boolean> {
+    const { key } = session.vault();
+    if (!(await check(current))) return false;
+    const meta = await withNewPassword(crypto, { meta: session.meta(), key }, next, clock.now());
+    await session.replaceMeta(meta);
+    diagnostics.record({ name: 'changePassword' });
+    return true;
+  }
+
+  async function lockAndRequire(): Promise<void> {
+    session.lock('user');
+    await settings.record({ passwordRequired: true });
+  }
+
+  return { createVault, unlock, check, change, lockAndRequire, secondsToWait };
+}

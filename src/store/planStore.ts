@@ -1,0 +1,83 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Diagnostics } from './diagnostics';
+import type { PresenceStore } from './presenceStore';
+import type { ReadableStore } from './readableStore';
+import type { SettingsStore } from './settingsStore';
+import { StoreUnavailableError, type Entitlement, type Plan } from '../services/billing';
+import type { Services } from '../services/services';
+import { grantsPro } from '../vault/plan';
+
+export type StoreFailure = 'unavailable' | 'failed';
+export type PurchaseResult = 'succeeded' | 'cancelled' | StoreFailure;
+export type RestoreResult = 'succeeded' | 'nothingFound' | StoreFailure;
+
+export interface PlanState {
+  isPro: boolean;
+}
+
+/** The paid plan. Nothing here rejects: when the store fails, the cached entitlement stands. */
+export interface PlanStore extends ReadableStore<PlanState> {
+  /** Applies the cache at once, then asks the store. Nobody needs to wait for it. */
+  refresh(): Promise<void>;
+  offers(): Promise<Plan[] | StoreFailure>;
+  buy(productId: string): Promise<PurchaseResult>;
+  restore(): Promise<RestoreResult>;
+}
+
+interface Dependencies {
+  diagnostics: Diagnostics;
+  presence: PresenceStore;
+  settings: SettingsStore;
+}
+
+export function createPlanStore(
+  { billing, clock, network }: Pick<Services, 'billing' | 'clock' | 'network'>,
+  { diagnostics, presence, settings }: Dependencies,
+): PlanStore {
+  const store = createStore<PlanState>(() => ({ isPro: false }));
+
+  async function cache(entitlement: Entitlement | null): Promise<void> {
+    store.setState({ isPro: grantsPro(entitlement, clock.now()) });
+    await settings.record({ entitlement });
+  }
+
+  async function refresh(): Promise<void> {
+    const cached = settings.getState().entitlement;
+    store.setState({ isPro: grantsPro(cached, clock.now()) });
+    const verified = await billing.currentEntitlement().catch(() => cached);
+    // A slow answer must not undo a purchase that was made while it was on its way.
+    if (verified !== cached && settings.getState().entitlement === cached) await cache(verified);
+  }
+
+  async function purchase(productId: string): Promise<PurchaseResult> {
+    const entitlement = await presence.withSystemUi(() => billing.buy(productId));
+    if (!entitlement) return 'cancelled';
+    await cache(entitlement);
+    return 'succeeded';
+  }
+
+  async function buy(productId: string): Promise<PurchaseResult> {
+    const result = await purchase(productId).catch(failureOf);
+    if (result !== 'unavailable') diagnostics.record({ name: 'purchase', result });
+    return result;
+  }
+
+  async function restore(): Promise<RestoreResult> {
+    try {
+      await cache(await presence.withSystemUi(() => billing.restore()));
+    } catch (error) {
+      return failureOf(error);
+    }
+    return store.getState().isPro ? 'succeeded' : 'nothingFound';
+  }
+
+  presence.onReturn(refresh);
+  network.onReconnect(refresh);
+
+  return { ...store, refresh, offers: () => billing.getPlans().catch(failureOf), buy, restore };
+}
+
+function failureOf(error: unknown): StoreFailure {
+  return error instanceof StoreUnavailableError ? 'unavailable' : 'failed';
+}

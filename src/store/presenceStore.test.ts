@@ -1,0 +1,74 @@
+import { openVault } from '../../test/stores';
+
+const isLocked = (app) => app.session.getState().phase === 'locked';
+
+function stayAway({ phone }, seconds) {
+  phone.lifecycle.leave();
+  phone.clock.advance(seconds * 1000);
+  phone.lifecycle.comeBack();
+}
+
+describe.each(['ios', 'android'])('auto-lock on %s', (platform) => {
+  it.each([
+    [60, 50, false],
+    [60, 60, true],
+    [300, 290, false],
+    [300, 301, true],
+  ])('set to %i s, after %i s away, locks: %s', async (autoLockSeconds, away, locks) => {
+    const app = await openVault({ platform, settings: { autoLockSeconds } });
+
+    stayAway(app, away);
+
+    expect(isLocked(app)).toBe(locks);
+  });
+
+  it('set to immediately, locks without waiting for the return', async () => {
+    const app = await openVault({ platform, settings: { autoLockSeconds: 0 } });
+
+    app.phone.lifecycle.leave();
+
+    expect(isLocked(app)).toBe(true);
+  });
+
+  it('locks when the clock went backwards', async () => {
+    const app = await openVault({ platform });
+
+    stayAway(app, -3600);
+
+    expect(isLocked(app)).toBe(true);
+  });
+
+  it('locks before the cover comes off', async () => {
+    const app = await openVault({ platform });
+    let wasLockedOnReturn;
+    app.presence.onReturn(() => (wasLockedOnReturn = isLocked(app)));
+
+    stayAway(app, 120);
+
+    expect(wasLockedOnReturn).toBe(true);
+  });
+
+  it('lets a system prompt come and go', async () => {
+    const app = await openVault({ platform, settings: { autoLockSeconds: 0 } });
+
+    await app.presence.withSystemUi(app.phone.lifecycle.showPrompt);
+
+    expect(isLocked(app)).toBe(false);
+  });
+});
+
+it('locks on Android when a picker is left open for long', async () => {
+  const app = await openVault({ platform: 'android', settings: { autoLockSeconds: 0 } });
+
+  await app.presence.withSystemUi(async () => stayAway(app, 121));
+
+  expect(isLocked(app)).toBe(true);
+});
+
+it('locks on iOS when the user leaves while a picker is open', async () => {
+  const app = await openVault({ platform: 'ios', settings: { autoLockSeconds: 0 } });
+
+  await app.presence.withSystemUi(async () => stayAway(app, 1));
+
+  expect(isLocked(app)).toBe(true);
+});

@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+import { AUTO_LOCK_DELAYS } from '../security/autoLock';
+import { timeSchema } from '../vault/entry';
+
+export const THEMES = ['system', 'light', 'dark', 'black'] as const;
+
+const offByDefault = v.fallback(v.boolean(), false);
+const count = v.fallback(v.pipe(v.number(), v.integer(), v.minValue(0)), 0);
+const textOrNull = v.fallback(v.nullable(v.string()), null);
+const timeOrNull = v.fallback(v.nullable(timeSchema), null);
+
+const entitlementSchema = v.object({
+  isPro: v.boolean(),
+  productId: v.string(),
+  expiresAt: v.nullable(timeSchema),
+  lastVerifiedAt: timeSchema,
+});
+
+/** These belong to one vault, and go back to their defaults when it is deleted. */
+const vaultSettingsSchema = v.object({
+  deviceId: textOrNull,
+  autoLockSeconds: v.fallback(v.picklist(AUTO_LOCK_DELAYS), 60),
+  biometricEnabled: offByDefault,
+  /** The device's enrolment changed and voided the key, so biometrics are offered again. */
+  biometricVoided: offByDefault,
+  /** Biometrics are refused until the master password has been typed. */
+  passwordRequired: offByDefault,
+  passwordTypedAt: timeOrNull,
+  practicePostponedAt: timeOrNull,
+  failedAttempts: count,
+  lockedUntil: timeOrNull,
+  syncEnabled: offByDefault,
+  lastSyncAt: timeOrNull,
+  remindersEnabled: offByDefault,
+  lastExportAt: timeOrNull,
+  changesSinceExport: count,
+  /** When the wait for a backup began: the first change after one, or a dismissed reminder. */
+  backupAwaitedSince: timeOrNull,
+});
+
+const settingsSchema = v.object({
+  ...vaultSettingsSchema.entries,
+  theme: v.fallback(v.picklist(THEMES), 'system'),
+  language: textOrNull,
+  /** The direction that the app last restarted for, so that it never restarts in a loop. */
+  restartedForDirection: textOrNull,
+  diagnosticsEnabled: v.fallback(v.boolean(), true),
+  entitlement: v.fallback(v.nullable(entitlementSchema), null),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+export const DEFAULT_VAULT_SETTINGS: Partial<Settings> = v.parse(vaultSettingsSchema, {});
+
+/** A missing or bad key gets its default. Throws when the text is not a JSON object. */
+export function parseSettings(json: string): Settings {
+  return v.parse(settingsSchema, JSON.parse(json));
+}

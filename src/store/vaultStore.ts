@@ -1,0 +1,150 @@
+import type { Diagnostics } from './diagnostics';
+import type { PlanStore } from './planStore';
+import type { ReadableStore } from './readableStore';
+import { createSecretStore } from './secretStore';
+import type { SessionStore } from './sessionStore';
+import type { Services } from '../services/services';
+import type { Entry } from '../vault/entry';
+import { FREE_PLAN_ENTRIES } from '../vault/limits';
+import { loadEntries, newestFirst, type Batch } from '../vault/load';
+import { PlanLimitError } from '../vault/plan';
+import { prepareSearch } from '../vault/search';
+import { VaultTransaction } from '../vault/transaction';
+
+export interface VaultState {
+  /** The live entries, newest first. It is the whole vault only once `status` is `loaded`. */
+  entries: Entry[];
+  /** Rows that would not decrypt. They stay on disk. */
+  damagedIds: string[];
+  status: 'opening' | 'loading' | 'loaded' | 'failed';
+}
+
+/** The decrypted entries, and the one way to change them. */
+export interface VaultStore extends ReadableStore<VaultState> {
+  reload(): void;
+  /** Waits for the whole vault. Rejects if it locks first or cannot be read. */
+  whenLoaded(): Promise<Entry[]>;
+  /** Runs the work in one transaction. Screens see its result only after the commit. */
+  change<Result>(work: (transaction: VaultTransaction) => Promise<Result>): Promise<Result>;
+  /** Hears what each committed change wrote, tombstones included. */
+  onChange(listener: (written: Entry[]) => void): void;
+  /** The free plan's limit. Synced entries, conflict copies and Replace do not ask. */
+  hasRoomFor(count: number): boolean;
+  /** Throws `PlanLimitError` unless there is room. Call it inside the change that adds. */
+  requireRoomFor(count: number): void;
+  /** Changes an entry's star or ticks, and leaves its place in the list alone. */
+  mark(id: string, marked: (entry: Entry) => Entry): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+interface Dependencies {
+  diagnostics: Diagnostics;
+  plan: PlanStore;
+  session: SessionStore;
+}
+
+const EMPTY: VaultState = { entries: [], damagedIds: [], status: 'opening' };
+
+export function createVaultStore(
+  { clock }: Pick<Services, 'clock'>,
+  { diagnostics, plan, session }: Dependencies,
+): VaultStore {
+  const store = createSecretStore(session, EMPTY);
+  const listeners: ((written: Entry[]) => void)[] = [];
+  /** The loader may hold an older row of these, read before they were written. */
+  const writtenIds = new Set<string>();
+  let loading = Promise.resolve();
+
+  function reload(): void {
+    const vault = session.vault();
+    writtenIds.clear();
+    store.setState(EMPTY);
+    loading = loadEntries(vault, addBatch);
+    loading.then(
+      () => {
+        store.setState({ status: 'loaded' });
+        return prepareSearch(store.getState().entries, vault.key);
+      },
+      () => {
+        if (vault.key.isUnlocked()) store.setState({ status: 'failed' });
+      },
+    );
+  }
+
+  function addBatch(batch: Batch): void {
+    store.setState(({ entries, damagedIds }) => ({
+      entries: entries.concat(batch.entries.filter(({ id }) => !writtenIds.has(id))),
+      damagedIds: damagedIds.concat(batch.damagedIds),
+      status: 'loading',
+    }));
+  }
+
+  async function whenLoaded(): Promise<Entry[]> {
+    const { key } = session.vault();
+    await loading;
+    key.assertUnlocked();
+    return store.getState().entries;
+  }
+
+  async function change<Result>(
+    work: (transaction: VaultTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const vault = session.vault();
+    const { result, written } = await vault.database.write(async (sql) => {
+      vault.key.assertUnlocked();
+      const transaction = new VaultTransaction(sql, vault, clock.now());
+      return { result: await work(transaction), written: transaction.written };
+    });
+    if (written.size > 0 && vault.key.isUnlocked()) publish(written);
+    return result;
+  }
+
+  function publish(written: Map<string, Entry>): void {
+    const changed = [...written.values()];
+    for (const { id } of changed) writtenIds.add(id);
+    store.setState(({ entries, damagedIds }) => ({
+      entries: changed
+        .filter((entry) => !entry.deleted)
+        .concat(entries.filter(({ id }) => !written.has(id)))
+        .sort(newestFirst),
+      damagedIds: damagedIds.filter((id) => !written.has(id)),
+    }));
+    for (const listener of listeners) listener(changed);
+  }
+
+  // The first screenful is larger than the limit, so this is right even while the rest loads.
+  function hasRoomFor(count: number): boolean {
+    if (count === 0 || plan.getState().isPro) return true;
+    return store.getState().entries.length + count <= FREE_PLAN_ENTRIES;
+  }
+
+  function requireRoomFor(count: number): void {
+    if (!hasRoomFor(count)) throw new PlanLimitError();
+  }
+
+  function mark(id: string, marked: (entry: Entry) => Entry): Promise<void> {
+    return change(async (transaction) => {
+      const entry = (await transaction.read(id))?.entry;
+      if (entry && !entry.deleted) await transaction.save(marked(entry));
+    });
+  }
+
+  async function remove(id: string): Promise<void> {
+    await change((transaction) => transaction.remove(id));
+    diagnostics.record({ name: 'delete' });
+  }
+
+  session.onPhase('unlocked', reload);
+
+  return {
+    ...store,
+    reload,
+    whenLoaded,
+    change,
+    onChange: (listener) => void listeners.push(listener),
+    hasRoomFor,
+    requireRoomFor,
+    mark,
+    remove,
+  };
+}
