@@ -1,0 +1,56 @@
+import type { Network } from '../../src/services/api';
+import type { Mail, Review } from '../../src/services/support';
+import type { Runtime, Unsubscribe } from '../../src/services/system';
+import type { StandInLifecycle } from '../standIns/lifecycle';
+
+function listen<Type extends keyof WindowEventMap>(
+  type: Type,
+  listener: (event: WindowEventMap[Type]) => void,
+): Unsubscribe {
+  window.addEventListener(type, listener, { capture: true });
+  return () => window.removeEventListener(type, listener, { capture: true });
+}
+
+/** Hiding the tab counts as leaving the app. */
+export function followPageVisibility(lifecycle: StandInLifecycle): void {
+  const follow = (): void => (document.hidden ? lifecycle.leave() : lifecycle.comeBack());
+  document.addEventListener('visibilitychange', follow);
+  follow();
+}
+
+export function createRuntime(): Runtime {
+  // A phone starts again at its first screen, not at the one that was open.
+  const firstScreen = `/${location.search}`;
+  return {
+    restart: async () => location.replace(firstScreen),
+    onUncaughtError: (listener) =>
+      listen('error', (event) => {
+        // The browser also reports notices here, such as a late ResizeObserver, that nothing threw.
+        if (!event.error) return;
+        // Expo's error overlay would cover the app's crash screen. The console still has the error.
+        event.stopImmediatePropagation();
+        listener(event.error);
+      }),
+  };
+}
+
+export const network: Network = {
+  onReconnect: (listener) => listen('online', () => listener()),
+};
+
+export const mail: Mail = {
+  async compose({ to, subject, body }) {
+    window.open(
+      `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`,
+    );
+    return true;
+  },
+};
+
+/** The preview's store pages are only examples, so it names the page and goes nowhere. */
+export const review: Review = {
+  async request(storePage) {
+    window.alert(`A phone opens ${storePage ?? 'its rating prompt'} here.`);
+    return true;
+  },
+};

@@ -1,0 +1,88 @@
+import Constants from 'expo-constants';
+
+import { createFakeBilling } from './fakeBilling';
+import { clipboard } from './preview/clipboard';
+import { files, printer } from './preview/files';
+import { createRuntime, followPageVisibility, mail, network, review } from './preview/page';
+import { TypedViewfinder } from './preview/TypedViewfinder';
+import { webCrypto } from './preview/webCrypto';
+import { createDevApi, type DevSetup } from './setup';
+import { createBiometrics } from './standIns/biometrics';
+import { createClock } from './standIns/clock';
+import { createLifecycle } from './standIns/lifecycle';
+import { createLocale } from './standIns/locale';
+import { createNotifications } from './standIns/notifications';
+import { createPermission } from './standIns/permission';
+import { storedSlot } from './storedSlot';
+import { version } from '../package.json';
+import { databaseFile } from '../src/services/device/databaseFile';
+import { preferences } from '../src/services/device/preferences';
+import type { Services } from '../src/services/services';
+
+const PLATFORM = 'ios';
+/** Long enough for the page before a reload to let go. */
+const CLAIM_MILLISECONDS = 3000;
+
+/** expo-sqlite's files can be open in only one tab, so this tab holds a lock until it closes. */
+function claimTheVault(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('vault', { signal: AbortSignal.timeout(CLAIM_MILLISECONDS) }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() => reject(new Error('The preview is open in another tab. Close it, then reload.')));
+  });
+}
+
+/** The browser plays an iPhone: real storage and requests, and stand-ins for what it lacks. */
+export async function createSetup(): Promise<DevSetup> {
+  if (!window.isSecureContext) {
+    throw new Error('Open the preview at localhost. Elsewhere the browser withholds Web Crypto.');
+  }
+  await claimTheVault();
+
+  const clock = createClock(await storedSlot('clockOffset'));
+  const lifecycle = createLifecycle(PLATFORM);
+  const { biometrics, keychain } = createBiometrics(
+    PLATFORM,
+    lifecycle,
+    await storedSlot('keychain'),
+  );
+  const billing = createFakeBilling({ clock, purchase: await storedSlot('purchase') });
+  const locale = createLocale(navigator.languages, await storedSlot('direction'));
+  const { feedbackAddress, appStorePage } = Constants.expoConfig?.extra ?? {};
+
+  followPageVisibility(lifecycle);
+  document.dir = locale.direction();
+
+  const services: Services = {
+    api: createDevApi(location.hostname),
+    billing,
+    biometrics,
+    clipboard,
+    clock,
+    config: { version, platform: PLATFORM, feedbackAddress, storePage: appStorePage },
+    crypto: webCrypto,
+    databaseFile,
+    files,
+    haptics: { tick() {} },
+    keychain,
+    lifecycle,
+    locale,
+    mail,
+    network,
+    notifications: createNotifications(lifecycle),
+    preferences,
+    printer,
+    review,
+    runtime: createRuntime(),
+    scanner: {
+      requestPermission: createPermission(lifecycle).request,
+      Viewfinder: TypedViewfinder,
+    },
+    screenGuard: { async protect() {} },
+  };
+  const showsControls = new URLSearchParams(location.search).get('controls') !== 'off';
+  return { services, billing, system: { biometrics, clock, lifecycle }, showsControls };
+}
