@@ -64,7 +64,9 @@ test('can roll back on a full disk', async () => {
   expect(await notesOn(phone)).toEqual([{ body: 'first' }]);
 });
 
-test('refuses to remove a file that is open', async () => {
-  const { phone } = await phoneWithNotes();
+test('refuses to remove the file while any connection is open', async () => {
+  const { phone, sql } = await phoneWithNotes();
+  await phone.services.databaseFile.open();
+  await sql.close();
   await expect(phone.services.databaseFile.remove()).rejects.toThrow('open');
 });

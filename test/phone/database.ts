@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
-import type { DatabaseFile, Sql, SqlValue } from '../../src/services/storage';
+import type { DatabaseFile, Sql, SqlConnection, SqlValue } from '../../src/services/storage';
 
 /** Its own `exec`, `run` and `all` reach the file behind the app's back, past any fault. */
 export interface TestDatabase extends DatabaseFile, Sql {
@@ -47,9 +47,10 @@ function sqlOn(sqlite: Database): Sql {
 
 export function createDatabase(): TestDatabase {
   let file: Uint8Array | null = null;
+  // sql.js cannot open a file twice, so the app's connections share this one.
   let opened: Database | null = null;
+  const connections = new Set<SqlConnection>();
 
-  /** As in expo-sqlite, opening a file that is already open gives the same connection. */
   async function connect(): Promise<Database> {
     const sqlJs = await loadSqlite();
     opened ??= new sqlJs.Database(file);
@@ -63,6 +64,7 @@ export function createDatabase(): TestDatabase {
     file = opened.export();
     opened.close();
     opened = null;
+    connections.clear();
   }
 
   async function withSql<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
@@ -74,14 +76,15 @@ export function createDatabase(): TestDatabase {
     failToOpen: false,
     async open() {
       if (database.failToOpen) throw new Error('unable to open database file');
-      const sqlite = await connect();
-      return {
-        ...sqlOn(sqlite),
+      const connection: SqlConnection = {
+        ...sqlOn(await connect()),
         async close() {
-          if (opened !== sqlite) throw new Error('The connection is already closed.');
-          dropConnection();
+          if (!connections.delete(connection)) throw new Error('The connection is already closed.');
+          if (connections.size === 0) dropConnection();
         },
       };
+      connections.add(connection);
+      return connection;
     },
     async remove() {
       if (opened) throw new Error('The database is open.');
