@@ -1,6 +1,6 @@
-import axios from 'axios';
+import { create } from 'axios';
 
-import type { Api, ApiResponse } from '../api';
+import type { Api, ApiRequest, ApiResponse } from '../api';
 
 const DEADLINE_MILLISECONDS = 10_000;
 
@@ -9,36 +9,41 @@ function fetchWithoutCookies(input: URL | RequestInfo, options?: RequestInit): P
   return fetch(input, { ...options, credentials: 'omit' });
 }
 
+async function exchange(baseUrl: string, request: ApiRequest): Promise<ApiResponse> {
+  const client = create({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    // The default adapter, XMLHttpRequest, follows every redirect. This one can refuse them, and
+    // its timeout aborts the whole exchange.
+    adapter: 'fetch',
+    env: { fetch: fetchWithoutCookies },
+    maxRedirects: 0,
+    timeout: DEADLINE_MILLISECONDS,
+    headers: { 'Cache-Control': 'no-store' },
+    validateStatus: () => true,
+  });
+  const { status, headers, data } = await client.request<unknown>({
+    method: request.method,
+    url: request.path,
+    params: request.query,
+    headers: request.headers,
+    data: request.body,
+    signal: request.signal,
+  });
+  return { status, headers: { ...headers } as ApiResponse['headers'], body: data };
+}
+
 export function createApi(baseUrl: string): Api {
   return {
-    async send({ method, path, query, headers, body, signal }) {
-      try {
-        const response = await axios.request<unknown>({
-          // The default adapter, XMLHttpRequest, follows every redirect, and on iOS its timeout
-          // restarts with each byte. This one aborts the whole exchange at the deadline.
-          adapter: 'fetch',
-          env: { fetch: fetchWithoutCookies },
-          timeout: DEADLINE_MILLISECONDS,
-          maxRedirects: 0,
-          validateStatus: () => true,
-          baseURL: baseUrl,
-          allowAbsoluteUrls: false,
-          method,
-          url: path,
-          params: query,
-          headers: { ...headers, 'Cache-Control': 'no-store' },
-          data: body,
-          signal,
-        });
-        return {
-          status: response.status,
-          headers: { ...response.headers } as ApiResponse['headers'],
-          body: response.data,
-        };
-      } catch {
+    send: (request) =>
+      new Promise((resolve, reject) => {
         // axios's own error holds the whole request, and with it the vault ID.
-        throw new Error('The API did not answer.');
-      }
-    },
+        const giveUp = (): void => reject(new Error('The API did not answer.'));
+        // On Android, Expo's fetch waits for ever for a body that was cut off, even once aborted.
+        const deadline = setTimeout(giveUp, DEADLINE_MILLISECONDS);
+        exchange(baseUrl, request)
+          .then(resolve, giveUp)
+          .finally(() => clearTimeout(deadline));
+      }),
   };
 }

@@ -1,0 +1,53 @@
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { type Platform, runExpo } from './expo';
+
+const DEVELOPMENT_FOLDERS = ['/bench/', '/dev/', '/server/', '/test/'];
+/** React Native ships no Hermes compiler for Arm Linux. */
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
+interface ExportedFiles {
+  bundle: string;
+  assets: { path: string }[];
+}
+
+/** Takes paths as a source map has them: from the project's root, with a leading slash. */
+export function developmentFiles(sources: string[]): string[] {
+  return sources.filter((path) => DEVELOPMENT_FOLDERS.some((folder) => path.startsWith(folder)));
+}
+
+function readJson<Content>(folder: string, file: string): Content {
+  return JSON.parse(readFileSync(join(folder, file), 'utf8'));
+}
+
+function exportRelease(platform: Platform, folder: string): ExportedFiles {
+  const options = ['--platform', platform, '--output-dir', folder, '--source-maps'];
+  runExpo('expo', 'export', ...options, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']));
+  type Metadata = { fileMetadata: Record<Platform, ExportedFiles> };
+  return readJson<Metadata>(folder, 'metadata.json').fileMetadata[platform];
+}
+
+function megabytes(folder: string, files: string[]): string {
+  const bytes = files.reduce((sum, file) => sum + statSync(join(folder, file)).size, 0);
+  return `${(bytes / 1e6).toFixed(2)} MB`;
+}
+
+/** Exports the release, prints its size and returns what is wrong with it. */
+export function checkBundle(platform: Platform): string[] {
+  const folder = mkdtempSync(join(tmpdir(), 'innerpocket-export-'));
+  try {
+    const { bundle, assets } = exportRelease(platform, folder);
+    const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+    const assetSize = megabytes(folder, [...new Set(assets.map(({ path }) => path))]);
+    console.log(`${platform}: ${megabytes(folder, [bundle])} of ${format}, ${assetSize} of assets`);
+
+    const { sources } = readJson<{ sources: string[] }>(folder, `${bundle}.map`);
+    // Were the paths ever written another way, no development file would be recognised.
+    if (!sources.includes('/index.ts')) return [`The ${platform} source map lacks /index.ts.`];
+    return developmentFiles(sources).map((path) => `The ${platform} bundle holds ${path}.`);
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,55 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { StoreUnavailableError } from '../billing';
+import { createDeviceServices } from './deviceServices';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
+// These cannot load without their native halves.
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-sqlite', () => ({}));
+jest.mock('react-native-quick-crypto', () => ({}));
+
+function builtWith(extra) {
+  Constants.expoConfig = { version: '1.2.3', extra };
+  return createDeviceServices();
+}
+
+test('has an API when the address is HTTPS', () => {
+  expect(builtWith({ apiUrl: 'https://sync.example' }).api).not.toBeNull();
+});
+
+test.each(['http://sync.example', 'sync.example', '', undefined])(
+  'has no API when the address is %p',
+  (apiUrl) => {
+    expect(builtWith({ apiUrl }).api).toBeNull();
+  },
+);
+
+test("reads the version, the feedback address and this platform's store page", () => {
+  const { config } = builtWith({
+    feedbackAddress: 'hello@maker.example',
+    appStorePage: 'https://ios.example',
+    playStorePage: 'https://android.example',
+  });
+  expect(config).toEqual({
+    version: '1.2.3',
+    platform: Platform.OS,
+    feedbackAddress: 'hello@maker.example',
+    storePage: `https://${Platform.OS}.example`,
+  });
+});
+
+test('takes a blank setting for a missing one', () => {
+  const { config } = builtWith({ feedbackAddress: ' ' });
+  expect(config).toMatchObject({ feedbackAddress: null, storePage: null });
+});
+
+test.each(['getPlans', 'buy', 'restore', 'currentEntitlement'])(
+  'answers %s with an unavailable store',
+  async (method) => {
+    await expect(builtWith({}).billing[method]()).rejects.toThrow(StoreUnavailableError);
+  },
+);

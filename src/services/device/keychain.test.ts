@@ -1,0 +1,45 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import { keychain } from './keychain';
+
+jest.mock('expo-secure-store', () => ({
+  ...jest.createMockFromModule('expo-secure-store'),
+  WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: 'this device only',
+}));
+
+beforeEach(() => {
+  const items = new Map();
+  const place = (key, { keychainService }) => `${keychainService}/${key}`;
+  getItemAsync.mockImplementation(async (key, options) => items.get(place(key, options)) ?? null);
+  deleteItemAsync.mockImplementation(async (key, options) => items.delete(place(key, options)));
+  setItemAsync.mockImplementation(async (key, value, options) => {
+    if (items.has(place(key, options))) throw new Error('An overwrite would prompt on iOS.');
+    items.set(place(key, options), value);
+  });
+});
+
+test('keeps the secret behind biometrics, on this device only', async () => {
+  await keychain.write('key', 'Turn on');
+  expect(setItemAsync.mock.lastCall[2]).toMatchObject({
+    requireAuthentication: true,
+    keychainAccessible: 'this device only',
+    authenticationPrompt: 'Turn on',
+  });
+});
+
+test('replaces a secret without overwriting it', async () => {
+  await keychain.write('old key', 'Turn on');
+  await keychain.write('new key', 'Turn on');
+  expect(await keychain.read('Unlock')).toBe('new key');
+});
+
+test('reads null once the secret is removed', async () => {
+  await keychain.write('key', 'Turn on');
+  await keychain.remove();
+  expect(await keychain.read('Unlock')).toBeNull();
+});
+
+test('does not take a cancelled prompt for a missing secret', async () => {
+  getItemAsync.mockRejectedValue(new Error('User canceled the operation.'));
+  await expect(keychain.read('Unlock')).rejects.toThrow('canceled');
+});
