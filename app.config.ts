@@ -27,12 +27,19 @@ function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
-/** expo-notifications brings Firebase along on Android. */
-function withFirebaseOff(config: ExpoConfig): ExpoConfig {
+/**
+ * On Android, expo-notifications brings Firebase along, and expo-camera brings ML Kit. ML Kit has
+ * no switch for its usage reports, but Google's uploader drops them without this service.
+ */
+function withoutGoogleReports(config: ExpoConfig): ExpoConfig {
+  const service = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
   return withAndroidManifest(config, (manifest) => {
     const { getMainApplicationOrThrow, addMetaDataItemToMainApplication } = AndroidConfig.Manifest;
     const application = getMainApplicationOrThrow(manifest.modResults);
     addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
+    const others = application.service?.filter(({ $ }) => $['android:name'] !== service) ?? [];
+    const removal = { 'android:name': service, 'tools:node': 'remove' };
+    application.service = [...others, { $: removal }];
     return manifest;
   });
 }
@@ -61,11 +68,13 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_BLUE,
     },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -73,6 +82,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: languages }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
     ['expo-router', { sitemap: false }],
+    // Its backup rules also keep the database out of Android's phone-to-phone transfer.
     'expo-secure-store',
     [
       'expo-splash-screen',
@@ -83,6 +93,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0B0F14' },
       },
     ],
+    'react-native-quick-crypto',
   ],
   extra: {
     apiUrl: process.env.INNERPOCKET_API_URL,
@@ -92,4 +103,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withFirebaseOff(withoutPushEntitlement(config));
+export default withoutGoogleReports(withoutPushEntitlement(config));
