@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -14,7 +14,7 @@ interface ExportedFiles {
 }
 
 /** Takes paths as a source map has them: from the project's root, with a leading slash. */
-export function developmentFiles(sources: string[]): string[] {
+function developmentFiles(sources: string[]): string[] {
   return sources.filter((path) => DEVELOPMENT_FOLDERS.some((folder) => path.startsWith(folder)));
 }
 
@@ -37,6 +37,7 @@ function megabytes(folder: string, files: string[]): string {
 /** Exports the release, prints its size and returns what is wrong with it. */
 export function checkBundle(platform: Platform): string[] {
   const folder = mkdtempSync(join(tmpdir(), 'innerpocket-export-'));
+  const hadExpoFolder = existsSync('.expo');
   try {
     const { bundle, assets } = exportRelease(platform, folder);
     const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
@@ -49,5 +50,7 @@ export function checkBundle(platform: Platform): string[] {
     return developmentFiles(sources).map((path) => `The ${platform} bundle holds ${path}.`);
   } finally {
     rmSync(folder, { recursive: true, force: true });
+    // An export always writes its log there.
+    if (!hadExpoFolder) rmSync('.expo', { recursive: true, force: true });
   }
 }

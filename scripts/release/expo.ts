@@ -4,7 +4,10 @@ export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 /** Runs one of Expo's tools offline and returns what it printed. Throws when it fails. */
-export function runExpo(tool: 'expo' | 'expo-modules-autolinking', ...parameters: string[]): string {
+export function runExpo(
+  tool: 'expo' | 'expo-modules-autolinking',
+  ...parameters: string[]
+): string {
   return execFileSync('npx', ['--no', '--', tool, ...parameters], {
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
-import english from '../../src/i18n/locales/en.json';
 import { runExpo } from './expo';
+import english from '../../src/i18n/locales/en.json';
 
 const PERMISSION_TEXTS = {
   NSFaceIDUsageDescription: english.permissions.faceId,
