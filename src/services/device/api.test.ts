@@ -80,10 +80,10 @@ test('asks that the answer is not cached', async () => {
   expect(received[0].headers['cache-control']).toBe('no-store');
 });
 
-test('leaves cookies out', async () => {
+test('tells fetch itself to leave out redirects and cookies', async () => {
   const { api } = await serve();
   await api.send(PULL);
-  expect(fetch.mock.lastCall[1].credentials).toBe('omit');
+  expect(fetch.mock.lastCall[1]).toMatchObject({ redirect: 'manual', credentials: 'omit' });
 });
 
 test('gives up on an answer that is still arriving after ten seconds', async () => {

@@ -4,20 +4,21 @@ import type { Api, ApiRequest, ApiResponse } from '../api';
 
 const DEADLINE_MILLISECONDS = 10_000;
 
-/** A cookie from a proxy would tie anonymous diagnostics to a vault. */
-function fetchWithoutCookies(input: URL | RequestInfo, options?: RequestInit): Promise<Response> {
-  return fetch(input, { ...options, credentials: 'omit' });
+/**
+ * A redirect could carry the vault ID elsewhere, and a cookie would tie diagnostics to a vault.
+ * axios has options for both, but React Native's `Request` loses them on the way.
+ */
+function guardedFetch(input: URL | RequestInfo, options?: RequestInit): Promise<Response> {
+  return fetch(input, { ...options, redirect: 'manual', credentials: 'omit' });
 }
 
 async function exchange(baseUrl: string, request: ApiRequest): Promise<ApiResponse> {
   const client = create({
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
-    // The default adapter, XMLHttpRequest, follows every redirect. This one can refuse them, and
-    // its timeout aborts the whole exchange.
+    // The default adapter, XMLHttpRequest, follows every redirect.
     adapter: 'fetch',
-    env: { fetch: fetchWithoutCookies },
-    maxRedirects: 0,
+    env: { fetch: guardedFetch },
     timeout: DEADLINE_MILLISECONDS,
     headers: { 'Cache-Control': 'no-store' },
     validateStatus: () => true,
