@@ -43,7 +43,10 @@ export function expiryOf(entry: Entry, now: Date): Expiry | null {
 
 /** The coming mornings on which a status changes, soonest first. */
 export function reminderTimes(entries: readonly Entry[], now: Date): ReminderTime[] {
-  const coming = entries.flatMap(remindersOf).filter(({ at }) => at > now);
+  // This runs after every change, so a date that many cards share is worked out once.
+  const live = entries.filter((entry) => !entry.deleted);
+  const byDate = new Map(live.map((entry) => [`${entry.category} ${expiryText(entry)}`, entry]));
+  const coming = [...byDate.values()].flatMap(remindersOf).filter(({ at }) => at > now);
   const distinct = new Map(
     coming.map((time) => [`${time.at.getTime()} ${time.category} ${time.status}`, time]),
   );
@@ -65,11 +68,15 @@ function remindersOf(entry: Entry): ReminderTime[] {
 function timelineOf(entry: Entry): Timeline | null {
   const { category } = entry;
   if (entry.deleted || (category !== 'card' && category !== 'idDocument')) return null;
-  const date = parseDate(fieldWithRole(entry, 'expiry')?.value ?? '');
+  const date = parseDate(expiryText(entry));
   if (date === null) return null;
 
   // Unlike `new Date`, dayjs reads a bare date as local time.
   const unit = date.length === 'YYYY-MM'.length ? 'month' : 'day';
   const expired = dayjs(date).add(1, unit);
   return { category, date, soon: expired.subtract(WARNING_MONTHS[category], 'month'), expired };
+}
+
+function expiryText(entry: Entry): string {
+  return fieldWithRole(entry, 'expiry')?.value ?? '';
 }
