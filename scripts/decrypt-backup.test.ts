@@ -4,11 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { MAX_FILE_BYTES, writeBackup } from '../src/backup/backupFile';
+import { pinEntry } from '../test/entries';
 import { nodeCrypto } from '../test/phone/crypto';
-import { SAMPLE_TIME, sampleEntry } from '../test/sampleEntry';
 
 const PASSWORD = ' pão com café ';
-const CONTENTS = { entries: [sampleEntry({ title: 'Łódź بطاقة 🔑' })], exportedAt: SAMPLE_TIME };
+const CONTENTS = {
+  entries: [pinEntry('Łódź بطاقة 🔑', '0042')],
+  exportedAt: '2027-01-07T12:00:00.000Z',
+};
 
 const folder = mkdtempSync(join(tmpdir(), 'decrypt-backup-'));
 const path = join(folder, 'backup.json');

@@ -10,16 +10,16 @@ import {
   writeBackup,
 } from './backupFile';
 import { anyEntries, anyText, anyTime, mutationsOf } from '../../test/arbitraries';
+import { makeEntry, pinEntry } from '../../test/entries';
 import { quickCrypto } from '../../test/phone/crypto';
 import { propertyRuns } from '../../test/propertyRuns';
-import { SAMPLE_TIME, sampleEntry } from '../../test/sampleEntry';
 import { encrypt } from '../security/aes';
 import { freshKdfParameters, withPasswordKey } from '../security/passwordKey';
 
 const PASSWORD = 'pão com café';
-const ENTRY = sampleEntry();
+const ENTRY = pinEntry('Bike lock', '0042');
 const [FIELD] = ENTRY.fields;
-const CONTENTS = { entries: [ENTRY], exportedAt: SAMPLE_TIME };
+const CONTENTS = { entries: [ENTRY], exportedAt: '2027-01-07T12:00:00.000Z' };
 
 const zeros = (length) => Buffer.alloc(length).toString('base64');
 const write = (entries = [ENTRY]) => writeBackup(quickCrypto, { ...CONTENTS, entries }, PASSWORD);
@@ -59,9 +59,7 @@ describe('writing', () => {
   });
 
   it('leaves deleted entries out', async () => {
-    expect(await write([ENTRY, sampleEntry({ deleted: true })])).toHaveLength(
-      (await write()).length,
-    );
+    expect(await write([ENTRY, makeEntry({ deleted: true })])).toHaveLength((await write()).length);
   });
 
   it('refuses entries that could not be read back', async () => {
@@ -97,7 +95,7 @@ describe('reading', () => {
   });
 
   it('passes over a deleted entry that another writer left in', async () => {
-    const entries = [ENTRY, sampleEntry({ deleted: true })];
+    const entries = [ENTRY, makeEntry({ deleted: true })];
     expect(await openAround(JSON.stringify({ ...CONTENTS, entries }))).toEqual(CONTENTS);
   });
 });
@@ -173,7 +171,7 @@ describe('bad input', () => {
 });
 
 describe('limits', () => {
-  const entryOf = (bytes) => sampleEntry({ title: 'ż'.repeat(bytes / 2) });
+  const entryOf = (bytes) => makeEntry({ title: 'ż'.repeat(bytes / 2) });
   const ROOM = (MAX_FILE_BYTES * 3) / 4;
 
   it('takes 10,000,000 iterations', async () => {

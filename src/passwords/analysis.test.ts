@@ -1,15 +1,15 @@
 import { analyse, sortFindings } from './analysis';
-import { SAMPLE_TIME, sampleEntry, sampleField } from '../../test/sampleEntry';
+import { makeEntry, roleField } from '../../test/entries';
 
-const NOW = new Date(SAMPLE_TIME);
+const NOW = new Date('2027-01-07T12:00:00.000Z');
 const STRONG = 'v7#Kq2!mZx9$Lp4&';
 const NOTHING = { checked: 0, weak: [], reused: [], old: [] };
 
 function login(title, value, field = {}) {
-  return sampleEntry({
+  return makeEntry({
     title,
     category: 'password',
-    fields: [sampleField({ label: 'Password', kind: 'password', value, ...field })],
+    fields: [roleField('password', value, { valueChangedAt: NOW.toISOString(), ...field })],
   });
 }
 
@@ -39,7 +39,7 @@ it('says where a finding is', () => {
       category: 'password',
       bits: 4 * Math.log2(26),
       isCommon: false,
-      valueChangedAt: SAMPLE_TIME,
+      valueChangedAt: NOW.toISOString(),
     },
   ]);
 });
@@ -77,8 +77,8 @@ it('groups the fields that share a value', () => {
 });
 
 it('finds a value reused within one entry', () => {
-  const fields = [STRONG, STRONG].map((value) => sampleField({ kind: 'password', value }));
-  expect(analyse([sampleEntry({ fields })], NOW).reused).toHaveLength(2);
+  const fields = [STRONG, STRONG].map((value) => roleField('password', value));
+  expect(analyse([makeEntry({ fields })], NOW).reused).toHaveLength(2);
 });
 
 it('takes only identical values as reused', () => {

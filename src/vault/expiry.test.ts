@@ -1,11 +1,11 @@
 import { expiryOf, reminderTimes } from './expiry';
-import { sampleEntry, sampleField } from '../../test/sampleEntry';
+import { makeEntry, makeField, roleField } from '../../test/entries';
 
 // A time written without a zone is local, so these tests hold wherever they run.
 const NOW = new Date('2027-01-07T12:00');
 
 function expiring(category, value) {
-  return sampleEntry({ category, fields: [sampleField({ role: 'expiry', kind: 'date', value })] });
+  return makeEntry({ category, fields: [roleField('expiry', value)] });
 }
 
 it.each([
@@ -40,7 +40,7 @@ describe.each([
   ['a deleted card', { ...expiring('card', '2028-01'), deleted: true }],
   [
     'a date without the expiry role',
-    sampleEntry({ category: 'card', fields: [sampleField({ kind: 'date', value: '2028-01' })] }),
+    makeEntry({ category: 'card', fields: [makeField({ kind: 'date', value: '2028-01' })] }),
   ],
 ])('%s', (_name, entry) => {
   it('has no status', () => {

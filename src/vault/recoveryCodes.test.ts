@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { remainingCodes, splitCodes, withCodeUsed } from './recoveryCodes';
 import { anyText } from '../../test/arbitraries';
+import { makeField } from '../../test/entries';
 import { propertyRuns } from '../../test/propertyRuns';
-import { sampleField } from '../../test/sampleEntry';
 
 const numbered = (codes) => codes.map((code, index) => `${index + 1}. ${code}`);
 const lines = (prefix) => (codes) =>
@@ -170,7 +170,7 @@ it('answers any text with codes that are in it', () => {
 });
 
 describe('ticking', () => {
-  const field = sampleField({ value: '1. 004256\n2. 905133\n3. 612088', usedCodes: ['905133'] });
+  const field = makeField({ value: '1. 004256\n2. 905133\n3. 612088', usedCodes: ['905133'] });
 
   it('leaves the unticked codes in order', () => {
     expect(remainingCodes(field)).toEqual(['004256', '612088']);

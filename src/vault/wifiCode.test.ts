@@ -2,16 +2,13 @@ import jsQR from 'jsqr';
 import { encode } from 'uqr';
 
 import { wifiCodeOf } from './wifiCode';
-import { sampleEntry, sampleField } from '../../test/sampleEntry';
+import { makeEntry, roleField } from '../../test/entries';
 
 const PIXELS_PER_MODULE = 4;
 
 function network(name, password) {
-  const fields = [
-    sampleField({ role: 'wifiName', value: name }),
-    sampleField({ role: 'wifiPassword', value: password }),
-  ];
-  return sampleEntry({ category: 'wifi', fields });
+  const fields = [roleField('wifiName', name), roleField('wifiPassword', password)];
+  return makeEntry({ category: 'wifi', fields });
 }
 
 function drawAndScan(text) {
