@@ -5,6 +5,8 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { MARK } from './markShapes';
 import { useTheme } from '../../contexts/ThemeContext';
 
+const DISC_MARGIN = 5;
+
 interface MarkProps {
   size: number;
   /** A disc, where the default is a rounded square like the app's icon. */
@@ -13,14 +15,19 @@ interface MarkProps {
 
 export function Mark({ size, round }: MarkProps): ReactNode {
   const { primary, onPrimary } = useTheme().colors;
+  // A disc has no corners, so it must be larger to give the pocket the same room.
+  const margin = round ? DISC_MARGIN : 0;
+  const side = MARK.size + 2 * margin;
 
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={`0 0 ${MARK.size} ${MARK.size}`}>
+      <Svg width={size} height={size} viewBox={`${-margin} ${-margin} ${side} ${side}`}>
         <Rect
-          width={MARK.size}
-          height={MARK.size}
-          rx={round ? MARK.size / 2 : MARK.cornerRadius}
+          x={-margin}
+          y={-margin}
+          width={side}
+          height={side}
+          rx={round ? side / 2 : MARK.cornerRadius}
           fill={primary}
         />
         <Path d={MARK.pocket} fill={onPrimary} />

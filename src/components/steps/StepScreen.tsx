@@ -42,7 +42,7 @@ export function StepScreen({
   return (
     <Page>
       <PageBody key={step} footer={footer}>
-        <Row gap="md">
+        <Row gap="xs" style={onBack && styles.withBack}>
           {onBack && <BackButton onPress={onBack} />}
           <Column grow>
             <BrandRow />
@@ -69,6 +69,8 @@ export function StepScreen({
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
+  // Puts the chevron itself on the gutter.
+  withBack: { marginStart: -space.md },
   progress: { paddingTop: space.xs },
   segment: { flex: 1, height: 3, borderRadius: radius.round, backgroundColor: colors.divider },
   reached: { backgroundColor: colors.primary },

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
 
-export function BackButton({ onPress }: { onPress: () => void }): ReactNode {
+interface BackButtonProps {
+  onPress: () => void;
+  washed?: boolean;
+}
+
+export function BackButton({ onPress, washed }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -12,7 +17,7 @@ export function BackButton({ onPress }: { onPress: () => void }): ReactNode {
       icon={ChevronLeft}
       label={t('common.back')}
       tone="accent"
-      washed
+      washed={washed}
       mirrored
       onPress={onPress}
     />

@@ -125,6 +125,6 @@ const useStyles = makeStyles(({ colors, space, radius, shadows, isTablet }) => (
   },
   content: { gap: space.lg, padding: space.lg + space.xs, paddingTop: space.xl },
   buttons: { margin: -space.xs },
-  // Equal halves, which stack when either label needs more than its half.
-  half: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space.xs },
+  // Equal halves, which stack when either label needs more. The 0.1% absorbs rounding.
+  half: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.xs },
 }));

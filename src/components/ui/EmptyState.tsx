@@ -30,12 +30,13 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Column>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   frame: { flexGrow: 1, paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  action: { paddingHorizontal: space.xl },
   words: { width: '100%', maxWidth: 320 },
 }));

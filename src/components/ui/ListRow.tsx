@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from './Column';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
+import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Hue } from '../../constants/colors';
@@ -36,11 +37,13 @@ export function ListRow({
   const content = (
     <>
       <IconTile icon={icon} hue={hue} />
-      <Column grow>
-        <Text variant="subtitle">{title}</Text>
-        {!!subtitle && <Text tone="muted">{subtitle}</Text>}
-      </Column>
-      {trailing}
+      <Row grow wrap gap="xs">
+        <Column style={styles.words}>
+          <Text variant="subtitle">{title}</Text>
+          {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+        </Column>
+        {trailing}
+      </Row>
     </>
   );
 
@@ -72,5 +75,7 @@ const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
     marginHorizontal: -space.sm,
     borderRadius: radius.card,
   },
+  // At large text sizes a wide badge drops below the words.
+  words: { flexGrow: 1, flexBasis: '60%' },
   selected: { backgroundColor: washes.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

@@ -23,7 +23,7 @@ export function Screen({ title, onBack, actions, ...body }: ScreenProps): ReactN
   return (
     <Page>
       <Row gap="md" style={styles.header}>
-        {onBack && <BackButton onPress={onBack} />}
+        {onBack && <BackButton washed onPress={onBack} />}
         <Column grow>
           <Text variant="heading" numberOfLines={3}>
             {title}

@@ -37,23 +37,23 @@ export function SettingCard({
   return (
     <Card style={styles.card}>
       {icon && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
-      <Column grow gap="xxs">
-        <Row wrap justify="space-between" style={styles.headline}>
+      <Row grow wrap gap="xs">
+        <Column gap="xxs" style={styles.words}>
           <Text variant="subtitle" tone={danger ? 'danger' : 'default'}>
             {title}
           </Text>
-          {!!value && (
-            <Text variant="label" tone="accent">
-              {value}
+          {!!description && (
+            <Text variant="caption" tone="muted">
+              {description}
             </Text>
           )}
-        </Row>
-        {!!description && (
-          <Text variant="caption" tone="muted">
-            {description}
+        </Column>
+        {!!value && (
+          <Text variant="label" tone="accent">
+            {value}
           </Text>
         )}
-      </Column>
+      </Row>
       {control}
     </Card>
   );
@@ -61,5 +61,6 @@ export function SettingCard({
 
 const useStyles = makeStyles(({ space }) => ({
   card: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.md },
-  headline: { columnGap: space.md },
+  // A value too long for the rest of the line drops below the words.
+  words: { flexGrow: 1, flexBasis: '62%' },
 }));

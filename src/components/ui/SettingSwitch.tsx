@@ -23,6 +23,7 @@ export function SettingSwitch({
     trackColor: { false: colors.inputBorder, true: colors.primary },
     ios_backgroundColor: colors.inputBorder,
     thumbColor: colors.onPrimary,
+    // react-native-web would otherwise turn the thumb teal.
     activeThumbColor: colors.onPrimary,
   };
 
