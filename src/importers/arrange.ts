@@ -54,7 +54,8 @@ function isPassword(field: DraftField): boolean {
 function templateField(field: DraftField, role: Role, labels: Labels): FieldContent {
   const template = ROLES[role];
   const label = (keepsOwnLabel(field) && field.label.trim()) || labels[role];
-  const hidden = template.hidden || field.isConcealed === true;
+  const mayHoldToken = role === 'website' && /[@?#]/.test(field.value);
+  const hidden = template.hidden || field.isConcealed === true || mayHoldToken;
   const { kind, value } = typedValue(template.kind, field.value);
   // No reminder may be set by a date that could not be read.
   if (template.kind === 'date' && kind !== 'date') return { label, kind, value, hidden };

@@ -62,11 +62,18 @@ export function nameKey(name: string): string {
   return name.toLowerCase().replace(/[\s_.:/'’()\u2010-\u2015-]/g, '');
 }
 
+/** A list of `nameKey`s, written with spaces between them. */
+export function keys(list: string): string[] {
+  return list.trim().split(/\s+/);
+}
+
 /** "passportNumber" and "passport_number" give "Passport number". Other names stay as typed. */
 export function readableLabel(name: string): string {
-  if (!/^[a-z]\w*$/.test(name)) return name;
+  if (!/^[a-z](?:\w*|[a-z\d ]*)$/.test(name)) return name;
   const words = name.replace(/([a-z])([A-Z\d])/g, '$1 $2').replaceAll('_', ' ');
-  return words.toLowerCase().replace(/\b(?:iban|pin|ssn|swift|url)\b|^./g, (s) => s.toUpperCase());
+  return words
+    .toLowerCase()
+    .replace(/\b(?:cvv|iban|id|pin|puk|ssn|swift|url)\b|^./g, (s) => s.toUpperCase());
 }
 
 export function isFilled(text: string): boolean {

@@ -3,6 +3,7 @@ export type ImportErrorReason =
   | 'argon2'
   | 'brokenQuotes'
   | 'damaged'
+  | 'emptyFile'
   | 'keePassDatabase'
   | 'needsPassword'
   | 'noHeader'

@@ -7,6 +7,7 @@ import { recognize } from './recognize';
 import { toEntries, type Conversion, type ImportedEntry } from './toEntries';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
 import type { Crypto } from '../services/crypto';
+import { MAX_TITLE_LENGTH, shorten } from '../vault/limits';
 import { forEachInSlices, type OnProgress } from '../vault/slices';
 
 export interface ImportOptions {
@@ -31,8 +32,12 @@ const LEAST_FIELD_BYTES = 100;
 export async function readImport(bytes: Uint8Array, options: ImportOptions): Promise<ImportResult> {
   const { crypto, now, t, password, onProgress } = options;
   if (bytes.length > MAX_FILE_BYTES) throw new ImportError('tooLarge');
-  const { source, items, skipped = [] } = await recognize(bytes, crypto, password);
+  const { source, items, skipped: outside = [] } = await recognize(bytes, crypto, password);
   checkItemCount(items.length);
+  const skipped = outside.map((skip) => ({
+    ...skip,
+    title: shorten(skip.title, MAX_TITLE_LENGTH),
+  }));
 
   const conversion = { crypto, now, labels: translateLabels(t), checkSize: createSizeCheck() };
   const entries: ImportedEntry[] = [];

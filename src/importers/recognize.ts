@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/ciphers/utils.js';
 import type { Crypto } from '../services/crypto';
 import { pause } from '../vault/slices';
 import { readCsv } from './csv/readCsv';
-import { checkItemCount, type Export } from './draft';
+import { checkItemCount, isFilled, type Export } from './draft';
 import { decodeText, parseJson, type Node } from './formats/tree';
 import { listZip, unpack, type ZipFile } from './formats/zip';
 import { ImportError } from './importError';
@@ -18,7 +18,8 @@ const ZIP_SIGNATURE = '504b0304';
 const KEEPASS_SIGNATURE = '03d9a29a';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
 
-const JSON_IN_ZIP = /(?:^|\/)(?:export\.data|data\.json)$/;
+/** At the top or one folder down. Anything deeper is an attachment. */
+const JSON_IN_ZIP = /^(?:[^/]+\/)?(?:export\.data|data\.json)$/;
 const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 const ZIP_CLUTTER = /\/$|^__MACOSX\/|\.DS_Store$/;
 const MAX_TABLES_IN_ZIP = 20;
@@ -36,6 +37,7 @@ export async function recognize(
 
   const text = decodeText(bytes);
   await pause();
+  if (!isFilled(text)) throw new ImportError('emptyFile');
   if (/^\s*-----BEGIN PGP/.test(text)) throw new ImportError('pgp');
   if (/^\s*<[?!a-z]/i.test(text)) return readKeePass(text);
   if (!/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return readCsv(text);

@@ -1,10 +1,6 @@
-import { isFilled, type DraftField } from './draft';
+import { isFilled, keys, type DraftField } from './draft';
 import type { Category } from '../vault/entry';
 import { TEMPLATES, type Role } from '../vault/templates';
-
-function keys(text: string): string[] {
-  return text.trim().split(/\s+/);
-}
 
 const CARD_NUMBERS = keys('cardnumber creditcardnumber debitcardnumber ccnumber ccnum cardno');
 const NETWORK_NAMES = keys('ssid networkname wifiname wifinetwork');

@@ -73,11 +73,12 @@ export function toEntries(
   return { entries, skipped };
 }
 
-/** A title shows in the list, so only a visible value may stand in for one. */
+/** A title shows in the list, so only a visible value or a host name may stand in for one. */
 function nameFromFields(fields: FieldContent[]): string {
   const names = NAMING_ROLES.map((role) => {
-    const value = fields.find((field) => field.role === role && !field.hidden)?.value ?? '';
-    return role === 'website' ? hostOf(value.trim()) : value.trim();
+    const { value = '', hidden } = fields.find((field) => field.role === role) ?? {};
+    if (role === 'website') return hostOf(value.trim());
+    return hidden ? '' : value.trim();
   });
   return names.find((name) => name !== '') ?? '';
 }

@@ -1,4 +1,4 @@
-import { nameKey, readableLabel } from '../draft';
+import { keys, nameKey, readableLabel } from '../draft';
 import { isRoleKey } from '../roles';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */
@@ -40,8 +40,10 @@ export interface Layout {
   columns: Column[];
 }
 
-/** Best first. */
-const TITLE_KEYS = ['itemname', 'title', 'name', 'item', 'label', 'service', 'site', 'what'];
+/** Best first. A title is never hidden, so no column becomes one by its position alone. */
+const TITLE_KEYS = keys(`itemname title name item label service site what bank
+  titel bezeichnung titre nom título nombre nome titolo tytuł nazwa назва τίτλος όνομα
+  العنوان الاسم タイトル 名前`);
 
 /** By a column's key, or by an app and a key where the name is too common to trust elsewhere. */
 const USES = new Map<string, Use>([
@@ -75,10 +77,10 @@ export function isKnownColumn(name: string): boolean {
 }
 
 export function layoutOf(header: string[]): Layout {
-  const keys = header.map(nameKey);
+  const present = header.map(nameKey);
   const apps = Object.keys(APP_COLUMNS) as App[];
-  const app = apps.find((name) => APP_COLUMNS[name].every((key) => keys.includes(key)));
-  const titleKey = TITLE_KEYS.find((key) => keys.includes(key));
+  const app = apps.find((name) => APP_COLUMNS[name].every((key) => present.includes(key)));
+  const titleKey = TITLE_KEYS.find((key) => present.includes(key));
 
   function findUse(key: string): Use {
     const use = USES.get(`${app} ${key}`) ?? USES.get(key);
@@ -87,9 +89,11 @@ export function layoutOf(header: string[]): Layout {
     return isRoleKey(key, 'note') ? 'note' : 'field';
   }
 
+  const isInCapitals = header.every((name) => name === name.toUpperCase());
   const columns = header.map((name) => {
     const key = nameKey(name);
-    return { key, label: readableLabel(name.trim().replace(/\s+/g, ' ')), use: findUse(key) };
+    const words = (isInCapitals ? name.toLowerCase() : name).trim().replace(/\s+/g, ' ');
+    return { key, label: readableLabel(words), use: findUse(key) };
   });
   return { app, columns };
 }

@@ -26,7 +26,9 @@ const PREVIEW_LINES = 50;
 const MAX_LINES = 2 ** 20 + 1;
 const MAX_COLUMNS = 2 ** 14;
 
-const VALUE_SIGNS = /\d{3}|[a-z]\d|@|:\/\//i;
+/** A number, an email address or a link; and what could be either "hunter2" or "PIN2". */
+const SURE_VALUE = /^[\d\s./-]*$|@|:\/\//;
+const POSSIBLE_VALUE = /\d{3}|[a-z]\d/i;
 const LONGEST_UNKNOWN_NAME = 60;
 
 /** Finds the delimiter and the header, and leaves out empty rows. */
@@ -37,11 +39,25 @@ export function parseTable(file: string): Table {
     (a, b) => knownCount(b.header) - knownCount(a.header) || width(b.header) - width(a.header),
   );
   if (!best || !isTable(best)) throw new ImportError('unknownFile');
-  if (knownCount(best.header) < 3 && hasValues(best.header)) throw new ImportError('noHeader');
+  if (holdsValues(best.header)) throw new ImportError('noHeader');
 
-  const all = parseRows(text, best);
+  const all = parseSpacedRows(text, best) ?? parseRows(text, best);
   const rows = all.slice(best.headerIndex + 1);
   return { above: all.slice(0, best.headerIndex), header: best.header, rows };
+}
+
+/** In a file typed as "a, b, c" throughout, the spaces are no part of the values. */
+function parseSpacedRows(text: string, guess: Guess): Row[] | undefined {
+  const { delimiter, header, headerIndex } = guess;
+  if (!header[1]?.startsWith(' ')) return undefined;
+  const { data, errors, meta } = Papa.parse<Row>(text, {
+    delimiter: `${delimiter} `,
+    preview: MAX_LINES,
+    fastMode: false,
+  });
+  const rows = data.filter((row) => row.some(isFilled));
+  const isRegular = rows.slice(headerIndex).every((row) => row.length === header.length);
+  return isRegular && errors.length === 0 && !meta.truncated ? rows : undefined;
 }
 
 function parseRows(text: string, { delimiter, headerIndex }: Guess): Row[] {
@@ -67,20 +83,21 @@ function guessHeader(text: string, delimiter: string): Guess | undefined {
   const { data } = Papa.parse<Row>(text, { delimiter, preview: PREVIEW_LINES, fastMode: false });
   if (data.some((row) => row.length > MAX_COLUMNS)) return undefined;
   const rows = data.filter((row) => row.some(isFilled));
-  const headerIndex = rows.findIndex((row, index) => startsTable(row, rows.slice(index + 1)));
+  const headerIndex = rows.findIndex(startsTable);
   const header = rows[headerIndex];
   return header && { delimiter, headerIndex, header, below: rows.slice(headerIndex + 1) };
 }
 
 /** A title above the table is narrower than the table, or has a better header right under it. */
-function startsTable(row: Row, below: Row[]): boolean {
+function startsTable(row: Row, index: number, rows: Row[]): boolean {
+  const below = rows.slice(index + 1);
   const known = knownCount(row);
   const [next = []] = below;
-  if (knownCount(next) > Math.max(known, 1) && !hasValues(next)) return false;
+  if (knownCount(next) > Math.max(known, 1) && !next.some(isSureValue)) return false;
 
   const widths = below.map(width).sort((a, b) => a - b);
   const usualWidth = widths[Math.floor(widths.length / 2)] ?? 0;
-  if (row.filter(isFilled).length === 1) return known === 1 && usualWidth <= 1;
+  if (row.filter(isFilled).length === 1) return index === 0 && known === 1 && usualWidth <= 1;
   return known > 0 || width(row) >= usualWidth;
 }
 
@@ -92,8 +109,16 @@ function isTable({ header, below }: Guess): boolean {
 }
 
 /** Labels are never hidden, so a row of secrets must not be taken for the header. */
-function hasValues(row: Row): boolean {
-  return row.some((cell) => VALUE_SIGNS.test(cell) && !isKnownColumn(cell));
+function holdsValues(row: Row): boolean {
+  // An item may be called "Bank" or "PIN", but hardly "Title" or "Name".
+  const trust =
+    knownCount(row) + (row.some((cell) => /^(?:title|name)$/i.test(cell.trim())) ? 1 : 0);
+  if (trust >= 3) return false;
+  return row.some((cell) => isSureValue(cell) || (trust < 2 && POSSIBLE_VALUE.test(cell)));
+}
+
+function isSureValue(cell: string): boolean {
+  return isFilled(cell) && SURE_VALUE.test(cell);
 }
 
 function knownCount(row: Row): number {

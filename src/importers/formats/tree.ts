@@ -1,4 +1,4 @@
-import { draftField, isFilled, readableLabel, type DraftField } from '../draft';
+import { draftField, readableLabel, type DraftField } from '../draft';
 import { ImportError, orDamaged } from '../importError';
 
 /**

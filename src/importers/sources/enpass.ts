@@ -27,6 +27,8 @@ const KEYS_BY_NUMBER = new Map([
   ['license.driving 6', 'issuedon'],
 ]);
 
+const LAST_TEMPLATE_NUMBER = 999;
+
 export function readEnpass(file: Node): Export {
   const tagNames = new Map(nodes(file.folders).map((tag) => [tag.uuid, text(tag.title)]));
   return {
@@ -64,18 +66,22 @@ function toDraft(item: Node, tagNames: Map<unknown, string>): Draft {
 
 function toFields(stored: Node[], template: string, category: Category): DraftField[] {
   const fields: DraftField[] = [];
-  let section = '';
+  const labelsSeen = new Set<string>();
+  let section: Node = {};
   for (const field of stored.filter(({ deleted }) => !isSet(deleted))) {
     const type = text(field.type);
     const label = text(field.label);
-    if (type === 'section') section = label;
+    if (type === 'section') section = field;
+    // A template's heading is of use only to tell, say, the work street from the home street.
+    const needsHeading = Number(text(section.uid)) > LAST_TEMPLATE_NUMBER || labelsSeen.has(label);
+    labelsSeen.add(label);
     // A router has several fields of the type "password", and only the label tells them apart.
     const name = TELLING_TYPE.test(type) && category !== 'wifi' ? type : label;
     fields.push({
       key: KEYS_BY_NUMBER.get(`${template} ${text(field.uid)}`) ?? nameKey(name),
       label,
       value: text(field.value),
-      section,
+      section: needsHeading ? text(section.label) : undefined,
       isDate: type === 'date',
       isConcealed: isSet(field.sensitive),
     });

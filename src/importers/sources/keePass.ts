@@ -1,10 +1,19 @@
 import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 
-import { draftField, isFilled, type Draft, type DraftField, type Export } from '../draft';
+import {
+  draftField,
+  isFilled,
+  type Draft,
+  type DraftField,
+  type Export,
+  type Skipped,
+} from '../draft';
 import { attributesOf, everyNamed, named, textOf, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
-import { cutEntries, parseEntry, type EntryText } from './keePassOutline';
+import { createEntryParser, cutEntries } from './keePassOutline';
+
+type Place = Pick<Draft, 'folder' | 'trashed'>;
 
 const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
@@ -14,44 +23,44 @@ export function readKeePass(xml: string): Export {
   if (!xml.includes('<KeePassFile')) throw new ImportError('unknownFile');
   const { outline, entries } = cutEntries(xml);
   const recycleBin = textOf(named(outline, 'Meta'), 'RecycleBinUUID').trim();
-  const found: Required<Export> = { source: 'KeePass', items: [], skipped: [] };
+  const places: Place[] = [];
+  const skipped: Skipped[] = [];
 
   function readGroup(group: XmlElement[], path: string[], isInBin: boolean): void {
     const trashed = isInBin || (recycleBin !== '' && textOf(group, 'UUID').trim() === recycleBin);
-    const folder = path.filter(isFilled).join('/');
+    const place = { folder: path.filter(isFilled).join('/'), trashed };
     if (isFilled(textOf(group, 'Notes'))) {
-      found.skipped.push({ title: textOf(group, 'Name'), reason: 'outsideItems', whole: false });
+      skipped.push({ title: textOf(group, 'Name'), reason: 'outsideItems', whole: false });
     }
-    for (const [index] of everyNamed(group, 'Entry')) {
-      const entry = entries[Number(index?.['#text'])];
-      if (entry) found.items.push(() => toDraft(entry, folder, trashed));
-    }
-    for (const inner of everyNamed(group, 'Group')) {
-      readGroup(inner, [...path, textOf(inner, 'Name')], trashed);
+    for (const { Entry: entry, Group: inner } of group) {
+      if (entry) places.push(place);
+      if (inner) readGroup(inner, [...path, textOf(inner, 'Name')], trashed);
     }
   }
 
   // The top group is the database itself, and not a folder.
   for (const top of everyNamed(named(outline, 'Root'), 'Group')) readGroup(top, [], false);
-  if (found.items.length !== entries.length) throw new ImportError('damaged');
-  return found;
+  if (places.length !== entries.length) throw new ImportError('damaged');
+
+  const parseEntry = createEntryParser(entries);
+  const items = entries.map(({ hadOldVersions }, index) => () => ({
+    ...toDraft(parseEntry(index), hadOldVersions),
+    ...places[index],
+  }));
+  return { source: 'KeePass', items, skipped };
 }
 
-function toDraft(entryText: EntryText, folder: string, trashed: boolean): Draft {
-  const entry = parseEntry(entryText);
-  const times = named(entry, 'Times');
+function toDraft(entry: XmlElement[], hadOldVersions: boolean): Draft {
   const leftBehind = {
     attachment: named(entry, 'Binary').length > 0,
-    oldVersions: entryText.hadOldVersions,
+    oldVersions: hadOldVersions,
     passkey: false,
   };
   const draft: Draft = {
     title: '',
     fields: [],
-    folder,
     tags: textOf(entry, 'Tags'),
-    trashed,
-    changedAt: parseTime(textOf(times, 'LastModificationTime')),
+    changedAt: parseTime(textOf(entry, 'LastModificationTime')),
     leftBehind,
   };
 
@@ -62,9 +71,9 @@ function toDraft(entryText: EntryText, folder: string, trashed: boolean): Draft 
     else draft.fields.push(field);
   }
   draft.fields.push(draftField('Override URL', textOf(entry, 'OverrideURL')));
-  if (textOf(times, 'Expires').trim().toLowerCase() === 'true') {
-    const day = dayjs(parseTime(textOf(times, 'ExpiryTime')));
-    const value = day.isValid() ? day.format('YYYY-MM-DD') : textOf(times, 'ExpiryTime');
+  if (textOf(entry, 'Expires').trim().toLowerCase() === 'true') {
+    const day = dayjs(parseTime(textOf(entry, 'ExpiryTime')));
+    const value = day.isValid() ? day.format('YYYY-MM-DD') : textOf(entry, 'ExpiryTime');
     draft.fields.push({ ...draftField('Expires', value), isDate: true });
   }
   return draft;

@@ -1,5 +1,5 @@
 import { checkItemCount } from '../draft';
-import { parseXml, withOnlyTags, type XmlElement } from '../formats/xml';
+import { everyNamed, parseXml, withOnlyTags, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
 
 export interface EntryText {
@@ -8,21 +8,27 @@ export interface EntryText {
 }
 
 const ENTRY_TAG = /<(\/?)Entry(?:\s[^<>/]*)?>/g;
+const BATCH_SIZE = 20;
 
-/** Most of an entry's tags are settings and indentation, and the parser's time goes by the tag. */
+/**
+ * The parser's time goes by the tag, and most of an entry's tags are settings. Without their
+ * wrapper, the times that are left become children of the entry.
+ */
 const UNUSED = new RegExp(
   [
     '<(UUID|IconID|CreationTime|LastAccessTime|UsageCount|LocationChanged|Enabled|DataTransferObfuscation)>[^<]*</\\1>',
     '(?:<ExpiryTime>[^<]*</ExpiryTime>\\s*)?<Expires>False</Expires>',
     '<\\w+ ?/>',
+    '</?Times>',
   ].join('|'),
   'g',
 );
 const INDENTATION = />\s+<(?!\/(?:Key|Value)>)/g;
+const LEFT_EMPTY = /<(AutoType|History)><\/\1>|<String><Key>[^<]*<\/Key><\/String>/g;
 
 /**
- * Cuts the entries out of a file, so that they can be parsed one at a time. In the outline that is
- * left, each <Entry> holds its index in `entries`. An entry within an entry is an old version.
+ * Cuts the entries out of a file, so that they can be parsed in slices. The outline keeps an
+ * empty <Entry/> in the place of each. An entry within an entry is an old version.
  */
 export function cutEntries(file: string): { outline: XmlElement[]; entries: EntryText[] } {
   const xml = withOnlyTags(file);
@@ -38,7 +44,7 @@ export function cutEntries(file: string): { outline: XmlElement[]; entries: Entr
     const isClosing = tag[1] === '/';
     if (depth === 0) {
       if (isClosing) throw new ImportError('damaged');
-      outline += `${before.trim()}<Entry>${entries.length}</Entry>`;
+      outline += `${before.trim()}<Entry/>`;
       entry = { xml: '', hadOldVersions: false };
       checkItemCount(entries.push(entry));
     } else if (depth === 1) {
@@ -54,6 +60,24 @@ export function cutEntries(file: string): { outline: XmlElement[]; entries: Entr
   return { outline: parseXml(outline + xml.slice(position).trim(), 'KeePassFile'), entries };
 }
 
-export function parseEntry({ xml }: EntryText): XmlElement[] {
-  return parseXml(`<Entry>${xml}</Entry>`.replace(UNUSED, '').replace(INDENTATION, '><'), 'Entry');
+/** Parses a batch at a time, because starting the parser costs about as much as one entry does. */
+export function createEntryParser(entries: EntryText[]): (index: number) => XmlElement[] {
+  let batchStart = -1;
+  let batch: XmlElement[][] = [];
+  return (index) => {
+    const start = index - (index % BATCH_SIZE);
+    if (start !== batchStart) {
+      batch = parseEntries(entries.slice(start, start + BATCH_SIZE));
+      batchStart = start;
+    }
+    return batch[index - start] ?? [];
+  };
+}
+
+function parseEntries(entries: EntryText[]): XmlElement[][] {
+  const xml = entries.map((entry) => `<Entry>${entry.xml}</Entry>`).join('');
+  const lean = xml.replace(UNUSED, '').replace(INDENTATION, '><').replace(LEFT_EMPTY, '');
+  const parsed = everyNamed(parseXml(`<Group>${lean}</Group>`, 'Group'), 'Entry');
+  if (parsed.length !== entries.length) throw new ImportError('damaged');
+  return parsed;
 }

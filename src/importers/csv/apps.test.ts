@@ -1,0 +1,133 @@
+import {
+  fixture,
+  read,
+  readEntry,
+  templateOf,
+  valuesByLabel,
+  zipOf,
+} from '../../../test/importing';
+
+describe('a LastPass export', () => {
+  const file = fixture('lastPass.csv');
+
+  it.each([
+    ['Visa', { category: 'card', cardholder: 'Mira Novak', expiry: '2025-01' }],
+    ['Passport', { category: 'idDocument', documentNumber: 'P0012345', expiry: '2031-03-04' }],
+    ['Licence', { category: 'idDocument', documentNumber: 'D0099' }],
+    ['Home', { category: 'wifi', wifiName: 'Attic', wifiPassword: 'for:guests' }],
+    ['Savings', { category: 'other' }],
+  ])('unpacks the typed note %s', async (title, template) => {
+    expect(templateOf(await readEntry(file, title))).toMatchObject(template);
+  });
+
+  it("keeps a typed note's own text whole, and leaves out LastPass's filler", async () => {
+    expect(valuesByLabel(await readEntry(file, 'Visa'))).toEqual({
+      'Card number': '4111111111111111',
+      Cardholder: 'Mira Novak',
+      'Expiry date': '2025-01',
+      'Security code': '042',
+      Note: 'Lost card: call the bank\nNotes: none',
+    });
+  });
+
+  it('keeps a private key in one piece', async () => {
+    expect(valuesByLabel(await readEntry(file, 'Server'))['Private Key']).toBe(
+      '-----BEGIN SAMPLE-----\nProc-Type: 4,ENCRYPTED\n-----END SAMPLE-----',
+    );
+  });
+
+  it('makes no entry of a folder', async () => {
+    expect((await read(file)).entries).toHaveLength(7);
+  });
+});
+
+describe('a NordPass export', () => {
+  const file = fixture('nordPass.csv');
+
+  it('gives a card its roles', async () => {
+    expect(templateOf(await readEntry(file, 'Visa'))).toMatchObject({
+      category: 'card',
+      expiry: '2022-01',
+      pin: '0042',
+    });
+  });
+
+  it('unpacks further addresses and custom fields', async () => {
+    expect(valuesByLabel(await readEntry(file, 'Mail'))).toMatchObject({
+      'Additional urls': 'https://post.example',
+      'Memorable word': 'heron',
+    });
+  });
+
+  it('makes no entry of a folder', async () => {
+    expect((await read(file)).entries.map(({ title }) => title)).toEqual(['Mail', 'Visa']);
+  });
+});
+
+describe('a Dashlane export', () => {
+  const ids =
+    'type,number,name,issue_date,expiration_date,place_of_issue\ncard,007,Mira,,2030-1-4,';
+  const payments = [
+    'type,account_name,cc_number,code,expiration_month,expiration_year,name',
+    'payment_card,Mira Novak,4111111111111111,042,03,2029,Visa',
+  ].join('\n');
+
+  it('gives a payment card its roles', async () => {
+    expect(templateOf(await readEntry(payments, 'Visa'))).toEqual({
+      category: 'card',
+      cardNumber: '4111111111111111',
+      cardholder: 'Mira Novak',
+      expiry: '2029-03',
+      securityCode: '042',
+    });
+  });
+
+  it('does not take an identity card for a payment card', async () => {
+    expect(templateOf(await readEntry(ids, 'Mira'))).toEqual({
+      category: 'idDocument',
+      documentNumber: '007',
+      fullName: 'Mira',
+      expiry: '2030-01-04',
+    });
+  });
+
+  it('reads every table of the ZIP and lists its other files', async () => {
+    const zip = zipOf({ 'ids.csv': ids, 'payments.csv': payments, 'wifi.csv': '', 'a.pdf': '%' });
+    expect(await read(zip)).toMatchObject({
+      entries: [{ title: 'Mira' }, { title: 'Visa' }],
+      skipped: [{ title: 'a.pdf', reason: 'attachment', whole: false }],
+    });
+  });
+});
+
+describe("other apps' CSV files", () => {
+  it.each([
+    ['Chrome', 'name,url,username,password,note\nMail,m.example,mira,pw,'],
+    ['Safari', 'Title,URL,Username,Password,Notes,OTPAuth\nMail,m.example,mira,pw,,'],
+    [
+      '1Password',
+      'Title,Url,Username,Password,OTPAuth,Favorite,Archived\nMail,m.example,mira,pw,,false,false',
+    ],
+    ['KeePassXC', 'Group,Title,Username,Password,URL,Notes,Icon\n,Mail,mira,pw,m.example,,0'],
+    [
+      'Bitwarden',
+      'type,name,fields,reprompt,login_uri,login_username,login_password\nlogin,Mail,,0,m.example,mira,pw',
+    ],
+  ])("reads a login from %s without the app's settings", async (_, file) => {
+    expect(valuesByLabel(await readEntry(file, 'Mail'))).toEqual({
+      Username: 'mira',
+      Password: 'pw',
+      Website: 'm.example',
+    });
+  });
+
+  it("unpacks Bitwarden's custom fields", async () => {
+    const file = 'name,fields,login_uri,login_username\nBank,"Door: 0042\nHint: a: b",,';
+    expect(valuesByLabel(await readEntry(file, 'Bank'))).toEqual({ Door: '0042', Hint: 'a: b' });
+  });
+
+  it("leaves out KeePassXC's recycle bin", async () => {
+    const file = 'Group,Title,Username,Password,URL,Notes\nRoot/Recycle Bin,Old,mira,pw,,';
+    expect((await read(file)).skipped).toEqual([{ title: 'Old', reason: 'trashed', whole: true }]);
+  });
+});

@@ -1,0 +1,103 @@
+import { inspect } from 'node:util';
+
+import { bitwardenCsv, bitwardenJson, keePassXml } from '../../bench/importFiles';
+import { fixture, read, refusalOf, zipOf } from '../../test/importing';
+import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { contentOf } from '../vault/content';
+
+const UNPACKED_SIZE_AT = 24;
+
+/** Rewrites the size that the ZIP's directory gives for its first file. */
+function claimingSize(size, zip) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(size, bytes.indexOf('PK\x01\x02') + UNPACKED_SIZE_AT);
+  return bytes;
+}
+
+describe('readImport', () => {
+  it.each([
+    ['Bitwarden', 'bitwarden.json'],
+    ['1Password', 'onePassword.json'],
+    ['Proton Pass', 'protonPass.json'],
+    ['Enpass', 'enpass.json'],
+    ['KeePass', 'keePass.xml'],
+    ['CSV', 'lastPass.csv'],
+  ])('knows %s by its content', async (source, name) => {
+    expect((await read(fixture(name))).source).toBe(source);
+  });
+
+  it.each([bitwardenCsv, keePassXml])('reads from %p what it reads from JSON', async (make) => {
+    const contents = async (file) => (await read(file)).entries.map(contentOf).sort();
+    expect(await contents(make(50))).toEqual(await contents(bitwardenJson(50)));
+  });
+
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+    await read(bitwardenJson(3), { onProgress });
+    expect(onProgress).toHaveBeenLastCalledWith(3, 3);
+  });
+
+  it.each([
+    ['nothing', 'emptyFile', ' \n'],
+    ['Latin-1 text', 'notUtf8', Buffer.from('Title,PIN\nCafé,1', 'latin1')],
+    ['UTF-16 text', 'notUtf8', Buffer.from('Title,PIN\nGym,1', 'utf16le')],
+    ['a KDBX file', 'keePassDatabase', Buffer.from('03d9a29a67fb4bb5', 'hex')],
+    ['an Excel workbook', 'workbook', zipOf({ 'xl/workbook.xml': '<workbook/>' })],
+    ['a ZIP with PGP inside', 'pgp', zipOf({ 'Proton Pass/data.pgp': 'x' })],
+    ['a PGP message', 'pgp', '-----BEGIN PGP MESSAGE-----'],
+    ['a backup', 'ownBackup', '{"format":"vault-backup","version":1}'],
+    ['a letter', 'unknownFile', 'Dear Ines,\nthe key is, as ever, under the mat.\nMira'],
+    ['other JSON', 'unknownFile', '[{"name":"Gym","password":"x"}]'],
+    ['a web page', 'unknownFile', '<!DOCTYPE html><html></html>'],
+    ['another ZIP', 'unknownFile', zipOf({ 'photo.jpg': 'x' })],
+    ['half a JSON file', 'damaged', fixture('bitwarden.json').slice(0, 500)],
+    ['half a ZIP', 'damaged', zipOf({ 'export.data': fixture('onePassword.json') }).slice(0, 500)],
+  ])('refuses %s as %s', async (_, reason, file) => {
+    expect(await refusalOf(file)).toBe(reason);
+  });
+
+  it("puts none of the file's text in an error", async () => {
+    const error = await read('{"items": [marked-secret]}').catch((thrown) => thrown);
+    expect(error.reason).toBe('damaged');
+    expect(inspect(error)).not.toContain('marked');
+  });
+});
+
+describe('the limits of a file', () => {
+  const tooMuch = new Uint8Array(MAX_FILE_BYTES + 1);
+
+  it('refuses a file over 64 MiB', async () => {
+    expect(await refusalOf(tooMuch)).toBe('tooLarge');
+  });
+
+  it('refuses a ZIP that unpacks to over 64 MiB', async () => {
+    expect(await refusalOf(zipOf({ 'export.data': tooMuch }, { level: 1 }))).toBe('tooLarge');
+  });
+
+  it.each([20, 5000])('refuses a ZIP that wrongly claims to hold %d bytes', async (size) => {
+    const zip = zipOf({ 'codes.csv': `Title,PIN\n${'Gym,0042\n'.repeat(100)}` });
+    expect(await refusalOf(claimingSize(size, zip))).toBe('damaged');
+  });
+
+  it('reads 50,000 items', async () => {
+    expect((await read(`Title,PIN\n${'Gym,1\n'.repeat(50_000)}`)).entries.length).toBe(50_000);
+  });
+
+  it.each([
+    ['CSV', `Title,PIN\n${'Gym,1\n'.repeat(50_001)}`],
+    ['JSON', JSON.stringify({ encrypted: false, items: Array(50_001).fill({}) })],
+    ['XML', `<KeePassFile>${'<Entry></Entry>'.repeat(50_001)}</KeePassFile>`],
+  ])('refuses one item more in %s', async (_, file) => {
+    expect(await refusalOf(file)).toBe('tooManyItems');
+  });
+
+  it('refuses a column name that would swell past the limit by repetition', async () => {
+    const file = `Title,${'L'.repeat(1_000_000)}\n${'Gym,1\n'.repeat(50_000)}`;
+    expect(await refusalOf(file)).toBe('tooLarge');
+  });
+
+  it('refuses values nested without end', async () => {
+    const nested = '['.repeat(100_000) + ']'.repeat(100_000);
+    expect(await refusalOf(`{"items":[{"type":3,"card":{"a":${nested}}}]}`)).toBe('damaged');
+  });
+});

@@ -1,0 +1,77 @@
+import { strToU8, zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import * as v from 'valibot';
+
+import { nodeCrypto } from './phone/crypto';
+import { createI18n } from '../src/i18n/i18n';
+import { readImport } from '../src/importers/readImport';
+import { parseDate } from '../src/vault/dates';
+import { entrySchema } from '../src/vault/entry';
+import * as limits from '../src/vault/limits';
+
+export const IMPORT_TIME = '2026-06-01T12:00:00.000Z';
+
+const defaults = { crypto: nodeCrypto, now: new Date(IMPORT_TIME), t: createI18n().t };
+
+export function fixture(name) {
+  return readFileSync(join(__dirname, '../src/importers/fixtures', name), 'utf8');
+}
+
+export function bytesOf(file) {
+  return typeof file === 'string' ? strToU8(file) : file;
+}
+
+export function zipOf(files, options = {}) {
+  const contents = Object.entries(files).map(([name, file]) => [name, bytesOf(file)]);
+  return zipSync(Object.fromEntries(contents), { mtime: IMPORT_TIME, ...options });
+}
+
+export function read(file, options = {}) {
+  return readImport(bytesOf(file), { ...defaults, ...options });
+}
+
+export async function readEntry(file, title) {
+  const { entries } = await read(file);
+  return entries.find((entry) => entry.title === title);
+}
+
+export function refusalOf(file, options = {}) {
+  return read(file, options).then(
+    () => 'not refused',
+    (error) => error.reason ?? error,
+  );
+}
+
+/** The entry's category, and its values by role. */
+export function templateOf(entry) {
+  const values = entry.fields.filter(({ role }) => role).map(({ role, value }) => [role, value]);
+  return { category: entry.category, ...Object.fromEntries(values) };
+}
+
+export function valuesByLabel(entry) {
+  return Object.fromEntries(entry.fields.map(({ label, value }) => [label, value]));
+}
+
+export function fieldLabelled(entry, label) {
+  return entry.fields.find((field) => field.label === label);
+}
+
+export function fitsTheVault(entry) {
+  return (
+    v.is(entrySchema, entry) &&
+    isName(entry.title, limits.MAX_TITLE_LENGTH) &&
+    entry.fields.length <= limits.MAX_FIELDS &&
+    limits.jsonByteLength(entry) <= limits.MAX_ENTRY_BYTES &&
+    entry.fields.every(
+      ({ label, kind, value }) =>
+        isName(label, limits.MAX_LABEL_LENGTH) &&
+        !limits.isLongerThan(value, limits.MAX_VALUE_LENGTH) &&
+        (kind !== 'date' || parseDate(value) === value),
+    )
+  );
+}
+
+function isName(text, limit) {
+  return text.trim() !== '' && !limits.isLongerThan(text, limit);
+}
