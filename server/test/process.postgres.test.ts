@@ -4,6 +4,7 @@ import { startServerProcess } from './serverProcess';
 import { ABSENT_DATABASE_URL } from './testDatabase';
 import { createThrowawaySchema } from './throwawaySchema';
 import { createApi } from '../../src/services/device/api';
+import { connect } from '../src/postgres/connect';
 
 let schema;
 let servers;
@@ -22,6 +23,17 @@ async function start(DATABASE_URL = schema.url) {
   const server = await startServerProcess({ DATABASE_URL, RATE_LIMIT_PER_MINUTE: '1000000' });
   servers.push(server);
   return { ...server, api: createApi(server.url) };
+}
+
+/** A cursor can only skip a write that commits late, and on an idle database few do. */
+async function delaySomeCommits() {
+  const client = await connect(schema.url);
+  await client.query(`
+    CREATE FUNCTION delay() RETURNS trigger LANGUAGE plpgsql
+    AS 'BEGIN PERFORM pg_sleep(0.1); RETURN NULL; END';
+    CREATE TRIGGER delay AFTER INSERT ON blobs
+    FOR EACH ROW WHEN (NEW.id ~ '^[A-D]') EXECUTE FUNCTION delay()`);
+  await client.end();
 }
 
 /** Follows its cursor, never starting over, until the writers are done and no page is left. */
@@ -80,9 +92,10 @@ it('starts twice at once on an empty database', async () => {
 it('shows every write to a reader paging beside 16 writers on two processes', async () => {
   const vaultId = newVaultId();
   const vaults = (await Promise.all([start(), start()])).map(({ api }) => vaultOn(api, vaultId));
+  await delaySomeCommits();
   const batches = times(16, () => {
-    const blobs = times(50, () => newBlob());
-    return [...blobs, ...blobs.slice(0, 10).map((blob) => edited(blob))];
+    const blobs = times(25, () => newBlob());
+    return [...blobs, ...blobs.slice(0, 5).map((blob) => edited(blob))];
   });
 
   const writing = Promise.all(batches.map((blobs, writer) => vaults[writer % 2].putAll(blobs)));
