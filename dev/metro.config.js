@@ -6,7 +6,7 @@ const release = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.dirname(__dirname)];
-// In a browser, expo-sqlite runs as WebAssembly.
+// In a browser, SQLite runs as WebAssembly.
 config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 

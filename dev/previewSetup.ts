@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { createFakeBilling } from './fakeBilling';
 import { clipboard } from './preview/clipboard';
+import { databaseFile } from './preview/databaseFile';
 import { files, printer } from './preview/files';
 import { createRuntime, followPageVisibility, mail, network, review } from './preview/page';
 import { TypedViewfinder } from './preview/TypedViewfinder';
@@ -15,7 +16,6 @@ import { createNotifications } from './standIns/notifications';
 import { createPermission } from './standIns/permission';
 import { storedSlot } from './storedSlot';
 import { version } from '../package.json';
-import { databaseFile } from '../src/services/device/databaseFile';
 import { preferences } from '../src/services/device/preferences';
 import type { Services } from '../src/services/services';
 
@@ -23,7 +23,7 @@ const PLATFORM = 'ios';
 /** Long enough for the page before a reload to let go. */
 const CLAIM_MILLISECONDS = 3000;
 
-/** expo-sqlite's files can be open in only one tab, so this tab holds a lock until it closes. */
+/** Two tabs would overwrite each other's vault, so this tab holds a lock until it closes. */
 function claimTheVault(): Promise<void> {
   return new Promise((resolve, reject) => {
     navigator.locks

@@ -160,7 +160,7 @@ describe('an unsaved edit, after the user has left the app,', () => {
     expect(draftOf(app)).toBeNull();
   });
 
-  it.each(['save', 'discard'])('does not come back after a %s', async (action) => {
+  it.each(['save', 'close'])('does not come back after a %s', async (action) => {
     const app = await leaveMidEdit();
     app.phone.lifecycle.comeBack();
 

@@ -31,6 +31,7 @@ export interface EditorState {
   problems: DraftProblems | null;
   /** True when the draft came back from before a lock. */
   isRestored: boolean;
+  isSaved: boolean;
 }
 
 /** The entry being edited. It is set aside, sealed, whenever the user leaves the app. */
@@ -46,7 +47,9 @@ export interface EditorStore extends ReadableStore<EditorState> {
   removeField(id: string): void;
   /** A failed write rejects, and leaves both the draft and the stored entry as they were. */
   save(): Promise<SaveOutcome | 'invalid'>;
-  discard(): Promise<void>;
+  /** Drops the draft, saved or not. After a lock there is none, and the one set aside stays. */
+  close(): Promise<void>;
+  setAside(): Promise<void>;
 }
 
 interface Dependencies {
@@ -57,7 +60,7 @@ interface Dependencies {
   vault: VaultStore;
 }
 
-const CLOSED: EditorState = { draft: null, problems: null, isRestored: false };
+const CLOSED: EditorState = { draft: null, problems: null, isRestored: false, isSaved: false };
 
 export function createEditorStore(
   { crypto }: Pick<Services, 'crypto'>,
@@ -96,12 +99,13 @@ export function createEditorStore(
       await transaction.save(entryOf(draft, transaction.now));
       return 'saved';
     });
-    store.setState(CLOSED);
+    store.setState({ isSaved: true });
     diagnostics.record({ name: 'save' });
     return outcome;
   }
 
-  async function discard(): Promise<void> {
+  async function close(): Promise<void> {
+    if (!store.getState().draft) return;
     store.setState(CLOSED);
     // At worst the discarded draft is offered once more after the next unlock.
     await session
@@ -111,8 +115,8 @@ export function createEditorStore(
   }
 
   async function setAside(): Promise<void> {
-    const { draft } = store.getState();
-    if (draft) await stash.put(session.vault(), draft);
+    const { draft, isSaved } = store.getState();
+    if (draft && !isSaved) await stash.put(session.vault(), draft);
   }
 
   async function restore(): Promise<void> {
@@ -136,6 +140,7 @@ export function createEditorStore(
     moveField: (id, step) => edit((draft) => withFieldMoved(draft, id, step)),
     removeField: (id) => edit((draft) => withoutField(draft, id)),
     save,
-    discard,
+    close,
+    setAside,
   };
 }

@@ -1,9 +1,12 @@
+import { createBackupFeature, type BackupFeature } from './backupFeature';
+import { createCareFeature, type CareFeature } from './careFeature';
 import { createCoreStores, type CoreStores } from './coreStores';
 import { createEditorStore, type EditorStore } from './editorStore';
 import { createLanguageStore, type LanguageStore } from './languageStore';
+import { createSyncFeature, type SyncFeature } from './syncFeature';
 import type { Services } from '../services/services';
 
-export interface Stores extends CoreStores {
+export interface Stores extends CoreStores, BackupFeature, CareFeature, SyncFeature {
   editor: EditorStore;
   language: LanguageStore;
 }
@@ -12,6 +15,9 @@ export function createStores(services: Services): Stores {
   const core = createCoreStores(services);
   return {
     ...core,
+    ...createBackupFeature(services, core),
+    ...createCareFeature(services, core),
+    ...createSyncFeature(services, core),
     editor: createEditorStore(services, core),
     language: createLanguageStore(services, core),
   };

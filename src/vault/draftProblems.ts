@@ -1,6 +1,7 @@
 import { isAmbiguousDate, parseDate } from './dates';
 import type { Draft, DraftField } from './draft';
 import type { Category } from './entry';
+import { isFullDate } from './fieldText';
 import {
   isLongerThan,
   jsonByteLength,
@@ -60,7 +61,7 @@ function dateProblem(text: string, category: Category): Problem | undefined {
   if (isAmbiguousDate(text)) return 'dateAmbiguous';
   const date = parseDate(text);
   if (category === 'card') return date ? undefined : 'monthInvalid';
-  return date?.length === 'YYYY-MM-DD'.length ? undefined : 'dateInvalid';
+  return date && isFullDate(date) ? undefined : 'dateInvalid';
 }
 
 function sizeProblem({ title, fields }: Draft): Problem | undefined {

@@ -40,7 +40,11 @@ export interface Entry {
   favorite?: boolean;
 }
 
-export const timeSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timeSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((time) => !Number.isNaN(Date.parse(time))),
+);
 
 const fieldSchema = v.looseObject({
   id: v.string(),

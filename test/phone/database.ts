@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
+import { sqlOn } from '../../dev/standIns/sqlJs';
 import type { DatabaseFile, Sql, SqlConnection, SqlValue } from '../../src/services/storage';
 
 /** Its own `exec`, `run` and `all` reach the file behind the app's back, past any fault. */
@@ -26,23 +27,6 @@ function loadSqlite(): Promise<SqlJsStatic> {
       return instance.exports;
     },
   });
-}
-
-function sqlOn(sqlite: Database): Sql {
-  return {
-    exec: async (statements) => void sqlite.run(statements),
-    run: async (statement, parameters = []) => void sqlite.run(statement, parameters),
-    async all<Row>(query: string, parameters: SqlValue[] = []) {
-      const statement = sqlite.prepare(query, parameters);
-      try {
-        const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        return rows;
-      } finally {
-        statement.free();
-      }
-    },
-  };
 }
 
 export function createDatabase(): TestDatabase {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Column } from './Column';
 import { Icon } from './Icon';
+import { SecretText } from './SecretText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { ICON_SIZE } from '../../constants/layout';
@@ -10,6 +11,8 @@ import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 
 interface CheckboxProps {
   label: string;
+  /** Sets the label as a secret. */
+  secret?: boolean;
   description?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
@@ -18,6 +21,7 @@ interface CheckboxProps {
 
 export function Checkbox({
   label,
+  secret,
   description,
   checked,
   onChange,
@@ -40,7 +44,11 @@ export function Checkbox({
         {checked && <Icon icon={Check} size={ICON_SIZE.small} color={colors.onPrimary} />}
       </Column>
       <Column style={styles.words}>
-        <Text>{label}</Text>
+        {secret ? (
+          <SecretText tone={checked ? 'muted' : 'default'}>{label}</SecretText>
+        ) : (
+          <Text>{label}</Text>
+        )}
         {!!description && (
           <Text variant="caption" tone="muted">
             {description}

@@ -12,9 +12,17 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonAction;
+  otherAction?: ButtonAction;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  otherAction,
+  otherAction,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
 
   return (
@@ -30,7 +38,10 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           </Text>
         )}
       </Column>
-      {action && <Button {...action} style={styles.action} />}
+      <Column gap="xs" align="center">
+        {action && <Button {...action} style={styles.action} />}
+        {otherAction && <Button {...otherAction} variant="text" size="small" />}
+      </Column>
     </Column>
   );
 }

@@ -14,6 +14,8 @@ interface ListRowProps {
   hue?: Hue;
   title: string;
   subtitle?: string;
+  /** Follows the subtitle, or goes under it where there is no room. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   selected?: boolean;
   onPress?: () => void;
@@ -27,6 +29,7 @@ export function ListRow({
   hue,
   title,
   subtitle,
+  badge,
   trailing,
   selected,
   onPress,
@@ -40,7 +43,10 @@ export function ListRow({
       <Row grow wrap gap="xs">
         <Column style={styles.words}>
           <Text variant="subtitle">{title}</Text>
-          {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+          <Row wrap style={styles.details}>
+            {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+            {badge}
+          </Row>
         </Column>
         {trailing}
       </Row>
@@ -77,5 +83,6 @@ const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
   },
   // At large text sizes a wide badge drops below the words.
   words: { flexGrow: 1, flexBasis: '60%' },
+  details: { columnGap: space.sm, rowGap: space.xxs },
   selected: { backgroundColor: washes.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
 }));

@@ -1,11 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column } from './Column';
-import { IconButton } from './IconButton';
+import { RevealButton } from './RevealButton';
 import { SecretText } from './SecretText';
 import { TextField, type TextFieldProps } from './TextField';
 import { makeStyles } from '../../contexts/ThemeContext';
@@ -20,7 +17,6 @@ type PasswordFieldProps = Omit<
  * quotes in an ordinary one, and the password would then never match again.
  */
 export function PasswordField({ label, value, ...props }: PasswordFieldProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
 
@@ -33,10 +29,9 @@ export function PasswordField({ label, value, ...props }: PasswordFieldProps): R
         mono
         secureTextEntry
         trailing={
-          <IconButton
-            icon={revealed ? EyeOff : Eye}
-            label={t(revealed ? 'common.hide' : 'common.show', { label })}
-            tone="muted"
+          <RevealButton
+            label={label}
+            isRevealed={revealed}
             onPress={() => setRevealed(!revealed)}
           />
         }

@@ -1,0 +1,119 @@
+import dayjs from 'dayjs';
+
+import type { Entry } from '../src/vault/entry';
+import type { Role } from '../src/vault/templates';
+
+export interface DemoEntry extends Pick<Entry, 'title' | 'category' | 'favorite'> {
+  daysOld: number;
+  values: Partial<Record<Role, string>>;
+  usedCodes?: string[];
+  /** Values that it had before, for "Earlier versions". */
+  earlierValues?: Partial<Record<Role, string>>;
+  isDeleted?: boolean;
+}
+
+const CODES = [
+  '4829 1057',
+  '7310 9462',
+  '0584 2276',
+  '9157 3308',
+  '2643 8815',
+  '6701 4529',
+  '3398 0741',
+  '8026 5193',
+  '1475 6680',
+  '5932 7014',
+];
+
+/** Invented people, and the card numbers that payment networks publish for testing. */
+export function demoEntries(now: Date): DemoEntry[] {
+  const inMonths = (months: number, format: string): string =>
+    dayjs(now).add(months, 'month').format(format);
+
+  return [
+    {
+      title: 'Everyday card',
+      category: 'card',
+      favorite: true,
+      daysOld: 1,
+      values: {
+        cardNumber: '4242424242424242',
+        cardholder: 'Marta Lindqvist',
+        expiry: inMonths(31, 'YYYY-MM'),
+        securityCode: '318',
+        pin: '4821',
+      },
+    },
+    {
+      title: 'Passport',
+      category: 'idDocument',
+      daysOld: 3,
+      values: {
+        documentNumber: 'AA4820917',
+        fullName: 'Marta Lindqvist',
+        issuer: 'Sweden',
+        issuedOn: inMonths(-56, 'YYYY-MM-DD'),
+        expiry: inMonths(4, 'YYYY-MM-DD'),
+      },
+    },
+    {
+      title: 'Home Wi-Fi',
+      category: 'wifi',
+      favorite: true,
+      daysOld: 6,
+      values: { wifiName: 'Birch House', wifiPassword: 'otter-Mango-47-quilt' },
+      earlierValues: { wifiPassword: 'birchhouse2019' },
+    },
+    {
+      title: 'Mail recovery codes',
+      category: 'recoveryCodes',
+      daysOld: 12,
+      values: { account: 'marta@example.com', recoveryCodes: CODES.join('\n') },
+      usedCodes: CODES.slice(0, 3),
+    },
+    {
+      title: 'Bike lock',
+      category: 'pin',
+      daysOld: 20,
+      values: { pin: '0742', usedFor: 'The blue city bike' },
+    },
+    {
+      title: 'Summer house',
+      category: 'note',
+      daysOld: 45,
+      values: {
+        note: 'The spare key is in the woodshed, on the beam above the door.\nTurn the water on under the kitchen sink.',
+      },
+    },
+    {
+      title: 'Telephone banking',
+      category: 'password',
+      daysOld: 90,
+      values: { username: 'mlindqvist', password: 'Tr4in$pot' },
+    },
+    {
+      title: 'Router admin',
+      category: 'password',
+      daysOld: 500,
+      values: { username: 'admin', password: 'otter-Mango-47-quilt' },
+    },
+    {
+      title: 'Travel card',
+      category: 'card',
+      daysOld: 700,
+      values: {
+        cardNumber: '378282246310005',
+        cardholder: 'Marta Lindqvist',
+        expiry: inMonths(-2, 'YYYY-MM'),
+        securityCode: '7094',
+      },
+    },
+    {
+      title: 'Gym locker',
+      category: 'pin',
+      daysOld: 200,
+      values: { pin: '5590' },
+      isDeleted: true,
+    },
+  ];
+}

@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+
+import { demoEntries, type DemoEntry } from './demoEntries';
+import { randomId } from '../src/security/randomId';
+import type { Services } from '../src/services/services';
+import { createStores, startStores } from '../src/store/stores';
+import { openDatabase } from '../src/vault/database';
+import type { Entry } from '../src/vault/entry';
+import { ROLES, TEMPLATES } from '../src/vault/templates';
+
+export const DEMO_PASSWORD = 'demo-password';
+
+/** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
+export async function loadDemoVault(services: Services): Promise<void> {
+  await emptyDatabase(services);
+  const stores = createStores(services);
+  await startStores(stores);
+
+  const now = services.clock.now();
+  await stores.masterPassword.createVault(DEMO_PASSWORD, async (transaction) => {
+    for (const demo of demoEntries(now)) {
+      const id = randomId(services.crypto);
+      const earlier = { ...demo, daysOld: 400, values: { ...demo.values, ...demo.earlierValues } };
+      if (demo.earlierValues) await transaction.save(toEntry(id, earlier, now, stores.t));
+      await transaction.save(toEntry(id, demo, now, stores.t));
+      if (demo.isDeleted) await transaction.remove(id);
+    }
+  });
+}
+
+/** The file itself cannot be removed, because the app that was running still has it open. */
+async function emptyDatabase({ databaseFile }: Services): Promise<void> {
+  const database = await openDatabase(databaseFile);
+  await database.write(async (sql) => {
+    const tables = await sql.all<{ name: string }>(
+      "SELECT name FROM sqlite_master WHERE type = 'table'",
+    );
+    for (const { name } of tables) await sql.exec(`DELETE FROM ${name}`);
+  });
+  await database.close();
+}
+
+function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
+  const { title, category, favorite } = demo;
+  const time = dayjs(now).subtract(demo.daysOld, 'day').toISOString();
+  const fields = TEMPLATES[category].map((role, order) => ({
+    id: role,
+    label: t(`roles.${role}`),
+    value: demo.values[role] ?? '',
+    role,
+    order,
+    valueChangedAt: time,
+    usedCodes: role === 'recoveryCodes' ? demo.usedCodes : undefined,
+    ...ROLES[role],
+  }));
+  return {
+    id,
+    title,
+    category,
+    favorite,
+    fields,
+    createdAt: time,
+    updatedAt: time,
+    deleted: false,
+    revision: 1,
+  };
+}

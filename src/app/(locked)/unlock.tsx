@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { BiometricUnlock } from '../../components/biometrics/BiometricUnlock';
+import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
+import { usePasswordInput } from '../../components/passwords/usePasswordInput';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Column';
+import { Notice } from '../../components/ui/Notice';
+import { UnlockPage } from '../../components/unlock/UnlockPage';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { allowsBiometrics } from '../../store/biometricStore';
+
+export default function UnlockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { masterPassword, settings } = useStores();
+  const offersBiometrics = useStore(settings, allowsBiometrics);
+  const biometricVoided = useSetting('biometricVoided');
+  const input = usePasswordInput(masterPassword.unlock);
+
+  return (
+    <UnlockPage>
+      {biometricVoided && <Notice message={t('biometrics.voided')} />}
+      <MasterPasswordField input={input} />
+      <Column gap="sm">
+        <Button label={t('unlock.submit')} size="large" {...input.button} />
+        {offersBiometrics && <BiometricUnlock />}
+        <Button
+          label={t('unlock.forgot')}
+          variant="text"
+          size="small"
+          onPress={() => router.navigate('/forgot-password')}
+        />
+      </Column>
+    </UnlockPage>
+  );
+}

@@ -1,0 +1,49 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { WelcomeActions } from '../../components/onboarding/WelcomeActions';
+import { BenefitRow } from '../../components/steps/BenefitRow';
+
+const PANELS = [
+  { name: 'lock', icons: { first: KeyRound, second: CloudOff } },
+  { name: 'data', icons: { first: CreditCard, second: ListPlus } },
+  { name: 'backups', icons: { first: FileLock, second: RefreshCw } },
+] as const;
+
+const BENEFITS = ['first', 'second'] as const;
+
+export default function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const { name, icons } = PANELS[index] ?? PANELS[0];
+
+  return (
+    <OnboardingStep
+      step={index + 1}
+      title={t(`welcome.${name}.title`)}
+      message={t(`welcome.${name}.message`)}
+      onBack={index > 0 ? () => setIndex(index - 1) : undefined}
+      footer={
+        <WelcomeActions
+          onNext={index < PANELS.length - 1 ? () => setIndex(index + 1) : undefined}
+        />
+      }
+    >
+      {BENEFITS.map((benefit) => (
+        <BenefitRow
+          key={benefit}
+          icon={icons[benefit]}
+          title={t(`welcome.${name}.${benefit}.title`)}
+          message={t(`welcome.${name}.${benefit}.message`)}
+        />
+      ))}
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,38 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import Dices from 'lucide-react-native/icons/dices';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '../../../components/ui/TabBar';
+
+const TABS = [
+  { route: 'index', label: 'tabs.vault', icon: Wallet },
+  { route: 'generator', label: 'tabs.generator', icon: Dices },
+  { route: 'analysis', label: 'tabs.analysis', icon: ShieldCheck },
+  { route: 'settings', label: 'tabs.settings', icon: Settings },
+] as const;
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <RouterTabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+function RouterTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const tabs = TABS.map(({ route, label, icon }) => ({
+    key: route,
+    label: t(label),
+    icon,
+    selected: state.routes[state.index]?.name === route,
+    onPress: () => navigation.navigate(route),
+  }));
+  return <TabBar tabs={tabs} />;
+}

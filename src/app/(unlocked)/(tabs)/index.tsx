@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EntryPane } from '../../../components/entry/EntryPane';
+import { VaultList } from '../../../components/list/VaultList';
+import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
+import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+
+const LIST_WIDTH = 400;
+
+export default function VaultScreen(): ReactNode {
+  const { isWide } = useTheme();
+  const styles = useStyles();
+  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
+
+  // The list keeps its place in the tree at every width, so rotating loses no search text.
+  return (
+    <Row grow align="stretch">
+      <Column grow={!isWide} style={isWide && styles.sideList}>
+        <VaultList selectedId={isWide ? entryId : undefined} />
+      </Column>
+      {isWide && <EntryPane entryId={entryId} />}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sideList: { width: LIST_WIDTH, borderEndWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AboutSection } from '../../../components/about/AboutSection';
+import { DiagnosticsSetting } from '../../../components/about/DiagnosticsSetting';
+import { BackupSettings } from '../../../components/backup/BackupSettings';
+import { BiometricSetting } from '../../../components/biometrics/BiometricSetting';
+import { RemindersSetting } from '../../../components/care/RemindersSetting';
+import { RecentlyDeletedSetting } from '../../../components/history/RecentlyDeletedSetting';
+import { PlanSection } from '../../../components/plan/PlanSection';
+import { AutoLockSetting } from '../../../components/settings/AutoLockSetting';
+import { DeleteVaultSetting } from '../../../components/settings/DeleteVaultSetting';
+import { LanguageSetting } from '../../../components/settings/LanguageSetting';
+import { ThemeSetting } from '../../../components/settings/ThemeSetting';
+import { SyncSetting } from '../../../components/sync/SyncSetting';
+import { Section } from '../../../components/ui/Section';
+import { SettingRow } from '../../../components/ui/SettingRow';
+import { TabScreen } from '../../../components/ui/TabScreen';
+import { LockButton } from '../../../components/unlock/LockButton';
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <TabScreen
+      title={t('tabs.settings')}
+      subtitle={t('settings.subtitle')}
+      actions={<LockButton />}
+    >
+      <Section title={t('settings.security')}>
+        <BiometricSetting />
+        <AutoLockSetting />
+        <SettingRow
+          icon={KeyRound}
+          title={t('changePassword.title')}
+          description={t('changePassword.description')}
+          onPress={() => router.navigate('/change-password')}
+        />
+      </Section>
+      <Section title={t('settings.data')}>
+        <SyncSetting />
+        <BackupSettings />
+        <RecentlyDeletedSetting />
+      </Section>
+      <Section title={t('settings.preferences')}>
+        <ThemeSetting />
+        <LanguageSetting />
+        <RemindersSetting />
+        <DiagnosticsSetting />
+      </Section>
+      <PlanSection />
+      <AboutSection />
+      <Section title={t('settings.danger')}>
+        <DeleteVaultSetting />
+      </Section>
+    </TabScreen>
+  );
+}

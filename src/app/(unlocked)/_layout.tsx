@@ -1,0 +1,35 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
+import { PasswordPractice } from '../../components/care/PasswordPractice';
+import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
+import { useStores } from '../../contexts/AppContext';
+
+/** Every route that can show a secret is in this group, which exists only while unlocked. */
+export default function UnlockedLayout(): ReactNode {
+  const { editor, session } = useStores();
+  const isNew = useStore(session, (state) => state.isNew);
+  const hasRestoredEdit = useStore(editor, (state) => state.isRestored);
+
+  useEffect(() => {
+    if (hasRestoredEdit) router.navigate('/editor');
+  }, [hasRestoredEdit]);
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isNew}>
+          <Stack.Screen name="set-up" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isNew}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+      </Stack>
+      <EnrolAgainDialog />
+      <PasswordPractice />
+      <PasswordChangedElsewhere />
+    </>
+  );
+}

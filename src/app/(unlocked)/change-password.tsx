@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
+import { NewPasswordFields } from '../../components/passwords/NewPasswordFields';
+import { useNewPassword } from '../../components/passwords/useNewPassword';
+import { usePasswordInput } from '../../components/passwords/usePasswordInput';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { useSnackbar } from '../../components/ui/Snackbar';
+import { useStores } from '../../contexts/AppContext';
+
+export default function ChangePasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { masterPassword } = useStores();
+  const showSnackbar = useSnackbar();
+  const next = useNewPassword();
+
+  const current = usePasswordInput(async (password) => {
+    const isChanged = await masterPassword.change(password, next.password);
+    if (isChanged) {
+      showSnackbar(t('changePassword.done'));
+      if (router.canGoBack()) router.back();
+    }
+    return isChanged;
+  });
+
+  function submit(): void {
+    if (next.validate()) current.submit();
+  }
+
+  return (
+    <Screen
+      title={t('changePassword.title')}
+      onBack={router.back}
+      footer={<Button label={t('changePassword.submit')} {...current.button} onPress={submit} />}
+    >
+      <MasterPasswordField label={t('changePassword.current')} input={current} onSubmit={submit} />
+      <NewPasswordFields label={t('changePassword.new')} input={next} onSubmit={submit} />
+      <Notice message={t('changePassword.backups')} />
+    </Screen>
+  );
+}

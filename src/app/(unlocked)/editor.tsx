@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { CategoryChips } from '../../components/editor/CategoryChips';
+import { DiscardGuard } from '../../components/editor/DiscardGuard';
+import { FieldInputs } from '../../components/editor/FieldInputs';
+import { SaveBar } from '../../components/editor/SaveBar';
+import { TitleInput } from '../../components/editor/TitleInput';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { useStores } from '../../contexts/AppContext';
+
+export default function EditorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { editor } = useStores();
+  const isNew = useStore(editor, ({ draft }) => !draft?.base);
+  const isRestored = useStore(editor, (state) => state.isRestored);
+
+  useEffect(() => () => void editor.close(), [editor]);
+
+  return (
+    <Screen
+      title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      onBack={router.back}
+      footer={<SaveBar />}
+    >
+      {isRestored && <Notice message={t('editor.restored')} />}
+      <TitleInput />
+      <CategoryChips />
+      <FieldInputs />
+      <DiscardGuard />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EntryDetail } from '../../../components/entry/EntryDetail';
+import { EntryGone } from '../../../components/entry/EntryGone';
+import { useEntry } from '../../../hooks/useEntry';
+
+export default function EntryScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useEntry(id);
+  if (!entry) return <EntryGone />;
+  return <EntryDetail entry={entry} onBack={router.back} onDeleted={router.back} />;
+}

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EntryGone } from '../../components/entry/EntryGone';
+import { LargeType } from '../../components/handOver/LargeType';
+import { useEntry } from '../../hooks/useEntry';
+
+type LargeTypeParams = { entryId: string; fieldId: string; start: 'shown' | 'masked' };
+
+export default function LargeTypeScreen(): ReactNode {
+  const { entryId, fieldId, start } = useLocalSearchParams<LargeTypeParams>();
+  const field = useEntry(entryId)?.fields.find(({ id }) => id === fieldId);
+  if (!field) return <EntryGone />;
+  return <LargeType field={field} startsShown={start === 'shown'} />;
+}

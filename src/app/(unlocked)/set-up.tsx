@@ -1,0 +1,17 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { BiometricOffer } from '../../components/onboarding/BiometricOffer';
+import { SetUpReceipt } from '../../components/onboarding/SetUpReceipt';
+import { useStores } from '../../contexts/AppContext';
+
+export default function SetUpScreen(): ReactNode {
+  const hasSensor = useStore(useStores().biometrics, ({ status }) => status === 'ready');
+  const [hasAnswered, setAnswered] = useState(false);
+
+  return hasSensor && !hasAnswered ? (
+    <BiometricOffer onAnswered={() => setAnswered(true)} />
+  ) : (
+    <SetUpReceipt />
+  );
+}

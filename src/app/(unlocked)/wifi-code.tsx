@@ -1,0 +1,36 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EntryGone } from '../../components/entry/EntryGone';
+import { LockOnClose } from '../../components/handOver/LockOnClose';
+import { Column } from '../../components/ui/Column';
+import { QrCode } from '../../components/ui/QrCode';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useEntry } from '../../hooks/useEntry';
+import { fieldWithRole } from '../../vault/templates';
+import { wifiCodeOf } from '../../vault/wifiCode';
+
+export default function WifiCodeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const entry = useEntry(entryId);
+  const code = entry && wifiCodeOf(entry);
+  if (!code) return <EntryGone />;
+
+  const networkName = fieldWithRole(entry, 'wifiName')?.value;
+  return (
+    <Screen title={t('wifi.title')} onBack={router.back} footer={<LockOnClose />}>
+      <Column grow gap="lg" align="center" justify="center">
+        <Text variant="title" align="center">
+          {networkName}
+        </Text>
+        <QrCode value={code} label={t('wifi.title')} />
+        <Text tone="muted" align="center">
+          {t('wifi.hint')}
+        </Text>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useEnableBiometrics } from './useEnableBiometrics';
+import { useSensor } from './useSensor';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { SettingSwitch } from '../ui/SettingSwitch';
+
+export function BiometricSetting(): ReactNode {
+  const { t } = useTranslation();
+  const { biometrics } = useStores();
+  const status = useStore(biometrics, (support) => support.status);
+  const isEnabled = useSetting('biometricEnabled');
+  const { label, icon } = useSensor();
+  const enable = useEnableBiometrics();
+  const disable = useTask(biometrics.disable);
+
+  return (
+    <SettingSwitch
+      icon={icon}
+      title={t('biometrics.title')}
+      description={status === 'ready' ? label : t(`biometrics.${status}`)}
+      value={isEnabled}
+      disabled={!isEnabled && status !== 'ready'}
+      onChange={(turnsOn) => (turnsOn ? enable.run() : disable.run())}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useBiometricButton } from './useBiometricButton';
+import { useStores } from '../../contexts/AppContext';
+import { Button } from '../ui/Button';
+
+/** A button that also prompts by itself: once a lock, and never after the user locked on purpose. */
+export function BiometricUnlock(): ReactNode {
+  const { presence, session } = useStores();
+  const isActive = useStore(presence, (state) => state.isActive);
+  const button = useBiometricButton();
+  const owesPrompt = useRef(session.getState().lockedBy === 'app');
+  const prompt = useEffectEvent(button.onPress);
+
+  useEffect(() => {
+    if (!isActive || !owesPrompt.current) return;
+    owesPrompt.current = false;
+    prompt();
+  }, [isActive]);
+
+  return <Button {...button} variant="secondary" size="large" />;
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useEnableBiometrics } from './useEnableBiometrics';
+import { useSensor } from './useSensor';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { Dialog } from '../ui/Dialog';
+
+/** Offers biometrics again after a change of enrolment voided the key. */
+export function EnrolAgainDialog(): ReactNode {
+  const { t } = useTranslation();
+  const { biometrics, settings } = useStores();
+  const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
+  const isVoided = useSetting('biometricVoided');
+  const { icon } = useSensor();
+  const enable = useEnableBiometrics();
+  if (!isVoided || !hasSensor) return null;
+
+  return (
+    <Dialog
+      icon={icon}
+      title={t('biometrics.againTitle')}
+      message={t('biometrics.againMessage')}
+      confirmLabel={t('biometrics.turnOn')}
+      cancelLabel={t('biometrics.notNow')}
+      busy={enable.busy}
+      onConfirm={enable.run}
+      onCancel={() => settings.record({ biometricVoided: false })}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTask, type Task } from '../../hooks/useTask';
+import { useSnackbar } from '../ui/Snackbar';
+
+export function useEnableBiometrics(onEnabled?: () => void): Task {
+  const { t } = useTranslation();
+  const { biometrics } = useStores();
+  const showSnackbar = useSnackbar();
+
+  return useTask(async () => {
+    if (await biometrics.enable()) onEnabled?.();
+    else showSnackbar(t('biometrics.notEnabled'), 'danger');
+  });
+}

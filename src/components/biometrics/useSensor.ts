@@ -1,0 +1,22 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import type { IconComponent } from '../ui/Icon';
+
+export interface Sensor {
+  /** Such as "Unlock with Face ID". */
+  label: string;
+  icon: IconComponent;
+}
+
+export function useSensor(): Sensor {
+  const { t } = useTranslation();
+  const sensor = useStore(useStores().biometrics, (support) => support.sensor);
+  return {
+    label: t(`biometrics.unlockWith.${sensor}`),
+    icon: sensor === 'faceId' ? ScanFace : Fingerprint,
+  };
+}

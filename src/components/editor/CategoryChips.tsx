@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { CATEGORIES } from '../../vault/entry';
+import { CATEGORY_LOOKS } from '../entry/categories';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+
+export function CategoryChips(): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { editor } = useStores();
+  const chosen = useStore(editor, ({ draft }) => draft?.category);
+
+  return (
+    <Section title={t('editor.category')}>
+      <Row wrap style={{ columnGap: space.sm }}>
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            label={t(`categories.${category}`)}
+            icon={CATEGORY_LOOKS[category].icon}
+            selected={category === chosen}
+            onPress={() => editor.setCategory(category)}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import Dices from 'lucide-react-native/icons/dices';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FieldMenu } from './FieldMenu';
+import { FieldOptionsForm } from './FieldOptionsForm';
+import { GeneratorSheet } from './GeneratorSheet';
+import { ValueInput } from './ValueInput';
+import { useStores } from '../../contexts/AppContext';
+import type { DraftField } from '../../vault/draft';
+import { Column } from '../ui/Column';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
+
+/** One field of the draft, with the sheets that its buttons open. */
+export function FieldEditor({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { editor } = useStores();
+  const field = useStore(editor, ({ draft }) => draft?.fields.find((it) => it.id === id));
+  const [sheet, setSheet] = useState<'menu' | 'options' | 'generator' | null>(null);
+  if (!field) return null;
+
+  const { label } = field;
+  const close = (): void => setSheet(null);
+
+  function change(changes: Partial<DraftField>): void {
+    editor.changeField(id, changes);
+    close();
+  }
+
+  return (
+    <Column gap="sm">
+      <ValueInput field={field}>
+        {(field.kind === 'password' || field.kind === 'pin') && (
+          <IconButton
+            icon={Dices}
+            tone="muted"
+            label={t('editor.generate', { label })}
+            onPress={() => setSheet('generator')}
+          />
+        )}
+        <IconButton
+          icon={EllipsisVertical}
+          tone="muted"
+          label={t('editor.options', { label })}
+          onPress={() => setSheet('menu')}
+        />
+      </ValueInput>
+      {sheet === 'menu' && (
+        <FieldMenu
+          field={field}
+          onChangeOptions={() => setSheet('options')}
+          onGenerate={() => setSheet('generator')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'options' && (
+        <Sheet title={t('editor.change')} onClose={close}>
+          <FieldOptionsForm initial={field} submitLabel={t('common.done')} onSubmit={change} />
+        </Sheet>
+      )}
+      {sheet === 'generator' && (
+        <GeneratorSheet kind={field.kind} onInsert={(value) => change({ value })} onClose={close} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Dices from 'lucide-react-native/icons/dices';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import type { DraftField } from '../../vault/draft';
+import { Sheet } from '../ui/Sheet';
+import { SheetOption } from '../ui/SheetOption';
+
+interface FieldMenuProps {
+  field: DraftField;
+  onChangeOptions: () => void;
+  onGenerate: () => void;
+  onClose: () => void;
+}
+
+export function FieldMenu({
+  field,
+  onChangeOptions,
+  onGenerate,
+  onClose,
+}: FieldMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { editor } = useStores();
+  const fields = useStore(editor, ({ draft }) => draft?.fields) ?? [];
+  const position = fields.findIndex(({ id }) => id === field.id) + 1;
+  const total = fields.length;
+
+  function move(step: -1 | 1): void {
+    editor.moveField(field.id, step);
+    AccessibilityInfo.announceForAccessibility(
+      t('editor.moved', { position: position + step, total }),
+    );
+    onClose();
+  }
+
+  return (
+    <Sheet title={field.label} onClose={onClose}>
+      <SheetOption icon={Pencil} label={t('editor.change')} onPress={onChangeOptions} />
+      {field.kind !== 'date' && (
+        <SheetOption icon={Dices} label={t('editor.generateValue')} onPress={onGenerate} />
+      )}
+      <SheetOption
+        icon={ArrowUp}
+        label={t('editor.moveUp')}
+        disabled={position === 1}
+        onPress={() => move(-1)}
+      />
+      <SheetOption
+        icon={ArrowDown}
+        label={t('editor.moveDown')}
+        disabled={position === total}
+        onPress={() => move(1)}
+      />
+      <SheetOption
+        danger
+        icon={Trash2}
+        label={t('editor.remove')}
+        onPress={() => editor.removeField(field.id)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import type { FieldOptions } from '../../vault/draft';
+import { labelProblem } from '../../vault/draftProblems';
+import { FIELD_KINDS } from '../../vault/entry';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { Column } from '../ui/Column';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { SettingSwitch } from '../ui/SettingSwitch';
+import { TextField } from '../ui/TextField';
+
+interface FieldOptionsFormProps {
+  initial: FieldOptions;
+  submitLabel: string;
+  onSubmit: (options: FieldOptions) => void;
+}
+
+export function FieldOptionsForm({
+  initial,
+  submitLabel,
+  onSubmit,
+}: FieldOptionsFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const [label, setLabel] = useState(initial.label);
+  const [kind, setKind] = useState(initial.kind);
+  const [hidden, setHidden] = useState(initial.hidden);
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const problem = labelProblem(label);
+
+  function submit(): void {
+    setSubmitted(true);
+    if (!problem) onSubmit({ label, kind, hidden });
+  }
+
+  return (
+    <Column gap="lg">
+      <TextField
+        label={t('editor.label')}
+        value={label}
+        onChangeText={setLabel}
+        error={wasSubmitted && problem ? t(`problems.${problem}`) : null}
+      />
+      <Section title={t('editor.kind')}>
+        <Row wrap style={{ columnGap: space.sm }}>
+          {FIELD_KINDS.map((choice) => (
+            <Chip
+              key={choice}
+              label={t(`kinds.${choice}`)}
+              selected={choice === kind}
+              onPress={() => setKind(choice)}
+            />
+          ))}
+        </Row>
+      </Section>
+      <SettingSwitch
+        title={t('editor.hidden')}
+        description={t('editor.hiddenDescription')}
+        value={hidden}
+        onChange={setHidden}
+      />
+      <Button label={submitLabel} onPress={submit} />
+    </Column>
+  );
+}

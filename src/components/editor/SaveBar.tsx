@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useTask } from '../../hooks/useTask';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { useSnackbar } from '../ui/Snackbar';
+
+/** The Save button, what stands in its way, and the step to the saved entry. */
+export function SaveBar(): ReactNode {
+  const { t } = useTranslation();
+  const { editor } = useStores();
+  const showSnackbar = useSnackbar();
+  const hasProblems = useStore(editor, ({ problems }) => problems !== null);
+  const sizeProblem = useStore(editor, ({ problems }) => problems?.entry);
+  const [hasFailed, setFailed] = useState(false);
+  useLeaveOnceSaved();
+
+  const save = useTask(
+    async () => {
+      setFailed(false);
+      if ((await editor.save()) === 'conflict') showSnackbar(t('editor.conflict'), 'warning');
+    },
+    () => setFailed(true),
+  );
+
+  return (
+    <>
+      {hasFailed && <Notice tone="danger" message={t('common.notSaved')} />}
+      {hasProblems && (
+        <Notice
+          tone="danger"
+          message={t(sizeProblem ? `problems.${sizeProblem}` : 'editor.fixProblems')}
+        />
+      )}
+      <Button label={t('common.save')} busy={save.busy} onPress={save.run} />
+    </>
+  );
+}
+
+/** An effect, because the discard guard lets go only in the render after the save. */
+function useLeaveOnceSaved(): void {
+  const { isWide } = useTheme();
+  const saved = useStore(useStores().editor, ({ draft, isSaved }) => (isSaved ? draft : null));
+
+  useEffect(() => {
+    if (!saved) return;
+    if (saved.base) router.back();
+    else if (isWide) router.dismissTo({ pathname: '/', params: { entryId: saved.id } });
+    else router.replace(`/entry/${saved.id}`);
+  }, [saved, isWide]);
+}

@@ -1,0 +1,77 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldView, type FieldViewProps } from './FieldView';
+import { useStores } from '../../contexts/AppContext';
+import { useCopy } from '../../hooks/useCopy';
+import { useTask } from '../../hooks/useTask';
+import { remainingCodes, splitCodes, withCodeUsed } from '../../vault/recoveryCodes';
+import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
+import { Column } from '../ui/Column';
+import { Divider } from '../ui/Divider';
+import { Meter } from '../ui/Meter';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+const FEW_CODES = 2;
+
+interface CodeChecklistProps extends Omit<FieldViewProps, 'children'> {
+  entryId: string;
+}
+
+/** Recovery codes, to be used up one at a time. */
+export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProps): ReactNode {
+  const { t } = useTranslation();
+  const { vault } = useStores();
+  const copy = useCopy();
+  const codes = splitCodes(field.value);
+  const remaining = remainingCodes(field);
+  const [nextCode] = remaining;
+  const isRunningOut = remaining.length <= FEW_CODES;
+  const tally = t('codes.left', { remaining: remaining.length, total: codes.length });
+
+  function setUsed(code: string, isUsed: boolean): Promise<void> {
+    return vault.mark(entryId, (entry) => ({
+      ...entry,
+      fields: entry.fields.map((stored) =>
+        stored.id === field.id ? withCodeUsed(stored, code, isUsed) : stored,
+      ),
+    }));
+  }
+
+  const tick = useTask(setUsed);
+  const copyNext = useTask(async () => {
+    if (nextCode && (await copy(nextCode))) await setUsed(nextCode, true);
+  });
+
+  return (
+    <>
+      <FieldView field={field} onLargeType={onLargeType}>
+        <Column>
+          {codes.map((code) => (
+            <Checkbox
+              key={code}
+              secret
+              label={code}
+              checked={!remaining.includes(code)}
+              onChange={(isUsed) => tick.run(code, isUsed)}
+            />
+          ))}
+        </Column>
+      </FieldView>
+      <Divider />
+      <Text variant="subtitle">{tally}</Text>
+      <Meter
+        aria-hidden
+        label={tally}
+        segments={[
+          { fraction: remaining.length / codes.length, tone: isRunningOut ? 'warning' : 'accent' },
+        ]}
+      />
+      {isRunningOut && <Notice tone="warning" message={t('codes.few')} />}
+      <Button label={t('codes.copyNext')} icon={Copy} disabled={!nextCode} onPress={copyNext.run} />
+    </>
+  );
+}

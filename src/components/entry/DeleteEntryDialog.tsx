@@ -1,0 +1,61 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import type { Entry } from '../../vault/entry';
+import { KEPT_DAYS_AFTER_DELETE } from '../../vault/keptVersions';
+import { Dialog } from '../ui/Dialog';
+import { useSnackbar } from '../ui/Snackbar';
+
+interface DeleteEntryDialogProps {
+  entry: Entry;
+  onCancel: () => void;
+  onDeleted?: () => void;
+}
+
+/** Asks twice. */
+export function DeleteEntryDialog({
+  entry,
+  onCancel,
+  onDeleted,
+}: DeleteEntryDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { vault } = useStores();
+  const showSnackbar = useSnackbar();
+  const [hasConfirmedOnce, setConfirmedOnce] = useState(false);
+
+  const remove = useTask(async () => {
+    await vault.remove(entry.id);
+    showSnackbar(t('entry.deleted'));
+    onDeleted?.();
+  });
+
+  // The keys make these two dialogs, so that a screen reader starts again at the second title.
+  return hasConfirmedOnce ? (
+    <Dialog
+      key="second"
+      icon={TriangleAlert}
+      tone="danger"
+      title={t('entry.deleteAgainTitle')}
+      message={t('entry.deleteAgainMessage')}
+      confirmLabel={t('entry.deleteAgain')}
+      busy={remove.busy}
+      onConfirm={remove.run}
+      onCancel={onCancel}
+    />
+  ) : (
+    <Dialog
+      key="first"
+      icon={Trash2}
+      tone="danger"
+      title={t('entry.deleteTitle', { title: entry.title })}
+      message={t('entry.deleteMessage', { days: KEPT_DAYS_AFTER_DELETE })}
+      confirmLabel={t('common.delete')}
+      onConfirm={() => setConfirmedOnce(true)}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CATEGORY_LOOKS } from './categories';
+import { ExpiryBadge } from './ExpiryBadge';
+import { formatDate } from '../../i18n/formatDates';
+import type { Entry } from '../../vault/entry';
+import { Column } from '../ui/Column';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+export function EntryHeading({ entry }: { entry: Entry }): ReactNode {
+  const { t, i18n } = useTranslation();
+
+  return (
+    <Row gap="md">
+      <IconTile {...CATEGORY_LOOKS[entry.category]} size={52} />
+      <Column grow gap="xxs">
+        <Row wrap gap="sm">
+          <Text variant="subtitle">{t(`categories.${entry.category}`)}</Text>
+          <ExpiryBadge entry={entry} />
+        </Row>
+        <Text variant="caption" tone="muted">
+          {t('entry.changed', { date: formatDate(entry.updatedAt, i18n.language) })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

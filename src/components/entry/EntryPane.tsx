@@ -1,0 +1,29 @@
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EntryDetail } from './EntryDetail';
+import { useEntry } from '../../hooks/useEntry';
+import { Column } from '../ui/Column';
+import { EmptyState } from '../ui/EmptyState';
+import { useTabBarClearance } from '../ui/useTabBarClearance';
+
+/** The open entry, beside the list on a wide screen. */
+export function EntryPane({ entryId }: { entryId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const entry = useEntry(entryId);
+  const tabBarClearance = useTabBarClearance();
+
+  return (
+    <Column grow>
+      {entry ? (
+        <EntryDetail key={entry.id} entry={entry}>
+          <View style={{ height: tabBarClearance }} />
+        </EntryDetail>
+      ) : (
+        <EmptyState icon={Wallet} title={t('list.pickTitle')} message={t('list.pickMessage')} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { orderedFields, type Entry, type Field } from '../../vault/entry';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { Notice } from '../ui/Notice';
+
+interface FieldCardsProps {
+  entry: Entry;
+  renderField: (field: Field) => ReactNode;
+}
+
+/** One card for each field that is filled in. */
+export function FieldCards({ entry, renderField }: FieldCardsProps): ReactNode {
+  const { t } = useTranslation();
+  const filled = orderedFields(entry).filter((field) => field.value !== '');
+  if (filled.length === 0) return <Notice message={t('entry.noValues')} />;
+
+  return (
+    <Column gap="sm">
+      {filled.map((field) => (
+        <Card key={field.id}>{renderField(field)}</Card>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '../../i18n/formatDates';
+import { groupCardNumber } from '../../vault/cards';
+import type { Field } from '../../vault/entry';
+import { isFullDate, isProse, textToCopy } from '../../vault/fieldText';
+import { ProseText } from '../ui/ProseText';
+import { SecretText } from '../ui/SecretText';
+
+export function FieldValue({ field }: { field: Field }): ReactNode {
+  const { i18n } = useTranslation();
+  const { kind, role, value } = field;
+
+  if (kind === 'date' && isFullDate(value))
+    return <ProseText>{formatDate(value, i18n.language)}</ProseText>;
+  if (isProse(field)) return <ProseText>{value}</ProseText>;
+  return (
+    <SecretText>{role === 'cardNumber' ? groupCardNumber(value) : textToCopy(field)}</SecretText>
+  );
+}

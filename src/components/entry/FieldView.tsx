@@ -1,0 +1,78 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldValue } from './FieldValue';
+import { Mask } from './Mask';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useCopy } from '../../hooks/useCopy';
+import { useReveal } from '../../hooks/useReveal';
+import type { Field } from '../../vault/entry';
+import { isProse, textToCopy } from '../../vault/fieldText';
+import { Column } from '../ui/Column';
+import { IconButton } from '../ui/IconButton';
+import { RevealButton } from '../ui/RevealButton';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+/** A value any longer gets the card's whole width, under the buttons. */
+const MAX_LENGTH_BESIDE_BUTTONS = 15;
+
+export interface FieldViewProps {
+  field: Field;
+  onLargeType?: (field: Field, isShown: boolean) => void;
+  /** Takes the place of the plain value, once that may be shown. */
+  children?: ReactNode;
+}
+
+/** A stored field with its buttons. A hidden value is not rendered at all until it is revealed. */
+export function FieldView({ field, onLargeType, children }: FieldViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const copy = useCopy();
+  const [isRevealed, toggleReveal] = useReveal();
+  const { label } = field;
+  const isShown = isRevealed || !field.hidden;
+  const isBelow =
+    !!children || (!isShortProse(field) && field.value.length > MAX_LENGTH_BESIDE_BUTTONS);
+
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        <Column grow gap="xxs">
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+          {!isShown && <Mask />}
+          {isShown && !isBelow && <FieldValue field={field} />}
+        </Column>
+        <Row style={{ marginEnd: -space.sm }}>
+          {field.hidden && (
+            <RevealButton label={label} isRevealed={isRevealed} onPress={toggleReveal} />
+          )}
+          {onLargeType && (
+            <IconButton
+              icon={Maximize2}
+              tone="muted"
+              label={t('largeType.open', { label })}
+              onPress={() => onLargeType(field, isShown)}
+            />
+          )}
+          <IconButton
+            icon={Copy}
+            tone="accent"
+            label={t('common.copy', { label })}
+            onPress={() => copy(textToCopy(field))}
+          />
+        </Row>
+      </Row>
+      {isShown && isBelow && (children ?? <FieldValue field={field} />)}
+    </Column>
+  );
+}
+
+/** A name wraps well at its spaces, where a code or a note does not. */
+function isShortProse(field: Field): boolean {
+  return field.kind === 'text' && isProse(field);
+}

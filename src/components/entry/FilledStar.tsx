@@ -1,0 +1,7 @@
+import Star from 'lucide-react-native/icons/star';
+
+import type { IconComponent } from '../ui/Icon';
+
+export const FilledStar: IconComponent = ({ size, color }) => (
+  <Star size={size} color={color} fill={color} />
+);

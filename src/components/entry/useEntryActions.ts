@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import type { Entry } from '../../vault/entry';
+
+interface EntryActions {
+  edit(): void;
+  toggleFavorite(): void;
+  favoriteLabel: string;
+}
+
+/** What the detail screen and the list's long-press sheet both offer. */
+export function useEntryActions(entry: Entry): EntryActions {
+  const { t } = useTranslation();
+  const { editor, vault } = useStores();
+  const toggleFavorite = useTask(() =>
+    vault.mark(entry.id, (stored) => ({ ...stored, favorite: !entry.favorite })),
+  );
+
+  function edit(): void {
+    editor.startEditing(entry);
+    router.navigate('/editor');
+  }
+
+  return {
+    edit,
+    toggleFavorite: toggleFavorite.run,
+    favoriteLabel: t(entry.favorite ? 'entry.removeFavorite' : 'entry.addFavorite'),
+  };
+}

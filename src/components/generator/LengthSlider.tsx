@@ -1,0 +1,65 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TOUCH_TARGET } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { MAX_LENGTH, MIN_LENGTH } from '../../passwords/generator';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface LengthSliderProps {
+  length: number;
+  onChange: (length: number) => void;
+}
+
+export function LengthSlider({ length, onChange }: LengthSliderProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <Card gap="xs">
+      <Row accessible justify="space-between">
+        <Text variant="subtitle">{t('generator.length')}</Text>
+        <Text variant="subtitle" tone="accent">
+          {length}
+        </Text>
+      </Row>
+      <Row gap="md">
+        <IconButton
+          icon={Minus}
+          label={t('generator.shorter')}
+          washed
+          disabled={length === MIN_LENGTH}
+          onPress={() => onChange(length - 1)}
+        />
+        <Slider
+          accessibilityLabel={t('generator.length')}
+          minimumValue={MIN_LENGTH}
+          maximumValue={MAX_LENGTH}
+          step={1}
+          value={length}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.inputBorder}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+        <IconButton
+          icon={Plus}
+          label={t('generator.longer')}
+          washed
+          disabled={length === MAX_LENGTH}
+          onPress={() => onChange(length + 1)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH_TARGET } });

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Character, CharacterKind } from '../../vault/characters';
+import { Card } from '../ui/Card';
+import { Text, type TextTone } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const TONES: Record<CharacterKind, TextTone> = {
+  digit: 'accent',
+  upper: 'default',
+  lower: 'default',
+  letter: 'default',
+  space: 'muted',
+  symbol: 'danger',
+};
+
+const MASKED = '•';
+const VISIBLE_SPACE = '␣';
+
+interface CharacterCellProps {
+  character: Character;
+  width: number;
+  isShown: boolean;
+  onPress: () => void;
+}
+
+export function CharacterCell({
+  character,
+  width,
+  isShown,
+  onPress,
+}: CharacterCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { position, text } = character;
+  const kind = t(`largeType.kinds.${character.kind}`);
+  const glyph = character.kind === 'space' ? VISIBLE_SPACE : text;
+  const tone = isShown ? TONES[character.kind] : 'muted';
+
+  return (
+    <Touchable
+      aria-label={
+        isShown
+          ? t('largeType.character', { position, kind, character: text })
+          : t('largeType.position', { position })
+      }
+      aria-selected={isShown}
+      onPress={onPress}
+      style={{ width, flexShrink: 1, padding: space.xs }}
+    >
+      <Card grow gap="xxs" align="center" style={{ padding: space.xs }}>
+        <Text variant="label" tone="muted">
+          {position}
+        </Text>
+        <Text
+          variant="mono"
+          tone={tone}
+          allowFontScaling={false}
+          style={{ fontSize: width * 0.55, lineHeight: width * 0.7, writingDirection: 'ltr' }}
+        >
+          {isShown ? glyph : MASKED}
+        </Text>
+        <Text variant="caption" tone={tone} align="center">
+          {isShown ? kind : ' '}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CharacterCell } from './CharacterCell';
+import { LockOnClose } from './LockOnClose';
+import { MAX_WIDTH } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import { charactersOf, type Character } from '../../vault/characters';
+import type { Field } from '../../vault/entry';
+import { textToCopy } from '../../vault/fieldText';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+
+/** Short values get fewer, and so larger, cells. */
+function columnsFor(length: number): number {
+  if (length <= 4) return 2;
+  return length <= 9 ? 3 : 4;
+}
+
+export function LargeType({
+  field,
+  startsShown,
+}: {
+  field: Field;
+  startsShown: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { width } = useWindowDimensions();
+  const characters = useMemo(() => charactersOf(textToCopy(field)), [field]);
+  const everyPosition = characters.map(({ position }) => position);
+  const [shown, setShown] = useState(new Set(startsShown ? everyPosition : []));
+
+  const isAllShown = shown.size >= characters.length;
+  const columns = columnsFor(characters.length);
+  const cellWidth = (Math.min(width, MAX_WIDTH.content) - 2 * space.md) / columns;
+
+  function toggle(position: number): void {
+    const next = new Set(shown);
+    if (!next.delete(position)) next.add(position);
+    setShown(next);
+  }
+
+  return (
+    <Screen
+      title={field.label}
+      onBack={router.back}
+      scroll={false}
+      footer={
+        <>
+          <Button
+            label={t(isAllShown ? 'largeType.hideAll' : 'largeType.showAll')}
+            icon={isAllShown ? EyeOff : Eye}
+            onPress={() => setShown(new Set(isAllShown ? [] : everyPosition))}
+          />
+          <LockOnClose />
+        </>
+      }
+    >
+      <FlashList
+        data={chunk(characters, columns)}
+        contentContainerStyle={{ padding: space.md }}
+        ListHeaderComponent={
+          <Text tone="muted" align="center" style={{ padding: space.sm }}>
+            {t('largeType.hint')}
+          </Text>
+        }
+        renderItem={({ item: row }) => (
+          <LeftToRightRow>
+            {row.map((character) => (
+              <CharacterCell
+                key={character.position}
+                character={character}
+                width={cellWidth}
+                isShown={shown.has(character.position)}
+                onPress={() => toggle(character.position)}
+              />
+            ))}
+          </LeftToRightRow>
+        )}
+      />
+    </Screen>
+  );
+}
+
+function LeftToRightRow({ children }: { children: ReactNode }): ReactNode {
+  const { isRtl } = useTheme();
+  return <View style={{ flexDirection: isRtl ? 'row-reverse' : 'row' }}>{children}</View>;
+}
+
+function chunk(characters: Character[], size: number): Character[][] {
+  const length = Math.ceil(characters.length / size);
+  return Array.from({ length }, (_, row) => characters.slice(row * size, (row + 1) * size));
+}

@@ -1,0 +1,62 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { EntryActionsSheet } from './EntryActionsSheet';
+import { EntryRow } from './EntryRow';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useEntry } from '../../hooks/useEntry';
+import type { Entry } from '../../vault/entry';
+import { ADD_BUTTON_SIZE } from '../ui/AddButton';
+import { useTabBarClearance } from '../ui/useTabBarClearance';
+
+interface EntryListProps {
+  entries: Entry[];
+  selectedId?: string;
+  /** The list goes back to its top whenever this changes. */
+  scrollResetKey: string;
+  header: ReactNode;
+  empty: ReactNode;
+}
+
+export function EntryList({
+  entries,
+  selectedId,
+  scrollResetKey,
+  header,
+  empty,
+}: EntryListProps): ReactNode {
+  const { space } = useTheme();
+  const clearance = useTabBarClearance() + ADD_BUTTON_SIZE;
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [heldId, setHeldId] = useState<string>();
+  const held = useEntry(heldId);
+
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [scrollResetKey]);
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => (
+          <EntryRow entry={item} isSelected={item.id === selectedId} onHold={setHeldId} />
+        )}
+        ListHeaderComponent={<>{header}</>}
+        ListEmptyComponent={<>{empty}</>}
+        // An entry that was just saved belongs in view at the top, not scrolled out above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingTop: space.xs,
+          paddingHorizontal: space.lg,
+          paddingBottom: clearance,
+        }}
+      />
+      {held && <EntryActionsSheet entry={held} onClose={() => setHeldId(undefined)} />}
+    </>
+  );
+}

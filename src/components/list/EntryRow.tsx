@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ICON_SIZE } from '../../constants/layout';
+import { useTheme } from '../../contexts/ThemeContext';
+import type { Entry } from '../../vault/entry';
+import { summaryOf } from '../../vault/summary';
+import { CATEGORY_LOOKS } from '../entry/categories';
+import { ExpiryBadge } from '../entry/ExpiryBadge';
+import { FilledStar } from '../entry/FilledStar';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+interface EntryRowProps {
+  entry: Entry;
+  isSelected: boolean;
+  onHold: (id: string) => void;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  isSelected,
+  onHold,
+}: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isWide } = useTheme();
+  const subtitle = [t(`categories.${entry.category}`), summaryOf(entry)]
+    .filter(Boolean)
+    .join(' · ');
+
+  function open(): void {
+    if (isWide) router.setParams({ entryId: entry.id });
+    else router.navigate(`/entry/${entry.id}`);
+  }
+
+  return (
+    <ListRow
+      {...CATEGORY_LOOKS[entry.category]}
+      title={entry.title}
+      subtitle={subtitle}
+      badge={<ExpiryBadge entry={entry} />}
+      trailing={
+        entry.favorite && (
+          <View role="img" aria-label={t('entry.favorite')}>
+            <Icon icon={FilledStar} size={ICON_SIZE.small} color={colors.warning} />
+          </View>
+        )
+      }
+      selected={isSelected}
+      onPress={open}
+      onLongPress={() => onHold(entry.id)}
+      longPressLabel={t('list.actions')}
+    />
+  );
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import { FREE_PLAN_ENTRIES } from '../../vault/limits';
+import { SummaryCard } from '../ui/SummaryCard';
+import { Touchable } from '../ui/Touchable';
+
+export function FreePlanCounter(): ReactNode {
+  const { t } = useTranslation();
+  const used = useStore(useStores().vault, ({ entries }) => entries.length);
+  const fraction = Math.min(used / FREE_PLAN_ENTRIES, 1);
+
+  return (
+    <Touchable onPress={() => router.navigate('/paywall')}>
+      <SummaryCard
+        icon={Wallet}
+        label={t('list.freePlan')}
+        figure={t('list.used', { used, limit: FREE_PLAN_ENTRIES })}
+        pill={{ label: t('list.upgrade'), tone: 'accent' }}
+        segments={[{ fraction, tone: fraction === 1 ? 'warning' : 'accent' }]}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { EmptyVault } from './EmptyVault';
+import { EntryList } from './EntryList';
+import { FilterChips } from './FilterChips';
+import { ListNotices } from './ListNotices';
+import { NoMatches } from './NoMatches';
+import { useStores } from '../../contexts/AppContext';
+import { makeStyles } from '../../contexts/ThemeContext';
+import { CATEGORIES } from '../../vault/entry';
+import { applyFilter, search, type Filter } from '../../vault/search';
+import { AddButton } from '../ui/AddButton';
+import { Column } from '../ui/Column';
+import { Loading } from '../ui/Loading';
+import { SearchField } from '../ui/SearchField';
+import { TabScreen } from '../ui/TabScreen';
+import { LockButton } from '../unlock/LockButton';
+
+export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { editor, vault } = useStores();
+  const { entries, status } = useStore(vault);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+
+  const found = useMemo(
+    () => search(applyFilter(entries, filter), query),
+    [entries, filter, query],
+  );
+  const isLoading = status === 'opening' || status === 'loading';
+  const isNarrowed = query !== '' || filter !== 'all';
+
+  function add(): void {
+    if (!vault.hasRoomFor(1)) return router.navigate('/paywall');
+    editor.startNew(CATEGORIES.find((category) => category === filter) ?? 'card');
+    router.navigate('/editor');
+  }
+
+  function showAll(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  function whenEmpty(): ReactNode {
+    if (isLoading) return <Loading />;
+    if (status === 'failed') return null;
+    return entries.length === 0 ? <EmptyVault onAdd={add} /> : <NoMatches onShowAll={showAll} />;
+  }
+
+  return (
+    <TabScreen
+      title={t('tabs.vault')}
+      subtitle={isLoading ? t('common.loading') : t('list.count', { count: entries.length })}
+      actions={<LockButton />}
+      scroll={false}
+    >
+      <Column gap="xs" style={styles.controls}>
+        <SearchField
+          label={t('list.search')}
+          clearLabel={t('list.clearSearch')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <FilterChips filter={filter} onChange={setFilter} />
+      </Column>
+      <EntryList
+        entries={found}
+        selectedId={selectedId}
+        scrollResetKey={`${filter} ${query}`}
+        header={!isNarrowed && <ListNotices />}
+        empty={whenEmpty()}
+      />
+      <AddButton label={t('list.add')} onPress={add} />
+    </TabScreen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  controls: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

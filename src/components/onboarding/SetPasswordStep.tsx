@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
+import { useTask } from '../../hooks/useTask';
+import { NewPasswordFields } from '../passwords/NewPasswordFields';
+import { useNewPassword } from '../passwords/useNewPassword';
+import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
+import { Notice } from '../ui/Notice';
+
+interface SetPasswordStepProps {
+  onBack: () => void;
+  onCreate: (password: string) => Promise<void>;
+  /** Shown above the button while a vault is being filled. */
+  progress?: ReactNode;
+}
+
+export function SetPasswordStep({ onBack, onCreate, progress }: SetPasswordStepProps): ReactNode {
+  const { t } = useTranslation();
+  const input = useNewPassword();
+  const [isAcknowledged, setAcknowledged] = useState(false);
+  const create = useTask(onCreate);
+
+  function submit(): void {
+    if (input.validate() && isAcknowledged) void create.run(input.password);
+  }
+
+  return (
+    <OnboardingStep
+      step={ONBOARDING_STEPS.password}
+      title={t('masterPassword.title')}
+      message={t('masterPassword.message')}
+      onBack={onBack}
+      footer={
+        <>
+          {input.wasSubmitted && !input.problem && !isAcknowledged && (
+            <Notice tone="danger" message={t('masterPassword.mustAcknowledge')} />
+          )}
+          {progress}
+          <Button label={t('welcome.create')} size="large" busy={create.busy} onPress={submit} />
+        </>
+      }
+    >
+      <NewPasswordFields label={t('masterPassword.label')} input={input} onSubmit={submit} />
+      <Notice tone="warning" message={t('masterPassword.warning')} />
+      <Checkbox
+        label={t('masterPassword.acknowledge')}
+        checked={isAcknowledged}
+        onChange={setAcknowledged}
+      />
+    </OnboardingStep>
+  );
+}

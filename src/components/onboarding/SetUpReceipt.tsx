@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { ReceiptRow } from '../steps/ReceiptRow';
+import { Button } from '../ui/Button';
+
+export function SetUpReceipt(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useStores();
+  const biometricEnabled = useSetting('biometricEnabled');
+  const autoLockSeconds = useSetting('autoLockSeconds');
+
+  return (
+    <OnboardingStep
+      step={ONBOARDING_STEPS.finish}
+      title={t('receipt.title')}
+      message={t('receipt.message')}
+      footer={<Button label={t('receipt.open')} size="large" onPress={session.finishSetUp} />}
+    >
+      <ReceiptRow label={t('receipt.encryption')} value="AES-256-GCM" />
+      <ReceiptRow label={t('receipt.storage')} value={t('receipt.deviceOnly')} />
+      <ReceiptRow
+        label={t('biometrics.title')}
+        value={t(biometricEnabled ? 'common.on' : 'common.off')}
+      />
+      <ReceiptRow label={t('autoLock.title')} value={t(`autoLock.${autoLockSeconds}`)} />
+    </OnboardingStep>
+  );
+}

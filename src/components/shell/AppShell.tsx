@@ -1,0 +1,44 @@
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { AppTheme } from './AppTheme';
+import { CrashGuard } from './CrashGuard';
+import { PrivacyCover } from './PrivacyCover';
+import { FONTS } from '../../constants/fonts';
+import { useServices, useStores } from '../../contexts/AppContext';
+import { OverlayHost } from '../ui/OverlayHost';
+import { SnackbarProvider } from '../ui/Snackbar';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** What stands around every screen. The splash stays up until there is a screen to show. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const { screenGuard } = useServices();
+  const hasStarted = useStore(useStores().session, ({ phase }) => phase !== 'starting');
+  const [hasFonts, fontError] = useFonts({ ...FONTS, ...Feather.font });
+  const isReady = hasStarted && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (!isReady) return;
+    void screenGuard.protect();
+    SplashScreen.hide();
+  }, [isReady, screenGuard]);
+
+  if (!isReady) return null;
+  return (
+    <AppTheme>
+      <KeyboardProvider>
+        <CrashGuard>
+          <SnackbarProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </SnackbarProvider>
+        </CrashGuard>
+        <PrivacyCover />
+      </KeyboardProvider>
+    </AppTheme>
+  );
+}

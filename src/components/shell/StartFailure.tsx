@@ -1,0 +1,28 @@
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { EmptyState } from '../ui/EmptyState';
+import { Page } from '../ui/Page';
+import { PageBody } from '../ui/PageBody';
+
+/** A database that will not open may still hold a vault, so this never offers to make a new one. */
+export function StartFailure(): ReactNode {
+  const { t } = useTranslation();
+  const retry = useTask(useStores().session.start);
+
+  return (
+    <Page>
+      <PageBody>
+        <EmptyState
+          icon={DatabaseZap}
+          title={t('startup.title')}
+          message={t('startup.message')}
+          action={{ label: t('common.retry'), onPress: retry.run }}
+        />
+      </PageBody>
+    </Page>
+  );
+}

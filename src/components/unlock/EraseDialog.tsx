@@ -1,0 +1,37 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { fold } from '../../vault/fold';
+import { Dialog } from '../ui/Dialog';
+import { useSnackbar } from '../ui/Snackbar';
+import { TextField } from '../ui/TextField';
+
+/** Erases the vault without its password, so the user has to type a word to show they mean it. */
+export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const [typed, setTyped] = useState('');
+  const erase = useTask(useStores().session.erase, () =>
+    showSnackbar(t('deleteVault.failed'), 'danger'),
+  );
+  const word = t('forgot.word');
+
+  return (
+    <Dialog
+      icon={Trash2}
+      tone="danger"
+      title={t('forgot.eraseTitle')}
+      message={t('forgot.eraseMessage')}
+      confirmLabel={t('forgot.confirm')}
+      confirmDisabled={fold(typed.trim()) !== fold(word)}
+      busy={erase.busy}
+      onConfirm={erase.run}
+      onCancel={onCancel}
+    >
+      <TextField label={t('forgot.typeWord', { word })} value={typed} onChangeText={setTyped} />
+    </Dialog>
+  );
+}

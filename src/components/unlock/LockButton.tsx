@@ -1,0 +1,45 @@
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
+import { SheetOption } from '../ui/SheetOption';
+
+/** With biometrics on there are two ways to lock, so the button asks which. */
+export function LockButton(): ReactNode {
+  const { t } = useTranslation();
+  const { masterPassword, session } = useStores();
+  const biometricEnabled = useSetting('biometricEnabled');
+  const [isAsking, setAsking] = useState(false);
+  const lock = (): void => session.lock('user');
+
+  return (
+    <>
+      <IconButton
+        icon={Lock}
+        label={t('lock.title')}
+        onPress={biometricEnabled ? () => setAsking(true) : lock}
+      />
+      {isAsking && (
+        <Sheet title={t('lock.title')} onClose={() => setAsking(false)}>
+          <SheetOption
+            icon={Lock}
+            label={t('lock.now')}
+            description={t('lock.nowDescription')}
+            onPress={lock}
+          />
+          <SheetOption
+            icon={ShieldAlert}
+            label={t('lock.requirePassword')}
+            description={t('lock.requirePasswordDescription')}
+            onPress={masterPassword.lockAndRequire}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

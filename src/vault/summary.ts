@@ -1,0 +1,18 @@
+import { cardBrand } from './cards';
+import { orderedFields, type Entry } from './entry';
+import { shorten } from './limits';
+import { fieldWithRole } from './templates';
+
+const MAX_SUMMARY_LENGTH = 32;
+
+/** A few words that tell an entry from others of its kind in the list. Never a hidden value. */
+export function summaryOf(entry: Entry): string | null {
+  const cardNumber = fieldWithRole(entry, 'cardNumber');
+  const brand = cardNumber && cardBrand(cardNumber.value);
+  if (brand) return brand;
+
+  const shown = orderedFields(entry).find(
+    ({ kind, hidden, value }) => kind === 'text' && !hidden && value !== '',
+  );
+  return shown ? shorten(shown.value, MAX_SUMMARY_LENGTH) : null;
+}

@@ -1,0 +1,64 @@
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { requireContext } from 'expo-router/internal/testing';
+import { resolve } from 'node:path';
+import { Platform } from 'react-native';
+
+import { createPhone, type Phone, type PhoneOptions } from './phone';
+import { nodeCrypto } from './phone/crypto';
+import { openVault, PASSWORD, type VaultOptions } from './stores';
+import { settle, tap, type } from './user';
+import { Root } from '../src/Root';
+
+const routes = requireContext(resolve('src/app'));
+const thisPreset = { platform: Platform.OS, crypto: nodeCrypto };
+
+/** Starts the whole app on a phone, after killing any earlier run on it. */
+export async function launchApp(phone: Phone) {
+  phone.kill();
+  await cleanupAsync();
+  jest.useFakeTimers({ now: Date.now() });
+  render(<Root services={phone.services} routes={routes} />);
+  await screen.findAllByRole('button');
+  await settle();
+  return phone;
+}
+
+/** A new install, on its Welcome screen. */
+export function installApp(options: PhoneOptions = {}) {
+  return launchApp(createPhone({ ...thisPreset, ...options }));
+}
+
+/** A phone that holds a vault, with the app not running. */
+export async function phoneWithVault(options: VaultOptions = {}) {
+  jest.useRealTimers();
+  const { phone } = await openVault({ ...thisPreset, ...options });
+  phone.kill();
+  return phone;
+}
+
+/** The app on its Unlock screen. */
+export async function openLockedApp(options: VaultOptions = {}) {
+  return launchApp(await phoneWithVault(options));
+}
+
+/** The app on its Vault List. */
+export async function openApp(options: VaultOptions = {}) {
+  const phone = await openLockedApp(options);
+  if (!options.withBiometrics) await unlock();
+  await screen.findByRole('tab', { name: 'Vault' });
+  return phone;
+}
+
+export async function unlock(password = PASSWORD) {
+  await type('Master password', password);
+  await tap('Unlock');
+}
+
+/** Goes to another app, and comes back after some seconds. */
+export async function stayAway(phone: Phone, seconds = 0) {
+  act(() => phone.lifecycle.leave());
+  await settle();
+  phone.clock.advance(seconds * 1000);
+  act(() => phone.lifecycle.comeBack());
+  await settle();
+}
