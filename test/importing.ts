@@ -7,8 +7,9 @@ import { nodeCrypto } from './phone/crypto';
 import { createI18n } from '../src/i18n/i18n';
 import { readImport } from '../src/importers/readImport';
 import { parseDate } from '../src/vault/dates';
+import { problemsOf, labelProblem } from '../src/vault/draftProblems';
 import { entrySchema } from '../src/vault/entry';
-import * as limits from '../src/vault/limits';
+import { jsonByteLength, MAX_ENTRY_BYTES } from '../src/vault/limits';
 
 export const IMPORT_TIME = '2026-06-01T12:00:00.000Z';
 
@@ -57,21 +58,15 @@ export function fieldLabelled(entry, label) {
   return entry.fields.find((field) => field.label === label);
 }
 
+/** Well-formed, within the limits, and fit to be saved again from the editor. */
 export function fitsTheVault(entry) {
   return (
     v.is(entrySchema, entry) &&
-    isName(entry.title, limits.MAX_TITLE_LENGTH) &&
-    entry.fields.length <= limits.MAX_FIELDS &&
-    limits.jsonByteLength(entry) <= limits.MAX_ENTRY_BYTES &&
+    problemsOf(entry) === null &&
+    jsonByteLength(entry) <= MAX_ENTRY_BYTES &&
     entry.fields.every(
       ({ label, kind, value }) =>
-        isName(label, limits.MAX_LABEL_LENGTH) &&
-        !limits.isLongerThan(value, limits.MAX_VALUE_LENGTH) &&
-        (kind !== 'date' || parseDate(value) === value),
+        !labelProblem(label) && (kind !== 'date' || parseDate(value) === value),
     )
   );
-}
-
-function isName(text, limit) {
-  return text.trim() !== '' && !limits.isLongerThan(text, limit);
 }

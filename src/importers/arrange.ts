@@ -31,7 +31,13 @@ export function arrange(
     const note = { ...ROLES.note, label: labels.note, value: draft.note };
     fields.push(category === 'note' ? { ...note, role: 'note' } : note);
   }
-  return { category, fields };
+  return { category, fields: category === 'card' ? fields : fields.map(monthAsText) };
+}
+
+/** Only a card's date may go without a day. An expiry that is text still sets its reminder. */
+function monthAsText(field: FieldContent): FieldContent {
+  const isMonth = field.kind === 'date' && field.value.length === 'YYYY-MM'.length;
+  return isMonth ? { ...field, kind: 'text' } : field;
 }
 
 /** The folder and tags stay visible, so that a search finds them. */

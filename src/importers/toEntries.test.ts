@@ -34,6 +34,11 @@ describe('dates and digits', () => {
     expect(passport.fields).toMatchObject([{ kind: 'text', value: '03/04/2031' }]);
   });
 
+  it("keeps a document's month of expiry in a form that the editor can save", async () => {
+    const [licence] = await entriesOf({ Type: 'ID', Expiry: '203106' });
+    expect(licence.fields).toMatchObject([{ role: 'expiry', kind: 'text', value: '2031-06' }]);
+  });
+
   it('keeps a month and a year that make no date', async () => {
     const [card] = await entriesOf({ Type: 'Card', exp_month: '13', exp_year: '2029' });
     expect(valuesByLabel(card)).toEqual({ 'Exp month': '13', 'Exp year': '2029' });

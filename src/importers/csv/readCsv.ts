@@ -1,8 +1,9 @@
 import { draftField, isFilled, type Draft, type Export, type Skipped } from '../draft';
 import { layoutOf, type App, type Column, type Layout } from './columns';
+import type { Row } from './header';
 import { applyType } from './itemTypes';
 import { fieldsInJson, fieldsInLines, unpackLastPass } from './packedFields';
-import { parseTable, type Row } from './table';
+import { parseTable } from './table';
 
 const UNNAMED_COLUMN: Column = { key: '', label: '', use: 'field' };
 const YES = /^(?:1|true|yes|x)$/i;

@@ -22,6 +22,7 @@ describe("a person's own spreadsheet", () => {
     ['semicolons', clean.replaceAll(',', ';')],
     ['tabs', clean.replaceAll(',', '\t')],
     ['a space after each comma', clean.replaceAll(',', ', ')],
+    ['a space before each unquoted cell', clean.replace(/,(?!")/g, ', ')],
     ['a byte order mark', `\ufeff${clean}`],
     ['Windows line ends', clean.replaceAll('\n', '\r\n')],
     ['old Mac line ends', clean.replaceAll('\n', '\r')],

@@ -2,9 +2,7 @@ import Papa from 'papaparse';
 
 import { checkItemCount, isFilled } from '../draft';
 import { ImportError } from '../importError';
-import { isKnownColumn } from './columns';
-
-export type Row = string[];
+import { findHeader, MAX_COLUMNS, type Guess, type Row } from './header';
 
 export interface Table {
   above: Row[];
@@ -12,38 +10,17 @@ export interface Table {
   rows: Row[];
 }
 
-interface Guess {
-  delimiter: string;
-  headerIndex: number;
-  header: Row;
-  below: Row[];
-}
-
-const DELIMITERS = [',', ';', '\t', '|'];
-/** The header is looked for in this many lines. */
-const PREVIEW_LINES = 50;
-/** A spreadsheet can save this many lines and columns, even when nearly all of them are empty. */
+/** A spreadsheet can save this many lines, even when nearly all of them are empty. */
 const MAX_LINES = 2 ** 20 + 1;
-const MAX_COLUMNS = 2 ** 14;
 
-/** A number, an email address or a link; and what could be either "hunter2" or "PIN2". */
-const SURE_VALUE = /^[\d\s./-]*$|@|:\/\//;
-const POSSIBLE_VALUE = /\d{3}|[a-z]\d/i;
-const LONGEST_UNKNOWN_NAME = 60;
-
-/** Finds the delimiter and the header, and leaves out empty rows. */
+/** Empty rows are left out. */
 export function parseTable(file: string): Table {
   // Papa Parse takes one kind of line end for the whole file.
   const text = file.replace(/\r\n?/g, '\n');
-  const [best] = DELIMITERS.flatMap((delimiter) => guessHeader(text, delimiter) ?? []).sort(
-    (a, b) => knownCount(b.header) - knownCount(a.header) || width(b.header) - width(a.header),
-  );
-  if (!best || !isTable(best)) throw new ImportError('unknownFile');
-  if (holdsValues(best.header)) throw new ImportError('noHeader');
-
-  const all = parseSpacedRows(text, best) ?? parseRows(text, best);
-  const rows = all.slice(best.headerIndex + 1);
-  return { above: all.slice(0, best.headerIndex), header: best.header, rows };
+  const guess = findHeader(text);
+  const all = parseSpacedRows(text, guess) ?? withoutPadding(parseRows(text, guess), guess);
+  const rows = all.slice(guess.headerIndex + 1);
+  return { above: all.slice(0, guess.headerIndex), header: guess.header, rows };
 }
 
 /** In a file typed as "a, b, c" throughout, the spaces are no part of the values. */
@@ -58,6 +35,19 @@ function parseSpacedRows(text: string, guess: Guess): Row[] | undefined {
   const rows = data.filter((row) => row.some(isFilled));
   const isRegular = rows.slice(headerIndex).every((row) => row.length === header.length);
   return isRegular && errors.length === 0 && !meta.truncated ? rows : undefined;
+}
+
+/** The same file when its quoted cells have no space before them. */
+function withoutPadding(rows: Row[], { delimiter, header, headerIndex }: Guess): Row[] {
+  if (!header[1]?.startsWith(' ')) return rows;
+  const expectsSpace = (cell: string, column: number): boolean =>
+    column > 0 && cell !== '' && !cell.includes(delimiter) && !/[\n"]/.test(cell);
+  const isPadded = (row: Row): boolean =>
+    row.every((cell, column) => !expectsSpace(cell, column) || cell.startsWith(' '));
+  if (!rows.slice(headerIndex).every(isPadded)) return rows;
+  return rows.map((row) =>
+    row.map((cell, column) => (expectsSpace(cell, column) ? cell.slice(1) : cell)),
+  );
 }
 
 function parseRows(text: string, { delimiter, headerIndex }: Guess): Row[] {
@@ -76,55 +66,4 @@ function parseRows(text: string, { delimiter, headerIndex }: Guess): Row[] {
     },
   });
   return rows;
-}
-
-/** Papa Parse's own guess goes by the first lines, so a title above the header misleads it. */
-function guessHeader(text: string, delimiter: string): Guess | undefined {
-  const { data } = Papa.parse<Row>(text, { delimiter, preview: PREVIEW_LINES, fastMode: false });
-  if (data.some((row) => row.length > MAX_COLUMNS)) return undefined;
-  const rows = data.filter((row) => row.some(isFilled));
-  const headerIndex = rows.findIndex(startsTable);
-  const header = rows[headerIndex];
-  return header && { delimiter, headerIndex, header, below: rows.slice(headerIndex + 1) };
-}
-
-/** A title above the table is narrower than the table, or has a better header right under it. */
-function startsTable(row: Row, index: number, rows: Row[]): boolean {
-  const below = rows.slice(index + 1);
-  const known = knownCount(row);
-  const [next = []] = below;
-  if (knownCount(next) > Math.max(known, 1) && !next.some(isSureValue)) return false;
-
-  const widths = below.map(width).sort((a, b) => a - b);
-  const usualWidth = widths[Math.floor(widths.length / 2)] ?? 0;
-  if (row.filter(isFilled).length === 1) return index === 0 && known === 1 && usualWidth <= 1;
-  return known > 0 || width(row) >= usualWidth;
-}
-
-/** Without one known column, only its regular shape tells a table from any other text. */
-function isTable({ header, below }: Guess): boolean {
-  if (knownCount(header) > 0) return true;
-  const isRegular = below.length > 0 && below.every((row) => row.length === header.length);
-  return isRegular && header.every((name) => name.length <= LONGEST_UNKNOWN_NAME);
-}
-
-/** Labels are never hidden, so a row of secrets must not be taken for the header. */
-function holdsValues(row: Row): boolean {
-  // An item may be called "Bank" or "PIN", but hardly "Title" or "Name".
-  const trust =
-    knownCount(row) + (row.some((cell) => /^(?:title|name)$/i.test(cell.trim())) ? 1 : 0);
-  if (trust >= 3) return false;
-  return row.some((cell) => isSureValue(cell) || (trust < 2 && POSSIBLE_VALUE.test(cell)));
-}
-
-function isSureValue(cell: string): boolean {
-  return isFilled(cell) && SURE_VALUE.test(cell);
-}
-
-function knownCount(row: Row): number {
-  return row.filter(isKnownColumn).length;
-}
-
-function width(row: Row): number {
-  return row.map(isFilled).lastIndexOf(true) + 1;
 }

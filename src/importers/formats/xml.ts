@@ -16,6 +16,8 @@ const STANDARD_ENTITIES: Record<string, string> = {
   quot: '"',
 };
 const ENTITY = /&(amp|apos|gt|lt|quot|#\d+|#x[\da-fA-F]+);/g;
+/** One that is left open runs to the end, or each further one would search the whole file again. */
+const DECLARATION = /<!(?:--[^]*?(?:-->|$)|\[CDATA\[([^]*?)(?:\]\]>|$))?/g;
 const END_MARK = 'EndOfText';
 
 function ignore(): void {}
@@ -57,8 +59,8 @@ export function parseXml(xml: string, name: string): XmlElement[] {
 
 /** Removes comments and turns CDATA into ordinary text, so that each "<" left opens a tag. */
 export function withOnlyTags(xml: string): string {
-  return xml.replace(/<!(?:--[^]*?-->|\[CDATA\[([^]*?)\]\]>)?/g, (whole, data = '') => {
-    // A DOCTYPE, which could declare entities, or something left open.
+  return xml.replace(DECLARATION, (whole, data = '') => {
+    // A DOCTYPE, which could declare entities.
     if (whole === '<!') throw new ImportError('damaged');
     return data.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
   });

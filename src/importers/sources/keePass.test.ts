@@ -68,6 +68,7 @@ describe('a KeePass export', () => {
     ['leaves a field open', file.replace('</String>', '')],
     ['has a tag inside a value', file.replace('tide pool', 'tide<b>pool</b>')],
     ['declares entities', file.replace('<KeePassFile>', '<!DOCTYPE a [<!ENTITY b "&c;&c;">]>$&')],
+    ['opens CDATA without end', file.replace('tide pool', '<![CDATA['.repeat(200_000))],
     ['nests groups without end', file.replace('<Group>', '<Group>'.repeat(100_000))],
   ])('is refused when it %s', async (_, damaged) => {
     expect(await refusalOf(damaged)).toBe('damaged');
