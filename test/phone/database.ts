@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import { sqlOn } from '../../dev/standIns/sqlJs';
-import type { DatabaseFile, Sql, SqlConnection, SqlValue } from '../../src/services/storage';
+import type { DatabaseFile, Sql, SqlConnection } from '../../src/services/storage';
 
 /** Its own `exec`, `run` and `all` reach the file behind the app's back, past any fault. */
 export interface TestDatabase extends DatabaseFile, Sql {

@@ -21,7 +21,6 @@ export function EmptyState({
   message,
   action,
   otherAction,
-  otherAction,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
 
