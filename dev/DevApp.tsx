@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { controlGroups } from './controls/controlGroups';
 import { DevControls } from './controls/DevControls';
 import { Notice } from './controls/Notice';
-import { DEMO_PASSWORD, loadDemoVault } from './demoVault';
+import { DEMO_PASSWORD } from './demoEntries';
+import { loadDemoVault } from './demoVault';
 import type { DevSetup } from './setup';
 import { Root } from '../src/Root';
-import type { Services } from '../src/services/services';
 
 /** The app, with the dev controls over it. */
 export function DevApp({ setup }: { setup: DevSetup }): ReactElement {
@@ -16,7 +16,7 @@ export function DevApp({ setup }: { setup: DevSetup }): ReactElement {
   // react-native-web mirrors start and end by this property. A phone ignores it.
   const direction = { dir: services.locale.direction() };
 
-  if (isLoadingDemo) return <DemoLoader services={services} />;
+  if (isLoadingDemo) return <DemoLoader {...setup} />;
   return (
     <View style={styles.screen} {...direction}>
       <Root services={services} />
@@ -28,14 +28,16 @@ export function DevApp({ setup }: { setup: DevSetup }): ReactElement {
 }
 
 /** Takes the app's place, so that nothing else uses the vault while it is replaced. */
-function DemoLoader({ services }: { services: Services }): ReactElement {
+function DemoLoader({ billing, services }: DevSetup): ReactElement {
   const [text, setText] = useState(`Loading the demo vault. Its password is:\n${DEMO_PASSWORD}`);
 
   useEffect(() => {
+    // The demo vault holds more than the free plan does.
+    billing.subscribe();
     loadDemoVault(services)
       .then(() => services.runtime.restart())
       .catch((error: Error) => setText(`The demo vault did not load: ${error.message}`));
-  }, [services]);
+  }, [billing, services]);
 
   return <Notice text={text} />;
 }

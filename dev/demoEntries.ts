@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import type { Entry } from '../src/vault/entry';
 import type { Role } from '../src/vault/templates';
 
+export const DEMO_PASSWORD = 'demo-password';
+
 export interface DemoEntry extends Pick<Entry, 'title' | 'category' | 'favorite'> {
   daysOld: number;
   values: Partial<Record<Role, string>>;

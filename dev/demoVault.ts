@@ -1,15 +1,13 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
-import { demoEntries, type DemoEntry } from './demoEntries';
+import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import { createStores, startStores } from '../src/store/stores';
 import { openDatabase } from '../src/vault/database';
 import type { Entry } from '../src/vault/entry';
 import { ROLES, TEMPLATES } from '../src/vault/templates';
-
-export const DEMO_PASSWORD = 'demo-password';
 
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
 export async function loadDemoVault(services: Services): Promise<void> {

@@ -1,5 +1,5 @@
 import { testCrash } from './testCrash';
-import { DEMO_PASSWORD } from '../demoVault';
+import { DEMO_PASSWORD } from '../demoEntries';
 import type { FakeBilling } from '../fakeBilling';
 import type { DevSetup, SystemStandIns } from '../setup';
 

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+
+import { openDemoVault, openPreview, pressDevControl } from './preview';
+import { DEMO_PASSWORD } from '../../dev/demoEntries';
+import { createI18n } from '../../src/i18n/i18n';
+import { matchLanguage } from '../../src/i18n/matchLanguage';
+
+/** Drives the preview by string keys, so that one script runs in any language. */
+export function userOf(page: Page, tag = 'en') {
+  const i18n = createI18n();
+  i18n.addResourceBundle(tag, 'translation', matchLanguage([tag]).strings());
+  const t = i18n.getFixedT(tag);
+
+  const user = {
+    page,
+    t,
+    /** By accessible name, such as an entry's title. */
+    press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
+    tap: (key, values = {}) => user.press(t(key, values)),
+    openTab: (key) => user.press(t(key), 'tab'),
+    type: (key, text) => page.getByRole('textbox', { name: t(key), exact: true }).fill(text),
+    see: (key, values = {}) =>
+      page.getByText(t(key, values)).locator('visible=true').first().waitFor(),
+
+    async unlock(password = DEMO_PASSWORD) {
+      await user.type('masterPassword.label', password);
+      await user.tap('unlock.submit');
+      await page.getByRole('tablist', { includeHidden: true }).waitFor({ state: 'attached' });
+    },
+
+    /** Ends on the Vault List. */
+    async openDemo({ isPro = true } = {}) {
+      await openDemoVault(page);
+      if (!isPro) {
+        await pressDevControl(page, 'Lapse the plan');
+        await openPreview(page);
+      }
+      await user.unlock();
+    },
+  };
+  return user;
+}

@@ -1,0 +1,43 @@
+import { test } from '@playwright/test';
+
+import { userOf } from '../browser/user';
+
+const LANGUAGES = ['en', 'ar', 'de', 'el'];
+const THEMES = ['light', 'dark'] as const;
+
+/** The tour goes on at the last size. */
+const SIZES = {
+  tablet: { width: 1080, height: 810 },
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+};
+
+/** Lets a sheet or a fade come to rest. */
+const SETTLE_MILLISECONDS = 400;
+const HIDE_DEV_CONTROLS = '[aria-label="Dev controls"] { visibility: hidden }';
+
+async function drawEveryWay(page, language, name) {
+  await page.waitForTimeout(SETTLE_MILLISECONDS);
+  for (const [size, viewport] of Object.entries(SIZES)) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of THEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(requestIdleCallback));
+      const path = `screenshots/${language}/${size}-${colorScheme}/${name}.png`;
+      await page.screenshot({ path, style: HIDE_DEV_CONTROLS, animations: 'disabled' });
+    }
+  }
+}
+
+/** Walks through a feature once a language. `shot` draws the screen at every size, in each theme. */
+export function tour(feature, walk) {
+  for (const language of LANGUAGES) {
+    test.describe(() => {
+      test.use({ locale: language });
+      test(`${feature} @${language}`, ({ page, browser }) => {
+        const shot = (name) => drawEveryWay(page, language, `${feature}-${name}`);
+        return walk({ ...userOf(page, language), browser, shot });
+      });
+    });
+  }
+}
