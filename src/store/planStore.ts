@@ -8,6 +8,9 @@ import { StoreUnavailableError, type Entitlement, type Plan } from '../services/
 import type { Services } from '../services/services';
 import { grantsPro } from '../vault/plan';
 
+const OFFERS_DEADLINE_MS = 15_000;
+const PROMPT_DEADLINE_MS = 120_000;
+
 export type StoreFailure = 'unavailable' | 'failed';
 export type PurchaseResult = 'succeeded' | 'cancelled' | StoreFailure;
 export type RestoreResult = 'succeeded' | 'nothingFound' | StoreFailure;
@@ -20,6 +23,7 @@ export interface PlanState {
 export interface PlanStore extends ReadableStore<PlanState> {
   /** Applies the cache at once, then asks the store. Nobody needs to wait for it. */
   refresh(): Promise<void>;
+  /** At least one plan. A store that has none, or is too slow to say, has failed. */
   offers(): Promise<Plan[] | StoreFailure>;
   buy(productId: string): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;
@@ -50,11 +54,28 @@ export function createPlanStore(
     if (verified !== cached && settings.getState().entitlement === cached) await cache(verified);
   }
 
+  async function offers(): Promise<Plan[] | StoreFailure> {
+    try {
+      const plans = await withDeadline(billing.getPlans(), OFFERS_DEADLINE_MS);
+      return plans.length > 0 ? plans : 'failed';
+    } catch (error) {
+      return failureOf(error);
+    }
+  }
+
+  /** A late answer still counts, but a store that never answers must not ease the lock for good. */
+  async function behindPrompt<Answer>(answer: Promise<Answer>): Promise<Answer> {
+    await presence
+      .withSystemUi(() => withDeadline(answer, PROMPT_DEADLINE_MS))
+      .catch(() => undefined);
+    return answer;
+  }
+
   async function purchase(productId: string): Promise<PurchaseResult> {
-    const entitlement = await presence.withSystemUi(() => billing.buy(productId));
+    const entitlement = await behindPrompt(billing.buy(productId));
     if (!entitlement) return 'cancelled';
     await cache(entitlement);
-    return 'succeeded';
+    return store.getState().isPro ? 'succeeded' : 'failed';
   }
 
   async function buy(productId: string): Promise<PurchaseResult> {
@@ -65,7 +86,7 @@ export function createPlanStore(
 
   async function restore(): Promise<RestoreResult> {
     try {
-      await cache(await presence.withSystemUi(() => billing.restore()));
+      await cache(await behindPrompt(billing.restore()));
     } catch (error) {
       return failureOf(error);
     }
@@ -75,7 +96,14 @@ export function createPlanStore(
   presence.onReturn(refresh);
   network.onReconnect(refresh);
 
-  return { ...store, refresh, offers: () => billing.getPlans().catch(failureOf), buy, restore };
+  return { ...store, refresh, offers, buy, restore };
+}
+
+function withDeadline<Answer>(answer: Promise<Answer>, milliseconds: number): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The store did not answer')), milliseconds);
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 function failureOf(error: unknown): StoreFailure {

@@ -1,5 +1,50 @@
+import { router } from 'expo-router';
+import Gem from 'lucide-react-native/icons/gem';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { RESULT_STATUSES } from './StoreNotice';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { FREE_PLAN_ENTRIES } from '../../vault/limits';
+import { Section } from '../ui/Section';
+import { SettingRow } from '../ui/SettingRow';
+import { useSnackbar } from '../ui/Snackbar';
 
 export function PlanSection(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { plan } = useStores();
+  const isPro = useStore(plan, (state) => state.isPro);
+  const showSnackbar = useSnackbar();
+
+  const restore = useTask(async () => {
+    const result = await plan.restore();
+    showSnackbar(t(`plan.results.${result}`), RESULT_STATUSES[result]);
+  });
+
+  return (
+    <Section title={t('plan.section')}>
+      <SettingRow
+        icon={Gem}
+        hue="violet"
+        title={t(isPro ? 'plan.pro' : 'list.freePlan')}
+        description={
+          isPro
+            ? t('paywall.entries.title')
+            : t('plan.freeDescription', { limit: FREE_PLAN_ENTRIES })
+        }
+        value={t(isPro ? 'plan.active' : 'list.upgrade')}
+        onPress={() => router.navigate('/paywall')}
+      />
+      <SettingRow
+        icon={ReceiptText}
+        hue="teal"
+        title={t('plan.restore')}
+        description={t(restore.busy ? 'plan.waiting' : 'plan.restoreDescription')}
+        onPress={restore.run}
+      />
+    </Section>
+  );
 }

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { CheckoutBar } from '../../components/plan/CheckoutBar';
+import { Pitch } from '../../components/plan/Pitch';
+import { PlanOption } from '../../components/plan/PlanOption';
+import { useCheckout } from '../../components/plan/useCheckout';
+import { useOffers } from '../../components/plan/useOffers';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Column';
+import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
+import { Page } from '../../components/ui/Page';
+import { PageBody } from '../../components/ui/PageBody';
+import { Row } from '../../components/ui/Row';
+import { useSnackbar } from '../../components/ui/Snackbar';
+import { useStores } from '../../contexts/AppContext';
+import { makeStyles } from '../../contexts/ThemeContext';
+
+export default function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showSnackbar = useSnackbar();
+  const isPro = useStore(useStores().plan, (state) => state.isPro);
+  const offers = useOffers();
+  const checkout = useCheckout(offers.chosen);
+
+  // As an effect, so that an answer that comes after the paywall has closed closes nothing else.
+  useEffect(() => {
+    if (checkout.result !== 'succeeded') return;
+    showSnackbar(t('plan.results.succeeded'));
+    router.back();
+  }, [checkout.result, showSnackbar, t]);
+
+  return (
+    <Page>
+      <Row gap="md" justify="space-between" style={styles.header}>
+        <IconButton icon={X} label={t('common.close')} washed round onPress={router.back} />
+        {!isPro && offers.failure !== 'unavailable' && (
+          <Button
+            label={t('plan.restore')}
+            variant="text"
+            size="small"
+            busy={checkout.pending === 'restore'}
+            disabled={checkout.pending === 'buy'}
+            onPress={() => checkout.send('restore')}
+            style={styles.restore}
+          />
+        )}
+      </Row>
+      {isPro ? (
+        <PageBody footer={<Button label={t('common.done')} size="large" onPress={router.back} />}>
+          <Pitch title={t('paywall.paidTitle')} />
+          <Notice message={t('paywall.manage')} />
+        </PageBody>
+      ) : (
+        <PageBody footer={<CheckoutBar offers={offers} checkout={checkout} />}>
+          <Pitch title={t('paywall.title')} />
+          <Column role="radiogroup" aria-label={t('paywall.choose')} gap="sm">
+            {offers.plans.map((plan) => (
+              <PlanOption
+                key={plan.productId}
+                plan={plan}
+                selected={plan === offers.chosen}
+                disabled={checkout.pending !== null}
+                onPress={() => offers.choose(plan)}
+              />
+            ))}
+          </Column>
+        </PageBody>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  header: { paddingTop: space.sm, paddingStart: space.lg, paddingEnd: space.xs },
+  restore: { flexShrink: 1 },
+}));
