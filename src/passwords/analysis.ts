@@ -33,6 +33,10 @@ export interface Analysis {
   old: Finding[];
 }
 
+/** The worst comes first. */
+export const PROBLEMS = ['weak', 'reused', 'old'] as const;
+export type Problem = (typeof PROBLEMS)[number];
+
 export const FINDING_ORDERS = ['title', 'weakest', 'oldest'] as const;
 export type FindingOrder = (typeof FINDING_ORDERS)[number];
 
@@ -83,6 +87,27 @@ function reusedAmong(fields: CheckedField[]): ReusedFinding[] {
     .flatMap((sharing, index) =>
       sharing.map(({ finding }) => ({ ...finding, sharedBy: sharing.length, group: index + 1 })),
     );
+}
+
+export function problemsIn(analysis: Analysis): Problem[] {
+  return PROBLEMS.filter((problem) => analysis[problem].length > 0);
+}
+
+/** A field's ID is unique only within its entry. */
+export function keyOf({ entryId, fieldId }: Finding): string {
+  return `${entryId} ${fieldId}`;
+}
+
+/** Counts each field once, under its worst problem, so that the counts add up to `checked`. */
+export function countByWorstProblem(analysis: Analysis): Record<Problem | 'none', number> {
+  const counts = { weak: 0, reused: 0, old: 0 };
+  const counted = new Set<string>();
+  for (const problem of PROBLEMS) {
+    const before = counted.size;
+    for (const finding of analysis[problem]) counted.add(keyOf(finding));
+    counts[problem] = counted.size - before;
+  }
+  return { ...counts, none: analysis.checked - counted.size };
 }
 
 export function sortFindings<Item extends Finding>(

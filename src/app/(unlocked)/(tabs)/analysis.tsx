@@ -1,5 +1,40 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { FindingList } from '../../../components/analysis/FindingList';
+import { Overview } from '../../../components/analysis/Overview';
+import { SortButton } from '../../../components/analysis/SortButton';
+import { useAnalysis } from '../../../components/analysis/useAnalysis';
+import { TabScreen } from '../../../components/ui/TabScreen';
+import { LockButton } from '../../../components/unlock/LockButton';
+import { useStores } from '../../../contexts/AppContext';
+import { problemsIn, type FindingOrder } from '../../../passwords/analysis';
 
 export default function AnalysisScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const isPro = useStore(useStores().plan, (state) => state.isPro);
+  const analysis = useAnalysis();
+  const [order, setOrder] = useState<FindingOrder>('weakest');
+  const hasList = isPro && analysis !== null && problemsIn(analysis).length > 0;
+
+  return (
+    <TabScreen
+      title={t('analysis.title')}
+      subtitle={t('analysis.subtitle')}
+      actions={
+        <>
+          {hasList && <SortButton order={order} onChange={setOrder} />}
+          <LockButton />
+        </>
+      }
+      scroll={!hasList}
+    >
+      {hasList ? (
+        <FindingList analysis={analysis} order={order} />
+      ) : (
+        <Overview analysis={analysis} isPro={isPro} />
+      )}
+    </TabScreen>
+  );
 }

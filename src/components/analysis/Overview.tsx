@@ -1,0 +1,52 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Totals } from './Totals';
+import { WeakCount } from './WeakCount';
+import { useStores } from '../../contexts/AppContext';
+import type { Analysis } from '../../passwords/analysis';
+import { EmptyState } from '../ui/EmptyState';
+import { Loading } from '../ui/Loading';
+import { Notice } from '../ui/Notice';
+
+interface OverviewProps {
+  analysis: Analysis | null;
+  isPro: boolean;
+}
+
+/** What the tab shows when it has no findings to list. */
+export function Overview({ analysis, isPro }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { vault } = useStores();
+  const hasFailed = useStore(vault, ({ status }) => status === 'failed');
+
+  if (hasFailed) {
+    const retry = { label: t('common.retry'), onPress: vault.reload };
+    return <Notice tone="danger" message={t('list.failed')} action={retry} />;
+  }
+  if (!analysis) return <Loading />;
+  if (analysis.checked === 0) {
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title={t('analysis.emptyTitle')}
+        message={t('analysis.emptyMessage')}
+      />
+    );
+  }
+  if (!isPro) return <WeakCount count={analysis.weak.length} />;
+
+  return (
+    <>
+      <Totals analysis={analysis} />
+      <EmptyState
+        icon={ShieldCheck}
+        title={t('analysis.clearTitle')}
+        message={t('analysis.clearMessage')}
+      />
+    </>
+  );
+}
