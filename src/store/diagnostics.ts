@@ -1,10 +1,13 @@
 import type { SettingsStore } from './settingsStore';
+import { crashEventOf } from '../diagnostics/crashEvent';
 import type { Report, UsageEvent } from '../diagnostics/report';
 import type { Services } from '../services/services';
 
-/** Anonymous usage reports. With the setting off, nothing is sent or queued. */
+/** Anonymous usage and crash reports. With the setting off, nothing is sent or queued. */
 export interface Diagnostics {
   record(event: UsageEvent): void;
+  /** Reports the class and stack frames of what was thrown, and never its message. */
+  recordCrash(thrown: unknown): void;
 }
 
 export function createDiagnostics(
@@ -17,5 +20,5 @@ export function createDiagnostics(
     api.send({ method: 'POST', path: '/diagnostics', body }).catch(() => undefined);
   }
 
-  return { record };
+  return { record, recordCrash: (thrown) => record(crashEventOf(thrown)) };
 }

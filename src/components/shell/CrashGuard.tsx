@@ -1,5 +1,75 @@
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 
+import { CrashScreen } from './CrashScreen';
+import { useServices, useStores } from '../../contexts/AppContext';
+import type { Runtime, Unsubscribe } from '../../services/system';
+import type { Stores } from '../../store/stores';
+
+/** After an error in a render, or one that nothing caught, it locks and offers a restart. */
 export function CrashGuard({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { runtime } = useServices();
+  const stores = useStores();
+
+  return (
+    <CrashBoundary runtime={runtime} stores={stores}>
+      {children}
+    </CrashBoundary>
+  );
+}
+
+interface CrashBoundaryProps {
+  runtime: Runtime;
+  stores: Stores;
+  children: ReactNode;
+}
+
+interface CrashBoundaryState {
+  hasCrashed: boolean;
+}
+
+class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
+  override state = { hasCrashed: false };
+  private stopListening?: Unsubscribe;
+  private editWritten?: Promise<void>;
+
+  static getDerivedStateFromError(): CrashBoundaryState {
+    return { hasCrashed: true };
+  }
+
+  override componentDidMount(): void {
+    this.stopListening = this.props.runtime.onUncaughtError((thrown) => {
+      this.setState({ hasCrashed: true });
+      this.shutDown(thrown);
+    });
+  }
+
+  override componentDidCatch(thrown: unknown): void {
+    this.shutDown(thrown);
+  }
+
+  override componentWillUnmount(): void {
+    this.stopListening?.();
+  }
+
+  /** Runs once, because later errors only follow from the first. */
+  private shutDown(thrown: unknown): void {
+    if (this.editWritten) return;
+    const { diagnostics, editor, session } = this.props.stores;
+    // The edit is sealed at once. Locking must not wait for the write: the editor's screen is
+    // about to unmount, and with the vault still open that discards the edit.
+    this.editWritten = editor.setAside().catch(() => undefined);
+    session.lock('app');
+    diagnostics.recordCrash(thrown);
+  }
+
+  private async restart(): Promise<void> {
+    await this.editWritten;
+    // If the restart fails, its button is still there.
+    await this.props.runtime.restart().catch(() => undefined);
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasCrashed) return this.props.children;
+    return <CrashScreen onRestart={() => this.restart()} />;
+  }
 }
