@@ -1,5 +1,33 @@
+import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FeedbackSetting } from './FeedbackSetting';
+import { RateSetting } from './RateSetting';
+import { useServices } from '../../contexts/AppContext';
+import { Section } from '../ui/Section';
+import { SettingRow } from '../ui/SettingRow';
+import { Text } from '../ui/Text';
 
 export function AboutSection(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { version } = useServices().config;
+
+  return (
+    <Section title={t('about.section')}>
+      <RateSetting />
+      <FeedbackSetting />
+      <SettingRow
+        icon={Scale}
+        hue="slate"
+        title={t('about.licences')}
+        description={t('about.licencesDescription')}
+        onPress={() => router.navigate('/licences')}
+      />
+      <Text variant="mono" tone="muted" align="center">
+        {t('about.version', { version })}
+      </Text>
+    </Section>
+  );
 }

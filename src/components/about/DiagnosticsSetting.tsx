@@ -1,5 +1,27 @@
+import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices, useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { SettingSwitch } from '../ui/SettingSwitch';
 
 export function DiagnosticsSetting(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { settings } = useStores();
+  const isEnabled = useSetting('diagnosticsEnabled');
+  const choose = useTask((diagnosticsEnabled: boolean) => settings.update({ diagnosticsEnabled }));
+
+  return (
+    <SettingSwitch
+      icon={Activity}
+      hue="slate"
+      title={t('diagnostics.title')}
+      description={t(api ? 'diagnostics.description' : 'diagnostics.noServer')}
+      value={isEnabled}
+      onChange={choose.run}
+    />
+  );
 }

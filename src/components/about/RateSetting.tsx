@@ -1,0 +1,32 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices, useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { SettingRow } from '../ui/SettingRow';
+import { useSnackbar } from '../ui/Snackbar';
+
+export function RateSetting(): ReactNode {
+  const { t } = useTranslation();
+  const { config, review } = useServices();
+  const { presence } = useStores();
+  const showSnackbar = useSnackbar();
+
+  const rate = useTask(async () => {
+    const hasOpened = await presence
+      .withSystemUi(() => review.request(config.storePage))
+      .catch(() => false);
+    if (!hasOpened) showSnackbar(t('about.notOpened'), 'warning');
+  });
+
+  return (
+    <SettingRow
+      icon={Star}
+      hue="amber"
+      title={t('about.rate')}
+      description={t(config.storePage ? 'about.rateDescription' : 'about.noStorePage')}
+      onPress={rate.run}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { tour } from './tour';
+import { pressDevControl } from '../browser/preview';
+
+tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
+  await openDemo({ isPro: false });
+  await openTab('tabs.analysis');
+  await shot('free-analysis');
+
+  await pressDevControl(page, 'Store never answers');
+  await tap('analysis.seePlans');
+  await shot('loading');
+  await tap('common.close');
+
+  await pressDevControl(page, 'Purchase is cancelled');
+  await tap('analysis.seePlans');
+  await shot('offers');
+  await pressDevControl(page, 'Store fails');
+  await tap('paywall.subscribe');
+  await shot('failed');
+
+  await pressDevControl(page, 'Store succeeds');
+  await tap('common.retry');
+  await see('plan.results.succeeded');
+  await openTab('tabs.settings');
+  await tap('plan.pro');
+  await shot('paid');
+});
+
+tour('analysis', async ({ openDemo, openTab, tap, shot }) => {
+  await openDemo();
+  await openTab('tabs.analysis');
+  await shot('findings');
+  await tap('analysis.problems.old');
+  await tap('analysis.sort');
+  await shot('sort');
+});
+
+tour('about', async ({ page, t, openDemo, openTab, tap, see, shot }) => {
+  await openDemo();
+  await openTab('tabs.settings');
+  await page.getByRole('button', { name: t('about.licences') }).scrollIntoViewIfNeeded();
+  await shot('settings');
+  await tap('about.licences');
+  await shot('licences');
+
+  await pressDevControl(page, 'Test crash');
+  await see('crash.title');
+  await shot('crash');
+});
