@@ -8,6 +8,7 @@ import { nodeCrypto } from './phone/crypto';
 import { openVault, PASSWORD, type VaultOptions } from './stores';
 import { settle, tap, type } from './user';
 import { Root } from '../src/Root';
+import type { Entry } from '../src/vault/entry';
 
 const routes = requireContext(resolve('src/app'));
 const thisPreset = { platform: Platform.OS, crypto: nodeCrypto };
@@ -46,6 +47,13 @@ export async function openApp(options: VaultOptions = {}) {
   const phone = await openLockedApp(options);
   if (!options.withBiometrics) await unlock();
   await screen.findByRole('tab', { name: 'Vault' });
+  return phone;
+}
+
+/** The app on the detail screen of its only entry. */
+export async function openEntry(entry: Entry, options: VaultOptions = {}) {
+  const phone = await openApp({ entries: [entry], ...options });
+  await tap(entry.title);
   return phone;
 }
 

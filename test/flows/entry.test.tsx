@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import { openEntry, stayAway } from '../app';
+import { makeEntry, pinEntry, roleField } from '../entries';
+import { tap, wait } from '../user';
+
+const bike = pinEntry('Bike lock', '0742');
+const rendered = () =>
+  JSON.stringify(screen.toJSON(), ['children', 'props', 'aria-label', 'value']);
+
+it('acceptance check 4: reveals and copies a PIN, and the clipboard is empty 60 s later', async () => {
+  const phone = await openEntry(bike);
+
+  await tap('Show PIN');
+  await tap('Copy PIN');
+
+  expect(screen.getByText('0742')).toBeVisible();
+  expect(phone.clipboard.text()).toBe('0742');
+  await wait(60);
+  expect(phone.clipboard.text()).toBe('');
+});
+
+it('says that a value was copied', async () => {
+  await openEntry(bike);
+
+  await tap('Copy PIN');
+
+  expect(screen.getByText(/^Copied/)).toBeVisible();
+});
+
+describe('a hidden value', () => {
+  it('is rendered only once it is revealed', async () => {
+    await openEntry(bike);
+    expect(rendered()).not.toContain('0742');
+
+    await tap('Show PIN');
+
+    expect(rendered()).toContain('0742');
+  });
+
+  it('has a mask that gives away no length', async () => {
+    await openEntry(
+      makeEntry({ fields: [roleField('pin', '1'), roleField('secret', 'x'.repeat(50))] }),
+    );
+
+    expect(screen.getAllByText('••••••••')).toHaveLength(2);
+  });
+
+  it('is masked again after a visit to another screen', async () => {
+    await openEntry(bike);
+    await tap('Show PIN');
+
+    await tap('Edit');
+    await tap('Back');
+
+    expect(screen.getByLabelText('Hidden')).toBeVisible();
+  });
+
+  it('is masked again after a visit to another app', async () => {
+    const phone = await openEntry(bike);
+    await tap('Show PIN');
+
+    await stayAway(phone, 5);
+
+    expect(screen.getByLabelText('Hidden')).toBeVisible();
+  });
+});
+
+describe('a card number', () => {
+  const amex = makeEntry({
+    category: 'card',
+    fields: [roleField('cardNumber', '3782 8224 6310 005')],
+  });
+
+  it('is grouped as printed', async () => {
+    await openEntry(amex);
+
+    await tap('Show Card number');
+
+    expect(screen.getByText('3782 822463 10005')).toBeVisible();
+  });
+
+  it('is copied without spaces', async () => {
+    const phone = await openEntry(amex);
+
+    await tap('Copy Card number');
+
+    expect(phone.clipboard.text()).toBe('378282246310005');
+  });
+});
+
+describe('deleting', () => {
+  it('acceptance check 5: keeps the entry when the dialog is cancelled', async () => {
+    await openEntry(bike);
+    await tap('Delete entry');
+
+    await tap('Cancel');
+    await tap('Back');
+
+    expect(screen.getByText('Bike lock')).toBeVisible();
+  });
+
+  it('keeps the entry when the second question is cancelled', async () => {
+    await openEntry(bike);
+    await tap('Delete entry');
+    await tap('Delete');
+
+    await tap('Cancel');
+
+    expect(screen.getByRole('heading', { name: 'Bike lock' })).toBeVisible();
+  });
+
+  it('removes the entry after two confirmations', async () => {
+    await openEntry(bike);
+    await tap('Delete entry');
+
+    await tap('Delete');
+    await tap('Yes, delete');
+
+    expect(screen.getByText('No entries yet')).toBeVisible();
+  });
+
+  it('quotes a title exactly as it was typed', async () => {
+    const title = '{{title}} $t(app.name) <b> $&';
+    await openEntry(makeEntry({ title }));
+
+    await tap('Delete entry');
+
+    expect(screen.getByText(`Delete “${title}”?`)).toBeVisible();
+  });
+});

@@ -1,0 +1,67 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { openApp } from '../app';
+import { pinEntry } from '../entries';
+import { tap, type } from '../user';
+
+const WIDE = 1080;
+const NARROW = 500;
+const entries = [pinEntry('Bike lock', '0742'), pinEntry('Garage', '9911')];
+
+function resizeTo(width) {
+  act(() => Dimensions.set({ window: { width, height: 810, scale: 2, fontScale: 1 } }));
+}
+
+async function openOnTablet() {
+  await openApp({ entries });
+  resizeTo(WIDE);
+}
+
+it('shows the open entry beside the list', async () => {
+  await openOnTablet();
+
+  await tap(/Bike lock/);
+
+  expect(screen.getByRole('heading', { name: 'Bike lock' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Garage/ })).toBeVisible();
+});
+
+it('does not carry a reveal over to the next entry', async () => {
+  await openOnTablet();
+  await tap(/Bike lock/);
+  await tap('Show PIN');
+
+  await tap(/Garage/);
+
+  expect(screen.getByLabelText('Hidden')).toBeVisible();
+});
+
+it('opens a new entry beside the list', async () => {
+  await openOnTablet();
+  await tap('Add entry');
+  await type('Title', 'Safe');
+
+  await tap('Save');
+
+  expect(screen.getByRole('button', { name: /Safe/ })).toBeSelected();
+});
+
+it("keeps the editor's text when the window narrows", async () => {
+  await openOnTablet();
+  await tap('Add entry');
+  await type('Title', 'Safe');
+
+  resizeTo(NARROW);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Safe');
+});
+
+it('keeps the search text when the window narrows', async () => {
+  await openOnTablet();
+  await type('Search entries', 'bike');
+
+  resizeTo(NARROW);
+
+  expect(screen.getByLabelText('Search entries')).toHaveDisplayValue('bike');
+});

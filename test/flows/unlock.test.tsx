@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { launchApp, openLockedApp, phoneWithVault, unlock } from '../app';
+import { pinEntry } from '../entries';
+import { tap, type, wait } from '../user';
+
+const entries = [pinEntry('Bike lock', '0742')];
+
+async function afterFiveWrongPasswords() {
+  const phone = await openLockedApp({ entries });
+  for (let attempt = 0; attempt < 5; attempt++) await unlock('not the password');
+  return phone;
+}
+
+it('says so when the password is wrong', async () => {
+  await openLockedApp();
+
+  await unlock('not the password');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Wrong master password');
+});
+
+describe('after five wrong passwords', () => {
+  it('acceptance check 7: shows a 30 s delay and disables the input', async () => {
+    await afterFiveWrongPasswords();
+
+    expect(screen.getByText('Too many attempts. Try again in 30 s.')).toBeVisible();
+    expect(screen.getByLabelText('Master password')).toBeDisabled();
+  });
+
+  it('announces the delay', async () => {
+    await afterFiveWrongPasswords();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Too many attempts. Try again in 30 s.',
+    );
+  });
+
+  it('goes on counting down after a restart', async () => {
+    const phone = await afterFiveWrongPasswords();
+    await wait(10);
+
+    await launchApp(phone);
+
+    expect(screen.getByText(/Try again in 20 s/)).toBeVisible();
+  });
+
+  it('takes the right password once the delay is over', async () => {
+    await afterFiveWrongPasswords();
+    await wait(31);
+
+    await unlock();
+
+    expect(screen.getByText('Bike lock')).toBeVisible();
+  });
+});
+
+describe('with biometrics on', () => {
+  async function launchAfter(change) {
+    const phone = await phoneWithVault({ entries, withBiometrics: true });
+    phone.biometrics.prompts = 0;
+    change(phone.biometrics);
+    return launchApp(phone);
+  }
+  const cancelPrompts = (biometrics) => (biometrics.outcome = 'cancel');
+
+  it('prompts only once when the prompt is cancelled', async () => {
+    const phone = await launchAfter(cancelPrompts);
+
+    await wait(5);
+
+    expect(phone.biometrics.prompts).toBe(1);
+  });
+
+  it('tries again from the button', async () => {
+    const phone = await launchAfter(cancelPrompts);
+    phone.biometrics.outcome = 'success';
+
+    await tap(/^Unlock with/);
+
+    expect(screen.getByText('Bike lock')).toBeVisible();
+  });
+
+  it('explains that a changed enrolment needs the password', async () => {
+    await launchAfter((biometrics) => biometrics.changeEnrolment());
+
+    expect(screen.getByText(/biometrics have changed/)).toBeVisible();
+  });
+
+  it('offers to enrol again after that password', async () => {
+    const phone = await launchAfter((biometrics) => biometrics.changeEnrolment());
+    await unlock();
+
+    await tap('Turn on');
+
+    expect(phone.keychain.secret()).not.toBeNull();
+  });
+
+  it('lets someone who forgot the password in by biometrics', async () => {
+    const phone = await launchAfter(cancelPrompts);
+    phone.biometrics.outcome = 'success';
+    await tap('Forgot password?');
+
+    await tap(/^Unlock with/);
+
+    expect(screen.getByText('Bike lock')).toBeVisible();
+  });
+});
+
+describe('erasing after a forgotten password', () => {
+  async function openEraseDialog() {
+    await openLockedApp({ entries });
+    await tap('Forgot password?');
+    await tap('Erase this vault');
+  }
+
+  it('waits for the typed confirmation', async () => {
+    await openEraseDialog();
+
+    expect(screen.getByRole('button', { name: 'Erase' })).toBeDisabled();
+  });
+
+  it('ends on the Welcome screen', async () => {
+    await openEraseDialog();
+    await type('Type ERASE to confirm', 'erase');
+
+    await tap('Erase');
+
+    expect(screen.getByRole('button', { name: 'Restore from backup' })).toBeVisible();
+  });
+});
+
+describe('a database that will not open', () => {
+  async function launchBrokenApp() {
+    const phone = await phoneWithVault({ entries });
+    phone.database.failToOpen = true;
+    return launchApp(phone);
+  }
+
+  it('offers Retry and nothing else', async () => {
+    await launchBrokenApp();
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Retry');
+  });
+
+  it('opens after a retry that works', async () => {
+    const phone = await launchBrokenApp();
+    phone.database.failToOpen = false;
+
+    await tap('Retry');
+    await unlock();
+
+    expect(screen.getByText('Bike lock')).toBeVisible();
+  });
+});
