@@ -29,7 +29,7 @@ it.each([
   expect(expiryOf(expiring('idDocument', '2027-08-15'), new Date(time)).status).toBe(status);
 });
 
-it('reads a date that was stored as typed', () => {
+it('reads a date that was stored as typed', async () => {
   expect(expiryOf(expiring('card', '08/26'), NOW)).toEqual({ status: 'expired', date: '2026-08' });
 });
 
@@ -48,13 +48,13 @@ describe.each([
   });
 
   it('has no reminder', () => {
-    expect(reminderTimes([entry], NOW)).toEqual([]);
+    expect(await reminderTimes([entry], NOW)).toEqual([]);
   });
 });
 
-it('reminds on the morning of each change, soonest first', () => {
+it('reminds on the morning of each change, soonest first', async () => {
   expect(
-    reminderTimes([expiring('card', '2027-08'), expiring('idDocument', '2027-08-15')], NOW),
+    await reminderTimes([expiring('card', '2027-08'), expiring('idDocument', '2027-08-15')], NOW),
   ).toEqual([
     { at: new Date('2027-02-16T09:00'), category: 'idDocument', status: 'soon' },
     { at: new Date('2027-08-01T09:00'), category: 'card', status: 'soon' },
@@ -63,19 +63,21 @@ it('reminds on the morning of each change, soonest first', () => {
   ]);
 });
 
-it('sets no reminder in the past', () => {
-  expect(reminderTimes([expiring('card', '2027-01')], NOW)).toMatchObject([{ status: 'expired' }]);
+it('sets no reminder in the past', async () => {
+  expect(await reminderTimes([expiring('card', '2027-01')], NOW)).toMatchObject([
+    { status: 'expired' },
+  ]);
 });
 
-it('reminds once for cards that end in the same month', () => {
+it('reminds once for cards that end in the same month', async () => {
   expect(
-    reminderTimes([expiring('card', '2027-08'), expiring('card', '2027-08')], NOW),
+    await reminderTimes([expiring('card', '2027-08'), expiring('card', '2027-08')], NOW),
   ).toHaveLength(2);
 });
 
-it('keeps the 64 soonest reminders', () => {
+it('keeps the 64 soonest reminders', async () => {
   const cards = Array.from({ length: 50 }, (_, index) => expiring('card', `${2077 - index}-06`));
-  const times = reminderTimes(cards, NOW);
+  const times = await reminderTimes(cards, NOW);
   expect(times).toHaveLength(64);
   expect(times.at(-1).at).toEqual(new Date('2059-07-01T09:00'));
 });

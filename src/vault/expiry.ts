@@ -2,6 +2,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 
 import { parseDate } from './dates';
 import type { Entry } from './entry';
+import { forEachInSlices } from './slices';
 import { fieldWithRole } from './templates';
 
 const WARNING_MONTHS = { card: 1, idDocument: 6 };
@@ -24,8 +25,12 @@ export interface ReminderTime {
   status: 'soon' | 'expired';
 }
 
-interface Timeline {
+interface Expiring {
   category: ExpiringCategory;
+  dateText: string;
+}
+
+interface Timeline {
   date: string;
   /** The local midnight at which each status begins. */
   soon: Dayjs;
@@ -34,7 +39,8 @@ interface Timeline {
 
 /** Null unless the entry is a card or document with a readable expiry date. */
 export function expiryOf(entry: Entry, now: Date): Expiry | null {
-  const timeline = timelineOf(entry);
+  const expiring = asExpiring(entry);
+  const timeline = expiring && timelineOf(expiring);
   if (!timeline) return null;
   const { date, soon, expired } = timeline;
   if (soon.isAfter(now)) return { status: 'valid', date };
@@ -42,41 +48,46 @@ export function expiryOf(entry: Entry, now: Date): Expiry | null {
 }
 
 /** The coming mornings on which a status changes, soonest first. */
-export function reminderTimes(entries: readonly Entry[], now: Date): ReminderTime[] {
+export async function reminderTimes(entries: readonly Entry[], now: Date): Promise<ReminderTime[]> {
   // This runs after every change, so a date that many cards share is worked out once.
-  const live = entries.filter((entry) => !entry.deleted);
-  const byDate = new Map(live.map((entry) => [`${entry.category} ${expiryText(entry)}`, entry]));
-  const coming = [...byDate.values()].flatMap(remindersOf).filter(({ at }) => at > now);
-  const distinct = new Map(
-    coming.map((time) => [`${time.at.getTime()} ${time.category} ${time.status}`, time]),
-  );
-  return [...distinct.values()]
-    .sort((a, b) => a.at.getTime() - b.at.getTime())
-    .slice(0, MAX_REMINDERS);
+  const expiring = entries.map(asExpiring).filter((item) => item !== null);
+  const byDate = new Map(expiring.map((item) => [`${item.category} ${item.dateText}`, item]));
+
+  const coming = new Map<string, ReminderTime>();
+  await forEachInSlices([...byDate.values()], (item) => {
+    for (const time of remindersOf(item)) if (time.at > now) coming.set(sortKeyOf(time), time);
+  });
+  const soonest = [...coming.keys()].sort().slice(0, MAX_REMINDERS);
+  return soonest.flatMap((key) => coming.get(key) ?? []);
 }
 
-function remindersOf(entry: Entry): ReminderTime[] {
-  const timeline = timelineOf(entry);
+/** Orders the reminders of one morning too, so that the entries' own order makes no difference. */
+function sortKeyOf({ at, category, status }: ReminderTime): string {
+  return `${at.toISOString()} ${category} ${status}`;
+}
+
+function remindersOf(expiring: Expiring): ReminderTime[] {
+  const timeline = timelineOf(expiring);
   if (!timeline) return [];
   return (['soon', 'expired'] as const).map((status) => ({
     at: timeline[status].hour(REMINDER_HOUR).toDate(),
-    category: timeline.category,
+    category: expiring.category,
     status,
   }));
 }
 
-function timelineOf(entry: Entry): Timeline | null {
-  const { category } = entry;
-  if (entry.deleted || (category !== 'card' && category !== 'idDocument')) return null;
-  const date = parseDate(expiryText(entry));
+function timelineOf({ category, dateText }: Expiring): Timeline | null {
+  const date = parseDate(dateText);
   if (date === null) return null;
 
   // Unlike `new Date`, dayjs reads a bare date as local time.
   const unit = date.length === 'YYYY-MM'.length ? 'month' : 'day';
   const expired = dayjs(date).add(1, unit);
-  return { category, date, soon: expired.subtract(WARNING_MONTHS[category], 'month'), expired };
+  return { date, soon: expired.subtract(WARNING_MONTHS[category], 'month'), expired };
 }
 
-function expiryText(entry: Entry): string {
-  return fieldWithRole(entry, 'expiry')?.value ?? '';
+function asExpiring(entry: Entry): Expiring | null {
+  const { category } = entry;
+  if (entry.deleted || (category !== 'card' && category !== 'idDocument')) return null;
+  return { category, dateText: fieldWithRole(entry, 'expiry')?.value ?? '' };
 }
