@@ -1,5 +1,51 @@
-import type { ReactNode } from 'react';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { Dialog } from '../ui/Dialog';
+import { SettingSwitch } from '../ui/SettingSwitch';
 
 export function RemindersSetting(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { reminders } = useStores();
+  const isEnabled = useSetting('remindersEnabled');
+  const [isRefused, setRefused] = useState(false);
+
+  const toggle = useTask(async (turnsOn: boolean) => {
+    if (turnsOn) setRefused(!(await reminders.enable()));
+    else await reminders.disable();
+  });
+  const openSettings = useTask(async () => {
+    setRefused(false);
+    await Linking.openSettings();
+  });
+
+  return (
+    <>
+      <SettingSwitch
+        icon={Bell}
+        hue="amber"
+        title={t('reminders.title')}
+        description={t('reminders.description')}
+        value={isEnabled}
+        onChange={toggle.run}
+      />
+      {isRefused && (
+        <Dialog
+          icon={BellOff}
+          tone="warning"
+          title={t('reminders.refusedTitle')}
+          message={t('reminders.refusedMessage')}
+          confirmLabel={t('reminders.openSettings')}
+          onConfirm={openSettings.run}
+          onCancel={() => setRefused(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,42 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { usePasswordInput } from '../passwords/usePasswordInput';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Column';
+import { Dialog } from '../ui/Dialog';
+import { useSnackbar } from '../ui/Snackbar';
+
+export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { practice } = useStores();
+  const showSnackbar = useSnackbar();
+
+  const input = usePasswordInput(async (password) => {
+    const isRight = await practice.check(password);
+    if (isRight) showSnackbar(t('practice.passed'));
+    return isRight;
+  });
+
+  return (
+    <Dialog
+      icon={KeyRound}
+      title={t('practice.title')}
+      message={t('practice.message')}
+      confirmLabel={t('practice.check')}
+      cancelLabel={t('common.later')}
+      confirmDisabled={input.button.disabled}
+      busy={input.button.busy}
+      onConfirm={input.submit}
+      onCancel={practice.postpone}
+    >
+      <Column gap="sm">
+        <MasterPasswordField input={input} />
+        <Button label={t('unlock.forgot')} variant="text" size="small" onPress={onForgotten} />
+      </Column>
+    </Dialog>
+  );
+}

@@ -1,0 +1,64 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Change } from '../../vault/changes';
+import { FieldView } from '../entry/FieldView';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { ProseText } from '../ui/ProseText';
+import { Text } from '../ui/Text';
+
+const BADGES = {
+  changed: { icon: Pencil, tone: 'accent' },
+  added: { icon: Plus, tone: 'success' },
+  removed: { icon: Minus, tone: 'danger' },
+} as const;
+
+/** One difference between a version and the next, with what it became. */
+export function ChangeCard({ change }: { change: Change }): ReactNode {
+  const { t } = useTranslation();
+  const badge = 'field' in change ? change.kind : 'changed';
+
+  function asNew(label: string): string {
+    return t('history.newValue', { label });
+  }
+
+  function outcome(): ReactNode {
+    switch (change.kind) {
+      case 'title':
+        return <Detail label={asNew(t('editor.title'))} text={change.title} />;
+      case 'category':
+        return (
+          <Detail label={asNew(t('editor.category'))} text={t(`categories.${change.category}`)} />
+        );
+      case 'changed':
+        return <FieldView field={{ ...change.field, label: asNew(change.field.label) }} />;
+      case 'added':
+        return <FieldView field={change.field} />;
+      case 'removed':
+        return <ProseText>{change.field.label}</ProseText>;
+    }
+  }
+
+  return (
+    <Card gap="sm">
+      <Badge {...BADGES[badge]} label={t(`history.${badge}`)} />
+      {outcome()}
+    </Card>
+  );
+}
+
+function Detail({ label, text }: { label: string; text: string }): ReactNode {
+  return (
+    <Column gap="xxs">
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <ProseText>{text}</ProseText>
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KeptRow } from './KeptRow';
+import { titleOf } from './titleOf';
+import { useServices } from '../../contexts/AppContext';
+import { daysLeft } from '../../vault/deletions';
+import type { KeptVersion } from '../../vault/keptVersions';
+import { IconButton } from '../ui/IconButton';
+
+interface DeletedRowProps {
+  deletion: KeptVersion;
+  onRestore: (deletion: KeptVersion) => void;
+  onErase: (deletion: KeptVersion) => void;
+}
+
+export function DeletedRow({ deletion, onRestore, onErase }: DeletedRowProps): ReactNode {
+  const { t } = useTranslation();
+  const count = daysLeft(deletion, useServices().clock.now());
+  const title = titleOf(deletion, t);
+
+  return (
+    <KeptRow version={deletion} title={title} subtitle={t('recentlyDeleted.daysLeft', { count })}>
+      <IconButton
+        washed
+        icon={RotateCcw}
+        tone="accent"
+        label={t('recentlyDeleted.restoreNamed', { title })}
+        onPress={() => onRestore(deletion)}
+      />
+      <IconButton
+        washed
+        icon={Trash2}
+        tone="danger"
+        label={t('recentlyDeleted.eraseNamed', { title })}
+        onPress={() => onErase(deletion)}
+      />
+    </KeptRow>
+  );
+}

@@ -1,0 +1,31 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Entry } from '../../vault/entry';
+import { EntryHeading } from '../entry/EntryHeading';
+import { FieldCards } from '../entry/FieldCards';
+import { FieldView } from '../entry/FieldView';
+import { EmptyState } from '../ui/EmptyState';
+
+/** A kept version's values, to reveal and copy. `entry` is null when it is damaged. */
+export function KeptEntry({ entry }: { entry: Entry | null }): ReactNode {
+  const { t } = useTranslation();
+
+  if (!entry) {
+    return (
+      <EmptyState
+        icon={FileX}
+        title={t('history.damagedTitle')}
+        message={t('history.damagedMessage')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <EntryHeading entry={entry} />
+      <FieldCards entry={entry} renderField={(field) => <FieldView field={field} />} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KeptRow } from './KeptRow';
+import { formatDateTime } from '../../i18n/formatDates';
+import type { EarlierVersion } from '../../vault/history';
+import { KEPT_VERSIONS } from '../../vault/keptVersions';
+import { shorten } from '../../vault/limits';
+import { Column } from '../ui/Column';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const MAX_LABELS_LENGTH = 80;
+
+export function VersionList({ versions }: { versions: EarlierVersion[] }): ReactNode {
+  const { t, i18n } = useTranslation();
+
+  if (versions.length === 0) {
+    return (
+      <EmptyState
+        icon={History}
+        title={t('history.emptyTitle')}
+        message={t('history.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Column gap="sm">
+        {versions.map((version) => (
+          <KeptRow
+            key={version.number}
+            version={version}
+            title={formatDateTime(version.replacedAt, i18n.language)}
+            subtitle={describeChanges(version, t)}
+          >
+            <Icon icon={ChevronRight} mirrored />
+          </KeptRow>
+        ))}
+      </Column>
+      <Text variant="caption" tone="muted">
+        {t('history.hint', { limit: KEPT_VERSIONS })}
+      </Text>
+    </>
+  );
+}
+
+/** Names what changed, and never a value. */
+function describeChanges({ entry, changes }: EarlierVersion, t: TFunction): string | undefined {
+  if (!entry) return t('history.damagedTitle');
+  if (!changes) return undefined;
+  if (changes.length === 0) return t('history.unchanged');
+  const labels = changes.map((change) =>
+    'field' in change ? change.field.label : t(`editor.${change.kind}`),
+  );
+  return t('history.differences', { labels: shorten(labels.join(' · '), MAX_LABELS_LENGTH) });
+}

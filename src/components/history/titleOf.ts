@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+
+import type { KeptVersion } from '../../vault/keptVersions';
+
+export function titleOf({ entry }: KeptVersion, t: TFunction): string {
+  return entry?.title ?? t('history.damagedTitle');
+}

@@ -1,0 +1,16 @@
+import { useStores } from '../../contexts/AppContext';
+import { useTask, type Task } from '../../hooks/useTask';
+import type { KeptHeader } from '../../vault/keptVersions';
+import { useSnackbar } from '../ui/Snackbar';
+
+/** Restores a kept version, and says so with `message`. */
+export function useRestore(message: string, onRestored?: () => void): Task<[KeptHeader]> {
+  const { history } = useStores();
+  const showSnackbar = useSnackbar();
+
+  return useTask(async (version) => {
+    await history.restore(version);
+    showSnackbar(message);
+    onRestored?.();
+  });
+}
