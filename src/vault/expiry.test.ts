@@ -47,7 +47,7 @@ describe.each([
     expect(expiryOf(entry, NOW)).toBeNull();
   });
 
-  it('has no reminder', () => {
+  it('has no reminder', async () => {
     expect(await reminderTimes([entry], NOW)).toEqual([]);
   });
 });
@@ -80,4 +80,12 @@ it('keeps the 64 soonest reminders', async () => {
   const times = await reminderTimes(cards, NOW);
   expect(times).toHaveLength(64);
   expect(times.at(-1).at).toEqual(new Date('2059-07-01T09:00'));
+});
+
+it('orders the reminders of one morning the same way whichever entry comes first', async () => {
+  const card = expiring('card', '2027-08');
+  const passport = expiring('idDocument', '2027-08-31');
+  expect(await reminderTimes([card, passport], NOW)).toEqual(
+    await reminderTimes([passport, card], NOW),
+  );
 });
