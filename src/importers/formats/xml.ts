@@ -5,6 +5,7 @@ import { ImportError, orDamaged } from '../importError';
 /** An element as fast-xml-parser gives it in document order: its one name holds its children. */
 export type XmlElement = Record<string, XmlElement[] | undefined> & {
   '#text'?: string;
+  /** Its attributes. */
   ':@'?: Record<string, string>;
 };
 
@@ -77,13 +78,12 @@ export function named(elements: XmlElement[], name: string): XmlElement[] {
 }
 
 export function textOf(elements: XmlElement[], name: string): string {
-  const children = named(elements, name);
+  return textIn(named(elements, name));
+}
+
+export function textIn(children: XmlElement[] = []): string {
   if (children.length === 0) return '';
   const text = children[0]?.['#text'];
   if (text === undefined || children.length > 1) throw new ImportError('damaged');
   return text;
-}
-
-export function attributesOf(elements: XmlElement[], name: string): Record<string, string> {
-  return elements.find((element) => element[name])?.[':@'] ?? {};
 }

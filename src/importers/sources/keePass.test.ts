@@ -65,7 +65,7 @@ describe('a KeePass export', () => {
   it.each([
     ['is cut short', file.slice(0, file.indexOf('</Group>'))],
     ['leaves an entry open', file.replace('</Entry>', '')],
-    ['leaves a field open', file.replace('</String>', '')],
+    ['leaves a field open', file.replace('</Value>', '')],
     ['has a tag inside a value', file.replace('tide pool', 'tide<b>pool</b>')],
     ['declares entities', file.replace('<KeePassFile>', '<!DOCTYPE a [<!ENTITY b "&c;&c;">]>$&')],
     ['opens CDATA without end', file.replace('tide pool', '<![CDATA['.repeat(200_000))],

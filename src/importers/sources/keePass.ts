@@ -9,7 +9,7 @@ import {
   type Export,
   type Skipped,
 } from '../draft';
-import { attributesOf, everyNamed, named, textOf, type XmlElement } from '../formats/xml';
+import { everyNamed, named, textIn, textOf, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
 import { createEntryParser, cutEntries } from './keePassOutline';
 
@@ -43,14 +43,15 @@ export function readKeePass(xml: string): Export {
   if (places.length !== entries.length) throw new ImportError('damaged');
 
   const parseEntry = createEntryParser(entries);
-  const items = entries.map(({ hadOldVersions }, index) => () => ({
-    ...toDraft(parseEntry(index), hadOldVersions),
-    ...places[index],
-  }));
+  const items = entries.map(
+    ({ hadOldVersions }, index) =>
+      () =>
+        toDraft(parseEntry(index), hadOldVersions, places[index]),
+  );
   return { source: 'KeePass', items, skipped };
 }
 
-function toDraft(entry: XmlElement[], hadOldVersions: boolean): Draft {
+function toDraft(entry: XmlElement[], hadOldVersions: boolean, place: Place = {}): Draft {
   const leftBehind = {
     attachment: named(entry, 'Binary').length > 0,
     oldVersions: hadOldVersions,
@@ -59,12 +60,14 @@ function toDraft(entry: XmlElement[], hadOldVersions: boolean): Draft {
   const draft: Draft = {
     title: '',
     fields: [],
+    folder: place.folder,
+    trashed: place.trashed,
     tags: textOf(entry, 'Tags'),
     changedAt: parseTime(textOf(entry, 'LastModificationTime')),
     leftBehind,
   };
 
-  for (const field of everyNamed(entry, 'String').map(toField)) {
+  for (const field of fieldsOf(entry)) {
     if (field.label === 'Title' && !draft.title) draft.title = field.value;
     else if (field.label === 'Notes' && !draft.note) draft.note = field.value;
     else if (field.label.startsWith(PASSKEY_PREFIX)) leftBehind.passkey = true;
@@ -79,11 +82,23 @@ function toDraft(entry: XmlElement[], hadOldVersions: boolean): Draft {
   return draft;
 }
 
-function toField(string: XmlElement[]): DraftField {
-  const attributes = attributesOf(string, 'Value');
+/** Each value follows its key. */
+function fieldsOf(entry: XmlElement[]): DraftField[] {
+  const fields: DraftField[] = [];
+  let previous: XmlElement = {};
+  for (const element of entry) {
+    if (element.Value) fields.push(toField(previous, element));
+    previous = element;
+  }
+  return fields;
+}
+
+function toField(key: XmlElement, value: XmlElement): DraftField {
+  if (!key.Key) throw new ImportError('damaged');
+  const attributes = value[':@'] ?? {};
   // The XML from inside a database, where these values are still encrypted.
   if (attributes.Protected === 'True') throw new ImportError('keePassDatabase');
-  const field = draftField(textOf(string, 'Key'), textOf(string, 'Value'));
+  const field = draftField(textIn(key.Key), textIn(value.Value));
   field.isConcealed = attributes.ProtectInMemory === 'True';
   return field;
 }

@@ -12,19 +12,19 @@ const BATCH_SIZE = 20;
 
 /**
  * The parser's time goes by the tag, and most of an entry's tags are settings. Without their
- * wrapper, the times that are left become children of the entry.
+ * wrappers, its times, keys and values become children of the entry itself.
  */
 const UNUSED = new RegExp(
   [
     '<(UUID|IconID|CreationTime|LastAccessTime|UsageCount|LocationChanged|Enabled|DataTransferObfuscation)>[^<]*</\\1>',
     '(?:<ExpiryTime>[^<]*</ExpiryTime>\\s*)?<Expires>False</Expires>',
     '<\\w+ ?/>',
-    '</?Times>',
+    '</?(?:String|Times)>',
   ].join('|'),
   'g',
 );
 const INDENTATION = />\s+<(?!\/(?:Key|Value)>)/g;
-const LEFT_EMPTY = /<(AutoType|History)><\/\1>|<String><Key>[^<]*<\/Key><\/String>/g;
+const LEFT_EMPTY = /<(AutoType|History)><\/\1>|<Key>[^<]*<\/Key>(?!<Value)/g;
 
 /**
  * Cuts the entries out of a file, so that they can be parsed in slices. The outline keeps an
