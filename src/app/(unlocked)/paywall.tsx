@@ -53,23 +53,25 @@ export default function PaywallScreen(): ReactNode {
       </Row>
       {isPro ? (
         <PageBody footer={<Button label={t('common.done')} size="large" onPress={router.back} />}>
-          <Pitch title={t('paywall.paidTitle')} />
-          <Notice message={t('paywall.manage')} />
+          <Pitch title={t('paywall.paidTitle')}>
+            <Notice message={t('paywall.manage')} />
+          </Pitch>
         </PageBody>
       ) : (
         <PageBody footer={<CheckoutBar offers={offers} checkout={checkout} />}>
-          <Pitch title={t('paywall.title')} />
-          <Column role="radiogroup" aria-label={t('paywall.choose')} gap="sm">
-            {offers.plans.map((plan) => (
-              <PlanOption
-                key={plan.productId}
-                plan={plan}
-                selected={plan === offers.chosen}
-                disabled={checkout.pending !== null}
-                onPress={() => offers.choose(plan)}
-              />
-            ))}
-          </Column>
+          <Pitch title={t('paywall.title')}>
+            <Column role="radiogroup" aria-label={t('paywall.choose')} gap="sm">
+              {offers.plans.map((plan) => (
+                <PlanOption
+                  key={plan.productId}
+                  plan={plan}
+                  selected={plan === offers.chosen}
+                  disabled={checkout.pending !== null}
+                  onPress={() => offers.choose(plan)}
+                />
+              ))}
+            </Column>
+          </Pitch>
         </PageBody>
       )}
     </Page>

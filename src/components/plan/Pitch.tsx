@@ -11,18 +11,25 @@ import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-/** In a shorter window the picture would push the plans out of sight. */
-const MIN_HEIGHT_FOR_PICTURE = 820;
+/** In a shorter window, each of these would push the plans out of sight. */
+const MIN_HEIGHT = { picture: 820, benefitsFirst: 720 };
+
+interface PitchProps {
+  title: string;
+  /** The plans, or what stands in for them. */
+  children: ReactNode;
+}
 
 /** What the paid plan adds, and what never depends on it. */
-export function Pitch({ title }: { title: string }): ReactNode {
+export function Pitch({ title, children }: PitchProps): ReactNode {
   const { t } = useTranslation();
   const canSync = useServices().api !== null;
   const { height } = useWindowDimensions();
+  const isShort = height < MIN_HEIGHT.benefitsFirst;
 
   return (
-    <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
-      {height >= MIN_HEIGHT_FOR_PICTURE && (
+    <Column gap={isShort ? 'lg' : 'xl'} style={{ flexGrow: 1 }}>
+      {height >= MIN_HEIGHT.picture && (
         <Row gap="sm" justify="center">
           <IconTile {...CATEGORY_LOOKS.wifi} size={36} />
           <IconTile {...CATEGORY_LOOKS.password} size={48} />
@@ -35,18 +42,20 @@ export function Pitch({ title }: { title: string }): ReactNode {
         <Text variant="overline" tone="accent" align="center">
           {t('plan.pro')}
         </Text>
-        <Text variant="display" align="center">
+        <Text variant={isShort ? 'title' : 'display'} align="center">
           {title}
         </Text>
         <Text tone="secondary" align="center">
           {t('paywall.promise')}
         </Text>
       </Column>
-      <Column gap="md">
+      {isShort && children}
+      <Column gap="md" style={{ flexGrow: 1 }}>
         <Benefit name="entries" />
         {canSync && <Benefit name="sync" />}
         <Benefit name="analysis" />
       </Column>
+      {!isShort && children}
     </Column>
   );
 }
