@@ -1,4 +1,4 @@
-import { analyse, sortFindings } from './analysis';
+import { analyse, countByWorstProblem, sortFindings } from './analysis';
 import { makeEntry, roleField } from '../../test/entries';
 
 const NOW = new Date('2027-01-07T12:00:00.000Z');
@@ -121,4 +121,13 @@ describe('sorting', () => {
     sortFindings(weak, 'title');
     expect(titles(weak)).toEqual(['Safe 10', 'école', 'Safe 2']);
   });
+});
+
+it('counts a field with several problems once, under the worst', () => {
+  const longAgo = { valueChangedAt: '2020-01-01T00:00:00.000Z' };
+  const entries = [login('A', 'kwzq', longAgo), login('B', 'kwzq'), login('C', STRONG)];
+
+  const counts = countByWorstProblem(analyse(entries, NOW));
+
+  expect(counts).toEqual({ weak: 2, reused: 0, old: 0, none: 1 });
 });

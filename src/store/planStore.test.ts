@@ -51,3 +51,10 @@ it('says so when there is nothing to restore', async () => {
 
   expect(await app.plan.restore()).toBe('nothingFound');
 });
+
+it('counts a store with no plans on offer as failed', async () => {
+  const app = await openVault();
+  app.phone.billing.getPlans = async () => [];
+
+  expect(await app.plan.offers()).toBe('failed');
+});

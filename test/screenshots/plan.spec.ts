@@ -26,13 +26,21 @@ tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
   await shot('paid');
 });
 
-tour('analysis', async ({ openDemo, openTab, tap, shot }) => {
+tour('analysis', async ({ openDemo, openTab, press, tap, type, shot }) => {
   await openDemo();
   await openTab('tabs.analysis');
   await shot('findings');
   await tap('analysis.problems.old');
   await tap('analysis.sort');
   await shot('sort');
+
+  await tap('common.close');
+  await press(/Router admin/);
+  await tap('entry.edit');
+  await type('roles.password', 'Rt5%wB8@nYc3^Hd6');
+  await tap('common.save');
+  await tap('common.back');
+  await shot('all-clear');
 });
 
 tour('about', async ({ page, t, openDemo, openTab, tap, see, shot }) => {
