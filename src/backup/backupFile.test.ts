@@ -193,12 +193,12 @@ describe('limits', () => {
     );
   });
 
-  it('has room for entries of nearly 48 MiB', () => {
-    expect(fitsInBackup([entryOf(ROOM - 2048)])).toBe(true);
+  it('has room for entries of nearly 48 MiB', async () => {
+    expect(await fitsInBackup([entryOf(ROOM - 2048)])).toBe(true);
   });
 
-  it('has no room once entries add up to 48 MiB', () => {
-    expect(fitsInBackup([entryOf(ROOM / 2), entryOf(ROOM / 2)])).toBe(false);
+  it('has no room once entries add up to 48 MiB', async () => {
+    expect(await fitsInBackup([entryOf(ROOM / 2), entryOf(ROOM / 2)])).toBe(false);
   });
 
   it('refuses to write a file that is too large to read', async () => {

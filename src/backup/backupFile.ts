@@ -1,4 +1,5 @@
 import { base64 } from '@scure/base';
+import dayjs from 'dayjs';
 import * as v from 'valibot';
 
 import { decrypt, encrypt, NONCE_BYTES, type Sealed } from '../security/aes';
@@ -12,7 +13,9 @@ import {
 } from '../security/passwordKey';
 import type { Crypto } from '../services/crypto';
 import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/entry';
+import { toJsonBytes } from '../vault/json';
 import { jsonByteLength } from '../vault/limits';
+import { forEachInSlices, pause, type OnProgress } from '../vault/slices';
 
 export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 
@@ -22,6 +25,9 @@ const MAX_ENTRIES_BYTES = ((MAX_FILE_BYTES - 1024) * 3) / 4;
 const FORMAT = 'vault-backup';
 const VERSION = 1;
 const TAG_BYTES = 16;
+
+/** Writing and opening each report their progress in this many stages. */
+const STAGES = 3;
 
 export type BackupErrorReason = 'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations';
 
@@ -54,35 +60,38 @@ const fileSchema = v.object({
   ciphertext: v.string(),
 });
 
-const contentsSchema = v.object({
-  entries: v.pipe(
-    v.array(entrySchema),
-    v.check((entries) => hasUniqueIds(entries)),
-  ),
-  exportedAt: timeSchema,
-});
+const contentsSchema = v.object({ entries: v.array(v.unknown()), exportedAt: timeSchema });
 
-export function fitsInBackup(entries: readonly Entry[]): boolean {
-  const bytes = liveEntries(entries).reduce(
-    (sum, entry) => sum + jsonByteLength(entry) + ','.length,
-    0,
-  );
+/** Other apps and services see this name, so it says nothing about the vault or its owner. */
+export function backupFileName(now: Date): string {
+  return `innerpocket-${dayjs(now).format('YYYY-MM-DD')}.json`;
+}
+
+export async function fitsInBackup(entries: readonly Entry[]): Promise<boolean> {
+  let bytes = 0;
+  await forEachInSlices(liveEntries(entries), (entry) => {
+    bytes += jsonByteLength(entry) + ','.length;
+  });
   return bytes <= MAX_ENTRIES_BYTES;
 }
 
 /** The text of a backup of the live entries. Refuses what could not be read back. */
 export async function writeBackup(
   crypto: Crypto,
-  { entries, exportedAt }: { entries: readonly Entry[]; exportedAt: string },
+  { entries, exportedAt }: BackupContents,
   password: string,
+  onProgress?: OnProgress,
 ): Promise<string> {
-  if (!fitsInBackup(entries)) throw new BackupError('tooLarge');
-  const contents = checked(contentsSchema, { entries: liveEntries(entries), exportedAt });
+  if (!(await fitsInBackup(entries))) throw new BackupError('tooLarge');
+  const contents = await checkedContents({ entries, exportedAt });
 
+  await finishStage(1, onProgress);
   const parameters = freshKdfParameters(crypto);
   const { nonce, ciphertext } = await withPasswordKey(crypto, password, parameters, (key) =>
-    encrypt(crypto, key, new TextEncoder().encode(JSON.stringify(contents))),
+    encrypt(crypto, key, toJsonBytes(contents)),
   );
+
+  await finishStage(2, onProgress);
   return JSON.stringify({
     format: FORMAT,
     version: VERSION,
@@ -113,10 +122,29 @@ export async function openBackup(
   crypto: Crypto,
   file: BackupFile,
   password: string,
+  onProgress?: OnProgress,
 ): Promise<BackupContents> {
-  const plaintext = await withPasswordKey(crypto, password, file, (key) => decrypt(key, file));
+  const plaintext = await withPasswordKey(crypto, password, file, async (key) => {
+    await finishStage(1, onProgress);
+    return decrypt(key, file);
+  });
   if (!plaintext) throw new BackupError('wrongPassword');
-  const { entries, exportedAt } = checked(contentsSchema, decodeJson(plaintext));
+
+  await finishStage(2, onProgress);
+  return checkedContents(decodeJson(plaintext));
+}
+
+/** The next stage is one long call that cannot be sliced, so the screen gets to draw first. */
+function finishStage(stage: number, onProgress?: OnProgress): Promise<void> {
+  onProgress?.(stage, STAGES);
+  return pause();
+}
+
+async function checkedContents(value: unknown): Promise<BackupContents> {
+  const { entries: unchecked, exportedAt } = checked(contentsSchema, value);
+  const entries: Entry[] = [];
+  await forEachInSlices(unchecked, (entry) => entries.push(checked(entrySchema, entry)));
+  if (!hasUniqueIds(entries)) throw new BackupError('invalid');
   return { entries: liveEntries(entries), exportedAt };
 }
 

@@ -1,5 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
+import { RestoreSteps } from '../../components/backup/RestoreSteps';
+import { ONBOARDING_STEPS } from '../../components/onboarding/OnboardingStep';
+import { useStores } from '../../contexts/AppContext';
+import type { PickedBackup } from '../../store/backupImport';
 
 export default function RestoreScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { restore } = useStores();
+  const { contents } = useStore(restore);
+  const [file, setFile] = useState<PickedBackup | null>(null);
+
+  useEffect(() => () => restore.close(), [restore]);
+
+  if (contents) return <RestoreSteps contents={contents} />;
+  return (
+    <OpenBackupSteps
+      steps={ONBOARDING_STEPS.finish}
+      title={t('welcome.restore')}
+      file={file}
+      onFile={setFile}
+      onOpen={restore.open}
+    />
+  );
 }

@@ -1,5 +1,68 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Import from 'lucide-react-native/icons/import';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { formatDate } from '../../i18n/formatDates';
+import { SettingRow } from '../ui/SettingRow';
+import { useSnackbar } from '../ui/Snackbar';
 
 export function BackupSettings(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { emergencySheet } = useStores();
+  const showSnackbar = useSnackbar();
+  const health = useHealthDescription();
+  const print = useTask(emergencySheet.print, () =>
+    showSnackbar(t('emergencySheet.failed'), 'danger'),
+  );
+
+  return (
+    <>
+      <SettingRow
+        icon={Archive}
+        hue="green"
+        title={t('exportBackup.title')}
+        description={health}
+        onPress={() => router.navigate('/export')}
+      />
+      <SettingRow
+        icon={ArchiveRestore}
+        hue="teal"
+        title={t('importBackup.title')}
+        description={t('importBackup.description')}
+        onPress={() => router.navigate('/import')}
+      />
+      <SettingRow
+        icon={Import}
+        hue="violet"
+        title={t('list.moveIn')}
+        description={t('moveIn.description')}
+        onPress={() => router.navigate('/move-in')}
+      />
+      <SettingRow
+        icon={Printer}
+        hue="amber"
+        title={t('emergencySheet.title')}
+        description={t('emergencySheet.description')}
+        onPress={print.run}
+      />
+    </>
+  );
+}
+
+function useHealthDescription(): string {
+  const { t, i18n } = useTranslation();
+  const lastExportAt = useSetting('lastExportAt');
+  const count = useSetting('changesSinceExport');
+  if (lastExportAt === null) return t('backup.never');
+
+  const last = t('backup.last', { date: formatDate(lastExportAt, i18n.language) });
+  const changes = count > 0 ? t('backup.changes', { count }) : t('backup.upToDate');
+  return `${last}\n${changes}`;
 }

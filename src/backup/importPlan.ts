@@ -1,0 +1,70 @@
+import { hasSameMarks, type Comparison } from './compare';
+import { resolveConflict } from '../vault/conflict';
+import { contentOf, hasSameContent } from '../vault/content';
+import type { Entry } from '../vault/entry';
+import { forEachInSlices, type OnProgress } from '../vault/slices';
+import type { VaultTransaction } from '../vault/transaction';
+
+/** What an import does to the vault. */
+export interface ImportPlan {
+  added: Entry[];
+  /** New versions of entries that the vault holds. */
+  overwritten: Entry[];
+  /** The losers of conflicts, as entries of their own. */
+  copies: Entry[];
+  removed: Entry[];
+}
+
+export function planAdding(added: Entry[]): ImportPlan {
+  return { added, overwritten: [], copies: [], removed: [] };
+}
+
+export async function planMerge(comparison: Comparison, newId: () => string): Promise<ImportPlan> {
+  const { onlyInBackup, onlyInVault, same, different } = comparison;
+  const merged = [...onlyInBackup, ...onlyInVault, ...same.map(({ inVault }) => inVault)];
+  const overwritten: Entry[] = [];
+  const copies: Entry[] = [];
+
+  await forEachInSlices(different, ({ inVault, inBackup }) => {
+    const { winner, copy } = resolveConflict(inVault, inBackup, newId());
+    const isUnchanged = hasSameContent(inVault, winner) && hasSameMarks(inVault, winner);
+    merged.push(winner);
+    if (!isUnchanged) overwritten.push(winner);
+    if (copy) copies.push(copy);
+  });
+  return { added: onlyInBackup, overwritten, copies: await notAmong(merged, copies), removed: [] };
+}
+
+/** An earlier merge or a sync may have made the same copy already. */
+async function notAmong(entries: Entry[], copies: Entry[]): Promise<Entry[]> {
+  if (copies.length === 0) return [];
+  const held = new Set<string>();
+  await forEachInSlices(entries, (entry) => held.add(contentOf(entry)));
+  return copies.filter((copy) => !held.has(contentOf(copy)));
+}
+
+/** An entry that differs only by a star or a ticked code is overwritten too, and counted so. */
+export function planReplace({
+  onlyInBackup,
+  onlyInVault,
+  same,
+  different,
+}: Comparison): ImportPlan {
+  const markedOtherwise = same.filter(({ inVault, inBackup }) => !hasSameMarks(inVault, inBackup));
+  const overwritten = [...different, ...markedOtherwise].map(({ inBackup }) => inBackup);
+  return { added: onlyInBackup, overwritten, copies: [], removed: onlyInVault };
+}
+
+export function countChanges({ added, overwritten, copies, removed }: ImportPlan): number {
+  return added.length + overwritten.length + copies.length + removed.length;
+}
+
+export function applyPlan(
+  transaction: VaultTransaction,
+  { added, overwritten, copies, removed }: ImportPlan,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const saves = [...added, ...overwritten, ...copies].map((entry) => () => transaction.save(entry));
+  const removals = removed.map((entry) => () => transaction.remove(entry.id));
+  return forEachInSlices([...saves, ...removals], (write) => write(), onProgress);
+}

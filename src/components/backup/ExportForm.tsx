@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { DamagedNotice } from './DamagedNotice';
+import { useExportForm } from './useExportForm';
+import { useStores } from '../../contexts/AppContext';
+import type { ExportedBackup } from '../../store/backupExport';
+import { allowsBiometrics } from '../../store/biometricStore';
+import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { NewPasswordFields } from '../passwords/NewPasswordFields';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { SettingSwitch } from '../ui/SettingSwitch';
+import { Text } from '../ui/Text';
+
+interface ExportFormProps {
+  onExported: (backup: ExportedBackup) => void;
+}
+
+export function ExportForm({ onExported }: ExportFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { settings, vault } = useStores();
+  const hasBiometrics = useStore(settings, allowsBiometrics);
+  const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
+  const form = useExportForm(onExported);
+
+  const footer = (
+    <>
+      {form.problem && <Notice tone="danger" message={t(`exportBackup.${form.problem}`)} />}
+      {form.bar}
+      <Button
+        label={t('exportBackup.submit')}
+        busy={form.busy}
+        disabled={form.master.button.disabled}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('exportBackup.title')} onBack={router.back} footer={footer}>
+      <Text tone="secondary">{t('exportBackup.message')}</Text>
+      <DamagedNotice count={damagedCount} />
+      <SettingSwitch
+        icon={KeyRound}
+        title={t('exportBackup.separate')}
+        description={t('exportBackup.separateDescription')}
+        value={form.isSeparate}
+        disabled={form.busy}
+        onChange={form.setSeparate}
+      />
+      {form.isSeparate && (
+        <NewPasswordFields
+          label={t('backup.password')}
+          input={form.separate}
+          onSubmit={form.submit}
+        />
+      )}
+      <Section title={t('biometrics.confirmPrompt')}>
+        <MasterPasswordField input={form.master} onSubmit={form.submit} />
+        {hasBiometrics && form.isSeparate && (
+          <Button
+            label={t('exportBackup.withBiometrics')}
+            variant="secondary"
+            disabled={form.busy}
+            onPress={form.submitWithBiometrics}
+          />
+        )}
+      </Section>
+      {hasBiometrics && !form.isSeparate && <Notice message={t('exportBackup.forgot')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileName } from './FileName';
+import { ImportStep } from './ImportStep';
+import { useFileReading } from './useFileReading';
+import type { OnProgress } from '../../vault/slices';
+import { Button } from '../ui/Button';
+import { PasswordField } from '../ui/PasswordField';
+
+interface FilePasswordStepProps {
+  step: number;
+  steps: number;
+  title: string;
+  message: string;
+  fileName: string;
+  label: string;
+  onBack: () => void;
+  onOpen: (password: string, onProgress: OnProgress) => Promise<void>;
+}
+
+export function FilePasswordStep({
+  fileName,
+  label,
+  onOpen,
+  ...step
+}: FilePasswordStepProps): ReactNode {
+  const { t } = useTranslation();
+  const [password, setPassword] = useState('');
+  const { run, busy, bar, problem } = useFileReading((onProgress) => onOpen(password, onProgress));
+
+  const footer = (
+    <>
+      {bar}
+      <Button label={t('importing.open')} size="large" busy={busy} onPress={run} />
+    </>
+  );
+  return (
+    <ImportStep {...step} footer={footer}>
+      <FileName name={fileName} />
+      <PasswordField
+        label={label}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={() => run()}
+        error={problem}
+      />
+    </ImportStep>
+  );
+}

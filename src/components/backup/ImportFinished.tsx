@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportStep } from './ImportStep';
+import { Button } from '../ui/Button';
+
+interface ImportFinishedProps {
+  steps: number;
+  children: ReactNode;
+}
+
+/** The last step of an import: a receipt of what it did. */
+export function ImportFinished({ steps, children }: ImportFinishedProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ImportStep
+      step={steps}
+      steps={steps}
+      title={t('importing.done')}
+      footer={
+        <Button label={t('receipt.open')} size="large" onPress={() => router.dismissTo('/')} />
+      }
+    >
+      {children}
+    </ImportStep>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilePasswordStep } from './FilePasswordStep';
+import { PickFileStep } from './PickFileStep';
+import { backupFileName } from '../../backup/backupFile';
+import { useServices, useStores } from '../../contexts/AppContext';
+import type { PickedBackup } from '../../store/backupImport';
+import type { OnProgress } from '../../vault/slices';
+import { Notice } from '../ui/Notice';
+
+interface OpenBackupStepsProps {
+  steps: number;
+  title: string;
+  file: PickedBackup | null;
+  onFile: (file: PickedBackup | null) => void;
+  onOpen: (file: PickedBackup, password: string, onProgress: OnProgress) => Promise<void>;
+}
+
+/** The first two steps of importing or restoring a backup: its file, then its password. */
+export function OpenBackupSteps({
+  steps,
+  title,
+  file,
+  onFile,
+  onOpen,
+}: OpenBackupStepsProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { backupImport } = useStores();
+
+  if (!file) {
+    return (
+      <PickFileStep
+        steps={steps}
+        title={title}
+        message={t('importBackup.message')}
+        onPick={() => backupImport.pick().then(onFile)}
+      >
+        <Notice message={t('importBackup.hint', { name: backupFileName(clock.now()) })} />
+      </PickFileStep>
+    );
+  }
+
+  return (
+    <FilePasswordStep
+      step={2}
+      steps={steps}
+      title={t('importBackup.passwordTitle')}
+      message={t('importBackup.passwordMessage')}
+      fileName={file.name}
+      label={t('backup.password')}
+      onBack={() => onFile(null)}
+      onOpen={(password, onProgress) => onOpen(file, password, onProgress)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportStep } from './ImportStep';
+import { useFileReading } from './useFileReading';
+import type { OnProgress } from '../../vault/slices';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface PickFileStepProps {
+  steps: number;
+  title: string;
+  message: string;
+  onPick: (onProgress: OnProgress) => Promise<void>;
+  children: ReactNode;
+}
+
+/** The first step of every import. */
+export function PickFileStep({ onPick, ...step }: PickFileStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { run, busy, bar, problem } = useFileReading(onPick);
+
+  const footer = (
+    <>
+      {problem !== null && <Notice tone="danger" message={problem} />}
+      {bar}
+      <Button
+        label={t('importing.pick')}
+        icon={FolderOpen}
+        size="large"
+        busy={busy}
+        onPress={run}
+      />
+    </>
+  );
+  return <ImportStep {...step} step={1} onBack={router.back} footer={footer} />;
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CountRow } from './CountRow';
+import type { ImportPlan } from '../../backup/importPlan';
+
+export function PlanCounts({ plan }: { plan: ImportPlan }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <CountRow label={t('importing.added')} count={plan.added.length} />
+      <CountRow label={t('importBackup.overwritten')} count={plan.overwritten.length} />
+      <CountRow label={t('importBackup.removed')} count={plan.removed.length} />
+    </>
+  );
+}

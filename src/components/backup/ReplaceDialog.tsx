@@ -1,0 +1,50 @@
+import Replace from 'lucide-react-native/icons/replace';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlanCounts } from './PlanCounts';
+import { useProgress } from './useProgress';
+import type { BackupContents } from '../../backup/backupFile';
+import type { Comparison } from '../../backup/compare';
+import { planReplace, type ImportPlan } from '../../backup/importPlan';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { Dialog } from '../ui/Dialog';
+
+interface ReplaceDialogProps {
+  contents: BackupContents;
+  comparison: Comparison;
+  onReplaced: (plan: ImportPlan) => void;
+  onCancel: () => void;
+}
+
+export function ReplaceDialog({
+  contents,
+  comparison,
+  onReplaced,
+  onCancel,
+}: ReplaceDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { backupImport } = useStores();
+  const plan = useMemo(() => planReplace(comparison), [comparison]);
+  const { bar, track } = useProgress(t('importing.saving'));
+  const replace = useTask(() =>
+    track((onProgress) => backupImport.replace(contents, onProgress)).then(onReplaced),
+  );
+
+  return (
+    <Dialog
+      icon={Replace}
+      tone="danger"
+      title={t('importBackup.replaceTitle')}
+      message={t('importBackup.replaceMessage')}
+      confirmLabel={t('importBackup.confirmReplace')}
+      busy={replace.busy}
+      onConfirm={replace.run}
+      onCancel={onCancel}
+    >
+      <PlanCounts plan={plan} />
+      {bar}
+    </Dialog>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupSummary } from './BackupSummary';
+import { useProgress } from './useProgress';
+import type { BackupContents } from '../../backup/backupFile';
+import { useStores } from '../../contexts/AppContext';
+import { OnboardingStep } from '../onboarding/OnboardingStep';
+import { SetPasswordStep } from '../onboarding/SetPasswordStep';
+import { Button } from '../ui/Button';
+
+/** From an opened backup to a new vault: the preview, then the master password. */
+export function RestoreSteps({ contents }: { contents: BackupContents }): ReactNode {
+  const { t } = useTranslation();
+  const { restore } = useStores();
+  const { bar, track } = useProgress(t('importing.saving'));
+  const [isAccepted, setAccepted] = useState(false);
+
+  if (isAccepted) {
+    return (
+      <SetPasswordStep
+        onBack={() => setAccepted(false)}
+        onCreate={(password) => track((onProgress) => restore.createVault(password, onProgress))}
+        progress={bar}
+      />
+    );
+  }
+
+  return (
+    <OnboardingStep
+      step={3}
+      title={t('importBackup.restoreTitle')}
+      message={t('importBackup.restoreMessage')}
+      onBack={restore.close}
+      footer={
+        <Button label={t('common.continue')} size="large" onPress={() => setAccepted(true)} />
+      }
+    >
+      <BackupSummary count={contents.entries.length} exportedAt={contents.exportedAt} />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupSummary } from './BackupSummary';
+import { DamagedNotice } from './DamagedNotice';
+import { FileName } from './FileName';
+import { useServices, useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import type { ExportedBackup } from '../../store/backupExport';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { useSnackbar } from '../ui/Snackbar';
+
+/** Offers the ways to get a written backup out of the app. */
+export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
+  const { t } = useTranslation();
+  const { offersSaveToFolder } = useServices().files;
+  const { backupExport, backupHealth } = useStores();
+  const showSnackbar = useSnackbar();
+  const [isAsking, setAsking] = useState(false);
+  const [isSaved, setSaved] = useState(false);
+
+  function sayNotSaved(): void {
+    showSnackbar(t('exportBackup.notSaved'), 'danger');
+  }
+
+  const share = useTask(async () => {
+    await backupExport.share(backup);
+    setAsking(!isSaved);
+  }, sayNotSaved);
+
+  const saveToFolder = useTask(async () => {
+    if (await backupExport.saveToFolder(backup)) setSaved(true);
+  }, sayNotSaved);
+
+  function confirmSaved(): void {
+    void backupHealth.recordSaved(backup);
+    setAsking(false);
+    setSaved(true);
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={t('exportBackup.share')}
+        icon={Share}
+        variant={isSaved ? 'secondary' : 'primary'}
+        busy={share.busy}
+        onPress={share.run}
+      />
+      {offersSaveToFolder && (
+        <Button
+          label={t('exportBackup.saveToFolder')}
+          icon={FolderDown}
+          variant="secondary"
+          busy={saveToFolder.busy}
+          onPress={saveToFolder.run}
+        />
+      )}
+      {isSaved && <Button label={t('common.done')} onPress={router.back} />}
+    </>
+  );
+  return (
+    <Screen title={t('exportBackup.title')} onBack={router.back} footer={footer}>
+      <BackupSummary count={backup.entryCount} exportedAt={backup.exportedAt}>
+        <FileName name={backup.name} />
+      </BackupSummary>
+      <DamagedNotice count={backup.damagedCount} />
+      {isSaved ? (
+        <Notice tone="success" message={t('exportBackup.saved')} />
+      ) : (
+        <Notice message={t('exportBackup.ready')} />
+      )}
+      {isAsking && (
+        <Dialog
+          icon={FileCheck}
+          title={t('exportBackup.askTitle')}
+          message={t('exportBackup.askMessage')}
+          confirmLabel={t('exportBackup.yes')}
+          cancelLabel={t('exportBackup.notYet')}
+          onConfirm={confirmSaved}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

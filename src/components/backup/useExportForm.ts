@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProgress } from './useProgress';
+import { BackupError } from '../../backup/backupFile';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import type { ExportedBackup } from '../../store/backupExport';
+import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';
+import { usePasswordInput, type PasswordInput } from '../passwords/usePasswordInput';
+
+export interface ExportFormState {
+  isSeparate: boolean;
+  setSeparate(isSeparate: boolean): void;
+  separate: NewPassword;
+  master: PasswordInput;
+  submit(): void;
+  submitWithBiometrics(): void;
+  busy: boolean;
+  bar: ReactNode;
+  problem: 'notConfirmed' | 'tooLarge' | 'failed' | null;
+}
+
+/** The state of `ExportForm`. */
+export function useExportForm(onExported: (backup: ExportedBackup) => void): ExportFormState {
+  const { t } = useTranslation();
+  const { backupExport } = useStores();
+  const { bar, track } = useProgress(t('exportBackup.working'));
+  const [isSeparate, setSeparate] = useState(false);
+  const [problem, setProblem] = useState<ExportFormState['problem']>(null);
+  const separate = useNewPassword();
+
+  function explain(error: unknown): void {
+    setProblem(error instanceof BackupError && error.reason === 'tooLarge' ? 'tooLarge' : 'failed');
+  }
+
+  const master = usePasswordInput(async (typed) => {
+    const password = isSeparate ? separate.password : typed;
+    const backup = await track((report) => backupExport.withPassword(typed, password, report));
+    if (backup) onExported(backup);
+    return backup !== null;
+  }, explain);
+
+  const biometric = useTask(async () => {
+    const backup = await track((report) => backupExport.withBiometrics(separate.password, report));
+    if (backup) onExported(backup);
+    else setProblem('notConfirmed');
+  }, explain);
+
+  const busy = master.button.busy || biometric.busy;
+
+  function ifValid(start: () => void): void {
+    setProblem(null);
+    if (!busy && (!isSeparate || separate.validate())) start();
+  }
+
+  return {
+    isSeparate,
+    setSeparate,
+    separate,
+    master,
+    submit: () => ifValid(master.submit),
+    submitWithBiometrics: () => ifValid(biometric.run),
+    busy,
+    bar,
+    problem,
+  };
+}

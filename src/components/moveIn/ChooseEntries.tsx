@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FreePlanRoom } from './FreePlanRoom';
+import { PreviewList } from './PreviewList';
+import { useTicks } from './useTicks';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { VaultTooLargeError, type MoveInPreview } from '../../store/moveIn';
+import { useProgress } from '../backup/useProgress';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+
+interface ChooseEntriesProps {
+  preview: MoveInPreview;
+  onBack: () => void;
+  onAdded: (count: number) => void;
+}
+
+export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps): ReactNode {
+  const { t } = useTranslation();
+  const { moveIn } = useStores();
+  const ticks = useTicks(preview.offered);
+  const { bar, track } = useProgress(t('importing.saving'));
+  const [problem, setProblem] = useState<string | null>(null);
+  const count = ticks.ticked.size;
+  const hasOffer = preview.offered.length > 0;
+
+  function explain(error: unknown): void {
+    setProblem(t(error instanceof VaultTooLargeError ? 'moveIn.vaultTooLarge' : 'common.notSaved'));
+  }
+
+  const add = useTask(async () => {
+    setProblem(null);
+    onAdded(await track((onProgress) => moveIn.add(preview, ticks.ticked, onProgress)));
+  }, explain);
+
+  const footer = (
+    <>
+      {problem !== null && <Notice tone="danger" message={problem} />}
+      <FreePlanRoom wanted={count} />
+      {bar}
+      <Button
+        label={hasOffer ? t('moveIn.submit', { count }) : t('common.continue')}
+        size="large"
+        disabled={hasOffer && count === 0}
+        busy={add.busy}
+        onPress={add.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('moveIn.previewTitle')} onBack={onBack} scroll={false} footer={footer}>
+      <PreviewList preview={preview} ticks={ticks} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import { FREE_PLAN_ENTRIES } from '../../vault/limits';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+/** Says how many entries fit on the free plan, while more than that are ticked. */
+export function FreePlanRoom({ wanted }: { wanted: number }): ReactNode {
+  const { t } = useTranslation();
+  const { plan, vault } = useStores();
+  const isPro = useStore(plan, (state) => state.isPro);
+  const room = useStore(vault, ({ entries }) => Math.max(0, FREE_PLAN_ENTRIES - entries.length));
+  if (isPro || wanted <= room) return null;
+
+  return (
+    <Row gap="sm" justify="space-between">
+      <Text variant="label" tone="warning">
+        {room > 0 ? t('moveIn.room', { count: room }) : t('moveIn.noRoom')}
+      </Text>
+      <Button
+        label={t('list.upgrade')}
+        variant="text"
+        size="small"
+        onPress={() => router.navigate('/paywall')}
+      />
+    </Row>
+  );
+}
