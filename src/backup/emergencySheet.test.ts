@@ -1,0 +1,21 @@
+import { emergencySheetHtml } from './emergencySheet';
+import { createI18n } from '../i18n/i18n';
+import { ENGLISH } from '../i18n/languages';
+
+it('declares the language and its direction', () => {
+  const html = emergencySheetHtml(createI18n().t, { tag: 'ar', direction: 'rtl' });
+  expect(html).toContain('<html lang="ar" dir="rtl">');
+});
+
+it('names the Welcome screen’s button in the steps', () => {
+  expect(emergencySheetHtml(createI18n().t, ENGLISH)).toContain('tap “Restore from backup”');
+});
+
+it('shows markup in a translation as text', () => {
+  const i18n = createI18n();
+  i18n.addResource('de', 'translation', 'emergencySheet.title', '<b>A & B</b>');
+
+  const html = emergencySheetHtml(i18n.getFixedT('de'), { tag: 'de', direction: 'ltr' });
+
+  expect(html).toContain('<h1>&#60;b&#62;A &#38; B&#60;/b&#62;</h1>');
+});

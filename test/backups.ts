@@ -1,0 +1,34 @@
+import { roleField, makeEntry } from './entries';
+import type { Phone } from './phone';
+import { writeBackup } from '../src/backup/backupFile';
+import type { Entry } from '../src/vault/entry';
+
+export const BACKUP_PASSWORD = 'copper meadow violin';
+export const EXPORTED_AT = '2026-03-14T12:00:00.000Z';
+
+/** A backup as it is once it has been opened. */
+export function backupOf(entries: Entry[]) {
+  return { entries, exportedAt: EXPORTED_AT };
+}
+
+/** Makes a backup of these entries the file that the user picks next. */
+export async function queueBackup(phone: Phone, entries: Entry[]) {
+  const text = await writeBackup(phone.services.crypto, backupOf(entries), BACKUP_PASSWORD);
+  phone.files.queuePick('backup.json', text);
+}
+
+/** An entry with a star, a role and a ticked code. */
+export function markedEntry() {
+  const codes = roleField('recoveryCodes', 'aaaa-1111\nbbbb-2222', { usedCodes: ['aaaa-1111'] });
+  return makeEntry({
+    title: 'Mail codes',
+    category: 'recoveryCodes',
+    favorite: true,
+    fields: [codes],
+  });
+}
+
+/** Spoils an entry's row on disk. The app finds out at its next unlock. */
+export function damage(phone: Phone, { id }: Entry) {
+  return phone.database.run('UPDATE entries SET ciphertext = zeroblob(40) WHERE id = ?', [id]);
+}

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { BACKUP_PASSWORD } from '../backups';
+import { PASSWORD } from '../stores';
+import { openTab, tap, type } from '../user';
+
+export async function openSetting(name: string) {
+  await openTab('Settings');
+  await tap(name);
+}
+
+/** Ends where the written file is offered. */
+export async function exportWithMasterPassword() {
+  await openSetting('Export backup');
+  await type('Master password', PASSWORD);
+  await tap('Export');
+  await screen.findByText(/encrypted and checked/);
+}
+
+/** Picks the queued file and enters its password. */
+export async function openBackupFile(password = BACKUP_PASSWORD) {
+  await tap('Choose file');
+  await type('Backup password', password);
+  await tap('Open file');
+}

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+
+import { exportWithMasterPassword, openBackupFile, openSetting } from './backupSteps';
+import { launchApp, openApp, phoneWithVault, unlock } from '../app';
+import { BACKUP_PASSWORD, damage, EXPORTED_AT } from '../backups';
+import { pinEntry } from '../entries';
+import { PASSWORD } from '../stores';
+import { openTab, tap, type } from '../user';
+
+const bike = pinEntry('Bike lock', '0042');
+const overdue = {
+  lastExportAt: EXPORTED_AT,
+  backupAwaitedSince: EXPORTED_AT,
+  changesSinceExport: 3,
+};
+
+async function chooseSeparatePassword(password = BACKUP_PASSWORD) {
+  await openSetting('Export backup');
+  await tap('Use a separate password', 'switch');
+  await type('Backup password', password);
+  await type('Confirm password', password);
+}
+
+describe('exporting', () => {
+  it('refuses a wrong master password', async () => {
+    await openApp();
+    await openSetting('Export backup');
+
+    await type('Master password', 'not the password');
+    await tap('Export');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Wrong master password');
+  });
+
+  it('holds a separate password to ten characters', async () => {
+    await openApp();
+    await chooseSeparatePassword('short');
+    await type('Master password', PASSWORD);
+
+    await tap('Export');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Use at least 10 characters.');
+  });
+
+  it('lets someone who forgot the master password export under a new one', async () => {
+    const phone = await openApp({ entries: [bike], withBiometrics: true });
+    await chooseSeparatePassword();
+    await tap('Confirm with biometrics instead');
+    phone.files.queuePick(...phone.files.cache.entries().next().value);
+    await tap('Back');
+
+    await tap('Import backup');
+    await openBackupFile();
+
+    expect(screen.getByText('1 entry')).toBeVisible();
+  });
+
+  it('says so when the biometric check is not passed', async () => {
+    const phone = await openApp({ withBiometrics: true });
+    await chooseSeparatePassword();
+    phone.biometrics.outcome = 'cancel';
+
+    await tap('Confirm with biometrics instead');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/didn’t confirm/);
+  });
+
+  it('says that a damaged entry is not in the file', async () => {
+    const phone = await phoneWithVault({ entries: [bike] });
+    await damage(phone, bike);
+    await launchApp(phone);
+    await unlock();
+
+    await exportWithMasterPassword();
+
+    expect(screen.getByText(/1 damaged entry is left out/)).toBeVisible();
+  });
+
+  it('says so when the file cannot be written', async () => {
+    const phone = await openApp();
+    await openSetting('Export backup');
+    await type('Master password', PASSWORD);
+    phone.faults.fillDisk();
+
+    await tap('Export');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be made/);
+  });
+});
+
+describe('backup health', () => {
+  it('shows the last backup and the changes since', async () => {
+    await openApp({ settings: overdue });
+
+    await openTab('Settings');
+
+    expect(screen.getByText(/Last backup: March 1\d, 2026\s3 changes aren’t/)).toBeVisible();
+  });
+
+  it.each([
+    ['Yes, it’s saved', /No changes since then/],
+    ['Not yet', 'No backup yet'],
+  ])('goes by the answer "%s" after a share', async (answer, health) => {
+    await openApp();
+    await exportWithMasterPassword();
+    await tap('Share or save');
+
+    await tap(answer);
+    await tap('Back');
+
+    expect(screen.getByText(health)).toBeVisible();
+  });
+
+  it('counts "Save to folder" on Android without asking', async () => {
+    await openApp({ platform: 'android' });
+    await exportWithMasterPassword();
+
+    await tap('Save to folder');
+
+    expect(screen.getByText(/^Backup saved/)).toBeVisible();
+  });
+
+  it('leads from the reminder on the list to Export', async () => {
+    await openApp({ settings: overdue });
+
+    await tap('Export backup');
+
+    expect(screen.getByRole('heading', { name: 'Export backup' })).toBeVisible();
+  });
+
+  it('lets the reminder be dismissed', async () => {
+    await openApp({ settings: overdue });
+
+    await tap('Close');
+
+    expect(screen.queryByText('3 changes aren’t backed up')).toBeNull();
+  });
+});
+
+describe('the emergency sheet', () => {
+  async function printFrom(options) {
+    const phone = await openApp(options);
+    await openSetting('Emergency sheet');
+    return phone.printer.printed;
+  }
+
+  it('is the same page whatever the vault holds', async () => {
+    const [ofEmptyVault] = await printFrom({});
+    expect(await printFrom({ entries: [bike] })).toEqual([expect.stringContaining(ofEmptyVault)]);
+  });
+
+  it('does not lock the vault under the print dialog', async () => {
+    await printFrom({ settings: { autoLockSeconds: 0 } });
+    expect(screen.getByRole('button', { name: 'Emergency sheet' })).toBeVisible();
+  });
+});
