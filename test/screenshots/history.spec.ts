@@ -18,7 +18,7 @@ tour('history', async ({ page, t, openDemo, press, tap, type, shot }) => {
   await shot('erase');
 });
 
-tour('recently-deleted', async ({ openDemo, openTab, press, tap, shot }) => {
+tour('recently-deleted', async ({ page, openDemo, openTab, press, tap, shot }) => {
   await openDemo();
   await press(/Mail recovery codes/);
   await tap('entry.versions');
@@ -31,7 +31,7 @@ tour('recently-deleted', async ({ openDemo, openTab, press, tap, shot }) => {
   await openTab('tabs.settings');
   await tap('recentlyDeleted.title');
   await shot('list');
-  await press(/^Gym locker.*(30|٣٠)/);
+  await page.getByText('Gym locker').click();
   await shot('entry');
   await tap('recentlyDeleted.restore');
   await tap('recentlyDeleted.eraseAll');

@@ -28,6 +28,7 @@ export function DeletedRow({ deletion, onRestore, onErase }: DeletedRowProps): R
         icon={RotateCcw}
         tone="accent"
         label={t('recentlyDeleted.restoreNamed', { title })}
+        disabled={!deletion.entry}
         onPress={() => onRestore(deletion)}
       />
       <IconButton

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { KeptVersion } from '../../vault/keptVersions';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
 import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Row';
 
 const DAMAGED_LOOK = { icon: FileX, hue: 'red' } as const;
+/** With less room for the tile and the words, as at large text sizes, the buttons drop below. */
+const MIN_LINK_WIDTH = 150;
 
 interface KeptRowProps {
   version: KeptVersion;
@@ -21,19 +24,22 @@ interface KeptRowProps {
 
 export function KeptRow({ version, title, subtitle, children }: KeptRowProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { id: entryId, number, entry } = version;
 
   return (
     <Card gap="sm" style={styles.card}>
-      <Column grow>
+      <View style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}>
         <ListRow
           {...(entry ? CATEGORY_LOOKS[entry.category] : DAMAGED_LOOK)}
           title={title}
           subtitle={subtitle}
           onPress={() => router.navigate({ pathname: '/version', params: { entryId, number } })}
         />
-      </Column>
-      {children}
+      </View>
+      <Row gap="sm" style={styles.end}>
+        {children}
+      </Row>
     </Card>
   );
 }
@@ -41,8 +47,13 @@ export function KeptRow({ version, title, subtitle, children }: KeptRowProps): R
 const useStyles = makeStyles(({ space }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
   },
+  link: { flexGrow: 1, flexShrink: 1 },
+  end: { paddingVertical: space.sm },
 }));
