@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { MasterPassword } from './masterPassword';
 import type { ReadableStore } from './readableStore';
 import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
@@ -14,34 +13,20 @@ export interface PracticeState {
 
 /** Asks someone who only uses biometrics to type the master password now and then. */
 export interface PracticeStore extends ReadableStore<PracticeState> {
-  /** False for a wrong password, which counts towards the usual delay. */
-  check(password: string): Promise<boolean>;
   /** Stops asking for a few days. */
   postpone(): Promise<void>;
   /** Stops asking until the next unlock. */
   dismiss(): void;
 }
 
-interface Dependencies {
-  masterPassword: MasterPassword;
-  session: SessionStore;
-  settings: SettingsStore;
-}
-
 export function createPracticeStore(
   { clock }: Pick<Services, 'clock'>,
-  { masterPassword, session, settings }: Dependencies,
+  { session, settings }: { session: SessionStore; settings: SettingsStore },
 ): PracticeStore {
   const store = createStore<PracticeState>(() => ({ isAsking: false }));
 
   function dismiss(): void {
     store.setState({ isAsking: false });
-  }
-
-  async function check(password: string): Promise<boolean> {
-    const isRight = await masterPassword.check(password);
-    if (isRight) dismiss();
-    return isRight;
   }
 
   function postpone(): Promise<void> {
@@ -52,6 +37,10 @@ export function createPracticeStore(
   session.onPhase('unlocked', () => {
     store.setState({ isAsking: isPracticeDue(settings.getState(), clock.now()) });
   });
+  // The right password counts wherever it is typed.
+  settings.subscribe(({ passwordTypedAt }, previous) => {
+    if (passwordTypedAt !== previous.passwordTypedAt) dismiss();
+  });
 
-  return { ...store, check, postpone, dismiss };
+  return { ...store, postpone, dismiss };
 }

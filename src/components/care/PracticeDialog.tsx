@@ -12,11 +12,11 @@ import { useSnackbar } from '../ui/Snackbar';
 
 export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { practice } = useStores();
+  const { masterPassword, practice } = useStores();
   const showSnackbar = useSnackbar();
 
   const input = usePasswordInput(async (password) => {
-    const isRight = await practice.check(password);
+    const isRight = await masterPassword.check(password);
     if (isRight) showSnackbar(t('practice.passed'));
     return isRight;
   });
