@@ -13,6 +13,8 @@ import type { OpenVault } from './transaction';
 
 /** Few enough that a save never waits long behind one batch. */
 const BATCH = 100;
+/** In hours, so that neither summer time nor travel moves the end. */
+const KEPT_HOURS = KEPT_DAYS_AFTER_DELETE * 24;
 
 /**
  * A deletion is the newest kept version of an entry that is now a tombstone. Its `replacedAt` is
@@ -25,12 +27,12 @@ const DELETIONS = `
   WHERE entries.deleted = 1`;
 
 export function keptUntil({ replacedAt }: KeptHeader): Dayjs {
-  return dayjs(replacedAt).add(KEPT_DAYS_AFTER_DELETE, 'day');
+  return dayjs(replacedAt).add(KEPT_HOURS, 'hour');
 }
 
 /** A day that has begun counts as a whole one. */
 export function daysLeft(deletion: KeptHeader, now: Date): number {
-  return Math.max(0, Math.ceil(keptUntil(deletion).diff(now, 'day', true)));
+  return Math.max(0, Math.ceil(keptUntil(deletion).diff(now, 'hour', true) / 24));
 }
 
 /** The deletions that can still be undone, newest first. */
@@ -79,7 +81,7 @@ export async function openDeletions(
 }
 
 function expiryLine(now: Date): string {
-  return dayjs(now).subtract(KEPT_DAYS_AFTER_DELETE, 'day').toISOString();
+  return dayjs(now).subtract(KEPT_HOURS, 'hour').toISOString();
 }
 
 function batchesOf(deletions: KeptHeader[]): KeptHeader[][] {
