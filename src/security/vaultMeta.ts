@@ -65,6 +65,13 @@ export async function withNewPassword(
   };
 }
 
+/** The salt breaks a tie, so that every device picks the same one. */
+export function hasNewerPassword(a: VaultMeta, b: VaultMeta): boolean {
+  if (a.passwordChanges !== b.passwordChanges) return a.passwordChanges > b.passwordChanges;
+  if (a.passwordChangedAt !== b.passwordChangedAt) return a.passwordChangedAt > b.passwordChangedAt;
+  return a.salt > b.salt;
+}
+
 /** Null when the password is wrong. */
 export function unwrapKey(
   crypto: Crypto,

@@ -3,7 +3,13 @@ import type { Fill, SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 import { delaySeconds, NO_LOCKOUT, secondsLeft, startLockout } from '../security/lockout';
 import type { VaultKey } from '../security/vaultKey';
-import { createVaultKeys, unwrapKey, withNewPassword } from '../security/vaultMeta';
+import {
+  createVaultKeys,
+  isVaultKey,
+  unwrapKey,
+  withNewPassword,
+  type VaultMeta,
+} from '../security/vaultMeta';
 import type { Services } from '../services/services';
 
 /** Everything that takes the master password. Each wrong one counts towards the same delay. */
@@ -13,6 +19,14 @@ export interface MasterPassword {
   check(password: string): Promise<boolean>;
   /** False when `current` is wrong. */
   change(current: string, next: string): Promise<boolean>;
+  /** Takes over a password that was set on a linked device. False when it is wrong. */
+  adopt(meta: VaultMeta, password: string): Promise<boolean>;
+  /** Opens another vault's key for `join` to make this device's own. False when it is wrong. */
+  joinVault(
+    meta: VaultMeta,
+    password: string,
+    join: (key: VaultKey) => Promise<void>,
+  ): Promise<boolean>;
   /** Locks so that biometrics alone will not open the vault. */
   lockAndRequire(): Promise<void>;
   /** How long until another password may be tried. */
@@ -38,11 +52,15 @@ export function createMasterPassword(
     return secondsLeft(settings.getState(), clock.now());
   }
 
-  async function attempt(password: string): Promise<VaultKey | null> {
+  async function countedUnwrap(meta: VaultMeta, password: string): Promise<VaultKey | null> {
     if (secondsToWait() > 0) return null;
     // It counts as wrong until proven right, so that killing the app does not undo an attempt.
     await settings.record(startLockout(settings.getState().failedAttempts + 1, clock.now()));
-    const key = await unwrapKey(crypto, session.meta(), password);
+    return unwrapKey(crypto, meta, password);
+  }
+
+  async function attempt(password: string): Promise<VaultKey | null> {
+    const key = await countedUnwrap(session.meta(), password);
     if (key) await recordTyped();
     return key;
   }
@@ -79,10 +97,40 @@ export function createMasterPassword(
     return true;
   }
 
+  async function adopt(meta: VaultMeta, password: string): Promise<boolean> {
+    const key = await countedUnwrap(meta, password);
+    const opensThisVault = key !== null && isVaultKey(key.bytes(), session.meta().verifierTag);
+    key?.zero();
+    if (!opensThisVault) return false;
+    await recordTyped();
+    await session.replaceMeta(meta);
+    return true;
+  }
+
+  async function joinVault(
+    meta: VaultMeta,
+    password: string,
+    join: (key: VaultKey) => Promise<void>,
+  ): Promise<boolean> {
+    const { failedAttempts, lockedUntil } = settings.getState();
+    const key = await countedUnwrap(meta, password);
+    if (!key) return false;
+    // Knowing another vault's password takes back this attempt, but none of those before it.
+    await settings.record({ failedAttempts, lockedUntil });
+    try {
+      await join(key);
+    } catch (error) {
+      key.zero();
+      throw error;
+    }
+    await recordTyped();
+    return true;
+  }
+
   async function lockAndRequire(): Promise<void> {
     session.lock('user');
     await settings.record({ passwordRequired: true });
   }
 
-  return { createVault, unlock, check, change, lockAndRequire, secondsToWait };
+  return { createVault, unlock, check, change, adopt, joinVault, lockAndRequire, secondsToWait };
 }

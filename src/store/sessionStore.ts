@@ -8,6 +8,8 @@ import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
 import type { Database } from '../vault/database';
+import type { Entry } from '../vault/entry';
+import { resealVault } from '../vault/reseal';
 import { writeSlot } from '../vault/slots';
 import { VaultTransaction, type OpenVault } from '../vault/transaction';
 import { openVaultFile, readVaultMeta } from '../vault/vaultFile';
@@ -39,6 +41,9 @@ export interface SessionStore extends ReadableStore<SessionState> {
   vault(): OpenVault;
   meta(): VaultMeta;
   replaceMeta(meta: VaultMeta): Promise<void>;
+  onMetaReplaced(listener: () => void): void;
+  /** Moves everything under another vault's keys and gives what `fill` wrote. One transaction. */
+  replaceKeys(keys: VaultKeys, fill: Fill): Promise<Entry[]>;
   onPhase(phase: Phase, listener: () => void): void;
 }
 
@@ -56,6 +61,7 @@ export function createSessionStore(
   let storedMeta: VaultMeta | null = null;
   let key: VaultKey | null = null;
   let lockCount = 0;
+  const metaListeners: (() => void)[] = [];
 
   async function start(): Promise<void> {
     try {
@@ -133,6 +139,36 @@ export function createSessionStore(
   async function replaceMeta(next: VaultMeta): Promise<void> {
     await vault().database.write((sql) => writeSlot(sql, 'meta', next));
     storedMeta = next;
+    for (const listener of metaListeners) listener();
+  }
+
+  async function replaceKeys(next: VaultKeys, fill: Fill): Promise<Entry[]> {
+    const lockCountBefore = lockCount;
+    const oldKey = vault().key;
+    try {
+      const { written } = await database.write(async (sql) => {
+        const transaction = new VaultTransaction(
+          sql,
+          { database, key: next.key, deviceId },
+          clock.now(),
+        );
+        await resealVault(sql, oldKey, next.key);
+        await writeSlot(sql, 'meta', next.meta);
+        await fill(transaction);
+        oldKey.assertUnlocked();
+        // A change that is queued behind this one must not be sealed under the old key.
+        oldKey.zero();
+        return transaction;
+      });
+      storedMeta = next.meta;
+      key?.zero();
+      key = null;
+      open(next.key, lockCountBefore);
+      return [...written.values()];
+    } finally {
+      // After a failed commit only the password can bring the old key back.
+      if (key?.isUnlocked() === false) lock('app');
+    }
   }
 
   function onPhase(phase: Phase, listener: () => void): void {
@@ -152,6 +188,8 @@ export function createSessionStore(
     vault,
     meta,
     replaceMeta,
+    onMetaReplaced: (listener) => void metaListeners.push(listener),
+    replaceKeys,
     onPhase,
   };
 }

@@ -32,3 +32,7 @@ export function conflictCopy(loser: Entry, id: string): Entry {
   const title = shorten(loser.title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
   return { ...loser, id, title, revision: 1 };
 }
+
+export function isConflictCopy({ title }: Entry): boolean {
+  return title.endsWith(COPY_SUFFIX);
+}

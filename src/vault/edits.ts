@@ -17,3 +17,13 @@ export function joinEdits(a: Edits, b: Edits): Edits {
   }
   return joined;
 }
+
+/** The changes that both include. */
+export function commonEdits(a: Edits, b: Edits): Edits {
+  const common: Edits = {};
+  for (const [deviceId, count] of Object.entries(a)) {
+    const shared = Math.min(count, b[deviceId] ?? 0);
+    if (shared > 0) common[deviceId] = shared;
+  }
+  return common;
+}

@@ -11,9 +11,12 @@ const MIGRATIONS = [
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL,
     nonce BLOB NOT NULL,
-    ciphertext BLOB NOT NULL
+    ciphertext BLOB NOT NULL,
+    -- Writing a row puts this back to 0, so no change can be left out of a push.
+    isSynced INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX liveEntriesByTime ON entries (updatedAt, id) WHERE deleted = 0;
+  CREATE INDEX unsyncedEntries ON entries (id) WHERE isSynced = 0;
 
   CREATE TABLE keptVersions (
     number INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -26,6 +29,16 @@ const MIGRATIONS = [
     ciphertext BLOB NOT NULL
   );
   CREATE INDEX keptVersionsByEntry ON keptVersions (id);
+
+  CREATE TABLE serverBlobs (id TEXT PRIMARY KEY, nonce TEXT NOT NULL, problem TEXT);
+  CREATE INDEX serverBlobsByProblem ON serverBlobs (problem) WHERE problem IS NOT NULL;
+
+  CREATE TABLE ancestors (
+    id TEXT NOT NULL,
+    edits TEXT NOT NULL,
+    sealed BLOB NOT NULL,
+    PRIMARY KEY (id, edits)
+  );
   `,
 ];
 

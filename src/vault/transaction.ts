@@ -1,10 +1,12 @@
+import { keepAncestor } from './ancestors';
 import { hasSameContent } from './content';
 import type { Database } from './database';
 import { countEdit, joinEdits, type Edits } from './edits';
 import type { Entry } from './entry';
 import { readEntryRow, writeEntryRow } from './entryRows';
 import { keepStoredVersion } from './keptVersions';
-import { openEntry, sealEntry, type EntryVersion } from './sealedEntry';
+import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
+import { forgetServerBlob, isRowSynced } from './syncRows';
 import type { VaultKey } from '../security/vaultKey';
 import type { Sql } from '../services/storage';
 
@@ -20,6 +22,7 @@ export class VaultTransaction {
   readonly written = new Map<string, Entry>();
   /** Spares decrypting a row again when it is read and then replaced. */
   private readonly opened = new Map<string, EntryVersion | null>();
+  private readonly damagedIds = new Set<string>();
 
   constructor(
     readonly sql: Sql,
@@ -31,19 +34,21 @@ export class VaultTransaction {
   async read(id: string): Promise<EntryVersion | null> {
     if (!this.opened.has(id)) {
       const row = await readEntryRow(this.sql, id);
-      this.opened.set(id, row && openEntry(this.vault.key, row));
+      const version = row && openEntry(this.vault.key, row);
+      if (row && !version) this.damagedIds.add(id);
+      this.opened.set(id, version);
     }
     return this.opened.get(id) ?? null;
   }
 
   /** Stores a version just as it is, and keeps the content that it replaces. */
-  async put(version: EntryVersion): Promise<void> {
+  async put(version: EntryVersion, alreadySealed?: SealedEntry): Promise<void> {
     const { entry } = version;
     const replaced = (await this.read(entry.id))?.entry;
     if (replaced && !replaced.deleted && !hasSameContent(replaced, entry)) {
       await keepStoredVersion(this.sql, entry.id, this.now);
     }
-    await writeEntryRow(this.sql, sealEntry(this.vault.key, version));
+    await writeEntryRow(this.sql, alreadySealed ?? sealEntry(this.vault.key, version));
     this.opened.set(entry.id, version);
     this.written.set(entry.id, entry);
   }
@@ -52,7 +57,9 @@ export class VaultTransaction {
   async save(entry: Entry, alsoSeen: Edits = {}): Promise<void> {
     const stored = await this.read(entry.id);
     const revision = Math.max(entry.revision, (stored?.entry.revision ?? 0) + 1);
-    const edits = countEdit(joinEdits(stored?.edits ?? {}, alsoSeen), this.vault.deviceId);
+    const seen = joinEdits(stored?.edits ?? {}, alsoSeen);
+    const edits = countEdit(seen, this.nameFor(entry.id, seen));
+    await this.prepareForMerge(entry.id, stored);
     await this.put({ ...stored, entry: { ...entry, revision }, edits });
   }
 
@@ -70,5 +77,23 @@ export class VaultTransaction {
       deleted: true,
       revision: entry.revision,
     });
+  }
+
+  private async prepareForMerge(id: string, stored: EntryVersion | null): Promise<void> {
+    const { sql, vault } = this;
+    if (stored && (await isRowSynced(sql, id))) await keepAncestor(sql, vault.key, stored);
+    // The synced copy of a damaged row must be pulled again before a push may replace it.
+    if (this.damagedIds.has(id)) await forgetServerBlob(sql, id);
+  }
+
+  /**
+   * The name under which this device counts a change. A damaged row's counts are lost, so from then
+   * on it uses a new one for that entry, which conflicts with the synced copy and cannot hide it.
+   */
+  private nameFor(id: string, edits: Edits): string {
+    const { deviceId } = this.vault;
+    const names = Object.keys(edits).filter((name) => name.startsWith(deviceId));
+    if (this.damagedIds.has(id)) names.push(`${deviceId}-${this.now.getTime()}`);
+    return names.sort().at(-1) ?? deviceId;
   }
 }

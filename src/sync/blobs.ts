@@ -1,0 +1,64 @@
+import { equalBytes } from '@noble/ciphers/utils.js';
+import { base64 } from '@scure/base';
+import * as v from 'valibot';
+
+import type { WireBlob } from './wire';
+import type { Sealed } from '../security/aes';
+import type { VaultKey } from '../security/vaultKey';
+import { entrySchema } from '../vault/entry';
+import { fromJsonBytes } from '../vault/json';
+import { associatedDataOf, type EntryVersion, type SealedEntry } from '../vault/sealedEntry';
+import type { BlobProblem } from '../vault/syncRows';
+
+type WireSealed = Pick<WireBlob, 'nonce' | 'ciphertext'>;
+
+const versionSchema = v.looseObject({
+  entry: entrySchema,
+  edits: v.record(v.string(), v.pipe(v.number(), v.safeInteger(), v.minValue(0))),
+});
+
+export function encodeSealed({ nonce, ciphertext }: Sealed): WireSealed {
+  return { nonce: base64.encode(nonce), ciphertext: base64.encode(ciphertext) };
+}
+
+export function decodeSealed({ nonce, ciphertext }: WireSealed): Sealed {
+  return { nonce: base64.decode(nonce), ciphertext: base64.decode(ciphertext) };
+}
+
+export function toBlob(sealed: SealedEntry): WireBlob {
+  const { id, revision, updatedAt, deleted } = sealed;
+  return { id, revision, updatedAt, deleted, ...encodeSealed(sealed) };
+}
+
+export function fromBlob(blob: WireBlob): SealedEntry {
+  return { ...blob, ...decodeSealed(blob) };
+}
+
+export function isSameSealedEntry(a: SealedEntry, b: SealedEntry): boolean {
+  return (
+    associatedDataOf(a) === associatedDataOf(b) &&
+    equalBytes(a.nonce, b.nonce) &&
+    equalBytes(a.ciphertext, b.ciphertext)
+  );
+}
+
+/** Opens what another device sealed, and checks all that `openEntry` later takes on trust. */
+export function openPulledEntry(key: VaultKey, sealed: SealedEntry): EntryVersion | BlobProblem {
+  const header = associatedDataOf(sealed);
+  const plaintext = key.open(sealed, header);
+  if (!plaintext) return 'damaged';
+  const version = parsePlaintext(versionSchema, plaintext);
+  return version && associatedDataOf(version.entry) === header ? version : 'unreadable';
+}
+
+/** Null when it is not JSON of this shape. The errors are dropped, because they quote the text. */
+export function parsePlaintext<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  plaintext: Uint8Array,
+): Value | null {
+  try {
+    return v.parse(schema, fromJsonBytes(plaintext));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+
+import { HEADERS } from './wire';
+import type { Api, ApiResponse } from '../services/api';
+import type { Clock } from '../services/system';
+
+const MAX_RETRY_AFTER_SECONDS = 60 * 60;
+
+const refusalSchema = v.object({ error: v.string() });
+
+/** No answer came, or none that sync can go on from. */
+export class SyncUnavailableError extends Error {
+  override name = 'SyncUnavailableError';
+}
+
+/** The API as sync uses it. It sends nothing while the server has asked for a wait. */
+export interface Connection extends Api {
+  millisecondsToWait(): number;
+}
+
+export function createConnection(api: Api | null, clock: Clock): Connection {
+  let wait = { from: 0, until: 0 };
+
+  function millisecondsToWait(): number {
+    const now = clock.now().getTime();
+    // A clock that was set back would otherwise stretch the wait.
+    return now < wait.from ? 0 : Math.max(0, wait.until - now);
+  }
+
+  function startWait(seconds: number): void {
+    const from = clock.now().getTime();
+    wait = { from, until: from + Math.min(seconds, MAX_RETRY_AFTER_SECONDS) * 1000 };
+  }
+
+  return {
+    millisecondsToWait,
+    async send(request) {
+      if (!api || millisecondsToWait() > 0) throw new SyncUnavailableError();
+      const response = await api.send(request).catch(() => null);
+      if (!response) throw new SyncUnavailableError();
+
+      const retryAfter = Number(response.headers[HEADERS.retryAfter]);
+      if (retryAfter > 0) startWait(retryAfter);
+      return response;
+    },
+  };
+}
+
+/** True when the server itself gave this status, and not a proxy or a captive portal. */
+export function isRefusal({ status, body }: ApiResponse, expectedStatus: number): boolean {
+  return status === expectedStatus && v.is(refusalSchema, body);
+}
+
+/** A captive portal answers 200 to anything, so only 204 means that a write was stored. */
+export function requireStored({ status }: ApiResponse): void {
+  if (status !== 204) throw new SyncUnavailableError();
+}

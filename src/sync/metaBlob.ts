@@ -1,0 +1,66 @@
+import { parsePlaintext, toBlob } from './blobs';
+import type { SyncClient } from './client';
+import type { PutOutcome } from './space';
+import { readSyncState, updateSyncState } from './syncState';
+import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
+import type { Sealed } from '../security/aes';
+import type { VaultKey } from '../security/vaultKey';
+import { hasNewerPassword, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
+import { toJsonBytes } from '../vault/json';
+import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/syncRows';
+import type { VaultTransaction } from '../vault/transaction';
+
+const ASSOCIATED_DATA = 'meta|1';
+
+/** Only remembers it. This device's password stays until the user has typed the new one. */
+export async function receiveMeta(
+  { sql, vault }: VaultTransaction,
+  sealed: Sealed,
+): Promise<BlobProblem | null> {
+  const plaintext = vault.key.open(sealed, ASSOCIATED_DATA);
+  const meta = plaintext && parsePlaintext(vaultMetaSchema, plaintext);
+  if (!meta) return plaintext ? 'unreadable' : 'damaged';
+
+  const { pulledMeta } = await readSyncState(sql);
+  await updateSyncState(sql, { pulledMeta: newestOf(meta, pulledMeta), serverMetaSalt: meta.salt });
+  return null;
+}
+
+/** Sends the newest VaultMeta that this device knows. Null when the server has no need of it. */
+export async function pushMeta(
+  { change, space }: SyncClient,
+  ownMeta: VaultMeta,
+): Promise<PutOutcome | null> {
+  const { key, state, seen } = await change(async ({ sql, vault }) => ({
+    key: vault.key,
+    state: await readSyncState(sql),
+    seen: await readServerBlob(sql, VAULT_META_BLOB_ID),
+  }));
+  const meta = newestOf(ownMeta, state.pulledMeta);
+  const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
+  if (serverHasIt || seen?.problem === 'unreadable') return null;
+
+  const blob = sealMeta(key, meta);
+  const outcome = await space.put(blob, seen?.nonce ?? null);
+  if (outcome === 'stored') {
+    await change(async ({ sql }) => {
+      await noteServerBlob(sql, blob);
+      await updateSyncState(sql, { serverMetaSalt: meta.salt });
+    });
+  }
+  return outcome;
+}
+
+function newestOf(meta: VaultMeta, other: VaultMeta | null): VaultMeta {
+  return other && hasNewerPassword(other, meta) ? other : meta;
+}
+
+function sealMeta(key: VaultKey, meta: VaultMeta): WireBlob {
+  return toBlob({
+    id: VAULT_META_BLOB_ID,
+    revision: meta.passwordChanges,
+    updatedAt: meta.passwordChangedAt,
+    deleted: false,
+    ...key.seal(toJsonBytes(meta), ASSOCIATED_DATA),
+  });
+}

@@ -1,0 +1,62 @@
+import type { VaultKey } from '../security/vaultKey';
+import type { VaultMeta } from '../security/vaultMeta';
+import type { Sql } from '../services/storage';
+import {
+  clearSlot,
+  readSealedSlot,
+  readSlot,
+  sealValue,
+  writeSealedSlot,
+  writeSlot,
+} from '../vault/slots';
+import { forgetServerBlobs } from '../vault/syncRows';
+import type { VaultTransaction } from '../vault/transaction';
+
+/** What this device remembers of its space from one run to the next. */
+export interface SyncState {
+  cursor: string | null;
+  /** A pull from the start has begun, and has not reached its last page. */
+  isPullingAll: boolean;
+  /** The VaultMeta with the newest password that was ever pulled. */
+  pulledMeta: VaultMeta | null;
+  /** Tells which VaultMeta the server holds now. */
+  serverMetaSalt: string | null;
+  /** Conflict copies whose notice the user has not dismissed. */
+  copyIds: string[];
+  /** Another device erased the space, and the user has not dismissed that notice. */
+  wasUnlinked: boolean;
+}
+
+const FRESH_STATE: SyncState = {
+  cursor: null,
+  isPullingAll: false,
+  pulledMeta: null,
+  serverMetaSalt: null,
+  copyIds: [],
+  wasUnlinked: false,
+};
+
+export async function readSyncState(sql: Sql): Promise<SyncState> {
+  return ((await readSlot(sql, 'syncState')) as SyncState | null) ?? FRESH_STATE;
+}
+
+export async function updateSyncState(sql: Sql, changes: Partial<SyncState>): Promise<void> {
+  await writeSlot(sql, 'syncState', { ...(await readSyncState(sql)), ...changes });
+}
+
+/** Null when this device has no space. */
+export async function readVaultId(sql: Sql, key: VaultKey): Promise<string | null> {
+  return (await readSealedSlot(sql, key, 'vaultId')) as string | null;
+}
+
+export async function enterSpace({ sql, vault }: VaultTransaction, vaultId: string): Promise<void> {
+  await leaveSpace(sql);
+  await writeSealedSlot(sql, sealValue(vault.key, 'vaultId', vaultId));
+}
+
+export async function leaveSpace(sql: Sql, { wasUnlinked = false } = {}): Promise<void> {
+  const { copyIds } = await readSyncState(sql);
+  await writeSlot(sql, 'syncState', { ...FRESH_STATE, copyIds, wasUnlinked });
+  await clearSlot(sql, 'vaultId');
+  await forgetServerBlobs(sql);
+}

@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+
+import { histories, play, valueOf } from './histories';
+import { propertyRuns } from '../propertyRuns';
+
+/** A long search, asked for with PROPERTY_RUNS, outlasts the usual limit. */
+jest.setTimeout(60 * 60 * 1000);
+
+const MISHAPS = { changeNetwork: 4, skewClock: 1, restartMidSync: 2 };
+
+it('brings three devices to the same entries and loses no value unseen', async () => {
+  const changes = { add: 1, edit: 7, remove: 2, star: 2, exportBackup: 1, importBackup: 1 };
+  const steps = { ...changes, ...MISHAPS, sync: 4, dumpServer: 1, restoreServer: 1 };
+
+  const property = fc.asyncProperty(histories(steps), async (history) => {
+    const { vaults, waiting, owed } = await play(history);
+
+    expect(vaults).toEqual([vaults[0], vaults[0], vaults[0]]);
+    expect(vaults[0].map(valueOf)).toEqual(expect.arrayContaining(owed));
+    expect(waiting).toEqual([0, 0, 0]);
+  });
+
+  await fc.assert(property, propertyRuns(40));
+});
+
+it('makes no copy while one device edits and the others only star', async () => {
+  const steps = { editOnFirstDevice: 5, star: 6, ...MISHAPS, sync: 4 };
+
+  const property = fc.asyncProperty(histories(steps), async (history) => {
+    const { vaults, owed } = await play(history);
+
+    expect(vaults[0].map(valueOf).sort()).toEqual(owed.sort());
+  });
+
+  await fc.assert(property, propertyRuns(15));
+});

@@ -1,0 +1,62 @@
+import { edit, linkedPair, syncedPhone, syncInTurn } from '../devices';
+import { manyEntries } from '../entries';
+
+/** What one edit and its sync take, on a phone that has just pushed its whole vault. */
+async function costOfOneEdit(vaultSize) {
+  const entries = manyEntries(vaultSize);
+  const { server, phone } = await syncedPhone({ entries });
+  const { database, key } = phone.session.vault();
+  const sql = await database.read(async (connection) => connection);
+  const [opens, reads, writes] = [
+    jest.spyOn(key, 'open'),
+    jest.spyOn(sql, 'all'),
+    jest.spyOn(sql, 'run'),
+  ];
+  server.requests.length = 0;
+
+  await edit(phone, entries[0].id, { title: 'Edited' });
+
+  return {
+    database: phone.phone.database,
+    requests: server.requests.map(({ method }) => method),
+    decryptions: opens.mock.calls.length,
+    statements: [...reads.mock.calls, ...writes.mock.calls],
+  };
+}
+
+it.each([1, 1000])('syncs one edit in two requests with %i entries', async (vaultSize) => {
+  expect((await costOfOneEdit(vaultSize)).requests).toEqual(['GET', 'PUT']);
+});
+
+it('decrypts and queries as often in a large vault as in a small one', async () => {
+  const [small, large] = [await costOfOneEdit(5), await costOfOneEdit(1000)];
+
+  expect(large.decryptions).toBe(small.decryptions);
+  expect(large.statements).toHaveLength(small.statements.length);
+});
+
+it('scans no table, but only the index of unsynced rows', async () => {
+  const { database, statements } = await costOfOneEdit(50);
+
+  const plans = await Promise.all(
+    statements.map(([text, parameters]) => database.all(`EXPLAIN QUERY PLAN ${text}`, parameters)),
+  );
+
+  const scans = plans
+    .flat()
+    .map(({ detail }) => detail)
+    .filter((step) => step.startsWith('SCAN'));
+  expect(scans).toEqual([expect.stringContaining('INDEX unsyncedEntries')]);
+});
+
+it('receives one edit in one request', async () => {
+  const entries = manyEntries(3);
+  const { server, phone, tablet } = await linkedPair(entries);
+  await edit(phone, entries[0].id, { title: 'Edited' });
+  server.requests.length = 0;
+
+  await syncInTurn(tablet);
+  await tablet.sync.whenIdle();
+
+  expect(server.requests).toHaveLength(1);
+});

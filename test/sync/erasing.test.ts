@@ -1,0 +1,66 @@
+import { SyncUnavailableError } from '../../src/sync/connection';
+import { edit, link, linkedPair, NETWORKS, sortedTitles, syncInTurn } from '../devices';
+import { pinEntry } from '../entries';
+
+const safe = pinEntry('Safe', '4821');
+
+it('pulls before it erases', async () => {
+  const { server, phone, tablet } = await linkedPair([safe]);
+  await edit(phone, safe.id, { title: 'Last edit' });
+
+  await tablet.sync.eraseSyncedCopy();
+
+  expect(sortedTitles(tablet)).toEqual(['Last edit']);
+  expect(server.blobs()).toEqual([]);
+});
+
+it('erases on a lapsed plan', async () => {
+  const { server, tablet } = await linkedPair([safe]);
+  tablet.phone.billing.lapse();
+  await tablet.plan.refresh();
+
+  await tablet.sync.eraseSyncedCopy();
+
+  expect(server.blobs()).toEqual([]);
+});
+
+it('stays linked when the server cannot be reached', async () => {
+  const { tablet } = await linkedPair([safe]);
+  tablet.line.carry = NETWORKS.offline;
+
+  await expect(tablet.sync.eraseSyncedCopy()).rejects.toThrow(SyncUnavailableError);
+
+  expect(tablet.settings.getState().syncEnabled).toBe(true);
+});
+
+it('makes the other device turn sync off, say why and keep its entries', async () => {
+  const { phone, tablet } = await linkedPair([safe]);
+
+  await tablet.sync.eraseSyncedCopy();
+  await syncInTurn(phone);
+
+  expect(phone.settings.getState().syncEnabled).toBe(false);
+  expect(phone.sync.getState()).toMatchObject({ wasUnlinked: true, hasSpace: false });
+  expect(sortedTitles(phone)).toEqual(['Safe']);
+});
+
+it('starts a new space, which the other device can join again', async () => {
+  const { phone, tablet } = await linkedPair([safe]);
+  await tablet.sync.eraseSyncedCopy();
+  await edit(phone, safe.id, { title: 'Edited meanwhile' });
+
+  await tablet.sync.turnOn();
+  await link(tablet, phone);
+  await syncInTurn(tablet);
+
+  expect(sortedTitles(tablet)).toEqual(['Edited meanwhile']);
+});
+
+it('leaves the synced copy alone when a device deletes its vault', async () => {
+  const { server, tablet } = await linkedPair([safe]);
+  const blobs = server.blobs();
+
+  await tablet.session.erase();
+
+  expect(server.blobs()).toEqual(blobs);
+});

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+
+import { link, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
+import { pinEntry } from '../entries';
+import { reopen } from '../stores';
+
+const DAY = 24 * 60 * 60 * 1000;
+const MAX_ROUNDS_TO_CONVERGE = 3;
+
+export const valueOf = (entry) => entry.fields[0].value;
+export const entriesOf = (device) => device.vault.getState().entries;
+
+/** Three linked devices, and a ledger of the values that must not be lost. */
+async function createWorld() {
+  const entries = [pinEntry('First', 'value 1'), pinEntry('Second', 'value 2')];
+  const { server, phone } = await syncedPhone({ entries });
+  const devices = [phone];
+  while (devices.length < 3) devices.push(await link(phone, await newDevice(server)));
+
+  const owed = new Set(entries.map(valueOf));
+  let valueCount = entries.length;
+  return {
+    server,
+    devices,
+    owed,
+    dump: server.snapshot(),
+    backup: entries,
+    newValue() {
+      valueCount += 1;
+      owed.add(`value ${valueCount}`);
+      return `value ${valueCount}`;
+    },
+  };
+}
+
+/** Writes over an entry. Only the value that this device shows at that moment is given up. */
+function overwrite(world, device, id, write) {
+  return device.vault.change(async (transaction) => {
+    const seen = (await transaction.read(id))?.entry;
+    if (seen && !seen.deleted) world.owed.delete(valueOf(seen));
+    await write(transaction);
+  });
+}
+
+function pickEntry(entries, number) {
+  const byValue = [...entries].sort((a, b) => valueOf(a).localeCompare(valueOf(b)));
+  return byValue[number % byValue.length];
+}
+
+/** No step waits for the sync that it starts, so the devices' runs overlap. */
+const STEPS = {
+  add: (world, device) =>
+    device.vault.change((transaction) => transaction.save(pinEntry('Added', world.newValue()))),
+
+  async edit(world, device, number) {
+    const entry = pickEntry(entriesOf(device), number);
+    if (!entry) return;
+    await overwrite(world, device, entry.id, (transaction) => {
+      const fields = [{ ...entry.fields[0], value: world.newValue() }];
+      return transaction.save({ ...entry, fields, updatedAt: transaction.now.toISOString() });
+    });
+  },
+
+  editOnFirstDevice: (world, _device, number) => STEPS.edit(world, world.devices[0], number),
+
+  async remove(world, device, number) {
+    const entry = pickEntry(entriesOf(device), number);
+    if (entry)
+      await overwrite(world, device, entry.id, (transaction) => transaction.remove(entry.id));
+  },
+
+  async star(_world, device, number) {
+    const entry = pickEntry(entriesOf(device), number);
+    if (entry)
+      await device.vault.mark(entry.id, (stored) => ({ ...stored, favorite: !stored.favorite }));
+  },
+
+  exportBackup(world, device) {
+    world.backup = entriesOf(device);
+  },
+
+  async importBackup(world, device) {
+    for (const entry of world.backup) {
+      await overwrite(world, device, entry.id, (transaction) => transaction.save(entry));
+    }
+  },
+
+  sync: (_world, device) => device.sync.request(),
+
+  changeNetwork(_world, device, number) {
+    const networks = Object.values(NETWORKS);
+    device.line.carry = networks[number % networks.length];
+  },
+
+  skewClock: (_world, device, number) => device.phone.clock.advance(((number % 5) - 2) * DAY),
+
+  async restartMidSync(world, device, number) {
+    const killed = new Promise((resolve) => device.phone.faults.duringCall(number + 1, resolve));
+    await Promise.race([killed, device.sync.request()]);
+    world.devices[world.devices.indexOf(device)] = { ...(await reopen(device)), line: device.line };
+  },
+
+  dumpServer(world) {
+    world.dump = world.server.snapshot();
+  },
+
+  restoreServer: (world) => world.server.restore(world.dump, { newEpoch: true }),
+};
+
+/** `weights` says how often each of the steps is drawn. */
+export function histories(weights) {
+  const names = Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name));
+  const step = fc.record({
+    name: fc.constantFrom(...names),
+    device: fc.nat(2),
+    number: fc.nat(59),
+  });
+  return fc.array(fc.noBias(step), { maxLength: 40, size: 'max' });
+}
+
+/** Plays a history, then lets the network come back. Gives what each device ends up with. */
+export async function play(history) {
+  const world = await createWorld();
+  for (const { name, device, number } of history)
+    await STEPS[name](world, world.devices[device], number);
+
+  for (const { line } of world.devices) line.carry = NETWORKS.online;
+  for (let round = 0; round < MAX_ROUNDS_TO_CONVERGE; round += 1)
+    await syncInTurn(...world.devices);
+
+  const vaults = world.devices.map(entriesOf);
+  const waiting = world.devices.map(({ sync }) => sync.getState().waiting);
+  for (const { phone } of world.devices) phone.kill();
+  await world.server.app.close();
+  return { vaults, waiting, owed: [...world.owed] };
+}

@@ -1,0 +1,175 @@
+import { VaultLockedError } from '../../src/security/vaultKey';
+import { selectSealed } from '../../src/vault/entryRows';
+import { openEntry } from '../../src/vault/sealedEntry';
+import {
+  deviceWithVault,
+  edit,
+  invite,
+  link,
+  NETWORKS,
+  sortedTitles,
+  syncedPhone,
+  syncInTurn,
+} from '../devices';
+import { pinEntry } from '../entries';
+import { PASSWORD, restart } from '../stores';
+
+const HOST_PASSWORD = 'the other master password';
+const safe = pinEntry('Safe', '4821');
+const bike = pinEntry('Bike', '0077');
+
+const AS_BEFORE = { [PASSWORD]: ['Bike'] };
+const JOINED = { [HOST_PASSWORD]: ['Bike', 'Safe'] };
+
+/** Two vaults, each with its own key, password and entries. */
+async function twoVaults(guestOptions = {}) {
+  const { server, phone: host } = await syncedPhone({ entries: [safe] });
+  await host.masterPassword.change(PASSWORD, HOST_PASSWORD);
+  const guest = await deviceWithVault(server, { entries: [bike], ...guestOptions });
+  const invitation = await invite(host, guest);
+  const join = (password = HOST_PASSWORD) => guest.linking.join(invitation, password);
+  return { host, guest, join };
+}
+
+/** After a restart: the titles that each password opens. */
+async function titlesByPassword(device) {
+  const opened = {};
+  for (const password of [PASSWORD, HOST_PASSWORD]) {
+    const app = await restart(device);
+    if (!(await app.masterPassword.unlock(password))) continue;
+    await app.vault.whenLoaded();
+    opened[password] = [...sortedTitles(app), ...app.vault.getState().damagedIds];
+  }
+  return opened;
+}
+
+function duringFirstPull({ line }, action) {
+  line.carry = (_request, deliver) => {
+    line.carry = NETWORKS.online;
+    return deliver().finally(action);
+  };
+}
+
+it("opens the merged vault with the other device's password only", async () => {
+  const { guest, join } = await twoVaults();
+
+  await join();
+
+  expect(await titlesByPassword(guest)).toEqual(JOINED);
+});
+
+it("sends this device's entries to the other", async () => {
+  const { host, guest, join } = await twoVaults();
+
+  await join();
+  await syncInTurn(guest, host);
+
+  expect(sortedTitles(host)).toEqual(['Bike', 'Safe']);
+});
+
+it('brings along entries that were synced to another space', async () => {
+  const { host, guest } = await twoVaults();
+  await guest.sync.turnOn();
+  await guest.sync.whenIdle();
+
+  await link(host, guest, HOST_PASSWORD);
+  await syncInTurn(host);
+
+  expect(sortedTitles(host)).toEqual(['Bike', 'Safe']);
+});
+
+it('does not double the entries of a phone that was restored from a backup', async () => {
+  const { host, guest, join } = await twoVaults({ entries: [safe] });
+
+  await join();
+  await syncInTurn(guest, host);
+
+  expect([sortedTitles(guest), sortedTitles(host)]).toEqual([['Safe'], ['Safe']]);
+});
+
+it('keeps earlier versions readable', async () => {
+  const { guest, join } = await twoVaults();
+  await edit(guest, bike.id, { title: 'New bike' });
+
+  await join();
+
+  const [kept] = await selectSealed(guest.phone.database, 'SELECT * FROM keptVersions');
+  expect(openEntry(guest.session.vault().key, kept).entry.title).toBe('Bike');
+});
+
+it('removes the old key from the keychain, and offers biometrics again', async () => {
+  const { guest, join } = await twoVaults({ withBiometrics: true });
+
+  await join();
+
+  expect(await guest.phone.keychain.read('')).toBeNull();
+  expect(guest.settings.getState()).toMatchObject({
+    biometricEnabled: false,
+    biometricVoided: true,
+  });
+});
+
+it('drops the stashed draft', async () => {
+  const { guest, join } = await twoVaults();
+  guest.editor.startNew('pin');
+  await guest.editor.setAside();
+
+  await join();
+
+  expect(await guest.phone.database.all("SELECT * FROM slots WHERE name = 'draft'")).toEqual([]);
+});
+
+it('leaves one password that opens a whole vault, whichever write fails', async () => {
+  for (let nth = 1, wasReached = true; wasReached; nth += 1) {
+    const { guest, join } = await twoVaults();
+    const { faults } = guest.phone;
+    const failingWrite = faults.writes.length + nth;
+    faults.failWrite(nth);
+
+    await join().catch(() => undefined);
+
+    wasReached = faults.writes.length >= failingWrite;
+    guest.line.carry = NETWORKS.offline;
+    expect([AS_BEFORE, JOINED]).toContainEqual(await titlesByPassword(guest));
+  }
+});
+
+it('changes nothing when the vault locks during the first pull', async () => {
+  const { guest, join } = await twoVaults();
+  duringFirstPull(guest, () => guest.session.lock('app'));
+
+  await expect(join()).rejects.toThrow(VaultLockedError);
+
+  expect(await titlesByPassword(guest)).toEqual(AS_BEFORE);
+});
+
+it('refuses a change that was queued under the old key', async () => {
+  const { guest, join } = await twoVaults();
+  let outcome;
+  duringFirstPull(guest, () => {
+    outcome = guest.vault.remove(bike.id).catch((error) => error);
+  });
+
+  await join();
+
+  expect(await outcome).toBeInstanceOf(VaultLockedError);
+});
+
+describe('the delay after wrong passwords', () => {
+  it("holds for the other vault's password too", async () => {
+    const { join } = await twoVaults();
+    for (let attempt = 0; attempt < 5; attempt += 1) await join('not the password');
+
+    expect(await join()).toBe(false);
+  });
+
+  it("is not reset by knowing the other vault's password", async () => {
+    const { guest, join } = await twoVaults();
+    await guest.settings.record({ failedAttempts: 4 });
+    guest.line.carry = NETWORKS.offline;
+
+    await join().catch(() => undefined);
+
+    expect(guest.settings.getState().failedAttempts).toBe(4);
+  });
+});

@@ -1,0 +1,127 @@
+import { createClock } from '../../dev/standIns/clock';
+import { SyncUnavailableError } from '../../src/sync/connection';
+import { PAIRING_LIFETIME_MS } from '../../src/sync/wire';
+import {
+  deviceWithVault,
+  edit,
+  eventsSent,
+  invite,
+  link,
+  linkedPair,
+  NETWORKS,
+  newDevice,
+  sortedTitles,
+  syncedPhone,
+  syncInTurn,
+} from '../devices';
+import { manyEntries, pinEntry } from '../entries';
+import { createFakeSyncServer } from '../fakeSyncServer';
+import { PASSWORD, reopen } from '../stores';
+
+const safe = pinEntry('Safe', '4821');
+
+async function invitedTablet(entries = [safe]) {
+  const { server, phone } = await syncedPhone({ entries });
+  const tablet = await newDevice(server);
+  return { tablet, invitation: await invite(phone, tablet) };
+}
+
+it('gives a new device the vault, under the same password', async () => {
+  const { tablet } = await linkedPair([safe]);
+
+  expect((await reopen(tablet)).vault.getState().entries).toEqual([safe]);
+});
+
+it('restores the purchase', async () => {
+  const { tablet } = await linkedPair();
+
+  expect(tablet.plan.getState().isPro).toBe(true);
+});
+
+it('finishes the first pull without a purchase, and then pauses', async () => {
+  const { server, phone } = await syncedPhone({ entries: [safe] });
+  const tablet = await link(phone, await newDevice(server, { hasPurchase: false }));
+
+  await edit(phone, safe.id, { title: 'Edited' });
+  await syncInTurn(tablet);
+
+  expect(sortedTitles(tablet)).toEqual(['Safe']);
+});
+
+it('does not wait for an app store that never answers', async () => {
+  const { tablet, invitation } = await invitedTablet();
+  tablet.phone.billing.outcome = 'neverAnswer';
+
+  expect(await tablet.linking.join(invitation, PASSWORD)).toBe(true);
+});
+
+it('counts the entries as their pages arrive', async () => {
+  const { tablet, invitation } = await invitedTablet(manyEntries(250));
+  const counts = new Set();
+
+  await tablet.linking.join(invitation, PASSWORD, (count) => counts.add(count));
+
+  expect([...counts]).toEqual([0, 199, 250]);
+});
+
+it('takes the right password after a wrong one, with no new code', async () => {
+  const { tablet, invitation } = await invitedTablet();
+
+  expect(await tablet.linking.join(invitation, 'not the password')).toBe(false);
+  expect(await tablet.linking.join(invitation, PASSWORD)).toBe(true);
+});
+
+it('can be tried again after the first pull failed', async () => {
+  const { tablet, invitation } = await invitedTablet();
+  tablet.line.carry = NETWORKS.offline;
+  await expect(tablet.linking.join(invitation, PASSWORD)).rejects.toThrow(SyncUnavailableError);
+
+  tablet.line.carry = NETWORKS.online;
+  await tablet.linking.join(invitation, PASSWORD);
+
+  expect(await tablet.vault.whenLoaded()).toEqual([safe]);
+});
+
+it('refuses a code that was used', async () => {
+  const { phone, tablet } = await linkedPair();
+  const { code } = await phone.linking.offer();
+  await tablet.linking.claim(code);
+
+  expect(await tablet.linking.claim(code)).toBe('gone');
+});
+
+it('refuses a code that has expired', async () => {
+  const clock = createClock();
+  const phone = await deviceWithVault(createFakeSyncServer({ clock }));
+  await phone.sync.turnOn();
+  const { code } = await phone.linking.offer();
+
+  clock.advance(PAIRING_LIFETIME_MS);
+
+  expect(await phone.linking.claim(code)).toBe('gone');
+});
+
+it('offers no code while the vault cannot be pushed', async () => {
+  const { phone } = await syncedPhone();
+  phone.line.carry = NETWORKS.offline;
+
+  await expect(phone.linking.offer()).rejects.toThrow(SyncUnavailableError);
+});
+
+it('sends the server no code, title or wrapped key', async () => {
+  const { server, phone } = await syncedPhone({ entries: [pinEntry('Office safe', '4821')] });
+  const { code } = await phone.linking.offer();
+  const { salt, wrappedKey } = phone.session.meta();
+
+  const decoded = server.requests.map(({ body }) => atob(body?.ciphertext ?? ''));
+  const sent = JSON.stringify(server.requests) + decoded.join();
+
+  const secrets = [code, 'Office safe', salt, wrappedKey];
+  expect(secrets.filter((secret) => sent.includes(secret))).toEqual([]);
+});
+
+it('reports the link', async () => {
+  const { server } = await linkedPair();
+
+  expect(eventsSent(server, 'link')).toHaveLength(1);
+});
