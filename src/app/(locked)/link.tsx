@@ -1,5 +1,15 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
+import { CodeStep } from '../../components/sync/CodeStep';
+import { JoinStep } from '../../components/sync/JoinStep';
+import type { Invitation } from '../../sync/pairing';
+
+/** Links a device that has no vault yet. */
 export default function LinkScreen(): ReactNode {
-  return null;
+  const [invitation, setInvitation] = useState<Invitation | null>(null);
+  const place = { steps: 2, onBack: router.back };
+
+  if (!invitation) return <CodeStep step={1} {...place} onClaimed={setInvitation} />;
+  return <JoinStep step={2} {...place} invitation={invitation} />;
 }

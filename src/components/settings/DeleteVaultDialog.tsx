@@ -1,26 +1,29 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { useSyncFailure } from '../sync/useSyncFailure';
+import { Checkbox } from '../ui/Checkbox';
 import { Dialog } from '../ui/Dialog';
-import { useSnackbar } from '../ui/Snackbar';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, session } = useStores();
-  const showSnackbar = useSnackbar();
+  const { masterPassword, session, sync } = useStores();
+  const hasSyncedCopy = useStore(sync, (status) => status.hasSpace);
+  const [erasesSyncedCopy, setErasesSyncedCopy] = useState(false);
+  const showFailure = useSyncFailure(t('deleteVault.failed'));
 
-  const input = usePasswordInput(
-    async (password) => {
-      const isRight = await masterPassword.check(password);
-      if (isRight) await session.erase();
-      return isRight;
-    },
-    () => showSnackbar(t('deleteVault.failed'), 'danger'),
-  );
+  const input = usePasswordInput(async (password) => {
+    if (!(await masterPassword.check(password))) return false;
+    // This comes first, because the vault holds the only way to reach its synced copy.
+    if (erasesSyncedCopy) await sync.eraseSyncedCopy();
+    await session.erase();
+    return true;
+  }, showFailure);
 
   return (
     <Dialog
@@ -35,6 +38,15 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
       onCancel={onCancel}
     >
       <MasterPasswordField input={input} />
+      {hasSyncedCopy && (
+        <Checkbox
+          label={t('eraseSynced.also')}
+          description={t('eraseSynced.alsoDescription')}
+          checked={erasesSyncedCopy}
+          disabled={input.button.busy}
+          onChange={setErasesSyncedCopy}
+        />
+      )}
     </Dialog>
   );
 }

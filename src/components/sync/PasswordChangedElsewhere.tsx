@@ -1,5 +1,43 @@
-import type { ReactNode } from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import type { VaultMeta } from '../../security/vaultMeta';
+import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { usePasswordInput } from '../passwords/usePasswordInput';
+import { Dialog } from '../ui/Dialog';
+
+/** It is mounted anew at each unlock, so "Later" lasts until the next one. */
 export function PasswordChangedElsewhere(): ReactNode {
-  return null;
+  const newerMeta = useStore(useStores().sync, (status) => status.newerMeta);
+  const isSyncOn = useSetting('syncEnabled');
+  const [isPostponed, setPostponed] = useState(false);
+  if (!newerMeta || !isSyncOn || isPostponed) return null;
+
+  return <NewPasswordDialog meta={newerMeta} onLater={() => setPostponed(true)} />;
+}
+
+function NewPasswordDialog({ meta, onLater }: { meta: VaultMeta; onLater: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { masterPassword } = useStores();
+  const input = usePasswordInput((password) => masterPassword.adopt(meta, password));
+
+  return (
+    <Dialog
+      icon={KeyRound}
+      title={t('changedElsewhere.title')}
+      message={t('changedElsewhere.message')}
+      confirmLabel={t('common.continue')}
+      cancelLabel={t('common.later')}
+      confirmDisabled={input.button.disabled}
+      busy={input.button.busy}
+      onConfirm={input.submit}
+      onCancel={onLater}
+    >
+      <MasterPasswordField label={t('changePassword.new')} input={input} />
+    </Dialog>
+  );
 }

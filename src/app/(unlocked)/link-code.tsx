@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkCodeCard } from '../../components/sync/LinkCodeCard';
+import { Button } from '../../components/ui/Button';
+import { Loading } from '../../components/ui/Loading';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { useStores } from '../../contexts/AppContext';
+import type { LinkOffer } from '../../store/linking';
+
+export default function LinkCodeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { linking } = useStores();
+  const [offer, setOffer] = useState<LinkOffer | 'loading' | 'failed'>('loading');
+  const isLoading = offer === 'loading';
+
+  useEffect(() => {
+    if (isLoading) linking.offer().then(setOffer, () => setOffer('failed'));
+  }, [isLoading, linking]);
+
+  return (
+    <Screen title={t('linkCode.title')} onBack={router.back}>
+      {offer === 'failed' && <Notice tone="danger" message={t('sync.failed')} />}
+      {typeof offer === 'object' && <LinkCodeCard {...offer} />}
+      {isLoading ? (
+        <Loading />
+      ) : (
+        <Button
+          label={t('linkCode.renew')}
+          variant="secondary"
+          onPress={() => setOffer('loading')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { EraseSyncedSetting } from '../../components/sync/EraseSyncedSetting';
+import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncProblems } from '../../components/sync/SyncProblems';
+import { SyncStatusCard } from '../../components/sync/SyncStatusCard';
+import { SyncSwitch } from '../../components/sync/SyncSwitch';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { SettingRow } from '../../components/ui/SettingRow';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+
+export default function SyncScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { plan, sync } = useStores();
+  const isOn = useSetting('syncEnabled');
+  const isPro = useStore(plan, (state) => state.isPro);
+  const hasSpace = useStore(sync, (status) => status.hasSpace);
+
+  return (
+    <Screen title={t('sync.title')} onBack={router.back}>
+      <SyncSwitch />
+      <SyncStatusCard />
+      <SyncNotices />
+      {isOn && <SyncProblems />}
+      <Section title={t('sync.devices')}>
+        {isOn && isPro && (
+          <SettingRow
+            icon={QrCode}
+            hue="violet"
+            title={t('linkCode.title')}
+            description={t('linkCode.description')}
+            onPress={() => router.navigate('/link-code')}
+          />
+        )}
+        <SettingRow
+          icon={ScanLine}
+          hue="teal"
+          title={t('welcome.link')}
+          description={t('link.description')}
+          onPress={() => router.navigate('/join')}
+        />
+      </Section>
+      {hasSpace && (
+        <Section title={t('settings.danger')}>
+          <EraseSyncedSetting />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeScanner } from './CodeScanner';
+import { LinkStep, type StepPlace } from './LinkStep';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import type { Invitation } from '../../sync/pairing';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+
+interface CodeStepProps extends StepPlace {
+  onClaimed: (invitation: Invitation) => void;
+}
+
+export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { linking } = useStores();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  const claim = useTask(
+    async (text: string) => {
+      setError(null);
+      const claimed = await linking.claim(text);
+      if (typeof claimed === 'string') setError(t(`link.${claimed}`));
+      else onClaimed(claimed);
+    },
+    () => setError(t('sync.failed')),
+  );
+  const submit = (): void => void claim.run(typed);
+
+  return (
+    <LinkStep
+      {...place}
+      title={t('link.codeTitle')}
+      message={t('link.codeMessage')}
+      footer={
+        <Button label={t('common.continue')} size="large" busy={claim.busy} onPress={submit} />
+      }
+    >
+      <CodeScanner onScan={claim.run} />
+      <TextField
+        mono
+        label={t('link.code')}
+        autoCapitalize="characters"
+        returnKeyType="go"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={error}
+      />
+    </LinkStep>
+  );
+}

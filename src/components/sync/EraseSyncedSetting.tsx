@@ -1,0 +1,47 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncFailure } from './useSyncFailure';
+import { useStores } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { Dialog } from '../ui/Dialog';
+import { SettingRow } from '../ui/SettingRow';
+import { useSnackbar } from '../ui/Snackbar';
+
+export function EraseSyncedSetting(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useStores();
+  const showSnackbar = useSnackbar();
+  const showFailure = useSyncFailure(t('common.notSaved'));
+  const [isAsking, setAsking] = useState(false);
+
+  const erase = useTask(async () => {
+    await sync.eraseSyncedCopy().finally(() => setAsking(false));
+    showSnackbar(t('eraseSynced.done'));
+  }, showFailure);
+
+  return (
+    <>
+      <SettingRow
+        danger
+        icon={CloudOff}
+        title={t('eraseSynced.title')}
+        description={t('eraseSynced.description')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Dialog
+          icon={CloudOff}
+          tone="danger"
+          title={t('eraseSynced.title')}
+          message={t('eraseSynced.message')}
+          confirmLabel={t('eraseSynced.confirm')}
+          busy={erase.busy}
+          onConfirm={erase.run}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

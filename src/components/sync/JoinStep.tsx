@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkStep, type StepPlace } from './LinkStep';
+import { useSyncFailure } from './useSyncFailure';
+import { useStores } from '../../contexts/AppContext';
+import type { Invitation } from '../../sync/pairing';
+import { SpaceErasedError } from '../../sync/space';
+import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { usePasswordInput } from '../passwords/usePasswordInput';
+import { Button } from '../ui/Button';
+import { useSnackbar } from '../ui/Snackbar';
+import { Text } from '../ui/Text';
+
+interface JoinStepProps extends StepPlace {
+  invitation: Invitation;
+  onJoined?: () => void;
+}
+
+/** Takes the other device's master password, and counts the entries as they arrive. */
+export function JoinStep({ invitation, onJoined, onBack, ...place }: JoinStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { linking } = useStores();
+  const showSnackbar = useSnackbar();
+  const showFailure = useSyncFailure(t('common.notSaved'));
+  const [received, setReceived] = useState(0);
+
+  async function join(password: string): Promise<boolean> {
+    const isJoined = await linking.join(invitation, password, setReceived);
+    if (isJoined) onJoined?.();
+    return isJoined;
+  }
+
+  function fail(error: unknown): void {
+    setReceived(0);
+    if (error instanceof SpaceErasedError) showSnackbar(t('linkCode.expired'), 'danger');
+    else showFailure(error);
+  }
+
+  const input = usePasswordInput(join, fail);
+
+  return (
+    <LinkStep
+      {...place}
+      title={t('link.passwordTitle')}
+      message={t('link.passwordMessage')}
+      onBack={input.button.busy ? undefined : onBack}
+      footer={
+        <>
+          {received > 0 && (
+            <Text aria-live="polite" variant="label" tone="secondary" align="center">
+              {t('link.received', { count: received })}
+            </Text>
+          )}
+          <Button label={t('link.submit')} size="large" {...input.button} />
+        </>
+      }
+    >
+      <MasterPasswordField input={input} />
+    </LinkStep>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from './useNow';
+import type { LinkOffer } from '../../store/linking';
+import { formatLinkCode } from '../../sync/linkCode';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { QrCode } from '../ui/QrCode';
+import { SecretText } from '../ui/SecretText';
+import { Text } from '../ui/Text';
+
+/** The one-time code, for as long as it works. */
+export function LinkCodeCard({ code, expiresAt }: LinkOffer): ReactNode {
+  const { t } = useTranslation();
+  const secondsLeft = Math.floor((expiresAt.getTime() - useNow().getTime()) / 1000);
+  if (secondsLeft <= 0) return <Notice tone="warning" message={t('linkCode.expired')} />;
+
+  return (
+    <>
+      <Text tone="secondary">{t('linkCode.message')}</Text>
+      <Card align="center">
+        <QrCode value={code} label={t('link.code')} />
+        <SecretText size="large" align="center">
+          {formatLinkCode(code)}
+        </SecretText>
+        <Text variant="label" tone="muted" align="center" style={{ fontVariant: ['tabular-nums'] }}>
+          {t('linkCode.expiresIn', { time: minutesAndSeconds(secondsLeft) })}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+function minutesAndSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

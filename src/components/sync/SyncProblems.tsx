@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../contexts/AppContext';
+import { Notice } from '../ui/Notice';
+
+/** Says why some entries did not sync. */
+export function SyncProblems(): ReactNode {
+  const { t } = useTranslation();
+  const { lastReport, unreadable } = useStore(useStores().sync);
+  const { damaged, noRoom, tooLarge } = lastReport;
+
+  return (
+    <>
+      {unreadable > 0 && (
+        <Notice tone="warning" message={t('sync.unreadable', { count: unreadable })} />
+      )}
+      {tooLarge > 0 && <Notice tone="warning" message={t('sync.tooLarge', { count: tooLarge })} />}
+      {noRoom > 0 && <Notice tone="warning" message={t('sync.noRoom')} />}
+      {damaged > 0 && <Notice tone="warning" message={t('sync.damaged', { count: damaged })} />}
+    </>
+  );
+}

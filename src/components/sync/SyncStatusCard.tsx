@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useSyncSummary } from './useSyncSummary';
+import { useStores } from '../../contexts/AppContext';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+const TILES = {
+  paused: { icon: CirclePause, hue: 'slate' },
+  syncing: { icon: CloudSync, hue: 'blue' },
+  unavailable: { icon: CloudOff, hue: 'amber' },
+  incomplete: { icon: CloudAlert, hue: 'amber' },
+  upToDate: { icon: CloudCheck, hue: 'green' },
+} as const;
+
+export function SyncStatusCard(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useStores();
+  const { headline, lastSync } = useSyncSummary();
+  const waiting = useStore(sync, (status) => status.waiting);
+  if (headline === 'off') return null;
+
+  return (
+    <Card>
+      <Row accessible aria-live="polite" gap="md">
+        <IconTile {...TILES[headline]} />
+        <Column grow gap="xxs">
+          <Text variant="heading">{t(`sync.status.${headline}`)}</Text>
+          <Text variant="caption" tone="muted">
+            {lastSync}
+          </Text>
+        </Column>
+      </Row>
+      {waiting > 0 && <Badge tone="warning" label={t('sync.waiting', { count: waiting })} />}
+      {headline === 'unavailable' && <Text tone="secondary">{t('sync.unavailableMessage')}</Text>}
+      {headline === 'paused' ? (
+        <>
+          <Text tone="secondary">{t('sync.pausedMessage')}</Text>
+          <Button label={t('list.upgrade')} onPress={() => router.navigate('/paywall')} />
+        </>
+      ) : (
+        <Button
+          label={t('sync.now')}
+          variant="secondary"
+          busy={headline === 'syncing'}
+          onPress={sync.syncNow}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { Notice } from '../ui/Notice';
+import { SettingSwitch } from '../ui/SettingSwitch';
+import { Sheet } from '../ui/Sheet';
+import { SheetOption } from '../ui/SheetOption';
+
+export function SyncSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { plan, sync } = useStores();
+  const isOn = useSetting('syncEnabled');
+  const [isAsking, setAsking] = useState(false);
+  const turnOn = useTask(sync.turnOn);
+  const turnOff = useTask(sync.turnOff);
+
+  function toggle(): void {
+    if (isOn) void turnOff.run();
+    else if (!plan.getState().isPro) router.navigate('/paywall');
+    else if (sync.getState().hasSpace) void turnOn.run();
+    else setAsking(true);
+  }
+
+  function startHere(): void {
+    setAsking(false);
+    void turnOn.run();
+  }
+
+  function linkToOther(): void {
+    setAsking(false);
+    router.navigate('/join');
+  }
+
+  return (
+    <>
+      <SettingSwitch
+        icon={RefreshCw}
+        title={t('sync.toggle')}
+        description={t('sync.encrypted')}
+        value={isOn}
+        onChange={toggle}
+      />
+      {isAsking && (
+        <Sheet title={t('sync.firstTitle')} onClose={() => setAsking(false)}>
+          <SheetOption icon={Smartphone} label={t('sync.firstNo')} onPress={startHere} />
+          <SheetOption icon={ScanLine} label={t('sync.firstYes')} onPress={linkToOther} />
+          <Notice message={t('sync.notBackup')} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useNow } from './useNow';
+import { useStores } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
+import { formatTimeAgo } from '../../i18n/formatTimeAgo';
+import { headlineOf, type SyncHeadline } from '../../store/syncStatus';
+
+interface SyncSummary {
+  headline: SyncHeadline;
+  lastSync: string;
+}
+
+/** What both the Settings row and the Sync screen say. */
+export function useSyncSummary(): SyncSummary {
+  const { t } = useTranslation();
+  const { plan, sync } = useStores();
+  const isOn = useSetting('syncEnabled');
+  const isPro = useStore(plan, (state) => state.isPro);
+  const headline = useStore(sync, (status) => headlineOf(status, { isOn, isPro }));
+  const lastSyncAt = useSetting('lastSyncAt');
+  const now = useNow();
+
+  const time = lastSyncAt && formatTimeAgo(lastSyncAt, now);
+  return { headline, lastSync: time ? t('sync.lastSync', { time }) : t('sync.never') };
+}
