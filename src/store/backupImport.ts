@@ -84,7 +84,7 @@ export function createBackupImport(
   async function merge(contents: BackupContents, onProgress?: OnProgress): Promise<ImportPlan> {
     const plan = await apply(contents, planMergeWithinLimit, onProgress);
     const wasEmpty = vault.getState().entries.length === plan.added.length;
-    if (wasEmpty && countChanges(plan) > 0) await backupHealth.recordRestored(contents.exportedAt);
+    if (wasEmpty && plan.added.length > 0) await backupHealth.recordRestored(contents.exportedAt);
     return plan;
   }
 

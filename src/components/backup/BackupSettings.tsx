@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Import from 'lucide-react-native/icons/import';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
@@ -25,14 +25,14 @@ export function BackupSettings(): ReactNode {
   return (
     <>
       <SettingRow
-        icon={Archive}
+        icon={FileUp}
         hue="green"
         title={t('exportBackup.title')}
         description={health}
         onPress={() => router.navigate('/export')}
       />
       <SettingRow
-        icon={ArchiveRestore}
+        icon={FileDown}
         hue="teal"
         title={t('importBackup.title')}
         description={t('importBackup.description')}

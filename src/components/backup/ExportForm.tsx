@@ -28,10 +28,13 @@ export function ExportForm({ onExported }: ExportFormProps): ReactNode {
   const hasBiometrics = useStore(settings, allowsBiometrics);
   const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
   const form = useExportForm(onExported);
+  // Under the separate password's fields, this field and its own error can be out of view.
+  const lacksProof = form.isSeparate && form.master.problem === 'missing';
 
   const footer = (
     <>
       {form.problem && <Notice tone="danger" message={t(`exportBackup.${form.problem}`)} />}
+      {lacksProof && !form.busy && <Notice tone="warning" message={t('masterPassword.missing')} />}
       {form.bar}
       <Button
         label={t('exportBackup.submit')}

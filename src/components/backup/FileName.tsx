@@ -1,6 +1,7 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import type { ReactNode } from 'react';
 
+import { Column } from '../ui/Column';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -9,9 +10,11 @@ export function FileName({ name }: { name: string }): ReactNode {
   return (
     <Row gap="md">
       <IconTile icon={FileLock} size={40} />
-      <Text variant="mono" tone="secondary">
-        {name}
-      </Text>
+      <Column grow>
+        <Text variant="mono" tone="secondary">
+          {name}
+        </Text>
+      </Column>
     </Row>
   );
 }

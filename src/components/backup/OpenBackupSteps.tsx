@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileName } from './FileName';
 import { FilePasswordStep } from './FilePasswordStep';
 import { PickFileStep } from './PickFileStep';
 import { backupFileName } from '../../backup/backupFile';
 import { useServices, useStores } from '../../contexts/AppContext';
 import type { PickedBackup } from '../../store/backupImport';
 import type { OnProgress } from '../../vault/slices';
-import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 
 interface OpenBackupStepsProps {
   steps: number;
@@ -37,7 +38,9 @@ export function OpenBackupSteps({
         message={t('importBackup.message')}
         onPick={() => backupImport.pick().then(onFile)}
       >
-        <Notice message={t('importBackup.hint', { name: backupFileName(clock.now()) })} />
+        <Section title={t('importBackup.hint')}>
+          <FileName name={backupFileName(clock.now())} />
+        </Section>
       </PickFileStep>
     );
   }

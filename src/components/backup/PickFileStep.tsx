@@ -18,13 +18,12 @@ interface PickFileStepProps {
 }
 
 /** The first step of every import. */
-export function PickFileStep({ onPick, ...step }: PickFileStepProps): ReactNode {
+export function PickFileStep({ onPick, children, ...step }: PickFileStepProps): ReactNode {
   const { t } = useTranslation();
   const { run, busy, bar, problem } = useFileReading(onPick);
 
   const footer = (
     <>
-      {problem !== null && <Notice tone="danger" message={problem} />}
       {bar}
       <Button
         label={t('importing.pick')}
@@ -35,5 +34,10 @@ export function PickFileStep({ onPick, ...step }: PickFileStepProps): ReactNode 
       />
     </>
   );
-  return <ImportStep {...step} step={1} onBack={router.back} footer={footer} />;
+  return (
+    <ImportStep {...step} step={1} onBack={router.back} footer={footer}>
+      {problem !== null && <Notice tone="danger" message={problem} />}
+      {children}
+    </ImportStep>
+  );
 }

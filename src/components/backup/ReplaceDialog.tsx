@@ -1,4 +1,4 @@
-import Replace from 'lucide-react-native/icons/replace';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export function ReplaceDialog({
 
   return (
     <Dialog
-      icon={Replace}
+      icon={TriangleAlert}
       tone="danger"
       title={t('importBackup.replaceTitle')}
       message={t('importBackup.replaceMessage')}

@@ -5,6 +5,7 @@ import type { PreviewItem } from './previewRows';
 import type { Ticks } from './useTicks';
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { Category } from '../../vault/entry';
+import { summaryOf } from '../../vault/summary';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { Checkbox } from '../ui/Checkbox';
 import { Column } from '../ui/Column';
@@ -25,6 +26,7 @@ export function PreviewRow({ item, ticks }: { item: PreviewItem; ticks: Ticks })
         <Column style={styles.entry}>
           <Checkbox
             label={item.entry.title}
+            description={summaryOf(item.entry) ?? undefined}
             checked={ticks.ticked.has(item.entry.id)}
             onChange={(isTicked) => ticks.tick([item.entry.id], isTicked)}
           />
