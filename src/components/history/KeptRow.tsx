@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,6 +8,7 @@ import { makeStyles } from '../../contexts/ThemeContext';
 import type { KeptVersion } from '../../vault/keptVersions';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
 
@@ -18,8 +20,8 @@ interface KeptRowProps {
   version: KeptVersion;
   title: string;
   subtitle?: string;
-  /** Beside the part that opens the version, so that a screen reader reaches any button in it. */
-  children: ReactNode;
+  /** Buttons. They stand beside the part that opens the version, so a screen reader finds them. */
+  children?: ReactNode;
 }
 
 export function KeptRow({ version, title, subtitle, children }: KeptRowProps): ReactNode {
@@ -34,12 +36,15 @@ export function KeptRow({ version, title, subtitle, children }: KeptRowProps): R
           {...(entry ? CATEGORY_LOOKS[entry.category] : DAMAGED_LOOK)}
           title={title}
           subtitle={subtitle}
+          trailing={!children && <Icon icon={ChevronRight} mirrored />}
           onPress={() => router.navigate({ pathname: '/version', params: { entryId, number } })}
         />
       </View>
-      <Row gap="sm" style={styles.end}>
-        {children}
-      </Row>
+      {!!children && (
+        <Row gap="sm" style={styles.buttons}>
+          {children}
+        </Row>
+      )}
     </Card>
   );
 }
@@ -55,5 +60,5 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.md,
   },
   link: { flexGrow: 1, flexShrink: 1 },
-  end: { paddingVertical: space.sm },
+  buttons: { paddingVertical: space.sm },
 }));

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,6 @@ import { KEPT_VERSIONS } from '../../vault/keptVersions';
 import { shorten } from '../../vault/limits';
 import { Column } from '../ui/Column';
 import { EmptyState } from '../ui/EmptyState';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const MAX_LABELS_LENGTH = 80;
@@ -38,9 +36,7 @@ export function VersionList({ versions }: { versions: EarlierVersion[] }): React
             version={version}
             title={formatDateTime(version.replacedAt, i18n.language)}
             subtitle={describeChanges(version, t)}
-          >
-            <Icon icon={ChevronRight} mirrored />
-          </KeptRow>
+          />
         ))}
       </Column>
       <Text variant="caption" tone="muted">
