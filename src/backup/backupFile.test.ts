@@ -90,6 +90,11 @@ describe('reading', () => {
     expect(await read(resave(JSON.parse(await write())))).toEqual(CONTENTS);
   });
 
+  it('gives back a vault that is encoded in several chunks', async () => {
+    const entries = [makeEntry({ title: 'x'.repeat(200_000) })];
+    expect((await read(await write(entries))).entries).toEqual(entries);
+  });
+
   it('takes the password with decomposed accents', async () => {
     expect(await read(await write(), PASSWORD.normalize('NFD'))).toEqual(CONTENTS);
   });

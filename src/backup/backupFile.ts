@@ -26,6 +26,9 @@ const FORMAT = 'vault-backup';
 const VERSION = 1;
 const TAG_BYTES = 16;
 
+/** A multiple of three, so that only the last chunk is padded. */
+const BASE64_CHUNK_BYTES = 3 * 16_384;
+
 /** Writing and opening each report their progress in this many stages. */
 const STAGES = 3;
 
@@ -99,7 +102,7 @@ export async function writeBackup(
     iterations: parameters.iterations,
     salt: base64.encode(parameters.salt),
     nonce: base64.encode(nonce),
-    ciphertext: base64.encode(ciphertext),
+    ciphertext: await encodeBase64InSlices(ciphertext),
   });
 }
 
@@ -134,7 +137,7 @@ export async function openBackup(
   return checkedContents(decodeJson(plaintext));
 }
 
-/** The next stage is one long call that cannot be sliced, so the screen gets to draw first. */
+/** Lets the screen draw, because AES-GCM and JSON each work in one call that cannot be sliced. */
 function finishStage(stage: number, onProgress?: OnProgress): Promise<void> {
   onProgress?.(stage, STAGES);
   return pause();
@@ -165,6 +168,16 @@ function decodeJson(bytes: Uint8Array): unknown {
   } catch {
     throw new BackupError('invalid');
   }
+}
+
+async function encodeBase64InSlices(bytes: Uint8Array): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  for (let start = 0; start < bytes.length; start += BASE64_CHUNK_BYTES) {
+    chunks.push(bytes.subarray(start, start + BASE64_CHUNK_BYTES));
+  }
+  const encoded: string[] = [];
+  await forEachInSlices(chunks, (chunk) => encoded.push(base64.encode(chunk)));
+  return encoded.join('');
 }
 
 function decodeBase64(text: string): Uint8Array {

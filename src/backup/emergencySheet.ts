@@ -2,7 +2,7 @@ import type { ParseKeys, TFunction } from 'i18next';
 
 import type { Language } from '../i18n/languages';
 
-// The margin is the body's, because iOS ignores the page's. It all fits on A4 and on Letter.
+// The margin is the body's, because expo-print gives the page none on iOS. It fits A4 and Letter.
 const STYLE = `
   @page { margin: 0; }
   body { margin: 0; padding: 16mm 20mm 0; color: #0b1220; font: 10.5pt/1.45 system-ui, sans-serif; }
