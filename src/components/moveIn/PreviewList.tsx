@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
@@ -13,7 +13,11 @@ interface PreviewListProps {
   ticks: Ticks;
 }
 
-export function PreviewList({ preview, ticks }: PreviewListProps): ReactNode {
+/** Memoised, so that the rows are not drawn again at each step of the progress bar. */
+export const PreviewList = memo(function PreviewList({
+  preview,
+  ticks,
+}: PreviewListProps): ReactNode {
   const { space } = useTheme();
   const [shown, setShown] = useState<Group | null>(null);
   const groups = useMemo(() => groupRows(preview), [preview]);
@@ -41,4 +45,4 @@ export function PreviewList({ preview, ticks }: PreviewListProps): ReactNode {
       contentContainerStyle={{ padding: space.lg }}
     />
   );
-}
+});

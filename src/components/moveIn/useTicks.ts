@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { Entry } from '../../vault/entry';
 
@@ -12,7 +12,7 @@ export interface Ticks {
 export function useTicks(entries: Entry[]): Ticks {
   const [ticked, setTicked] = useState(() => new Set(entries.map(({ id }) => id)));
 
-  function tick(ids: string[], isTicked: boolean): void {
+  const tick = useCallback((ids: string[], isTicked: boolean): void => {
     setTicked((before) => {
       const after = new Set(before);
       for (const id of ids) {
@@ -21,7 +21,7 @@ export function useTicks(entries: Entry[]): Ticks {
       }
       return after;
     });
-  }
+  }, []);
 
-  return { ticked, tick };
+  return useMemo(() => ({ ticked, tick }), [ticked, tick]);
 }
