@@ -78,19 +78,20 @@ export function createLinking(
     onReceived?: OnReceived,
   ): Promise<boolean> {
     const { meta } = invitation;
-    return masterPassword.joinVault(meta, password, async (key) => {
+    const joining = masterPassword.joinVault(meta, password, async (key) => {
       // Not awaited: the first pull needs no plan, and a slow app store must not hold it up.
       if (!plan.getState().isPro) void plan.restore();
 
       const fill = firstPull(vaultIdIn(invitation, key), onReceived);
-      if (session.getState().phase === 'noVault')
-        await session.create(async () => ({ key, meta }), fill);
+      const isNewDevice = session.getState().phase === 'noVault';
+      if (isNewDevice) await session.create(async () => ({ key, meta }), fill);
       else await mergeInto({ key, meta }, fill);
 
       await settings.record({ syncEnabled: true, lastSyncAt: clock.now().toISOString() });
       diagnostics.record({ name: 'link' });
-      void sync.request();
     });
+    // Also after a failure, which may have cut a run short.
+    return joining.finally(() => void sync.request());
   }
 
   /** It runs in the transaction that stores the keys, so a device is linked whole or not at all. */
@@ -101,11 +102,9 @@ export function createLinking(
         onReceived?.([...transaction.written.values()].filter((entry) => !entry.deleted).length);
         return result;
       };
+      const space = openSpace(connection, vaultId, clients.signal());
       await enterSpace(transaction, vaultId);
-      await pull(
-        { change, crypto, space: openSpace(connection, vaultId, clients.signal()) },
-        'all',
-      );
+      await pull({ change, crypto, space }, 'all');
     };
   }
 

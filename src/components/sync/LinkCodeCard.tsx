@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 /** The one-time code, for as long as it works. */
 export function LinkCodeCard({ code, expiresAt }: LinkOffer): ReactNode {
   const { t } = useTranslation();
-  const secondsLeft = Math.floor((expiresAt.getTime() - useNow().getTime()) / 1000);
+  const secondsLeft = Math.floor((expiresAt.getTime() - useNow(1).getTime()) / 1000);
   if (secondsLeft <= 0) return <Notice tone="warning" message={t('linkCode.expired')} />;
 
   return (

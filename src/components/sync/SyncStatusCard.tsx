@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 
 import { useSyncSummary } from './useSyncSummary';
 import { useStores } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -28,15 +29,16 @@ const TILES = {
 
 export function SyncStatusCard(): ReactNode {
   const { t } = useTranslation();
+  const { space } = useTheme();
   const { sync } = useStores();
   const { headline, lastSync } = useSyncSummary();
   const waiting = useStore(sync, (status) => status.waiting);
   if (headline === 'off') return null;
 
   return (
-    <Card>
+    <Card style={{ padding: space.md }}>
       <Row accessible aria-live="polite" gap="md">
-        <IconTile {...TILES[headline]} />
+        <IconTile {...TILES[headline]} size={40} />
         <Column grow gap="xxs">
           <Text variant="heading">{t(`sync.status.${headline}`)}</Text>
           <Text variant="caption" tone="muted">
@@ -54,7 +56,7 @@ export function SyncStatusCard(): ReactNode {
       ) : (
         <Button
           label={t('sync.now')}
-          variant="secondary"
+
           busy={headline === 'syncing'}
           onPress={sync.syncNow}
         />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useStores } from '../../contexts/AppContext';
 import { SyncUnavailableError } from '../../sync/connection';
 import { useSnackbar } from '../ui/Snackbar';
 
@@ -7,6 +8,11 @@ import { useSnackbar } from '../ui/Snackbar';
 export function useSyncFailure(otherwise: string): (error: unknown) => void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  return (error) =>
-    showSnackbar(error instanceof SyncUnavailableError ? t('sync.failed') : otherwise, 'danger');
+  const { session } = useStores();
+
+  return (error) => {
+    if (!(error instanceof SyncUnavailableError)) showSnackbar(otherwise, 'danger');
+    // Locking cancels requests, which is no fault of the connection.
+    else if (session.getState().phase !== 'locked') showSnackbar(t('sync.failed'), 'danger');
+  };
 }

@@ -20,7 +20,7 @@ export function useSyncSummary(): SyncSummary {
   const isPro = useStore(plan, (state) => state.isPro);
   const headline = useStore(sync, (status) => headlineOf(status, { isOn, isPro }));
   const lastSyncAt = useSetting('lastSyncAt');
-  const now = useNow();
+  const now = useNow(15);
 
   const time = lastSyncAt && formatTimeAgo(lastSyncAt, now);
   return { headline, lastSync: time ? t('sync.lastSync', { time }) : t('sync.never') };
