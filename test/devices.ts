@@ -140,3 +140,15 @@ export function eventsSent(server: FakeSyncServer, name: string) {
   const reports = server.requests.filter(({ path }) => path === '/diagnostics');
   return reports.map(({ body }) => (body as Report).event).filter((event) => event.name === name);
 }
+
+/** Holds the device's next request of this method on its way, until the action is done. */
+export function duringNext(method: ApiRequest['method'], { line }: Device, action: () => unknown) {
+  const { carry } = line;
+  line.carry = async (request, deliver) => {
+    if (request.method === method) {
+      line.carry = carry;
+      await action();
+    }
+    return carry(request, deliver);
+  };
+}

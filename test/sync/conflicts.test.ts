@@ -1,5 +1,6 @@
 import { withCodeUsed } from '../../src/vault/recoveryCodes';
 import {
+  duringNext,
   edit,
   linkedPair,
   NETWORKS,
@@ -148,19 +149,9 @@ describe('a push whose reply was lost', () => {
 });
 
 describe('while a push is in flight', () => {
-  function duringNextPush({ line }, action) {
-    line.carry = async ({ method }, deliver) => {
-      if (method === 'PUT') {
-        line.carry = NETWORKS.online;
-        await action();
-      }
-      return deliver();
-    };
-  }
-
   it('an edit on the same device goes out after it, with no copy', async () => {
     const { phone, tablet } = await linkedPair([safe]);
-    duringNextPush(phone, () =>
+    duringNext('PUT', phone, () =>
       phone.vault.mark(safe.id, (entry) => ({ ...entry, title: 'Second' })),
     );
 
@@ -173,7 +164,7 @@ describe('while a push is in flight', () => {
 
   it('an edit from another device is merged in the same run, and not overwritten', async () => {
     const { phone, tablet } = await linkedPair([safe]);
-    duringNextPush(phone, () => edit(tablet, safe.id, { title: 'Tablet' }));
+    duringNext('PUT', phone, () => edit(tablet, safe.id, { title: 'Tablet' }));
 
     await edit(phone, safe.id, { title: 'Phone' });
     await syncInTurn(tablet);

@@ -6,11 +6,12 @@ import { propertyRuns } from '../propertyRuns';
 /** A long search, asked for with PROPERTY_RUNS, outlasts the usual limit. */
 jest.setTimeout(60 * 60 * 1000);
 
-const MISHAPS = { changeNetwork: 4, skewClock: 1, restartMidSync: 2 };
+const MISHAPS = { changeNetwork: 4, editDuringPush: 2, skewClock: 1, restartMidSync: 2 };
 
 it('brings three devices to the same entries and loses no value unseen', async () => {
-  const changes = { add: 1, edit: 7, remove: 2, star: 2, exportBackup: 1, importBackup: 1 };
-  const steps = { ...changes, ...MISHAPS, sync: 4, dumpServer: 1, restoreServer: 1 };
+  const changes = { add: 1, edit: 9, remove: 2, star: 2 };
+  const imports = { exportBackup: 1, mergeBackup: 1, replaceWithBackup: 1 };
+  const steps = { ...changes, ...imports, ...MISHAPS, sync: 4, dumpServer: 1, restoreServer: 1 };
 
   const property = fc.asyncProperty(histories(steps), async (history) => {
     const { vaults, waiting, owed } = await play(history);

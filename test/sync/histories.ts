@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { link, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
+import { duringNext, link, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
 import { pinEntry } from '../entries';
 import { reopen } from '../stores';
 
@@ -24,7 +24,7 @@ async function createWorld() {
     devices,
     owed,
     dump: server.snapshot(),
-    backup: entries,
+    backup: { entries, exportedAt: entries[0].createdAt },
     newValue() {
       valueCount += 1;
       owed.add(`value ${valueCount}`);
@@ -47,7 +47,7 @@ function pickEntry(entries, number) {
   return byValue[number % byValue.length];
 }
 
-/** No step waits for the sync that it starts, so the devices' runs overlap. */
+/** A change does not wait for the sync that it starts, so the devices' runs overlap. */
 const STEPS = {
   add: (world, device) =>
     device.vault.change((transaction) => transaction.save(pinEntry('Added', world.newValue()))),
@@ -63,6 +63,14 @@ const STEPS = {
 
   editOnFirstDevice: (world, _device, number) => STEPS.edit(world, world.devices[0], number),
 
+  async editDuringPush(world, device, number) {
+    const { carry } = device.line;
+    duringNext('PUT', device, () => STEPS.edit(world, world.devices[0], number));
+    await STEPS.star(world, device, number);
+    await device.sync.whenIdle();
+    device.line.carry = carry;
+  },
+
   async remove(world, device, number) {
     const entry = pickEntry(entriesOf(device), number);
     if (entry)
@@ -76,14 +84,16 @@ const STEPS = {
   },
 
   exportBackup(world, device) {
-    world.backup = entriesOf(device);
+    world.backup.entries = entriesOf(device);
   },
 
-  async importBackup(world, device) {
-    for (const entry of world.backup) {
-      await overwrite(world, device, entry.id, (transaction) => transaction.save(entry));
-    }
-  },
+  mergeBackup: (world, device) => device.backupImport.merge(world.backup),
+
+  // Progress is told inside the transaction, while the list still shows what is being replaced.
+  replaceWithBackup: (world, device) =>
+    device.backupImport.replace(world.backup, () => {
+      for (const seen of entriesOf(device)) world.owed.delete(valueOf(seen));
+    }),
 
   sync: (_world, device) => device.sync.request(),
 

@@ -48,11 +48,22 @@ it('finishes the first pull without a purchase, and then pauses', async () => {
   expect(sortedTitles(tablet)).toEqual(['Safe']);
 });
 
-it('does not wait for an app store that never answers', async () => {
-  const { tablet, invitation } = await invitedTablet();
-  tablet.phone.billing.outcome = 'neverAnswer';
+it("takes in more entries than the free plan's limit", async () => {
+  const { server, phone } = await syncedPhone({ entries: manyEntries(8) });
 
-  expect(await tablet.linking.join(invitation, PASSWORD)).toBe(true);
+  const tablet = await link(phone, await newDevice(server, { hasPurchase: false }));
+
+  expect(sortedTitles(tablet)).toHaveLength(8);
+});
+
+it('does not wait for a slow app store', async () => {
+  const { tablet, invitation } = await invitedTablet();
+  const answer = tablet.phone.faults.hold('billing.restore');
+
+  const isLinked = await tablet.linking.join(invitation, PASSWORD);
+  answer();
+
+  expect(isLinked).toBe(true);
 });
 
 it('counts the entries as their pages arrive', async () => {

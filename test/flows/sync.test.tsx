@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+
+import { openApp } from '../app';
+import { edit, linkedPair, NETWORKS, syncedPhone, syncInTurn, whileOffline } from '../devices';
+import { pinEntry } from '../entries';
+import { createFakeSyncServer } from '../fakeSyncServer';
+import { PASSWORD } from '../stores';
+import { openAppOn, openSyncScreen } from '../sync/screens';
+import { openTab, tap, type } from '../user';
+
+const safe = pinEntry('Safe', '4821');
+
+beforeEach(() => jest.useRealTimers());
+
+it('says so when the build has no sync server', async () => {
+  await openApp();
+
+  await openTab('Settings');
+
+  expect(screen.getByText('This build has no sync server')).toBeVisible();
+});
+
+it('leads to the paywall on the free plan', async () => {
+  await openApp({ api: createFakeSyncServer().api });
+  await openSyncScreen();
+
+  await tap('Sync this vault', 'switch');
+
+  expect(await screen.findByText(/\$1\.99/)).toBeVisible();
+});
+
+describe('turning sync on for the first time', () => {
+  async function turnOn() {
+    await openApp({ api: createFakeSyncServer().api, isPro: true, entries: [safe] });
+    await openSyncScreen();
+    await tap('Sync this vault', 'switch');
+  }
+
+  it('says that sync is not a backup', async () => {
+    await turnOn();
+
+    expect(screen.getByText(/Sync is not a backup/)).toBeVisible();
+  });
+
+  it('syncs on the first device', async () => {
+    await turnOn();
+
+    await tap('No, this is the first');
+
+    expect(await screen.findByText('Up to date')).toBeVisible();
+    expect(screen.getByText('Last sync: a few seconds ago')).toBeVisible();
+  });
+
+  it('warns a second device whose password will count', async () => {
+    await turnOn();
+
+    await tap('Yes, link to it');
+
+    expect(screen.getByText(/only the other device’s master password/)).toBeVisible();
+  });
+});
+
+describe('with a change waiting and no network', () => {
+  async function openOffline() {
+    const { phone } = await syncedPhone({ entries: [safe] });
+    phone.line.carry = NETWORKS.offline;
+    await edit(phone, safe.id, { title: 'Edited' });
+    await openAppOn(phone);
+    await openSyncScreen();
+    return phone;
+  }
+
+  it('reads "Sync unavailable"', async () => {
+    await openOffline();
+
+    expect(screen.getByText('Sync unavailable')).toBeVisible();
+    expect(screen.getByText('1 change waiting')).toBeVisible();
+  });
+
+  it('catches up on "Sync now"', async () => {
+    const phone = await openOffline();
+    phone.line.carry = NETWORKS.online;
+
+    await tap('Sync now');
+
+    expect(await screen.findByText('Up to date')).toBeVisible();
+  });
+});
+
+it('reads "Paused" in Settings on a lapsed plan', async () => {
+  const { phone } = await syncedPhone();
+  phone.phone.billing.lapse();
+  await openAppOn(phone);
+
+  await openTab('Settings');
+
+  expect(screen.getByText('Paused')).toBeVisible();
+});
+
+it('tells of a conflict copy above the list, and opens it', async () => {
+  const { phone, tablet } = await linkedPair([safe]);
+  await whileOffline([tablet], () => edit(tablet, safe.id, { title: 'Mine' }));
+  await edit(phone, safe.id, { title: 'Theirs' });
+  await openAppOn(tablet);
+
+  await tap('Review');
+
+  expect(screen.getByRole('heading', { name: 'Mine (conflict)' })).toBeVisible();
+});
+
+it('erases the synced copy after a confirmation', async () => {
+  const { server, phone } = await syncedPhone({ entries: [safe] });
+  await openAppOn(phone);
+  await openSyncScreen();
+
+  await tap('Erase the synced copy');
+  await tap('Erase');
+
+  expect(await screen.findByText('Synced copy erased')).toBeVisible();
+  expect(server.blobs()).toEqual([]);
+});
+
+it('says why sync is off after another device erased the synced copy', async () => {
+  const { phone, tablet } = await linkedPair([safe]);
+  await phone.sync.eraseSyncedCopy();
+
+  await openAppOn(tablet);
+
+  expect(await screen.findByText(/the synced copy was erased/)).toBeVisible();
+});
+
+describe('deleting the vault along with its synced copy', () => {
+  async function deleteBoth(phone) {
+    await openAppOn(phone);
+    await openTab('Settings');
+    await tap('Delete vault');
+    await type('Master password', PASSWORD);
+    await tap('Also erase the synced copy', 'checkbox');
+    await tap('Delete');
+  }
+
+  it('erases both', async () => {
+    const { server, phone } = await syncedPhone({ entries: [safe] });
+
+    await deleteBoth(phone);
+
+    expect(await screen.findByRole('button', { name: 'Create vault' })).toBeVisible();
+    expect(server.blobs()).toEqual([]);
+  });
+
+  it('erases neither without a network', async () => {
+    const { phone } = await syncedPhone({ entries: [safe] });
+    phone.line.carry = NETWORKS.offline;
+
+    await deleteBoth(phone);
+
+    expect(
+      await screen.findByText(/Check your connection/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+    expect(await phone.phone.database.all('SELECT id FROM entries')).toHaveLength(1);
+  });
+});
+
+it('asks for a password that was changed elsewhere until it is typed', async () => {
+  const { phone, tablet } = await linkedPair();
+  await phone.masterPassword.change(PASSWORD, 'a newer master password');
+  await syncInTurn(phone);
+  await openAppOn(tablet);
+
+  await type('New password', 'a newer master password');
+  await tap('Continue');
+
+  expect(screen.queryByText(/changed on another device/)).toBeNull();
+});
