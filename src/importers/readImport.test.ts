@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 
-import { bitwardenCsv, bitwardenJson, keePassXml } from '../../bench/importFiles';
+import { bitwardenCsv, bitwardenJson, keePassXml } from '../../bench/app/importFiles';
 import { fixture, read, refusalOf, zipOf } from '../../test/importing';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
 import { contentOf } from '../vault/content';

@@ -1,4 +1,4 @@
-import { keePassXml } from '../../../bench/importFiles';
+import { keePassXml } from '../../../bench/app/importFiles';
 import {
   fixture,
   read,
