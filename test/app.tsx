@@ -14,8 +14,13 @@ const routes = requireContext(resolve('src/app'));
 const thisPreset = { platform: Platform.OS, crypto: nodeCrypto };
 
 /** Starts the whole app on a phone, after killing any earlier run on it. */
-export async function launchApp(phone: Phone) {
+export function launchApp(phone: Phone) {
   phone.kill();
+  return mountApp(phone);
+}
+
+/** Builds the screens anew, in the process that is running. */
+export async function mountApp(phone: Phone) {
   await cleanupAsync();
   jest.useFakeTimers({ now: Date.now() });
   render(<Root services={phone.services} routes={routes} />);

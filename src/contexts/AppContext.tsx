@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import type { Services } from '../services/services';
@@ -16,13 +16,22 @@ interface AppProviderProps {
   children: ReactNode;
 }
 
-/** Makes the stores from the services, starts them, and hands both to every screen. */
-export function AppProvider({ services, children }: AppProviderProps): ReactNode {
-  const [app] = useState<App>(() => ({ services, stores: createStores(services) }));
+const startedApps = new WeakMap<Services, App>();
 
-  useEffect(() => {
+/** Android can mount the root again in a running app. A second set of stores would hold a second key. */
+function startOnce(services: Services): App {
+  let app = startedApps.get(services);
+  if (!app) {
+    app = { services, stores: createStores(services) };
+    startedApps.set(services, app);
     void startStores(app.stores);
-  }, [app]);
+  }
+  return app;
+}
+
+/** Hands the services, and the stores made from them, to every screen. */
+export function AppProvider({ services, children }: AppProviderProps): ReactNode {
+  const app = startOnce(services);
 
   return (
     <AppContext value={app}>

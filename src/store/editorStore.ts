@@ -105,7 +105,11 @@ export function createEditorStore(
   }
 
   async function close(): Promise<void> {
-    if (!store.getState().draft) return;
+    const { draft, isSaved } = store.getState();
+    if (!draft) return;
+    // Android can take the screens down in the background. That is not the user giving up.
+    if (!isSaved && !presence.getState().isActive) return store.setState({ isRestored: true });
+
     store.setState(CLOSED);
     // At worst the discarded draft is offered once more after the next unlock.
     await session

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { launchApp, openApp, openEntry, stayAway, unlock } from '../app';
+import { launchApp, mountApp, openApp, openEntry, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { doubleTap, tap, type } from '../user';
 
@@ -127,6 +127,16 @@ describe('an unsaved edit', () => {
     await stayAway(phone);
 
     await unlock();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Garage');
+  });
+
+  it('is back after Android rebuilt the screens in the background', async () => {
+    const phone = await startPinEntry();
+    act(() => phone.lifecycle.leave());
+
+    await mountApp(phone);
+    act(() => phone.lifecycle.comeBack());
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Garage');
   });

@@ -8,8 +8,9 @@ import { useStore } from 'zustand';
 import { AppTheme } from './AppTheme';
 import { CrashGuard } from './CrashGuard';
 import { PrivacyCover } from './PrivacyCover';
+import { useScreenGuard } from './useScreenGuard';
 import { FONTS } from '../../constants/fonts';
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useStores } from '../../contexts/AppContext';
 import { OverlayHost } from '../ui/OverlayHost';
 import { SnackbarProvider } from '../ui/Snackbar';
 
@@ -17,16 +18,14 @@ void SplashScreen.preventAutoHideAsync();
 
 /** What stands around every screen. The splash stays up until there is a screen to show. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
-  const { screenGuard } = useServices();
   const hasStarted = useStore(useStores().session, ({ phase }) => phase !== 'starting');
   const [hasFonts, fontError] = useFonts({ ...FONTS, ...Feather.font });
   const isReady = hasStarted && (hasFonts || fontError !== null);
 
+  useScreenGuard();
   useEffect(() => {
-    if (!isReady) return;
-    void screenGuard.protect();
-    SplashScreen.hide();
-  }, [isReady, screenGuard]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   if (!isReady) return null;
   return (
