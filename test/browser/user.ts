@@ -14,9 +14,11 @@ export function userOf(page: Page, tag = 'en') {
   const user = {
     page,
     t,
-    /** By accessible name, such as an entry's title. */
+    /** By accessible name, where there is no key. */
     press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
     tap: (key, values = {}) => user.press(t(key, values)),
+    row: (title) => page.getByRole('button', { name: title }),
+    openEntry: (title) => user.row(title).click(),
     openTab: (key) => user.press(t(key), 'tab'),
     type: (key, text) => page.getByRole('textbox', { name: t(key), exact: true }).fill(text),
     see: (key, values = {}) =>

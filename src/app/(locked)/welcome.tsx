@@ -8,13 +8,26 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { PocketArt } from '../../components/onboarding/PocketArt';
 import { WelcomeActions } from '../../components/onboarding/WelcomeActions';
 import { BenefitRow } from '../../components/steps/BenefitRow';
 
 const PANELS = [
-  { name: 'lock', icons: { first: KeyRound, second: CloudOff } },
-  { name: 'data', icons: { first: CreditCard, second: ListPlus } },
-  { name: 'backups', icons: { first: FileLock, second: RefreshCw } },
+  {
+    name: 'lock',
+    icons: { first: KeyRound, second: CloudOff },
+    cards: ['pin', 'password', 'card'],
+  },
+  {
+    name: 'data',
+    icons: { first: CreditCard, second: ListPlus },
+    cards: ['card', 'idDocument', 'wifi'],
+  },
+  {
+    name: 'backups',
+    icons: { first: FileLock, second: RefreshCw },
+    cards: ['note', 'recoveryCodes', 'other'],
+  },
 ] as const;
 
 const BENEFITS = ['first', 'second'] as const;
@@ -22,7 +35,7 @@ const BENEFITS = ['first', 'second'] as const;
 export default function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
-  const { name, icons } = PANELS[index] ?? PANELS[0];
+  const { name, icons, cards } = PANELS[index] ?? PANELS[0];
 
   return (
     <OnboardingStep
@@ -44,6 +57,7 @@ export default function WelcomeScreen(): ReactNode {
           message={t(`welcome.${name}.${benefit}.message`)}
         />
       ))}
+      <PocketArt cards={cards} />
     </OnboardingStep>
   );
 }

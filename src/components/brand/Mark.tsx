@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
 import { MARK } from './markShapes';
+import { PocketShapes } from './PocketShapes';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const DISC_MARGIN = 5;
@@ -30,12 +31,7 @@ export function Mark({ size, round }: MarkProps): ReactNode {
           rx={round ? side / 2 : MARK.cornerRadius}
           fill={primary}
         />
-        <Path d={MARK.pocket} fill={onPrimary} />
-        <Path d={MARK.keyhole} fill={primary} />
-        <G fill="none" stroke={primary} strokeWidth={MARK.threadWidth} strokeLinecap="round">
-          <Path d={MARK.hem} />
-          <Path d={MARK.stitches} strokeDasharray={MARK.stitchPattern} />
-        </G>
+        <PocketShapes cloth={onPrimary} thread={primary} />
       </Svg>
     </View>
   );

@@ -37,6 +37,8 @@ export function CodesPreview({ text, onPaste }: CodesPreviewProps): ReactNode {
   }
 
   const codes = splitCodes(text);
+  if (codes.length === 0) return null;
+
   return (
     <Card gap="sm">
       <Text variant="label" tone="secondary">

@@ -20,7 +20,8 @@ import { Text } from '../ui/Text';
 /** Short values get fewer, and so larger, cells. */
 function columnsFor(length: number): number {
   if (length <= 4) return 2;
-  return length <= 9 ? 3 : 4;
+  if (length <= 9) return 3;
+  return length <= 16 ? 4 : 5;
 }
 
 export function LargeType({

@@ -1,0 +1,68 @@
+import { expect, test } from '@playwright/test';
+
+import { clipboardText, openPreview, pressDevControl } from './preview';
+import { userOf } from './user';
+
+const PASSWORD = 'walnut harbour lantern';
+
+async function createVault({ t, press, tap, type }) {
+  await tap('welcome.create');
+  await type('masterPassword.label', PASSWORD);
+  await type('masterPassword.repeat', PASSWORD);
+  await press(t('masterPassword.acknowledge'), 'checkbox');
+  await tap('welcome.create');
+  await tap('biometrics.notNow');
+  await tap('receipt.open');
+}
+
+async function addEntry({ tap, type, see }, { title, category, role, value }) {
+  await tap('list.add');
+  await type('editor.title', title);
+  await tap(`categories.${category}`);
+  await type(`roles.${role}`, value);
+  await tap('common.save');
+  await see('entry.versions');
+  await tap('common.back');
+}
+
+test('a secret stored before the app was closed can be copied after unlocking', async ({
+  page,
+}) => {
+  const user = userOf(page);
+  await openPreview(page);
+  await createVault(user);
+  await addEntry(user, {
+    title: 'Debit',
+    category: 'card',
+    role: 'cardNumber',
+    value: '4242424242424242',
+  });
+  await addEntry(user, { title: 'Bike lock', category: 'pin', role: 'pin', value: '0742' });
+  await addEntry(user, {
+    title: 'Passport',
+    category: 'idDocument',
+    role: 'documentNumber',
+    value: 'AA4820917',
+  });
+
+  await openPreview(page);
+  await user.unlock(PASSWORD);
+  await user.openEntry('Passport');
+  await user.press('Copy Document number');
+
+  await expect.poll(() => clipboardText(page)).toBe('AA4820917');
+});
+
+test('an unsaved edit is back after the app was closed in the background', async ({ page }) => {
+  const user = userOf(page);
+  await user.openDemo();
+  await user.tap('list.add');
+  await user.type('editor.title', 'Half typed');
+
+  await pressDevControl(page, 'Go to the background');
+  await pressDevControl(page, 'Come back after 10 minutes');
+  await openPreview(page);
+  await user.unlock();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half typed');
+});

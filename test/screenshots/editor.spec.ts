@@ -1,0 +1,29 @@
+import { tour } from './tour';
+
+tour('editor', async ({ t, openDemo, tap, type, shot }) => {
+  await openDemo();
+  await tap('list.add');
+  await shot('new');
+  await type('roles.cardNumber', '4242424242424241');
+  await type('roles.expiry', '13/31');
+  await tap('common.save');
+  await shot('problems');
+
+  await tap('editor.options', { label: t('roles.cardNumber') });
+  await shot('field-menu');
+  await tap('common.close');
+  await tap('editor.addField');
+  await shot('add-field');
+  await tap('common.close');
+  await tap('editor.generate', { label: t('roles.pin') });
+  await shot('generator');
+  await tap('common.close');
+  await tap('common.back');
+  await shot('discard');
+  await tap('editor.discard');
+
+  await tap('list.add');
+  await tap('categories.recoveryCodes');
+  await type('roles.recoveryCodes', '1. 4829 1057\n2. 7310 9462\n3. 0584 2276');
+  await shot('pasted-codes');
+});

@@ -1,0 +1,55 @@
+import { tour } from './tour';
+
+tour('vault', async ({ page, openDemo, openEntry, row, tap, shot }) => {
+  await openDemo();
+  await shot('list');
+  await row('Everyday card').click({ delay: 800 });
+  await shot('row-actions');
+  await tap('entry.delete');
+  await shot('delete');
+  await tap('common.delete');
+  await shot('delete-again');
+  await tap('common.cancel');
+  await page.getByRole('searchbox').fill('zebra');
+  await shot('no-match');
+  await tap('list.showAll');
+
+  await page.setViewportSize({ width: 1080, height: 810 });
+  await openEntry('Passport');
+  await shot('beside-the-list');
+});
+
+tour('entry', async ({ t, openDemo, openEntry, tap, shot }) => {
+  const labelled = (role) => ({ label: t(`roles.${role}`) });
+  await openDemo();
+
+  await openEntry('Everyday card');
+  await tap('common.show', labelled('cardNumber'));
+  await tap('common.copy', labelled('cardNumber'));
+  await shot('card');
+  await tap('largeType.open', labelled('pin'));
+  await tap('largeType.position', { position: 2 });
+  await shot('chosen-position');
+  await tap('common.back');
+  await tap('common.back');
+
+  await openEntry('Home Wi-Fi');
+  await tap('wifi.open');
+  await shot('wifi-code');
+  await tap('common.back');
+  await tap('largeType.open', labelled('wifiPassword'));
+  await tap('largeType.showAll');
+  await shot('large-type');
+  await tap('common.back');
+  await tap('common.back');
+
+  await openEntry('Mail recovery codes');
+  await shot('codes');
+  await tap('common.show', labelled('recoveryCodes'));
+  await shot('codes-revealed');
+  await tap('common.back');
+
+  await openEntry('Summer house');
+  await tap('common.show', labelled('note'));
+  await shot('note');
+});
