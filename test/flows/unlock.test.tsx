@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { launchApp, openLockedApp, phoneWithVault, unlock } from '../app';
+import { launchApp, openLockedApp, phoneWithVault, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { tap, type, wait } from '../user';
 
@@ -19,6 +19,15 @@ it('says so when the password is wrong', async () => {
   await unlock('not the password');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Wrong master password');
+});
+
+it('forgets a password that was typed and left behind', async () => {
+  const phone = await openLockedApp();
+  await type('Master password', 'walnut');
+
+  await stayAway(phone);
+
+  expect(screen.getByLabelText('Master password')).toHaveDisplayValue('');
 });
 
 describe('after five wrong passwords', () => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useStores } from '../../contexts/AppContext';
+import { useServices, useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 
 export interface PasswordInput {
@@ -18,6 +18,7 @@ export function usePasswordInput(
   attempt: (password: string) => Promise<boolean>,
   onFailure?: (error: unknown) => void,
 ): PasswordInput {
+  const { lifecycle } = useServices();
   const { masterPassword } = useStores();
   const [value, setValue] = useState('');
   const [problem, setProblem] = useState<PasswordInput['problem']>(null);
@@ -29,6 +30,15 @@ export function usePasswordInput(
     const timer = setInterval(() => setSecondsToWait(masterPassword.secondsToWait()), 250);
     return () => clearInterval(timer);
   }, [isWaiting, masterPassword]);
+
+  // A password that was typed and left there would open the vault for whoever comes next.
+  useEffect(
+    () =>
+      lifecycle.onChange((presence) => {
+        if (presence === 'background') setValue('');
+      }),
+    [lifecycle],
+  );
 
   const { run, busy } = useTask(async () => {
     setProblem(value === '' ? 'missing' : null);

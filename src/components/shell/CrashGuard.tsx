@@ -57,7 +57,9 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
     const { diagnostics, editor, session } = this.props.stores;
     // The edit is sealed at once. Locking must not wait for the write: the editor's screen is
     // about to unmount, and with the vault still open that discards the edit.
-    this.editWritten = editor.setAside().catch(() => undefined);
+    // An edit that had already come back once is dropped, or it could crash every unlock.
+    const written = editor.getState().isRestored ? editor.close() : editor.setAside();
+    this.editWritten = written.catch(() => undefined);
     session.lock('app');
     diagnostics.recordCrash(thrown);
   }
