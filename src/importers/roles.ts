@@ -27,9 +27,11 @@ const ROLE_KEYS: Record<Role, string[]> = {
   issuedOn: keys('issuedon issuedate issueddate dateofissue issued'),
   account: keys('account username email'),
   recoveryCodes: keys('recoverycodes recoverycode backupcodes codes'),
-  note: keys('note notes comment comments'),
+  note: keys(`note notes comment comments notiz notizen nota notas notatka notatki нотатки
+    σημειώσεις ملاحظات メモ`),
   username: keys('username loginusername user userid login loginname email'),
-  password: keys('password loginpassword passphrase pass pwd'),
+  password: keys(`password loginpassword passphrase pass pwd passwort kennwort motdepasse
+    contraseña senha palavrapasse hasło пароль κωδικός كلمةالمرور パスワード`),
   website: keys('website url loginuri webaddress'),
   secret: keys('secret'),
 };
