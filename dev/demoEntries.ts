@@ -91,7 +91,7 @@ export function demoEntries(now: Date): DemoEntry[] {
       title: 'Telephone banking',
       category: 'password',
       daysOld: 90,
-      values: { username: 'mlindqvist', password: 'Tr4in$pot' },
+      values: { username: 'mlindqvist', password: 'marta1984' },
     },
     {
       title: 'Router admin',

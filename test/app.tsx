@@ -11,6 +11,9 @@ import { Root } from '../src/Root';
 import type { Entry } from '../src/vault/entry';
 
 const routes = requireContext(resolve('src/app'));
+// Loading every screen takes a while, which should not count against the first test's time.
+routes.keys().forEach((route) => routes(route));
+
 const thisPreset = { platform: Platform.OS, crypto: nodeCrypto };
 
 /** Starts the whole app on a phone, after killing any earlier run on it. */

@@ -1,9 +1,10 @@
 import { emergencySheetHtml } from './emergencySheet';
 import { createI18n } from '../i18n/i18n';
 import { ENGLISH } from '../i18n/languages';
+import { matchLanguage } from '../i18n/matchLanguage';
 
 it('declares the language and its direction', () => {
-  const html = emergencySheetHtml(createI18n().t, { tag: 'ar', direction: 'rtl' });
+  const html = emergencySheetHtml(createI18n().t, matchLanguage(['ar']));
   expect(html).toContain('<html lang="ar" dir="rtl">');
 });
 
@@ -15,7 +16,7 @@ it('shows markup in a translation as text', () => {
   const i18n = createI18n();
   i18n.addResource('de', 'translation', 'emergencySheet.title', '<b>A & B</b>');
 
-  const html = emergencySheetHtml(i18n.getFixedT('de'), { tag: 'de', direction: 'ltr' });
+  const html = emergencySheetHtml(i18n.getFixedT('de'), matchLanguage(['de']));
 
   expect(html).toContain('<h1>&#60;b&#62;A &#38; B&#60;/b&#62;</h1>');
 });

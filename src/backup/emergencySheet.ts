@@ -1,6 +1,6 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
-import type { Language } from '../i18n/languages';
+import { directionOf, type Language } from '../i18n/languages';
 
 // The margin is the body's, because expo-print gives the page none on iOS. It fits A4 and Letter.
 const STYLE = `
@@ -22,14 +22,11 @@ const STYLE = `
 `;
 
 /** A page to fill in by hand. It is made from the app's own strings, and from nothing else. */
-export function emergencySheetHtml(
-  t: TFunction,
-  { tag, direction }: Pick<Language, 'tag' | 'direction'>,
-): string {
+export function emergencySheetHtml(t: TFunction, language: Language): string {
   const text = (key: ParseKeys): string => escapeHtml(t(key));
 
   return `<!DOCTYPE html>
-<html lang="${tag}" dir="${direction}">
+<html lang="${language.tag}" dir="${directionOf(language)}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">

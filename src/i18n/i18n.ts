@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { english } from './english';
+import english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

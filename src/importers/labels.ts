@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { english } from '../i18n/english';
+import type english from '../i18n/locales/en.json';
 
 export type Labels = (typeof english)['roles'] & (typeof english)['importLabels'];
 

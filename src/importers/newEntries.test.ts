@@ -1,7 +1,7 @@
 import { newEntries } from './newEntries';
 import { read } from '../../test/importing';
-import { english } from '../i18n/english';
 import { createI18n } from '../i18n/i18n';
+import english from '../i18n/locales/en.json';
 
 async function entriesOf(rows, options) {
   return (await read(`Title,PIN,Folder\n${rows}`, options)).entries;

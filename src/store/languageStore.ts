@@ -1,11 +1,13 @@
+import dayjs from 'dayjs';
 import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
 import type { SettingsStore } from './settingsStore';
-import { ENGLISH, type Language } from '../i18n/languages';
+import { directionOf, ENGLISH, type Language } from '../i18n/languages';
 import { matchLanguage } from '../i18n/matchLanguage';
 import type { Services } from '../services/services';
+import type { Direction } from '../services/system';
 
 /** The language in use. A `tag` of null stands for the device's language. */
 export interface LanguageStore extends ReadableStore<Language> {
@@ -26,26 +28,28 @@ export function createLanguageStore(
   }
 
   function needsRestartFor(tag: string | null): boolean {
-    return languageFor(tag).direction !== locale.direction();
+    return directionOf(languageFor(tag)) !== locale.direction();
   }
 
   async function apply(): Promise<void> {
     const { language: tag, restartedForDirection } = settings.getState();
     const language = languageFor(tag);
     i18n.addResourceBundle(language.tag, 'translation', language.strings());
+    dayjs.locale(language.relativeTimes());
     await i18n.changeLanguage(language.tag);
     store.setState(language);
 
-    locale.setDirection(language.direction);
+    const direction = directionOf(language);
+    locale.setDirection(direction);
     if (!needsRestartFor(tag)) {
       if (restartedForDirection) await settings.record({ restartedForDirection: null });
-    } else if (restartedForDirection !== language.direction) {
-      await restartFor(language).catch(() => undefined);
+    } else if (restartedForDirection !== direction) {
+      await restartFor(direction).catch(() => undefined);
     }
   }
 
   /** The attempt is stored first, or a restart that did not help would repeat for ever. */
-  async function restartFor({ direction }: Language): Promise<void> {
+  async function restartFor(direction: Direction): Promise<void> {
     await settings.update({ restartedForDirection: direction });
     await runtime.restart();
   }

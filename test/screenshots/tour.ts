@@ -14,7 +14,8 @@ const SIZES = {
 
 /** Lets a sheet or a fade come to rest. */
 const SETTLE_MILLISECONDS = 400;
-const HIDE_DEV_CONTROLS = '[aria-label="Dev controls"] { visibility: hidden }';
+const HIDE_DEV_CONTROLS =
+  '[aria-label="Dev controls"], .__expo_fast_refresh { visibility: hidden }';
 
 async function drawEveryWay(page, language, name) {
   await page.waitForTimeout(SETTLE_MILLISECONDS);

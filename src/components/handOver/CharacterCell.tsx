@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Character, CharacterKind } from '../../vault/characters';
 import { Card } from '../ui/Card';
+import { SecretText } from '../ui/SecretText';
 import { Text, type TextTone } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -54,14 +55,13 @@ export function CharacterCell({
         <Text variant="label" tone="muted">
           {position}
         </Text>
-        <Text
-          variant="mono"
+        <SecretText
           tone={tone}
           allowFontScaling={false}
-          style={{ fontSize: width * 0.55, lineHeight: width * 0.7, writingDirection: 'ltr' }}
+          style={{ fontSize: width * 0.55, lineHeight: width * 0.7 }}
         >
           {isShown ? glyph : MASKED}
-        </Text>
+        </SecretText>
         <Text variant="caption" tone={tone} align="center">
           {isShown ? kind : ' '}
         </Text>

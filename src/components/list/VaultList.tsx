@@ -33,6 +33,7 @@ export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   );
   const isLoading = status === 'opening' || status === 'loading';
   const isNarrowed = query !== '' || filter !== 'all';
+  const tally = entries.length > 0 ? t('list.count', { count: entries.length }) : t('app.tagline');
 
   function add(): void {
     if (!vault.hasRoomFor(1)) return router.navigate('/paywall');
@@ -54,7 +55,7 @@ export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   return (
     <TabScreen
       title={t('tabs.vault')}
-      subtitle={isLoading ? t('common.loading') : t('list.count', { count: entries.length })}
+      subtitle={isLoading ? t('common.loading') : tally}
       actions={<LockButton />}
       scroll={false}
     >

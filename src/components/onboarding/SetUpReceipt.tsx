@@ -11,17 +11,21 @@ export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();
   const { session } = useStores();
   const biometricEnabled = useSetting('biometricEnabled');
+  const isLinked = useSetting('syncEnabled');
   const autoLockSeconds = useSetting('autoLockSeconds');
 
   return (
     <OnboardingStep
       step={ONBOARDING_STEPS.finish}
       title={t('receipt.title')}
-      message={t('receipt.message')}
+      message={t(isLinked ? 'link.receipt' : 'receipt.message')}
       footer={<Button label={t('receipt.open')} size="large" onPress={session.finishSetUp} />}
     >
       <ReceiptRow label={t('receipt.encryption')} value="AES-256-GCM" />
-      <ReceiptRow label={t('receipt.storage')} value={t('receipt.deviceOnly')} />
+      <ReceiptRow
+        label={t('receipt.storage')}
+        value={t(isLinked ? 'link.receiptStorage' : 'receipt.deviceOnly')}
+      />
       <ReceiptRow
         label={t('biometrics.title')}
         value={t(biometricEnabled ? 'common.on' : 'common.off')}

@@ -13,7 +13,7 @@ import { useSetting } from '../../hooks/useSetting';
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
   const choice = useSetting('theme');
   const devicePalette = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isLatin = useStore(useStores().language, (language) => language.isLatin);
+  const isLatin = useStore(useStores().language, ({ script }) => script === 'latin');
   const direction = useServices().locale.direction();
 
   return (

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import ar from '../../src/i18n/locales/ar.json';
+import de from '../../src/i18n/locales/de.json';
+import { openApp, openLockedApp } from '../app';
+import { makeEntry, makeField } from '../entries';
+import { PASSWORD } from '../stores';
+import { openTab, tap, type } from '../user';
+
+async function chooseLanguage(name) {
+  const phone = await openApp();
+  await openTab('Settings');
+  await tap('Language');
+  await tap(name, 'radio');
+  return phone;
+}
+
+it('switches language at once', async () => {
+  await chooseLanguage('Deutsch');
+
+  expect(screen.getByRole('heading', { name: de.tabs.settings })).toBeVisible();
+});
+
+it('restarts for Arabic only once the user agrees', async () => {
+  const phone = await chooseLanguage('العربية');
+  expect(phone.runtime.restarts).toBe(0);
+
+  await tap('Restart');
+
+  expect(phone.runtime.restarts).toBe(1);
+});
+
+describe('a secret in the Arabic app', () => {
+  const labelled = (text) => text.replace('{{label}}', 'Code');
+
+  async function openSecret() {
+    const entries = [
+      makeEntry({ title: 'Safe', fields: [makeField({ label: 'Code', value: 'pass*' })] }),
+    ];
+    const phone = await openLockedApp({ entries, languages: ['ar-EG'], direction: 'rtl' });
+    await type(ar.masterPassword.label, PASSWORD);
+    await tap(ar.unlock.submit);
+    await tap('Safe');
+    return phone;
+  }
+
+  it('is shown left to right', async () => {
+    await openSecret();
+
+    await tap(labelled(ar.common.show));
+
+    expect(screen.getByText(/pass\*/)).toHaveStyle({ writingDirection: 'ltr' });
+  });
+
+  it('is copied without a direction mark', async () => {
+    const phone = await openSecret();
+
+    await tap(labelled(ar.common.copy));
+
+    expect(phone.clipboard.text()).toBe('pass*');
+  });
+});
