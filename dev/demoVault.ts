@@ -5,8 +5,8 @@ import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import { createStores, startStores } from '../src/store/stores';
-import { openDatabase } from '../src/vault/database';
 import type { Entry } from '../src/vault/entry';
+import { openDatabase } from '../src/vault/storage/database';
 import { ROLES, TEMPLATES } from '../src/vault/templates';
 
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */

@@ -6,10 +6,10 @@ import * as v from 'valibot';
 import { nodeCrypto } from './phone/crypto';
 import { createI18n } from '../src/i18n/i18n';
 import { readImport } from '../src/importers/readImport';
-import { parseDate } from '../src/vault/dates';
-import { problemsOf, labelProblem } from '../src/vault/draftProblems';
+import { problemsOf, labelProblem } from '../src/vault/editing/draftProblems';
 import { entrySchema } from '../src/vault/entry';
 import { jsonByteLength, MAX_ENTRY_BYTES } from '../src/vault/limits';
+import { parseDate } from '../src/vault/values/dates';
 
 export const IMPORT_TIME = '2026-06-01T12:00:00.000Z';
 

@@ -3,7 +3,7 @@ import { resolveConflict } from '../vault/conflict';
 import { contentOf, hasSameContent } from '../vault/content';
 import type { Entry } from '../vault/entry';
 import { forEachInSlices, type OnProgress } from '../vault/slices';
-import type { VaultTransaction } from '../vault/transaction';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What an import does to the vault. */
 export interface ImportPlan {

@@ -2,10 +2,10 @@ import { completeTemplate } from './completeTemplate';
 import { isFilled, type Draft, type DraftField } from './draft';
 import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
-import { parseDate } from '../vault/dates';
-import { toAsciiDigits } from '../vault/digits';
 import type { Category, Field, FieldKind } from '../vault/entry';
 import { ROLES, type Role } from '../vault/templates';
+import { parseDate } from '../vault/values/dates';
+import { toAsciiDigits } from '../vault/values/digits';
 
 export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role'>;
 

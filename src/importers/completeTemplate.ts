@@ -1,7 +1,7 @@
 import { draftField, type DraftField } from './draft';
 import { isNetworkKey, isRoleKey } from './roles';
-import { parseDate } from '../vault/dates';
 import type { Category } from '../vault/entry';
+import { parseDate } from '../vault/values/dates';
 
 const NAME_PARTS = ['firstname', 'givenname', 'middlename', 'lastname', 'surname'];
 

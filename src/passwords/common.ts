@@ -1,6 +1,6 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 
-import { toAsciiDigits } from '../vault/digits';
+import { toAsciiDigits } from '../vault/values/digits';
 
 /** Digits, alphabets and keyboards, each read forwards and backwards. */
 const SEQUENCES = [

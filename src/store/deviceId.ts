@@ -1,8 +1,8 @@
 import type { SettingsStore } from './settingsStore';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
-import type { Database } from '../vault/database';
-import { readSlot, writeSlot } from '../vault/slots';
+import type { Database } from '../vault/storage/database';
+import { readSlot, writeSlot } from '../vault/storage/slots';
 
 /**
  * The name under which this device counts its edits. It is kept in both the settings and the

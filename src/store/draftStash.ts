@@ -1,5 +1,5 @@
 import type { Sql } from '../services/storage';
-import type { Draft } from '../vault/draft';
+import type { Draft } from '../vault/editing/draft';
 import {
   clearSlot,
   openValue,
@@ -7,8 +7,8 @@ import {
   sealValue,
   writeSealedSlot,
   type SealedValue,
-} from '../vault/slots';
-import type { OpenVault } from '../vault/transaction';
+} from '../vault/storage/slots';
+import type { OpenVault } from '../vault/storage/transaction';
 
 /** Where an unsaved edit waits, sealed, while the app is locked or not running. */
 export interface DraftStash {

@@ -19,10 +19,10 @@ import {
   type Draft,
   type DraftField,
   type FieldOptions,
-} from '../vault/draft';
-import { problemsOf, type DraftProblems } from '../vault/draftProblems';
+} from '../vault/editing/draft';
+import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
+import { entryOf, saveOver, type SaveOutcome } from '../vault/editing/saveDraft';
 import type { Category, Entry } from '../vault/entry';
-import { entryOf, saveOver, type SaveOutcome } from '../vault/saveDraft';
 import { ROLES, type Role } from '../vault/templates';
 
 export interface EditorState {

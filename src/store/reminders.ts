@@ -6,8 +6,8 @@ import type { SettingsStore } from './settingsStore';
 import type { VaultStore } from './vaultStore';
 import type { LocalNotification } from '../services/notifications';
 import type { Services } from '../services/services';
-import { reminderTimes, type ReminderTime } from '../vault/expiry';
 import { pause } from '../vault/slices';
+import { reminderTimes, type ReminderTime } from '../vault/values/expiry';
 
 /** Keeps the phone's pending notifications in step with the vault's expiry dates. */
 export interface Reminders {

@@ -7,12 +7,12 @@ import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
-import type { Database } from '../vault/database';
 import type { Entry } from '../vault/entry';
-import { resealVault } from '../vault/reseal';
-import { writeSlot } from '../vault/slots';
-import { VaultTransaction, type OpenVault } from '../vault/transaction';
-import { openVaultFile, readVaultMeta } from '../vault/vaultFile';
+import type { Database } from '../vault/storage/database';
+import { resealVault } from '../vault/storage/reseal';
+import { writeSlot } from '../vault/storage/slots';
+import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
+import { openVaultFile, readVaultMeta } from '../vault/storage/vaultFile';
 
 export type Phase = 'starting' | 'failed' | 'noVault' | 'locked' | 'unlocked';
 

@@ -6,10 +6,10 @@ import type { SessionStore } from './sessionStore';
 import type { Services } from '../services/services';
 import type { Entry } from '../vault/entry';
 import { FREE_PLAN_ENTRIES } from '../vault/limits';
-import { loadEntries, newestFirst, type Batch } from '../vault/load';
 import { PlanLimitError } from '../vault/plan';
 import { prepareSearch } from '../vault/search';
-import { VaultTransaction } from '../vault/transaction';
+import { loadEntries, newestFirst, type Batch } from '../vault/storage/load';
+import { VaultTransaction } from '../vault/storage/transaction';
 
 export interface VaultState {
   /** The live entries, newest first. It is the whole vault only once `status` is `loaded`. */

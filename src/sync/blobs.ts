@@ -7,8 +7,12 @@ import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { entrySchema } from '../vault/entry';
 import { fromJsonBytes } from '../vault/json';
-import { associatedDataOf, type EntryVersion, type SealedEntry } from '../vault/sealedEntry';
-import type { BlobProblem } from '../vault/syncRows';
+import {
+  associatedDataOf,
+  type EntryVersion,
+  type SealedEntry,
+} from '../vault/storage/sealedEntry';
+import type { BlobProblem } from '../vault/storage/syncRows';
 
 type WireSealed = Pick<WireBlob, 'nonce' | 'ciphertext'>;
 

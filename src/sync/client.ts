@@ -1,6 +1,6 @@
 import type { Space } from './space';
 import type { Crypto } from '../services/crypto';
-import type { VaultTransaction } from '../vault/transaction';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** The two ends of a sync: the vault's space on the server, and the vault on this device. */
 export interface SyncClient {

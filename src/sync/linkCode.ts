@@ -1,7 +1,7 @@
 import { base32crockford } from '@scure/base';
 
 import type { Crypto } from '../services/crypto';
-import { toAsciiDigits } from '../vault/digits';
+import { toAsciiDigits } from '../vault/values/digits';
 
 const CODE_BYTES = 15;
 /** Crockford's base32 has no U. It reads O as 0, and I and L as 1. */

@@ -1,7 +1,7 @@
-import { ancestorOf, type Ancestor } from '../vault/ancestors';
 import { resolveConflict, type Resolution } from '../vault/conflict';
 import type { Entry } from '../vault/entry';
 import { withMarksOf } from '../vault/marks';
+import { ancestorOf, type Ancestor } from '../vault/storage/ancestors';
 
 /**
  * Settles two versions that were made without knowing of each other. A side that only starred or

@@ -7,8 +7,8 @@ import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { hasNewerPassword, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
 import { toJsonBytes } from '../vault/json';
-import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/syncRows';
-import type { VaultTransaction } from '../vault/transaction';
+import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/storage/syncRows';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 const ASSOCIATED_DATA = 'meta|1';
 

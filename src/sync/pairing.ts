@@ -14,7 +14,7 @@ import { vaultMetaSchema, type VaultKeys } from '../security/vaultMeta';
 import type { Api } from '../services/api';
 import type { Crypto } from '../services/crypto';
 import { toJsonBytes } from '../vault/json';
-import { openValue, sealValue } from '../vault/slots';
+import { openValue, sealValue } from '../vault/storage/slots';
 
 const ASSOCIATED_DATA = 'pairing|1';
 

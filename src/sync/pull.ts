@@ -7,8 +7,12 @@ import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
 import { forEachInSlices } from '../vault/slices';
-import { forgetServerBlobs, markUnsyncedWhatServerLacks, noteServerBlob } from '../vault/syncRows';
-import type { VaultTransaction } from '../vault/transaction';
+import {
+  forgetServerBlobs,
+  markUnsyncedWhatServerLacks,
+  noteServerBlob,
+} from '../vault/storage/syncRows';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
 export type Extent = 'changes' | 'all';

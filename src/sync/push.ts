@@ -1,10 +1,15 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
 import type { PutOutcome } from './space';
-import { keepAncestor } from '../vault/ancestors';
-import { openEntry } from '../vault/sealedEntry';
-import { markSynced, noteServerBlob, readUnsyncedRows, type UnsyncedRow } from '../vault/syncRows';
-import type { VaultTransaction } from '../vault/transaction';
+import { keepAncestor } from '../vault/storage/ancestors';
+import { openEntry } from '../vault/storage/sealedEntry';
+import {
+  markSynced,
+  noteServerBlob,
+  readUnsyncedRows,
+  type UnsyncedRow,
+} from '../vault/storage/syncRows';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 const REQUESTS_AT_ONCE = 8;
 

@@ -4,14 +4,14 @@ import { readSyncState, updateSyncState } from './syncState';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
-import { findAncestor, keepAncestor } from '../vault/ancestors';
 import { isConflictCopy } from '../vault/conflict';
 import { hasSameContent } from '../vault/content';
 import { commonEdits, covers } from '../vault/edits';
-import { readEntryRow } from '../vault/entryRows';
-import type { EntryVersion, SealedEntry } from '../vault/sealedEntry';
-import { markSynced, markUnsynced, type BlobProblem } from '../vault/syncRows';
-import type { VaultTransaction } from '../vault/transaction';
+import { findAncestor, keepAncestor } from '../vault/storage/ancestors';
+import { readEntryRow } from '../vault/storage/entryRows';
+import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
+import { markSynced, markUnsynced, type BlobProblem } from '../vault/storage/syncRows';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** Applies one pulled entry. A row that this leaves unsynced goes out with the next push. */
 export async function receiveEntry(

@@ -4,7 +4,7 @@ import { pull, type Extent } from './pull';
 import { pushEntries } from './push';
 import { OutOfStepError, type PutOutcome } from './space';
 import type { VaultMeta } from '../security/vaultMeta';
-import { countServerBlobs } from '../vault/syncRows';
+import { countServerBlobs } from '../vault/storage/syncRows';
 
 /** How many pushes ended each way, and how many blobs the server had damaged. */
 export type RunReport = Record<PutOutcome | 'damaged', number>;

@@ -8,9 +8,9 @@ import {
   sealValue,
   writeSealedSlot,
   writeSlot,
-} from '../vault/slots';
-import { forgetServerBlobs } from '../vault/syncRows';
-import type { VaultTransaction } from '../vault/transaction';
+} from '../vault/storage/slots';
+import { forgetServerBlobs } from '../vault/storage/syncRows';
+import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What this device remembers of its space from one run to the next. */
 export interface SyncState {

@@ -1,4 +1,4 @@
-import { toAsciiDigits } from './digits';
+import { toAsciiDigits } from './values/digits';
 
 /** Variants that Unicode does not split into a base letter and a mark. */
 const PLAIN_FORMS: Record<string, string> = {

@@ -1,7 +1,7 @@
-import { cardBrand } from './cards';
 import { orderedFields, type Entry } from './entry';
 import { shorten } from './limits';
 import { fieldWithRole } from './templates';
+import { cardBrand } from './values/cards';
 
 const MAX_SUMMARY_LENGTH = 32;
 

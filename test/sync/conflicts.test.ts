@@ -1,4 +1,4 @@
-import { withCodeUsed } from '../../src/vault/recoveryCodes';
+import { withCodeUsed } from '../../src/vault/values/recoveryCodes';
 import {
   duringNext,
   edit,

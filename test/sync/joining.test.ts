@@ -1,6 +1,6 @@
 import { VaultLockedError } from '../../src/security/vaultKey';
-import { selectSealed } from '../../src/vault/entryRows';
-import { openEntry } from '../../src/vault/sealedEntry';
+import { selectSealed } from '../../src/vault/storage/entryRows';
+import { openEntry } from '../../src/vault/storage/sealedEntry';
 import {
   deviceWithVault,
   duringNext,

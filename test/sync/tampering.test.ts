@@ -1,8 +1,8 @@
 import { toBlob } from '../../src/sync/blobs';
 import { VAULT_META_BLOB_ID } from '../../src/sync/wire';
-import { readEntryRow } from '../../src/vault/entryRows';
 import { toJsonBytes } from '../../src/vault/json';
-import { associatedDataOf } from '../../src/vault/sealedEntry';
+import { readEntryRow } from '../../src/vault/storage/entryRows';
+import { associatedDataOf } from '../../src/vault/storage/sealedEntry';
 import {
   blobOf,
   edit,

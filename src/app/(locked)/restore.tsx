@@ -6,7 +6,7 @@ import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { RestoreSteps } from '../../components/backup/RestoreSteps';
 import { ONBOARDING_STEPS } from '../../components/onboarding/OnboardingStep';
 import { useStores } from '../../contexts/AppContext';
-import type { PickedBackup } from '../../store/backupImport';
+import type { PickedBackup } from '../../store/backup/backupImport';
 
 export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { PlanCounts } from '../../components/backup/PlanCounts';
 import { Notice } from '../../components/ui/Notice';
 import { useStores } from '../../contexts/AppContext';
-import type { PickedBackup } from '../../store/backupImport';
+import type { PickedBackup } from '../../store/backup/backupImport';
 
 const STEPS = 4;
 

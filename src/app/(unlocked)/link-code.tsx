@@ -8,7 +8,7 @@ import { Loading } from '../../components/ui/Loading';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/AppContext';
-import type { LinkOffer } from '../../store/linking';
+import type { LinkOffer } from '../../store/sync/linking';
 
 export default function LinkCodeScreen(): ReactNode {
   const { t } = useTranslation();

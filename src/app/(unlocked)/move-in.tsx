@@ -6,7 +6,7 @@ import { ImportFinished } from '../../components/backup/ImportFinished';
 import { ChooseEntries } from '../../components/moveIn/ChooseEntries';
 import { ReadExportStep } from '../../components/moveIn/ReadExportStep';
 import { Notice } from '../../components/ui/Notice';
-import type { MoveInPreview } from '../../store/moveIn';
+import type { MoveInPreview } from '../../store/backup/moveIn';
 
 const STEPS = 3;
 

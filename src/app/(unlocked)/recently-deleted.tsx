@@ -10,7 +10,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Loading } from '../../components/ui/Loading';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/AppContext';
-import { KEPT_DAYS_AFTER_DELETE } from '../../vault/keptVersions';
+import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 
 export default function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();

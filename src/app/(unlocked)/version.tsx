@@ -8,7 +8,7 @@ import { VersionDetail } from '../../components/history/VersionDetail';
 import { WithHistory } from '../../components/history/WithHistory';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import type { EntryHistory } from '../../vault/history';
+import type { EntryHistory } from '../../vault/history/history';
 
 export default function VersionScreen(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useEntry } from '../../hooks/useEntry';
 import { fieldWithRole } from '../../vault/templates';
-import { wifiCodeOf } from '../../vault/wifiCode';
+import { wifiCodeOf } from '../../vault/values/wifiCode';
 
 export default function WifiCodeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices, useStores } from '../../contexts/AppContext';
-import { isBackupOverdue } from '../../store/backupHealth';
+import { isBackupOverdue } from '../../store/backup/backupHealth';
 import { Notice } from '../ui/Notice';
 
 /** A quiet line on the list, once changes have gone two weeks without a backup. */

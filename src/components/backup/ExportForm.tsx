@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
 import { useStores } from '../../contexts/AppContext';
-import type { ExportedBackup } from '../../store/backupExport';
+import type { ExportedBackup } from '../../store/backup/backupExport';
 import { allowsBiometrics } from '../../store/biometricStore';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';

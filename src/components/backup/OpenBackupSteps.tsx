@@ -6,7 +6,7 @@ import { FilePasswordStep } from './FilePasswordStep';
 import { PickFileStep } from './PickFileStep';
 import { backupFileName } from '../../backup/backupFile';
 import { useServices, useStores } from '../../contexts/AppContext';
-import type { PickedBackup } from '../../store/backupImport';
+import type { PickedBackup } from '../../store/backup/backupImport';
 import type { OnProgress } from '../../vault/slices';
 import { Section } from '../ui/Section';
 

@@ -10,7 +10,7 @@ import { DamagedNotice } from './DamagedNotice';
 import { FileName } from './FileName';
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { ExportedBackup } from '../../store/backupExport';
+import type { ExportedBackup } from '../../store/backup/backupExport';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';

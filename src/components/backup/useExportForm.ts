@@ -5,7 +5,7 @@ import { useProgress } from './useProgress';
 import { BackupError } from '../../backup/backupFile';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { ExportedBackup } from '../../store/backupExport';
+import type { ExportedBackup } from '../../store/backup/backupExport';
 import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';
 import { usePasswordInput, type PasswordInput } from '../passwords/usePasswordInput';
 

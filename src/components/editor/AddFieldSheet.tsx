@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { FieldOptionsForm } from './FieldOptionsForm';
 import { useStores } from '../../contexts/AppContext';
-import { missingRoles, type FieldOptions } from '../../vault/draft';
+import { missingRoles, type FieldOptions } from '../../vault/editing/draft';
 import type { Role } from '../../vault/templates';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useTask } from '../../hooks/useTask';
-import { splitCodes } from '../../vault/recoveryCodes';
+import { splitCodes } from '../../vault/values/recoveryCodes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import { hasUnsavedChanges } from '../../vault/draft';
+import { hasUnsavedChanges } from '../../vault/editing/draft';
 import { Dialog } from '../ui/Dialog';
 
 /** Asks before unsaved changes are lost to the back button, Android's back or iOS's swipe. */

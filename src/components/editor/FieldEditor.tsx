@@ -9,7 +9,7 @@ import { FieldOptionsForm } from './FieldOptionsForm';
 import { GeneratorSheet } from './GeneratorSheet';
 import { ValueInput } from './ValueInput';
 import { useStores } from '../../contexts/AppContext';
-import type { DraftField } from '../../vault/draft';
+import type { DraftField } from '../../vault/editing/draft';
 import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';

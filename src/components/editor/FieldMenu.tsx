@@ -9,7 +9,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import type { DraftField } from '../../vault/draft';
+import type { DraftField } from '../../vault/editing/draft';
 import { Sheet } from '../ui/Sheet';
 import { SheetOption } from '../ui/SheetOption';
 

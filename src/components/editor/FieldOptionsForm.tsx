@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import type { FieldOptions } from '../../vault/draft';
-import { labelProblem } from '../../vault/draftProblems';
+import type { FieldOptions } from '../../vault/editing/draft';
+import { labelProblem } from '../../vault/editing/draftProblems';
 import { FIELD_KINDS } from '../../vault/entry';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { CodesPreview } from './CodesPreview';
 import { useStores } from '../../contexts/AppContext';
-import { failsCheckDigit } from '../../vault/cards';
-import type { DraftField } from '../../vault/draft';
+import type { DraftField } from '../../vault/editing/draft';
 import type { FieldKind } from '../../vault/entry';
-import { isProse } from '../../vault/fieldText';
+import { failsCheckDigit } from '../../vault/values/cards';
+import { isProse } from '../../vault/values/fieldText';
 import { MASK } from '../entry/Mask';
 import { RevealButton } from '../ui/RevealButton';
 import { TextField } from '../ui/TextField';

@@ -6,7 +6,7 @@ import { FieldView, type FieldViewProps } from './FieldView';
 import { useStores } from '../../contexts/AppContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
-import { remainingCodes, splitCodes, withCodeUsed } from '../../vault/recoveryCodes';
+import { remainingCodes, splitCodes, withCodeUsed } from '../../vault/values/recoveryCodes';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { Column } from '../ui/Column';

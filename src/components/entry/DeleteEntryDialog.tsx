@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Entry } from '../../vault/entry';
-import { KEPT_DAYS_AFTER_DELETE } from '../../vault/keptVersions';
+import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 import { Dialog } from '../ui/Dialog';
 import { useSnackbar } from '../ui/Snackbar';
 

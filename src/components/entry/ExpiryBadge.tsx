@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
 import type { Entry } from '../../vault/entry';
-import { expiryOf } from '../../vault/expiry';
+import { expiryOf } from '../../vault/values/expiry';
 import { Badge } from '../ui/Badge';
 
 export function ExpiryBadge({ entry }: { entry: Entry }): ReactNode {

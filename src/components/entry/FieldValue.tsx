@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../i18n/formatDates';
-import { groupCardNumber } from '../../vault/cards';
 import type { Field } from '../../vault/entry';
-import { isFullDate, isProse, textToCopy } from '../../vault/fieldText';
+import { groupCardNumber } from '../../vault/values/cards';
+import { isFullDate, isProse, textToCopy } from '../../vault/values/fieldText';
 import { ProseText } from '../ui/ProseText';
 import { SecretText } from '../ui/SecretText';
 

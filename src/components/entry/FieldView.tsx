@@ -9,7 +9,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useReveal } from '../../hooks/useReveal';
 import type { Field } from '../../vault/entry';
-import { isProse, textToCopy } from '../../vault/fieldText';
+import { isProse, textToCopy } from '../../vault/values/fieldText';
 import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
 import { RevealButton } from '../ui/RevealButton';

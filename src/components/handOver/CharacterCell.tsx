@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import type { Character, CharacterKind } from '../../vault/characters';
+import type { Character, CharacterKind } from '../../vault/values/characters';
 import { Card } from '../ui/Card';
 import { SecretText } from '../ui/SecretText';
 import { Text, type TextTone } from '../ui/Text';

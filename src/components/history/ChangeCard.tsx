@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Change } from '../../vault/changes';
+import type { Change } from '../../vault/history/changes';
 import { FieldView } from '../entry/FieldView';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { KeptRow } from './KeptRow';
 import { titleOf } from './titleOf';
 import { useServices } from '../../contexts/AppContext';
-import { daysLeft } from '../../vault/deletions';
-import type { KeptVersion } from '../../vault/keptVersions';
+import { daysLeft } from '../../vault/history/deletions';
+import type { KeptVersion } from '../../vault/storage/keptVersions';
 import { IconButton } from '../ui/IconButton';
 
 interface DeletedRowProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmErase } from './ConfirmErase';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { KeptHeader } from '../../vault/keptVersions';
+import type { KeptHeader } from '../../vault/storage/keptVersions';
 import { Button } from '../ui/Button';
 
 interface EraseAllButtonProps {

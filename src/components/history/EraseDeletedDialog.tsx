@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmErase } from './ConfirmErase';
 import { titleOf } from './titleOf';
 import { useStores } from '../../contexts/AppContext';
-import type { KeptVersion } from '../../vault/keptVersions';
+import type { KeptVersion } from '../../vault/storage/keptVersions';
 
 interface EraseDeletedDialogProps {
   deletion: KeptVersion;

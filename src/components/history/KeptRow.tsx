@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
-import type { KeptVersion } from '../../vault/keptVersions';
+import type { KeptVersion } from '../../vault/storage/keptVersions';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

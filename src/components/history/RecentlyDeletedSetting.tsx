@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KEPT_DAYS_AFTER_DELETE } from '../../vault/keptVersions';
+import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 import { SettingRow } from '../ui/SettingRow';
 
 export function RecentlyDeletedSetting(): ReactNode {

@@ -12,7 +12,7 @@ import { titleOf } from './titleOf';
 import { useRestore } from './useRestore';
 import { useStores } from '../../contexts/AppContext';
 import { formatDateTime } from '../../i18n/formatDates';
-import type { EarlierVersion } from '../../vault/history';
+import type { EarlierVersion } from '../../vault/history/history';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';

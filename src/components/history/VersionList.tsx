@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { KeptRow } from './KeptRow';
 import { formatDateTime } from '../../i18n/formatDates';
-import type { EarlierVersion } from '../../vault/history';
-import { KEPT_VERSIONS } from '../../vault/keptVersions';
+import type { EarlierVersion } from '../../vault/history/history';
 import { shorten } from '../../vault/limits';
+import { KEPT_VERSIONS } from '../../vault/storage/keptVersions';
 import { Column } from '../ui/Column';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { ReadFailure } from './ReadFailure';
 import { useStores } from '../../contexts/AppContext';
-import type { EntryHistory } from '../../vault/history';
+import type { EntryHistory } from '../../vault/history/history';
 import { Loading } from '../ui/Loading';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';

@@ -1,6 +1,6 @@
 import { useStores } from '../../contexts/AppContext';
 import { useTask, type Task } from '../../hooks/useTask';
-import type { KeptHeader } from '../../vault/keptVersions';
+import type { KeptHeader } from '../../vault/storage/keptVersions';
 import { useSnackbar } from '../ui/Snackbar';
 
 /** Restores a kept version, and says so with `message`. */

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCopy } from '../../hooks/useCopy';
 import { orderedFields, type Entry } from '../../vault/entry';
-import { textToCopy } from '../../vault/fieldText';
+import { textToCopy } from '../../vault/values/fieldText';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { useEntryActions } from '../entry/useEntryActions';
 import { Sheet } from '../ui/Sheet';

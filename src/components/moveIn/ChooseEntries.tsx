@@ -6,7 +6,7 @@ import { PreviewList } from './PreviewList';
 import { useTicks } from './useTicks';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import { VaultTooLargeError, type MoveInPreview } from '../../store/moveIn';
+import { VaultTooLargeError, type MoveInPreview } from '../../store/backup/moveIn';
 import { useProgress } from '../backup/useProgress';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

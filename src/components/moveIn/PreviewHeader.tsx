@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from './previewRows';
-import type { MoveInPreview } from '../../store/moveIn';
+import type { MoveInPreview } from '../../store/backup/moveIn';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Column } from '../ui/Column';

@@ -6,7 +6,7 @@ import { PreviewRow } from './PreviewRow';
 import { groupRows, type Group } from './previewRows';
 import type { Ticks } from './useTicks';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { MoveInPreview } from '../../store/moveIn';
+import type { MoveInPreview } from '../../store/backup/moveIn';
 
 interface PreviewListProps {
   preview: MoveInPreview;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { ImportError } from '../../importers/importError';
-import type { MoveInPreview } from '../../store/moveIn';
-import type { NamedBytes } from '../../store/pickFile';
+import type { MoveInPreview } from '../../store/backup/moveIn';
+import type { NamedBytes } from '../../store/backup/pickFile';
 import type { OnProgress } from '../../vault/slices';
 import { FilePasswordStep } from '../backup/FilePasswordStep';
 import { PickFileStep } from '../backup/PickFileStep';

@@ -1,5 +1,5 @@
 import type { Skipped } from '../../importers/draft';
-import type { MoveInPreview } from '../../store/moveIn';
+import type { MoveInPreview } from '../../store/backup/moveIn';
 import { CATEGORIES, type Category, type Entry } from '../../vault/entry';
 import { groupBy } from '../../vault/groupBy';
 

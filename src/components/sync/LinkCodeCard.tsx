@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from './useNow';
-import type { LinkOffer } from '../../store/linking';
+import type { LinkOffer } from '../../store/sync/linking';
 import { formatLinkCode } from '../../sync/linkCode';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';

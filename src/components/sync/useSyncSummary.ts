@@ -5,7 +5,7 @@ import { useNow } from './useNow';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
-import { headlineOf, type SyncHeadline } from '../../store/syncStatus';
+import { headlineOf, type SyncHeadline } from '../../store/sync/syncStatus';
 
 interface SyncSummary {
   headline: SyncHeadline;

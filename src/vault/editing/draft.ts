@@ -1,0 +1,79 @@
+import { orderedFields, type Category, type Entry, type Field } from '../entry';
+import { withoutMarks } from '../marks';
+import { TEMPLATES, type Role } from '../templates';
+
+export type DraftField = Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'>;
+
+export type FieldOptions = Pick<Field, 'label' | 'kind' | 'hidden'>;
+
+/** An entry while it is in the editor. Its text is as typed, and may not be valid yet. */
+export interface Draft {
+  id: string;
+  title: string;
+  category: Category;
+  fields: DraftField[];
+  /** The entry as it was when editing began. Null for a new one. */
+  base: Entry | null;
+}
+
+export function draftOf(entry: Entry): Draft {
+  const { id, title, category } = entry;
+  return { id, title, category, fields: orderedFields(withoutMarks(entry)), base: entry };
+}
+
+/** Brings in the category's template. Only template fields that are still empty make way. */
+export function withCategory(
+  draft: Draft,
+  category: Category,
+  templateField: (role: Role) => DraftField,
+): Draft {
+  if (category === draft.category && draft.fields.length > 0) return draft;
+  const kept = draft.fields.filter((field) => field.value !== '' || !field.role);
+  const template = TEMPLATES[category].map(
+    (role) => kept.find((field) => field.role === role) ?? templateField(role),
+  );
+  const others = kept.filter((field) => !template.includes(field));
+  return { ...draft, category, fields: [...template, ...others] };
+}
+
+export function missingRoles({ category, fields }: Draft): Role[] {
+  return TEMPLATES[category].filter((role) => !fields.some((field) => field.role === role));
+}
+
+export function withField(draft: Draft, field: DraftField): Draft {
+  return { ...draft, fields: [...draft.fields, field] };
+}
+
+export function withoutField(draft: Draft, id: string): Draft {
+  return { ...draft, fields: draft.fields.filter((field) => field.id !== id) };
+}
+
+export function withFieldChanged(draft: Draft, id: string, changes: Partial<DraftField>): Draft {
+  const fields = draft.fields.map((field) => (field.id === id ? { ...field, ...changes } : field));
+  return { ...draft, fields };
+}
+
+export function withFieldMoved(draft: Draft, id: string, step: -1 | 1): Draft {
+  const from = draft.fields.findIndex((field) => field.id === id);
+  const fields = [...draft.fields];
+  fields.splice(Math.max(0, from + step), 0, ...fields.splice(from, 1));
+  return { ...draft, fields };
+}
+
+/** True when closing the editor would lose something. */
+export function hasUnsavedChanges(draft: Draft): boolean {
+  if (!draft.base) {
+    return draft.title !== '' || draft.fields.some((field) => field.value !== '' || !field.role);
+  }
+  const saved = draftOf(draft.base);
+  return (
+    draft.title !== saved.title ||
+    draft.category !== saved.category ||
+    draft.fields.length !== saved.fields.length ||
+    draft.fields.some((field, index) => !looksTheSame(field, saved.fields[index]))
+  );
+}
+
+function looksTheSame(a: DraftField, b: DraftField | undefined): boolean {
+  return a.label === b?.label && a.kind === b.kind && a.value === b.value && a.hidden === b.hidden;
+}

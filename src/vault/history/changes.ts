@@ -1,0 +1,36 @@
+import { orderedFields, type Category, type Entry, type Field } from '../entry';
+
+/** Carries the new title, category or field. A removed field is as it was. */
+export type Change =
+  | { kind: 'title'; title: string }
+  | { kind: 'category'; category: Category }
+  | { kind: 'changed' | 'added' | 'removed'; field: Field };
+
+/** Screens leave empty fields out, so filling one in adds it and clearing one removes it. */
+export function changesBetween(before: Entry, after: Entry): Change[] {
+  const changes: Change[] = [];
+  const { title, category } = after;
+  if (title !== before.title) changes.push({ kind: 'title', title });
+  if (category !== before.category) changes.push({ kind: 'category', category });
+
+  const oldFields = filledFieldsById(before);
+  const newFields = filledFieldsById(after);
+  for (const field of newFields.values()) {
+    const old = oldFields.get(field.id);
+    if (!old) changes.push({ kind: 'added', field });
+    else if (differ(old, field)) changes.push({ kind: 'changed', field });
+  }
+  for (const field of oldFields.values()) {
+    if (!newFields.has(field.id)) changes.push({ kind: 'removed', field });
+  }
+  return changes;
+}
+
+function filledFieldsById(entry: Entry): Map<string, Field> {
+  const filled = orderedFields(entry).filter(({ value }) => value !== '');
+  return new Map(filled.map((field) => [field.id, field]));
+}
+
+function differ(a: Field, b: Field): boolean {
+  return a.value !== b.value || a.label !== b.label || a.kind !== b.kind;
+}

@@ -1,0 +1,90 @@
+import dayjs, { type Dayjs } from 'dayjs';
+
+import { forEachInSlices, pause } from '../slices';
+import type { Database } from '../storage/database';
+import {
+  KEPT_DAYS_AFTER_DELETE,
+  openKeptRow,
+  readKeptRows,
+  type KeptHeader,
+  type KeptVersion,
+} from '../storage/keptVersions';
+import type { OpenVault } from '../storage/transaction';
+
+/** Few enough that a save never waits long behind one batch. */
+const BATCH = 100;
+/** In hours, so that neither summer time nor travel moves the end. */
+const KEPT_HOURS = KEPT_DAYS_AFTER_DELETE * 24;
+
+/**
+ * A deletion is the newest kept version of an entry that is now a tombstone. Its `replacedAt` is
+ * when this device saw the entry go.
+ */
+const DELETIONS = `
+  SELECT kept.number, entries.id, kept.replacedAt
+  FROM entries JOIN keptVersions AS kept
+    ON kept.number = (SELECT MAX(number) FROM keptVersions WHERE id = entries.id)
+  WHERE entries.deleted = 1`;
+
+export function keptUntil({ replacedAt }: KeptHeader): Dayjs {
+  return dayjs(replacedAt).add(KEPT_HOURS, 'hour');
+}
+
+/** A day that has begun counts as a whole one. */
+export function daysLeft(deletion: KeptHeader, now: Date): number {
+  return Math.max(0, Math.ceil(keptUntil(deletion).diff(now, 'hour', true) / 24));
+}
+
+/** The deletions that can still be undone, newest first. */
+export function listRecentDeletions(database: Database, now: Date): Promise<KeptHeader[]> {
+  const query = `${DELETIONS} AND replacedAt > ? ORDER BY replacedAt DESC, number DESC`;
+  return database.read((sql) => sql.all(query, [expiryLine(now)]));
+}
+
+/** Erases the deletions whose time is up. It decrypts nothing. */
+export async function sweepDeletions(database: Database, now: Date): Promise<void> {
+  const query = `${DELETIONS} AND replacedAt <= ?`;
+  const expired = await database.read((sql) => sql.all<KeptHeader>(query, [expiryLine(now)]));
+  await eraseDeletions(database, expired);
+}
+
+/** Erases every version of these entries, but spares any that came back after it was listed. */
+export async function eraseDeletions(database: Database, deletions: KeptHeader[]): Promise<void> {
+  const statement = `
+    DELETE FROM keptVersions WHERE id IN (
+      SELECT id FROM (${DELETIONS})
+      WHERE id IN (SELECT value FROM json_each(?)) AND number IN (SELECT value FROM json_each(?)))`;
+  for (const batch of batchesOf(deletions)) {
+    const ids = JSON.stringify(batch.map(({ id }) => id));
+    const numbers = JSON.stringify(batch.map(({ number }) => number));
+    await database.write((sql) => sql.run(statement, [ids, numbers]));
+    await pause();
+  }
+}
+
+/** Decrypts the deleted entries in slices, and hands them over a batch at a time. */
+export async function openDeletions(
+  { database, key }: OpenVault,
+  deletions: KeptHeader[],
+  onBatch: (versions: KeptVersion[]) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  for (const batch of batchesOf(deletions)) {
+    const numbers = batch.map(({ number }) => number);
+    const rows = await database.read((sql) => readKeptRows(sql, numbers));
+    const versions: KeptVersion[] = [];
+    await forEachInSlices(rows, (row) => versions.push(openKeptRow(key, row)));
+    if (signal.aborted) return;
+    onBatch(versions);
+    await pause();
+  }
+}
+
+function expiryLine(now: Date): string {
+  return dayjs(now).subtract(KEPT_HOURS, 'hour').toISOString();
+}
+
+function batchesOf(deletions: KeptHeader[]): KeptHeader[][] {
+  const length = Math.ceil(deletions.length / BATCH);
+  return Array.from({ length }, (_, index) => deletions.slice(index * BATCH, (index + 1) * BATCH));
+}

@@ -1,0 +1,58 @@
+import { changesBetween, type Change } from './changes';
+import type { Entry } from '../entry';
+import { readEntryRow } from '../storage/entryRows';
+import { openKeptRow, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
+import { openEntry } from '../storage/sealedEntry';
+import type { OpenVault } from '../storage/transaction';
+
+export interface EarlierVersion extends KeptVersion {
+  /** What the next readable version changed. Null when there are not two to compare. */
+  changes: Change[] | null;
+}
+
+export interface EntryHistory {
+  /** The entry as it was when it was deleted. Null while it is live. */
+  deletion: KeptVersion | null;
+  /** Newest first. */
+  earlier: EarlierVersion[];
+}
+
+/** An entry's kept versions, for showing. Restoring reads the stored one again. */
+export async function readHistory({ database, key }: OpenVault, id: string): Promise<EntryHistory> {
+  const { storedRow, keptRows } = await database.read(async (sql) => ({
+    storedRow: await readEntryRow(sql, id),
+    keptRows: await readKeptRowsOf(sql, id),
+  }));
+  const versions = keptRows.map((row) => openKeptRow(key, row));
+
+  if (storedRow?.deleted) {
+    const [deletion = null, ...older] = versions;
+    return { deletion, earlier: compareInTurn(deletion?.entry, older) };
+  }
+  const present = storedRow && openEntry(key, storedRow);
+  return { deletion: null, earlier: compareInTurn(present?.entry, versions) };
+}
+
+function compareInTurn(
+  latest: Entry | null | undefined,
+  versions: KeptVersion[],
+): EarlierVersion[] {
+  const compared: EarlierVersion[] = [];
+  let next = latest;
+  for (const version of versions) {
+    const entry = version.entry && next ? hiddenLike(next, version.entry) : version.entry;
+    const changes = entry && next ? changesBetween(entry, next) : null;
+    compared.push({ ...version, entry, changes });
+    next = entry ?? next;
+  }
+  return compared;
+}
+
+/** A field that was hidden later on must not show through its older versions. */
+function hiddenLike(next: Entry, entry: Entry): Entry {
+  const hiddenIds = next.fields.filter(({ hidden }) => hidden).map(({ id }) => id);
+  const fields = entry.fields.map((field) =>
+    hiddenIds.includes(field.id) ? { ...field, hidden: true } : field,
+  );
+  return { ...entry, fields };
+}

@@ -1,0 +1,46 @@
+import { hasSameContent } from '../content';
+import type { Entry, Field } from '../entry';
+import { withMarksOf } from '../marks';
+import {
+  eraseKeptVersion,
+  openKeptRow,
+  readKeptRowsOf,
+  type KeptHeader,
+} from '../storage/keptVersions';
+import type { VaultTransaction } from '../storage/transaction';
+
+/** Makes a kept version the present one. `requireRoom` may refuse to bring a deleted entry back. */
+export async function restoreVersion(
+  transaction: VaultTransaction,
+  { id, number }: KeptHeader,
+  requireRoom: () => void,
+): Promise<void> {
+  const { sql, vault, now } = transaction;
+  const rows = await readKeptRowsOf(sql, id);
+  const row = rows.find((candidate) => candidate.number === number);
+  const kept = row && openKeptRow(vault.key, row).entry;
+  if (!kept) throw new Error('The version is gone or damaged');
+
+  const present = (await transaction.read(id))?.entry;
+  const updatedAt = now.toISOString();
+  if (!present || present.deleted) {
+    requireRoom();
+    await transaction.save({ ...kept, updatedAt });
+    // Undoing a deletion would otherwise leave the entry among its own earlier versions.
+    if (row === rows[0]) await eraseKeptVersion(sql, number);
+  } else if (!hasSameContent(present, kept)) {
+    await transaction.save({ ...withContentOf(kept, present), updatedAt });
+  }
+}
+
+function withContentOf({ title, category, fields }: Entry, present: Entry): Entry {
+  const restored = fields.map((field) => withoutOutdatedTicks(field, present));
+  return withMarksOf(present, { ...present, title, category, fields: restored });
+}
+
+/** The present entry knows best about the codes that it holds. Any other used code stays used. */
+function withoutOutdatedTicks(field: Field, present: Entry): Field {
+  const twin = present.fields.find(({ id }) => id === field.id);
+  if (!twin || !field.usedCodes) return field;
+  return { ...field, usedCodes: field.usedCodes.filter((code) => !twin.value.includes(code)) };
+}

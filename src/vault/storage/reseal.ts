@@ -1,0 +1,23 @@
+import { selectSealed } from './entryRows';
+import { associatedDataOf, type SealedEntry } from './sealedEntry';
+import { forEachInSlices } from '../slices';
+import { clearSlot } from './slots';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Sql } from '../../services/storage';
+
+/** Seals every entry and kept version under another key, and drops the stashed draft. */
+export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey): Promise<void> {
+  for (const table of ['entries', 'keptVersions']) {
+    const query = `SELECT rowid AS position, * FROM ${table}`;
+    const update = `UPDATE ${table} SET nonce = ?, ciphertext = ? WHERE rowid = ?`;
+    const rows = await selectSealed<SealedEntry & { position: number }>(sql, query);
+    await forEachInSlices(rows, async (row) => {
+      const plaintext = oldKey.open(row, associatedDataOf(row));
+      // A damaged row stays as it is, and is still reported as damaged.
+      if (!plaintext) return;
+      const { nonce, ciphertext } = newKey.seal(plaintext, associatedDataOf(row));
+      await sql.run(update, [nonce, ciphertext, row.position]);
+    });
+  }
+  await clearSlot(sql, 'draft');
+}

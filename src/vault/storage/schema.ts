@@ -1,0 +1,52 @@
+import type { Sql } from '../../services/storage';
+
+/** Each step takes the database up one version. A released step is never edited. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE slots (name TEXT PRIMARY KEY, value BLOB NOT NULL);
+
+  CREATE TABLE entries (
+    id TEXT PRIMARY KEY,
+    revision INTEGER NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    nonce BLOB NOT NULL,
+    ciphertext BLOB NOT NULL,
+    -- Writing a row puts this back to 0, so no change can be left out of a push.
+    isSynced INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX liveEntriesByTime ON entries (updatedAt, id) WHERE deleted = 0;
+  CREATE INDEX unsyncedEntries ON entries (id) WHERE isSynced = 0;
+
+  CREATE TABLE keptVersions (
+    number INTEGER PRIMARY KEY AUTOINCREMENT,
+    replacedAt TEXT NOT NULL,
+    id TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    nonce BLOB NOT NULL,
+    ciphertext BLOB NOT NULL
+  );
+  CREATE INDEX keptVersionsByEntry ON keptVersions (id);
+
+  CREATE TABLE serverBlobs (id TEXT PRIMARY KEY, nonce TEXT NOT NULL, problem TEXT);
+  CREATE INDEX serverBlobsByProblem ON serverBlobs (problem) WHERE problem IS NOT NULL;
+
+  CREATE TABLE ancestors (
+    id TEXT NOT NULL,
+    edits TEXT NOT NULL,
+    sealed BLOB NOT NULL,
+    PRIMARY KEY (id, edits)
+  );
+  `,
+];
+
+/** The statements that bring the database up to this release's version. Null when it is there. */
+export async function pendingMigration(sql: Sql): Promise<string | null> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new Error('The database is from a newer release');
+  if (version === MIGRATIONS.length) return null;
+  return `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
+}

@@ -1,0 +1,33 @@
+import type { Sealed } from '../../security/aes';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Edits } from '../edits';
+import type { Entry } from '../entry';
+import { fromJsonBytes, toJsonBytes } from '../json';
+
+/** What is sealed: an entry, and the changes that led to it. */
+export interface EntryVersion {
+  entry: Entry;
+  edits: Edits;
+}
+
+type EntryHeader = Pick<Entry, 'id' | 'revision' | 'updatedAt' | 'deleted'>;
+
+/** An entry as the disk and the sync server see it. */
+export interface SealedEntry extends EntryHeader, Sealed {}
+
+/** Binds the header to the ciphertext, so that nobody can swap two entries or forge a deletion. */
+export function associatedDataOf({ id, revision, updatedAt, deleted }: EntryHeader): string {
+  return `entry|1|${id}|${revision}|${updatedAt}|${deleted}`;
+}
+
+export function sealEntry(key: VaultKey, version: EntryVersion): SealedEntry {
+  const { id, revision, updatedAt, deleted } = version.entry;
+  const sealed = key.seal(toJsonBytes(version), associatedDataOf(version.entry));
+  return { id, revision, updatedAt, deleted, ...sealed };
+}
+
+/** Opens what this device sealed, whose structure was checked on its way in. Null if damaged. */
+export function openEntry(key: VaultKey, sealed: SealedEntry): EntryVersion | null {
+  const plaintext = key.open(sealed, associatedDataOf(sealed));
+  return plaintext && (fromJsonBytes(plaintext) as EntryVersion);
+}

@@ -1,0 +1,58 @@
+import { joinSealed, splitSealed } from '../../security/aes';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Sql } from '../../services/storage';
+import { fromJsonBytes, toJsonBytes } from '../json';
+
+/** The single values that the database holds beside the entries. */
+type PlainSlot = 'meta' | 'deviceId' | 'syncState';
+type SealedSlot = 'draft' | 'vaultId';
+
+/** Null when the slot is empty. */
+export async function readSlot(sql: Sql, name: PlainSlot): Promise<unknown> {
+  const bytes = await readBytes(sql, name);
+  return bytes && fromJsonBytes(bytes);
+}
+
+export function writeSlot(sql: Sql, name: PlainSlot, value: unknown): Promise<void> {
+  return writeBytes(sql, name, toJsonBytes(value));
+}
+
+export interface SealedValue {
+  name: SealedSlot;
+  bytes: Uint8Array;
+}
+
+/** Sealing is apart from writing, so that a value sealed just before a lock is still written. */
+export function sealValue(key: VaultKey, name: SealedSlot, value: unknown): SealedValue {
+  return { name, bytes: joinSealed(key.seal(toJsonBytes(value), `${name}|1`)) };
+}
+
+/** Null when it is damaged. */
+export function openValue(key: VaultKey, { name, bytes }: SealedValue): unknown {
+  const plaintext = key.open(splitSealed(bytes), `${name}|1`);
+  return plaintext && fromJsonBytes(plaintext);
+}
+
+/** Null when the slot is empty or damaged. */
+export async function readSealedSlot(sql: Sql, key: VaultKey, name: SealedSlot): Promise<unknown> {
+  const bytes = await readBytes(sql, name);
+  return bytes && openValue(key, { name, bytes });
+}
+
+export function writeSealedSlot(sql: Sql, { name, bytes }: SealedValue): Promise<void> {
+  return writeBytes(sql, name, bytes);
+}
+
+export function clearSlot(sql: Sql, name: PlainSlot | SealedSlot): Promise<void> {
+  return sql.run('DELETE FROM slots WHERE name = ?', [name]);
+}
+
+async function readBytes(sql: Sql, name: string): Promise<Uint8Array | null> {
+  const query = 'SELECT value FROM slots WHERE name = ?';
+  const [row] = await sql.all<{ value: Uint8Array }>(query, [name]);
+  return row?.value ?? null;
+}
+
+function writeBytes(sql: Sql, name: string, value: Uint8Array): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO slots (name, value) VALUES (?, ?)', [name, value]);
+}

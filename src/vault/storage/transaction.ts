@@ -1,0 +1,99 @@
+import { keepAncestor } from './ancestors';
+import { hasSameContent } from '../content';
+import type { Database } from './database';
+import { countEdit, joinEdits, type Edits } from '../edits';
+import type { Entry } from '../entry';
+import { readEntryRow, writeEntryRow } from './entryRows';
+import { keepStoredVersion } from './keptVersions';
+import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
+import { forgetServerBlob, isRowSynced } from './syncRows';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Sql } from '../../services/storage';
+
+export interface OpenVault {
+  database: Database;
+  key: VaultKey;
+  deviceId: string;
+}
+
+/** The entries, as seen inside one SQL transaction. Every change to an entry goes through here. */
+export class VaultTransaction {
+  /** What this transaction wrote, by ID, tombstones included. */
+  readonly written = new Map<string, Entry>();
+  /** Spares decrypting a row again when it is read and then replaced. */
+  private readonly opened = new Map<string, EntryVersion | null>();
+  private readonly damagedIds = new Set<string>();
+
+  constructor(
+    readonly sql: Sql,
+    readonly vault: OpenVault,
+    readonly now: Date,
+  ) {}
+
+  /** The stored version, which may be a tombstone. Null when there is none or it is damaged. */
+  async read(id: string): Promise<EntryVersion | null> {
+    if (!this.opened.has(id)) {
+      const row = await readEntryRow(this.sql, id);
+      const version = row && openEntry(this.vault.key, row);
+      if (row && !version) this.damagedIds.add(id);
+      this.opened.set(id, version);
+    }
+    return this.opened.get(id) ?? null;
+  }
+
+  /** Stores a version just as it is, and keeps the content that it replaces. */
+  async put(version: EntryVersion, alreadySealed?: SealedEntry): Promise<void> {
+    const { entry } = version;
+    const replaced = (await this.read(entry.id))?.entry;
+    if (replaced && !replaced.deleted && !hasSameContent(replaced, entry)) {
+      await keepStoredVersion(this.sql, entry.id, this.now);
+    }
+    await writeEntryRow(this.sql, alreadySealed ?? sealEntry(this.vault.key, version));
+    this.opened.set(entry.id, version);
+    this.written.set(entry.id, entry);
+  }
+
+  /** Stores a change made on this device. `alsoSeen` is the other side of a settled conflict. */
+  async save(entry: Entry, alsoSeen: Edits = {}): Promise<void> {
+    const stored = await this.read(entry.id);
+    const revision = Math.max(entry.revision, (stored?.entry.revision ?? 0) + 1);
+    const seen = joinEdits(stored?.edits ?? {}, alsoSeen);
+    const edits = countEdit(seen, this.nameFor(entry.id, seen));
+    await this.prepareForMerge(entry.id, stored);
+    await this.put({ ...stored, entry: { ...entry, revision }, edits });
+  }
+
+  /** Leaves a tombstone, so that the deletion reaches linked devices. */
+  async remove(id: string): Promise<void> {
+    const entry = (await this.read(id))?.entry;
+    if (!entry || entry.deleted) return;
+    await this.save({
+      id,
+      title: '',
+      category: 'other',
+      fields: [],
+      createdAt: entry.createdAt,
+      updatedAt: this.now.toISOString(),
+      deleted: true,
+      revision: entry.revision,
+    });
+  }
+
+  private async prepareForMerge(id: string, stored: EntryVersion | null): Promise<void> {
+    const { sql, vault } = this;
+    if (stored && (await isRowSynced(sql, id))) await keepAncestor(sql, vault.key, stored);
+    // The synced copy of a damaged row must be pulled again before a push may replace it.
+    if (this.damagedIds.has(id)) await forgetServerBlob(sql, id);
+  }
+
+  /**
+   * The name under which this device counts a change. A damaged row's counts are lost, so from then
+   * on it uses a new one for that entry, which conflicts with the synced copy and cannot hide it.
+   */
+  private nameFor(id: string, edits: Edits): string {
+    const { deviceId } = this.vault;
+    const names = Object.keys(edits).filter((name) => name.startsWith(deviceId));
+    if (this.damagedIds.has(id)) names.push(`${deviceId}-${this.now.getTime()}`);
+    return names.sort().at(-1) ?? deviceId;
+  }
+}

@@ -1,0 +1,91 @@
+import { expiryOf, reminderTimes } from './expiry';
+import { makeEntry, makeField, roleField } from '../../../test/entries';
+
+// A time written without a zone is local, so these tests hold wherever they run.
+const NOW = new Date('2027-01-07T12:00');
+
+function expiring(category, value) {
+  return makeEntry({ category, fields: [roleField('expiry', value)] });
+}
+
+it.each([
+  ['valid', '2027-07-31T23:59'],
+  ['soon', '2027-08-01T00:00'],
+  ['soon', '2027-08-31T23:59'],
+  ['expired', '2027-09-01T00:00'],
+])('marks a card that ends in August as %s at %s', (status, time) => {
+  expect(expiryOf(expiring('card', '2027-08'), new Date(time))).toEqual({
+    status,
+    date: '2027-08',
+  });
+});
+
+it.each([
+  ['valid', '2027-02-15T23:59'],
+  ['soon', '2027-02-16T00:00'],
+  ['soon', '2027-08-15T23:59'],
+  ['expired', '2027-08-16T00:00'],
+])('marks a document that ends on 15 August as %s at %s', (status, time) => {
+  expect(expiryOf(expiring('idDocument', '2027-08-15'), new Date(time)).status).toBe(status);
+});
+
+it('reads a date that was stored as typed', async () => {
+  expect(expiryOf(expiring('card', '08/26'), NOW)).toEqual({ status: 'expired', date: '2026-08' });
+});
+
+describe.each([
+  ['an empty date', expiring('card', '')],
+  ['an ambiguous date', expiring('idDocument', '03/04/2028')],
+  ['a note', expiring('note', '2028-01')],
+  ['a deleted card', { ...expiring('card', '2028-01'), deleted: true }],
+  [
+    'a date without the expiry role',
+    makeEntry({ category: 'card', fields: [makeField({ kind: 'date', value: '2028-01' })] }),
+  ],
+])('%s', (_name, entry) => {
+  it('has no status', () => {
+    expect(expiryOf(entry, NOW)).toBeNull();
+  });
+
+  it('has no reminder', async () => {
+    expect(await reminderTimes([entry], NOW)).toEqual([]);
+  });
+});
+
+it('reminds on the morning of each change, soonest first', async () => {
+  expect(
+    await reminderTimes([expiring('card', '2027-08'), expiring('idDocument', '2027-08-15')], NOW),
+  ).toEqual([
+    { at: new Date('2027-02-16T09:00'), category: 'idDocument', status: 'soon' },
+    { at: new Date('2027-08-01T09:00'), category: 'card', status: 'soon' },
+    { at: new Date('2027-08-16T09:00'), category: 'idDocument', status: 'expired' },
+    { at: new Date('2027-09-01T09:00'), category: 'card', status: 'expired' },
+  ]);
+});
+
+it('sets no reminder in the past', async () => {
+  expect(await reminderTimes([expiring('card', '2027-01')], NOW)).toMatchObject([
+    { status: 'expired' },
+  ]);
+});
+
+it('reminds once for cards that end in the same month', async () => {
+  expect(
+    await reminderTimes([expiring('card', '2027-08'), expiring('card', '2027-08')], NOW),
+  ).toHaveLength(2);
+});
+
+it('keeps the 64 soonest reminders', async () => {
+  const cards = Array.from({ length: 50 }, (_, index) => expiring('card', `${2077 - index}-06`));
+  const times = await reminderTimes(cards, NOW);
+  expect(times).toHaveLength(64);
+  expect(times.at(-1).at).toEqual(new Date('2059-07-01T09:00'));
+});
+
+it('orders the reminders of one morning the same way whichever entry comes first', async () => {
+  const card = expiring('card', '2027-08');
+  const passport = expiring('idDocument', '2027-08-31');
+  expect(await reminderTimes([card, passport], NOW)).toEqual(
+    await reminderTimes([passport, card], NOW),
+  );
+});

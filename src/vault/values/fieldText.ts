@@ -1,0 +1,25 @@
+import { bareCardNumber } from './cards';
+import { parseDate } from './dates';
+import type { Field } from '../entry';
+
+/** True for a real day written as `YYYY-MM-DD`. */
+export function isFullDate(text: string): boolean {
+  return text.length === 'YYYY-MM-DD'.length && parseDate(text) === text;
+}
+
+/** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
+export function printedMonth(date: string): string {
+  return date.replace(/^\d\d(\d\d)-(\d\d)$/, '$2/$1');
+}
+
+/** A value in the form that other apps take it. */
+export function textToCopy({ kind, role, value }: Field): string {
+  if (role === 'cardNumber') return bareCardNumber(value);
+  return kind === 'date' ? printedMonth(value) : value;
+}
+
+/** Prose follows its own direction. Everything else is a code, and is read left to right. */
+export function isProse({ kind, hidden, role }: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
+  if (kind === 'multiline') return role !== 'recoveryCodes';
+  return kind === 'text' && !hidden && role !== 'wifiName';
+}

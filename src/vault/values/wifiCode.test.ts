@@ -1,0 +1,59 @@
+import jsQR from 'jsqr';
+import { encode } from 'uqr';
+
+import { wifiCodeOf } from './wifiCode';
+import { makeEntry, roleField } from '../../../test/entries';
+
+const PIXELS_PER_MODULE = 4;
+
+function network(name, password) {
+  const fields = [roleField('wifiName', name), roleField('wifiPassword', password)];
+  return makeEntry({ category: 'wifi', fields });
+}
+
+function drawAndScan(text) {
+  const { data, size } = encode(text, { border: 4 });
+  const enlarged = (items) => items.flatMap((item) => Array(PIXELS_PER_MODULE).fill(item));
+  const pixels = enlarged(data)
+    .flatMap(enlarged)
+    .flatMap((isDark) => (isDark ? [0, 0, 0, 255] : [255, 255, 255, 255]));
+  const side = size * PIXELS_PER_MODULE;
+  return jsQR(Uint8ClampedArray.from(pixels), side, side).data;
+}
+
+it('names the network and its password', () => {
+  expect(wifiCodeOf(network('Home', '00425678'))).toBe('WIFI:T:WPA;S:Home;P:00425678;;');
+});
+
+it('marks a network without a password as open', () => {
+  expect(wifiCodeOf(network('Guest', ''))).toBe('WIFI:T:nopass;S:Guest;;');
+});
+
+it('escapes the characters that the format uses', () => {
+  expect(wifiCodeOf(network('a;P:b', '\\;,:"'))).toBe(
+    String.raw`WIFI:T:WPA;S:a\;P\:b;P:\\\;\,\:\";;`,
+  );
+});
+
+it('keeps spaces at either end', () => {
+  expect(wifiCodeOf(network(' Home ', 'open sesame '))).toBe(
+    'WIFI:T:WPA;S: Home ;P:open sesame ;;',
+  );
+});
+
+it('has no code without a network name', () => {
+  expect(wifiCodeOf(network('', 'open sesame'))).toBeNull();
+});
+
+it('has no code for a value that is too long to draw', () => {
+  expect(wifiCodeOf(network('Home', 'x'.repeat(10_000)))).toBeNull();
+});
+
+it.each(['Home', 'Łódź Καφέ', 'شبكة البيت', '我的网络 📶'])(
+  'is read back from its picture for the network %j',
+  (name) => {
+    expect(drawAndScan(wifiCodeOf(network(name, 'pão;42')))).toBe(
+      `WIFI:T:WPA;S:${name};P:pão\\;42;;`,
+    );
+  },
+);
