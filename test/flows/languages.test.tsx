@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import ar from '../../src/i18n/locales/ar.json';
 import de from '../../src/i18n/locales/de.json';
 import { openApp, openLockedApp } from '../app';
-import { makeEntry, makeField } from '../entries';
+import { makeEntry, makeField, roleField } from '../entries';
 import { PASSWORD } from '../stores';
 import { openTab, tap, type } from '../user';
 
@@ -12,6 +12,13 @@ async function chooseLanguage(name) {
   await openTab('Settings');
   await tap('Language');
   await tap(name, 'radio');
+  return phone;
+}
+
+async function openInArabic(entry) {
+  const phone = await openLockedApp({ entries: [entry], languages: ['ar-EG'], direction: 'rtl' });
+  await type(ar.masterPassword.label, PASSWORD);
+  await tap(ar.unlock.submit);
   return phone;
 }
 
@@ -34,12 +41,8 @@ describe('a secret in the Arabic app', () => {
   const labelled = (text) => text.replace('{{label}}', 'Code');
 
   async function openSecret() {
-    const entries = [
-      makeEntry({ title: 'Safe', fields: [makeField({ label: 'Code', value: 'pass*' })] }),
-    ];
-    const phone = await openLockedApp({ entries, languages: ['ar-EG'], direction: 'rtl' });
-    await type(ar.masterPassword.label, PASSWORD);
-    await tap(ar.unlock.submit);
+    const fields = [makeField({ label: 'Code', value: 'pass*' })];
+    const phone = await openInArabic(makeEntry({ title: 'Safe', fields }));
     await tap('Safe');
     return phone;
   }
@@ -59,4 +62,12 @@ describe('a secret in the Arabic app', () => {
 
     expect(phone.clipboard.text()).toBe('pass*');
   });
+});
+
+it("keeps a row's summary in its own order in the Arabic list", async () => {
+  const fields = [roleField('wifiName', '12 Birch House')];
+
+  await openInArabic(makeEntry({ category: 'wifi', fields }));
+
+  expect(screen.getByText(`${ar.categories.wifi} · \u206812 Birch House\u2069`)).toBeVisible();
 });

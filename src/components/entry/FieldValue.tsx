@@ -14,7 +14,7 @@ export function FieldValue({ field }: { field: Field }): ReactNode {
 
   if (kind === 'date' && isFullDate(value))
     return <ProseText>{formatDate(value, i18n.language)}</ProseText>;
-  if (isProse(field)) return <ProseText>{value}</ProseText>;
+  if (isProse(field)) return <ProseText isNote={kind === 'multiline'}>{value}</ProseText>;
   return (
     <SecretText>{role === 'cardNumber' ? groupCardNumber(value) : textToCopy(field)}</SecretText>
   );

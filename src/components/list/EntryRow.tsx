@@ -25,8 +25,12 @@ export const EntryRow = memo(function EntryRow({
   onHold,
 }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, isWide } = useTheme();
-  const subtitle = [t(`categories.${entry.category}`), summaryOf(entry)]
+  const { colors, isRtl, isWide } = useTheme();
+  const summary = summaryOf(entry);
+  const subtitle = [
+    t(`categories.${entry.category}`),
+    summary && isRtl ? isolated(summary) : summary,
+  ]
     .filter(Boolean)
     .join(' · ');
 
@@ -43,7 +47,8 @@ export const EntryRow = memo(function EntryRow({
       badge={<ExpiryBadge entry={entry} />}
       trailing={
         entry.favorite && (
-          <View role="img" aria-label={t('entry.favorite')}>
+          // A view that only has a label would be flattened away, and the row's name lose it.
+          <View collapsable={false} role="img" aria-label={t('entry.favorite')}>
             <Icon icon={FilledStar} size={ICON_SIZE.small} color={colors.warning} />
           </View>
         )
@@ -55,3 +60,8 @@ export const EntryRow = memo(function EntryRow({
     />
   );
 });
+
+/** Keeps a text in its own order, and apart from Latin words in the line around it. */
+function isolated(text: string): string {
+  return `\u2068${text}\u2069`;
+}

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { directionOf } from './directionOf';
 import { Row } from './Row';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 
@@ -53,6 +54,7 @@ export function InputBox({
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const isRevealedSecret = mono && !props.secureTextEntry;
+  const noteDirection = props.multiline && !mono ? directionOf(value) : null;
 
   // Through a Portal, `value` arrives one render after the keystroke. TextInput would take that
   // for a refusal and put the old text back, moving the caret. So the keystroke stands in for it.
@@ -95,6 +97,7 @@ export function InputBox({
           styles.input,
           mono ? [type.secret, LEFT_TO_RIGHT] : type.input,
           props.multiline && styles.multiline,
+          noteDirection && styles[noteDirection],
           style,
         ]}
         {...props}
@@ -129,4 +132,6 @@ const useStyles = makeStyles(({ colors, space, radius, isRtl }) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
 }));
