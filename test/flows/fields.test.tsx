@@ -47,13 +47,34 @@ it('moves a field', async () => {
   expect(await savedLabels()).toEqual(['Second', 'First']);
 });
 
-it('removes a field', async () => {
+it('removes a filled field once that is confirmed', async () => {
   await openEditor();
 
   await tap('Options for First');
   await tap('Remove field');
+  await tap('Remove field');
 
   expect(await savedLabels()).toEqual(['Second']);
+});
+
+it('keeps a filled field when its removal is cancelled', async () => {
+  await openEditor();
+  await tap('Options for First');
+  await tap('Remove field');
+
+  await tap('Cancel');
+
+  expect(await savedLabels()).toEqual(['First', 'Second']);
+});
+
+it('removes an empty field without asking', async () => {
+  await openEditor();
+  await type('First', '');
+
+  await tap('Options for First');
+  await tap('Remove field');
+
+  expect(screen.queryByLabelText('First', { includeHiddenElements: true })).toBeNull();
 });
 
 it('stops hiding a field', async () => {

@@ -3,13 +3,14 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Dices from 'lucide-react-native/icons/dices';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
+import { Dialog } from '../ui/Dialog';
 import { Sheet } from '../ui/Sheet';
 import { SheetOption } from '../ui/SheetOption';
 
@@ -31,6 +32,8 @@ export function FieldMenu({
   const fields = useStore(editor, ({ draft }) => draft?.fields) ?? [];
   const position = fields.findIndex(({ id }) => id === field.id) + 1;
   const total = fields.length;
+  const [isRemoving, setRemoving] = useState(false);
+  const remove = (): void => editor.removeField(field.id);
 
   function move(step: -1 | 1): void {
     editor.moveField(field.id, step);
@@ -38,6 +41,20 @@ export function FieldMenu({
       t('editor.moved', { position: position + step, total }),
     );
     onClose();
+  }
+
+  if (isRemoving) {
+    return (
+      <Dialog
+        icon={Trash2}
+        tone="danger"
+        title={t('editor.removeTitle', { label: field.label })}
+        message={t('editor.removeMessage')}
+        confirmLabel={t('editor.remove')}
+        onConfirm={remove}
+        onCancel={onClose}
+      />
+    );
   }
 
   return (
@@ -62,7 +79,7 @@ export function FieldMenu({
         danger
         icon={Trash2}
         label={t('editor.remove')}
-        onPress={() => editor.removeField(field.id)}
+        onPress={field.value === '' ? remove : () => setRemoving(true)}
       />
     </Sheet>
   );

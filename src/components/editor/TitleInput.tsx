@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { TITLE, useScrollToProblem } from './useScrollToProblem';
 import { useStores } from '../../contexts/AppContext';
 import { TextField } from '../ui/TextField';
 
@@ -10,9 +11,11 @@ export function TitleInput(): ReactNode {
   const { editor } = useStores();
   const title = useStore(editor, ({ draft }) => draft?.title ?? '');
   const problem = useStore(editor, ({ problems }) => problems?.title);
+  const input = useScrollToProblem(TITLE);
 
   return (
     <TextField
+      ref={input}
       label={t('editor.title')}
       value={title}
       onChangeText={editor.setTitle}

@@ -4,6 +4,7 @@ import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CodesPreview } from './CodesPreview';
+import { useScrollToProblem } from './useScrollToProblem';
 import { useStores } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
 import type { FieldKind } from '../../vault/entry';
@@ -32,6 +33,7 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
   const { id, label, kind, role, value } = field;
   const problem = useStore(editor, ({ problems }) => problems?.fields[id]);
   const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
+  const input = useScrollToProblem(id);
 
   // Long text cannot be typed under a mask, so an empty one starts out revealed.
   const isMultiline = kind === 'multiline';
@@ -43,6 +45,7 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
   return (
     <>
       <TextField
+        ref={input}
         label={label}
         value={isCovered ? MASK : value}
         onChangeText={setValue}

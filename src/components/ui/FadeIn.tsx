@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type { View, ViewProps } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 interface FadeInProps extends ViewProps {
   /** Content rises, a dialog grows, and a scrim stays still. */
   motion?: 'rise' | 'grow' | 'still';
+  ref?: Ref<View>;
 }
 
 export function FadeIn({ motion = 'rise', style, ...props }: FadeInProps): ReactNode {
