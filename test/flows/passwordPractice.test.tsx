@@ -61,5 +61,5 @@ it('leads someone who has forgotten it to a backup under another password', asyn
   await tap('Forgot password?');
   await tap('Export backup');
 
-  expect(screen.getByRole('switch', { name: /separate/i })).toBeVisible();
+  expect(screen.getByRole('switch', { name: /separate/i })).toBeChecked();
 });

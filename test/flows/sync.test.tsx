@@ -172,3 +172,17 @@ it('asks for a password that was changed elsewhere until it is typed', async () 
 
   expect(screen.queryByText(/changed on another device/)).toBeNull();
 });
+
+it('holds back the offer to enrol again while it asks for the new password', async () => {
+  const { phone, tablet } = await linkedPair();
+  await phone.masterPassword.change(PASSWORD, 'a newer master password');
+  await syncInTurn(phone);
+  await tablet.settings.update({ biometricVoided: true });
+
+  await openAppOn(tablet);
+
+  await screen.findByLabelText('New password');
+  expect(screen.queryByText('Not now', { includeHiddenElements: true })).toBeNull();
+  await tap('Later');
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeVisible();
+});

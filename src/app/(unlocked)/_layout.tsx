@@ -27,9 +27,8 @@ export default function UnlockedLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
       </Stack>
-      <EnrolAgainDialog />
-      <PasswordPractice />
-      <PasswordChangedElsewhere />
+      {/* One question at a time, the most pressing first. */}
+      <PasswordChangedElsewhere otherwise={<EnrolAgainDialog otherwise={<PasswordPractice />} />} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ExportForm } from '../../components/backup/ExportForm';
@@ -5,6 +6,9 @@ import { SaveBackup } from '../../components/backup/SaveBackup';
 import type { ExportedBackup } from '../../store/backup/backupExport';
 
 export default function ExportScreen(): ReactNode {
+  const { start } = useLocalSearchParams<{ start?: 'separate' }>();
   const [backup, setBackup] = useState<ExportedBackup | null>(null);
-  return backup ? <SaveBackup backup={backup} /> : <ExportForm onExported={setBackup} />;
+
+  if (backup) return <SaveBackup backup={backup} />;
+  return <ExportForm startsSeparate={start === 'separate'} onExported={setBackup} />;
 }

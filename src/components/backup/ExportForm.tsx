@@ -19,15 +19,17 @@ import { SettingSwitch } from '../ui/SettingSwitch';
 import { Text } from '../ui/Text';
 
 interface ExportFormProps {
+  /** Opens with the separate password switched on. */
+  startsSeparate: boolean;
   onExported: (backup: ExportedBackup) => void;
 }
 
-export function ExportForm({ onExported }: ExportFormProps): ReactNode {
+export function ExportForm({ startsSeparate, onExported }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
   const { settings, vault } = useStores();
   const hasBiometrics = useStore(settings, allowsBiometrics);
   const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
-  const form = useExportForm(onExported);
+  const form = useExportForm(startsSeparate, onExported);
   // Under the separate password's fields, this field and its own error can be out of view.
   const lacksProof = form.isSeparate && form.master.problem === 'missing';
 

@@ -22,11 +22,14 @@ export interface ExportFormState {
 }
 
 /** The state of `ExportForm`. */
-export function useExportForm(onExported: (backup: ExportedBackup) => void): ExportFormState {
+export function useExportForm(
+  startsSeparate: boolean,
+  onExported: (backup: ExportedBackup) => void,
+): ExportFormState {
   const { t } = useTranslation();
   const { backupExport } = useStores();
   const { bar, track } = useProgress(t('exportBackup.working'));
-  const [isSeparate, setSeparate] = useState(false);
+  const [isSeparate, setSeparate] = useState(startsSeparate);
   const [problem, setProblem] = useState<ExportFormState['problem']>(null);
   const separate = useNewPassword();
 

@@ -9,14 +9,14 @@ import { useSetting } from '../../hooks/useSetting';
 import { Dialog } from '../ui/Dialog';
 
 /** Offers biometrics again after a change of enrolment voided the key. */
-export function EnrolAgainDialog(): ReactNode {
+export function EnrolAgainDialog({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { biometrics, settings } = useStores();
   const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
   const isVoided = useSetting('biometricVoided');
   const { icon } = useSensor();
   const enable = useEnableBiometrics();
-  if (!isVoided || !hasSensor) return null;
+  if (!isVoided || !hasSensor) return otherwise;
 
   return (
     <Dialog

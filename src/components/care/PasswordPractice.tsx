@@ -17,7 +17,7 @@ export function PasswordPractice(): ReactNode {
 
   function openExport(): void {
     practice.dismiss();
-    router.navigate('/export');
+    router.navigate({ pathname: '/export', params: { start: 'separate' } });
   }
 
   if (!isAsking) return null;

@@ -11,11 +11,11 @@ import { usePasswordInput } from '../passwords/usePasswordInput';
 import { Dialog } from '../ui/Dialog';
 
 /** It is mounted anew at each unlock, so "Later" lasts until the next one. */
-export function PasswordChangedElsewhere(): ReactNode {
+export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const newerMeta = useStore(useStores().sync, (status) => status.newerMeta);
   const isSyncOn = useSetting('syncEnabled');
   const [isPostponed, setPostponed] = useState(false);
-  if (!newerMeta || !isSyncOn || isPostponed) return null;
+  if (!newerMeta || !isSyncOn || isPostponed) return otherwise;
 
   return <NewPasswordDialog meta={newerMeta} onLater={() => setPostponed(true)} />;
 }
