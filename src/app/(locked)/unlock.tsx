@@ -23,7 +23,7 @@ export default function UnlockScreen(): ReactNode {
 
   return (
     <UnlockPage>
-      {biometricVoided && <Notice message={t('biometrics.voided')} />}
+      {biometricVoided && <Notice announced message={t('biometrics.voided')} />}
       <MasterPasswordField input={input} />
       <Column gap="sm">
         <Button label={t('unlock.submit')} size="large" {...input.button} />

@@ -73,9 +73,9 @@ export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
       </BackupSummary>
       <DamagedNotice count={backup.damagedCount} />
       {isSaved ? (
-        <Notice tone="success" message={t('exportBackup.saved')} />
+        <Notice announced tone="success" message={t('exportBackup.saved')} />
       ) : (
-        <Notice message={t('exportBackup.ready')} />
+        <Notice announced message={t('exportBackup.ready')} />
       )}
       {isAsking && (
         <Dialog

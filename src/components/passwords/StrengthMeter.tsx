@@ -19,9 +19,13 @@ export function StrengthMeter({ value }: { value: string }): ReactNode {
   const tone = TONES[rating];
   return (
     <Column gap="xs">
-      <Row gap="md">
+      <Row accessible aria-label={`${t('strength.label')}: ${t(`strength.${rating}`)}`} gap="md">
         <Column grow>
-          <Meter label={t('strength.label')} segments={[{ fraction: FRACTIONS[rating], tone }]} />
+          <Meter
+            aria-hidden
+            label={t('strength.label')}
+            segments={[{ fraction: FRACTIONS[rating], tone }]}
+          />
         </Column>
         <Text variant="label" tone={tone}>
           {t(`strength.${rating}`)}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { PurchaseResult, RestoreResult } from '../../store/planStore';
 import { Notice } from '../ui/Notice';
 import type { Status } from '../ui/statuses';
-import { useAnnouncement } from '../ui/useAnnouncement';
 
 export type StoreResult = PurchaseResult | RestoreResult;
 
@@ -25,11 +24,10 @@ export function StoreNotice({ result, onRetry }: StoreNoticeProps): ReactNode {
   const { t } = useTranslation();
   const message = t(`plan.results.${result}`);
   const hasFailed = result === 'failed';
-  // A notice announces only a failure by itself.
-  useAnnouncement(hasFailed ? null : message);
 
   return (
     <Notice
+      announced
       tone={RESULT_STATUSES[result]}
       message={message}
       action={hasFailed ? { label: t('common.retry'), onPress: onRetry } : undefined}

@@ -41,7 +41,7 @@ export function CodeScanner({ onScan }: { onScan: (text: string) => void }): Rea
   return (
     <>
       <Button icon={ScanLine} label={t('link.scan')} variant="secondary" onPress={open} />
-      {camera === 'refused' && <Notice message={t('link.noCamera')} />}
+      {camera === 'refused' && <Notice announced message={t('link.noCamera')} />}
     </>
   );
 }

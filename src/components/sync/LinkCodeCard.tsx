@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function LinkCodeCard({ code, expiresAt }: LinkOffer): ReactNode {
   const { t } = useTranslation();
   const secondsLeft = Math.floor((expiresAt.getTime() - useNow(1).getTime()) / 1000);
-  if (secondsLeft <= 0) return <Notice tone="warning" message={t('linkCode.expired')} />;
+  if (secondsLeft <= 0) return <Notice announced tone="warning" message={t('linkCode.expired')} />;
 
   return (
     <>

@@ -18,6 +18,7 @@ import { Column } from '../ui/Column';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const TILES = {
   paused: { icon: CirclePause, hue: 'slate' },
@@ -33,6 +34,7 @@ export function SyncStatusCard(): ReactNode {
   const { sync } = useStores();
   const { headline, lastSync } = useSyncSummary();
   const waiting = useStore(sync, (status) => status.waiting);
+  useAnnouncement(headline === 'unavailable' ? t('sync.status.unavailable') : null);
   if (headline === 'off') return null;
 
   return (

@@ -16,6 +16,8 @@ import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 interface NoticeProps {
   tone?: Status;
   message: string;
+  /** For news that arrives while the screen is open. A failure is always announced. */
+  announced?: boolean;
   action?: ButtonAction;
   onDismiss?: () => void;
 }
@@ -23,6 +25,7 @@ interface NoticeProps {
 export function Notice({
   tone: status = 'info',
   message,
+  announced,
   action,
   onDismiss,
 }: NoticeProps): ReactNode {
@@ -31,7 +34,7 @@ export function Notice({
   const styles = useStyles();
   const { icon, tone } = STATUSES[status];
   const isUrgent = status === 'danger';
-  useAnnouncement(isUrgent ? message : null);
+  useAnnouncement(isUrgent || announced ? message : null);
 
   return (
     <Row

@@ -42,7 +42,7 @@ export function SummaryCard({
       <Text variant="display" role={undefined}>
         {figure}
       </Text>
-      {segments && <Meter label={`${label}: ${figure}`} segments={segments} />}
+      {segments && <Meter aria-hidden label={label} segments={segments} />}
       {children}
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
@@ -17,19 +18,27 @@ export interface Tab {
 }
 
 export function TabBar({ tabs }: { tabs: readonly Tab[] }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarLift();
 
+  /** React Native gives VoiceOver nothing for the tab role, so there it is put into words. */
+  function roleInWords(index: number): string | undefined {
+    if (Platform.OS !== 'ios') return undefined;
+    return t('tabs.position', { position: index + 1, total: tabs.length });
+  }
+
   return (
     <View style={[styles.dock, { bottom }]}>
       <Row role="tablist" gap="md" style={styles.capsule}>
-        {tabs.map(({ key, label, icon, selected, onPress }) => (
+        {tabs.map(({ key, label, icon, selected, onPress }, index) => (
           <Touchable
             key={key}
             role="tab"
             aria-label={label}
             aria-selected={selected}
+            aria-valuetext={roleInWords(index)}
             onPress={() => onPress()}
             style={[styles.tab, selected && styles.selected]}
           >
