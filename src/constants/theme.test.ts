@@ -40,6 +40,7 @@ describe.each(['light', 'dark', 'black'])('the %s theme', (palette) => {
   test('keeps the labels of filled buttons readable', () => {
     expect(tooFaintOn(colors.primary, ['onPrimary'])).toEqual([]);
     expect(tooFaintOn(colors.danger, ['onDanger'])).toEqual([]);
+    expect(tooFaintOn(colors.divider, ['text'])).toEqual([]);
   });
 
   test.each(GROUNDS)('keeps the border of an input visible on %s', (ground) => {

@@ -10,6 +10,9 @@ export type TextVariant =
 
 export type TypeScale = Record<TextVariant | 'boldLabel' | 'input' | 'secret', TextStyle>;
 
+/** How far the system's text size enlarges the words in a bar, which never scrolls out of the way. */
+export const BAR_GROWTH_LIMIT = 1.25;
+
 type Weight = '500' | '600' | '700' | '800';
 
 const ARCHIVO: Record<Weight, FontName> = {
@@ -51,7 +54,7 @@ export function createTypeScale({ face, scale, isRtl }: TypeOptions): TypeScale 
     // Only Latin is set in capitals: Greek ones must lose their accents, and textTransform keeps them.
     overline: isLatin
       ? { ...sized(11, 16), ...weighted('700'), ...tracked(0.6), textTransform: 'uppercase' }
-      : { ...sized(13, 18), ...weighted('700') },
+      : { ...sized(15, 21), ...weighted('700') },
     // IBM Plex Mono has no Greek or Arabic either.
     mono: { ...sized(13, 19), ...(isLatin ? { fontFamily: MONO } : weighted('500')) },
     // A line height would push an iOS input's text off centre.

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { openEntry } from '../app';
 import { makeEntry, roleField } from '../entries';
@@ -73,4 +74,14 @@ it('does not let a guest turn "Lock on close" off', async () => {
   await tap('Lock on close', 'switch');
 
   expect(screen.getByRole('switch', { name: 'Lock on close' })).toBeDisabled();
+});
+
+it('keeps "Lock on close" on, and the vault open, when the phone is turned', async () => {
+  await openEntry(wifi);
+  await tap('Show QR code');
+  await tap('Lock on close', 'switch');
+
+  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+
+  expect(screen.getByRole('switch', { name: 'Lock on close' })).toBeChecked();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldView, type FieldViewProps } from './FieldView';
 import { useStores } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
 import { remainingCodes, splitCodes, withCodeUsed } from '../../vault/values/recoveryCodes';
@@ -17,13 +18,14 @@ import { Text } from '../ui/Text';
 
 const FEW_CODES = 2;
 
-interface CodeChecklistProps extends Omit<FieldViewProps, 'children'> {
+interface CodeChecklistProps extends Pick<FieldViewProps, 'field' | 'onLargeType'> {
   entryId: string;
 }
 
 /** Recovery codes, to be used up one at a time. */
 export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProps): ReactNode {
   const { t } = useTranslation();
+  const { space } = useTheme();
   const { vault } = useStores();
   const copy = useCopy();
   const codes = splitCodes(field.value);
@@ -46,21 +48,8 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
     if (nextCode && (await copy(nextCode))) await setUsed(nextCode, true);
   });
 
-  return (
-    <>
-      <FieldView field={field} onLargeType={onLargeType}>
-        <Column>
-          {codes.map((code) => (
-            <Checkbox
-              key={code}
-              secret
-              label={code}
-              checked={!remaining.includes(code)}
-              onChange={(isUsed) => tick.run(code, isUsed)}
-            />
-          ))}
-        </Column>
-      </FieldView>
+  const summary = (
+    <Column gap="md" style={{ paddingVertical: space.xs }}>
       <Divider />
       <Text variant="subtitle">{tally}</Text>
       <Meter
@@ -72,6 +61,22 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
       />
       {isRunningOut && <Notice tone="warning" message={t('codes.few')} />}
       <Button label={t('codes.copyNext')} icon={Copy} disabled={!nextCode} onPress={copyNext.run} />
-    </>
+    </Column>
+  );
+
+  return (
+    <FieldView field={field} summary={summary} onLargeType={onLargeType}>
+      <Column>
+        {codes.map((code) => (
+          <Checkbox
+            key={code}
+            secret
+            label={code}
+            checked={!remaining.includes(code)}
+            onChange={(isUsed) => tick.run(code, isUsed)}
+          />
+        ))}
+      </Column>
+    </FieldView>
   );
 }

@@ -2,8 +2,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { EntryDetail } from './EntryDetail';
+import { useStores } from '../../contexts/AppContext';
 import { useEntry } from '../../hooks/useEntry';
 import { Column } from '../ui/Column';
 import { EmptyState } from '../ui/EmptyState';
@@ -13,6 +15,7 @@ import { useTabBarClearance } from '../ui/useTabBarClearance';
 export function EntryPane({ entryId }: { entryId?: string }): ReactNode {
   const { t } = useTranslation();
   const entry = useEntry(entryId);
+  const hasEntries = useStore(useStores().vault, ({ entries }) => entries.length > 0);
   const tabBarClearance = useTabBarClearance();
 
   return (
@@ -22,7 +25,11 @@ export function EntryPane({ entryId }: { entryId?: string }): ReactNode {
           <View style={{ height: tabBarClearance }} />
         </EntryDetail>
       ) : (
-        <EmptyState icon={Wallet} title={t('list.pickTitle')} message={t('list.pickMessage')} />
+        <EmptyState
+          icon={Wallet}
+          title={t('list.pickTitle')}
+          message={hasEntries ? t('list.pickMessage') : undefined}
+        />
       )}
     </Column>
   );

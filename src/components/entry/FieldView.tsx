@@ -22,12 +22,14 @@ const MAX_LENGTH_BESIDE_BUTTONS = 15;
 export interface FieldViewProps {
   field: Field;
   onLargeType?: (field: Field, isShown: boolean) => void;
+  /** Always in view, above a long value. */
+  summary?: ReactNode;
   /** Takes the place of the plain value, once that may be shown. */
   children?: ReactNode;
 }
 
 /** A stored field with its buttons. A hidden value is not rendered at all until it is revealed. */
-export function FieldView({ field, onLargeType, children }: FieldViewProps): ReactNode {
+export function FieldView({ field, onLargeType, summary, children }: FieldViewProps): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
   const copy = useCopy();
@@ -67,6 +69,7 @@ export function FieldView({ field, onLargeType, children }: FieldViewProps): Rea
           />
         </Row>
       </Row>
+      {summary}
       {isShown && isBelow && (children ?? <FieldValue field={field} />)}
     </Column>
   );

@@ -1,3 +1,8 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Binary from 'lucide-react-native/icons/binary';
+import CaseLower from 'lucide-react-native/icons/case-lower';
+import CaseUpper from 'lucide-react-native/icons/case-upper';
+import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +10,13 @@ import { CHARACTER_CLASSES, type GeneratorOptions } from '../../passwords/genera
 import { Section } from '../ui/Section';
 import { SettingSwitch } from '../ui/SettingSwitch';
 import { useSnackbar } from '../ui/Snackbar';
+
+const LOOKS = {
+  upper: { icon: CaseUpper, hue: 'blue', description: 'A–Z' },
+  lower: { icon: CaseLower, hue: 'teal', description: 'a–z' },
+  digits: { icon: Binary, hue: 'violet', description: '0123456789' },
+  symbols: { icon: AtSign, hue: 'pink', description: '! # $ % & * + ? @' },
+} as const;
 
 interface CharacterOptionsProps {
   options: GeneratorOptions;
@@ -25,12 +37,15 @@ export function CharacterOptions({ options, onChange }: CharacterOptionsProps): 
       {CHARACTER_CLASSES.map((name) => (
         <SettingSwitch
           key={name}
+          {...LOOKS[name]}
           title={t(`generator.${name}`)}
           value={options[name]}
           onChange={(isOn) => change({ ...options, [name]: isOn })}
         />
       ))}
       <SettingSwitch
+        icon={EqualNot}
+        hue="amber"
         title={t('generator.excludeLookAlikes')}
         description={t('generator.lookAlikes')}
         value={options.excludeLookAlikes}

@@ -51,7 +51,12 @@ export function CharacterCell({
       onPress={onPress}
       style={{ width, flexShrink: 1, padding: space.xs }}
     >
-      <Card grow gap="xxs" align="center" style={{ padding: space.xs }}>
+      <Card
+        grow
+        gap="xxs"
+        align="center"
+        style={{ paddingVertical: space.xs, paddingHorizontal: 0 }}
+      >
         <Text variant="label" tone="muted">
           {position}
         </Text>

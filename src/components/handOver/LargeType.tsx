@@ -8,7 +8,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { CharacterCell } from './CharacterCell';
 import { LockOnClose } from './LockOnClose';
-import { MAX_WIDTH } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Field } from '../../vault/entry';
 import { charactersOf, type Character } from '../../vault/values/characters';
@@ -16,6 +15,11 @@ import { textToCopy } from '../../vault/values/fieldText';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+
+/** Room for the longest caption on one line. */
+const MIN_CELL_WIDTH = 72;
+/** Any larger, and a PIN would not fit on a tablet without scrolling. */
+const MAX_GRID_WIDTH = 480;
 
 /** Short values get fewer, and so larger, cells. */
 function columnsFor(length: number): number {
@@ -33,14 +37,16 @@ export function LargeType({
 }): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const characters = useMemo(() => charactersOf(textToCopy(field)), [field]);
   const everyPosition = characters.map(({ position }) => position);
   const [shown, setShown] = useState(new Set(startsShown ? everyPosition : []));
 
   const isAllShown = shown.size >= characters.length;
-  const columns = columnsFor(characters.length);
-  const cellWidth = (Math.min(width, MAX_WIDTH.content) - 2 * space.md) / columns;
+  // The window's shorter side, so that turning the phone moves no character.
+  const gridWidth = Math.min(width, height, MAX_GRID_WIDTH) - 2 * space.md;
+  const columnsThatFit = Math.max(1, Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)));
+  const columns = Math.min(columnsFor(characters.length), columnsThatFit);
 
   function toggle(position: number): void {
     const next = new Set(shown);
@@ -73,12 +79,12 @@ export function LargeType({
           </Text>
         }
         renderItem={({ item: row }) => (
-          <LeftToRightRow>
+          <LeftToRightRow width={gridWidth}>
             {row.map((character) => (
               <CharacterCell
                 key={character.position}
                 character={character}
-                width={cellWidth}
+                width={gridWidth / columns}
                 isShown={shown.has(character.position)}
                 onPress={() => toggle(character.position)}
               />
@@ -90,9 +96,20 @@ export function LargeType({
   );
 }
 
-function LeftToRightRow({ children }: { children: ReactNode }): ReactNode {
+function LeftToRightRow({ width, children }: { width: number; children: ReactNode }): ReactNode {
   const { isRtl } = useTheme();
-  return <View style={{ flexDirection: isRtl ? 'row-reverse' : 'row' }}>{children}</View>;
+  return (
+    <View
+      style={{
+        width,
+        maxWidth: '100%',
+        alignSelf: 'center',
+        flexDirection: isRtl ? 'row-reverse' : 'row',
+      }}
+    >
+      {children}
+    </View>
+  );
 }
 
 function chunk(characters: Character[], size: number): Character[][] {

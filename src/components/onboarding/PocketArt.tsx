@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
@@ -12,36 +12,47 @@ import { Icon } from '../ui/Icon';
 const POCKET = { width: 135, height: 150 };
 const CARD = { width: 56, height: 100 };
 const TILTS = ['-14deg', '0deg', '14deg'];
-/** On a shorter screen the words need the room. */
-const MIN_SCREEN_HEIGHT = 780;
+const HEIGHT = POCKET.height + CARD.height / 2;
+const MIN_SCALE = 0.5;
 
-/** The app's pocket, with three cards tucked into it. */
+/** The app's pocket, with three cards tucked into it. It fits the room that the words leave. */
 export function PocketArt({ cards }: { cards: readonly Category[] }): ReactNode {
   const { colors, hues, isRtl } = useTheme();
   const styles = useStyles();
-  if (useWindowDimensions().height < MIN_SCREEN_HEIGHT) return null;
+  const [room, setRoom] = useState(0);
+  const scale = Math.min(1, room / HEIGHT);
 
   return (
-    <Column aria-hidden grow align="center" justify="center">
-      <View style={[styles.cards, { flexDirection: isRtl ? 'row-reverse' : 'row' }]}>
-        {cards.map((category, index) => (
-          <View
-            key={category}
-            style={[styles.card, { transform: [{ rotate: TILTS[index] ?? '0deg' }] }]}
-          >
-            <Icon
-              icon={CATEGORY_LOOKS[category].icon}
-              size={26}
-              color={hues[CATEGORY_LOOKS[category].hue]}
-            />
+    <Column
+      aria-hidden
+      grow
+      align="center"
+      justify="center"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
+      {scale >= MIN_SCALE && (
+        <Column align="center" style={{ position: 'absolute', transform: [{ scale }] }}>
+          <View style={[styles.cards, { flexDirection: isRtl ? 'row-reverse' : 'row' }]}>
+            {cards.map((category, index) => (
+              <View
+                key={category}
+                style={[styles.card, { transform: [{ rotate: TILTS[index] ?? '0deg' }] }]}
+              >
+                <Icon
+                  icon={CATEGORY_LOOKS[category].icon}
+                  size={26}
+                  color={hues[CATEGORY_LOOKS[category].hue]}
+                />
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-      <View>
-        <Svg {...POCKET} viewBox="14 13 36 40">
-          <PocketShapes cloth={colors.primary} thread={colors.onPrimary} />
-        </Svg>
-      </View>
+          <View>
+            <Svg {...POCKET} viewBox="14 13 36 40">
+              <PocketShapes cloth={colors.primary} thread={colors.onPrimary} />
+            </Svg>
+          </View>
+        </Column>
+      )}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { wash } from '../../constants/colors';
 import { ICON_SIZE } from '../../constants/layout';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 
@@ -63,7 +64,7 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ colors, space, radius, isDark }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,8 +76,12 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderRadius: radius.control,
   },
   primary: { backgroundColor: colors.primary },
-  // In the dark the quiet fill is the colour of a card, so it needs an edge.
-  secondary: { backgroundColor: colors.quiet, borderWidth: 1, borderColor: colors.divider },
+  // In the dark the quiet fill is the colour of a card, so the button takes the next grey up.
+  secondary: {
+    backgroundColor: isDark ? colors.divider : colors.quiet,
+    borderWidth: 1,
+    borderColor: wash(colors.secondary),
+  },
   danger: { backgroundColor: colors.danger },
   text: { paddingHorizontal: space.md },
   small: { paddingHorizontal: space.md },

@@ -39,7 +39,7 @@ export function Chip({ label, icon, selected, onPress }: ChipProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     gap: space.xs + space.xxs,
     paddingVertical: space.sm,

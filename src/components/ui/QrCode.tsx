@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
 
+import { useIsSideways } from './useIsSideways';
 import { PALETTES } from '../../constants/colors';
 import { makeStyles } from '../../contexts/ThemeContext';
 
@@ -25,6 +26,7 @@ function drawCode(value: string): { size: number; path: string } {
 /** Dark on white in every theme, since not every scanner reads an inverted code. */
 export function QrCode({ value, label }: QrCodeProps): ReactNode {
   const styles = useStyles();
+  const isSideways = useIsSideways();
   const { size, path } = useMemo(() => drawCode(value), [value]);
 
   return (
@@ -33,7 +35,7 @@ export function QrCode({ value, label }: QrCodeProps): ReactNode {
       role="img"
       aria-label={label}
       accessibilityIgnoresInvertColors
-      style={styles.paper}
+      style={[styles.paper, isSideways && styles.low]}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Path d={path} fill={PALETTES.light.text} />
@@ -50,4 +52,5 @@ const useStyles = makeStyles(({ radius, isTablet }) => ({
     borderRadius: radius.card,
     backgroundColor: PALETTES.light.surface,
   },
+  low: { width: 216 },
 }));

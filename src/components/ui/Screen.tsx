@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { BackButton } from './BackButton';
 import { Column } from './Column';
-import { Divider } from './Divider';
+import { Header } from './Header';
 import { Page } from './Page';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { Row } from './Row';
 import { Text } from './Text';
-import { TOUCH_TARGET } from '../../constants/layout';
-import { makeStyles } from '../../contexts/ThemeContext';
+import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 
 interface ScreenProps extends PageBodyProps {
   title: string;
@@ -18,29 +17,18 @@ interface ScreenProps extends PageBodyProps {
 
 /** A screen that opens on top of the tabs. */
 export function Screen({ title, onBack, actions, ...body }: ScreenProps): ReactNode {
-  const styles = useStyles();
-
   return (
     <Page>
-      <Row gap="md" style={styles.header}>
+      <Header gap="md">
         {onBack && <BackButton washed onPress={onBack} />}
         <Column grow>
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
             {title}
           </Text>
         </Column>
         {!!actions && <Row>{actions}</Row>}
-      </Row>
-      <Divider />
+      </Header>
       <PageBody {...body} />
     </Page>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  header: {
-    minHeight: TOUCH_TARGET + 2 * space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
-}));

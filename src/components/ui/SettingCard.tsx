@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from './Card';
 import { Column } from './Column';
@@ -8,6 +9,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import type { Hue } from '../../constants/colors';
 import { makeStyles } from '../../contexts/ThemeContext';
+
+/** Beyond this text size the words need the tile's room, or they break in the middle. */
+const MAX_TEXT_SCALE_WITH_TILE = 1.5;
 
 export interface Setting {
   icon?: IconComponent;
@@ -33,10 +37,11 @@ export function SettingCard({
   control,
 }: SettingCardProps): ReactNode {
   const styles = useStyles();
+  const hasRoomForTile = useWindowDimensions().fontScale <= MAX_TEXT_SCALE_WITH_TILE;
 
   return (
     <Card style={styles.card}>
-      {icon && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
+      {icon && hasRoomForTile && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
       <Row grow wrap gap="xs">
         <Column gap="xxs" style={styles.words}>
           <Text variant="subtitle" tone={danger ? 'danger' : 'default'}>

@@ -6,6 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayScroll } from './OverlayScroll';
@@ -13,6 +14,7 @@ import { OverlayTitle } from './OverlayTitle';
 import { Row } from './Row';
 import { useSheetMotion } from './useSheetMotion';
 import { MAX_WIDTH } from '../../constants/layout';
+import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 import { makeStyles } from '../../contexts/ThemeContext';
 
 interface SheetProps {
@@ -42,8 +44,12 @@ function Panel({ title, onClose, children }: SheetProps): ReactNode {
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <Row gap="md" justify="space-between">
-              <OverlayTitle numberOfLines={3}>{title}</OverlayTitle>
+            <Row gap="md">
+              <Column grow>
+                <OverlayTitle numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+                  {title}
+                </OverlayTitle>
+              </Column>
               <IconButton
                 icon={X}
                 label={t('common.close')}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Column } from './Column';
-import { Divider } from './Divider';
+import { Header } from './Header';
 import { Page } from './Page';
 import { PageScroll } from './PageScroll';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useIsSideways } from './useIsSideways';
 import { useTabBarClearance } from './useTabBarClearance';
+import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 import { makeStyles } from '../../contexts/ThemeContext';
 
 interface TabScreenProps {
@@ -27,21 +29,23 @@ export function TabScreen({
 }: TabScreenProps): ReactNode {
   const styles = useStyles();
   const clearance = useTabBarClearance();
+  const isSideways = useIsSideways();
 
   return (
     <Page>
-      <Row gap="sm" style={styles.header}>
+      <Header gap="sm" style={[styles.header, !isSideways && styles.roomy]}>
         <Column grow>
-          <Text variant="title">{title}</Text>
-          {!!subtitle && (
-            <Text variant="caption" tone="muted">
+          <Text variant="title" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+            {title}
+          </Text>
+          {!!subtitle && !isSideways && (
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
               {subtitle}
             </Text>
           )}
         </Column>
         <Row>{actions}</Row>
-      </Row>
-      <Divider />
+      </Header>
       {scroll ? (
         <PageScroll bottomInset={clearance}>{children}</PageScroll>
       ) : (
@@ -53,5 +57,6 @@ export function TabScreen({
 
 const useStyles = makeStyles(({ space }) => ({
   // An icon button has room around its icon, so less padding puts the icon on the gutter.
-  header: { paddingStart: space.lg, paddingEnd: space.sm, paddingVertical: space.md },
+  header: { paddingStart: space.lg, paddingEnd: space.sm },
+  roomy: { paddingVertical: space.md },
 }));
