@@ -113,7 +113,7 @@ export function demoEntries(now: Date): DemoEntry[] {
     {
       title: 'Gym locker',
       category: 'pin',
-      daysOld: 200,
+      daysOld: 4,
       values: { pin: '5590' },
       isDeleted: true,
     },

@@ -7,6 +7,7 @@ import type { Services } from '../src/services/services';
 import { createStores, startStores } from '../src/store/stores';
 import type { Entry } from '../src/vault/entry';
 import { openDatabase } from '../src/vault/storage/database';
+import { VaultTransaction } from '../src/vault/storage/transaction';
 import { ROLES, TEMPLATES } from '../src/vault/templates';
 
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
@@ -16,9 +17,11 @@ export async function loadDemoVault(services: Services): Promise<void> {
   await startStores(stores);
 
   const now = services.clock.now();
-  await stores.masterPassword.createVault(DEMO_PASSWORD, async (transaction) => {
+  await stores.masterPassword.createVault(DEMO_PASSWORD, async ({ sql, vault }) => {
     for (const demo of demoEntries(now)) {
       const id = randomId(services.crypto);
+      const changedAt = dayjs(now).subtract(demo.daysOld, 'day').toDate();
+      const transaction = new VaultTransaction(sql, vault, changedAt);
       const earlier = { ...demo, daysOld: 400, values: { ...demo.values, ...demo.earlierValues } };
       if (demo.earlierValues) await transaction.save(toEntry(id, earlier, now, stores.t));
       await transaction.save(toEntry(id, demo, now, stores.t));

@@ -18,7 +18,7 @@ export function userOf(page: Page, tag = 'en') {
     press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
     tap: (key, values = {}) => user.press(t(key, values)),
     row: (title) => page.getByRole('button', { name: title }),
-    openEntry: (title) => user.row(title).click(),
+    openEntry: (title) => user.row(title).first().click(),
     openTab: (key) => user.press(t(key), 'tab'),
     type: (key, text) => page.getByRole('textbox', { name: t(key), exact: true }).fill(text),
     see: (key, values = {}) =>
@@ -28,6 +28,16 @@ export function userOf(page: Page, tag = 'en') {
       await user.type('masterPassword.label', password);
       await user.tap('unlock.submit');
       await page.getByRole('tablist', { includeHidden: true }).waitFor({ state: 'attached' });
+    },
+
+    /** From a list that has the entry, and back to it. */
+    async changeEntry(title, key, text) {
+      await user.openEntry(title);
+      await user.tap('entry.edit');
+      await user.type(key, text);
+      await user.tap('common.save');
+      await page.getByRole('button', { name: t('entry.edit'), exact: true }).waitFor();
+      await user.tap('common.back');
     },
 
     /** Ends on the Vault List. */

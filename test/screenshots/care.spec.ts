@@ -17,3 +17,17 @@ tour('care', async ({ page, t, openDemo, openTab, press, tap, type, see, shot })
   await tap('unlock.forgot');
   await shot('forgotten');
 });
+
+tour('enrolment', async ({ page, t, openDemo, openTab, unlock, press, see, shot }) => {
+  await openDemo();
+  await openTab('tabs.settings');
+  await press(t('biometrics.title'), 'switch');
+  await page.getByRole('switch', { name: t('biometrics.title'), checked: true }).waitFor();
+  await pressDevControl(page, 'Change the enrolment');
+  await pressDevControl(page, 'Come back after 10 minutes');
+  await see('biometrics.voided');
+  await shot('changed');
+  await unlock();
+  await see('biometrics.againTitle');
+  await shot('again');
+});

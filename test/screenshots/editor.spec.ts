@@ -1,17 +1,23 @@
+import { expect } from '@playwright/test';
+
 import { tour } from './tour';
 
-tour('editor', async ({ t, openDemo, tap, type, shot }) => {
+tour('editor', async ({ page, t, openDemo, tap, type, shot }) => {
   await openDemo();
   await tap('list.add');
   await shot('new');
   await type('roles.cardNumber', '4242424242424241');
   await type('roles.expiry', '13/31');
+  await type('roles.pin', '4821');
   await tap('common.save');
+  await expect(page.getByRole('textbox', { name: t('editor.title') })).toBeInViewport();
   await shot('problems');
 
   await tap('editor.options', { label: t('roles.cardNumber') });
   await shot('field-menu');
-  await tap('common.close');
+  await tap('editor.remove');
+  await shot('remove-field');
+  await tap('editor.remove');
   await tap('editor.addField');
   await shot('add-field');
   await tap('common.close');

@@ -1,7 +1,7 @@
 import { tour } from './tour';
 import { openPreview } from '../browser/preview';
 
-tour('onboarding', async ({ page, t, press, tap, type, see, shot }) => {
+tour('onboarding', async ({ page, t, openTab, press, tap, type, see, shot }) => {
   await openPreview(page);
   await shot('welcome-1');
   await tap('welcome.next');
@@ -25,4 +25,7 @@ tour('onboarding', async ({ page, t, press, tap, type, see, shot }) => {
   await shot('receipt');
   await tap('receipt.open');
   await shot('empty-vault');
+  await openTab('tabs.analysis');
+  await see('analysis.emptyTitle');
+  await shot('no-passwords');
 });

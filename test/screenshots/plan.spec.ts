@@ -3,6 +3,7 @@ import { pressDevControl } from '../browser/preview';
 
 tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
   await openDemo({ isPro: false });
+  await shot('free-list');
   await openTab('tabs.analysis');
   await shot('free-analysis');
 
@@ -14,6 +15,9 @@ tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
   await pressDevControl(page, 'Purchase is cancelled');
   await tap('analysis.seePlans');
   await shot('offers');
+  await tap('paywall.subscribe');
+  await see('plan.results.cancelled');
+  await shot('cancelled');
   await pressDevControl(page, 'Store fails');
   await tap('paywall.subscribe');
   await shot('failed');
@@ -26,7 +30,7 @@ tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
   await shot('paid');
 });
 
-tour('analysis', async ({ openDemo, openTab, press, tap, type, shot }) => {
+tour('analysis', async ({ openDemo, openTab, changeEntry, tap, see, shot }) => {
   await openDemo();
   await openTab('tabs.analysis');
   await shot('findings');
@@ -35,11 +39,9 @@ tour('analysis', async ({ openDemo, openTab, press, tap, type, shot }) => {
   await shot('sort');
 
   await tap('common.close');
-  await press(/Router admin/);
-  await tap('entry.edit');
-  await type('roles.password', 'Rt5%wB8@nYc3^Hd6');
-  await tap('common.save');
-  await tap('common.back');
+  await changeEntry('Router admin', 'roles.password', 'Rt5%wB8@nYc3^Hd6');
+  await changeEntry('Telephone banking', 'roles.password', 'Kq7!vM2#xLp9&Zs4');
+  await see('analysis.clearTitle');
   await shot('all-clear');
 });
 

@@ -1,6 +1,6 @@
 import { tour } from './tour';
 
-tour('settings', async ({ openDemo, openTab, tap, shot }) => {
+tour('settings', async ({ language, t, openDemo, openTab, press, tap, shot }) => {
   await openDemo();
   await openTab('tabs.generator');
   await shot('generator');
@@ -15,8 +15,16 @@ tour('settings', async ({ openDemo, openTab, tap, shot }) => {
   await tap('common.back');
   await tap('language.title');
   await shot('language');
-  await tap('common.close');
+  await press(language === 'ar' ? 'English' : 'العربية', 'radio');
+  await shot('language-restart');
+  await tap('common.cancel');
   await shot('middle');
   await tap('deleteVault.title');
   await shot('delete-vault');
+  await tap('common.cancel');
+
+  await tap('theme.title');
+  await press(t('theme.black'), 'radio');
+  await openTab('tabs.generator');
+  await shot('true-black');
 });

@@ -45,8 +45,8 @@ tour('sync', async (user) => {
 });
 
 tour('linking', async (user) => {
-  const { browser, page, tap, see, shot } = user;
-  const host = userOf(await (await browser.newContext({ locale: 'en' })).newPage());
+  const { browser, language, page, tap, see, shot } = user;
+  const host = userOf(await (await browser.newContext({ locale: language })).newPage(), language);
   await host.openDemo();
   await turnOnSync(host);
   const code = await showLinkCode(host);
@@ -61,11 +61,16 @@ tour('linking', async (user) => {
   await see('link.passwordTitle');
   await shot('password');
   await finishLinking(user);
+  await user.changeEntry('Bike lock', 'roles.pin', '1111');
+  await changeSamePin(host);
   await openSyncScreen(user);
   await shot('paused');
 
   await tap('list.upgrade');
   await tap('paywall.subscribe');
+  await see('sync.status.upToDate');
+  await see('sync.review');
+  await shot('conflict');
   await changePassword(host);
   await tap('sync.now');
   await see('changedElsewhere.message');
@@ -82,10 +87,16 @@ tour('linking', async (user) => {
   await host.page.context().close();
 });
 
-/** From the link code to Settings. */
-async function changePassword({ page, tap, type }) {
+/** From the link code to the Vault List. */
+async function changeSamePin({ page, openTab, changeEntry, tap }) {
   await tap('common.back');
   await tap('common.back');
+  await openTab('tabs.vault');
+  await untilPushed(page, () => changeEntry('Bike lock', 'roles.pin', '2222'));
+}
+
+async function changePassword({ page, openTab, tap, type }) {
+  await openTab('tabs.settings');
   await tap('changePassword.title');
   await type('changePassword.current', DEMO_PASSWORD);
   await type('changePassword.new', NEW_PASSWORD);

@@ -17,13 +17,18 @@ const SETTLE_MILLISECONDS = 400;
 const HIDE_DEV_CONTROLS =
   '[aria-label="Dev controls"], .__expo_fast_refresh { visibility: hidden }';
 
+/** Without a timeout, Chromium now and then never calls back. */
+function untilIdle() {
+  return new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+}
+
 async function drawEveryWay(page, language, name) {
   await page.waitForTimeout(SETTLE_MILLISECONDS);
   for (const [size, viewport] of Object.entries(SIZES)) {
     await page.setViewportSize(viewport);
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise(requestIdleCallback));
+      await page.evaluate(untilIdle);
       const path = `screenshots/${language}/${size}-${colorScheme}/${name}.png`;
       await page.screenshot({ path, style: HIDE_DEV_CONTROLS, animations: 'disabled' });
     }
@@ -37,7 +42,7 @@ export function tour(feature, walk) {
       test.use({ locale: language });
       test(`${feature} @${language}`, ({ page, browser }) => {
         const shot = (name) => drawEveryWay(page, language, `${feature}-${name}`);
-        return walk({ ...userOf(page, language), browser, shot });
+        return walk({ ...userOf(page, language), browser, language, shot });
       });
     });
   }

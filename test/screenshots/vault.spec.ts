@@ -19,7 +19,7 @@ tour('vault', async ({ page, openDemo, openEntry, row, tap, shot }) => {
   await shot('beside-the-list');
 });
 
-tour('entry', async ({ t, openDemo, openEntry, tap, shot }) => {
+tour('entry', async ({ t, openDemo, openEntry, tap, type, see, shot }) => {
   const labelled = (role) => ({ label: t(`roles.${role}`) });
   await openDemo();
 
@@ -52,4 +52,11 @@ tour('entry', async ({ t, openDemo, openEntry, tap, shot }) => {
   await openEntry('Summer house');
   await tap('common.show', labelled('note'));
   await shot('note');
+  await tap('entry.edit');
+  await tap('common.show', labelled('note'));
+  await type('roles.note', 'المفتاح الاحتياطي في مخزن الحطب، على العارضة فوق الباب.');
+  await tap('common.save');
+  await see('entry.manage');
+  await tap('common.show', labelled('note'));
+  await shot('note-in-arabic');
 });
