@@ -1,5 +1,5 @@
-import type { Sql } from '../services/storage';
 import type { Draft } from '../vault/editing/draft';
+import type { Database, SqlTransaction } from '../vault/storage/database';
 import {
   clearSlot,
   openValue,
@@ -14,18 +14,25 @@ import type { OpenVault } from '../vault/storage/transaction';
 export interface DraftStash {
   put(vault: OpenVault, draft: Draft): Promise<void>;
   read(vault: OpenVault): Promise<Draft | null>;
-  clear(sql: Sql): Promise<void>;
+  /** For the transaction that saves the draft. If that fails, the draft is still here. */
+  clear(sql: SqlTransaction, saved: Draft): Promise<void>;
+  discard(database: Database): Promise<void>;
 }
 
 export function createDraftStash(): DraftStash {
   /** On a full disk, this is what carries the edit across a lock. */
-  let inMemory: SealedValue | null = null;
+  let inMemory: (SealedValue & { draftId: string }) | null = null;
 
   return {
     async put({ database, key }, draft) {
-      const sealed = sealValue(key, 'draft', draft);
+      const sealed = { ...sealValue(key, 'draft', draft), draftId: draft.id };
       inMemory = sealed;
-      await database.write((sql) => writeSealedSlot(sql, sealed)).catch(() => undefined);
+      await database
+        .write(async (sql) => {
+          // The draft's save may have been ahead of this in the queue.
+          if (inMemory === sealed) await writeSealedSlot(sql, sealed);
+        })
+        .catch(() => undefined);
     },
 
     async read({ database, key }) {
@@ -35,9 +42,17 @@ export function createDraftStash(): DraftStash {
       return draft as Draft | null;
     },
 
-    clear(sql) {
-      inMemory = null;
+    clear(sql, saved) {
+      sql.onCommit(() => {
+        if (inMemory?.draftId === saved.id) inMemory = null;
+      });
       return clearSlot(sql, 'draft');
+    },
+
+    async discard(database) {
+      inMemory = null;
+      // At worst the discarded draft is offered once more after the next unlock.
+      await database.write((sql) => clearSlot(sql, 'draft')).catch(() => undefined);
     },
   };
 }

@@ -171,6 +171,19 @@ describe('an unsaved edit, after the user has left the app,', () => {
     expect(draftOf(reopened)).toBeNull();
   });
 
+  it('survives a save that fails in the background, and the lock after it', async () => {
+    const app = await startNew('pin');
+    app.phone.faults.fillDisk();
+    app.phone.lifecycle.leave();
+    await expect(app.editor.save()).rejects.toThrow('disk');
+
+    app.session.lock('app');
+    await app.masterPassword.unlock(PASSWORD);
+    await app.vault.whenLoaded();
+
+    expect(draftOf(app).title).toBe('New');
+  });
+
   it('survives a lock on a full disk', async () => {
     const app = await startNew('pin', { settings: { autoLockSeconds: 0 } });
     app.phone.faults.fillDisk();

@@ -92,16 +92,21 @@ export function createEditorStore(
     if (!draft || problems) return 'invalid';
 
     const outcome = await vault.change(async (transaction): Promise<SaveOutcome> => {
-      await stash.clear(transaction.sql);
+      transaction.sql.onCommit(() => markSaved(draft));
+      await stash.clear(transaction.sql, draft);
       const stored = await transaction.read(draft.id);
       if (stored) return saveOver(transaction, stored.entry, draft, randomId(crypto));
       vault.requireRoomFor(1);
       await transaction.save(entryOf(draft, transaction.now));
       return 'saved';
     });
-    store.setState({ isSaved: true });
     diagnostics.record({ name: 'save' });
     return outcome;
+  }
+
+  function markSaved({ id }: Draft): void {
+    // After a lock, the editor may hold another draft by now.
+    if (store.getState().draft?.id === id) store.setState({ isSaved: true });
   }
 
   async function close(): Promise<void> {
@@ -111,11 +116,7 @@ export function createEditorStore(
     if (!isSaved && !presence.getState().isActive) return store.setState({ isRestored: true });
 
     store.setState(CLOSED);
-    // At worst the discarded draft is offered once more after the next unlock.
-    await session
-      .vault()
-      .database.write(stash.clear)
-      .catch(() => undefined);
+    await stash.discard(session.vault().database);
   }
 
   async function setAside(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Diagnostics } from './diagnostics';
-import type { Fill, SessionStore } from './sessionStore';
+import type { Fill, FindKeys, SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 import { delaySeconds, NO_LOCKOUT, secondsLeft, startLockout } from '../security/lockout';
 import type { VaultKey } from '../security/vaultKey';
@@ -8,6 +8,7 @@ import {
   isVaultKey,
   unwrapKey,
   withNewPassword,
+  type VaultKeys,
   type VaultMeta,
 } from '../security/vaultMeta';
 import type { Services } from '../services/services';
@@ -21,11 +22,11 @@ export interface MasterPassword {
   change(current: string, next: string): Promise<boolean>;
   /** Takes over a password that was set on a linked device. False when it is wrong. */
   adopt(meta: VaultMeta, password: string): Promise<boolean>;
-  /** Opens another vault's key for `join` to make this device's own. False when it is wrong. */
+  /** Lets `join` find another vault's keys and make them this device's. False when it is wrong. */
   joinVault(
     meta: VaultMeta,
     password: string,
-    join: (key: VaultKey) => Promise<void>,
+    join: (findKeys: FindKeys) => Promise<boolean>,
   ): Promise<boolean>;
   /** Locks so that biometrics alone will not open the vault. */
   lockAndRequire(): Promise<void>;
@@ -107,24 +108,23 @@ export function createMasterPassword(
     return true;
   }
 
+  async function findOtherKeys(meta: VaultMeta, password: string): Promise<VaultKeys | null> {
+    const { failedAttempts, lockedUntil } = settings.getState();
+    const key = await countedUnwrap(meta, password);
+    if (!key) return null;
+    // Knowing another vault's password takes back this attempt, but none of those before it.
+    await settings.record({ failedAttempts, lockedUntil });
+    return { key, meta };
+  }
+
   async function joinVault(
     meta: VaultMeta,
     password: string,
-    join: (key: VaultKey) => Promise<void>,
+    join: (findKeys: FindKeys) => Promise<boolean>,
   ): Promise<boolean> {
-    const { failedAttempts, lockedUntil } = settings.getState();
-    const key = await countedUnwrap(meta, password);
-    if (!key) return false;
-    // Knowing another vault's password takes back this attempt, but none of those before it.
-    await settings.record({ failedAttempts, lockedUntil });
-    try {
-      await join(key);
-    } catch (error) {
-      key.zero();
-      throw error;
-    }
-    await recordTyped();
-    return true;
+    const hasJoined = await join(() => findOtherKeys(meta, password));
+    if (hasJoined) await recordTyped();
+    return hasJoined;
   }
 
   async function lockAndRequire(): Promise<void> {

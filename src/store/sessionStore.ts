@@ -7,12 +7,8 @@ import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
-import type { Entry } from '../vault/entry';
-import type { Database } from '../vault/storage/database';
-import { resealVault } from '../vault/storage/reseal';
-import { writeSlot } from '../vault/storage/slots';
 import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
-import { openVaultFile, readVaultMeta } from '../vault/storage/vaultFile';
+import { openVaultFile, type VaultFile } from '../vault/storage/vaultFile';
 
 export type Phase = 'starting' | 'failed' | 'noVault' | 'locked' | 'unlocked';
 
@@ -26,11 +22,15 @@ export interface SessionState {
 /** Writes a new vault's first contents, in the transaction that creates it. */
 export type Fill = (transaction: VaultTransaction) => Promise<void>;
 
+/** Gives null when the password for them is wrong. */
+export type FindKeys = () => Promise<VaultKeys | null>;
+
 /** Whether there is a vault and whether it is open. The only holder of the vault key. */
 export interface SessionStore extends ReadableStore<SessionState> {
   /** Opens the database and finds out whether it holds a vault. */
   start(): Promise<void>;
-  create(makeKeys: () => Promise<VaultKeys>, fill?: Fill): Promise<void>;
+  /** False when `findKeys` found none. After a lock meanwhile, the new vault starts out locked. */
+  create(findKeys: FindKeys, fill?: Fill): Promise<boolean>;
   finishSetUp(): void;
   /** False when `findKey` found none. A key that is found after another lock is thrown away. */
   unlock(findKey: () => Promise<VaultKey | null>): Promise<boolean>;
@@ -42,8 +42,8 @@ export interface SessionStore extends ReadableStore<SessionState> {
   meta(): VaultMeta;
   replaceMeta(meta: VaultMeta): Promise<void>;
   onMetaReplaced(listener: () => void): void;
-  /** Moves everything under another vault's keys and gives what `fill` wrote. One transaction. */
-  replaceKeys(keys: VaultKeys, fill: Fill): Promise<Entry[]>;
+  /** Moves everything under another vault's keys, which are the session's once this commits. */
+  replaceKeys(transaction: VaultTransaction, keys: VaultKeys): Promise<void>;
   onPhase(phase: Phase, listener: () => void): void;
 }
 
@@ -56,56 +56,58 @@ export function createSessionStore(
     lockedBy: 'app',
     isNew: false,
   }));
-  let database: Database;
+  let file: VaultFile;
   let deviceId: string;
-  let storedMeta: VaultMeta | null = null;
   let key: VaultKey | null = null;
   let lockCount = 0;
   const metaListeners: (() => void)[] = [];
 
   async function start(): Promise<void> {
-    try {
-      const opened = await openVaultFile(databaseFile);
-      database = opened.database;
-      storedMeta = opened.meta;
-    } catch {
-      store.setState({ phase: 'failed' });
-      return;
-    }
-    if (!storedMeta) await settings.record(DEFAULT_VAULT_SETTINGS);
-    deviceId = await resolveDeviceId(database, settings, crypto);
-    store.setState({ phase: storedMeta ? 'locked' : 'noVault' });
+    const phase = await openFile().catch((): Phase => 'failed');
+    // A key that was found before now belongs to the file that was open then.
+    lock('app');
+    store.setState({ phase });
   }
 
-  async function create(makeKeys: () => Promise<VaultKeys>, fill?: Fill): Promise<void> {
+  async function openFile(): Promise<Phase> {
+    file = await openVaultFile(databaseFile);
+    if (!file.meta()) await settings.record(DEFAULT_VAULT_SETTINGS);
+    deviceId = await resolveDeviceId(file.database, settings, crypto);
+    return file.meta() ? 'locked' : 'noVault';
+  }
+
+  async function create(findKeys: FindKeys, fill?: Fill): Promise<boolean> {
     const lockCountBefore = lockCount;
-    const keys = await makeKeys();
+    const keys = await findKeys();
+    if (!keys) return false;
+    const { database } = file;
     try {
       await database.write(async (sql) => {
-        if (await readVaultMeta(sql)) throw new Error('This device already has a vault');
-        await writeSlot(sql, 'meta', keys.meta);
+        if (file.meta()) throw new Error('This device already has a vault');
+        await file.writeMeta(sql, keys.meta);
         await fill?.(new VaultTransaction(sql, { database, key: keys.key, deviceId }, clock.now()));
       });
     } catch (error) {
       keys.key.zero();
       throw error;
     }
-    storedMeta = keys.meta;
-    store.setState({ isNew: true });
-    open(keys.key, lockCountBefore);
+    store.setState({ isNew: true, phase: hold(keys.key, lockCountBefore) ? 'unlocked' : 'locked' });
+    return true;
   }
 
   async function unlock(findKey: () => Promise<VaultKey | null>): Promise<boolean> {
     const lockCountBefore = lockCount;
     const found = await findKey();
-    if (found) open(found, lockCountBefore);
+    if (found && hold(found, lockCountBefore)) store.setState({ phase: 'unlocked' });
     return found !== null;
   }
 
-  function open(found: VaultKey, lockCountBefore: number): void {
-    if (key === null && lockCount === lockCountBefore) key = found;
+  /** Takes the key, or zeroes it if it comes too late. */
+  function hold(found: VaultKey, lockCountBefore: number): boolean {
+    const isInTime = key === null && lockCount === lockCountBefore;
+    if (isInTime) key = found;
     else found.zero();
-    store.setState({ phase: key ? 'unlocked' : 'locked' });
+    return isInTime;
   }
 
   function lock(lockedBy: SessionState['lockedBy']): void {
@@ -119,7 +121,7 @@ export function createSessionStore(
   async function erase(): Promise<void> {
     lock('user');
     try {
-      await database.close();
+      await file.database.close();
       await databaseFile.remove();
     } finally {
       await start();
@@ -128,47 +130,34 @@ export function createSessionStore(
 
   function vault(): OpenVault {
     if (key === null) throw new VaultLockedError();
-    return { database, key, deviceId };
+    return { database: file.database, key, deviceId };
   }
 
   function meta(): VaultMeta {
-    if (storedMeta === null) throw new Error('This device has no vault');
-    return storedMeta;
+    const stored = file.meta();
+    if (stored === null) throw new Error('This device has no vault');
+    return stored;
   }
 
   async function replaceMeta(next: VaultMeta): Promise<void> {
-    await vault().database.write((sql) => writeSlot(sql, 'meta', next));
-    storedMeta = next;
+    await vault().database.write((sql) => {
+      // A link may have replaced the keys while this waited.
+      if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
+      return file.writeMeta(sql, next);
+    });
     for (const listener of metaListeners) listener();
   }
 
-  async function replaceKeys(next: VaultKeys, fill: Fill): Promise<Entry[]> {
-    const lockCountBefore = lockCount;
-    const oldKey = vault().key;
-    try {
-      const { written } = await database.write(async (sql) => {
-        const transaction = new VaultTransaction(
-          sql,
-          { database, key: next.key, deviceId },
-          clock.now(),
-        );
-        await resealVault(sql, oldKey, next.key);
-        await writeSlot(sql, 'meta', next.meta);
-        await fill(transaction);
-        oldKey.assertUnlocked();
-        // A change that is queued behind this one must not be sealed under the old key.
-        oldKey.zero();
-        return transaction;
-      });
-      storedMeta = next.meta;
+  async function replaceKeys(transaction: VaultTransaction, next: VaultKeys): Promise<void> {
+    const oldKey = transaction.vault.key;
+    await file.writeMeta(transaction.sql, next.meta);
+    await transaction.reseal(next.key);
+    transaction.sql.onCommit(() => {
+      const wasLockedMeanwhile = key !== oldKey;
       key?.zero();
-      key = null;
-      open(next.key, lockCountBefore);
-      return [...written.values()];
-    } finally {
-      // After a failed commit only the password can bring the old key back.
-      if (key?.isUnlocked() === false) lock('app');
-    }
+      key = next.key;
+      if (wasLockedMeanwhile) lock(store.getState().lockedBy);
+    });
   }
 
   function onPhase(phase: Phase, listener: () => void): void {

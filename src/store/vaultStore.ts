@@ -90,16 +90,17 @@ export function createVaultStore(
     work: (transaction: VaultTransaction) => Promise<Result>,
   ): Promise<Result> {
     const vault = session.vault();
-    const { result, written } = await vault.database.write(async (sql) => {
+    return vault.database.write(async (sql) => {
       vault.key.assertUnlocked();
       const transaction = new VaultTransaction(sql, vault, clock.now());
-      return { result: await work(transaction), written: transaction.written };
+      const result = await work(transaction);
+      sql.onCommit(() => publish(transaction.written));
+      return result;
     });
-    if (written.size > 0 && vault.key.isUnlocked()) publish(written);
-    return result;
   }
 
   function publish(written: Map<string, Entry>): void {
+    if (written.size === 0) return;
     const changed = [...written.values()];
     for (const { id } of changed) writtenIds.add(id);
     store.setState(({ entries, damagedIds }) => ({

@@ -40,7 +40,7 @@ interface Dependencies extends CoreStores {
 
 export function createBackupImport(
   { crypto, files }: Pick<Services, 'crypto' | 'files'>,
-  { backupHealth, diagnostics, presence, vault }: Dependencies,
+  { backupHealth, diagnostics, presence, session, vault }: Dependencies,
 ): BackupImport {
   async function pick(): Promise<PickedBackup | null> {
     const picked = await pickFile(files, presence, new BackupError('tooLarge'));
@@ -52,9 +52,12 @@ export function createBackupImport(
     password: string,
     onProgress?: OnProgress,
   ): Promise<BackupContents> {
+    const { key } = session.vault();
     // The preview that follows counts against the whole vault.
     await vault.whenLoaded();
-    return openBackup(crypto, file, password, onProgress);
+    const contents = await openBackup(crypto, file, password, onProgress);
+    key.assertUnlocked();
+    return contents;
   }
 
   /** Compares inside the transaction, because sync may have changed the vault since the preview. */
@@ -63,8 +66,8 @@ export function createBackupImport(
     makePlan: (comparison: Comparison) => ImportPlan | Promise<ImportPlan>,
     onProgress?: OnProgress,
   ): Promise<ImportPlan> {
-    await vault.whenLoaded();
     await pause();
+    await vault.whenLoaded();
     const applied = await vault.change(async (transaction) => {
       const plan = await makePlan(compareWithBackup(vault.getState().entries, entries));
       await applyPlan(transaction, plan, onProgress);
@@ -82,8 +85,8 @@ export function createBackupImport(
   }
 
   async function merge(contents: BackupContents, onProgress?: OnProgress): Promise<ImportPlan> {
+    const wasEmpty = (await vault.whenLoaded()).length === 0;
     const plan = await apply(contents, planMergeWithinLimit, onProgress);
-    const wasEmpty = vault.getState().entries.length === plan.added.length;
     if (wasEmpty && plan.added.length > 0) await backupHealth.recordRestored(contents.exportedAt);
     return plan;
   }

@@ -47,8 +47,8 @@ export function createMoveIn(
     ids: ReadonlySet<string>,
     onProgress?: OnProgress,
   ): Promise<number> {
-    await vault.whenLoaded();
     await pause();
+    await vault.whenLoaded();
     const count = await vault.change(async (transaction) => {
       // Sync may have brought some of the offered entries since the preview.
       const held = vault.getState().entries;

@@ -1,8 +1,7 @@
 import type { CoreStores } from '../coreStores';
-import type { Fill } from '../sessionStore';
+import type { Fill, FindKeys } from '../sessionStore';
 import type { SyncClients } from './syncClients';
 import type { SyncStore } from './syncStore';
-import type { VaultKeys } from '../../security/vaultMeta';
 import type { Services } from '../../services/services';
 import type { SyncClient } from '../../sync/client';
 import { SyncUnavailableError, type Connection } from '../../sync/connection';
@@ -18,7 +17,6 @@ import { pull } from '../../sync/pull';
 import { openSpace } from '../../sync/space';
 import { enterSpace } from '../../sync/syncState';
 import { PAIRING_LIFETIME_MS } from '../../sync/wire';
-import type { Entry } from '../../vault/entry';
 
 export interface LinkOffer {
   code: string;
@@ -72,61 +70,62 @@ export function createLinking(
     return { code: await postInvitation(connection, crypto, invitation), expiresAt };
   }
 
-  function join(
+  async function join(
     invitation: Invitation,
     password: string,
     onReceived?: OnReceived,
   ): Promise<boolean> {
-    const { meta } = invitation;
-    const joining = masterPassword.joinVault(meta, password, async (key) => {
-      // Not awaited: the first pull needs no plan, and a slow app store must not hold it up.
-      if (!plan.getState().isPro) void plan.restore();
-
-      const fill = firstPull(vaultIdIn(invitation, key), onReceived);
-      const isNewDevice = session.getState().phase === 'noVault';
-      if (isNewDevice) await session.create(async () => ({ key, meta }), fill);
-      else await mergeInto({ key, meta }, fill);
-
-      await settings.record({ syncEnabled: true, lastSyncAt: clock.now().toISOString() });
-      diagnostics.record({ name: 'link' });
-    });
-    // Also after a failure, which may have cut a run short.
-    return joining.finally(() => void sync.request());
+    const takeOver = session.getState().phase === 'noVault' ? session.create : mergeInto;
+    try {
+      const hasJoined = await masterPassword.joinVault(invitation.meta, password, (findKeys) =>
+        takeOver(findKeys, firstPull(invitation, onReceived)),
+      );
+      if (hasJoined) diagnostics.record({ name: 'link' });
+      return hasJoined;
+    } finally {
+      // Also after a failure, which may have cut a run short.
+      void sync.request();
+    }
   }
 
   /** It runs in the transaction that stores the keys, so a device is linked whole or not at all. */
-  function firstPull(vaultId: string, onReceived?: OnReceived): Fill {
+  function firstPull(invitation: Invitation, onReceived?: OnReceived): Fill {
     return async (transaction) => {
+      // Not awaited: the first pull needs no plan, and a slow app store must not hold it up.
+      if (!plan.getState().isPro) void plan.restore();
+
       const change: SyncClient['change'] = async (work) => {
         const result = await work(transaction);
         onReceived?.([...transaction.written.values()].filter((entry) => !entry.deleted).length);
         return result;
       };
+      const vaultId = vaultIdIn(invitation, transaction.vault.key);
       const space = openSpace(connection, vaultId, clients.signal());
       await enterSpace(transaction, vaultId);
       await pull({ change, crypto, space }, 'all');
+      transaction.sql.onCommit(() => {
+        void settings.record({ syncEnabled: true, lastSyncAt: clock.now().toISOString() });
+      });
     };
   }
 
-  async function mergeInto(keys: VaultKeys, fill: Fill): Promise<void> {
-    await vault.whenLoaded();
-    clients.stop();
-    await sync.whenIdle();
-    const pulled = await session.replaceKeys(keys, fill);
-    await publish(pulled);
-    await voidBiometrics();
-  }
-
-  /** The pull did not pass through the vault store, whose list and listeners must hear of it. */
-  async function publish(pulled: Entry[]): Promise<void> {
+  async function mergeInto(findKeys: FindKeys, fill: Fill): Promise<boolean> {
+    const keys = await findKeys();
+    if (!keys) return false;
     try {
-      await vault.change(async ({ written }) =>
-        pulled.forEach((entry) => written.set(entry.id, entry)),
-      );
-    } catch {
-      // The entries are stored, so the next unlock shows them.
-      session.lock('app');
+      await vault.whenLoaded();
+      clients.stop();
+      await sync.whenIdle();
+      await vault.change(async (transaction) => {
+        await session.replaceKeys(transaction, keys);
+        await fill(transaction);
+      });
+    } catch (error) {
+      keys.key.zero();
+      throw error;
     }
+    await voidBiometrics();
+    return true;
   }
 
   /** The keychain holds the old key. Marking it void offers biometrics again. */

@@ -142,9 +142,10 @@ export function createSyncStore(
   }
 
   async function unlink(notice: { wasUnlinked: boolean }): Promise<void> {
+    await write(({ sql }) => leaveSpace(sql, notice));
+    // Sync goes off last, so that the next run finishes an unlinking that was cut short.
     await settings.record({ syncEnabled: false, lastSyncAt: null });
     store.setState({ lastResult: null, lastReport: EMPTY_REPORT });
-    await write(({ sql }) => leaveSpace(sql, notice));
   }
 
   session.onPhase('locked', () => clearTimeout(retryTimer));

@@ -2,13 +2,18 @@ import { createQueue } from '../queue';
 import { pendingMigration } from './schema';
 import type { DatabaseFile, Sql } from '../../services/storage';
 
-type SqlWork<Result> = (sql: Sql) => Promise<Result>;
+export interface SqlTransaction extends Sql {
+  /** For keeping memory in step with the disk: it runs after the commit, before any queued work. */
+  onCommit(listener: () => void): void;
+}
+
+type Writing<Result> = (sql: SqlTransaction) => Promise<Result>;
 
 /** One connection behind a queue, so that no query can land inside another caller's transaction. */
 export interface Database {
-  read<Result>(work: SqlWork<Result>): Promise<Result>;
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Runs the work in one transaction: all of it is stored, or none. */
-  write<Result>(work: SqlWork<Result>): Promise<Result>;
+  write<Result>(work: Writing<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -32,15 +37,18 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
   };
 }
 
-async function inTransaction<Result>(sql: Sql, work: SqlWork<Result>): Promise<Result> {
+async function inTransaction<Result>(sql: Sql, work: Writing<Result>): Promise<Result> {
+  const listeners: (() => void)[] = [];
+  let result: Result;
   await sql.exec('BEGIN');
   try {
-    const result = await work(sql);
+    result = await work({ ...sql, onCommit: (listener) => void listeners.push(listener) });
     await sql.exec('COMMIT');
-    return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and then this ROLLBACK fails.
     await sql.exec('ROLLBACK').catch(() => undefined);
     throw error;
   }
+  for (const listener of listeners) listener();
+  return result;
 }

@@ -27,7 +27,7 @@ type KeptRow = KeptHeader & SealedEntry;
 export async function keepStoredVersion(sql: Sql, id: string, now: Date): Promise<void> {
   await sql.run(
     `INSERT INTO keptVersions (replacedAt, ${SEALED_COLUMNS})
-     SELECT ?, ${SEALED_COLUMNS} FROM entries WHERE id = ?`,
+     SELECT ?, ${SEALED_COLUMNS} FROM entries WHERE id = ? AND deleted = 0`,
     [now.toISOString(), id],
   );
   await sql.run(

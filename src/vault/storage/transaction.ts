@@ -1,14 +1,14 @@
 import { keepAncestor } from './ancestors';
 import { hasSameContent } from '../content';
-import type { Database } from './database';
+import type { Database, SqlTransaction } from './database';
 import { countEdit, joinEdits, type Edits } from '../edits';
 import type { Entry } from '../entry';
 import { readEntryRow, writeEntryRow } from './entryRows';
 import { keepStoredVersion } from './keptVersions';
+import { resealVault } from './reseal';
 import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
 import { forgetServerBlob, isRowSynced } from './syncRows';
 import type { VaultKey } from '../../security/vaultKey';
-import type { Sql } from '../../services/storage';
 
 export interface OpenVault {
   database: Database;
@@ -25,8 +25,8 @@ export class VaultTransaction {
   private readonly damagedIds = new Set<string>();
 
   constructor(
-    readonly sql: Sql,
-    readonly vault: OpenVault,
+    readonly sql: SqlTransaction,
+    public vault: OpenVault,
     readonly now: Date,
   ) {}
 
@@ -41,13 +41,14 @@ export class VaultTransaction {
     return this.opened.get(id) ?? null;
   }
 
-  /** Stores a version just as it is, and keeps the content that it replaces. */
+  /** Stores a version just as it is, and keeps the content that it replaces, even if damaged. */
   async put(version: EntryVersion, alreadySealed?: SealedEntry): Promise<void> {
     const { entry } = version;
     const replaced = (await this.read(entry.id))?.entry;
-    if (replaced && !replaced.deleted && !hasSameContent(replaced, entry)) {
-      await keepStoredVersion(this.sql, entry.id, this.now);
-    }
+    const losesContent = replaced
+      ? !replaced.deleted && !hasSameContent(replaced, entry)
+      : this.damagedIds.has(entry.id);
+    if (losesContent) await keepStoredVersion(this.sql, entry.id, this.now);
     await writeEntryRow(this.sql, alreadySealed ?? sealEntry(this.vault.key, version));
     this.opened.set(entry.id, version);
     this.written.set(entry.id, entry);
@@ -77,6 +78,13 @@ export class VaultTransaction {
       deleted: true,
       revision: entry.revision,
     });
+  }
+
+  /** Seals all that is stored under another key, and goes on with that one. */
+  async reseal(key: VaultKey): Promise<void> {
+    await resealVault(this.sql, this.vault.key, key);
+    this.vault.key.assertUnlocked();
+    this.vault = { ...this.vault, key };
   }
 
   private async prepareForMerge(id: string, stored: EntryVersion | null): Promise<void> {
