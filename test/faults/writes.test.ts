@@ -1,0 +1,35 @@
+import { duringEachCall, failingEachWrite } from './drivers';
+import { CHANGES } from './scenarios';
+import { stateAfterRestart, stateOf, wholeStatesOf } from './vaultState';
+import { reopenDevice } from '../devices';
+
+const kill = ({ phone }) => phone.kill();
+
+describe.each(Object.entries(CHANGES))('%s', (_, scenario) => {
+  it('leaves a vault that is wholly old or wholly new, and shows it, whichever write fails', async () => {
+    const wholeStates = await wholeStatesOf(scenario);
+
+    for await (const { app } of failingEachWrite(scenario)) {
+      const shown = await stateOf(app);
+
+      expect(wholeStates).toContainEqual(shown);
+      expect(await stateAfterRestart(app)).toEqual(shown);
+    }
+  });
+
+  it('leaves a vault that is wholly old or wholly new, wherever the app is killed', async () => {
+    const wholeStates = await wholeStatesOf(scenario);
+
+    for await (const { app } of duringEachCall(scenario, kill)) {
+      expect(wholeStates).toContainEqual(await stateAfterRestart(app));
+    }
+  });
+});
+
+it('finishes unlinking at the next sync, wherever erasing the synced copy was cut off', async () => {
+  for await (const { app } of duringEachCall(CHANGES['erasing the synced copy'], kill)) {
+    const { settings, sync } = await reopenDevice(app);
+
+    expect(sync.getState().hasSpace).toBe(settings.getState().syncEnabled);
+  }
+});
