@@ -1,0 +1,150 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { stayAway, unlock } from '../app';
+import { openBackupFile, openSetting } from '../flows/backupSteps';
+import { openTab, settle, tap, type } from '../user';
+
+export const SECRETS = {
+  title: 'Quokka-title',
+  label: 'Narwhal-label',
+  value: 'Axolotl-value',
+  editedValue: 'Pangolin-value',
+  movedInValue: 'Capybara-value',
+  search: 'Okapi-search',
+  masterPassword: 'Tapir-master-password',
+  newPassword: 'Ibex-master-password',
+  backupPassword: 'Dugong-backup-password',
+};
+
+async function tapInTurn(...names: (string | RegExp)[]) {
+  for (const name of names) await tap(name);
+}
+
+async function setUpVault() {
+  await type('Master password', SECRETS.masterPassword);
+  await type('Confirm password', SECRETS.masterPassword);
+  await tap(/I understand/, 'checkbox');
+  await tapInTurn('Create vault', 'Not now', 'Open vault');
+}
+
+export async function createVault() {
+  await tap('Create vault');
+  await setUpVault();
+}
+
+async function addCard() {
+  await tapInTurn('Add entry', 'Card');
+  await type('Title', SECRETS.title);
+  await type('Expiry date', '2077-08');
+  await tap('Add field');
+  await type('Label', SECRETS.label);
+  await tap('Add');
+  await type(SECRETS.label, SECRETS.value);
+  await tap('Save');
+}
+
+async function editAcrossLock(phone) {
+  await tap('Edit');
+  await type(SECRETS.label, SECRETS.editedValue);
+  await stayAway(phone, 61);
+  await unlock(SECRETS.masterPassword);
+  await tap('Save');
+}
+
+async function search() {
+  await type('Search entries', SECRETS.search);
+  await settle();
+}
+
+async function handOver() {
+  await type('Search entries', '');
+  await tapInTurn(new RegExp(SECRETS.title), `Copy ${SECRETS.label}`);
+  await tapInTurn(`Show ${SECRETS.label} in large type`, 'Back');
+}
+
+async function deleteAndRestore() {
+  await tapInTurn('Earlier versions', /^Changed: /, 'Back', 'Back');
+  await tapInTurn('Delete entry', 'Delete', 'Yes, delete');
+  await openSetting('Recently deleted');
+  await tapInTurn(SECRETS.title, 'Restore entry', 'Back');
+}
+
+async function moveIn(phone) {
+  const sheet = `Title,Network name,Wi-Fi password\nHome,Birch,${SECRETS.movedInValue}`;
+  phone.files.queuePick('networks.csv', sheet);
+  await tapInTurn('Import from another app', 'Choose file', 'Import 1 entry', 'Open vault');
+  await tapInTurn(/Home/, 'Show Wi-Fi password', 'Show QR code', 'Back', 'Back');
+}
+
+async function generateAndAnalyse() {
+  await openTab('Generator');
+  await tapInTurn('Generate', 'Copy');
+  await openTab('Security');
+  await tapInTurn('See plans', 'Subscribe');
+}
+
+async function goThroughSettings() {
+  await openTab('Settings');
+  await tap('Biometric unlock', 'switch');
+  await tap('Expiry reminders', 'switch');
+  await tapInTurn('Emergency sheet', 'Send feedback', 'Rate the app', 'Change master password');
+  await type('Current password', SECRETS.masterPassword);
+  await type('New password', SECRETS.newPassword);
+  await type('Confirm password', SECRETS.newPassword);
+  await tap('Change password');
+}
+
+async function pickSharedBackup({ files }) {
+  files.queuePick('backup.json', files.shared[0].text);
+  await openBackupFile(SECRETS.backupPassword);
+}
+
+async function exportAndImport(phone) {
+  await tap('Export backup');
+  await tap('Use a separate password', 'switch');
+  await type('Backup password', SECRETS.backupPassword);
+  await type('Confirm password', SECRETS.backupPassword);
+  await type('Master password', SECRETS.newPassword);
+  await tapInTurn('Export', 'Share or save', 'Yes, it’s saved', 'Done', 'Import backup');
+  await pickSharedBackup(phone);
+  await tapInTurn('Merge', 'Open vault');
+}
+
+export async function syncAndOfferLink() {
+  await openSetting('Sync');
+  await tap('Sync this vault', 'switch');
+  await tap('No, this is the first');
+  await screen.findByText('Up to date');
+  await tap('Link a device');
+  await screen.findByRole('img', { name: 'Link code' });
+  await tapInTurn('Back', 'Back');
+}
+
+async function startOverFromBackup(phone) {
+  await openSetting('Delete vault');
+  await type('Master password', SECRETS.newPassword);
+  await tapInTurn('Delete', 'Restore from backup');
+  await pickSharedBackup(phone);
+  await tap('Continue');
+  await setUpVault();
+}
+
+async function crash({ runtime }) {
+  act(() => runtime.crash(new TypeError(Object.values(SECRETS).join(' '))));
+  await settle();
+}
+
+/** Each stop begins on the screen where the one before it ends. */
+export const DAILY_USE = [
+  createVault,
+  addCard,
+  editAcrossLock,
+  search,
+  handOver,
+  deleteAndRestore,
+  moveIn,
+  generateAndAnalyse,
+  goThroughSettings,
+  exportAndImport,
+];
+export const BAD_DAY = [startOverFromBackup, crash];
