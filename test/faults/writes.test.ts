@@ -29,6 +29,7 @@ describe.each(Object.entries(CHANGES))('%s', (_, scenario) => {
 it('finishes unlinking at the next sync, wherever erasing the synced copy was cut off', async () => {
   for await (const { app } of duringEachCall(CHANGES['erasing the synced copy'], kill)) {
     const { settings, sync } = await reopenDevice(app);
+    await sync.refresh();
 
     expect(sync.getState().hasSpace).toBe(settings.getState().syncEnabled);
   }
