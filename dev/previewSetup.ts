@@ -4,7 +4,14 @@ import { createFakeBilling } from './fakeBilling';
 import { clipboard } from './preview/clipboard';
 import { databaseFile } from './preview/databaseFile';
 import { files, printer } from './preview/files';
-import { createRuntime, followPageVisibility, mail, network, review } from './preview/page';
+import {
+  createRuntime,
+  followPageVisibility,
+  keepCoveredScreensLaidOut,
+  mail,
+  network,
+  review,
+} from './preview/page';
 import { TypedViewfinder } from './preview/TypedViewfinder';
 import { webCrypto } from './preview/webCrypto';
 import { createDevApi, type DevSetup } from './setup';
@@ -54,6 +61,7 @@ export async function createSetup(): Promise<DevSetup> {
   const { feedbackAddress, appStorePage } = Constants.expoConfig?.extra ?? {};
 
   followPageVisibility(lifecycle);
+  keepCoveredScreensLaidOut();
   document.dir = locale.direction();
 
   const services: Services = {

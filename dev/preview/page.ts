@@ -18,6 +18,17 @@ export function followPageVisibility(lifecycle: StandInLifecycle): void {
   follow();
 }
 
+/**
+ * A phone keeps a covered screen at its size. In a browser the router collapses it, and FlashList,
+ * which then measures every row as empty, draws rows by the thousand.
+ */
+export function keepCoveredScreensLaidOut(): void {
+  const style = document.createElement('style');
+  style.textContent =
+    '#root div[style*="display: none"] { display: flex !important; visibility: hidden }';
+  document.head.append(style);
+}
+
 export function createRuntime(): Runtime {
   // A phone starts again at its first screen, not at the one that was open.
   const firstScreen = `/${location.search}`;
