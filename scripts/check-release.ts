@@ -2,9 +2,10 @@ import { checkBundle } from './release/bundle';
 import { PLATFORMS, runExpo } from './release/expo';
 import { checkAndroidConfig, checkIosConfig, readNativeConfig } from './release/nativeConfig';
 import { checkClipboardModule } from './release/nativeModules';
+import { checkStartUp } from './release/startUp';
 
-try {
-  process.stdout.write(runExpo('expo', 'install', '--check'));
+async function main(): Promise<void> {
+  process.stdout.write(runExpo('expo', ['install', '--check']));
 
   const config = readNativeConfig();
   const problems = [
@@ -12,11 +13,14 @@ try {
     ...checkAndroidConfig(config),
     ...PLATFORMS.flatMap(checkClipboardModule),
     ...PLATFORMS.flatMap(checkBundle),
+    ...(await checkStartUp()),
   ];
   if (problems.length > 0) throw new Error(problems.join('\n'));
-  console.log('The native config and both bundles pass.');
-} catch (error) {
-  // A stack would only bury the reason, which a failed tool has already printed.
-  console.error((error as Error).message);
-  process.exitCode = 1;
+  console.log('The native config, both bundles and the start-up pass.');
 }
+
+main().catch((error: Error) => {
+  // A stack would only bury the reason, which a failed tool has already printed.
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -24,7 +24,7 @@ function readJson<Content>(folder: string, file: string): Content {
 
 function exportRelease(platform: Platform, folder: string): ExportedFiles {
   const options = ['--platform', platform, '--output-dir', folder, '--source-maps'];
-  runExpo('expo', 'export', ...options, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']));
+  runExpo('expo', ['export', ...options, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode'])]);
   type Metadata = { fileMetadata: Record<Platform, ExportedFiles> };
   return readJson<Metadata>(folder, 'metadata.json').fileMetadata[platform];
 }

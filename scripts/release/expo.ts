@@ -6,10 +6,11 @@ export type Platform = (typeof PLATFORMS)[number];
 /** Runs one of Expo's tools offline and returns what it printed. Throws when it fails. */
 export function runExpo(
   tool: 'expo' | 'expo-modules-autolinking',
-  ...parameters: string[]
+  parameters: string[],
+  variables: Record<string, string> = {},
 ): string {
   return execFileSync('npx', ['--no', '--', tool, ...parameters], {
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
     encoding: 'utf8',
   });

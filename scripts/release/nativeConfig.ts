@@ -27,7 +27,7 @@ export interface NativeConfig {
 
 /** What `expo prebuild` would write, once every config plugin has run. */
 export function readNativeConfig(): NativeConfig {
-  const output = runExpo('expo', 'config', '--type', 'introspect', '--json');
+  const output = runExpo('expo', ['config', '--type', 'introspect', '--json']);
   const { ios, locales, _internal } = JSON.parse(output);
   const { infoPlist, entitlements } = _internal.modResults.ios;
   const { manifest } = _internal.modResults.android.manifest;
