@@ -5,6 +5,8 @@ import type { DatabaseFile } from '../../src/services/storage';
 import { sqlOn } from '../standIns/sqlJs';
 
 const FILE_NAME = 'vault.db';
+/** The benchmark turns saving off, because a phone does not rewrite the whole file at a commit. */
+const SAVES = new URLSearchParams(location.search).get('saving') !== 'off';
 
 /**
  * SQLite in memory, written to the browser's private files at each commit. expo-sqlite's web build
@@ -20,7 +22,7 @@ export const databaseFile: DatabaseFile = {
 
     async function exec(statements: string): Promise<void> {
       sqlite.run(statements);
-      if (statements !== 'COMMIT') return;
+      if (statements !== 'COMMIT' || !SAVES) return;
       const writer = await file.createWritable();
       await writer.write(sqlite.export().slice());
       await writer.close();
