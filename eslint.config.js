@@ -94,6 +94,10 @@ module.exports = defineConfig([
             'ObjectExpression > Property[key.name=/^(left|right)$|^(margin|padding|border).*(Left|Right)/]',
           message: 'Use start and end, which mirror in Arabic.',
         },
+        {
+          selector: 'CallExpression[callee.name="showSnackbar"] > Literal:first-child',
+          message: 'Take this text from the language files.',
+        },
       ],
     },
   },
@@ -116,7 +120,12 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['.*([Ll]abel|[Tt]itle|[Hh]int)', 'description', 'message', 'placeholder'],
+            include: [
+              '.*([Ll]abel|[Tt]itle|[Hh]int|[Aa]ction)',
+              'description',
+              'message',
+              'placeholder',
+            ],
           },
         },
       ],

@@ -14,7 +14,7 @@ export interface Lifecycle {
 }
 
 export interface ScreenGuard {
-  /** Blocks screenshots and recordings, and hides the app in the app switcher. Call it once. */
+  /** Blocks screenshots and recordings, and hides the app in the app switcher. Call it at each mount. */
   protect(): Promise<void>;
 }
 

@@ -23,6 +23,7 @@ async function buyPlan(user) {
 }
 
 test('an edit crosses between two linked previews', async ({ page, browser }) => {
+  expect(process.env.DATABASE_URL, 'Set DATABASE_URL to a PostgreSQL address.').toBeTruthy();
   const phone = userOf(page);
   const tablet = userOf(await (await browser.newContext()).newPage());
   await phone.openDemo();
