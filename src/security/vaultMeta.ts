@@ -72,6 +72,10 @@ export function hasNewerPassword(a: VaultMeta, b: VaultMeta): boolean {
   return a.salt > b.salt;
 }
 
+export function newestMeta(meta: VaultMeta, other: VaultMeta | null): VaultMeta {
+  return other && hasNewerPassword(other, meta) ? other : meta;
+}
+
 /** Null when the password is wrong. */
 export function unwrapKey(
   crypto: Crypto,

@@ -6,12 +6,14 @@ import type { VaultKey } from '../security/vaultKey';
 import {
   createVaultKeys,
   isVaultKey,
+  newestMeta,
   unwrapKey,
   withNewPassword,
   type VaultKeys,
   type VaultMeta,
 } from '../security/vaultMeta';
 import type { Services } from '../services/services';
+import { readSyncState } from '../sync/syncState';
 
 /** Everything that takes the master password. Each wrong one counts towards the same delay. */
 export interface MasterPassword {
@@ -90,9 +92,12 @@ export function createMasterPassword(
   }
 
   async function change(current: string, next: string): Promise<boolean> {
-    const { key } = session.vault();
+    const { database, key } = session.vault();
     if (!(await check(current))) return false;
-    const meta = await withNewPassword(crypto, { meta: session.meta(), key }, next, clock.now());
+    // It must also count as newer than a change on a linked device that was never adopted here.
+    const { pulledMeta } = await database.read(readSyncState);
+    const newest = newestMeta(session.meta(), pulledMeta);
+    const meta = await withNewPassword(crypto, { meta: newest, key }, next, clock.now());
     await session.replaceMeta(meta);
     diagnostics.record({ name: 'changePassword' });
     return true;

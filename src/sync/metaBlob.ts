@@ -5,7 +5,7 @@ import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
-import { hasNewerPassword, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
+import { newestMeta, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
 import { toJsonBytes } from '../vault/json';
 import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
@@ -22,7 +22,10 @@ export async function receiveMeta(
   if (!meta) return plaintext ? 'unreadable' : 'damaged';
 
   const { pulledMeta } = await readSyncState(sql);
-  await updateSyncState(sql, { pulledMeta: newestOf(meta, pulledMeta), serverMetaSalt: meta.salt });
+  await updateSyncState(sql, {
+    pulledMeta: newestMeta(meta, pulledMeta),
+    serverMetaSalt: meta.salt,
+  });
   return null;
 }
 
@@ -36,7 +39,7 @@ export async function pushMeta(
     state: await readSyncState(sql),
     seen: await readServerBlob(sql, VAULT_META_BLOB_ID),
   }));
-  const meta = newestOf(ownMeta, state.pulledMeta);
+  const meta = newestMeta(ownMeta, state.pulledMeta);
   const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
   if (serverHasIt || seen?.problem === 'unreadable') return null;
 
@@ -49,10 +52,6 @@ export async function pushMeta(
     });
   }
   return outcome;
-}
-
-function newestOf(meta: VaultMeta, other: VaultMeta | null): VaultMeta {
-  return other && hasNewerPassword(other, meta) ? other : meta;
 }
 
 function sealMeta(key: VaultKey, meta: VaultMeta): WireBlob {

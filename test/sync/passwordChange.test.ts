@@ -60,3 +60,14 @@ it('asks only the earlier device when both changed their password', async () => 
   expect(phone.sync.getState().newerMeta).toBeNull();
   expect(tablet.sync.getState().newerMeta).toEqual(phone.session.meta());
 });
+
+it('lets a later change win over two earlier ones that were never adopted', async () => {
+  const { phone, tablet } = await afterChangeOnPhone();
+  await phone.masterPassword.change(NEW_PASSWORD, 'a second new password');
+  await syncInTurn(phone, tablet);
+
+  await tablet.masterPassword.change(PASSWORD, 'the latest password');
+  await syncInTurn(tablet, phone);
+
+  expect(phone.sync.getState().newerMeta).toEqual(tablet.session.meta());
+});
