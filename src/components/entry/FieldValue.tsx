@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/formatDates';
 import type { Field } from '../../vault/entry';
 import { groupCardNumber } from '../../vault/values/cards';
-import { isFullDate, isProse, textToCopy } from '../../vault/values/fieldText';
+import { isFullDate } from '../../vault/values/dates';
+import { isProse, textToCopy } from '../../vault/values/fieldText';
 import { ProseText } from '../ui/ProseText';
 import { SecretText } from '../ui/SecretText';
 

@@ -9,8 +9,7 @@ import {
   MAX_TITLE_LENGTH,
   MAX_VALUE_LENGTH,
 } from '../limits';
-import { isAmbiguousDate, parseDate } from '../values/dates';
-import { isFullDate } from '../values/fieldText';
+import { isAmbiguousDate, isFullDate, parseDate } from '../values/dates';
 
 export type Problem =
   | 'titleMissing'

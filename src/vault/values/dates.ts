@@ -51,6 +51,11 @@ export function isAmbiguousDate(text: string): boolean {
   return readingsOf(text).length > 1;
 }
 
+/** True for a real day written as `YYYY-MM-DD`. */
+export function isFullDate(text: string): boolean {
+  return text.length === 'YYYY-MM-DD'.length && parseDate(text) === text;
+}
+
 function readingsOf(text: string): string[] {
   const plain = toAsciiDigits(text.normalize('NFKC'))
     .replace(DIRECTION_MARKS, '')

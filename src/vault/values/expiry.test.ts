@@ -89,3 +89,9 @@ it('orders the reminders of one morning the same way whichever entry comes first
     await reminderTimes([passport, card], NOW),
   );
 });
+
+it('holds a card good through its month, even when its date names a day', () => {
+  const card = expiring('card', '2027-08-01');
+
+  expect(expiryOf(card, new Date(2027, 7, 31)).status).toBe('soon');
+});

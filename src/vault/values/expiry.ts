@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
-import { parseDate } from './dates';
+import { isFullDate, parseDate } from './dates';
 import type { Entry } from '../entry';
 import { forEachInSlices } from '../slices';
 import { fieldWithRole } from '../templates';
@@ -80,9 +80,9 @@ function timelineOf({ category, dateText }: Expiring): Timeline | null {
   const date = parseDate(dateText);
   if (date === null) return null;
 
+  const unit = category === 'card' || !isFullDate(date) ? 'month' : 'day';
   // Unlike `new Date`, dayjs reads a bare date as local time.
-  const unit = date.length === 'YYYY-MM'.length ? 'month' : 'day';
-  const expired = dayjs(date).add(1, unit);
+  const expired = dayjs(date).startOf(unit).add(1, unit);
   return { date, soon: expired.subtract(WARNING_MONTHS[category], 'month'), expired };
 }
 

@@ -1,11 +1,5 @@
 import { bareCardNumber } from './cards';
-import { parseDate } from './dates';
 import type { Field } from '../entry';
-
-/** True for a real day written as `YYYY-MM-DD`. */
-export function isFullDate(text: string): boolean {
-  return text.length === 'YYYY-MM-DD'.length && parseDate(text) === text;
-}
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
 export function printedMonth(date: string): string {
