@@ -9,7 +9,7 @@ export interface Piece {
 const SEPARATORS = [
   /\t|\s\s+/,
   /[,;:|،؛、，；："'`“”[\]]/,
-  /[*•◦▪■□●○·☐]|(?:^|\s)[-–—+>]+/,
+  /[*•◦▪■□●○·☐]|(?:^|\s)[-–—+>]+(?=\s|$)/,
   // Invisible marks that come along from web pages and right-to-left text.
   /\p{Cf}/u,
   // The numbers of a list: "1.", "2)", "(3)", or a bare number before an item.

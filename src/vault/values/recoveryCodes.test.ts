@@ -195,3 +195,7 @@ describe('ticking', () => {
     expect(remainingCodes({ ...field, value: '773402' })).toEqual(['773402']);
   });
 });
+
+it('does not take the dash that a code begins with for a bullet', () => {
+  expect(splitCodes('-Ab3dE9fGh\nZt5Rw8uVbQ')).not.toContain('Ab3dE9fGh');
+});
