@@ -132,6 +132,15 @@ it('drops only empty template fields when the category changes', async () => {
   expect(labels).toEqual(['Network name', 'Wi-Fi password', 'Cardholder', 'Branch']);
 });
 
+it('keeps an empty field with a label of its own when the category changes', async () => {
+  const app = await startNew('pin');
+  app.editor.changeField(fieldOf(draftOf(app), 'pin').id, { label: 'SIM PUK' });
+
+  app.editor.setCategory('note');
+
+  expect(draftOf(app).fields.map((field) => field.label)).toEqual(['Note', 'SIM PUK']);
+});
+
 describe('an unsaved edit, after the user has left the app,', () => {
   async function leaveMidEdit(options) {
     const app = await startNew('pin', options);

@@ -21,14 +21,17 @@ export function draftOf(entry: Entry): Draft {
   return { id, title, category, fields: orderedFields(withoutMarks(entry)), base: entry };
 }
 
-/** Brings in the category's template. Only template fields that are still empty make way. */
+/** Brings in the category's template. Only template fields that nothing was typed in make way. */
 export function withCategory(
   draft: Draft,
   category: Category,
   templateField: (role: Role) => DraftField,
 ): Draft {
   if (category === draft.category && draft.fields.length > 0) return draft;
-  const kept = draft.fields.filter((field) => field.value !== '' || !field.role);
+  const untouched = TEMPLATES[draft.category].map(templateField);
+  const kept = draft.fields.filter(
+    (field) => !field.role || !untouched.some((blank) => looksTheSame(field, blank)),
+  );
   const template = TEMPLATES[category].map(
     (role) => kept.find((field) => field.role === role) ?? templateField(role),
   );
