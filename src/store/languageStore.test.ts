@@ -39,3 +39,14 @@ it('does not restart when it cannot note the attempt', async () => {
 
   expect(phone.runtime.restarts).toBe(0);
 });
+
+it("follows a change of the device's language on return", async () => {
+  const languages = ['de-AT'];
+  const app = await launchStores(createPhone({ languages }));
+  app.phone.lifecycle.leave();
+
+  languages[0] = 'pl-PL';
+  app.phone.lifecycle.comeBack();
+
+  expect(app.i18n.language).toBe('pl');
+});

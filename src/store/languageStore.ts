@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
-import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
+import type { CoreStores } from './coreStores';
 import type { ReadableStore } from './readableStore';
-import type { SettingsStore } from './settingsStore';
 import { directionOf, ENGLISH, type Language } from '../i18n/languages';
 import { matchLanguage } from '../i18n/matchLanguage';
 import type { Services } from '../services/services';
@@ -19,7 +18,7 @@ export interface LanguageStore extends ReadableStore<Language> {
 
 export function createLanguageStore(
   { locale, runtime }: Pick<Services, 'locale' | 'runtime'>,
-  { i18n, settings }: { i18n: I18n; settings: SettingsStore },
+  { i18n, presence, settings }: Pick<CoreStores, 'i18n' | 'presence' | 'settings'>,
 ): LanguageStore {
   const store = createStore<Language>(() => ENGLISH);
 
@@ -58,6 +57,11 @@ export function createLanguageStore(
     await settings.update({ language: tag });
     await apply();
   }
+
+  // Android keeps the app running when the device's language changes.
+  presence.onReturn(() => {
+    if (languageFor(settings.getState().language).tag !== store.getState().tag) void apply();
+  });
 
   return { ...store, apply, choose, needsRestartFor };
 }
