@@ -10,7 +10,7 @@ export type TextVariant =
 
 export type TypeScale = Record<TextVariant | 'boldLabel' | 'input' | 'secret', TextStyle>;
 
-/** How far the system's text size enlarges the words in a bar, which never scrolls out of the way. */
+/** How far the system's text size enlarges the words in a top bar, to leave the page its room. */
 export const BAR_GROWTH_LIMIT = 1.25;
 
 type Weight = '500' | '600' | '700' | '800';

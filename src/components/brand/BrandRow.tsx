@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Mark } from './Mark';
+import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -13,8 +14,10 @@ export function BrandRow(): ReactNode {
     <Row gap="md">
       <Mark size={44} />
       <Column grow>
-        <Text variant="subtitle">{t('app.name')}</Text>
-        <Text variant="mono" tone="muted">
+        <Text variant="subtitle" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+          {t('app.name')}
+        </Text>
+        <Text variant="mono" tone="muted" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
           {t('app.tagline')}
         </Text>
       </Column>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { Column } from './Column';
@@ -6,6 +7,9 @@ import type { IconComponent } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { makeStyles } from '../../contexts/ThemeContext';
+
+/** In a shorter window the disc would push the button under the tab bar. */
+const MIN_HEIGHT_FOR_DISC = 640;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -23,10 +27,16 @@ export function EmptyState({
   otherAction,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_DISC;
 
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.frame}>
-      <IconDisc icon={icon} tone="muted" size={72} />
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.frame, hasRoom && styles.roomy]}
+    >
+      {hasRoom && <IconDisc icon={icon} tone="muted" size={72} />}
       <Column gap="xs" style={styles.words}>
         <Text variant="heading" align="center">
           {title}
@@ -46,7 +56,8 @@ export function EmptyState({
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  frame: { flexGrow: 1, paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  frame: { flexGrow: 1, paddingVertical: space.md, paddingHorizontal: space.lg },
+  roomy: { paddingVertical: space.xxl },
   action: { paddingHorizontal: space.xl },
   words: { width: '100%', maxWidth: 320 },
 }));

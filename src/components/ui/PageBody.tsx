@@ -4,7 +4,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Column';
+import { Divider } from './Divider';
 import { PageScroll } from './PageScroll';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsSideways } from './useIsSideways';
 import { MAX_WIDTH } from '../../constants/layout';
 import { makeStyles } from '../../contexts/ThemeContext';
@@ -21,6 +23,7 @@ export function PageBody({ footer, scroll = true, children }: PageBodyProps): Re
   const styles = useStyles();
   const homeBar = useSafeAreaInsets().bottom;
   const isSideways = useIsSideways();
+  const hasLargeText = useHasLargeText();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooterBelow = !!footer && !isSideways;
   const bottomInset = hasFooterBelow ? 0 : homeBar;
@@ -44,6 +47,7 @@ export function PageBody({ footer, scroll = true, children }: PageBodyProps): Re
           offset={{ opened: homeBar }}
           style={[isSideways ? styles.beside : styles.below, { paddingBottom: homeBar }]}
         >
+          {hasFooterBelow && hasLargeText && <Divider />}
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Card } from './Card';
 import { Column } from './Column';
@@ -7,11 +6,9 @@ import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 import type { Hue } from '../../constants/colors';
 import { makeStyles } from '../../contexts/ThemeContext';
-
-/** Beyond this text size the words need the tile's room, or they break in the middle. */
-const MAX_TEXT_SCALE_WITH_TILE = 1.5;
 
 export interface Setting {
   icon?: IconComponent;
@@ -37,13 +34,13 @@ export function SettingCard({
   control,
 }: SettingCardProps): ReactNode {
   const styles = useStyles();
-  const hasRoomForTile = useWindowDimensions().fontScale <= MAX_TEXT_SCALE_WITH_TILE;
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card style={styles.card}>
-      {icon && hasRoomForTile && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
+      {icon && !hasLargeText && <IconTile icon={icon} hue={danger ? 'red' : hue} size={40} />}
       <Row grow wrap gap="xs">
-        <Column gap="xxs" style={styles.words}>
+        <Column gap="xxs" style={[styles.words, hasLargeText && styles.wholeLine]}>
           <Text variant="subtitle" tone={danger ? 'danger' : 'default'}>
             {title}
           </Text>
@@ -68,4 +65,5 @@ const useStyles = makeStyles(({ space }) => ({
   card: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.md },
   // A value too long for the rest of the line drops below the words.
   words: { flexGrow: 1, flexBasis: '62%' },
+  wholeLine: { flexBasis: '100%' },
 }));

@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { TAB_BAR_HEIGHT, useTabBarLift } from './useTabBarClearance';
-import { ICON_SIZE } from '../../constants/layout';
+import { ICON_SIZE, RADIUS } from '../../constants/layout';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 
 export interface Tab {
@@ -65,6 +65,6 @@ const useStyles = makeStyles(({ colors, space, radius, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  tab: { width: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  tab: { width: 48, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
   selected: { backgroundColor: colors.primary },
 }));

@@ -28,7 +28,7 @@ export function TextField({ label, error, hint, ...props }: TextFieldProps): Rea
       </Text>
       <InputBox aria-label={label} accessibilityHint={error || hint} invalid={!!error} {...props} />
       {!!error && (
-        <Row gap="xs">
+        <Row gap="xs" align="flex-start">
           <Icon icon={CircleAlert} size={ICON_SIZE.small} color={colors.danger} />
           <Text role="alert" variant="label" tone="danger">
             {error}
