@@ -39,6 +39,7 @@ tour('sync', async (user) => {
   await shot('erase');
   await tap('common.cancel');
   await tap('common.back');
+  await page.getByRole('button', { name: t('sync.title'), exact: true }).scrollIntoViewIfNeeded();
   await shot('setting');
   await tap('deleteVault.title');
   await shot('delete-vault');
