@@ -5,7 +5,9 @@ import { forEachInSlices, pause } from '../slices';
 import type { OpenVault } from './transaction';
 
 const FIRST_SCREENFUL = 14;
-const PAGE = 100;
+const PAGE = 50;
+/** The list is drawn again at each batch, which takes longer than a slice of decrypting. */
+const BATCH_INTERVAL_MS = 500;
 
 export interface Batch {
   entries: Entry[];
@@ -18,6 +20,7 @@ export async function loadEntries(
   onBatch: (batch: Batch) => void,
 ): Promise<void> {
   let batch: Batch = { entries: [], damagedIds: [] };
+  let deliveredAt = 0;
 
   function open(row: SealedEntry): void {
     const version = openEntry(key, row);
@@ -29,14 +32,20 @@ export async function loadEntries(
     key.assertUnlocked();
     onBatch(batch);
     batch = { entries: [], damagedIds: [] };
+    deliveredAt = performance.now();
+  }
+
+  function deliverIfDue(): void {
+    key.assertUnlocked();
+    if (performance.now() - deliveredAt >= BATCH_INTERVAL_MS) deliver();
   }
 
   let rows: SealedEntry[] = [];
   for (let limit = FIRST_SCREENFUL; ; limit = PAGE) {
     const last = rows.at(-1);
     rows = await database.read((sql) => readNewestRows(sql, limit, last));
-    await forEachInSlices(rows, open, deliver);
-    if (rows.length < limit) return;
+    await forEachInSlices(rows, open, limit === FIRST_SCREENFUL ? deliver : deliverIfDue);
+    if (rows.length < limit) return deliver();
     await pause();
   }
 }
