@@ -3,6 +3,9 @@ import { useState, type ReactNode } from 'react';
 import type { OnProgress } from '../../vault/slices';
 import { Progress } from '../ui/Progress';
 
+/** The screen is drawn again at each step, which holds the work up. */
+const STEPS = 20;
+
 export interface TrackedProgress {
   /** The progress bar. Null unless tracked work has reported and is still running. */
   bar: ReactNode;
@@ -12,9 +15,15 @@ export interface TrackedProgress {
 export function useProgress(label: string): TrackedProgress {
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
 
+  function advance(done: number, total: number): void {
+    setProgress((shown) => {
+      const isSameStep = shown?.total === total && Math.abs(done - shown.done) < total / STEPS;
+      return isSameStep && done < total ? shown : { done, total };
+    });
+  }
+
   return {
     bar: progress && <Progress label={label} {...progress} />,
-    track: (work) =>
-      work((done, total) => setProgress({ done, total })).finally(() => setProgress(null)),
+    track: (work) => work(advance).finally(() => setProgress(null)),
   };
 }

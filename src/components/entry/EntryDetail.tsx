@@ -33,7 +33,6 @@ interface EntryDetailProps {
 
 export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
   const [isDeleting, setDeleting] = useState(false);
   const params = { entryId: entry.id };
 
@@ -43,21 +42,7 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
   }
 
   return (
-    <Screen
-      title={entry.title}
-      onBack={onBack}
-      actions={
-        <>
-          <IconButton
-            icon={entry.favorite ? FilledStar : Star}
-            tone={entry.favorite ? 'warning' : 'secondary'}
-            label={favoriteLabel}
-            onPress={toggleFavorite}
-          />
-          <IconButton icon={Pencil} label={t('entry.edit')} onPress={edit} />
-        </>
-      }
-    >
+    <Screen title={entry.title} onBack={onBack} actions={<HeaderButtons entry={entry} />}>
       <EntryHeading entry={entry} />
       <FieldCards
         entry={entry}
@@ -99,5 +84,23 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
         />
       )}
     </Screen>
+  );
+}
+
+/** Apart from the fields, so that starting and ending a save does not draw them all again. */
+function HeaderButtons({ entry }: { entry: Entry }): ReactNode {
+  const { t } = useTranslation();
+  const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
+
+  return (
+    <>
+      <IconButton
+        icon={entry.favorite ? FilledStar : Star}
+        tone={entry.favorite ? 'warning' : 'secondary'}
+        label={favoriteLabel}
+        onPress={toggleFavorite}
+      />
+      <IconButton icon={Pencil} label={t('entry.edit')} onPress={edit} />
+    </>
   );
 }
