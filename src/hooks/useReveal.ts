@@ -1,15 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
-import { useStores } from '../contexts/AppContext';
+import { useOnLeave } from './useOnLeave';
 
 /** Whether a hidden value is showing. It is masked again on leaving the screen or the app. */
-export function useReveal(): [isRevealed: boolean, toggle: () => void] {
-  const isActive = useStore(useStores().presence, (presence) => presence.isActive);
-  const isInView = useIsFocused() && isActive;
+export function useReveal(): [isRevealed: boolean, setRevealed: (isRevealed: boolean) => void] {
   const [isRevealed, setRevealed] = useState(false);
-
-  if (isRevealed && !isInView) setRevealed(false);
-  return [isRevealed, () => setRevealed(!isRevealed)];
+  useOnLeave(() => setRevealed(false));
+  return [isRevealed, setRevealed];
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { launchApp, mountApp, openApp, openEntry, stayAway, unlock } from '../app';
@@ -167,4 +167,22 @@ it('inserts a generated value', async () => {
   await tap('Insert');
 
   expect(pinInput()).toHaveDisplayValue(/^\d{8}$/);
+});
+
+it('unmasks a stored PIN for editing, so that iOS does not empty it', async () => {
+  await openEntry(bike);
+  await tap('Edit');
+
+  fireEvent(pinInput(), 'focus');
+
+  expect(pinInput().props.secureTextEntry).toBe(false);
+});
+
+it('masks a revealed value again after a visit to another app', async () => {
+  const phone = await startPinEntry();
+  await tap('Show PIN');
+
+  await stayAway(phone, 5);
+
+  expect(pinInput().props.secureTextEntry).toBe(true);
 });

@@ -1,25 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CodesPreview } from './CodesPreview';
+import { keyboardFor } from './keyboardFor';
 import { useScrollToProblem } from './useScrollToProblem';
 import { useStores } from '../../contexts/AppContext';
+import { useReveal } from '../../hooks/useReveal';
 import type { DraftField } from '../../vault/editing/draft';
-import type { FieldKind } from '../../vault/entry';
 import { failsCheckDigit } from '../../vault/values/cards';
 import { isProse } from '../../vault/values/fieldText';
 import { MASK } from '../entry/Mask';
 import { RevealButton } from '../ui/RevealButton';
 import { TextField } from '../ui/TextField';
-
-const KEYBOARDS: Partial<Record<FieldKind, KeyboardTypeOptions>> = {
-  number: 'number-pad',
-  pin: 'number-pad',
-  // These are the number pads that have a slash and a dash.
-  date: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad',
-};
 
 interface ValueInputProps {
   field: DraftField;
@@ -35,12 +28,25 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
   const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
   const input = useScrollToProblem(id);
 
-  // Long text cannot be typed under a mask, so an empty one starts out revealed.
-  const isMultiline = kind === 'multiline';
-  const [isRevealed, setRevealed] = useState(isMultiline && value === '');
+  const [isRevealed, setRevealed] = useReveal();
   const isMasked = field.hidden && !isRevealed;
-  const isCovered = isMasked && isMultiline;
-  const setValue = (text: string): void => editor.changeField(id, { value: text });
+  const isMultiline = kind === 'multiline';
+  const isCovered = isMasked && isMultiline && value !== '';
+
+  // Long text cannot be typed under a mask.
+  function setValue(text: string): void {
+    if (isMultiline) setRevealed(true);
+    editor.changeField(id, { value: text });
+  }
+
+  // iOS empties a masked input at the first keystroke after it was focused or masked again. So a
+  // value is revealed for editing, and masking it takes the focus away.
+  function revealForEditing(): void {
+    if (value !== '') setRevealed(true);
+  }
+  useEffect(() => {
+    if (isMasked) input.current?.blur();
+  }, [input, isMasked]);
 
   return (
     <>
@@ -49,11 +55,12 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
         label={label}
         value={isCovered ? MASK : value}
         onChangeText={setValue}
+        onFocus={revealForEditing}
         editable={!isCovered}
         multiline={isMultiline && !isCovered}
         secureTextEntry={isMasked && !isMultiline}
         mono={!isProse(field)}
-        keyboardType={KEYBOARDS[kind]}
+        keyboardType={keyboardFor(kind, isMasked)}
         placeholder={
           kind === 'date' ? t(isCard ? 'editor.monthFormat' : 'editor.dateFormat') : undefined
         }
@@ -72,7 +79,7 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
           </>
         }
       />
-      {role === 'recoveryCodes' && !isMasked && <CodesPreview text={value} onPaste={setValue} />}
+      {role === 'recoveryCodes' && !isCovered && <CodesPreview text={value} onPaste={setValue} />}
     </>
   );
 }

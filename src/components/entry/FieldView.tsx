@@ -33,7 +33,7 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
   const { t } = useTranslation();
   const { space } = useTheme();
   const copy = useCopy();
-  const [isRevealed, toggleReveal] = useReveal();
+  const [isRevealed, setRevealed] = useReveal();
   const { label } = field;
   const isShown = isRevealed || !field.hidden;
   const isBelow =
@@ -51,7 +51,11 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
         </Column>
         <Row style={{ marginEnd: -space.sm }}>
           {field.hidden && (
-            <RevealButton label={label} isRevealed={isRevealed} onPress={toggleReveal} />
+            <RevealButton
+              label={label}
+              isRevealed={isRevealed}
+              onPress={() => setRevealed(!isRevealed)}
+            />
           )}
           {onLargeType && (
             <IconButton

@@ -9,6 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CharacterCell } from './CharacterCell';
 import { LockOnClose } from './LockOnClose';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import type { Field } from '../../vault/entry';
 import { charactersOf, type Character } from '../../vault/values/characters';
 import { textToCopy } from '../../vault/values/fieldText';
@@ -41,6 +42,7 @@ export function LargeType({
   const characters = useMemo(() => charactersOf(textToCopy(field)), [field]);
   const everyPosition = characters.map(({ position }) => position);
   const [shown, setShown] = useState(new Set(startsShown ? everyPosition : []));
+  useOnLeave(() => setShown(new Set()));
 
   const isAllShown = shown.size >= characters.length;
   // The window's shorter side, so that turning the phone moves no character.
