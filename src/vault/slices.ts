@@ -3,8 +3,8 @@ export type OnProgress = (done: number, total: number) => void;
 const SLICE_MS = 25;
 
 /** Lets the screen draw and take touches. */
-export function pause(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+export function pause(milliseconds = 0): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
 /** Works through a long list without freezing the screen. */

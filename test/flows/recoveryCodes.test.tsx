@@ -64,3 +64,21 @@ it('warns at two left', async () => {
 
   expect(screen.getByText(/running out of codes/)).toBeVisible();
 });
+
+it('uses up one code for two quick taps', async () => {
+  await openCodes();
+
+  await tap('Copy next code');
+  await tap('Copy next code');
+
+  expect(screen.getByText('2 of 4 left')).toBeVisible();
+});
+
+it('also reveals the text that it did not read as codes', async () => {
+  const fields = [roleField('recoveryCodes', 'Ask for Marta\n1111 2222\n3333 4444')];
+  await openEntry(makeEntry({ category: 'recoveryCodes', fields }));
+
+  await tap('Show Recovery codes');
+
+  expect(screen.getByText(/Ask for Marta/)).toBeVisible();
+});

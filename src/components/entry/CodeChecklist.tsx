@@ -2,21 +2,31 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldValue } from './FieldValue';
 import { FieldView, type FieldViewProps } from './FieldView';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
-import { remainingCodes, splitCodes, withCodeUsed } from '../../vault/values/recoveryCodes';
+import { pause } from '../../vault/slices';
+import {
+  holdsMoreThan,
+  remainingCodes,
+  splitCodes,
+  withCodeUsed,
+} from '../../vault/values/recoveryCodes';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
 import { Meter } from '../ui/Meter';
 import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 const FEW_CODES = 2;
+/** Or a double tap would use up a code that never reaches the user. */
+const REST_MILLISECONDS = 800;
 
 interface CodeChecklistProps extends Pick<FieldViewProps, 'field' | 'onLargeType'> {
   entryId: string;
@@ -46,6 +56,7 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
   const tick = useTask(setUsed);
   const copyNext = useTask(async () => {
     if (nextCode && (await copy(nextCode))) await setUsed(nextCode, true);
+    await pause(REST_MILLISECONDS);
   });
 
   const summary = (
@@ -76,6 +87,11 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
             onChange={(isUsed) => tick.run(code, isUsed)}
           />
         ))}
+        {holdsMoreThan(codes, field.value) && (
+          <Section title={t('codes.asTyped')}>
+            <FieldValue field={field} />
+          </Section>
+        )}
       </Column>
     </FieldView>
   );

@@ -1,6 +1,6 @@
+import { piecesByLine, type Piece } from './pastedPieces';
 import type { Field } from '../entry';
 import { groupBy } from '../groupBy';
-import { piecesByLine, type Piece } from './pastedPieces';
 
 const MIN_CODE_LENGTH = 6;
 
@@ -21,6 +21,11 @@ export function splitCodes(text: string): string[] {
   const attempts = [listedCodes(lines), uniformItems(pieces), codeInSentence(pieces)];
   const codes = attempts.find((found) => found.length > 0) ?? [];
   return [...new Set(withColumnsParted(codes.map((code) => code.text)))];
+}
+
+/** True when a checklist of the codes would not show all of the text. */
+export function holdsMoreThan(codes: string[], text: string): boolean {
+  return codes.join('').replace(/\s/g, '') !== text.replace(/\s/g, '');
 }
 
 export function remainingCodes(field: Field): string[] {
