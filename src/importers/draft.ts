@@ -6,7 +6,7 @@ export const MAX_ITEMS = 50_000;
 /** Names that read the same in every language. */
 export type Source = '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass';
 
-export const ITEM_PARTS = ['attachment', 'passkey', 'oldVersions'] as const;
+export const ITEM_PARTS = ['attachment', 'passkey', 'oldVersions', 'roundedDigits'] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
 export type SkipReason = ItemPart | 'trashed' | 'empty' | 'outsideItems';
 

@@ -1,11 +1,13 @@
-import { draftField, isFilled, type Draft, type Export, type Skipped } from '../draft';
 import { layoutOf, type App, type Column, type Layout } from './columns';
 import type { Row } from './header';
 import { applyType } from './itemTypes';
 import { fieldsInJson, fieldsInLines, unpackLastPass } from './packedFields';
 import { parseTable } from './table';
+import { draftField, isFilled, type Draft, type Export, type Skipped } from '../draft';
 
 const UNNAMED_COLUMN: Column = { key: '', label: '', use: 'field' };
+/** What a spreadsheet makes of a card number: 4.24242E+15. */
+const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d\d$/;
 const YES = /^(?:1|true|yes|x)$/i;
 const NO = /^(?:0|false|no)$/i;
 const KEEPASS_BIN = /^(?:[^/]*\/)?Recycle Bin(?:\/|$)/;
@@ -37,7 +39,8 @@ function isFolderRow(row: Row, { app, columns }: Layout): boolean {
 }
 
 function toDraft(row: Row, columns: Column[]): Draft {
-  const draft: Draft = { title: '', fields: [] };
+  const roundedDigits = row.some((value) => ROUNDED_NUMBER.test(value));
+  const draft: Draft = { title: '', fields: [], leftBehind: { roundedDigits } };
   row.forEach((value, index) => {
     if (value !== '') addCell(draft, columns[index] ?? UNNAMED_COLUMN, value);
   });

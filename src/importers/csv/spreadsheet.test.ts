@@ -109,3 +109,15 @@ describe("a person's own spreadsheet", () => {
     expect(await refusalOf('Title,PIN\nGym,"0042\nBike,0007')).toBe('brokenQuotes');
   });
 });
+
+it('keeps a quoted comma out of the PIN in a file with spaces after its commas', async () => {
+  const file = 'Title, PIN, Notes\nGym, 0042,"top, left"\n';
+
+  expect((await readEntry(file, 'Gym')).fields[0].value).toBe('0042');
+});
+
+it('lists a card whose number the spreadsheet rounded', async () => {
+  const { skipped } = await read('Title,Card number\nVisa,4.24242E+15\n');
+
+  expect(skipped).toEqual([{ title: 'Visa', reason: 'roundedDigits', whole: false }]);
+});

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { findHeader, MAX_COLUMNS, type Guess, type Row } from './header';
 import { checkItemCount, isFilled } from '../draft';
 import { ImportError } from '../importError';
-import { findHeader, MAX_COLUMNS, type Guess, type Row } from './header';
 
 export interface Table {
   above: Row[];
@@ -33,7 +33,9 @@ function parseSpacedRows(text: string, guess: Guess): Row[] | undefined {
     fastMode: false,
   });
   const rows = data.filter((row) => row.some(isFilled));
-  const isRegular = rows.slice(headerIndex).every((row) => row.length === header.length);
+  const isSpaced = (row: Row): boolean =>
+    row.length === header.length && !row.some((cell) => cell.includes(`${delimiter}"`));
+  const isRegular = rows.slice(headerIndex).every(isSpaced);
   return isRegular && errors.length === 0 && !meta.truncated ? rows : undefined;
 }
 
