@@ -1,4 +1,4 @@
-/** A link from another app may open Innerpocket, but never steer it. */
-export function redirectSystemPath(): string {
-  return '/';
+/** A link from another app may open Innerpocket, but never steer it or close an editor. */
+export function redirectSystemPath({ initial }: { initial: boolean }): string | null {
+  return initial ? '/' : null;
 }

@@ -10,6 +10,8 @@ import type { AppPresence } from '../services/system';
 export interface PresenceState {
   /** While this is false the screen is covered. */
   isActive: boolean;
+  /** True when the user is in another app, and not just under a prompt or picker of ours. */
+  hasLeft: boolean;
 }
 
 /** Follows the app in and out of the background, and locks it when it has been away too long. */
@@ -26,7 +28,10 @@ export function createPresenceStore(
   { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>,
   { session, settings }: { session: SessionStore; settings: SettingsStore },
 ): PresenceStore {
-  const store = createStore<PresenceState>(() => ({ isActive: lifecycle.current() === 'active' }));
+  const store = createStore<PresenceState>(() => ({
+    isActive: lifecycle.current() === 'active',
+    hasLeft: false,
+  }));
   let absence: Absence | null = null;
   let systemUiTasks = 0;
 
@@ -35,6 +40,7 @@ export function createPresenceStore(
     // Face ID and the notification shade only make the app inactive, which is not leaving it.
     if (presence !== 'background') return;
     const isUnderSystemUi = lifecycle.systemUiCausesBackground && systemUiTasks > 0;
+    store.setState({ hasLeft: !isUnderSystemUi });
     absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.now());
     lockIfDue();
   }
@@ -43,7 +49,7 @@ export function createPresenceStore(
   function comeBack(): void {
     lockIfDue();
     absence = null;
-    store.setState({ isActive: true });
+    store.setState({ isActive: true, hasLeft: false });
   }
 
   function lockIfDue(): void {

@@ -40,6 +40,13 @@ export function userOf(page: Page, tag = 'en') {
       await user.tap('common.back');
     },
 
+    async turnOnBiometrics() {
+      await user.press(t('biometrics.title'), 'switch');
+      await user.type('masterPassword.label', DEMO_PASSWORD);
+      await user.tap('biometrics.turnOn');
+      await page.getByRole('switch', { name: t('biometrics.title'), checked: true }).waitFor();
+    },
+
     /** Ends on the Vault List. */
     async openDemo({ isPro = true } = {}) {
       await openDemoVault(page);

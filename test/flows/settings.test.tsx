@@ -16,8 +16,20 @@ it('turns biometrics on, with auto-lock on immediately', async () => {
   await openSettings({ settings: { autoLockSeconds: 0 } });
 
   await tap('Biometric unlock', 'switch');
+  await type('Master password', PASSWORD);
+  await tap('Turn on');
 
   expect(screen.getByRole('switch', { name: 'Biometric unlock' })).toBeChecked();
+});
+
+it('does not turn biometrics on for a wrong password', async () => {
+  const phone = await openSettings();
+  await tap('Biometric unlock', 'switch');
+  await type('Master password', 'not the password');
+
+  await tap('Turn on');
+
+  expect(phone.keychain.secret()).toBeNull();
 });
 
 it('applies a longer auto-lock', async () => {

@@ -17,10 +17,10 @@ async function enterPassword({ tap, type }, password) {
   await tap('importing.open');
 }
 
-tour('export', async ({ t, openDemo, openTab, press, tap, type, see, shot }) => {
+tour('export', async ({ t, openDemo, openTab, press, tap, type, see, shot, turnOnBiometrics }) => {
   await openDemo();
   await openTab('tabs.settings');
-  await press(t('biometrics.title'), 'switch');
+  await turnOnBiometrics();
   await tap('exportBackup.title');
   await shot('form');
   await press(t('exportBackup.separate'), 'switch');

@@ -1,10 +1,10 @@
 import { tour } from './tour';
 import { pressDevControl } from '../browser/preview';
 
-tour('care', async ({ page, t, openDemo, openTab, press, tap, type, see, shot }) => {
+tour('care', async ({ page, t, openDemo, openTab, press, tap, type, see, shot, turnOnBiometrics }) => {
   await openDemo();
   await openTab('tabs.settings');
-  await press(t('biometrics.title'), 'switch');
+  await turnOnBiometrics();
   await press(t('reminders.title'), 'switch');
   await shot('reminders');
 
@@ -18,11 +18,10 @@ tour('care', async ({ page, t, openDemo, openTab, press, tap, type, see, shot })
   await shot('forgotten');
 });
 
-tour('enrolment', async ({ page, t, openDemo, openTab, unlock, press, see, shot }) => {
+tour('enrolment', async ({ page, openDemo, openTab, unlock, see, shot, turnOnBiometrics }) => {
   await openDemo();
   await openTab('tabs.settings');
-  await press(t('biometrics.title'), 'switch');
-  await page.getByRole('switch', { name: t('biometrics.title'), checked: true }).waitFor();
+  await turnOnBiometrics();
   await pressDevControl(page, 'Change the enrolment');
   await pressDevControl(page, 'Come back after 10 minutes');
   await see('biometrics.voided');

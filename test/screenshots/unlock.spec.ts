@@ -1,10 +1,10 @@
 import { tour } from './tour';
 import { pressDevControl } from '../browser/preview';
 
-tour('unlock', async ({ page, t, openDemo, openTab, press, tap, type, see, shot }) => {
+tour('unlock', async ({ page, openDemo, openTab, tap, type, see, shot, turnOnBiometrics }) => {
   await openDemo();
   await openTab('tabs.settings');
-  await press(t('biometrics.title'), 'switch');
+  await turnOnBiometrics();
   await tap('lock.title');
   await shot('ways-to-lock');
   await tap('lock.now');

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileName } from './FileName';
 import { ImportStep } from './ImportStep';
 import { useFileReading } from './useFileReading';
 import type { OnProgress } from '../../vault/slices';
+import { useTypedPassword } from '../passwords/useTypedPassword';
 import { Button } from '../ui/Button';
 import { PasswordField } from '../ui/PasswordField';
 
@@ -26,7 +27,7 @@ export function FilePasswordStep({
   ...step
 }: FilePasswordStepProps): ReactNode {
   const { t } = useTranslation();
-  const [password, setPassword] = useState('');
+  const [password, setPassword] = useTypedPassword();
   const { run, busy, bar, problem } = useFileReading((onProgress) => onOpen(password, onProgress));
 
   const footer = (

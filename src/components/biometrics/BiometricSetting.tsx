@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useEnableBiometrics } from './useEnableBiometrics';
+import { EnableBiometricsDialog } from './EnableBiometricsDialog';
 import { useSensor } from './useSensor';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -15,17 +15,20 @@ export function BiometricSetting(): ReactNode {
   const status = useStore(biometrics, (support) => support.status);
   const isEnabled = useSetting('biometricEnabled');
   const { label, icon } = useSensor();
-  const enable = useEnableBiometrics();
+  const [isAsking, setAsking] = useState(false);
   const disable = useTask(biometrics.disable);
 
   return (
-    <SettingSwitch
-      icon={icon}
-      title={t('biometrics.title')}
-      description={status === 'ready' ? label : t(`biometrics.${status}`)}
-      value={isEnabled}
-      disabled={!isEnabled && status !== 'ready'}
-      onChange={(turnsOn) => (turnsOn ? enable.run() : disable.run())}
-    />
+    <>
+      <SettingSwitch
+        icon={icon}
+        title={t('biometrics.title')}
+        description={status === 'ready' ? label : t(`biometrics.${status}`)}
+        value={isEnabled}
+        disabled={!isEnabled && status !== 'ready'}
+        onChange={(turnsOn) => (turnsOn ? setAsking(true) : disable.run())}
+      />
+      {isAsking && <EnableBiometricsDialog onClose={() => setAsking(false)} />}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useTypedPassword } from './useTypedPassword';
 import { newPasswordProblem, type NewPasswordProblem } from '../../security/passwordKey';
 
 export interface NewPassword {
@@ -16,8 +17,8 @@ export interface NewPassword {
 
 /** The state of `NewPasswordFields`. */
 export function useNewPassword(): NewPassword {
-  const [password, setPassword] = useState('');
-  const [repeated, setRepeated] = useState('');
+  const [password, setPassword] = useTypedPassword();
+  const [repeated, setRepeated] = useTypedPassword();
   const [wasSubmitted, setSubmitted] = useState(false);
   const problem = newPasswordProblem(password, repeated);
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useTypedPassword } from './useTypedPassword';
+import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 
 export interface PasswordInput {
@@ -18,9 +19,8 @@ export function usePasswordInput(
   attempt: (password: string) => Promise<boolean>,
   onFailure?: (error: unknown) => void,
 ): PasswordInput {
-  const { lifecycle } = useServices();
   const { masterPassword } = useStores();
-  const [value, setValue] = useState('');
+  const [value, setValue] = useTypedPassword();
   const [problem, setProblem] = useState<PasswordInput['problem']>(null);
   const [secondsToWait, setSecondsToWait] = useState(masterPassword.secondsToWait);
   const isWaiting = secondsToWait > 0;
@@ -30,15 +30,6 @@ export function usePasswordInput(
     const timer = setInterval(() => setSecondsToWait(masterPassword.secondsToWait()), 250);
     return () => clearInterval(timer);
   }, [isWaiting, masterPassword]);
-
-  // A password that was typed and left there would open the vault for whoever comes next.
-  useEffect(
-    () =>
-      lifecycle.onChange((presence) => {
-        if (presence === 'background') setValue('');
-      }),
-    [lifecycle],
-  );
 
   const { run, busy } = useTask(async () => {
     setProblem(value === '' ? 'missing' : null);

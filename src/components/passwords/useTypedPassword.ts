@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { useStores } from '../../contexts/AppContext';
+
+/** State for a password, emptied on leaving the app so that it is not there for the next person. */
+export function useTypedPassword(): [password: string, setPassword: (password: string) => void] {
+  const { presence } = useStores();
+  const [password, setPassword] = useState('');
+
+  useEffect(
+    () =>
+      presence.subscribe(({ hasLeft }) => {
+        if (hasLeft) setPassword('');
+      }),
+    [presence],
+  );
+  return [password, setPassword];
+}
