@@ -4,7 +4,7 @@ import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
 import type { Category, Field, FieldKind } from '../vault/entry';
 import { ROLES, type Role } from '../vault/templates';
-import { parseDate } from '../vault/values/dates';
+import { isFullDate, parseDate } from '../vault/values/dates';
 import { toAsciiDigits } from '../vault/values/digits';
 
 export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role'>;
@@ -36,7 +36,7 @@ export function arrange(
 
 /** Only a card's date may go without a day. An expiry that is text still sets its reminder. */
 function monthAsText(field: FieldContent): FieldContent {
-  const isMonth = field.kind === 'date' && field.value.length === 'YYYY-MM'.length;
+  const isMonth = field.kind === 'date' && field.value !== '' && !isFullDate(field.value);
   return isMonth ? { ...field, kind: 'text' } : field;
 }
 

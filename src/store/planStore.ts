@@ -4,6 +4,7 @@ import type { Diagnostics } from './diagnostics';
 import type { PresenceStore } from './presenceStore';
 import type { ReadableStore } from './readableStore';
 import type { SettingsStore } from './settingsStore';
+import { withDeadline } from '../lib/deadline';
 import { StoreUnavailableError, type Entitlement, type Plan } from '../services/billing';
 import type { Services } from '../services/services';
 import { grantsPro } from '../vault/plan';
@@ -97,13 +98,6 @@ export function createPlanStore(
   network.onReconnect(refresh);
 
   return { ...store, refresh, offers, buy, restore };
-}
-
-function withDeadline<Answer>(answer: Promise<Answer>, milliseconds: number): Promise<Answer> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The store did not answer')), milliseconds);
-    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 function failureOf(error: unknown): StoreFailure {

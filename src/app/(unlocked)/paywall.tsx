@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { CheckoutBar } from '../../components/plan/CheckoutBar';
 import { Pitch } from '../../components/plan/Pitch';
@@ -17,14 +16,14 @@ import { Page } from '../../components/ui/Page';
 import { PageBody } from '../../components/ui/PageBody';
 import { Row } from '../../components/ui/Row';
 import { useSnackbar } from '../../components/ui/Snackbar';
-import { useStores } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { useIsPro } from '../../hooks/useIsPro';
 
 export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const showSnackbar = useSnackbar();
-  const isPro = useStore(useStores().plan, (state) => state.isPro);
+  const isPro = useIsPro();
   const offers = useOffers();
   const checkout = useCheckout(offers.chosen);
 

@@ -14,13 +14,14 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { SettingRow } from '../../components/ui/SettingRow';
 import { useStores } from '../../contexts/AppContext';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 
 export default function SyncScreen(): ReactNode {
   const { t } = useTranslation();
-  const { plan, sync } = useStores();
+  const { sync } = useStores();
   const isOn = useSetting('syncEnabled');
-  const isPro = useStore(plan, (state) => state.isPro);
+  const isPro = useIsPro();
   const hasSpace = useStore(sync, (status) => status.hasSpace);
 
   return (

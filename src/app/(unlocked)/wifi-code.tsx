@@ -7,6 +7,7 @@ import { LockOnClose } from '../../components/handOver/LockOnClose';
 import { Column } from '../../components/ui/Column';
 import { QrCode } from '../../components/ui/QrCode';
 import { Screen } from '../../components/ui/Screen';
+import { SecretText } from '../../components/ui/SecretText';
 import { Text } from '../../components/ui/Text';
 import { useEntry } from '../../hooks/useEntry';
 import { fieldWithRole } from '../../vault/templates';
@@ -19,13 +20,13 @@ export default function WifiCodeScreen(): ReactNode {
   const code = entry && wifiCodeOf(entry);
   if (!code) return <EntryGone />;
 
-  const networkName = fieldWithRole(entry, 'wifiName')?.value;
+  const networkName = fieldWithRole(entry, 'wifiName')?.value ?? '';
   return (
     <Screen title={t('wifi.title')} onBack={router.back} footer={<LockOnClose />}>
       <Column grow gap="lg" align="center" justify="center">
-        <Text variant="title" align="center">
+        <SecretText size="large" align="center">
           {networkName}
-        </Text>
+        </SecretText>
         <QrCode value={code} label={t('wifi.title')} />
         <Text tone="muted" align="center">
           {t('wifi.hint')}

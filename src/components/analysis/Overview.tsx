@@ -8,9 +8,9 @@ import { Totals } from './Totals';
 import { WeakCount } from './WeakCount';
 import { useStores } from '../../contexts/AppContext';
 import type { Analysis } from '../../passwords/analysis';
+import { ReadFailure } from '../history/ReadFailure';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
-import { Notice } from '../ui/Notice';
 
 interface OverviewProps {
   analysis: Analysis | null;
@@ -23,10 +23,7 @@ export function Overview({ analysis, isPro }: OverviewProps): ReactNode {
   const { vault } = useStores();
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
-  if (hasFailed) {
-    const retry = { label: t('common.retry'), onPress: vault.reload };
-    return <Notice tone="danger" message={t('list.failed')} action={retry} />;
-  }
+  if (hasFailed) return <ReadFailure onRetry={vault.reload} />;
   if (!analysis) return <Loading />;
   if (analysis.checked === 0) {
     return (

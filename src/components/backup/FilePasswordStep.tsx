@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileName } from './FileName';
-import { ImportStep } from './ImportStep';
 import { useFileReading } from './useFileReading';
 import type { OnProgress } from '../../vault/slices';
 import { useTypedPassword } from '../passwords/useTypedPassword';
+import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { PasswordField } from '../ui/PasswordField';
 
@@ -37,7 +37,7 @@ export function FilePasswordStep({
     </>
   );
   return (
-    <ImportStep {...step} footer={footer}>
+    <StepScreen {...step} footer={footer}>
       <FileName name={fileName} />
       <PasswordField
         label={label}
@@ -46,6 +46,6 @@ export function FilePasswordStep({
         onSubmitEditing={() => run()}
         error={problem}
       />
-    </ImportStep>
+    </StepScreen>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ImportStep } from './ImportStep';
+import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 
 interface ImportFinishedProps {
@@ -15,7 +15,7 @@ export function ImportFinished({ steps, children }: ImportFinishedProps): ReactN
   const { t } = useTranslation();
 
   return (
-    <ImportStep
+    <StepScreen
       step={steps}
       steps={steps}
       title={t('importing.done')}
@@ -24,6 +24,6 @@ export function ImportFinished({ steps, children }: ImportFinishedProps): ReactN
       }
     >
       {children}
-    </ImportStep>
+    </StepScreen>
   );
 }

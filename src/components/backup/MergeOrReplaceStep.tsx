@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { BackupSummary } from './BackupSummary';
 import { CountRow } from './CountRow';
-import { ImportStep } from './ImportStep';
 import { ReplaceDialog } from './ReplaceDialog';
 import { useProgress } from './useProgress';
 import type { BackupContents } from '../../backup/backupFile';
@@ -12,6 +11,7 @@ import { compareWithBackup } from '../../backup/compare';
 import type { ImportPlan } from '../../backup/importPlan';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
+import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 
@@ -54,7 +54,7 @@ export function MergeOrReplaceStep({
     </>
   );
   return (
-    <ImportStep
+    <StepScreen
       {...step}
       title={t('importBackup.previewTitle')}
       message={t('importBackup.previewMessage')}
@@ -75,6 +75,6 @@ export function MergeOrReplaceStep({
           onCancel={() => setAsking(false)}
         />
       )}
-    </ImportStep>
+    </StepScreen>
   );
 }

@@ -3,9 +3,9 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ImportStep } from './ImportStep';
 import { useFileReading } from './useFileReading';
 import type { OnProgress } from '../../vault/slices';
+import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -35,9 +35,9 @@ export function PickFileStep({ onPick, children, ...step }: PickFileStepProps): 
     </>
   );
   return (
-    <ImportStep {...step} step={1} onBack={router.back} footer={footer}>
+    <StepScreen {...step} step={1} onBack={router.back} footer={footer}>
       {problem !== null && <Notice tone="danger" message={problem} />}
       {children}
-    </ImportStep>
+    </StepScreen>
   );
 }

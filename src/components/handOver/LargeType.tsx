@@ -10,8 +10,9 @@ import { CharacterCell } from './CharacterCell';
 import { LockOnClose } from './LockOnClose';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOnLeave } from '../../hooks/useOnLeave';
+import { chunk } from '../../lib/chunk';
 import type { Field } from '../../vault/entry';
-import { charactersOf, type Character } from '../../vault/values/characters';
+import { charactersOf } from '../../vault/values/characters';
 import { textToCopy } from '../../vault/values/fieldText';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -112,9 +113,4 @@ function LeftToRightRow({ width, children }: { width: number; children: ReactNod
       {children}
     </View>
   );
-}
-
-function chunk(characters: Character[], size: number): Character[][] {
-  const length = Math.ceil(characters.length / size);
-  return Array.from({ length }, (_, row) => characters.slice(row * size, (row + 1) * size));
 }

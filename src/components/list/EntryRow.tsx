@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
 import type { Entry } from '../../vault/entry';
 import { summaryOf } from '../../vault/summary';
 import { CATEGORY_LOOKS } from '../entry/categories';
@@ -25,7 +25,8 @@ export const EntryRow = memo(function EntryRow({
   onHold,
 }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, isRtl, isWide } = useTheme();
+  const { colors, isRtl } = useTheme();
+  const openEntry = useOpenEntry();
   const summary = summaryOf(entry);
   const subtitle = [
     t(`categories.${entry.category}`),
@@ -33,11 +34,6 @@ export const EntryRow = memo(function EntryRow({
   ]
     .filter(Boolean)
     .join(' · ');
-
-  function open(): void {
-    if (isWide) router.setParams({ entryId: entry.id });
-    else router.navigate(`/entry/${entry.id}`);
-  }
 
   return (
     <ListRow
@@ -54,7 +50,7 @@ export const EntryRow = memo(function EntryRow({
         )
       }
       selected={isSelected}
-      onPress={open}
+      onPress={() => openEntry(entry.id)}
       onLongPress={() => onHold(entry.id)}
       longPressLabel={t('list.actions')}
     />

@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 import { FreePlanCounter } from './FreePlanCounter';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
+import { ReadFailure } from '../history/ReadFailure';
 import { SyncNotices } from '../sync/SyncNotices';
 import { Column } from '../ui/Column';
 import { Notice } from '../ui/Notice';
@@ -14,20 +16,14 @@ import { Notice } from '../ui/Notice';
 export function ListNotices(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { plan, vault } = useStores();
-  const isPro = useStore(plan, (state) => state.isPro);
+  const { vault } = useStores();
+  const isPro = useIsPro();
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
   const damaged = useStore(vault, ({ damagedIds }) => damagedIds.length);
 
   return (
     <Column gap="sm" style={{ paddingVertical: space.xs }}>
-      {hasFailed && (
-        <Notice
-          tone="danger"
-          message={t('list.failed')}
-          action={{ label: t('common.retry'), onPress: vault.reload }}
-        />
-      )}
+      {hasFailed && <ReadFailure onRetry={vault.reload} />}
       {damaged > 0 && <Notice tone="warning" message={t('list.damaged', { count: damaged })} />}
       <SyncNotices />
       <BackupReminder />

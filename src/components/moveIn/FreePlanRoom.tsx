@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
+import { useIsPro } from '../../hooks/useIsPro';
 import { FREE_PLAN_ENTRIES } from '../../vault/limits';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -12,8 +13,8 @@ import { Text } from '../ui/Text';
 /** Says how many entries fit on the free plan, while more than that are ticked. */
 export function FreePlanRoom({ wanted }: { wanted: number }): ReactNode {
   const { t } = useTranslation();
-  const { plan, vault } = useStores();
-  const isPro = useStore(plan, (state) => state.isPro);
+  const { vault } = useStores();
+  const isPro = useIsPro();
   const room = useStore(vault, ({ entries }) => Math.max(0, FREE_PLAN_ENTRIES - entries.length));
   if (isPro || wanted <= room) return null;
 

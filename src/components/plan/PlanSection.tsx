@@ -3,10 +3,10 @@ import Gem from 'lucide-react-native/icons/gem';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { RESULT_STATUSES } from './StoreNotice';
 import { useStores } from '../../contexts/AppContext';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useTask } from '../../hooks/useTask';
 import { FREE_PLAN_ENTRIES } from '../../vault/limits';
 import { Section } from '../ui/Section';
@@ -16,7 +16,7 @@ import { useSnackbar } from '../ui/Snackbar';
 export function PlanSection(): ReactNode {
   const { t } = useTranslation();
   const { plan } = useStores();
-  const isPro = useStore(plan, (state) => state.isPro);
+  const isPro = useIsPro();
   const showSnackbar = useSnackbar();
 
   const restore = useTask(async () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
@@ -15,8 +16,6 @@ interface StepScreenProps {
   /** Counted from 1. */
   step: number;
   steps: number;
-  /** Says in words where the user is, such as "Step 2 · Master password". */
-  caption: string;
   title: string;
   message?: string;
   onBack?: () => void;
@@ -24,17 +23,19 @@ interface StepScreenProps {
   children?: ReactNode;
 }
 
+export type StepPlace = Pick<StepScreenProps, 'step' | 'steps' | 'onBack'>;
+
 /** One step of a guided task: setting up, linking a device or importing. */
 export function StepScreen({
   step,
   steps,
-  caption,
   title,
   message,
   onBack,
   footer,
   children,
 }: StepScreenProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   useAnnouncement(title);
 
@@ -55,7 +56,7 @@ export function StepScreen({
             ))}
           </Row>
           <Text variant="mono" tone="muted">
-            {caption}
+            {t('common.step', { step, steps })}
           </Text>
         </Column>
         <Column gap="sm">

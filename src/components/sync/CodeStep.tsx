@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeScanner } from './CodeScanner';
-import { LinkStep, type StepPlace } from './LinkStep';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Invitation } from '../../sync/pairing';
+import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 
@@ -31,7 +31,7 @@ export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
   const submit = (): void => void claim.run(typed);
 
   return (
-    <LinkStep
+    <StepScreen
       {...place}
       title={t('link.codeTitle')}
       message={t('link.codeMessage')}
@@ -50,6 +50,6 @@ export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
         onSubmitEditing={submit}
         error={error}
       />
-    </LinkStep>
+    </StepScreen>
   );
 }

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkStep, type StepPlace } from './LinkStep';
 import { useSyncFailure } from './useSyncFailure';
 import { useStores } from '../../contexts/AppContext';
 import type { Invitation } from '../../sync/pairing';
 import { SpaceErasedError } from '../../sync/space';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { useSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
@@ -40,7 +40,7 @@ export function JoinStep({ invitation, onJoined, onBack, ...place }: JoinStepPro
   const input = usePasswordInput(join, fail);
 
   return (
-    <LinkStep
+    <StepScreen
       {...place}
       title={t('link.passwordTitle')}
       message={t('link.passwordMessage')}
@@ -57,6 +57,6 @@ export function JoinStep({ invitation, onJoined, onBack, ...place }: JoinStepPro
       }
     >
       <MasterPasswordField input={input} />
-    </LinkStep>
+    </StepScreen>
   );
 }

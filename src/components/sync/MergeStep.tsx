@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkStep, type StepPlace } from './LinkStep';
 import { useStores } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -24,7 +24,7 @@ export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode 
   });
 
   return (
-    <LinkStep
+    <StepScreen
       {...place}
       title={t('link.mergeTitle')}
       message={t('link.mergeMessage')}
@@ -32,6 +32,6 @@ export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode 
     >
       <Notice tone="warning" message={t('link.mergeWarning')} />
       <MasterPasswordField input={input} />
-    </LinkStep>
+    </StepScreen>
   );
 }

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../ui/Notice';
 
@@ -30,6 +30,7 @@ function CopiesNotice({ ids }: { ids: Set<string> }): ReactNode {
   const { sync, vault } = useStores();
   const copies = useStore(vault, (state) => state.entries).filter(({ id }) => ids.has(id));
   const dismiss = useTask(sync.dismissCopies);
+  const openEntry = useOpenEntry();
   const [first] = copies;
   if (!first) return null;
 
@@ -37,7 +38,7 @@ function CopiesNotice({ ids }: { ids: Set<string> }): ReactNode {
     <Notice
       tone="warning"
       message={t('sync.copies', { count: copies.length })}
-      action={{ label: t('sync.review'), onPress: () => router.navigate(`/entry/${first.id}`) }}
+      action={{ label: t('sync.review'), onPress: () => openEntry(first.id) }}
       onDismiss={dismiss.run}
     />
   );

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useNow } from './useNow';
 import { useStores } from '../../contexts/AppContext';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
 import { headlineOf, type SyncHeadline } from '../../store/sync/syncStatus';
@@ -15,9 +16,9 @@ interface SyncSummary {
 /** What both the Settings row and the Sync screen say. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const { plan, sync } = useStores();
+  const { sync } = useStores();
   const isOn = useSetting('syncEnabled');
-  const isPro = useStore(plan, (state) => state.isPro);
+  const isPro = useIsPro();
   const headline = useStore(sync, (status) => headlineOf(status, { isOn, isPro }));
   const lastSyncAt = useSetting('lastSyncAt');
   const now = useNow(15);

@@ -1,5 +1,6 @@
 import { create } from 'axios';
 
+import { withDeadline } from '../../lib/deadline';
 import type { Api, ApiRequest, ApiResponse } from '../api';
 
 const DEADLINE_MILLISECONDS = 10_000;
@@ -36,15 +37,14 @@ async function exchange(baseUrl: string, request: ApiRequest): Promise<ApiRespon
 
 export function createApi(baseUrl: string): Api {
   return {
-    send: (request) =>
-      new Promise((resolve, reject) => {
-        // axios's own error holds the whole request, and with it the vault ID.
-        const giveUp = (): void => reject(new Error('The API did not answer.'));
+    async send(request) {
+      try {
         // On Android, Expo's fetch waits for ever for a body that was cut off, even once aborted.
-        const deadline = setTimeout(giveUp, DEADLINE_MILLISECONDS);
-        exchange(baseUrl, request)
-          .then(resolve, giveUp)
-          .finally(() => clearTimeout(deadline));
-      }),
+        return await withDeadline(exchange(baseUrl, request), DEADLINE_MILLISECONDS);
+      } catch {
+        // axios's own error holds the whole request, and with it the vault ID.
+        throw new Error('The API did not answer.');
+      }
+    },
   };
 }

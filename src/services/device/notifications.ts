@@ -9,6 +9,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createQueue } from '../../vault/queue';
 import type { LocalNotification, Notifications } from '../notifications';
 import type { Clock } from '../system';
 
@@ -53,14 +54,12 @@ async function replacePending(notifications: LocalNotification[], clock: Clock):
 }
 
 export function createNotifications(clock: Clock): Notifications {
-  let latest = Promise.resolve();
+  const enqueue = createQueue();
   return {
     requestPermission,
     replaceAll(notifications) {
       // One at a time, or two overlapping calls would leave both of their lists pending.
-      const replace = (): Promise<void> => replacePending(notifications, clock);
-      latest = latest.then(replace, replace);
-      return latest;
+      return enqueue(() => replacePending(notifications, clock));
     },
   };
 }

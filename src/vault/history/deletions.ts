@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
+import { chunk } from '../../lib/chunk';
 import { forEachInSlices, pause } from '../slices';
 import type { Database } from '../storage/database';
 import {
@@ -54,7 +55,7 @@ export async function eraseDeletions(database: Database, deletions: KeptHeader[]
     DELETE FROM keptVersions WHERE id IN (
       SELECT id FROM (${DELETIONS})
       WHERE id IN (SELECT value FROM json_each(?)) AND number IN (SELECT value FROM json_each(?)))`;
-  for (const batch of batchesOf(deletions)) {
+  for (const batch of chunk(deletions, BATCH)) {
     const ids = JSON.stringify(batch.map(({ id }) => id));
     const numbers = JSON.stringify(batch.map(({ number }) => number));
     await database.write((sql) => sql.run(statement, [ids, numbers]));
@@ -69,7 +70,7 @@ export async function openDeletions(
   onBatch: (versions: KeptVersion[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  for (const batch of batchesOf(deletions)) {
+  for (const batch of chunk(deletions, BATCH)) {
     const numbers = batch.map(({ number }) => number);
     const rows = await database.read((sql) => readKeptRows(sql, numbers));
     const versions: KeptVersion[] = [];
@@ -82,9 +83,4 @@ export async function openDeletions(
 
 function expiryLine(now: Date): string {
   return dayjs(now).subtract(KEPT_HOURS, 'hour').toISOString();
-}
-
-function batchesOf(deletions: KeptHeader[]): KeptHeader[][] {
-  const length = Math.ceil(deletions.length / BATCH);
-  return Array.from({ length }, (_, index) => deletions.slice(index * BATCH, (index + 1) * BATCH));
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { FindingList } from '../../../components/analysis/FindingList';
 import { Overview } from '../../../components/analysis/Overview';
@@ -8,12 +7,12 @@ import { SortButton } from '../../../components/analysis/SortButton';
 import { useAnalysis } from '../../../components/analysis/useAnalysis';
 import { TabScreen } from '../../../components/ui/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
-import { useStores } from '../../../contexts/AppContext';
+import { useIsPro } from '../../../hooks/useIsPro';
 import { problemsIn, type FindingOrder } from '../../../passwords/analysis';
 
 export default function AnalysisScreen(): ReactNode {
   const { t } = useTranslation();
-  const isPro = useStore(useStores().plan, (state) => state.isPro);
+  const isPro = useIsPro();
   const analysis = useAnalysis();
   const [order, setOrder] = useState<FindingOrder>('weakest');
   const hasList = isPro && analysis !== null && problemsIn(analysis).length > 0;
