@@ -4,7 +4,7 @@ import { memorySlot, type Slot } from './standIns/slot';
 import type { Billing, Entitlement, Plan } from '../src/services/billing';
 import type { Clock } from '../src/services/system';
 
-export const MONTHLY_PLAN = { productId: 'pro.monthly', period: 'month', price: '$1.99' } as const;
+const MONTHLY_PLAN = { productId: 'pro.monthly', period: 'month', price: '$1.99' } as const;
 export const YEARLY_PLAN = { productId: 'pro.yearly', period: 'year', price: '$14.99' } as const;
 const PLANS = [MONTHLY_PLAN, YEARLY_PLAN] satisfies Plan[];
 

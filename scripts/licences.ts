@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { dependencies } from '../package.json';
-import { groupBy } from '../src/vault/groupBy';
+import { groupBy } from '../src/lib/groupBy';
 
 const COPYRIGHT_LINE = /Copyright (\(c\)|©|\d).*/g;
 

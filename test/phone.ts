@@ -1,21 +1,21 @@
+import { createClipboard, type StandInClipboard } from './phone/clipboard';
 import { nodeCrypto } from './phone/crypto';
 import { createDatabase, type TestDatabase } from './phone/database';
 import { createFaults, type Faults } from './phone/faults';
 import { createFiles, type TestFiles } from './phone/files';
 import { createRecorders, type Recorders } from './phone/recorders';
 import { type Run, startRun } from './phone/run';
+import { createScanner, type StandInScanner } from './phone/scanner';
 import { createFakeBilling, type FakeBilling } from '../dev/fakeBilling';
 import {
   createBiometrics,
   type StandInBiometrics,
   type StandInKeychain,
 } from '../dev/standIns/biometrics';
-import { createClipboard, type StandInClipboard } from '../dev/standIns/clipboard';
 import { createClock, type StandInClock } from '../dev/standIns/clock';
 import { createLifecycle, type StandInLifecycle } from '../dev/standIns/lifecycle';
 import { createLocale } from '../dev/standIns/locale';
 import { createNotifications, type StandInNotifications } from '../dev/standIns/notifications';
-import { createScanner, type StandInScanner } from '../dev/standIns/scanner';
 import { memorySlot } from '../dev/standIns/slot';
 import type { Api } from '../src/services/api';
 import type { Crypto } from '../src/services/crypto';

@@ -2,6 +2,8 @@ import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 import * as v from 'valibot';
 
+import { toJsonBytes } from '../lib/json';
+import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
 import { decrypt, encrypt, NONCE_BYTES, type Sealed } from '../security/aes';
 import {
   freshKdfParameters,
@@ -13,9 +15,7 @@ import {
 } from '../security/passwordKey';
 import type { Crypto } from '../services/crypto';
 import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/entry';
-import { toJsonBytes } from '../vault/json';
 import { jsonByteLength } from '../vault/limits';
-import { forEachInSlices, pause, type OnProgress } from '../vault/slices';
 
 export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 

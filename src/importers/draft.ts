@@ -1,7 +1,7 @@
 import { ImportError } from './importError';
 import type { Category } from '../vault/entry';
 
-export const MAX_ITEMS = 50_000;
+const MAX_ITEMS = 50_000;
 
 /** Names that read the same in every language. */
 export type Source = '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass';

@@ -6,9 +6,9 @@ import { translateLabels } from './labels';
 import { recognize } from './recognize';
 import { toEntries, type Conversion, type ImportedEntry } from './toEntries';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { forEachInSlices, type OnProgress } from '../lib/slices';
 import type { Crypto } from '../services/crypto';
 import { MAX_TITLE_LENGTH, shorten } from '../vault/limits';
-import { forEachInSlices, type OnProgress } from '../vault/slices';
 
 export interface ImportOptions {
   crypto: Crypto;

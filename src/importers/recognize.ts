@@ -1,7 +1,5 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
-import type { Crypto } from '../services/crypto';
-import { pause } from '../vault/slices';
 import { readCsv } from './csv/readCsv';
 import { checkItemCount, isFilled, type Export } from './draft';
 import { decodeText, parseJson, type Node } from './formats/tree';
@@ -13,6 +11,8 @@ import { readEnpass } from './sources/enpass';
 import { readKeePass } from './sources/keePass';
 import { readOnePassword } from './sources/onePassword';
 import { readProtonPass } from './sources/protonPass';
+import { pause } from '../lib/slices';
+import type { Crypto } from '../services/crypto';
 
 const ZIP_SIGNATURE = '504b0304';
 const KEEPASS_SIGNATURE = '03d9a29a';

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
 import { strengthOf } from './strength';
+import { groupBy } from '../lib/groupBy';
 import type { Category, Entry, Field } from '../vault/entry';
-import { groupBy } from '../vault/groupBy';
 
-export const OLD_AFTER_DAYS = 365;
+const OLD_AFTER_DAYS = 365;
 
 /** Points at a password field. It never holds the value. */
 export interface Finding {

@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import type { Crypto } from '../services/crypto';
 
 export const KDF = 'PBKDF2-SHA256';
-export const ITERATIONS = 600_000;
+const ITERATIONS = 600_000;
 /** A file or another device that asks for more is refused before any work. */
 export const MAX_ITERATIONS = 10_000_000;
 export const SALT_BYTES = 16;

@@ -1,7 +1,7 @@
 import { createStores } from './stores';
 import { createFakeSyncServer } from '../../test/fakeSyncServer';
 import { createPhone } from '../../test/phone';
-import { pause } from '../vault/slices';
+import { pause } from '../lib/slices';
 
 function setUp() {
   const server = createFakeSyncServer();

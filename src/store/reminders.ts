@@ -4,9 +4,9 @@ import type { PresenceStore } from './presenceStore';
 import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 import type { VaultStore } from './vaultStore';
+import { pause } from '../lib/slices';
 import type { LocalNotification } from '../services/notifications';
 import type { Services } from '../services/services';
-import { pause } from '../vault/slices';
 import { reminderTimes, type ReminderTime } from '../vault/values/expiry';
 
 /** Keeps the phone's pending notifications in step with the vault's expiry dates. */

@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
 import { DEFAULT_SETTINGS, parseSettings, type Settings } from './settings';
+import { createQueue } from '../lib/queue';
 import type { Services } from '../services/services';
-import { createQueue } from '../vault/queue';
 
 const KEY = 'settings';
 

@@ -3,10 +3,10 @@ import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
 import type { WireBlob } from './wire';
+import { fromJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { entrySchema } from '../vault/entry';
-import { fromJsonBytes } from '../vault/json';
 import {
   associatedDataOf,
   type EntryVersion,

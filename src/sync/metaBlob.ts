@@ -1,12 +1,12 @@
 import { parsePlaintext, toBlob } from './blobs';
 import type { SyncClient } from './client';
-import type { PutOutcome } from './space';
+import type { PushOutcome } from './space';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
+import { toJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { newestMeta, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
-import { toJsonBytes } from '../vault/json';
 import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
@@ -33,7 +33,7 @@ export async function receiveMeta(
 export async function pushMeta(
   { change, space }: SyncClient,
   ownMeta: VaultMeta,
-): Promise<PutOutcome | null> {
+): Promise<PushOutcome | null> {
   const { key, state, seen } = await change(async ({ sql, vault }) => ({
     key: vault.key,
     state: await readSyncState(sql),

@@ -8,12 +8,12 @@ import { decodeSealed, encodeSealed, parsePlaintext } from './blobs';
 import { isRefusal, requireStored, SyncUnavailableError } from './connection';
 import { bytesOfLinkCode, newLinkCode, parseLinkCode } from './linkCode';
 import { pairingSchema, vaultIdSchema } from './wire';
+import { toJsonBytes } from '../lib/json';
 import { decrypt, encrypt, KEY_BYTES } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { vaultMetaSchema, type VaultKeys } from '../security/vaultMeta';
 import type { Api } from '../services/api';
 import type { Crypto } from '../services/crypto';
-import { toJsonBytes } from '../vault/json';
 import { openValue, sealValue } from '../vault/storage/slots';
 
 const ASSOCIATED_DATA = 'pairing|1';

@@ -4,9 +4,9 @@ import { receiveMeta } from './metaBlob';
 import { receiveEntry } from './receiveEntry';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
+import { forEachInSlices } from '../lib/slices';
 import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
-import { forEachInSlices } from '../vault/slices';
 import {
   forgetServerBlobs,
   markUnsyncedWhatServerLacks,

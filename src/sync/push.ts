@@ -1,6 +1,6 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
-import type { PutOutcome } from './space';
+import type { PushOutcome } from './space';
 import { keepAncestor } from '../vault/storage/ancestors';
 import { openEntry } from '../vault/storage/sealedEntry';
 import {
@@ -14,8 +14,8 @@ import type { VaultTransaction } from '../vault/storage/transaction';
 const REQUESTS_AT_ONCE = 8;
 
 /** Sends every unsynced row once, and gives the server's answer to each. */
-export async function pushEntries(client: SyncClient): Promise<PutOutcome[]> {
-  const outcomes: PutOutcome[] = [];
+export async function pushEntries(client: SyncClient): Promise<PushOutcome[]> {
+  const outcomes: PushOutcome[] = [];
   let afterId = '';
   for (;;) {
     const rows = await client.change(({ sql }) => readUnsyncedRows(sql, afterId, REQUESTS_AT_ONCE));
@@ -42,7 +42,7 @@ async function prepareToSend(
   return sound;
 }
 
-async function send({ change, space }: SyncClient, rows: UnsyncedRow[]): Promise<PutOutcome[]> {
+async function send({ change, space }: SyncClient, rows: UnsyncedRow[]): Promise<PushOutcome[]> {
   const requests = rows.map((row) => space.put(toBlob(row), row.serverNonce));
   // No request outlives its run. If one fails, the next pull shows which of the others arrived.
   await Promise.allSettled(requests);

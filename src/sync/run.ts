@@ -2,12 +2,12 @@ import type { SyncClient } from './client';
 import { pushMeta } from './metaBlob';
 import { pull, type Extent } from './pull';
 import { pushEntries } from './push';
-import { OutOfStepError, type PutOutcome } from './space';
+import { OutOfStepError, type PushOutcome } from './space';
 import type { VaultMeta } from '../security/vaultMeta';
 import { countServerBlobs } from '../vault/storage/syncRows';
 
 /** How many pushes ended each way, and how many blobs the server had damaged. */
-export type RunReport = Record<PutOutcome | 'damaged', number>;
+export type RunReport = Record<PushOutcome | 'damaged', number>;
 
 export const EMPTY_REPORT: RunReport = { stored: 0, tooLarge: 0, noRoom: 0, damaged: 0 };
 

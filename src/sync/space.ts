@@ -19,13 +19,13 @@ export interface Page {
   hasMore: boolean;
 }
 
-export type PutOutcome = 'stored' | 'tooLarge' | 'noRoom';
+export type PushOutcome = 'stored' | 'tooLarge' | 'noRoom';
 
 /** One vault's blobs on the server. */
 export interface Space {
   readPage(cursor: string | null): Promise<Page>;
   /** Replaces only the blob that has `seenNonce`. With null, it replaces none. */
-  put(blob: WireBlob, seenNonce: string | null): Promise<PutOutcome>;
+  put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome>;
   erase(): Promise<void>;
 }
 
@@ -51,7 +51,7 @@ export function openSpace(api: Api, vaultId: string, signal?: AbortSignal): Spac
     return { blobs: body, cursor, hasMore };
   }
 
-  async function put(blob: WireBlob, seenNonce: string | null): Promise<PutOutcome> {
+  async function put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome> {
     if (ciphertextBytes(blob) > MAX_BLOB_BYTES) return 'tooLarge';
     const headers: ApiRequest['headers'] =
       seenNonce === null ? { [HEADERS.ifNoneMatch]: '*' } : { [HEADERS.ifMatch]: `"${seenNonce}"` };

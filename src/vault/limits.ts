@@ -1,4 +1,4 @@
-import { toJsonBytes } from './json';
+import { toJsonBytes } from '../lib/json';
 
 /** These bind the editor and the importers. Sync and backups take whatever was once stored. */
 export const MAX_TITLE_LENGTH = 100;

@@ -1,6 +1,6 @@
 import type { Category, Entry } from './entry';
 import { fold } from './fold';
-import { forEachInSlices } from './slices';
+import { forEachInSlices } from '../lib/slices';
 import type { VaultKey } from '../security/vaultKey';
 
 export type Filter = 'all' | 'favorites' | Category;

@@ -1,5 +1,5 @@
 import type { Scenario } from './scenarios';
-import { pause } from '../../src/vault/slices';
+import { pause } from '../../src/lib/slices';
 import type { Faults } from '../phone/faults';
 import type { Running } from '../stores';
 

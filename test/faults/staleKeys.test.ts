@@ -1,8 +1,8 @@
 import { stallingEachCall } from './drivers';
 import { CHANGES, OTHER_PASSWORD } from './scenarios';
 import { stateAfterRestart } from './vaultState';
+import { pause } from '../../src/lib/slices';
 import { unwrapKey } from '../../src/security/vaultMeta';
-import { pause } from '../../src/vault/slices';
 import { duringNext } from '../devices';
 import { pinEntry } from '../entries';
 import { save } from '../history';

@@ -1,6 +1,6 @@
+import { toJsonBytes } from '../../src/lib/json';
 import { toBlob } from '../../src/sync/blobs';
 import { VAULT_META_BLOB_ID } from '../../src/sync/wire';
-import { toJsonBytes } from '../../src/vault/json';
 import { readEntryRow } from '../../src/vault/storage/entryRows';
 import { associatedDataOf } from '../../src/vault/storage/sealedEntry';
 import {

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
-import { PasswordPractice } from '../../components/care/PasswordPractice';
+import { PasswordPractice } from '../../components/passwords/PasswordPractice';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
 import { useStores } from '../../contexts/AppContext';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { BackupContents } from '../../backup/backupFile';
 import type { ImportPlan } from '../../backup/importPlan';
-import { ImportFinished } from '../../components/backup/ImportFinished';
+import { ImportCounts } from '../../components/backup/ImportCounts';
 import { MergeOrReplaceStep } from '../../components/backup/MergeOrReplaceStep';
 import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
-import { PlanCounts } from '../../components/backup/PlanCounts';
+import { ImportFinished } from '../../components/importing/ImportFinished';
 import { Notice } from '../../components/ui/Notice';
 import { useStores } from '../../contexts/AppContext';
 import type { PickedBackup } from '../../store/backup/backupImport';
@@ -24,7 +24,7 @@ export default function ImportScreen(): ReactNode {
     const copies = applied.copies.length;
     return (
       <ImportFinished steps={STEPS}>
-        <PlanCounts plan={applied} />
+        <ImportCounts plan={applied} />
         {copies > 0 && <Notice message={t('importBackup.copies', { count: copies })} />}
       </ImportFinished>
     );

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountRow } from '../../components/backup/CountRow';
-import { ImportFinished } from '../../components/backup/ImportFinished';
+import { CountRow } from '../../components/importing/CountRow';
+import { ImportFinished } from '../../components/importing/ImportFinished';
 import { ChooseEntries } from '../../components/moveIn/ChooseEntries';
 import { ReadExportStep } from '../../components/moveIn/ReadExportStep';
 import { Notice } from '../../components/ui/Notice';

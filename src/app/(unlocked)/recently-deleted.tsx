@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { DeletedList } from '../../components/history/DeletedList';
-import { ReadFailure } from '../../components/history/ReadFailure';
+import { ReadFailure } from '../../components/list/ReadFailure';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loading } from '../../components/ui/Loading';
 import { Screen } from '../../components/ui/Screen';

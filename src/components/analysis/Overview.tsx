@@ -8,7 +8,7 @@ import { Totals } from './Totals';
 import { WeakCount } from './WeakCount';
 import { useStores } from '../../contexts/AppContext';
 import type { Analysis } from '../../passwords/analysis';
-import { ReadFailure } from '../history/ReadFailure';
+import { ReadFailure } from '../list/ReadFailure';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
 

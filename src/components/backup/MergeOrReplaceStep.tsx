@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { BackupSummary } from './BackupSummary';
-import { CountRow } from './CountRow';
 import { ReplaceDialog } from './ReplaceDialog';
-import { useProgress } from './useProgress';
 import type { BackupContents } from '../../backup/backupFile';
 import { compareWithBackup } from '../../backup/compare';
 import type { ImportPlan } from '../../backup/importPlan';
 import { useStores } from '../../contexts/AppContext';
+import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
+import { CountRow } from '../importing/CountRow';
 import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';

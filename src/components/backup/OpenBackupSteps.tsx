@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileName } from './FileName';
-import { FilePasswordStep } from './FilePasswordStep';
-import { PickFileStep } from './PickFileStep';
 import { backupFileName } from '../../backup/backupFile';
 import { useServices, useStores } from '../../contexts/AppContext';
+import type { OnProgress } from '../../lib/slices';
 import type { PickedBackup } from '../../store/backup/backupImport';
-import type { OnProgress } from '../../vault/slices';
+import { FileName } from '../importing/FileName';
+import { FilePasswordStep } from '../importing/FilePasswordStep';
+import { PickFileStep } from '../importing/PickFileStep';
 import { Section } from '../ui/Section';
 
 interface OpenBackupStepsProps {

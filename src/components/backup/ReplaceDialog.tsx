@@ -2,12 +2,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanCounts } from './PlanCounts';
-import { useProgress } from './useProgress';
+import { ImportCounts } from './ImportCounts';
 import type { BackupContents } from '../../backup/backupFile';
 import type { Comparison } from '../../backup/compare';
 import { planReplace, type ImportPlan } from '../../backup/importPlan';
 import { useStores } from '../../contexts/AppContext';
+import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import { Dialog } from '../ui/Dialog';
 
@@ -43,7 +43,7 @@ export function ReplaceDialog({
       onConfirm={replace.run}
       onCancel={onCancel}
     >
-      <PlanCounts plan={plan} />
+      <ImportCounts plan={plan} />
       {bar}
     </Dialog>
   );

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
-import { useProgress } from './useProgress';
 import type { BackupContents } from '../../backup/backupFile';
 import { useStores } from '../../contexts/AppContext';
+import { useProgress } from '../../hooks/useProgress';
 import { OnboardingStep } from '../onboarding/OnboardingStep';
 import { SetPasswordStep } from '../onboarding/SetPasswordStep';
 import { Button } from '../ui/Button';

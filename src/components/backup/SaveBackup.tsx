@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
 import { DamagedNotice } from './DamagedNotice';
-import { FileName } from './FileName';
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { ExportedBackup } from '../../store/backup/backupExport';
+import { FileName } from '../importing/FileName';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';

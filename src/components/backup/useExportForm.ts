@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProgress } from './useProgress';
 import { BackupError } from '../../backup/backupFile';
 import { useStores } from '../../contexts/AppContext';
+import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import type { ExportedBackup } from '../../store/backup/backupExport';
 import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';

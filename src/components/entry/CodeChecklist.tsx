@@ -8,7 +8,7 @@ import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
-import { pause } from '../../vault/slices';
+import { pause } from '../../lib/slices';
 import {
   holdsMoreThan,
   remainingCodes,

@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ReadFailure } from './ReadFailure';
 import { useStores } from '../../contexts/AppContext';
 import type { EntryHistory } from '../../vault/history/history';
+import { ReadFailure } from '../list/ReadFailure';
 import { Loading } from '../ui/Loading';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { FreePlanCounter } from './FreePlanCounter';
+import { ReadFailure } from './ReadFailure';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
-import { ReadFailure } from '../history/ReadFailure';
 import { SyncNotices } from '../sync/SyncNotices';
 import { Column } from '../ui/Column';
 import { Notice } from '../ui/Notice';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { ImportError } from '../../importers/importError';
+import type { OnProgress } from '../../lib/slices';
 import type { MoveInPreview } from '../../store/backup/moveIn';
 import type { NamedBytes } from '../../store/backup/pickFile';
-import type { OnProgress } from '../../vault/slices';
-import { FilePasswordStep } from '../backup/FilePasswordStep';
-import { PickFileStep } from '../backup/PickFileStep';
+import { FilePasswordStep } from '../importing/FilePasswordStep';
+import { PickFileStep } from '../importing/PickFileStep';
 import { ReceiptRow } from '../steps/ReceiptRow';
 
 /** The format that carries the most out of each app. */

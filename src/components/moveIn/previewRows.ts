@@ -1,7 +1,7 @@
 import type { Skipped } from '../../importers/draft';
+import { groupBy } from '../../lib/groupBy';
 import type { MoveInPreview } from '../../store/backup/moveIn';
 import { CATEGORIES, type Category, type Entry } from '../../vault/entry';
-import { groupBy } from '../../vault/groupBy';
 
 export type Group = Category | 'skipped';
 

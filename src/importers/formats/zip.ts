@@ -2,7 +2,7 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { Inflate, strToU8, unzipSync, type UnzipFileInfo } from 'fflate';
 
 import { MAX_FILE_BYTES } from '../../backup/backupFile';
-import { forEachInSlices } from '../../vault/slices';
+import { forEachInSlices } from '../../lib/slices';
 import { ImportError, orDamaged } from '../importError';
 
 export type ZipFile = UnzipFileInfo;

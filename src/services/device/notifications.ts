@@ -9,7 +9,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createQueue } from '../../vault/queue';
+import { createQueue } from '../../lib/queue';
 import type { LocalNotification, Notifications } from '../notifications';
 import type { Clock } from '../system';
 

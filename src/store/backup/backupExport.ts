@@ -1,8 +1,8 @@
 import type { BackupHealth, Checkpoint } from './backupHealth';
 import { backupFileName, openBackup, parseBackup, writeBackup } from '../../backup/backupFile';
+import type { OnProgress } from '../../lib/slices';
 import type { OutgoingFile } from '../../services/files';
 import type { Services } from '../../services/services';
-import type { OnProgress } from '../../vault/slices';
 import type { CoreStores } from '../coreStores';
 
 /** A backup in the app's cache, which has been read back but is not kept anywhere yet. */

@@ -1,5 +1,4 @@
 import type { BackupHealth } from './backupHealth';
-import type { CoreStores } from '../coreStores';
 import { pickFile } from './pickFile';
 import {
   BackupError,
@@ -16,9 +15,10 @@ import {
   planReplace,
   type ImportPlan,
 } from '../../backup/importPlan';
+import { pause, type OnProgress } from '../../lib/slices';
 import { randomId } from '../../security/randomId';
 import type { Services } from '../../services/services';
-import { pause, type OnProgress } from '../../vault/slices';
+import type { CoreStores } from '../coreStores';
 
 export interface PickedBackup extends BackupFile {
   name: string;

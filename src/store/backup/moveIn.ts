@@ -1,13 +1,13 @@
-import type { CoreStores } from '../coreStores';
 import { pickFile, type NamedBytes } from './pickFile';
 import { fitsInBackup } from '../../backup/backupFile';
 import { applyPlan, planAdding } from '../../backup/importPlan';
 import { ImportError } from '../../importers/importError';
 import { newEntries } from '../../importers/newEntries';
 import { readImport, type ImportOptions, type ImportResult } from '../../importers/readImport';
+import { pause, type OnProgress } from '../../lib/slices';
 import type { Services } from '../../services/services';
 import type { Entry } from '../../vault/entry';
-import { pause, type OnProgress } from '../../vault/slices';
+import type { CoreStores } from '../coreStores';
 
 /** The vault would no longer fit in a backup. */
 export class VaultTooLargeError extends Error {

@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '../../backup/backupFile';
+import { pause } from '../../lib/slices';
 import type { Files } from '../../services/files';
-import { pause } from '../../vault/slices';
 import type { PresenceStore } from '../presenceStore';
 
 export interface NamedBytes {

@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { BackupHealth } from './backupHealth';
 import { openBackup, type BackupContents, type BackupFile } from '../../backup/backupFile';
 import { applyPlan, planAdding } from '../../backup/importPlan';
+import type { OnProgress } from '../../lib/slices';
 import { mustLock, startAbsence, type Absence } from '../../security/autoLock';
 import type { Services } from '../../services/services';
-import type { OnProgress } from '../../vault/slices';
 import type { CoreStores } from '../coreStores';
 import type { ReadableStore } from '../readableStore';
 

@@ -1,8 +1,8 @@
 import { pinEntry } from '../../../test/entries';
 import { DAY, deleted, keptCiphertexts, save, withValue } from '../../../test/history';
 import { openVault, PASSWORD, reopen, restart, titlesOf } from '../../../test/stores';
+import { pause } from '../../lib/slices';
 import { VaultLockedError } from '../../security/vaultKey';
-import { pause } from '../../vault/slices';
 
 const safe = pinEntry('Safe', '1111');
 const changedSafe = withValue(safe, '2222');

@@ -1,10 +1,8 @@
 import { base64urlnopad } from '@scure/base';
 
-import type { CoreStores } from '../coreStores';
-import type { ReadableStore } from '../readableStore';
-import { createSecretStore } from '../secretStore';
 import type { SyncClients } from './syncClients';
 import { UNREAD_STATUS, type RunResult, type SyncStatus } from './syncStatus';
+import { createQueue } from '../../lib/queue';
 import type { Services } from '../../services/services';
 import type { Connection } from '../../sync/connection';
 import { readOverview } from '../../sync/overview';
@@ -12,8 +10,10 @@ import { pull, type Extent } from '../../sync/pull';
 import { EMPTY_REPORT, runSync } from '../../sync/run';
 import { SpaceErasedError } from '../../sync/space';
 import { enterSpace, leaveSpace, readVaultId, updateSyncState } from '../../sync/syncState';
-import { createQueue } from '../../vault/queue';
 import type { VaultTransaction } from '../../vault/storage/transaction';
+import type { CoreStores } from '../coreStores';
+import type { ReadableStore } from '../readableStore';
+import { createSecretStore } from '../secretStore';
 
 const VAULT_ID_BYTES = 32;
 

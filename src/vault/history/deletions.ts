@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
 import { chunk } from '../../lib/chunk';
-import { forEachInSlices, pause } from '../slices';
+import { forEachInSlices, pause } from '../../lib/slices';
 import type { Database } from '../storage/database';
 import {
   KEPT_DAYS_AFTER_DELETE,

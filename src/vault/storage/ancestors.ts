@@ -1,14 +1,14 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base64 } from '@scure/base';
 
-import { contentOf } from '../content';
-import type { Edits } from '../edits';
-import type { Entry } from '../entry';
-import { fromJsonBytes, toJsonBytes } from '../json';
 import type { EntryVersion } from './sealedEntry';
+import { fromJsonBytes, toJsonBytes } from '../../lib/json';
 import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
+import { contentOf } from '../content';
+import type { Edits } from '../edits';
+import type { Entry } from '../entry';
 
 /**
  * A version that another device may be building on, kept while the entry has unsynced changes.

@@ -1,5 +1,5 @@
-import { createQueue } from '../queue';
 import { pendingMigration } from './schema';
+import { createQueue } from '../../lib/queue';
 import type { DatabaseFile, Sql } from '../../services/storage';
 
 export interface SqlTransaction extends Sql {

@@ -1,10 +1,11 @@
 import type { SealedEntry } from './sealedEntry';
+import { Row } from '../../components/ui/Row';
 import type { Sql, SqlValue } from '../../services/storage';
 
 export const SEALED_COLUMNS = 'id, revision, updatedAt, deleted, nonce, ciphertext';
 
 /** The values for `SEALED_COLUMNS`. */
-export function sealedValues(sealed: SealedEntry): SqlValue[] {
+function sealedValues(sealed: SealedEntry): SqlValue[] {
   const { id, revision, updatedAt, deleted, nonce, ciphertext } = sealed;
   return [id, revision, updatedAt, Number(deleted), nonce, ciphertext];
 }

@@ -1,8 +1,8 @@
-import type { Entry } from '../entry';
 import { readNewestRows } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
-import { forEachInSlices, pause } from '../slices';
 import type { OpenVault } from './transaction';
+import { forEachInSlices, pause } from '../../lib/slices';
+import type { Entry } from '../entry';
 
 const FIRST_SCREENFUL = 14;
 const PAGE = 50;

@@ -1,7 +1,7 @@
 import { selectSealed } from './entryRows';
 import { associatedDataOf, type SealedEntry } from './sealedEntry';
-import { forEachInSlices } from '../slices';
 import { clearSlot } from './slots';
+import { forEachInSlices } from '../../lib/slices';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 

@@ -1,7 +1,7 @@
+import { fromJsonBytes, toJsonBytes } from '../../lib/json';
 import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
-import { fromJsonBytes, toJsonBytes } from '../json';
 
 /** The single values that the database holds beside the entries. */
 type PlainSlot = 'meta' | 'deviceId' | 'syncState';

@@ -1,8 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
 import { isFullDate, parseDate } from './dates';
+import { forEachInSlices } from '../../lib/slices';
 import type { Entry } from '../entry';
-import { forEachInSlices } from '../slices';
 import { fieldWithRole } from '../templates';
 
 const WARNING_MONTHS = { card: 1, idDocument: 6 };

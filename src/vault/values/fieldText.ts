@@ -2,7 +2,7 @@ import { bareCardNumber } from './cards';
 import type { Field } from '../entry';
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
-export function printedMonth(date: string): string {
+function printedMonth(date: string): string {
   return date.replace(/^\d\d(\d\d)-(\d\d)$/, '$2/$1');
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FileName } from './FileName';
 import { useFileReading } from './useFileReading';
-import type { OnProgress } from '../../vault/slices';
+import type { OnProgress } from '../../lib/slices';
 import { useTypedPassword } from '../passwords/useTypedPassword';
 import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';

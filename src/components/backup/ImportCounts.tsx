@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountRow } from './CountRow';
 import type { ImportPlan } from '../../backup/importPlan';
+import { CountRow } from '../importing/CountRow';
 
-export function PlanCounts({ plan }: { plan: ImportPlan }): ReactNode {
+export function ImportCounts({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
 
   return (

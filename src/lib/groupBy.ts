@@ -1,3 +1,5 @@
+import { keyOf } from '../passwords/analysis';
+
 /** `Map.groupBy`, for engines that lack it. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import type { OnProgress } from '../../vault/slices';
-import { Progress } from '../ui/Progress';
+import { Progress } from '../components/ui/Progress';
+import type { OnProgress } from '../lib/slices';
 
 /** The screen is drawn again at each step, which holds the work up. */
 const STEPS = 20;

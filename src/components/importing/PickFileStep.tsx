@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFileReading } from './useFileReading';
-import type { OnProgress } from '../../vault/slices';
+import type { OnProgress } from '../../lib/slices';
 import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

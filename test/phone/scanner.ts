@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import type { StandInLifecycle } from './lifecycle';
-import { createListeners } from './listeners';
-import { createPermission, type Permission } from './permission';
+import type { StandInLifecycle } from '../../dev/standIns/lifecycle';
+import { createListeners } from '../../dev/standIns/listeners';
+import { createPermission, type Permission } from '../../dev/standIns/permission';
 import type { Scanner, ViewfinderProps } from '../../src/services/scanner';
 
 export interface StandInScanner extends Scanner {

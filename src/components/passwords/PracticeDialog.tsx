@@ -2,9 +2,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MasterPasswordField } from './MasterPasswordField';
+import { usePasswordInput } from './usePasswordInput';
 import { useStores } from '../../contexts/AppContext';
-import { MasterPasswordField } from '../passwords/MasterPasswordField';
-import { usePasswordInput } from '../passwords/usePasswordInput';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Dialog } from '../ui/Dialog';

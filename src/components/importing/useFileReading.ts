@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProgress } from './useProgress';
 import { BackupError } from '../../backup/backupFile';
+import { useProgress } from '../../hooks/useProgress';
 import { useTask, type Task } from '../../hooks/useTask';
 import { ImportError } from '../../importers/importError';
-import type { OnProgress } from '../../vault/slices';
+import type { OnProgress } from '../../lib/slices';
 
 export interface FileReading extends Task {
   bar: ReactNode;
