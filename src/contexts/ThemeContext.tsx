@@ -21,9 +21,9 @@ export function ThemeProvider({
   direction,
   children,
 }: ThemeProviderProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isRtl = direction === 'rtl';
-  const isTablet = width >= TABLET.minWidth;
+  const isTablet = Math.min(width, height) >= TABLET.minWidth;
   const isWide = width >= WIDE_MIN_WIDTH;
   const theme = useMemo(
     () => createTheme({ palette, face, isRtl, isTablet, isWide }),

@@ -205,3 +205,11 @@ describe('an unsaved edit, after the user has left the app,', () => {
     expect(draftOf(app).title).toBe('New');
   });
 });
+
+it("offers a card's expiry as it is printed", async () => {
+  const card = makeEntry({ category: 'card', fields: [roleField('expiry', '2029-08')] });
+
+  const app = await startEditing(card);
+
+  expect(fieldOf(draftOf(app), 'expiry').value).toBe('08/29');
+});

@@ -1,6 +1,7 @@
 import { orderedFields, type Category, type Entry, type Field } from '../entry';
 import { withoutMarks } from '../marks';
 import { TEMPLATES, type Role } from '../templates';
+import { printedMonth } from '../values/fieldText';
 
 export type DraftField = Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'>;
 
@@ -18,7 +19,10 @@ export interface Draft {
 
 export function draftOf(entry: Entry): Draft {
   const { id, title, category } = entry;
-  return { id, title, category, fields: orderedFields(withoutMarks(entry)), base: entry };
+  const fields = orderedFields(withoutMarks(entry)).map((field) =>
+    field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
+  );
+  return { id, title, category, fields, base: entry };
 }
 
 /** Brings in the category's template. Only template fields that nothing was typed in make way. */

@@ -2,8 +2,8 @@ import { bareCardNumber } from './cards';
 import type { Field } from '../entry';
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
-function printedMonth(date: string): string {
-  return date.replace(/^\d\d(\d\d)-(\d\d)$/, '$2/$1');
+export function printedMonth(date: string): string {
+  return date.replace(/^20(\d\d)-(\d\d)$/, '$2/$1');
 }
 
 /** A value in the form that other apps take it. */
