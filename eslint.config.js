@@ -95,7 +95,8 @@ module.exports = defineConfig([
           message: 'Use start and end, which mirror in Arabic.',
         },
         {
-          selector: 'CallExpression[callee.name="showSnackbar"] > Literal:first-child',
+          selector:
+            'JSXAttribute Property[key.name="label"] > Literal, CallExpression[callee.name="showSnackbar"] > Literal:first-child',
           message: 'Take this text from the language files.',
         },
       ],
@@ -120,12 +121,7 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: [
-              '.*([Ll]abel|[Tt]itle|[Hh]int|[Aa]ction)',
-              'description',
-              'message',
-              'placeholder',
-            ],
+            include: ['.*([Ll]abel|[Tt]itle|[Hh]int)', 'description', 'message', 'placeholder'],
           },
         },
       ],

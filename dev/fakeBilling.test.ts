@@ -9,23 +9,23 @@ function storeThatWill(outcome) {
   return billing;
 }
 
-test('restores what was bought', async () => {
+it('restores what was bought', async () => {
   const billing = storeThatWill('succeed');
   await billing.buy(productId);
   expect(await billing.restore()).toMatchObject({ isPro: true, productId });
 });
 
-test('has nothing to restore after a cancelled purchase', async () => {
+it('has nothing to restore after a cancelled purchase', async () => {
   const billing = storeThatWill('cancel');
   await billing.buy(productId);
   expect(await billing.restore()).toBeNull();
 });
 
-test('rejects a purchase when the store fails', async () => {
+it('rejects a purchase when the store fails', async () => {
   await expect(storeThatWill('fail').buy(productId)).rejects.toThrow('refused');
 });
 
-test('no longer grants a plan that has lapsed', async () => {
+it('no longer grants a plan that has lapsed', async () => {
   const billing = storeThatWill('succeed');
   await billing.buy(productId);
   billing.lapse();

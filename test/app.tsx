@@ -1,7 +1,6 @@
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { requireContext } from 'expo-router/internal/testing';
 import { resolve } from 'node:path';
-import { Platform } from 'react-native';
 
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 import { nodeCrypto } from './phone/crypto';
@@ -13,8 +12,6 @@ import type { Entry } from '../src/vault/entry';
 const routes = requireContext(resolve('src/app'));
 // Loading every screen takes a while, which should not count against the first test's time.
 routes.keys().forEach((route) => routes(route));
-
-const thisPreset = { platform: Platform.OS, crypto: nodeCrypto };
 
 /** Starts the whole app on a phone, after killing any earlier run on it. */
 export function launchApp(phone: Phone) {
@@ -34,13 +31,13 @@ export async function mountApp(phone: Phone) {
 
 /** A new install, on its Welcome screen. */
 export function installApp(options: PhoneOptions = {}) {
-  return launchApp(createPhone({ ...thisPreset, ...options }));
+  return launchApp(createPhone({ crypto: nodeCrypto, ...options }));
 }
 
 /** A phone that holds a vault, with the app not running. */
 export async function phoneWithVault(options: VaultOptions = {}) {
   jest.useRealTimers();
-  const { phone } = await openVault({ ...thisPreset, ...options });
+  const { phone } = await openVault({ crypto: nodeCrypto, ...options });
   phone.kill();
   return phone;
 }

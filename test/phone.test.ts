@@ -7,7 +7,7 @@ function recordPresence(phone) {
 }
 
 describe('leaving the foreground', () => {
-  test.each([
+  it.each([
     ['ios', 'inactive'],
     ['android', 'background'],
   ])('on %s, a biometric prompt reports %s', async (platform, presence) => {
@@ -17,7 +17,7 @@ describe('leaving the foreground', () => {
     expect(seen).toEqual([presence, 'active']);
   });
 
-  test('stays in the background when the user leaves from a picker', async () => {
+  it('stays in the background when the user leaves from a picker', async () => {
     const phone = createPhone({ platform: 'android' });
     phone.lifecycle.duringNextSystemUi(phone.lifecycle.leave);
     await phone.services.files.pick(100);
@@ -32,20 +32,20 @@ describe('the keychain', () => {
     return phone;
   }
 
-  test('reads null after the enrolment has changed', async () => {
+  it('reads null after the enrolment has changed', async () => {
     const phone = await phoneWithSecret();
     phone.biometrics.changeEnrolment();
     expect(await phone.services.keychain.read('Unlock')).toBeNull();
   });
 
-  test.each(['cancel', 'lockout'])('rejects on %s and keeps its secret', async (outcome) => {
+  it.each(['cancel', 'lockout'])('rejects on %s and keeps its secret', async (outcome) => {
     const phone = await phoneWithSecret();
     phone.biometrics.outcome = outcome;
     await expect(phone.services.keychain.read('Unlock')).rejects.toThrow();
     expect(phone.keychain.secret()).toBe('key');
   });
 
-  test('outlives the app', async () => {
+  it('outlives the app', async () => {
     const phone = await phoneWithSecret();
     phone.kill();
     expect(await phone.services.keychain.read('Unlock')).toBe('key');
@@ -53,7 +53,7 @@ describe('the keychain', () => {
 });
 
 describe('killing the app', () => {
-  test('forgets its listeners', () => {
+  it('forgets its listeners', () => {
     const phone = createPhone();
     const seen = recordPresence(phone);
     phone.kill();
@@ -61,14 +61,14 @@ describe('killing the app', () => {
     expect(seen).toEqual([]);
   });
 
-  test('loses the write that it was waiting for', async () => {
+  it('loses the write that it was waiting for', async () => {
     const phone = createPhone();
     phone.faults.duringCall(1, phone.kill);
     await expect(phone.services.preferences.set('theme', 'dark')).rejects.toThrow('killed');
     expect(phone.preferences.values.size).toBe(0);
   });
 
-  test('does not stop the clipboard from clearing', async () => {
+  it('does not stop the clipboard from clearing', async () => {
     const phone = createPhone();
     await phone.services.clipboard.copy('4821', 60);
     phone.kill();
@@ -77,7 +77,7 @@ describe('killing the app', () => {
     expect(phone.clipboard.text()).toBe('');
   });
 
-  test('is what makes a new direction take effect', () => {
+  it('is what makes a new direction take effect', () => {
     const phone = createPhone();
     phone.services.locale.setDirection('rtl');
     expect(phone.services.locale.direction()).toBe('ltr');
@@ -87,7 +87,7 @@ describe('killing the app', () => {
 });
 
 describe('faults', () => {
-  test('fails only the chosen write, counting across services', async () => {
+  it('fails only the chosen write, counting across services', async () => {
     const { faults, services } = createPhone();
     faults.failWrite(2);
     const results = await Promise.allSettled([
@@ -98,7 +98,7 @@ describe('faults', () => {
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   });
 
-  test('keeps a held call waiting until it is released', async () => {
+  it('keeps a held call waiting until it is released', async () => {
     const { faults, services } = createPhone();
     const release = faults.hold('preferences.set');
     const saving = services.preferences.set('theme', 'dark');

@@ -23,6 +23,9 @@ import type { Services } from '../src/services/services';
 import type { AppConfig } from '../src/services/support';
 import type { Direction } from '../src/services/system';
 
+/** Each of Jest's phone presets sets this. */
+const PRESET = process.env.EXPO_OS === 'android' ? 'android' : 'ios';
+
 export interface PhoneOptions {
   platform?: AppConfig['platform'];
   api?: Api | null;
@@ -73,7 +76,7 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
 }
 
 export function createPhone(options: PhoneOptions = {}): Phone {
-  const { platform = 'ios', api = null, languages = ['en-US'], crypto = nodeCrypto } = options;
+  const { platform = PRESET, api = null, languages = ['en-US'], crypto = nodeCrypto } = options;
   const config = {
     version: '1.0.0',
     platform,

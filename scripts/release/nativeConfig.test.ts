@@ -8,34 +8,34 @@ function problemsAfter(change) {
   return [...checkIosConfig(config), ...checkAndroidConfig(config)];
 }
 
-test("passes the app's own config", () => {
+it("passes the app's own config", () => {
   expect(problemsAfter(() => {})).toEqual([]);
 });
 
-test("refuses a library's default Face ID text", () => {
+it("refuses a library's default Face ID text", () => {
   const problems = problemsAfter(({ infoPlist }) => {
     infoPlist.NSFaceIDUsageDescription = 'Allow $(PRODUCT_NAME) to use Face ID';
   });
   expect(problems).toEqual(["NSFaceIDUsageDescription is not the app's own text."]);
 });
 
-test('refuses a translation that would break the strings file', () => {
+it('refuses a translation that would break the strings file', () => {
   const problems = problemsAfter(({ locales }) => {
     locales.en.ios.NSCameraUsageDescription = 'Scan a "code"';
   });
   expect(problems).toEqual([expect.stringContaining('straight quote')]);
 });
 
-test('refuses a build without iPad support', () => {
+it('refuses a build without iPad support', () => {
   expect(problemsAfter(({ ios }) => delete ios.supportsTablet)).toEqual(['iPad support is off.']);
 });
 
-test('refuses a manifest that blocks no permission', () => {
+it('refuses a manifest that blocks no permission', () => {
   const problems = problemsAfter(({ manifest }) => delete manifest['uses-permission']);
   expect(problems).toContain('Android does not block RECORD_AUDIO.');
 });
 
-test("refuses a manifest that leaves Android's backup on", () => {
+it("refuses a manifest that leaves Android's backup on", () => {
   const problems = problemsAfter(({ manifest }) => {
     delete manifest.application[0].$['android:allowBackup'];
   });

@@ -20,7 +20,7 @@ function contrast(...pair) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-test('measures black on white as 21 to 1', () => {
+it('measures black on white as 21 to 1', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
 });
 
@@ -29,32 +29,32 @@ describe.each(['light', 'dark', 'black'])('the %s theme', (palette) => {
   const tooFaintOn = (ground, inks) =>
     inks.filter((ink) => contrast(colors[ink], ground) < AA_TEXT);
 
-  test.each(GROUNDS)('keeps every text colour readable on %s', (ground) => {
+  it.each(GROUNDS)('keeps every text colour readable on %s', (ground) => {
     expect(tooFaintOn(colors[ground], ['text', 'secondary', ...TONES])).toEqual([]);
   });
 
-  test.each(TONES)('keeps text, links and its own tone readable on the %s wash', (tone) => {
+  it.each(TONES)('keeps text, links and its own tone readable on the %s wash', (tone) => {
     expect(tooFaintOn(washes[tone], ['text', 'secondary', 'muted', 'accent', tone])).toEqual([]);
   });
 
-  test('keeps the labels of filled buttons readable', () => {
+  it('keeps the labels of filled buttons readable', () => {
     expect(tooFaintOn(colors.primary, ['onPrimary'])).toEqual([]);
     expect(tooFaintOn(colors.danger, ['onDanger'])).toEqual([]);
     expect(tooFaintOn(colors.divider, ['text'])).toEqual([]);
   });
 
-  test.each(GROUNDS)('keeps the border of an input visible on %s', (ground) => {
+  it.each(GROUNDS)('keeps the border of an input visible on %s', (ground) => {
     expect(contrast(colors.inputBorder, colors[ground])).toBeGreaterThanOrEqual(AA_CONTROL);
   });
 });
 
-test('scales space, corners and type up on a tablet', () => {
+it('scales space, corners and type up on a tablet', () => {
   const { space, radius, type } = createTheme({ ...PHONE, isTablet: true });
 
   expect([space.lg, radius.card, type.body.fontSize]).toEqual([20, 20, 16]);
 });
 
-test('tracks no text in a right-to-left layout', () => {
+it('tracks no text in a right-to-left layout', () => {
   const { type } = createTheme({ ...PHONE, isRtl: true });
 
   expect(Object.values(type).filter((style) => style.letterSpacing)).toEqual([]);

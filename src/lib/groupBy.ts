@@ -1,5 +1,3 @@
-import { keyOf } from '../passwords/analysis';
-
 /** `Map.groupBy`, for engines that lack it. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

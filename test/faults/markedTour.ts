@@ -86,6 +86,8 @@ async function generateAndAnalyse() {
 async function goThroughSettings() {
   await openTab('Settings');
   await tap('Biometric unlock', 'switch');
+  await type('Master password', SECRETS.masterPassword);
+  await tap('Turn on');
   await tap('Expiry reminders', 'switch');
   await tapInTurn('Emergency sheet', 'Send feedback', 'Rate the app', 'Change master password');
   await type('Current password', SECRETS.masterPassword);

@@ -28,6 +28,14 @@ it('says that a value was copied', async () => {
   expect(screen.getByText(/^Copied/)).toBeVisible();
 });
 
+it('ticks when a value is copied', async () => {
+  const phone = await openEntry(bike);
+
+  await tap('Copy PIN');
+
+  expect(phone.haptics.ticks).toBe(1);
+});
+
 describe('a hidden value', () => {
   it('is rendered only once it is revealed', async () => {
     await openEntry(bike);

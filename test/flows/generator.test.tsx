@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openApp } from '../app';
+import { openApp, unlock } from '../app';
 import { openTab, tap } from '../user';
 
 async function openWithDigitsOnly() {
@@ -35,4 +35,15 @@ it('copies the value that it shows', async () => {
   await tap('Copy');
 
   expect(screen.getByText(/^\d{20}$/)).toHaveTextContent(phone.clipboard.text());
+});
+
+it('forgets its value on lock', async () => {
+  const phone = await openWithDigitsOnly();
+  await tap('Copy');
+
+  await tap('Lock');
+  await unlock();
+  await openTab('Generator');
+
+  expect(screen.queryByText(phone.clipboard.text())).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { openApp, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
@@ -14,6 +15,12 @@ it('acceptance check 6: with auto-lock on immediately, returning shows the Unloc
   await stayAway(phone);
 
   expect(unlockScreen()).toBeVisible();
+});
+
+it("runs on a phone of the preset's own platform", async () => {
+  const phone = await openApp();
+
+  expect(phone.services.config.platform).toBe(Platform.OS);
 });
 
 it('stays open after less than the default minute away', async () => {

@@ -46,10 +46,10 @@ it('applies a theme at once', async () => {
   await openSettings();
   await tap('Theme');
 
-  await tap('True black', 'radio');
+  await tap('Dark', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
-    color: PALETTES.black.text,
+    color: PALETTES.dark.text,
   });
 });
 

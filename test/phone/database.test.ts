@@ -9,46 +9,46 @@ async function phoneWithNotes() {
 
 const notesOn = (phone) => phone.database.all('SELECT body FROM notes');
 
-test('gives bytes back as a plain Uint8Array', async () => {
+it('gives bytes back as a plain Uint8Array', async () => {
   const { phone, sql } = await phoneWithNotes();
   const bytes = phone.services.crypto.randomBytes(12);
   expect(await sql.all('SELECT ? AS bytes', [bytes])).toStrictEqual([{ bytes }]);
 });
 
-test('keeps its rows when it is closed and opened again', async () => {
+it('keeps its rows when it is closed and opened again', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.close();
   const reopened = await phone.services.databaseFile.open();
   expect(await reopened.all('SELECT body FROM notes')).toEqual([{ body: 'first' }]);
 });
 
-test('keeps the PRAGMAs of the connection when its bytes are read', async () => {
+it('keeps the PRAGMAs of the connection when its bytes are read', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.exec('PRAGMA secure_delete = ON');
   phone.database.bytes();
   expect(await sql.all('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
 });
 
-test('shows in its bytes what a careless delete left on a free page', async () => {
+it('shows in its bytes what a careless delete left on a free page', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.exec('PRAGMA secure_delete = OFF; DROP TABLE notes');
   expect(Buffer.from(phone.database.bytes()).includes('first')).toBe(true);
 });
 
-test('loses an open transaction when the app is killed', async () => {
+it('loses an open transaction when the app is killed', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.exec('BEGIN; DELETE FROM notes');
   phone.kill();
   expect(await notesOn(phone)).toEqual([{ body: 'first' }]);
 });
 
-test('refuses a write from a run that was killed', async () => {
+it('refuses a write from a run that was killed', async () => {
   const { phone, sql } = await phoneWithNotes();
   phone.kill();
   await expect(sql.run('DELETE FROM notes')).rejects.toThrow('killed');
 });
 
-test('counts COMMIT as a write', async () => {
+it('counts COMMIT as a write', async () => {
   const { phone, sql } = await phoneWithNotes();
   phone.faults.failWrite(2);
   await sql.exec('BEGIN');
@@ -56,7 +56,7 @@ test('counts COMMIT as a write', async () => {
   await expect(sql.exec('COMMIT')).rejects.toThrow('full');
 });
 
-test('can roll back on a full disk', async () => {
+it('can roll back on a full disk', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.exec('BEGIN; DELETE FROM notes');
   phone.faults.fillDisk();
@@ -64,7 +64,7 @@ test('can roll back on a full disk', async () => {
   expect(await notesOn(phone)).toEqual([{ body: 'first' }]);
 });
 
-test('refuses to remove the file while any connection is open', async () => {
+it('refuses to remove the file while any connection is open', async () => {
   const { phone, sql } = await phoneWithNotes();
   await phone.services.databaseFile.open();
   await sql.close();

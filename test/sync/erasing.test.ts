@@ -33,15 +33,28 @@ it('stays linked when the server cannot be reached', async () => {
   expect(tablet.settings.getState().syncEnabled).toBe(true);
 });
 
-it('makes the other device turn sync off, say why and keep its entries', async () => {
-  const { phone, tablet } = await linkedPair([safe]);
+describe('the other device', () => {
+  async function afterErasing() {
+    const { phone, tablet } = await linkedPair([safe]);
+    await tablet.sync.eraseSyncedCopy();
+    await syncInTurn(phone);
+    return phone;
+  }
 
-  await tablet.sync.eraseSyncedCopy();
-  await syncInTurn(phone);
+  it('turns sync off', async () => {
+    expect((await afterErasing()).settings.getState().syncEnabled).toBe(false);
+  });
 
-  expect(phone.settings.getState().syncEnabled).toBe(false);
-  expect(phone.sync.getState()).toMatchObject({ wasUnlinked: true, hasSpace: false });
-  expect(sortedTitles(phone)).toEqual(['Safe']);
+  it('says why', async () => {
+    expect((await afterErasing()).sync.getState()).toMatchObject({
+      wasUnlinked: true,
+      hasSpace: false,
+    });
+  });
+
+  it('keeps its entries', async () => {
+    expect(sortedTitles(await afterErasing())).toEqual(['Safe']);
+  });
 });
 
 it('starts a new space, which the other device can join again', async () => {

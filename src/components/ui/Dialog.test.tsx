@@ -46,13 +46,13 @@ async function openDialogOverSheet() {
 
 afterEach(() => jest.clearAllMocks());
 
-test('hides everything under the dialog from screen readers', async () => {
+it('hides everything under the dialog from screen readers', async () => {
   await openDialogOverSheet();
 
   expect(reachableButtons()).toEqual(['Cancel', 'Delete']);
 });
 
-test('gives the sheet back when the dialog over it is cancelled', async () => {
+it('gives the sheet back when the dialog over it is cancelled', async () => {
   await openDialogOverSheet();
 
   await press('Cancel');
@@ -60,7 +60,7 @@ test('gives the sheet back when the dialog over it is cancelled', async () => {
   expect(reachableButtons()).toEqual(['Close', 'Remove']);
 });
 
-test('closes every overlay when its screen goes, as on locking', async () => {
+it('closes every overlay when its screen goes, as on locking', async () => {
   await openDialogOverSheet();
 
   screen.rerender(<Button label="Unlock" />);
@@ -68,7 +68,7 @@ test('closes every overlay when its screen goes, as on locking', async () => {
   expect(reachableButtons()).toEqual(['Unlock']);
 });
 
-test('keeps the same input, and every character, while the user types in a dialog', async () => {
+it('keeps the same input, and every character, while the user types in a dialog', async () => {
   await openDialogOverSheet();
   const input = screen.getByLabelText('Title');
 
@@ -78,14 +78,14 @@ test('keeps the same input, and every character, while the user types in a dialo
   expect(input).toHaveDisplayValue('Visa');
 });
 
-test('moves the screen reader to its title', () => {
+it('moves the screen reader to its title', () => {
   renderWithKit(<DeleteDialog />);
 
   const [target, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
   expect([target.props.children, event]).toEqual(['Delete this entry?', 'focus']);
 });
 
-test('puts the keyboard away when it opens', () => {
+it('puts the keyboard away when it opens', () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
 
   renderWithKit(<DeleteDialog />);
@@ -103,14 +103,14 @@ if (Platform.OS === 'android') {
       return act(async () => listener());
     }
 
-    test('closes only the top overlay', async () => {
+    it('closes only the top overlay', async () => {
       await openDialogOverSheet();
 
       expect(await pressBack()).toBe(true);
       expect(reachableButtons()).toEqual(['Close', 'Remove']);
     });
 
-    test('does nothing while the confirmed work runs', async () => {
+    it('does nothing while the confirmed work runs', async () => {
       const onCancel = jest.fn();
       renderWithKit(<DeleteDialog busy onCancel={onCancel} />);
 

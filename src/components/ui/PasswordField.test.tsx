@@ -11,18 +11,18 @@ beforeEach(() => {
   renderWithKit(<PasswordField label="Password" value={PASSWORD} />);
 });
 
-test('starts with the password hidden', () => {
+it('starts with the password hidden', () => {
   expect(screen.queryByText(PASSWORD, { includeHiddenElements: true })).toBeNull();
 });
 
-test('reveals the password as text while the input stays secure', async () => {
+it('reveals the password as text while the input stays secure', async () => {
   await press('Show Password');
 
   expect(screen.getByText(PASSWORD)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 });
 
-test('hides the password again', async () => {
+it('hides the password again', async () => {
   await press('Show Password');
 
   await press('Hide Password');

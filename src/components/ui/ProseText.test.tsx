@@ -11,13 +11,13 @@ function renderProse(text, { direction, isNote }) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('sets an Arabic note flush right in a left-to-right layout', () => {
+it('sets an Arabic note flush right in a left-to-right layout', () => {
   const note = renderProse('المفتاح في الحديقة', { direction: 'ltr', isNote: true });
 
   expect(note).toHaveStyle({ textAlign: 'right' });
 });
 
-test('sets an English note flush left on a mirrored phone, which swaps left and right', () => {
+it('sets an English note flush left on a mirrored phone, which swaps left and right', () => {
   jest.replaceProperty(I18nManager, 'isRTL', true);
 
   const note = renderProse('The key is in the shed', { direction: 'rtl', isNote: true });
@@ -25,7 +25,7 @@ test('sets an English note flush left on a mirrored phone, which swaps left and 
   expect(note).toHaveStyle({ textAlign: 'right' });
 });
 
-test('keeps an Arabic name under its label in a left-to-right layout', () => {
+it('keeps an Arabic name under its label in a left-to-right layout', () => {
   const name = renderProse('سارة', { direction: 'ltr', isNote: false });
 
   expect(name).toHaveStyle({ textAlign: 'left' });

@@ -8,16 +8,16 @@ function renderSecret(secret, direction) {
   return screen.getByTestId('secret');
 }
 
-test('adds nothing to a secret in a left-to-right layout', () => {
+it('adds nothing to a secret in a left-to-right layout', () => {
   expect(renderSecret('1234 5678\npass*', 'ltr').children).toEqual(['1234 5678\npass*']);
 });
 
-test('starts every line left to right in a right-to-left layout', () => {
+it('starts every line left to right in a right-to-left layout', () => {
   expect(renderSecret('1234 5678\npass*', 'rtl').children).toEqual([
     '\u200E1234 5678\n\u200Epass*',
   ]);
 });
 
-test('cannot be selected, so that every copy goes through the clearing clipboard', () => {
+it('cannot be selected, so that every copy goes through the clearing clipboard', () => {
   expect(renderSecret('1234', 'ltr')).toHaveProp('selectable', false);
 });

@@ -19,7 +19,7 @@ beforeEach(() => {
   renderWithKit(<CopyButton />);
 });
 
-test('goes away after three seconds', () => {
+it('goes away after three seconds', () => {
   copy();
 
   wait(3);
@@ -27,7 +27,7 @@ test('goes away after three seconds', () => {
   expect(screen.queryByText('Copied')).toBeNull();
 });
 
-test('stays for three more seconds when it is shown again', () => {
+it('stays for three more seconds when it is shown again', () => {
   copy();
   wait(2);
 
@@ -37,7 +37,7 @@ test('stays for three more seconds when it is shown again', () => {
   expect(screen.getByText('Copied')).toBeVisible();
 });
 
-test('is announced every time, even with the same words', () => {
+it('is announced every time, even with the same words', () => {
   copy();
   copy();
 

@@ -19,7 +19,7 @@ function FieldInPortal({ onCommit }) {
   );
 }
 
-test('lets neither the keyboard nor autofill learn or change what is typed', () => {
+it('lets neither the keyboard nor autofill learn or change what is typed', () => {
   renderWithKit(<TextField label="Code" value="" />);
 
   expect(input().props).toMatchObject({
@@ -33,7 +33,7 @@ test('lets neither the keyboard nor autofill learn or change what is typed', () 
   });
 });
 
-test('types a revealed secret on the keyboard that changes no character', () => {
+it('types a revealed secret on the keyboard that changes no character', () => {
   renderWithKit(<TextField label="Code" value="" mono />);
 
   expect(input()).toHaveProp(
@@ -42,20 +42,20 @@ test('types a revealed secret on the keyboard that changes no character', () => 
   );
 });
 
-test('keeps the ordinary keyboard for a masked secret, which Android would otherwise unmask', () => {
+it('keeps the ordinary keyboard for a masked secret, which Android would otherwise unmask', () => {
   renderWithKit(<TextField label="Code" value="" mono secureTextEntry />);
 
   expect(input()).toHaveProp('keyboardType', 'default');
 });
 
-test('shows and announces an error', () => {
+it('shows and announces an error', () => {
   renderWithKit(<TextField label="Code" value="" error="Enter a code" />);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a code');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a code');
 });
 
-test('goes back to its value when the owner refuses a change', () => {
+it('goes back to its value when the owner refuses a change', () => {
   renderWithKit(<TextField label="Code" value="12" onChangeText={() => {}} />);
 
   fireEvent.changeText(input(), '12x');
@@ -63,7 +63,7 @@ test('goes back to its value when the owner refuses a change', () => {
   expect(input()).toHaveDisplayValue('12');
 });
 
-test('never puts the old text back in a portal, which would move the caret', () => {
+it('never puts the old text back in a portal, which would move the caret', () => {
   const onCommit = jest.fn();
   renderWithKit(<FieldInPortal onCommit={onCommit} />);
   const shown = [];

@@ -1,6 +1,6 @@
 import { directionOf } from './directionOf';
 
-test.each([
+it.each([
   ['The key is with سارة', 'ltr'],
   ['Το κλειδί', 'ltr'],
   ['المفتاح عند Sara', 'rtl'],
@@ -11,6 +11,6 @@ test.each([
   expect(directionOf(text)).toBe(direction);
 });
 
-test('gives no direction to a text without letters', () => {
+it('gives no direction to a text without letters', () => {
   expect(directionOf('12-34')).toBeNull();
 });

@@ -32,7 +32,7 @@ async function serve(answer = (response) => response.end()) {
   return { api: createApi(`http://127.0.0.1:${server.address().port}/api/`), received };
 }
 
-test('sends the method, headers and JSON body to the path under the address', async () => {
+it('sends the method, headers and JSON body to the path under the address', async () => {
   const { api, received } = await serve();
   const headers = { 'If-None-Match': '*' };
   await api.send({ method: 'PUT', path: '/blobs/a', headers, body: { revision: 1 } });
@@ -46,47 +46,47 @@ test('sends the method, headers and JSON body to the path under the address', as
   ]);
 });
 
-test('names no content type when there is no body', async () => {
+it('names no content type when there is no body', async () => {
   const { api, received } = await serve();
   await api.send({ method: 'DELETE', path: '/blobs' });
   expect(received[0].headers).not.toHaveProperty('content-type');
 });
 
-test('escapes the query', async () => {
+it('escapes the query', async () => {
   const { api, received } = await serve();
   await api.send({ ...PULL, query: { since: 'a&b=c' } });
   expect(received[0].url).toBe('/api/blobs?since=a%26b%3Dc');
 });
 
-test('returns the parsed body and the headers in lower case', async () => {
+it('returns the parsed body and the headers in lower case', async () => {
   const { api } = await serve((response) => response.setHeader('X-Cursor', '7').end('[1]'));
   const response = await api.send(PULL);
   expect(response).toMatchObject({ status: 200, headers: { 'x-cursor': '7' }, body: [1] });
 });
 
-test('resolves with the status and text of a refusal', async () => {
+it('resolves with the status and text of a refusal', async () => {
   const { api } = await serve((response) => response.writeHead(502).end('Bad gateway'));
   expect(await api.send(PULL)).toMatchObject({ status: 502, body: 'Bad gateway' });
 });
 
-test('does not follow a redirect', async () => {
+it('does not follow a redirect', async () => {
   const { api } = await serve((response) => response.writeHead(307, { location: '/moved' }).end());
   expect(await api.send(PULL)).toMatchObject({ status: 307 });
 });
 
-test('asks that the answer is not cached', async () => {
+it('asks that the answer is not cached', async () => {
   const { api, received } = await serve();
   await api.send(PULL);
   expect(received[0].headers['cache-control']).toBe('no-store');
 });
 
-test('tells fetch itself to leave out redirects and cookies', async () => {
+it('tells fetch itself to leave out redirects and cookies', async () => {
   const { api } = await serve();
   await api.send(PULL);
   expect(fetch.mock.lastCall[1]).toMatchObject({ redirect: 'manual', credentials: 'omit' });
 });
 
-test('gives up on an answer that is still arriving after ten seconds', async () => {
+it('gives up on an answer that is still arriving after ten seconds', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const { api } = await serve((response) => {
     response.write('[', () => jest.advanceTimersByTime(10_000));
@@ -94,7 +94,7 @@ test('gives up on an answer that is still arriving after ten seconds', async () 
   await expect(api.send(PULL)).rejects.toThrow('The API did not answer.');
 });
 
-test('gives up on a body that ignores the abort, as on Android', async () => {
+it('gives up on a body that ignores the abort, as on Android', async () => {
   const { api } = await serve();
   jest.useFakeTimers();
   fetch.mockResolvedValue({ status: 200, headers: {}, text: () => new Promise(() => {}) });
@@ -103,14 +103,14 @@ test('gives up on a body that ignores the abort, as on Android', async () => {
   expect(await outcomes).toMatchObject([{ status: 'rejected' }]);
 });
 
-test('stops when the caller aborts', async () => {
+it('stops when the caller aborts', async () => {
   const controller = new AbortController();
   const { api } = await serve(() => controller.abort());
   const sending = api.send({ ...PULL, signal: controller.signal });
   await expect(sending).rejects.toThrow('The API did not answer.');
 });
 
-test('rejects without any part of the request', async () => {
+it('rejects without any part of the request', async () => {
   const { api } = await serve((response) => response.destroy());
   const secrets = { headers: { Authorization: 'Bearer marked' }, body: { nonce: 'marked' } };
   const [outcome] = await Promise.allSettled([api.send({ ...PULL, method: 'PUT', ...secrets })]);

@@ -17,7 +17,7 @@ function supportOn({ sensors = [FINGERPRINT], enrolled = true, guardsKeys = enro
   return biometrics.support();
 }
 
-test.each([
+it.each([
   ['ready', { enrolled: true }],
   ['notEnrolled', { enrolled: false }],
   ['noSensor', { enrolled: false, sensors: [] }],
@@ -25,22 +25,22 @@ test.each([
   expect(await supportOn(phone)).toMatchObject({ status });
 });
 
-test('tells a lockout on iOS from a sensor too weak for the keystore on Android', async () => {
+it('tells a lockout on iOS from a sensor too weak for the keystore on Android', async () => {
   const { status } = await supportOn({ enrolled: true, guardsKeys: false });
   expect(status).toBe(Platform.select({ ios: 'ready', android: 'notEnrolled' }));
 });
 
-test('calls a fingerprint sensor Touch ID only on iOS', async () => {
+it('calls a fingerprint sensor Touch ID only on iOS', async () => {
   const { sensor } = await supportOn({ sensors: [FINGERPRINT] });
   expect(sensor).toBe(Platform.select({ ios: 'touchId', android: 'fingerprint' }));
 });
 
-test('calls a face sensor Face ID only on iOS', async () => {
+it('calls a face sensor Face ID only on iOS', async () => {
   const { sensor } = await supportOn({ sensors: [FACIAL_RECOGNITION] });
   expect(sensor).toBe(Platform.select({ ios: 'faceId', android: 'other' }));
 });
 
-test('confirms with a strong sensor and never with the passcode', async () => {
+it('confirms with a strong sensor and never with the passcode', async () => {
   LocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
   expect(await biometrics.confirm('Export a backup', 'Cancel')).toBe(true);
   expect(LocalAuthentication.authenticateAsync.mock.lastCall[0]).toMatchObject({
@@ -50,7 +50,7 @@ test('confirms with a strong sensor and never with the passcode', async () => {
   });
 });
 
-test('does not confirm when the prompt is cancelled', async () => {
+it('does not confirm when the prompt is cancelled', async () => {
   LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
   expect(await biometrics.confirm('Export a backup', 'Cancel')).toBe(false);
 });

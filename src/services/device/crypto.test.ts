@@ -10,19 +10,19 @@ jest.mock('react-native-quick-crypto', () => ({ pbkdf2: jest.fn() }));
 
 const derive = () => crypto.pbkdf2(utf8ToBytes('passwd'), utf8ToBytes('salt'), 1);
 
-test("takes random bytes from the system's generator", () => {
+it("takes random bytes from the system's generator", () => {
   getRandomValues.mockImplementation((bytes) => bytes.fill(7));
   expect(crypto.randomBytes(3)).toEqual(Uint8Array.of(7, 7, 7));
 });
 
-test('asks for the key of RFC 7914 section 11', async () => {
+it('asks for the key of RFC 7914 section 11', async () => {
   pbkdf2.mockImplementation(nodePbkdf2);
   expect(bytesToHex(await derive())).toBe(
     '55ac046e56e3089fec1691c22544b605f94185216dde0465e68b9d57c20dacbc',
   );
 });
 
-test('rejects when the derivation fails', async () => {
+it('rejects when the derivation fails', async () => {
   pbkdf2.mockImplementation((...parameters) => parameters.at(-1)(new Error('Out of memory')));
   await expect(derive()).rejects.toThrow('Out of memory');
 });

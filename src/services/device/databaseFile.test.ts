@@ -9,29 +9,29 @@ function openOn(database) {
   return databaseFile.open();
 }
 
-test('opens vault.db on a connection of its own', async () => {
+it('opens vault.db on a connection of its own', async () => {
   await openOn({});
   expect(openDatabaseAsync).toHaveBeenLastCalledWith('vault.db', { useNewConnection: true });
 });
 
-test('binds bytes as one parameter', async () => {
+it('binds bytes as one parameter', async () => {
   const runAsync = jest.fn();
   const connection = await openOn({ runAsync });
   await connection.run('INSERT INTO blobs VALUES (?)', [Uint8Array.of(1, 2)]);
   expect(runAsync).toHaveBeenCalledWith('INSERT INTO blobs VALUES (?)', [Uint8Array.of(1, 2)]);
 });
 
-test('rejects when a write fails', async () => {
+it('rejects when a write fails', async () => {
   const connection = await openOn({ runAsync: () => Promise.reject(new Error('disk is full')) });
   await expect(connection.run('DELETE FROM blobs')).rejects.toThrow('disk is full');
 });
 
-test('returns the rows of a query', async () => {
+it('returns the rows of a query', async () => {
   const connection = await openOn({ getAllAsync: async (_query, [id]) => [{ id }] });
   expect(await connection.all('SELECT ? AS id', ['a'])).toEqual([{ id: 'a' }]);
 });
 
-test('removes the file that it opens', async () => {
+it('removes the file that it opens', async () => {
   await databaseFile.remove();
   expect(deleteDatabaseAsync).toHaveBeenCalledWith('vault.db');
 });

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { StoreUnavailableError } from '../billing';
 import { createDeviceServices } from './deviceServices';
+import { StoreUnavailableError } from '../billing';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 // These cannot load without their native halves.
@@ -17,18 +17,18 @@ function builtWith(extra) {
   return createDeviceServices();
 }
 
-test('has an API when the address is HTTPS', () => {
+it('has an API when the address is HTTPS', () => {
   expect(builtWith({ apiUrl: 'https://sync.example' }).api).not.toBeNull();
 });
 
-test.each(['http://sync.example', 'sync.example', '', undefined])(
+it.each(['http://sync.example', 'sync.example', '', undefined])(
   'has no API when the address is %p',
   (apiUrl) => {
     expect(builtWith({ apiUrl }).api).toBeNull();
   },
 );
 
-test("reads the version, the feedback address and this platform's store page", () => {
+it("reads the version, the feedback address and this platform's store page", () => {
   const { config } = builtWith({
     feedbackAddress: 'hello@maker.example',
     appStorePage: 'https://ios.example',
@@ -42,12 +42,12 @@ test("reads the version, the feedback address and this platform's store page", (
   });
 });
 
-test('takes a blank setting for a missing one', () => {
+it('takes a blank setting for a missing one', () => {
   const { config } = builtWith({ feedbackAddress: ' ' });
   expect(config).toMatchObject({ feedbackAddress: null, storePage: null });
 });
 
-test.each(['getPlans', 'buy', 'restore', 'currentEntitlement'])(
+it.each(['getPlans', 'buy', 'restore', 'currentEntitlement'])(
   'answers %s with an unavailable store',
   async (method) => {
     await expect(builtWith({}).billing[method]()).rejects.toThrow(StoreUnavailableError);

@@ -46,57 +46,57 @@ function folderPickerFails(code) {
 const writeBackup = (text = '{}') => files.write('backup.json', text);
 
 describe('picking', () => {
-  test('reads a file of exactly the largest size, under its own name', async () => {
+  it('reads a file of exactly the largest size, under its own name', async () => {
     userPicksAFile();
     expect(await files.pick(3)).toEqual({ status: 'picked', name: 'export.csv', bytes: BYTES });
   });
 
-  test("deletes the copy and keeps the user's file", async () => {
+  it("deletes the copy and keeps the user's file", async () => {
     const { original, copy } = userPicksAFile();
     await files.pick(3);
     expect([copy.exists, original.exists]).toEqual([false, true]);
   });
 
-  test('refuses a file that is too large, and deletes the copy', async () => {
+  it('refuses a file that is too large, and deletes the copy', async () => {
     const { copy } = userPicksAFile();
     expect(await files.pick(2)).toEqual({ status: 'tooLarge' });
     expect(copy.exists).toBe(false);
   });
 
-  test('deletes a copy that cannot be read', async () => {
+  it('deletes a copy that cannot be read', async () => {
     const { copy } = userPicksAFile();
     jest.spyOn(File.prototype, 'bytes').mockRejectedValue(new Error('Unreadable'));
     await expect(files.pick(3)).rejects.toThrow('Unreadable');
     expect(copy.exists).toBe(false);
   });
 
-  test('reports a cancelled picker', async () => {
+  it('reports a cancelled picker', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await files.pick(3)).toEqual({ status: 'cancelled' });
   });
 });
 
 describe('an outgoing file', () => {
-  test('replaces an earlier one of the same name', async () => {
+  it('replaces an earlier one of the same name', async () => {
     await writeBackup('a longer, earlier text');
     const backup = await writeBackup('Łódź');
     expect(new TextDecoder().decode(await backup.read())).toBe('Łódź');
   });
 
-  test('can still be read after the share sheet has closed', async () => {
+  it('can still be read after the share sheet has closed', async () => {
     const backup = await writeBackup();
     await backup.share();
     expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('{}');
   });
 
-  test('is saved to the folder that the user picks', async () => {
+  it('is saved to the folder that the user picks', async () => {
     const folder = userPicksAFolder('Backups');
     const backup = await writeBackup();
     expect(await backup.saveToFolder()).toBe(true);
     expect(await new File(folder, 'backup.json').text()).toBe('{}');
   });
 
-  test('leaves nothing in a folder that has no room for it', async () => {
+  it('leaves nothing in a folder that has no room for it', async () => {
     const folder = userPicksAFolder('Full');
     const backup = await writeBackup();
     jest.spyOn(File.prototype, 'write').mockImplementation(() => {
@@ -106,13 +106,13 @@ describe('an outgoing file', () => {
     expect(folder.list()).toEqual([]);
   });
 
-  test('is not saved when the folder picker is cancelled', async () => {
+  it('is not saved when the folder picker is cancelled', async () => {
     folderPickerFails('ERR_PICKER_CANCELLED');
     const backup = await writeBackup();
     expect(await backup.saveToFolder()).toBe(false);
   });
 
-  test('rejects when the folder picker fails', async () => {
+  it('rejects when the folder picker fails', async () => {
     folderPickerFails('ERR_UNEXPECTED');
     const backup = await writeBackup();
     await expect(backup.saveToFolder()).rejects.toThrow('ERR_UNEXPECTED');
@@ -120,13 +120,13 @@ describe('an outgoing file', () => {
 });
 
 describe('sweeping', () => {
-  test('deletes outgoing files', async () => {
+  it('deletes outgoing files', async () => {
     const backup = await writeBackup();
     await files.sweep();
     await expect(backup.read()).rejects.toThrow('does not exist');
   });
 
-  test('deletes a copy that the picker left when the app was killed', async () => {
+  it('deletes a copy that the picker left when the app was killed', async () => {
     const folder = Platform.select({
       ios: new Directory(Paths.document, '../tmp/app.example-Inbox'),
       android: new Directory(Paths.cache, 'DocumentPicker'),
@@ -136,7 +136,7 @@ describe('sweeping', () => {
     expect(copy.exists).toBe(false);
   });
 
-  test('leaves the rest of the cache alone', async () => {
+  it('leaves the rest of the cache alone', async () => {
     const font = fileAt(Paths.cache, 'font.ttf');
     await files.sweep();
     expect(font.exists).toBe(true);

@@ -5,7 +5,7 @@ import { haptics } from './haptics';
 
 jest.mock('expo-haptics');
 
-test("ticks with the platform's own touch feedback", () => {
+it("ticks with the platform's own touch feedback", () => {
   const feedback = Platform.select({ ios: selectionAsync, android: performAndroidHapticsAsync });
   feedback.mockResolvedValue();
   haptics.tick();

@@ -18,7 +18,7 @@ beforeEach(() => {
   });
 });
 
-test('keeps the secret behind biometrics, on this device only', async () => {
+it('keeps the secret behind biometrics, on this device only', async () => {
   await keychain.write('key', 'Turn on');
   expect(setItemAsync.mock.lastCall[2]).toMatchObject({
     requireAuthentication: true,
@@ -27,19 +27,19 @@ test('keeps the secret behind biometrics, on this device only', async () => {
   });
 });
 
-test('replaces a secret without overwriting it', async () => {
+it('replaces a secret without overwriting it', async () => {
   await keychain.write('old key', 'Turn on');
   await keychain.write('new key', 'Turn on');
   expect(await keychain.read('Unlock')).toBe('new key');
 });
 
-test('reads null once the secret is removed', async () => {
+it('reads null once the secret is removed', async () => {
   await keychain.write('key', 'Turn on');
   await keychain.remove();
   expect(await keychain.read('Unlock')).toBeNull();
 });
 
-test('does not take a cancelled prompt for a missing secret', async () => {
+it('does not take a cancelled prompt for a missing secret', async () => {
   getItemAsync.mockRejectedValue(new Error('User canceled the operation.'));
   await expect(keychain.read('Unlock')).rejects.toThrow('canceled');
 });

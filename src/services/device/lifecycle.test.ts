@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { lifecycle } from './lifecycle';
 
-test('passes on each change of state', () => {
+it('passes on each change of state', () => {
   const heard = [];
   lifecycle.onChange((presence) => heard.push(presence));
   const [, report] = AppState.addEventListener.mock.lastCall;
@@ -10,12 +10,12 @@ test('passes on each change of state', () => {
   expect(heard).toEqual(['inactive', 'background', 'active']);
 });
 
-test('counts an unknown state as inactive', () => {
+it('counts an unknown state as inactive', () => {
   AppState.currentState = 'unknown';
   expect(lifecycle.current()).toBe('inactive');
 });
 
-test('stops listening when unsubscribed', () => {
+it('stops listening when unsubscribed', () => {
   const subscription = { remove: jest.fn() };
   AppState.addEventListener.mockReturnValueOnce(subscription);
   const unsubscribe = lifecycle.onChange(jest.fn());

@@ -5,12 +5,12 @@ import { locale } from './locale';
 
 jest.mock('expo-localization');
 
-test("lists the user's languages in order, with their regions", () => {
+it("lists the user's languages in order, with their regions", () => {
   getLocales.mockReturnValue([{ languageTag: 'pt-BR' }, { languageTag: 'en-US' }]);
   expect(locale.preferredLanguages()).toEqual(['pt-BR', 'en-US']);
 });
 
-test.each([
+it.each([
   ['rtl', true],
   ['ltr', false],
 ])("sets %s whatever the phone's own language", (direction, mirrored) => {

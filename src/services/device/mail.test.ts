@@ -9,13 +9,13 @@ const message = { subject: 'Feedback', body: 'Version 1.2.3' };
 
 beforeEach(() => jest.clearAllMocks());
 
-test('opens the composer with the draft', async () => {
+it('opens the composer with the draft', async () => {
   isAvailableAsync.mockResolvedValue(true);
   expect(await mail.compose({ to, ...message })).toBe(true);
   expect(composeAsync).toHaveBeenCalledWith({ recipients: [to], ...message });
 });
 
-test('reports a phone with no mail account', async () => {
+it('reports a phone with no mail account', async () => {
   isAvailableAsync.mockResolvedValue(false);
   expect(await mail.compose({ to, ...message })).toBe(false);
   expect(composeAsync).not.toHaveBeenCalled();

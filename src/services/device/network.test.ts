@@ -15,15 +15,15 @@ function reconnectsDuring(states) {
   return listener.mock.calls.length;
 }
 
-test("turns netinfo's own requests off", () => {
+it("turns netinfo's own requests off", () => {
   createNetwork();
   expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-test('reports each return from offline once', () => {
+it('reports each return from offline once', () => {
   expect(reconnectsDuring([false, true, true, false, null, true])).toBe(2);
 });
 
-test('reports nothing on a phone that was never offline', () => {
+it('reports nothing on a phone that was never offline', () => {
   expect(reconnectsDuring([null, true, true])).toBe(0);
 });

@@ -27,22 +27,22 @@ let pending = [];
 cancelAllScheduledNotificationsAsync.mockImplementation(async () => (pending = []));
 scheduleNotificationAsync.mockImplementation(async (request) => pending.push(request));
 
-test('reports a permission that was given', async () => {
+it('reports a permission that was given', async () => {
   expect(await notifications.requestPermission('Reminders')).toBe(true);
 });
 
-test("reports no permission when notifications are off in the system's settings", async () => {
+it("reports no permission when notifications are off in the system's settings", async () => {
   requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: true });
   expect(await notifications.requestPermission('Reminders')).toBe(false);
 });
 
-test('names a channel on Android only', async () => {
+it('names a channel on Android only', async () => {
   await notifications.requestPermission('Lembretes');
   const name = setNotificationChannelAsync.mock.lastCall?.[1].name;
   expect(name).toBe(Platform.select({ android: 'Lembretes', ios: undefined }));
 });
 
-test('puts the new notifications in the place of the old', async () => {
+it('puts the new notifications in the place of the old', async () => {
   await notifications.replaceAll([reminder('Old')]);
   await notifications.replaceAll([reminder('New', '2031-02-03')]);
   expect(pending).toEqual([
@@ -53,12 +53,12 @@ test('puts the new notifications in the place of the old', async () => {
   ]);
 });
 
-test('leaves out a notification whose time has come', async () => {
+it('leaves out a notification whose time has come', async () => {
   await notifications.replaceAll([reminder('Now', '2030-01-01'), reminder('Later')]);
   expect(pendingTitles()).toEqual(['Later']);
 });
 
-test('keeps only the later list when two calls overlap', async () => {
+it('keeps only the later list when two calls overlap', async () => {
   await Promise.all([
     notifications.replaceAll([reminder('First')]),
     notifications.replaceAll([reminder('Second')]),
@@ -66,14 +66,14 @@ test('keeps only the later list when two calls overlap', async () => {
   expect(pendingTitles()).toEqual(['Second']);
 });
 
-test('schedules again after a failure', async () => {
+it('schedules again after a failure', async () => {
   scheduleNotificationAsync.mockRejectedValueOnce(new Error('Refused'));
   await expect(notifications.replaceAll([reminder('First')])).rejects.toThrow('Refused');
   await notifications.replaceAll([reminder('Second')]);
   expect(pendingTitles()).toEqual(['Second']);
 });
 
-test('shows a notification that falls due while the app is open', async () => {
+it('shows a notification that falls due while the app is open', async () => {
   await notifications.replaceAll([reminder('Soon')]);
   const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
   expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });

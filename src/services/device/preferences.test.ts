@@ -4,11 +4,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-test('returns what was set', async () => {
+it('returns what was set', async () => {
   await preferences.set('theme', 'dark');
   expect(await preferences.get('theme')).toBe('dark');
 });
 
-test('returns null for what was never set', async () => {
+it('returns null for what was never set', async () => {
   expect(await preferences.get('language')).toBeNull();
 });

@@ -13,21 +13,21 @@ function listen() {
   return { systemHandler, listener, unsubscribe: runtime.onUncaughtError(listener) };
 }
 
-test('gives an uncaught error to the listener and keeps it from the system', () => {
+it('gives an uncaught error to the listener and keeps it from the system', () => {
   const { systemHandler, listener } = listen();
   ErrorUtils.reportFatalError(error);
   expect(listener).toHaveBeenCalledWith(error);
   expect(systemHandler).not.toHaveBeenCalled();
 });
 
-test('gives errors back to the system when unsubscribed', () => {
+it('gives errors back to the system when unsubscribed', () => {
   const { systemHandler, unsubscribe } = listen();
   unsubscribe();
   ErrorUtils.reportFatalError(error);
   expect(systemHandler).toHaveBeenCalledWith(error, true);
 });
 
-test('restarts by reloading the app', async () => {
+it('restarts by reloading the app', async () => {
   await runtime.restart();
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

@@ -8,12 +8,12 @@ jest.mock('expo-camera', () => ({
   CameraView: jest.fn(() => null),
 }));
 
-test.each([true, false])('reports the camera permission as %s', async (granted) => {
+it.each([true, false])('reports the camera permission as %s', async (granted) => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   expect(await scanner.requestPermission()).toBe(granted);
 });
 
-test('passes on the text of a QR code in view', () => {
+it('passes on the text of a QR code in view', () => {
   const onScan = jest.fn();
   render(<scanner.Viewfinder onScan={onScan} />);
   const [{ onBarcodeScanned }] = CameraView.mock.lastCall;

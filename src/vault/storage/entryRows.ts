@@ -1,5 +1,4 @@
 import type { SealedEntry } from './sealedEntry';
-import { Row } from '../../components/ui/Row';
 import type { Sql, SqlValue } from '../../services/storage';
 
 export const SEALED_COLUMNS = 'id, revision, updatedAt, deleted, nonce, ciphertext';
