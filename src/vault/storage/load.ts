@@ -1,11 +1,11 @@
 import { readNewestRows } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
 import type { OpenVault } from './transaction';
-import { forEachInSlices, pause } from '../../lib/slices';
+import { startSlices } from '../../lib/slices';
 import type { Entry } from '../entry';
 
 const FIRST_SCREENFUL = 14;
-const PAGE = 50;
+const PAGE = 32;
 /** The list is drawn again at each batch, which takes longer than a slice of decrypting. */
 const BATCH_INTERVAL_MS = 500;
 
@@ -19,34 +19,29 @@ export async function loadEntries(
   { database, key }: OpenVault,
   onBatch: (batch: Batch) => void,
 ): Promise<void> {
+  const slice = startSlices();
   let batch: Batch = { entries: [], damagedIds: [] };
-  let deliveredAt = 0;
+  let deliveredAt = -Infinity;
+  let last: SealedEntry | undefined;
 
-  function open(row: SealedEntry): void {
-    const version = openEntry(key, row);
-    if (version) batch.entries.push(version.entry);
-    else batch.damagedIds.push(row.id);
-  }
-
-  function deliver(): void {
-    key.assertUnlocked();
-    onBatch(batch);
-    batch = { entries: [], damagedIds: [] };
-    deliveredAt = performance.now();
-  }
-
-  function deliverIfDue(): void {
-    key.assertUnlocked();
-    if (performance.now() - deliveredAt >= BATCH_INTERVAL_MS) deliver();
-  }
-
-  let rows: SealedEntry[] = [];
   for (let limit = FIRST_SCREENFUL; ; limit = PAGE) {
-    const last = rows.at(-1);
-    rows = await database.read((sql) => readNewestRows(sql, limit, last));
-    await forEachInSlices(rows, open, limit === FIRST_SCREENFUL ? deliver : deliverIfDue);
-    if (rows.length < limit) return deliver();
-    await pause();
+    const rows = await database.read((sql) => readNewestRows(sql, limit, last));
+    for (const row of rows) {
+      if (slice.isOver()) await slice.rest();
+      const version = openEntry(key, row);
+      if (version) batch.entries.push(version.entry);
+      else batch.damagedIds.push(row.id);
+    }
+    key.assertUnlocked();
+    if (rows.length < limit) return onBatch(batch);
+    last = rows.at(-1);
+
+    if (performance.now() - deliveredAt >= BATCH_INTERVAL_MS) {
+      onBatch(batch);
+      batch = { entries: [], damagedIds: [] };
+      deliveredAt = performance.now();
+      await slice.rest();
+    }
   }
 }
 
