@@ -1,9 +1,11 @@
-import { router } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 
 import { useTheme } from '../contexts/ThemeContext';
 
-/** For the Vault tab, where a wide screen opens an entry beside the list. */
+/** From a wide Vault List an entry opens beside the list, and from anywhere else on top. */
 export function useOpenEntry(): (id: string) => void {
   const { isWide } = useTheme();
-  return (id) => (isWide ? router.setParams({ entryId: id }) : router.navigate(`/entry/${id}`));
+  const opensBeside = useRoute().name === 'index' && isWide;
+  return (id) =>
+    opensBeside ? router.setParams({ entryId: id }) : router.navigate(`/entry/${id}`);
 }
