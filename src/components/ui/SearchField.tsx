@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -21,13 +22,14 @@ export function SearchField({
   value,
   onChangeText,
 }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, space } = useTheme();
 
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={t('common.search')}
       returnKeyType="search"
       value={value}
       onChangeText={onChangeText}
