@@ -1,14 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { encode } from 'uqr';
 
 import { useIsSideways } from './useIsSideways';
 import { PALETTES } from '../../constants/colors';
 import { makeStyles } from '../../contexts/ThemeContext';
-
-/** The margin that the QR standard asks for, in modules. */
-const QUIET_ZONE = 4;
+import { qrModules } from '../../lib/qrModules';
 
 interface QrCodeProps {
   value: string;
@@ -16,11 +13,11 @@ interface QrCodeProps {
 }
 
 function drawCode(value: string): { size: number; path: string } {
-  const { size, data } = encode(value, { ecc: 'M', border: QUIET_ZONE });
-  const squares = data.flatMap((row, y) =>
+  const rows = qrModules(value);
+  const squares = rows.flatMap((row, y) =>
     row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
   );
-  return { size, path: squares.join('') };
+  return { size: rows.length, path: squares.join('') };
 }
 
 /** Dark on white in every theme, since not every scanner reads an inverted code. */

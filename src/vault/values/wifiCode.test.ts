@@ -1,8 +1,8 @@
 import jsQR from 'jsqr';
-import { encode } from 'uqr';
 
 import { wifiCodeOf } from './wifiCode';
 import { makeEntry, roleField } from '../../../test/entries';
+import { qrModules } from '../../lib/qrModules';
 
 const PIXELS_PER_MODULE = 4;
 
@@ -12,12 +12,12 @@ function network(name, password) {
 }
 
 function drawAndScan(text) {
-  const { data, size } = encode(text, { border: 4 });
+  const rows = qrModules(text);
   const enlarged = (items) => items.flatMap((item) => Array(PIXELS_PER_MODULE).fill(item));
-  const pixels = enlarged(data)
+  const pixels = enlarged(rows)
     .flatMap(enlarged)
     .flatMap((isDark) => (isDark ? [0, 0, 0, 255] : [255, 255, 255, 255]));
-  const side = size * PIXELS_PER_MODULE;
+  const side = rows.length * PIXELS_PER_MODULE;
   return jsQR(Uint8ClampedArray.from(pixels), side, side).data;
 }
 
