@@ -1,6 +1,6 @@
 import type { Category, Entry } from './entry';
 import { fold } from './fold';
-import { forEachInSlices } from '../lib/slices';
+import { forEachInSlices, pause } from '../lib/slices';
 import type { VaultKey } from '../security/vaultKey';
 
 export type Filter = 'all' | 'favorites' | Category;
@@ -22,8 +22,10 @@ function searchTextOf(entry: Entry): string {
 }
 
 /** Folds every entry's text ahead of time, so that the first keystroke does not have to. */
-export function prepareSearch(entries: Entry[], key: VaultKey): Promise<void> {
-  return forEachInSlices(entries, (entry) => key.isUnlocked() && searchTextOf(entry));
+export async function prepareSearch(entries: Entry[], key: VaultKey): Promise<void> {
+  // Or its first slice would follow the load's last one without a break.
+  await pause();
+  await forEachInSlices(entries, (entry) => key.isUnlocked() && searchTextOf(entry));
 }
 
 /** The entries that hold every word of the query, in any order. */
