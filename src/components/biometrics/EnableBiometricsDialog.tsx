@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
 import { useStores } from '../../contexts/AppContext';
-import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
-import { Dialog } from '../ui/Dialog';
 
 /** Takes the password, or anyone enrolled on the phone could turn an open vault into a lasting key. */
 export function EnableBiometricsDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -23,17 +22,13 @@ export function EnableBiometricsDialog({ onClose }: { onClose: () => void }): Re
   });
 
   return (
-    <Dialog
+    <MasterPasswordDialog
       icon={icon}
       title={label}
       message={t('biometrics.againMessage')}
       confirmLabel={t('biometrics.turnOn')}
-      confirmDisabled={input.button.disabled}
-      busy={input.button.busy}
-      onConfirm={input.submit}
       onCancel={onClose}
-    >
-      <MasterPasswordField input={input} />
-    </Dialog>
+      input={input}
+    />
   );
 }

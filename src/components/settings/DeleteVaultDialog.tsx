@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { useSyncFailure } from '../sync/useSyncFailure';
 import { Checkbox } from '../ui/Checkbox';
-import { Dialog } from '../ui/Dialog';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -26,18 +25,15 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
   }, showFailure);
 
   return (
-    <Dialog
+    <MasterPasswordDialog
       icon={Trash2}
       tone="danger"
       title={t('deleteVault.title')}
       message={t('deleteVault.message')}
       confirmLabel={t('common.delete')}
-      confirmDisabled={input.button.disabled}
-      busy={input.button.busy}
-      onConfirm={input.submit}
       onCancel={onCancel}
+      input={input}
     >
-      <MasterPasswordField input={input} />
       {hasSyncedCopy && (
         <Checkbox
           label={t('eraseSynced.also')}
@@ -47,6 +43,6 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
           onChange={setErasesSyncedCopy}
         />
       )}
-    </Dialog>
+    </MasterPasswordDialog>
   );
 }

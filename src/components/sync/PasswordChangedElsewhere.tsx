@@ -6,9 +6,8 @@ import { useStore } from 'zustand';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import type { VaultMeta } from '../../security/vaultMeta';
-import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
-import { Dialog } from '../ui/Dialog';
 
 /** It is mounted anew at each unlock, so "Later" lasts until the next one. */
 export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }): ReactNode {
@@ -26,18 +25,15 @@ function NewPasswordDialog({ meta, onLater }: { meta: VaultMeta; onLater: () => 
   const input = usePasswordInput((password) => masterPassword.adopt(meta, password));
 
   return (
-    <Dialog
+    <MasterPasswordDialog
       icon={KeyRound}
       title={t('changedElsewhere.title')}
       message={t('changedElsewhere.message')}
       confirmLabel={t('common.continue')}
       cancelLabel={t('common.later')}
-      confirmDisabled={input.button.disabled}
-      busy={input.button.busy}
-      onConfirm={input.submit}
       onCancel={onLater}
-    >
-      <MasterPasswordField label={t('changePassword.new')} input={input} />
-    </Dialog>
+      fieldLabel={t('changePassword.new')}
+      input={input}
+    />
   );
 }
