@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
-import type { Entry } from '../src/vault/entry';
-import type { Role } from '../src/vault/templates';
+import type { Entry } from '../src/vault/model/entry';
+import type { Role } from '../src/vault/model/templates';
 
 export const DEMO_PASSWORD = 'demo-password';
 

@@ -5,10 +5,10 @@ import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import { createStores, startStores } from '../src/store/stores';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
+import { ROLES, TEMPLATES } from '../src/vault/model/templates';
 import { openDatabase } from '../src/vault/storage/database';
 import { VaultTransaction } from '../src/vault/storage/transaction';
-import { ROLES, TEMPLATES } from '../src/vault/templates';
 
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
 export async function loadDemoVault(services: Services): Promise<void> {

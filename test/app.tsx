@@ -7,7 +7,7 @@ import { nodeCrypto } from './phone/crypto';
 import { openVault, PASSWORD, type VaultOptions } from './stores';
 import { settle, tap, type } from './user';
 import { Root } from '../src/Root';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
 
 const routes = requireContext(resolve('src/app'));
 // Loading every screen takes a while, which should not count against the first test's time.

@@ -1,7 +1,7 @@
 import { roleField, makeEntry } from './entries';
 import type { Phone } from './phone';
 import { writeBackup } from '../src/backup/backupFile';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
 
 export const BACKUP_PASSWORD = 'copper meadow violin';
 export const EXPORTED_AT = '2026-03-14T12:00:00.000Z';

@@ -11,7 +11,7 @@ import {
 } from './stores';
 import type { Report } from '../src/diagnostics/report';
 import type { Api, ApiRequest, ApiResponse } from '../src/services/api';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
 
 type Carrier = (request: ApiRequest, deliver: () => Promise<ApiResponse>) => Promise<ApiResponse>;
 

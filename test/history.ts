@@ -1,6 +1,6 @@
 import type { Phone } from './phone';
 import type { Running } from './stores';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
 
 export const DAY = 24 * 60 * 60 * 1000;
 

@@ -7,8 +7,8 @@ import { nodeCrypto } from './phone/crypto';
 import { createI18n } from '../src/i18n/i18n';
 import { readImport } from '../src/importers/readImport';
 import { problemsOf, labelProblem } from '../src/vault/editing/draftProblems';
-import { entrySchema } from '../src/vault/entry';
-import { jsonByteLength, MAX_ENTRY_BYTES } from '../src/vault/limits';
+import { entrySchema } from '../src/vault/model/entry';
+import { jsonByteLength, MAX_ENTRY_BYTES } from '../src/vault/model/limits';
 import { parseDate } from '../src/vault/values/dates';
 
 export const IMPORT_TIME = '2026-06-01T12:00:00.000Z';

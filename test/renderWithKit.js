@@ -1,8 +1,8 @@
 import { render } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { OverlayHost } from '../src/components/ui/OverlayHost';
-import { SnackbarProvider } from '../src/components/ui/Snackbar';
+import { SnackbarProvider } from '../src/components/ui/feedback/Snackbar';
+import { OverlayHost } from '../src/components/ui/overlays/OverlayHost';
 import { ThemeProvider } from '../src/contexts/ThemeContext';
 import { createI18n } from '../src/i18n/i18n';
 

@@ -2,7 +2,7 @@ import { createPhone, type Phone, type PhoneOptions } from './phone';
 import { quickCrypto } from './phone/crypto';
 import type { Settings } from '../src/store/settings';
 import { createStores, startStores, type Stores } from '../src/store/stores';
-import type { Entry } from '../src/vault/entry';
+import type { Entry } from '../src/vault/model/entry';
 
 export const PASSWORD = 'walnut harbour lantern';
 

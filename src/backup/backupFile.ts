@@ -14,8 +14,8 @@ import {
   type KdfParameters,
 } from '../security/passwordKey';
 import type { Crypto } from '../services/crypto';
-import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/entry';
-import { jsonByteLength } from '../vault/limits';
+import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/model/entry';
+import { jsonByteLength } from '../vault/model/limits';
 
 export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 

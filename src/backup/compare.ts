@@ -1,5 +1,5 @@
-import { hasSameContent } from '../vault/content';
-import { orderedFields, type Entry } from '../vault/entry';
+import { hasSameContent } from '../vault/model/content';
+import { orderedFields, type Entry } from '../vault/model/entry';
 
 /** The two versions of an entry that both the vault and the backup hold. */
 export interface Pair {

@@ -2,7 +2,7 @@ import { compareWithBackup } from './compare';
 import { countChanges, planMerge, planReplace } from './importPlan';
 import { markedEntry } from '../../test/backups';
 import { pinEntry } from '../../test/entries';
-import { conflictCopy } from '../vault/conflict';
+import { conflictCopy } from '../vault/merge/conflict';
 
 const bike = pinEntry('Bike lock', '0042');
 const renamedBike = { ...bike, title: 'Bicycle lock', revision: 2 };

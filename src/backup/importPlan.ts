@@ -1,8 +1,8 @@
 import { hasSameMarks, type Comparison } from './compare';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
-import { resolveConflict } from '../vault/conflict';
-import { contentOf, hasSameContent } from '../vault/content';
-import type { Entry } from '../vault/entry';
+import { resolveConflict } from '../vault/merge/conflict';
+import { contentOf, hasSameContent } from '../vault/model/content';
+import type { Entry } from '../vault/model/entry';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What an import does to the vault. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../components/ui/Snackbar';
+import { useSnackbar } from '../components/ui/feedback/Snackbar';
 import { useServices } from '../contexts/AppContext';
 
 const CLEAR_AFTER_SECONDS = 60;

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/AppContext';
-import type { Entry } from '../vault/entry';
+import type { Entry } from '../vault/model/entry';
 
 /** The live entry with this ID. It becomes undefined when the entry is deleted, here or by sync. */
 export function useEntry(id: string | undefined): Entry | undefined {

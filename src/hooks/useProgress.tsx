@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Progress } from '../components/ui/Progress';
+import { Progress } from '../components/ui/feedback/Progress';
 import type { OnProgress } from '../lib/slices';
 
 /** The screen is drawn again at each step, which holds the work up. */

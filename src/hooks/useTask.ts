@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../components/ui/Snackbar';
+import { useSnackbar } from '../components/ui/feedback/Snackbar';
 import { VaultLockedError } from '../security/vaultKey';
 import { PlanLimitError } from '../vault/plan';
 

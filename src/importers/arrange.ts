@@ -2,8 +2,8 @@ import { completeTemplate } from './completeTemplate';
 import { isFilled, type Draft, type DraftField } from './draft';
 import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
-import type { Category, Field, FieldKind } from '../vault/entry';
-import { ROLES, type Role } from '../vault/templates';
+import type { Category, Field, FieldKind } from '../vault/model/entry';
+import { ROLES, type Role } from '../vault/model/templates';
 import { isFullDate, parseDate } from '../vault/values/dates';
 import { toAsciiDigits } from '../vault/values/digits';
 

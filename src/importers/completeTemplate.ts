@@ -1,6 +1,6 @@
 import { draftField, type DraftField } from './draft';
 import { isNetworkKey, isRoleKey } from './roles';
-import type { Category } from '../vault/entry';
+import type { Category } from '../vault/model/entry';
 import { parseDate } from '../vault/values/dates';
 
 const NAME_PARTS = ['firstname', 'givenname', 'middlename', 'lastname', 'surname'];

@@ -1,5 +1,5 @@
 import { ImportError } from './importError';
-import type { Category } from '../vault/entry';
+import type { Category } from '../vault/model/entry';
 
 const MAX_ITEMS = 50_000;
 

@@ -9,7 +9,7 @@ import {
   MAX_TITLE_LENGTH,
   MAX_VALUE_LENGTH,
   shorten,
-} from '../vault/limits';
+} from '../vault/model/limits';
 
 export interface Page {
   title: string;

@@ -1,5 +1,5 @@
 import type { ImportedEntry } from './toEntries';
-import { orderedFields, type Entry } from '../vault/entry';
+import { orderedFields, type Entry } from '../vault/model/entry';
 
 /**
  * The entries that the vault does not hold yet. Each entry of the vault answers for one entry of

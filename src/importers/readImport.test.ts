@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { bitwardenCsv, bitwardenJson, keePassXml } from '../../bench/app/importFiles';
 import { fixture, read, refusalOf, zipOf } from '../../test/importing';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
-import { contentOf } from '../vault/content';
+import { contentOf } from '../vault/model/content';
 
 const UNPACKED_SIZE_AT = 24;
 

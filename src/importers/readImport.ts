@@ -8,7 +8,7 @@ import { toEntries, type Conversion, type ImportedEntry } from './toEntries';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
 import type { Crypto } from '../services/crypto';
-import { MAX_TITLE_LENGTH, shorten } from '../vault/limits';
+import { MAX_TITLE_LENGTH, shorten } from '../vault/model/limits';
 
 export interface ImportOptions {
   crypto: Crypto;

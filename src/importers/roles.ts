@@ -1,6 +1,6 @@
 import { isFilled, keys, type DraftField } from './draft';
-import type { Category } from '../vault/entry';
-import { TEMPLATES, type Role } from '../vault/templates';
+import type { Category } from '../vault/model/entry';
+import { TEMPLATES, type Role } from '../vault/model/templates';
 
 const CARD_NUMBERS = keys('cardnumber creditcardnumber debitcardnumber ccnumber ccnum cardno');
 const NETWORK_NAMES = keys('ssid networkname wifiname wifinetwork');

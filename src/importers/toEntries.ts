@@ -4,8 +4,8 @@ import { fitLimits } from './fitLimits';
 import type { Labels } from './labels';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
-import type { Entry } from '../vault/entry';
-import { MAX_TITLE_LENGTH, shorten } from '../vault/limits';
+import type { Entry } from '../vault/model/entry';
+import { MAX_TITLE_LENGTH, shorten } from '../vault/model/limits';
 
 export interface ImportedEntry extends Entry {
   /** The title is the app's word for "untitled". `newEntries` reads this mark and removes it. */

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { strengthOf } from './strength';
 import { groupBy } from '../lib/groupBy';
-import type { Category, Entry, Field } from '../vault/entry';
+import type { Category, Entry, Field } from '../vault/model/entry';
 
 const OLD_AFTER_DAYS = 365;
 

@@ -22,8 +22,8 @@ import {
 } from '../vault/editing/draft';
 import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
 import { entryOf, saveOver, type SaveOutcome } from '../vault/editing/saveDraft';
-import type { Category, Entry } from '../vault/entry';
-import { ROLES, type Role } from '../vault/templates';
+import type { Category, Entry } from '../vault/model/entry';
+import { ROLES, type Role } from '../vault/model/templates';
 
 export interface EditorState {
   draft: Draft | null;

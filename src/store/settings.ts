@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { AUTO_LOCK_DELAYS } from '../security/autoLock';
-import { timeSchema } from '../vault/entry';
+import { timeSchema } from '../vault/model/entry';
 
 export const THEMES = ['system', 'light', 'dark', 'black'] as const;
 

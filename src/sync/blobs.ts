@@ -2,17 +2,17 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
+import type { BlobProblem } from './syncRows';
 import type { WireBlob } from './wire';
 import { fromJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
-import { entrySchema } from '../vault/entry';
+import { entrySchema } from '../vault/model/entry';
 import {
   associatedDataOf,
   type EntryVersion,
   type SealedEntry,
 } from '../vault/storage/sealedEntry';
-import type { BlobProblem } from '../vault/storage/syncRows';
 
 type WireSealed = Pick<WireBlob, 'nonce' | 'ciphertext'>;
 

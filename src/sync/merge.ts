@@ -1,7 +1,7 @@
-import { resolveConflict, type Resolution } from '../vault/conflict';
-import type { Entry } from '../vault/entry';
-import { withMarksOf } from '../vault/marks';
-import { ancestorOf, type Ancestor } from '../vault/storage/ancestors';
+import { ancestorOf, type Ancestor } from '../vault/merge/ancestors';
+import { resolveConflict, type Resolution } from '../vault/merge/conflict';
+import { withMarksOf } from '../vault/merge/marks';
+import type { Entry } from '../vault/model/entry';
 
 /**
  * Settles two versions that were made without knowing of each other. A side that only starred or

@@ -1,13 +1,13 @@
 import { parsePlaintext, toBlob } from './blobs';
 import type { SyncClient } from './client';
 import type { PushOutcome } from './space';
+import { noteServerBlob, readServerBlob, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { toJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { newestMeta, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
-import { noteServerBlob, readServerBlob, type BlobProblem } from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 const ASSOCIATED_DATA = 'meta|1';

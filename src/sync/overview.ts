@@ -1,7 +1,7 @@
+import { countServerBlobs, countUnsyncedRows } from './syncRows';
 import { readSyncState, readVaultId, type SyncState } from './syncState';
 import { hasNewerPassword, type VaultKeys, type VaultMeta } from '../security/vaultMeta';
 import type { Sql } from '../services/storage';
-import { countServerBlobs, countUnsyncedRows } from '../vault/storage/syncRows';
 
 /** What the database can tell the user about sync, with no request. */
 export interface SyncOverview extends Pick<SyncState, 'copyIds' | 'wasUnlinked'> {

@@ -2,16 +2,12 @@ import { fromBlob } from './blobs';
 import type { SyncClient } from './client';
 import { receiveMeta } from './metaBlob';
 import { receiveEntry } from './receiveEntry';
+import { forgetServerBlobs, markUnsyncedWhatServerLacks, noteServerBlob } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
 import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
-import {
-  forgetServerBlobs,
-  markUnsyncedWhatServerLacks,
-  noteServerBlob,
-} from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */

@@ -1,14 +1,9 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
 import type { PushOutcome } from './space';
-import { keepAncestor } from '../vault/storage/ancestors';
+import { markSynced, noteServerBlob, readUnsyncedRows, type UnsyncedRow } from './syncRows';
+import { keepAncestor } from '../vault/merge/ancestors';
 import { openEntry } from '../vault/storage/sealedEntry';
-import {
-  markSynced,
-  noteServerBlob,
-  readUnsyncedRows,
-  type UnsyncedRow,
-} from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 const REQUESTS_AT_ONCE = 8;

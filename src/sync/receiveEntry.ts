@@ -1,16 +1,16 @@
 import { isSameSealedEntry, openPulledEntry } from './blobs';
 import { merge } from './merge';
+import { markSynced, markUnsynced, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
-import { isConflictCopy } from '../vault/conflict';
-import { hasSameContent } from '../vault/content';
-import { commonEdits, covers } from '../vault/edits';
-import { findAncestor, keepAncestor } from '../vault/storage/ancestors';
+import { findAncestor, keepAncestor } from '../vault/merge/ancestors';
+import { isConflictCopy } from '../vault/merge/conflict';
+import { commonEdits, covers } from '../vault/merge/edits';
+import { hasSameContent } from '../vault/model/content';
 import { readEntryRow } from '../vault/storage/entryRows';
 import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
-import { markSynced, markUnsynced, type BlobProblem } from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** Applies one pulled entry. A row that this leaves unsynced goes out with the next push. */

@@ -3,8 +3,8 @@ import { pushMeta } from './metaBlob';
 import { pull, type Extent } from './pull';
 import { pushEntries } from './push';
 import { OutOfStepError, type PushOutcome } from './space';
+import { countServerBlobs } from './syncRows';
 import type { VaultMeta } from '../security/vaultMeta';
-import { countServerBlobs } from '../vault/storage/syncRows';
 
 /** How many pushes ended each way, and how many blobs the server had damaged. */
 export type RunReport = Record<PushOutcome | 'damaged', number>;

@@ -1,3 +1,4 @@
+import { forgetServerBlobs } from './syncRows';
 import type { VaultKey } from '../security/vaultKey';
 import type { VaultMeta } from '../security/vaultMeta';
 import type { Sql } from '../services/storage';
@@ -9,7 +10,6 @@ import {
   writeSealedSlot,
   writeSlot,
 } from '../vault/storage/slots';
-import { forgetServerBlobs } from '../vault/storage/syncRows';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What this device remembers of its space from one run to the next. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { timeSchema } from '../vault/entry';
+import { timeSchema } from '../vault/model/entry';
 
 /** Sizes count the bytes of ciphertext, tag included, and not its base64. */
 export const MAX_BLOB_BYTES = 256 * 1024;

@@ -1,5 +1,5 @@
-import type { Category, Entry } from './entry';
 import { fold } from './fold';
+import type { Category, Entry } from './model/entry';
 import { forEachInSlices, pause } from '../lib/slices';
 import type { VaultKey } from '../security/vaultKey';
 

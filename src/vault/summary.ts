@@ -1,6 +1,6 @@
-import { orderedFields, type Entry } from './entry';
-import { shorten } from './limits';
-import { fieldWithRole } from './templates';
+import { orderedFields, type Entry } from './model/entry';
+import { shorten } from './model/limits';
+import { fieldWithRole } from './model/templates';
 import { cardBrand } from './values/cards';
 
 const MAX_SUMMARY_LENGTH = 32;

@@ -1,6 +1,6 @@
 import { untilIdle } from './drivers';
 import { OTHER_PASSWORD, type Scenario } from './scenarios';
-import { contentOf } from '../../src/vault/content';
+import { contentOf } from '../../src/vault/model/content';
 import { selectSealed } from '../../src/vault/storage/entryRows';
 import { openEntry } from '../../src/vault/storage/sealedEntry';
 import { NETWORKS } from '../devices';

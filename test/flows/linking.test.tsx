@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { QrCode } from '../../src/components/ui/QrCode';
+import { QrCode } from '../../src/components/ui/text/QrCode';
 import { PAIRING_LIFETIME_MS } from '../../src/sync/wire';
 import { launchApp } from '../app';
 import { deviceWithVault, newDevice, syncedPhone } from '../devices';

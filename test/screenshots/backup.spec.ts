@@ -14,7 +14,7 @@ async function chooseBackup(user) {
 
 async function enterPassword({ tap, type }, password) {
   await type('backup.password', password);
-  await tap('importing.open');
+  await tap('import.open');
 }
 
 tour('export', async ({ t, openDemo, openTab, press, tap, type, see, shot, turnOnBiometrics }) => {
@@ -60,7 +60,7 @@ tour('import', async (user) => {
   await shot('replace');
   await tap('common.cancel');
   await tap('importBackup.merge');
-  await see('importing.done');
+  await see('import.done');
   await shot('finished');
 
   await pressDevControl(page, 'Skip ahead 31 days');

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 
 import { useBiometricButton } from '../../components/biometrics/useBiometricButton';
 import { BenefitRow } from '../../components/steps/BenefitRow';
-import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
+import { Button } from '../../components/ui/inputs/Button';
+import { Screen } from '../../components/ui/layout/Screen';
+import { Text } from '../../components/ui/text/Text';
 import { EraseDialog } from '../../components/unlock/EraseDialog';
 import { useStores } from '../../contexts/AppContext';
 import { allowsBiometrics } from '../../store/biometricStore';

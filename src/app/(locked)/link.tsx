@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { CodeStep } from '../../components/sync/CodeStep';
-import { JoinStep } from '../../components/sync/JoinStep';
-import type { Invitation } from '../../sync/pairing';
+import { LinkStep } from '../../components/sync/LinkStep';
+import type { Invitation } from '../../sync/invitation';
 
 /** Links a device that has no vault yet. */
 export default function LinkScreen(): ReactNode {
@@ -11,5 +11,5 @@ export default function LinkScreen(): ReactNode {
   const place = { steps: 2, onBack: router.back };
 
   if (!invitation) return <CodeStep step={1} {...place} onClaimed={setInvitation} />;
-  return <JoinStep step={2} {...place} invitation={invitation} />;
+  return <LinkStep step={2} {...place} invitation={invitation} />;
 }

@@ -6,10 +6,10 @@ import { MasterPasswordField } from '../../components/passwords/MasterPasswordFi
 import { NewPasswordFields } from '../../components/passwords/NewPasswordFields';
 import { useNewPassword } from '../../components/passwords/useNewPassword';
 import { usePasswordInput } from '../../components/passwords/usePasswordInput';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/ui/Screen';
-import { useSnackbar } from '../../components/ui/Snackbar';
+import { Notice } from '../../components/ui/feedback/Notice';
+import { useSnackbar } from '../../components/ui/feedback/Snackbar';
+import { Button } from '../../components/ui/inputs/Button';
+import { Screen } from '../../components/ui/layout/Screen';
 import { useStores } from '../../contexts/AppContext';
 
 export default function ChangePasswordScreen(): ReactNode {

@@ -8,8 +8,8 @@ import { DiscardGuard } from '../../components/editor/DiscardGuard';
 import { FieldInputs } from '../../components/editor/FieldInputs';
 import { SaveBar } from '../../components/editor/SaveBar';
 import { TitleInput } from '../../components/editor/TitleInput';
-import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/ui/Screen';
+import { Notice } from '../../components/ui/feedback/Notice';
+import { Screen } from '../../components/ui/layout/Screen';
 import { useStores } from '../../contexts/AppContext';
 
 export default function EditorScreen(): ReactNode {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import licences from '../../components/about/licences.json';
-import { Card } from '../../components/ui/Card';
-import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
+import { Card } from '../../components/ui/layout/Card';
+import { Screen } from '../../components/ui/layout/Screen';
+import { Text } from '../../components/ui/text/Text';
 
 /** `npx tsx scripts/write-licences.ts` writes the list. */
 export default function LicencesScreen(): ReactNode {

@@ -3,10 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCodeCard } from '../../components/sync/LinkCodeCard';
-import { Button } from '../../components/ui/Button';
-import { Loading } from '../../components/ui/Loading';
-import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/ui/Screen';
+import { Loading } from '../../components/ui/feedback/Loading';
+import { Notice } from '../../components/ui/feedback/Notice';
+import { Button } from '../../components/ui/inputs/Button';
+import { Screen } from '../../components/ui/layout/Screen';
 import { useStores } from '../../contexts/AppContext';
 import type { LinkOffer } from '../../store/sync/linking';
 

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 
 import { DeletedList } from '../../components/history/DeletedList';
 import { ReadFailure } from '../../components/list/ReadFailure';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Loading } from '../../components/ui/Loading';
-import { Screen } from '../../components/ui/Screen';
+import { EmptyState } from '../../components/ui/feedback/EmptyState';
+import { Loading } from '../../components/ui/feedback/Loading';
+import { Screen } from '../../components/ui/layout/Screen';
 import { useStores } from '../../contexts/AppContext';
 import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 

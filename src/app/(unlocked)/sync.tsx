@@ -10,9 +10,9 @@ import { SyncNotices } from '../../components/sync/SyncNotices';
 import { SyncProblems } from '../../components/sync/SyncProblems';
 import { SyncStatusCard } from '../../components/sync/SyncStatusCard';
 import { SyncSwitch } from '../../components/sync/SyncSwitch';
-import { Screen } from '../../components/ui/Screen';
-import { Section } from '../../components/ui/Section';
-import { SettingRow } from '../../components/ui/SettingRow';
+import { Screen } from '../../components/ui/layout/Screen';
+import { Section } from '../../components/ui/layout/Section';
+import { SettingRow } from '../../components/ui/layout/SettingRow';
 import { useStores } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
@@ -45,7 +45,7 @@ export default function SyncScreen(): ReactNode {
           hue="teal"
           title={t('welcome.link')}
           description={t('link.description')}
-          onPress={() => router.navigate('/join')}
+          onPress={() => router.navigate('/link-and-merge')}
         />
       </Section>
       {hasSpace && (

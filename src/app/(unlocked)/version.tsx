@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { DeletedDetail } from '../../components/history/DeletedDetail';
 import { VersionDetail } from '../../components/history/VersionDetail';
 import { WithHistory } from '../../components/history/WithHistory';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Screen } from '../../components/ui/Screen';
+import { EmptyState } from '../../components/ui/feedback/EmptyState';
+import { Screen } from '../../components/ui/layout/Screen';
 import type { EntryHistory } from '../../vault/history/history';
 
 export default function VersionScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { VersionList } from '../../components/history/VersionList';
 import { WithHistory } from '../../components/history/WithHistory';
-import { Screen } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/layout/Screen';
 
 export default function VersionsScreen(): ReactNode {
   const { t } = useTranslation();

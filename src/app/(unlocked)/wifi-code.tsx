@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryGone } from '../../components/entry/EntryGone';
 import { LockOnClose } from '../../components/handOver/LockOnClose';
-import { Column } from '../../components/ui/Column';
-import { QrCode } from '../../components/ui/QrCode';
-import { Screen } from '../../components/ui/Screen';
-import { SecretText } from '../../components/ui/SecretText';
-import { Text } from '../../components/ui/Text';
+import { Column } from '../../components/ui/layout/Column';
+import { Screen } from '../../components/ui/layout/Screen';
+import { QrCode } from '../../components/ui/text/QrCode';
+import { SecretText } from '../../components/ui/text/SecretText';
+import { Text } from '../../components/ui/text/Text';
 import { useEntry } from '../../hooks/useEntry';
-import { fieldWithRole } from '../../vault/templates';
+import { fieldWithRole } from '../../vault/model/templates';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
 
 export default function WifiCodeScreen(): ReactNode {

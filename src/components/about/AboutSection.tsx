@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { FeedbackSetting } from './FeedbackSetting';
 import { RateSetting } from './RateSetting';
 import { useServices } from '../../contexts/AppContext';
-import { Section } from '../ui/Section';
-import { SettingRow } from '../ui/SettingRow';
-import { Text } from '../ui/Text';
+import { Section } from '../ui/layout/Section';
+import { SettingRow } from '../ui/layout/SettingRow';
+import { Text } from '../ui/text/Text';
 
 export function AboutSection(): ReactNode {
   const { t } = useTranslation();

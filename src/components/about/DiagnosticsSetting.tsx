@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
-import { SettingSwitch } from '../ui/SettingSwitch';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 export function DiagnosticsSetting(): ReactNode {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
-import { Dialog } from '../ui/Dialog';
-import { SettingCard, type Setting } from '../ui/SettingCard';
-import { SettingRow } from '../ui/SettingRow';
-import { Text } from '../ui/Text';
+import { SettingCard, type Setting } from '../ui/layout/SettingCard';
+import { SettingRow } from '../ui/layout/SettingRow';
+import { Dialog } from '../ui/overlays/Dialog';
+import { Text } from '../ui/text/Text';
 
 export function FeedbackSetting(): ReactNode {
   const { t } = useTranslation();

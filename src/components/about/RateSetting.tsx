@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import { SettingRow } from '../ui/SettingRow';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function RateSetting(): ReactNode {
   const { t } = useTranslation();

@@ -15,11 +15,11 @@ import {
   type FindingOrder,
   type Problem,
 } from '../../passwords/analysis';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { Column } from '../ui/Column';
-import { Text } from '../ui/Text';
-import { useTabBarClearance } from '../ui/useTabBarClearance';
+import { Chip } from '../ui/inputs/Chip';
+import { ChipRow } from '../ui/inputs/ChipRow';
+import { Column } from '../ui/layout/Column';
+import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
+import { Text } from '../ui/text/Text';
 
 /** Without a finding, it is the heading above those of its problem. */
 interface Item {

@@ -6,8 +6,8 @@ import { PROBLEM_LOOKS } from './problemLooks';
 import { formatDate } from '../../i18n/formatDates';
 import type { Finding, Problem, ReusedFinding } from '../../passwords/analysis';
 import { CATEGORY_LOOKS } from '../entry/categories';
-import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { Badge } from '../ui/feedback/Badge';
+import { ListRow } from '../ui/layout/ListRow';
 
 interface FindingRowProps {
   problem: Problem;

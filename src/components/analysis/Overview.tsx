@@ -9,8 +9,8 @@ import { WeakCount } from './WeakCount';
 import { useStores } from '../../contexts/AppContext';
 import type { Analysis } from '../../passwords/analysis';
 import { ReadFailure } from '../list/ReadFailure';
-import { EmptyState } from '../ui/EmptyState';
-import { Loading } from '../ui/Loading';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Loading } from '../ui/feedback/Loading';
 
 interface OverviewProps {
   analysis: Analysis | null;

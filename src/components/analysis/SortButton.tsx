@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FINDING_ORDERS, type FindingOrder } from '../../passwords/analysis';
-import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 interface SortButtonProps {
   order: FindingOrder;

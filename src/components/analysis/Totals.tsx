@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { PROBLEM_LOOKS } from './problemLooks';
 import { useTheme } from '../../contexts/ThemeContext';
 import { countByWorstProblem, PROBLEMS, type Analysis } from '../../passwords/analysis';
-import { Badge } from '../ui/Badge';
-import { Column } from '../ui/Column';
-import type { MeterSegment } from '../ui/Meter';
-import { Row } from '../ui/Row';
-import { SummaryCard } from '../ui/SummaryCard';
-import { Text } from '../ui/Text';
+import { Badge } from '../ui/feedback/Badge';
+import type { MeterSegment } from '../ui/feedback/Meter';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { SummaryCard } from '../ui/layout/SummaryCard';
+import { Text } from '../ui/text/Text';
 
 export const Totals = memo(function Totals({ analysis }: { analysis: Analysis }): ReactNode {
   const { t } = useTranslation();

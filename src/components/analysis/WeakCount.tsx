@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Benefit } from '../plan/Benefit';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Section } from '../ui/Section';
-import { SummaryCard } from '../ui/SummaryCard';
+import { Button } from '../ui/inputs/Button';
+import { Card } from '../ui/layout/Card';
+import { Section } from '../ui/layout/Section';
+import { SummaryCard } from '../ui/layout/SummaryCard';
 
 /** All that the free plan shows of the analysis. */
 export function WeakCount({ count }: { count: number }): ReactNode {

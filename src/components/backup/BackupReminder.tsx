@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useServices, useStores } from '../../contexts/AppContext';
 import { isBackupOverdue } from '../../store/backup/backupHealth';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 /** A quiet line on the list, once changes have gone two weeks without a backup. */
 export function BackupReminder(): ReactNode {

@@ -10,8 +10,8 @@ import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { formatDate } from '../../i18n/formatDates';
-import { SettingRow } from '../ui/SettingRow';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
@@ -36,14 +36,14 @@ export function BackupSettings(): ReactNode {
         hue="teal"
         title={t('importBackup.title')}
         description={t('importBackup.description')}
-        onPress={() => router.navigate('/import')}
+        onPress={() => router.navigate('/import-backup')}
       />
       <SettingRow
         icon={Import}
         hue="violet"
-        title={t('list.moveIn')}
-        description={t('moveIn.description')}
-        onPress={() => router.navigate('/move-in')}
+        title={t('list.importFromApp')}
+        description={t('importFromApp.description')}
+        onPress={() => router.navigate('/import-from-app')}
       />
       <SettingRow
         icon={Printer}

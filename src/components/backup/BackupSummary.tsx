@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../i18n/formatDates';
-import { SummaryCard } from '../ui/SummaryCard';
+import { SummaryCard } from '../ui/layout/SummaryCard';
 
 interface BackupSummaryProps {
   count: number;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 export function DamagedNotice({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();

@@ -11,12 +11,12 @@ import type { ExportedBackup } from '../../store/backup/backupExport';
 import { allowsBiometrics } from '../../store/biometricStore';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { Screen } from '../ui/Screen';
-import { Section } from '../ui/Section';
-import { SettingSwitch } from '../ui/SettingSwitch';
-import { Text } from '../ui/Text';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
+import { Screen } from '../ui/layout/Screen';
+import { Section } from '../ui/layout/Section';
+import { Text } from '../ui/text/Text';
 
 interface ExportFormProps {
   /** Opens with the separate password switched on. */

@@ -10,10 +10,10 @@ import type { ImportPlan } from '../../backup/importPlan';
 import { useStores } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
-import { CountRow } from '../importing/CountRow';
+import { CountRow } from '../import/CountRow';
 import { StepScreen } from '../steps/StepScreen';
-import { Button } from '../ui/Button';
-import { Column } from '../ui/Column';
+import { Button } from '../ui/inputs/Button';
+import { Column } from '../ui/layout/Column';
 
 interface MergeOrReplaceStepProps {
   step: number;
@@ -36,7 +36,7 @@ export function MergeOrReplaceStep({
     [entries, contents],
   );
   const [isAsking, setAsking] = useState(false);
-  const { bar, track } = useProgress(t('importing.saving'));
+  const { bar, track } = useProgress(t('import.saving'));
   const merge = useTask(() =>
     track((onProgress) => backupImport.merge(contents, onProgress)).then(onImported),
   );

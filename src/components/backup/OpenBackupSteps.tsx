@@ -5,10 +5,10 @@ import { backupFileName } from '../../backup/backupFile';
 import { useServices, useStores } from '../../contexts/AppContext';
 import type { OnProgress } from '../../lib/slices';
 import type { PickedBackup } from '../../store/backup/backupImport';
-import { FileName } from '../importing/FileName';
-import { FilePasswordStep } from '../importing/FilePasswordStep';
-import { PickFileStep } from '../importing/PickFileStep';
-import { Section } from '../ui/Section';
+import { FileName } from '../import/FileName';
+import { FilePasswordStep } from '../import/FilePasswordStep';
+import { PickFileStep } from '../import/PickFileStep';
+import { Section } from '../ui/layout/Section';
 
 interface OpenBackupStepsProps {
   steps: number;

@@ -9,7 +9,7 @@ import { planReplace, type ImportPlan } from '../../backup/importPlan';
 import { useStores } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
-import { Dialog } from '../ui/Dialog';
+import { Dialog } from '../ui/overlays/Dialog';
 
 interface ReplaceDialogProps {
   contents: BackupContents;
@@ -27,7 +27,7 @@ export function ReplaceDialog({
   const { t } = useTranslation();
   const { backupImport } = useStores();
   const plan = useMemo(() => planReplace(comparison), [comparison]);
-  const { bar, track } = useProgress(t('importing.saving'));
+  const { bar, track } = useProgress(t('import.saving'));
   const replace = useTask(() =>
     track((onProgress) => backupImport.replace(contents, onProgress)).then(onReplaced),
   );

@@ -7,13 +7,13 @@ import { useStores } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { OnboardingStep } from '../onboarding/OnboardingStep';
 import { SetPasswordStep } from '../onboarding/SetPasswordStep';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/inputs/Button';
 
 /** From an opened backup to a new vault: the preview, then the master password. */
 export function RestoreSteps({ contents }: { contents: BackupContents }): ReactNode {
   const { t } = useTranslation();
   const { restore } = useStores();
-  const { bar, track } = useProgress(t('importing.saving'));
+  const { bar, track } = useProgress(t('import.saving'));
   const [isAccepted, setAccepted] = useState(false);
 
   if (isAccepted) {

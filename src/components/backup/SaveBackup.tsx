@@ -10,12 +10,12 @@ import { DamagedNotice } from './DamagedNotice';
 import { useServices, useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { ExportedBackup } from '../../store/backup/backupExport';
-import { FileName } from '../importing/FileName';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
-import { Screen } from '../ui/Screen';
-import { useSnackbar } from '../ui/Snackbar';
+import { FileName } from '../import/FileName';
+import { Notice } from '../ui/feedback/Notice';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Button } from '../ui/inputs/Button';
+import { Screen } from '../ui/layout/Screen';
+import { Dialog } from '../ui/overlays/Dialog';
 
 /** Offers the ways to get a written backup out of the app. */
 export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {

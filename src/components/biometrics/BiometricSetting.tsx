@@ -7,7 +7,7 @@ import { useSensor } from './useSensor';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
-import { SettingSwitch } from '../ui/SettingSwitch';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 export function BiometricSetting(): ReactNode {
   const { t } = useTranslation();

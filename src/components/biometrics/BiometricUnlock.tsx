@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useBiometricButton } from './useBiometricButton';
 import { useStores } from '../../contexts/AppContext';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/inputs/Button';
 
 /** A button that also prompts by itself: once a lock, and never after the user locked on purpose. */
 export function BiometricUnlock(): ReactNode {

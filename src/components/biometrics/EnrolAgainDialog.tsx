@@ -6,7 +6,7 @@ import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
-import { Dialog } from '../ui/Dialog';
+import { Dialog } from '../ui/overlays/Dialog';
 
 /** Offers biometrics again after a change of enrolment voided the key. */
 export function EnrolAgainDialog({ otherwise }: { otherwise: ReactNode }): ReactNode {

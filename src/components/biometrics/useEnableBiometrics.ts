@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { useTask, type Task } from '../../hooks/useTask';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
 
 export function useEnableBiometrics(onEnabled?: () => void): Task {
   const { t } = useTranslation();

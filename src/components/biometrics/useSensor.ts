@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import type { IconComponent } from '../ui/Icon';
+import type { IconComponent } from '../ui/text/Icon';
 
 export interface Sensor {
   /** Such as "Unlock with Face ID". */

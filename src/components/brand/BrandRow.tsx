@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Mark } from './Mark';
 import { BAR_GROWTH_LIMIT } from '../../constants/typography';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 export function BrandRow(): ReactNode {
   const { t } = useTranslation();

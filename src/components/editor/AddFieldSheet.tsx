@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import { FieldOptionsForm } from './FieldOptionsForm';
 import { useStores } from '../../contexts/AppContext';
 import { missingRoles, type FieldOptions } from '../../vault/editing/draft';
-import type { Role } from '../../vault/templates';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
+import type { Role } from '../../vault/model/templates';
+import { Chip } from '../ui/inputs/Chip';
+import { ChipRow } from '../ui/inputs/ChipRow';
+import { Section } from '../ui/layout/Section';
+import { Sheet } from '../ui/overlays/Sheet';
 
 /** Hidden until the user says otherwise, since a visible value is searched and can show in the list. */
 const NEW_FIELD: FieldOptions = { label: '', kind: 'text', hidden: true };

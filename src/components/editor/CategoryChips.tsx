@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { CATEGORIES } from '../../vault/entry';
+import { CATEGORIES } from '../../vault/model/entry';
 import { CATEGORY_LOOKS } from '../entry/categories';
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Row';
-import { Section } from '../ui/Section';
+import { Chip } from '../ui/inputs/Chip';
+import { Row } from '../ui/layout/Row';
+import { Section } from '../ui/layout/Section';
 
 export function CategoryChips(): ReactNode {
   const { t } = useTranslation();

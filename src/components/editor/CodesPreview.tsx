@@ -6,11 +6,11 @@ import { useServices } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useTask } from '../../hooks/useTask';
 import { splitCodes } from '../../vault/values/recoveryCodes';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { SecretText } from '../ui/SecretText';
-import { Text } from '../ui/Text';
+import { Button } from '../ui/inputs/Button';
+import { Card } from '../ui/layout/Card';
+import { Row } from '../ui/layout/Row';
+import { SecretText } from '../ui/text/SecretText';
+import { Text } from '../ui/text/Text';
 
 interface CodesPreviewProps {
   text: string;

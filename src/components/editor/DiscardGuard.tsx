@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
 import { hasUnsavedChanges } from '../../vault/editing/draft';
-import { Dialog } from '../ui/Dialog';
+import { Dialog } from '../ui/overlays/Dialog';
 
 /** Asks before unsaved changes are lost to the back button, Android's back or iOS's swipe. */
 export function DiscardGuard(): ReactNode {

@@ -10,9 +10,9 @@ import { GeneratorSheet } from './GeneratorSheet';
 import { ValueInput } from './ValueInput';
 import { useStores } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
-import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Column } from '../ui/layout/Column';
+import { Sheet } from '../ui/overlays/Sheet';
 
 /** One field of the draft, with the sheets that its buttons open. */
 export function FieldEditor({ id }: { id: string }): ReactNode {

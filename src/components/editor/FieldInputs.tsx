@@ -7,9 +7,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { AddFieldSheet } from './AddFieldSheet';
 import { FieldEditor } from './FieldEditor';
 import { useStores } from '../../contexts/AppContext';
-import { Button } from '../ui/Button';
-import { Column } from '../ui/Column';
-import { Section } from '../ui/Section';
+import { Button } from '../ui/inputs/Button';
+import { Column } from '../ui/layout/Column';
+import { Section } from '../ui/layout/Section';
 
 /** Watches only the fields' IDs, so that typing in one field renders no other. */
 export function FieldInputs(): ReactNode {

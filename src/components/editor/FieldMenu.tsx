@@ -10,9 +10,9 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
-import { Dialog } from '../ui/Dialog';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import { Dialog } from '../ui/overlays/Dialog';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 interface FieldMenuProps {
   field: DraftField;

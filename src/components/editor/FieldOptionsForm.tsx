@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { FieldOptions } from '../../vault/editing/draft';
 import { labelProblem } from '../../vault/editing/draftProblems';
-import { FIELD_KINDS } from '../../vault/entry';
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { Column } from '../ui/Column';
-import { Row } from '../ui/Row';
-import { Section } from '../ui/Section';
-import { SettingSwitch } from '../ui/SettingSwitch';
-import { TextField } from '../ui/TextField';
+import { FIELD_KINDS } from '../../vault/model/entry';
+import { Button } from '../ui/inputs/Button';
+import { Chip } from '../ui/inputs/Chip';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
+import { TextField } from '../ui/inputs/TextField';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { Section } from '../ui/layout/Section';
 
 interface FieldOptionsFormProps {
   initial: FieldOptions;

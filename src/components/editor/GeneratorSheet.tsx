@@ -7,9 +7,9 @@ import {
   MIN_LENGTH,
   type GeneratorOptions,
 } from '../../passwords/generator';
-import type { FieldKind } from '../../vault/entry';
+import type { FieldKind } from '../../vault/model/entry';
 import { Generator } from '../generator/Generator';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 
 const DIGITS_ONLY: GeneratorOptions = {
   ...DEFAULT_GENERATOR_OPTIONS,

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTask } from '../../hooks/useTask';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { useSnackbar } from '../ui/Snackbar';
+import { Notice } from '../ui/feedback/Notice';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Button } from '../ui/inputs/Button';
 
 /** The Save button, what stands in its way, and the step to the saved entry. */
 export function SaveBar(): ReactNode {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { TITLE, useScrollToProblem } from './useScrollToProblem';
 import { useStores } from '../../contexts/AppContext';
-import { TextField } from '../ui/TextField';
+import { TextField } from '../ui/inputs/TextField';
 
 export function TitleInput(): ReactNode {
   const { t } = useTranslation();

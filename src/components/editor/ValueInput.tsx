@@ -11,8 +11,8 @@ import type { DraftField } from '../../vault/editing/draft';
 import { failsCheckDigit } from '../../vault/values/cards';
 import { isProse } from '../../vault/values/fieldText';
 import { MASK } from '../entry/Mask';
-import { RevealButton } from '../ui/RevealButton';
-import { TextField } from '../ui/TextField';
+import { RevealButton } from '../ui/inputs/RevealButton';
+import { TextField } from '../ui/inputs/TextField';
 
 interface ValueInputProps {
   field: DraftField;

@@ -1,6 +1,6 @@
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
-import type { FieldKind } from '../../vault/entry';
+import type { FieldKind } from '../../vault/model/entry';
 
 /** Undefined leaves the choice to the input, which gives a secret a keyboard that alters nothing. */
 export function keyboardFor(kind: FieldKind, isMasked: boolean): KeyboardTypeOptions | undefined {

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { useStores } from '../../contexts/AppContext';
 import type { EditorState } from '../../store/editorStore';
-import { ScrollToInputContext } from '../ui/PageScroll';
+import { ScrollToInputContext } from '../ui/layout/PageScroll';
 
 export const TITLE = Symbol('title');
 

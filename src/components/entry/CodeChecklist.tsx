@@ -15,14 +15,14 @@ import {
   splitCodes,
   withCodeUsed,
 } from '../../vault/values/recoveryCodes';
-import { Button } from '../ui/Button';
-import { Checkbox } from '../ui/Checkbox';
-import { Column } from '../ui/Column';
-import { Divider } from '../ui/Divider';
-import { Meter } from '../ui/Meter';
-import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { Meter } from '../ui/feedback/Meter';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { Checkbox } from '../ui/inputs/Checkbox';
+import { Column } from '../ui/layout/Column';
+import { Divider } from '../ui/layout/Divider';
+import { Section } from '../ui/layout/Section';
+import { Text } from '../ui/text/Text';
 
 const FEW_CODES = 2;
 /** Or a double tap would use up a code that never reaches the user. */

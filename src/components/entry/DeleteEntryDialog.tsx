@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
-import { Dialog } from '../ui/Dialog';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Dialog } from '../ui/overlays/Dialog';
 
 interface DeleteEntryDialogProps {
   entry: Entry;

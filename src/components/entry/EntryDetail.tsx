@@ -14,14 +14,14 @@ import { FieldCards } from './FieldCards';
 import { FieldView } from './FieldView';
 import { FilledStar } from './FilledStar';
 import { useEntryActions } from './useEntryActions';
-import type { Entry, Field } from '../../vault/entry';
+import type { Entry, Field } from '../../vault/model/entry';
 import { splitCodes } from '../../vault/values/recoveryCodes';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
-import { Section } from '../ui/Section';
-import { SettingRow } from '../ui/SettingRow';
+import { Button } from '../ui/inputs/Button';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Screen } from '../ui/layout/Screen';
+import { Section } from '../ui/layout/Section';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 interface EntryDetailProps {
   entry: Entry;

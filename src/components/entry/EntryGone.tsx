@@ -3,8 +3,8 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Screen } from '../ui/layout/Screen';
 
 /** Takes an entry's place when sync deletes it while it is open. */
 export function EntryGone(): ReactNode {

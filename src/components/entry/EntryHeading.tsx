@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_LOOKS } from './categories';
 import { ExpiryBadge } from './ExpiryBadge';
 import { formatDate } from '../../i18n/formatDates';
-import type { Entry } from '../../vault/entry';
-import { Column } from '../ui/Column';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import type { Entry } from '../../vault/model/entry';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { IconTile } from '../ui/text/IconTile';
+import { Text } from '../ui/text/Text';
 
 export function EntryHeading({ entry }: { entry: Entry }): ReactNode {
   const { t, i18n } = useTranslation();

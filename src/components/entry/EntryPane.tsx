@@ -7,9 +7,9 @@ import { useStore } from 'zustand';
 import { EntryDetail } from './EntryDetail';
 import { useStores } from '../../contexts/AppContext';
 import { useEntry } from '../../hooks/useEntry';
-import { Column } from '../ui/Column';
-import { EmptyState } from '../ui/EmptyState';
-import { useTabBarClearance } from '../ui/useTabBarClearance';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Column } from '../ui/layout/Column';
+import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
 
 /** The open entry, beside the list on a wide screen. */
 export function EntryPane({ entryId }: { entryId?: string }): ReactNode {

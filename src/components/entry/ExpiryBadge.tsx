@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import { expiryOf } from '../../vault/values/expiry';
-import { Badge } from '../ui/Badge';
+import { Badge } from '../ui/feedback/Badge';
 
 export function ExpiryBadge({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { orderedFields, type Entry, type Field } from '../../vault/entry';
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
-import { Notice } from '../ui/Notice';
+import { orderedFields, type Entry, type Field } from '../../vault/model/entry';
+import { Notice } from '../ui/feedback/Notice';
+import { Card } from '../ui/layout/Card';
+import { Column } from '../ui/layout/Column';
 
 interface FieldCardsProps {
   entry: Entry;

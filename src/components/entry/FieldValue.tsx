@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../i18n/formatDates';
-import type { Field } from '../../vault/entry';
+import type { Field } from '../../vault/model/entry';
 import { groupCardNumber } from '../../vault/values/cards';
 import { isFullDate } from '../../vault/values/dates';
 import { isProse, textToCopy } from '../../vault/values/fieldText';
-import { ProseText } from '../ui/ProseText';
-import { SecretText } from '../ui/SecretText';
+import { ProseText } from '../ui/text/ProseText';
+import { SecretText } from '../ui/text/SecretText';
 
 export function FieldValue({ field }: { field: Field }): ReactNode {
   const { i18n } = useTranslation();

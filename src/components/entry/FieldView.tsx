@@ -8,13 +8,13 @@ import { Mask } from './Mask';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useReveal } from '../../hooks/useReveal';
-import type { Field } from '../../vault/entry';
+import type { Field } from '../../vault/model/entry';
 import { isProse, textToCopy } from '../../vault/values/fieldText';
-import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
-import { RevealButton } from '../ui/RevealButton';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { IconButton } from '../ui/inputs/IconButton';
+import { RevealButton } from '../ui/inputs/RevealButton';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 /** A value any longer gets the card's whole width, under the buttons. */
 const MAX_LENGTH_BESIDE_BUTTONS = 15;

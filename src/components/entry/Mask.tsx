@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SecretText } from '../ui/SecretText';
+import { SecretText } from '../ui/text/SecretText';
 
 /** Always the same length, so that it gives nothing away. */
 export const MASK = '••••••••';

@@ -1,8 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 
 import type { Hue } from '../../constants/colors';
-import type { Category } from '../../vault/entry';
-import type { IconComponent } from '../ui/Icon';
+import type { Category } from '../../vault/model/entry';
+import type { IconComponent } from '../ui/text/Icon';
 
 function feather(name: keyof typeof Feather.glyphMap): IconComponent {
   return function CategoryIcon({ size, color }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 
 interface EntryActions {
   edit(): void;

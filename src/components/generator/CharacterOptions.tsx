@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHARACTER_CLASSES, type GeneratorOptions } from '../../passwords/generator';
-import { Section } from '../ui/Section';
-import { SettingSwitch } from '../ui/SettingSwitch';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
+import { Section } from '../ui/layout/Section';
 
 const LOOKS = {
   upper: { icon: CaseUpper, hue: 'blue', description: 'A–Z' },

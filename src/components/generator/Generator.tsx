@@ -12,12 +12,12 @@ import {
   type GeneratorOptions,
 } from '../../passwords/generator';
 import { StrengthMeter } from '../passwords/StrengthMeter';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
-import type { IconComponent } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { SecretText } from '../ui/SecretText';
+import { Button } from '../ui/inputs/Button';
+import { Card } from '../ui/layout/Card';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import type { IconComponent } from '../ui/text/Icon';
+import { SecretText } from '../ui/text/SecretText';
 
 interface GeneratorProps {
   initialOptions?: GeneratorOptions;

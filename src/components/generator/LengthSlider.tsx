@@ -8,10 +8,10 @@ import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { MAX_LENGTH, MIN_LENGTH } from '../../passwords/generator';
-import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Card } from '../ui/layout/Card';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 interface LengthSliderProps {
   length: number;

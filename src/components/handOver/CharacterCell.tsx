@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Character, CharacterKind } from '../../vault/values/characters';
-import { Card } from '../ui/Card';
-import { SecretText } from '../ui/SecretText';
-import { Text, type TextTone } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/inputs/Touchable';
+import { Card } from '../ui/layout/Card';
+import { SecretText } from '../ui/text/SecretText';
+import { Text, type TextTone } from '../ui/text/Text';
 
 const TONES: Record<CharacterKind, TextTone> = {
   digit: 'accent',

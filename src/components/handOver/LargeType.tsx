@@ -11,12 +11,12 @@ import { LockOnClose } from './LockOnClose';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOnLeave } from '../../hooks/useOnLeave';
 import { chunk } from '../../lib/chunk';
-import type { Field } from '../../vault/entry';
+import type { Field } from '../../vault/model/entry';
 import { charactersOf } from '../../vault/values/characters';
 import { textToCopy } from '../../vault/values/fieldText';
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { Button } from '../ui/inputs/Button';
+import { Screen } from '../ui/layout/Screen';
+import { Text } from '../ui/text/Text';
 
 /** Room for the longest caption on one line. */
 const MIN_CELL_WIDTH = 72;

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
-import { SettingSwitch } from '../ui/SettingSwitch';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 /** Once on, it cannot be turned off again, or whoever was handed the phone would do just that. */
 export function LockOnClose(): ReactNode {

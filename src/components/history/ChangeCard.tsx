@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../../vault/history/changes';
 import { FieldView } from '../entry/FieldView';
-import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
-import { ProseText } from '../ui/ProseText';
-import { Text } from '../ui/Text';
+import { Badge } from '../ui/feedback/Badge';
+import { Card } from '../ui/layout/Card';
+import { Column } from '../ui/layout/Column';
+import { ProseText } from '../ui/text/ProseText';
+import { Text } from '../ui/text/Text';
 
 const BADGES = {
   changed: { icon: Pencil, tone: 'accent' },

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTask } from '../../hooks/useTask';
-import { Dialog } from '../ui/Dialog';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Dialog } from '../ui/overlays/Dialog';
 
 interface ConfirmEraseProps {
   title: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
 import { formatDate } from '../../i18n/formatDates';
-import { Section } from '../ui/Section';
+import { Section } from '../ui/layout/Section';
 
 export function DayHeading({ day }: { day: string }): ReactNode {
   const { t, i18n } = useTranslation();

@@ -13,11 +13,11 @@ import { useRestore } from './useRestore';
 import { formatDateTime } from '../../i18n/formatDates';
 import { keptUntil } from '../../vault/history/deletions';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { Screen } from '../ui/Screen';
-import { Section } from '../ui/Section';
-import { SettingRow } from '../ui/SettingRow';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { Screen } from '../ui/layout/Screen';
+import { Section } from '../ui/layout/Section';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 /** An entry as it was when it was deleted. */
 export function DeletedDetail({ deletion }: { deletion: KeptVersion }): ReactNode {

@@ -12,10 +12,10 @@ import { makeStyles } from '../../contexts/ThemeContext';
 import { searchDeletions, withDayHeadings } from '../../vault/history/deletedList';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
 import { NoMatches } from '../list/NoMatches';
-import { Loading } from '../ui/Loading';
-import { Row } from '../ui/Row';
-import { SearchField } from '../ui/SearchField';
-import { Text } from '../ui/Text';
+import { Loading } from '../ui/feedback/Loading';
+import { SearchField } from '../ui/inputs/SearchField';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 interface DeletedListProps {
   deletions: KeptVersion[];

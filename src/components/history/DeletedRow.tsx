@@ -8,7 +8,7 @@ import { titleOf } from './titleOf';
 import { useServices } from '../../contexts/AppContext';
 import { daysLeft } from '../../vault/history/deletions';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '../ui/inputs/IconButton';
 
 interface DeletedRowProps {
   deletion: KeptVersion;

@@ -5,7 +5,7 @@ import { ConfirmErase } from './ConfirmErase';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { KeptHeader } from '../../vault/storage/keptVersions';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/inputs/Button';
 
 interface EraseAllButtonProps {
   deletions: KeptHeader[];

@@ -2,11 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import { EntryHeading } from '../entry/EntryHeading';
 import { FieldCards } from '../entry/FieldCards';
 import { FieldView } from '../entry/FieldView';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from '../ui/feedback/EmptyState';
 
 /** A kept version's values, to reveal and copy. `entry` is null when it is damaged. */
 export function KeptEntry({ entry }: { entry: Entry | null }): ReactNode {

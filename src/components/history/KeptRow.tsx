@@ -7,10 +7,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
 import { CATEGORY_LOOKS } from '../entry/categories';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Row';
+import { Card } from '../ui/layout/Card';
+import { ListRow } from '../ui/layout/ListRow';
+import { Row } from '../ui/layout/Row';
+import { Icon } from '../ui/text/Icon';
 
 const DAMAGED_LOOK = { icon: FileX, hue: 'red' } as const;
 /** With less room for the tile and the words, as at large text sizes, the buttons drop below. */

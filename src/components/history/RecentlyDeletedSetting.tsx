@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
-import { SettingRow } from '../ui/SettingRow';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function RecentlyDeletedSetting(): ReactNode {
   const { t } = useTranslation();

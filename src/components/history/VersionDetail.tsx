@@ -13,11 +13,11 @@ import { useRestore } from './useRestore';
 import { useStores } from '../../contexts/AppContext';
 import { formatDateTime } from '../../i18n/formatDates';
 import type { EarlierVersion } from '../../vault/history/history';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Notice } from '../ui/Notice';
-import { Screen } from '../ui/Screen';
-import { Section } from '../ui/Section';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Screen } from '../ui/layout/Screen';
+import { Section } from '../ui/layout/Section';
 
 interface VersionDetailProps {
   version: EarlierVersion;

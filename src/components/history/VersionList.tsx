@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { KeptRow } from './KeptRow';
 import { formatDateTime } from '../../i18n/formatDates';
 import type { EarlierVersion } from '../../vault/history/history';
-import { shorten } from '../../vault/limits';
+import { shorten } from '../../vault/model/limits';
 import { KEPT_VERSIONS } from '../../vault/storage/keptVersions';
-import { Column } from '../ui/Column';
-import { EmptyState } from '../ui/EmptyState';
-import { Text } from '../ui/Text';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Column } from '../ui/layout/Column';
+import { Text } from '../ui/text/Text';
 
 const MAX_LABELS_LENGTH = 80;
 

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { useStores } from '../../contexts/AppContext';
 import type { EntryHistory } from '../../vault/history/history';
 import { ReadFailure } from '../list/ReadFailure';
-import { Loading } from '../ui/Loading';
-import { Page } from '../ui/Page';
-import { Screen } from '../ui/Screen';
+import { Loading } from '../ui/feedback/Loading';
+import { Page } from '../ui/layout/Page';
+import { Screen } from '../ui/layout/Screen';
 
 interface WithHistoryProps {
   entryId: string;

@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from '../ui/feedback/EmptyState';
 
 export function EmptyVault({ onAdd }: { onAdd: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,10 @@ export function EmptyVault({ onAdd }: { onAdd: () => void }): ReactNode {
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
       action={{ label: t('common.add'), icon: Plus, onPress: onAdd }}
-      otherAction={{ label: t('list.moveIn'), onPress: () => router.navigate('/move-in') }}
+      otherAction={{
+        label: t('list.importFromApp'),
+        onPress: () => router.navigate('/import-from-app'),
+      }}
     />
   );
 }

@@ -6,12 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCopy } from '../../hooks/useCopy';
-import { orderedFields, type Entry } from '../../vault/entry';
+import { orderedFields, type Entry } from '../../vault/model/entry';
 import { textToCopy } from '../../vault/values/fieldText';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { useEntryActions } from '../entry/useEntryActions';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 const MAX_COPY_OPTIONS = 3;
 

@@ -5,9 +5,9 @@ import { EntryActionsSheet } from './EntryActionsSheet';
 import { EntryRow } from './EntryRow';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useEntry } from '../../hooks/useEntry';
-import type { Entry } from '../../vault/entry';
-import { ADD_BUTTON_SIZE } from '../ui/AddButton';
-import { useTabBarClearance } from '../ui/useTabBarClearance';
+import type { Entry } from '../../vault/model/entry';
+import { ADD_BUTTON_SIZE } from '../ui/inputs/AddButton';
+import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
 
 interface EntryListProps {
   entries: Entry[];

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import { summaryOf } from '../../vault/summary';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { ExpiryBadge } from '../entry/ExpiryBadge';
 import { FilledStar } from '../entry/FilledStar';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { ListRow } from '../ui/layout/ListRow';
+import { Icon } from '../ui/text/Icon';
 
 interface EntryRowProps {
   entry: Entry;

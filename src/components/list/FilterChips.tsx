@@ -2,11 +2,11 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORIES } from '../../vault/entry';
+import { CATEGORIES } from '../../vault/model/entry';
 import type { Filter } from '../../vault/search';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import type { IconComponent } from '../ui/Icon';
+import { Chip } from '../ui/inputs/Chip';
+import { ChipRow } from '../ui/inputs/ChipRow';
+import type { IconComponent } from '../ui/text/Icon';
 
 interface FilterChipsProps {
   filter: Filter;

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import { FREE_PLAN_ENTRIES } from '../../vault/limits';
-import { SummaryCard } from '../ui/SummaryCard';
-import { Touchable } from '../ui/Touchable';
+import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
+import { Touchable } from '../ui/inputs/Touchable';
+import { SummaryCard } from '../ui/layout/SummaryCard';
 
 export function FreePlanCounter(): ReactNode {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
 import { SyncNotices } from '../sync/SyncNotices';
-import { Column } from '../ui/Column';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
+import { Column } from '../ui/layout/Column';
 
 /** What stands above the entries: anything that needs attention, and the free plan's counter. */
 export function ListNotices(): ReactNode {

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from '../ui/feedback/EmptyState';
 
 export function NoMatches({ onShowAll }: { onShowAll: () => void }): ReactNode {
   const { t } = useTranslation();

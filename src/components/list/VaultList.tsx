@@ -10,13 +10,13 @@ import { ListNotices } from './ListNotices';
 import { NoMatches } from './NoMatches';
 import { useStores } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { CATEGORIES } from '../../vault/entry';
+import { CATEGORIES } from '../../vault/model/entry';
 import { applyFilter, search, type Filter } from '../../vault/search';
-import { AddButton } from '../ui/AddButton';
-import { Column } from '../ui/Column';
-import { Loading } from '../ui/Loading';
-import { SearchField } from '../ui/SearchField';
-import { TabScreen } from '../ui/TabScreen';
+import { Loading } from '../ui/feedback/Loading';
+import { AddButton } from '../ui/inputs/AddButton';
+import { SearchField } from '../ui/inputs/SearchField';
+import { Column } from '../ui/layout/Column';
+import { TabScreen } from '../ui/layout/TabScreen';
 import { LockButton } from '../unlock/LockButton';
 
 export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {

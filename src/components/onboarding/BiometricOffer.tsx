@@ -7,7 +7,7 @@ import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
 import { useEnableBiometrics } from '../biometrics/useEnableBiometrics';
 import { useSensor } from '../biometrics/useSensor';
 import { BenefitRow } from '../steps/BenefitRow';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/inputs/Button';
 
 export function BiometricOffer({ onAnswered }: { onAnswered: () => void }): ReactNode {
   const { t } = useTranslation();

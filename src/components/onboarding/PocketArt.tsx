@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
-import type { Category } from '../../vault/entry';
+import type { Category } from '../../vault/model/entry';
 import { PocketShapes } from '../brand/PocketShapes';
 import { CATEGORY_LOOKS } from '../entry/categories';
-import { Column } from '../ui/Column';
-import { Icon } from '../ui/Icon';
+import { Column } from '../ui/layout/Column';
+import { Icon } from '../ui/text/Icon';
 
 const POCKET = { width: 135, height: 150 };
 const CARD = { width: 56, height: 100 };

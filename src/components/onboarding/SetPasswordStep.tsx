@@ -5,9 +5,9 @@ import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
 import { useTask } from '../../hooks/useTask';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';
 import { useNewPassword } from '../passwords/useNewPassword';
-import { Button } from '../ui/Button';
-import { Checkbox } from '../ui/Checkbox';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { Checkbox } from '../ui/inputs/Checkbox';
 
 interface SetPasswordStepProps {
   onBack: () => void;

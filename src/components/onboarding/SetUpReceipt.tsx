@@ -5,7 +5,7 @@ import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/inputs/Button';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Row';
+import { Button } from '../ui/inputs/Button';
+import { Row } from '../ui/layout/Row';
 
 /** Every way in is on every panel, so nobody has to page through them to get their vault back. */
 export function WelcomeActions({ onNext }: { onNext?: () => void }): ReactNode {

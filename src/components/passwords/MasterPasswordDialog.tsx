@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MasterPasswordField } from './MasterPasswordField';
 import type { PasswordInput } from './usePasswordInput';
-import { Dialog, type DialogProps } from '../ui/Dialog';
+import { Dialog, type DialogProps } from '../ui/overlays/Dialog';
 
 interface MasterPasswordDialogProps extends Omit<
   DialogProps,

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PasswordInput } from './usePasswordInput';
-import { Notice } from '../ui/Notice';
-import { PasswordField } from '../ui/PasswordField';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { Notice } from '../ui/feedback/Notice';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
+import { PasswordField } from '../ui/inputs/PasswordField';
 
 interface MasterPasswordFieldProps {
   input: PasswordInput;

@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 import { StrengthMeter } from './StrengthMeter';
 import type { NewPassword } from './useNewPassword';
 import { MIN_PASSWORD_LENGTH } from '../../security/passwordKey';
-import { PasswordField } from '../ui/PasswordField';
+import { PasswordField } from '../ui/inputs/PasswordField';
 
 interface NewPasswordFieldsProps {
   label: string;

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { PracticeDialog } from './PracticeDialog';
 import { useStores } from '../../contexts/AppContext';
-import { Dialog } from '../ui/Dialog';
+import { Dialog } from '../ui/overlays/Dialog';
 
 /** Asks for the master password when practice is due, and offers a way out if it is forgotten. */
 export function PasswordPractice(): ReactNode {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { MasterPasswordField } from './MasterPasswordField';
 import { usePasswordInput } from './usePasswordInput';
 import { useStores } from '../../contexts/AppContext';
-import { Button } from '../ui/Button';
-import { Column } from '../ui/Column';
-import { Dialog } from '../ui/Dialog';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Button } from '../ui/inputs/Button';
+import { Column } from '../ui/layout/Column';
+import { Dialog } from '../ui/overlays/Dialog';
 
 export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../constants/colors';
 import { strengthOf, type Rating } from '../../passwords/strength';
-import { Column } from '../ui/Column';
-import { Meter } from '../ui/Meter';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Meter } from '../ui/feedback/Meter';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 const TONES: Record<Rating, Tone> = { weak: 'danger', fair: 'warning', strong: 'success' };
 const FRACTIONS: Record<Rating, number> = { weak: 1 / 3, fair: 2 / 3, strong: 1 };

@@ -4,11 +4,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FREE_PLAN_ENTRIES } from '../../vault/limits';
-import { Column } from '../ui/Column';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { IconTile } from '../ui/text/IconTile';
+import { Text } from '../ui/text/Text';
 
 const LOOKS = {
   entries: { icon: InfinitySign, hue: 'blue' },

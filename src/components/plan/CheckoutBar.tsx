@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StoreNotice } from './StoreNotice';
 import type { Checkout } from './useCheckout';
 import type { Offers } from './useOffers';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
+import { Button } from '../ui/inputs/Button';
+import { Text } from '../ui/text/Text';
 
 interface CheckoutBarProps {
   offers: Offers;

@@ -6,10 +6,10 @@ import { Benefit } from './Benefit';
 import { useServices } from '../../contexts/AppContext';
 import { Mark } from '../brand/Mark';
 import { CATEGORY_LOOKS } from '../entry/categories';
-import { Column } from '../ui/Column';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { IconTile } from '../ui/text/IconTile';
+import { Text } from '../ui/text/Text';
 
 /** In a shorter window, each of these would push the plans out of sight. */
 const MIN_HEIGHT = { picture: 820, benefitsFirst: 720 };

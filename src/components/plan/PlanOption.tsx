@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ICON_SIZE } from '../../constants/layout';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import type { Plan } from '../../services/billing';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from '../ui/inputs/Touchable';
+import { Card } from '../ui/layout/Card';
+import { Row } from '../ui/layout/Row';
+import { Icon } from '../ui/text/Icon';
+import { Text } from '../ui/text/Text';
 
 interface PlanOptionProps {
   plan: Plan;

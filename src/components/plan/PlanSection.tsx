@@ -8,10 +8,10 @@ import { RESULT_STATUSES } from './StoreNotice';
 import { useStores } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useTask } from '../../hooks/useTask';
-import { FREE_PLAN_ENTRIES } from '../../vault/limits';
-import { Section } from '../ui/Section';
-import { SettingRow } from '../ui/SettingRow';
-import { useSnackbar } from '../ui/Snackbar';
+import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Section } from '../ui/layout/Section';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function PlanSection(): ReactNode {
   const { t } = useTranslation();

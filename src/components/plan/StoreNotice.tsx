@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PurchaseResult, RestoreResult } from '../../store/planStore';
-import { Notice } from '../ui/Notice';
-import type { Status } from '../ui/statuses';
+import { Notice } from '../ui/feedback/Notice';
+import type { Status } from '../ui/feedback/statuses';
 
 export type StoreResult = PurchaseResult | RestoreResult;
 

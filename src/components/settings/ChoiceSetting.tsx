@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { useTask } from '../../hooks/useTask';
-import type { Setting } from '../ui/SettingCard';
-import { SettingRow } from '../ui/SettingRow';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import type { Setting } from '../ui/layout/SettingCard';
+import { SettingRow } from '../ui/layout/SettingRow';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 interface ChoiceSettingProps<Value> extends Setting {
   choices: { value: Value; label: string }[];

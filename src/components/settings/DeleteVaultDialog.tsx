@@ -7,7 +7,7 @@ import { useStores } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { useSyncFailure } from '../sync/useSyncFailure';
-import { Checkbox } from '../ui/Checkbox';
+import { Checkbox } from '../ui/inputs/Checkbox';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteVaultDialog } from './DeleteVaultDialog';
-import { SettingRow } from '../ui/SettingRow';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function DeleteVaultSetting(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { LANGUAGES } from '../../i18n/languages';
-import { Dialog } from '../ui/Dialog';
+import { Dialog } from '../ui/overlays/Dialog';
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();

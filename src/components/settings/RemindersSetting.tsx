@@ -7,8 +7,8 @@ import { Linking } from 'react-native';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
-import { Dialog } from '../ui/Dialog';
-import { SettingSwitch } from '../ui/SettingSwitch';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
+import { Dialog } from '../ui/overlays/Dialog';
 
 export function RemindersSetting(): ReactNode {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { PrivacyCover } from './PrivacyCover';
 import { useScreenGuard } from './useScreenGuard';
 import { FONTS } from '../../constants/fonts';
 import { useStores } from '../../contexts/AppContext';
-import { OverlayHost } from '../ui/OverlayHost';
-import { SnackbarProvider } from '../ui/Snackbar';
+import { SnackbarProvider } from '../ui/feedback/Snackbar';
+import { OverlayHost } from '../ui/overlays/OverlayHost';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
-import { Page } from '../ui/Page';
-import { PageBody } from '../ui/PageBody';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
+import { Page } from '../ui/layout/Page';
+import { PageBody } from '../ui/layout/PageBody';
 
 export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Mark } from '../brand/Mark';
-import { Column } from '../ui/Column';
+import { Column } from '../ui/layout/Column';
 
 /** Android's blur is only a tint, and on iOS large type could be read through a bare blur. */
 const VEIL_OPACITY = Platform.OS === 'ios' ? 0.85 : 1;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import { EmptyState } from '../ui/EmptyState';
-import { Page } from '../ui/Page';
-import { PageBody } from '../ui/PageBody';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Page } from '../ui/layout/Page';
+import { PageBody } from '../ui/layout/PageBody';
 
 /** A database that will not open may still hold a vault, so this never offers to make a new one. */
 export function StartFailure(): ReactNode {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { Column } from '../ui/Column';
-import { Divider } from '../ui/Divider';
-import { Icon, type IconComponent } from '../ui/Icon';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout/Column';
+import { Divider } from '../ui/layout/Divider';
+import { Row } from '../ui/layout/Row';
+import { Icon, type IconComponent } from '../ui/text/Icon';
+import { Text } from '../ui/text/Text';
 
 interface BenefitRowProps {
   icon: IconComponent;

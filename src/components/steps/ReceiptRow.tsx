@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Column } from '../ui/Column';
-import { Divider } from '../ui/Divider';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout/Column';
+import { Divider } from '../ui/layout/Divider';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 interface ReceiptRowProps {
   label: string;

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
 import { BrandRow } from '../brand/BrandRow';
-import { BackButton } from '../ui/BackButton';
-import { Column } from '../ui/Column';
-import { Page } from '../ui/Page';
-import { PageBody } from '../ui/PageBody';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
+import { BackButton } from '../ui/inputs/BackButton';
+import { Column } from '../ui/layout/Column';
+import { Page } from '../ui/layout/Page';
+import { PageBody } from '../ui/layout/PageBody';
+import { Row } from '../ui/layout/Row';
+import { Text } from '../ui/text/Text';
 
 interface StepScreenProps {
   /** Counted from 1. */

@@ -5,8 +5,8 @@ import { Keyboard, View } from 'react-native';
 
 import { useServices, useStores } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
 
 /** Asks for the camera only when the user wants to scan, and closes it at the first code. */
 export function CodeScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { CodeScanner } from './CodeScanner';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { Invitation } from '../../sync/pairing';
+import type { Invitation } from '../../sync/invitation';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
+import { Button } from '../ui/inputs/Button';
+import { TextField } from '../ui/inputs/TextField';
 
 interface CodeStepProps extends StepPlace {
   onClaimed: (invitation: Invitation) => void;

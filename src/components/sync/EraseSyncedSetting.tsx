@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useSyncFailure } from './useSyncFailure';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import { Dialog } from '../ui/Dialog';
-import { SettingRow } from '../ui/SettingRow';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { SettingRow } from '../ui/layout/SettingRow';
+import { Dialog } from '../ui/overlays/Dialog';
 
 export function EraseSyncedSetting(): ReactNode {
   const { t } = useTranslation();

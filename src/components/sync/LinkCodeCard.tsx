@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from './useNow';
 import type { LinkOffer } from '../../store/sync/linking';
 import { formatLinkCode } from '../../sync/linkCode';
-import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
-import { QrCode } from '../ui/QrCode';
-import { SecretText } from '../ui/SecretText';
-import { Text } from '../ui/Text';
+import { Notice } from '../ui/feedback/Notice';
+import { Card } from '../ui/layout/Card';
+import { QrCode } from '../ui/text/QrCode';
+import { SecretText } from '../ui/text/SecretText';
+import { Text } from '../ui/text/Text';
 
 /** The one-time code, for as long as it works. */
 export function LinkCodeCard({ code, expiresAt }: LinkOffer): ReactNode {

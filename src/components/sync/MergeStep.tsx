@@ -5,8 +5,8 @@ import { useStores } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
 
 interface MergeStepProps extends StepPlace {
   onConfirmed: () => void;

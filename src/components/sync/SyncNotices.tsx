@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useStores } from '../../contexts/AppContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useTask } from '../../hooks/useTask';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/AppContext';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 /** Says why some entries did not sync. */
 export function SyncProblems(): ReactNode {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncSummary } from './useSyncSummary';
 import { useServices } from '../../contexts/AppContext';
-import { SettingCard } from '../ui/SettingCard';
-import { SettingRow } from '../ui/SettingRow';
+import { SettingCard } from '../ui/layout/SettingCard';
+import { SettingRow } from '../ui/layout/SettingRow';
 
 export function SyncSetting(): ReactNode {
   const { t } = useTranslation();

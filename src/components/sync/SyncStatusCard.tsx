@@ -11,14 +11,14 @@ import { useStore } from 'zustand';
 import { useSyncSummary } from './useSyncSummary';
 import { useStores } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Column } from '../ui/Column';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { Badge } from '../ui/feedback/Badge';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
+import { Button } from '../ui/inputs/Button';
+import { Card } from '../ui/layout/Card';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { IconTile } from '../ui/text/IconTile';
+import { Text } from '../ui/text/Text';
 
 const TILES = {
   paused: { icon: CirclePause, hue: 'slate' },

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
-import { Notice } from '../ui/Notice';
-import { SettingSwitch } from '../ui/SettingSwitch';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import { Notice } from '../ui/feedback/Notice';
+import { SettingSwitch } from '../ui/inputs/SettingSwitch';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 export function SyncSwitch(): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function SyncSwitch(): ReactNode {
 
   function linkToOther(): void {
     setAsking(false);
-    router.navigate('/join');
+    router.navigate('/link-and-merge');
   }
 
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { SyncUnavailableError } from '../../sync/connection';
-import { useSnackbar } from '../ui/Snackbar';
+import { useSnackbar } from '../ui/feedback/Snackbar';
 
 /** Shows a task's failure: as "Sync unavailable" when the server is the cause, else as `otherwise`. */
 export function useSyncFailure(otherwise: string): (error: unknown) => void {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { fold } from '../../vault/fold';
-import { Dialog } from '../ui/Dialog';
-import { useSnackbar } from '../ui/Snackbar';
-import { TextField } from '../ui/TextField';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { TextField } from '../ui/inputs/TextField';
+import { Dialog } from '../ui/overlays/Dialog';
 
 /** Erases the vault without its password, so the user has to type a word to show they mean it. */
 export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
-import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
-import { SheetOption } from '../ui/SheetOption';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
 /** With biometrics on there are two ways to lock, so the button asks which. */
 export function LockButton(): ReactNode {

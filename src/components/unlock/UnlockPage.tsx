@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_WIDTH } from '../../constants/layout';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { Mark } from '../brand/Mark';
-import { Column } from '../ui/Column';
-import { Page } from '../ui/Page';
-import { PageBody } from '../ui/PageBody';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout/Column';
+import { Page } from '../ui/layout/Page';
+import { PageBody } from '../ui/layout/PageBody';
+import { Text } from '../ui/text/Text';
 
 const CIRCLE_SIZE = 320;
 

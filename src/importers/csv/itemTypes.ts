@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/entry';
+import type { Category } from '../../vault/model/entry';
 import { nameKey, type Draft, type DraftField } from '../draft';
 
 /** Types that say no more than their category does. */

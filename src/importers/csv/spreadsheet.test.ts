@@ -1,5 +1,5 @@
 import { read, readEntry, refusalOf, templateOf, valuesByLabel } from '../../../test/importing';
-import { contentOf } from '../../vault/content';
+import { contentOf } from '../../vault/model/content';
 
 const HEADER = 'Title,PIN,Locker number,Notes';
 const ROWS = 'Gym,0042,17,"Top row\nby the door"\nBike,0007,,Blue\n';

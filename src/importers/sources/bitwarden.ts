@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/entry';
+import type { Category } from '../../vault/model/entry';
 import { draftField, type Draft, type DraftField, type Export } from '../draft';
 import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/tree';
 import { ImportError } from '../importError';

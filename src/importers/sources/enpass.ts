@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/entry';
+import type { Category } from '../../vault/model/entry';
 import { draftField, nameKey, type Draft, type DraftField, type Export } from '../draft';
 import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
 import { identityCategory } from '../roles';

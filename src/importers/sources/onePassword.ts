@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/entry';
+import type { Category } from '../../vault/model/entry';
 import {
   draftField,
   nameKey,

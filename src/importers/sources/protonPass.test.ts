@@ -6,7 +6,7 @@ import {
   valuesByLabel,
   zipOf,
 } from '../../../test/importing';
-import { contentOf } from '../../vault/content';
+import { contentOf } from '../../vault/model/content';
 
 const file = fixture('protonPass.json');
 

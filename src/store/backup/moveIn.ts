@@ -6,7 +6,7 @@ import { newEntries } from '../../importers/newEntries';
 import { readImport, type ImportOptions, type ImportResult } from '../../importers/readImport';
 import { pause, type OnProgress } from '../../lib/slices';
 import type { Services } from '../../services/services';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import type { CoreStores } from '../coreStores';
 
 /** The vault would no longer fit in a backup. */

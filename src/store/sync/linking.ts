@@ -12,7 +12,7 @@ import {
   vaultIdIn,
   type CodeProblem,
   type Invitation,
-} from '../../sync/pairing';
+} from '../../sync/invitation';
 import { pull } from '../../sync/pull';
 import { openSpace } from '../../sync/space';
 import { enterSpace } from '../../sync/syncState';

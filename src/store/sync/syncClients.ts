@@ -4,7 +4,7 @@ import type { SyncClient } from '../../sync/client';
 import type { Connection } from '../../sync/connection';
 import { openSpace, SpaceErasedError } from '../../sync/space';
 import { readVaultId } from '../../sync/syncState';
-import type { Entry } from '../../vault/entry';
+import type { Entry } from '../../vault/model/entry';
 import type { CoreStores } from '../coreStores';
 
 /** Ties the unlocked vault to its space on the server. */

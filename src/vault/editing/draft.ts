@@ -1,6 +1,6 @@
-import { orderedFields, type Category, type Entry, type Field } from '../entry';
-import { withoutMarks } from '../marks';
-import { TEMPLATES, type Role } from '../templates';
+import { withoutMarks } from '../merge/marks';
+import { orderedFields, type Category, type Entry, type Field } from '../model/entry';
+import { TEMPLATES, type Role } from '../model/templates';
 import { printedMonth } from '../values/fieldText';
 
 export type DraftField = Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'>;

@@ -1,5 +1,5 @@
 import type { Draft, DraftField } from './draft';
-import type { Category } from '../entry';
+import type { Category } from '../model/entry';
 import {
   isLongerThan,
   jsonByteLength,
@@ -8,7 +8,7 @@ import {
   MAX_LABEL_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_VALUE_LENGTH,
-} from '../limits';
+} from '../model/limits';
 import { isAmbiguousDate, isFullDate, parseDate } from '../values/dates';
 
 export type Problem =

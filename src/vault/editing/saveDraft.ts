@@ -1,8 +1,8 @@
-import { resolveConflict } from '../conflict';
-import { hasSameContent } from '../content';
 import type { Draft, DraftField } from './draft';
-import type { Entry, Field } from '../entry';
-import { withMarksOf, withoutMarks } from '../marks';
+import { resolveConflict } from '../merge/conflict';
+import { withMarksOf, withoutMarks } from '../merge/marks';
+import { hasSameContent } from '../model/content';
+import type { Entry, Field } from '../model/entry';
 import type { VaultTransaction } from '../storage/transaction';
 import { parseDate } from '../values/dates';
 import { toAsciiDigits } from '../values/digits';

@@ -1,4 +1,4 @@
-import { orderedFields, type Category, type Entry, type Field } from '../entry';
+import { orderedFields, type Category, type Entry, type Field } from '../model/entry';
 
 /** Carries the new title, category or field. A removed field is as it was. */
 export type Change =

@@ -1,5 +1,5 @@
 import { changesBetween, type Change } from './changes';
-import type { Entry } from '../entry';
+import type { Entry } from '../model/entry';
 import { readEntryRow } from '../storage/entryRows';
 import { openKeptRow, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
 import { openEntry } from '../storage/sealedEntry';

@@ -1,6 +1,6 @@
-import { hasSameContent } from '../content';
-import type { Entry, Field } from '../entry';
-import { withMarksOf } from '../marks';
+import { withMarksOf } from '../merge/marks';
+import { hasSameContent } from '../model/content';
+import type { Entry, Field } from '../model/entry';
 import {
   eraseKeptVersion,
   openKeptRow,

@@ -1,8 +1,8 @@
-import type { Entry } from '../entry';
 import { SEALED_COLUMNS, selectSealed } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
+import type { Entry } from '../model/entry';
 
 export const KEPT_VERSIONS = 10;
 export const KEPT_DAYS_AFTER_DELETE = 30;

@@ -2,7 +2,7 @@ import { readNewestRows } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
 import type { OpenVault } from './transaction';
 import { startSlices } from '../../lib/slices';
-import type { Entry } from '../entry';
+import type { Entry } from '../model/entry';
 
 const FIRST_SCREENFUL = 14;
 const PAGE = 32;

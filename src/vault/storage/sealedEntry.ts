@@ -1,8 +1,8 @@
 import { fromJsonBytes, toJsonBytes } from '../../lib/json';
 import type { Sealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
-import type { Edits } from '../edits';
-import type { Entry } from '../entry';
+import type { Edits } from '../merge/edits';
+import type { Entry } from '../model/entry';
 
 /** What is sealed: an entry, and the changes that led to it. */
 export interface EntryVersion {

@@ -1,14 +1,14 @@
-import { keepAncestor } from './ancestors';
-import { hasSameContent } from '../content';
 import type { Database, SqlTransaction } from './database';
-import { countEdit, joinEdits, type Edits } from '../edits';
-import type { Entry } from '../entry';
 import { readEntryRow, writeEntryRow } from './entryRows';
 import { keepStoredVersion } from './keptVersions';
 import { resealVault } from './reseal';
 import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
-import { forgetServerBlob, isRowSynced } from './syncRows';
 import type { VaultKey } from '../../security/vaultKey';
+import { forgetServerBlob, isRowSynced } from '../../sync/syncRows';
+import { keepAncestor } from '../merge/ancestors';
+import { countEdit, joinEdits, type Edits } from '../merge/edits';
+import { hasSameContent } from '../model/content';
+import type { Entry } from '../model/entry';
 
 export interface OpenVault {
   database: Database;

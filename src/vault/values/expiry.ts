@@ -2,8 +2,8 @@ import dayjs, { type Dayjs } from 'dayjs';
 
 import { isFullDate, parseDate } from './dates';
 import { forEachInSlices } from '../../lib/slices';
-import type { Entry } from '../entry';
-import { fieldWithRole } from '../templates';
+import type { Entry } from '../model/entry';
+import { fieldWithRole } from '../model/templates';
 
 const WARNING_MONTHS = { card: 1, idDocument: 6 };
 const REMINDER_HOUR = 9;

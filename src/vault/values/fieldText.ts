@@ -1,5 +1,5 @@
 import { bareCardNumber } from './cards';
-import type { Field } from '../entry';
+import type { Field } from '../model/entry';
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
 export function printedMonth(date: string): string {

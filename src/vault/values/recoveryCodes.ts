@@ -1,6 +1,6 @@
 import { piecesByLine, type Piece } from './pastedPieces';
 import { groupBy } from '../../lib/groupBy';
-import type { Field } from '../entry';
+import type { Field } from '../model/entry';
 
 const MIN_CODE_LENGTH = 6;
 

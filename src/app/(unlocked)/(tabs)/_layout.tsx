@@ -6,7 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabBar } from '../../../components/ui/TabBar';
+import { TabBar } from '../../../components/ui/layout/TabBar';
 
 const TABS = [
   { route: 'index', label: 'tabs.vault', icon: Wallet },

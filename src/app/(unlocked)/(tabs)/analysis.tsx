@@ -5,7 +5,7 @@ import { FindingList } from '../../../components/analysis/FindingList';
 import { Overview } from '../../../components/analysis/Overview';
 import { SortButton } from '../../../components/analysis/SortButton';
 import { useAnalysis } from '../../../components/analysis/useAnalysis';
-import { TabScreen } from '../../../components/ui/TabScreen';
+import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { problemsIn, type FindingOrder } from '../../../passwords/analysis';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Generator } from '../../../components/generator/Generator';
-import { TabScreen } from '../../../components/ui/TabScreen';
+import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
 import { useCopy } from '../../../hooks/useCopy';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { EntryPane } from '../../../components/entry/EntryPane';
 import { VaultList } from '../../../components/list/VaultList';
-import { Column } from '../../../components/ui/Column';
-import { Row } from '../../../components/ui/Row';
+import { Column } from '../../../components/ui/layout/Column';
+import { Row } from '../../../components/ui/layout/Row';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 
 const LIST_WIDTH = 400;

@@ -15,9 +15,9 @@ import { LanguageSetting } from '../../../components/settings/LanguageSetting';
 import { RemindersSetting } from '../../../components/settings/RemindersSetting';
 import { ThemeSetting } from '../../../components/settings/ThemeSetting';
 import { SyncSetting } from '../../../components/sync/SyncSetting';
-import { Section } from '../../../components/ui/Section';
-import { SettingRow } from '../../../components/ui/SettingRow';
-import { TabScreen } from '../../../components/ui/TabScreen';
+import { Section } from '../../../components/ui/layout/Section';
+import { SettingRow } from '../../../components/ui/layout/SettingRow';
+import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
 
 export default function SettingsScreen(): ReactNode {

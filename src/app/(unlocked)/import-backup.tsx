@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BackupContents } from '../../backup/backupFile';
+import type { ImportPlan } from '../../backup/importPlan';
+import { ImportCounts } from '../../components/backup/ImportCounts';
+import { MergeOrReplaceStep } from '../../components/backup/MergeOrReplaceStep';
+import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
+import { ImportFinished } from '../../components/import/ImportFinished';
+import { Notice } from '../../components/ui/feedback/Notice';
+import { useStores } from '../../contexts/AppContext';
+import type { PickedBackup } from '../../store/backup/backupImport';
+
+const STEPS = 4;
+
+export default function ImportBackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { backupImport } = useStores();
+  const [file, setFile] = useState<PickedBackup | null>(null);
+  const [contents, setContents] = useState<BackupContents | null>(null);
+  const [applied, setApplied] = useState<ImportPlan | null>(null);
+
+  if (applied) {
+    const copies = applied.copies.length;
+    return (
+      <ImportFinished steps={STEPS}>
+        <ImportCounts plan={applied} />
+        {copies > 0 && <Notice message={t('importBackup.copies', { count: copies })} />}
+      </ImportFinished>
+    );
+  }
+
+  if (contents) {
+    return (
+      <MergeOrReplaceStep
+        step={3}
+        steps={STEPS}
+        contents={contents}
+        onBack={() => setContents(null)}
+        onImported={setApplied}
+      />
+    );
+  }
+
+  return (
+    <OpenBackupSteps
+      steps={STEPS}
+      title={t('importBackup.title')}
+      file={file}
+      onFile={setFile}
+      onOpen={(...request) => backupImport.open(...request).then(setContents)}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileName } from './FileName';
+import { useFileReading } from './useFileReading';
+import type { OnProgress } from '../../lib/slices';
+import { useTypedPassword } from '../passwords/useTypedPassword';
+import { StepScreen } from '../steps/StepScreen';
+import { Button } from '../ui/inputs/Button';
+import { PasswordField } from '../ui/inputs/PasswordField';
+
+interface FilePasswordStepProps {
+  step: number;
+  steps: number;
+  title: string;
+  message: string;
+  fileName: string;
+  label: string;
+  onBack: () => void;
+  onOpen: (password: string, onProgress: OnProgress) => Promise<void>;
+}
+
+export function FilePasswordStep({
+  fileName,
+  label,
+  onOpen,
+  ...step
+}: FilePasswordStepProps): ReactNode {
+  const { t } = useTranslation();
+  const [password, setPassword] = useTypedPassword();
+  const { run, busy, bar, problem } = useFileReading((onProgress) => onOpen(password, onProgress));
+
+  const footer = (
+    <>
+      {bar}
+      <Button label={t('import.open')} size="large" busy={busy} onPress={run} />
+    </>
+  );
+  return (
+    <StepScreen {...step} footer={footer}>
+      <FileName name={fileName} />
+      <PasswordField
+        label={label}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={() => run()}
+        error={problem}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FreePlanRoom } from './FreePlanRoom';
+import { PreviewList } from './PreviewList';
+import { useTicks } from './useTicks';
+import { useStores } from '../../contexts/AppContext';
+import { useProgress } from '../../hooks/useProgress';
+import { useTask } from '../../hooks/useTask';
+import { VaultTooLargeError, type MoveInPreview } from '../../store/backup/moveIn';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
+import { Screen } from '../ui/layout/Screen';
+
+interface ChooseEntriesProps {
+  preview: MoveInPreview;
+  onBack: () => void;
+  onAdded: (count: number) => void;
+}
+
+export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps): ReactNode {
+  const { t } = useTranslation();
+  const { moveIn } = useStores();
+  const ticks = useTicks(preview.offered);
+  const { bar, track } = useProgress(t('import.saving'));
+  const [problem, setProblem] = useState<string | null>(null);
+  const count = ticks.ticked.size;
+  const hasOffer = preview.offered.length > 0;
+
+  function explain(error: unknown): void {
+    setProblem(
+      t(error instanceof VaultTooLargeError ? 'importFromApp.vaultTooLarge' : 'common.notSaved'),
+    );
+  }
+
+  const add = useTask(async () => {
+    setProblem(null);
+    onAdded(await track((onProgress) => moveIn.add(preview, ticks.ticked, onProgress)));
+  }, explain);
+
+  const footer = (
+    <>
+      {problem !== null && <Notice tone="danger" message={problem} />}
+      <FreePlanRoom wanted={count} />
+      {bar}
+      <Button
+        label={hasOffer ? t('importFromApp.submit', { count }) : t('common.continue')}
+        size="large"
+        disabled={hasOffer && count === 0}
+        busy={add.busy}
+        onPress={add.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('importFromApp.previewTitle')} onBack={onBack} scroll={false} footer={footer}>
+      <PreviewList preview={preview} ticks={ticks} />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import Import from 'lucide-react-native/icons/import';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Group } from './previewRows';
+import type { MoveInPreview } from '../../store/backup/moveIn';
+import { Notice } from '../ui/feedback/Notice';
+import { Chip } from '../ui/inputs/Chip';
+import { ChipRow } from '../ui/inputs/ChipRow';
+import { Column } from '../ui/layout/Column';
+import { SummaryCard } from '../ui/layout/SummaryCard';
+import { Text } from '../ui/text/Text';
+
+interface PreviewHeaderProps {
+  preview: MoveInPreview;
+  groups: Group[];
+  /** The one group that the list shows, or null for all of them. */
+  shown: Group | null;
+  onShow: (group: Group | null) => void;
+}
+
+export function PreviewHeader({ preview, groups, shown, onShow }: PreviewHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { source, entries, offered, skipped } = preview;
+  const duplicates = entries.length - offered.length;
+
+  return (
+    <Column gap="sm">
+      <SummaryCard icon={Import} label={source} figure={t('list.count', { count: entries.length })}>
+        {duplicates > 0 && (
+          <Text tone="muted">{t('importFromApp.duplicates', { count: duplicates })}</Text>
+        )}
+      </SummaryCard>
+      {skipped.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('importFromApp.someSkipped')}
+          action={{ label: t('importFromApp.showSkipped'), onPress: () => onShow('skipped') }}
+        />
+      )}
+      {groups.length > 1 && (
+        <ChipRow>
+          <Chip label={t('list.all')} selected={shown === null} onPress={() => onShow(null)} />
+          {groups.map((group) => (
+            <Chip
+              key={group}
+              label={group === 'skipped' ? t('importFromApp.skipped') : t(`categories.${group}`)}
+              selected={shown === group}
+              onPress={() => onShow(group)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Column>
+  );
+}

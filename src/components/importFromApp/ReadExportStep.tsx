@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../contexts/AppContext';
+import { ImportError } from '../../importers/importError';
+import type { OnProgress } from '../../lib/slices';
+import type { MoveInPreview } from '../../store/backup/moveIn';
+import type { NamedBytes } from '../../store/backup/pickFile';
+import { FilePasswordStep } from '../import/FilePasswordStep';
+import { PickFileStep } from '../import/PickFileStep';
+import { ReceiptRow } from '../steps/ReceiptRow';
+
+/** The format that carries the most out of each app. */
+const BEST_FORMATS = {
+  '1Password': '1PUX',
+  Bitwarden: 'JSON',
+  Enpass: 'JSON',
+  KeePass: 'XML',
+  'Proton Pass': 'ZIP',
+};
+
+interface ReadExportStepProps {
+  steps: number;
+  onRead: (preview: MoveInPreview) => void;
+}
+
+/** Picks another app's export and reads it, with a password if it needs one. */
+export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { moveIn } = useStores();
+  const [protectedFile, setProtectedFile] = useState<NamedBytes | null>(null);
+
+  async function pick(onProgress: OnProgress): Promise<void> {
+    const file = await moveIn.pick();
+    if (!file) return;
+    try {
+      onRead(await moveIn.read(file, { onProgress }));
+    } catch (error) {
+      if (error instanceof ImportError && error.reason === 'needsPassword') setProtectedFile(file);
+      else throw error;
+    }
+  }
+
+  if (protectedFile) {
+    return (
+      <FilePasswordStep
+        step={1}
+        steps={steps}
+        title={t('importFromApp.passwordTitle')}
+        message={t('importErrors.needsPassword')}
+        fileName={protectedFile.name}
+        label={t('importFromApp.password')}
+        onBack={() => setProtectedFile(null)}
+        onOpen={(password, onProgress) =>
+          moveIn.read(protectedFile, { password, onProgress }).then(onRead)
+        }
+      />
+    );
+  }
+
+  return (
+    <PickFileStep
+      steps={steps}
+      title={t('list.importFromApp')}
+      message={t('importFromApp.message')}
+      onPick={pick}
+    >
+      {Object.entries(BEST_FORMATS).map(([app, format]) => (
+        <ReceiptRow key={app} label={app} value={format} />
+      ))}
+      <ReceiptRow label={t('importFromApp.others')} value="CSV" />
+    </PickFileStep>
+  );
+}

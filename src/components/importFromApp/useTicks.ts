@@ -1,0 +1,27 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Entry } from '../../vault/model/entry';
+
+export interface Ticks {
+  /** The IDs of the entries to import. */
+  ticked: ReadonlySet<string>;
+  tick(ids: string[], isTicked: boolean): void;
+}
+
+/** Every entry starts ticked. */
+export function useTicks(entries: Entry[]): Ticks {
+  const [ticked, setTicked] = useState(() => new Set(entries.map(({ id }) => id)));
+
+  const tick = useCallback((ids: string[], isTicked: boolean): void => {
+    setTicked((before) => {
+      const after = new Set(before);
+      for (const id of ids) {
+        if (isTicked) after.add(id);
+        else after.delete(id);
+      }
+      return after;
+    });
+  }, []);
+
+  return useMemo(() => ({ ticked, tick }), [ticked, tick]);
+}

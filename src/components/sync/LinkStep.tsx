@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncFailure } from './useSyncFailure';
+import { useStores } from '../../contexts/AppContext';
+import type { Invitation } from '../../sync/invitation';
+import { SpaceErasedError } from '../../sync/space';
+import { MasterPasswordField } from '../passwords/MasterPasswordField';
+import { usePasswordInput } from '../passwords/usePasswordInput';
+import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { useSnackbar } from '../ui/feedback/Snackbar';
+import { Button } from '../ui/inputs/Button';
+import { Text } from '../ui/text/Text';
+
+interface LinkStepProps extends StepPlace {
+  invitation: Invitation;
+  onLinked?: () => void;
+}
+
+/** Takes the other device's master password, and counts the entries as they arrive. */
+export function LinkStep({ invitation, onLinked, onBack, ...place }: LinkStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { linking } = useStores();
+  const showSnackbar = useSnackbar();
+  const showFailure = useSyncFailure(t('common.notSaved'));
+  const [received, setReceived] = useState(0);
+
+  async function join(password: string): Promise<boolean> {
+    const isLinked = await linking.join(invitation, password, setReceived);
+    if (isLinked) onLinked?.();
+    return isLinked;
+  }
+
+  function fail(error: unknown): void {
+    setReceived(0);
+    if (error instanceof SpaceErasedError) showSnackbar(t('linkCode.expired'), 'danger');
+    else showFailure(error);
+  }
+
+  const input = usePasswordInput(join, fail);
+
+  return (
+    <StepScreen
+      {...place}
+      title={t('link.passwordTitle')}
+      message={t('link.passwordMessage')}
+      onBack={input.button.busy ? undefined : onBack}
+      footer={
+        <>
+          {received > 0 && (
+            <Text aria-live="polite" variant="label" tone="secondary" align="center">
+              {t('link.received', { count: received })}
+            </Text>
+          )}
+          <Button label={t('link.submit')} size="large" {...input.button} />
+        </>
+      }
+    >
+      <MasterPasswordField input={input} />
+    </StepScreen>
+  );
+}

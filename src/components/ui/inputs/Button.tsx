@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Touchable } from './Touchable';
+import { wash } from '../../../constants/colors';
+import { ICON_SIZE } from '../../../constants/layout';
+import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { Icon, type IconComponent } from '../text/Icon';
+import { Text } from '../text/Text';
+
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+}
+
+interface ButtonProps extends ButtonAction {
+  variant?: 'primary' | 'secondary' | 'danger' | 'text';
+  size?: 'small' | 'medium' | 'large';
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  danger: 'onDanger',
+  text: 'accent',
+} as const;
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'medium',
+  busy = false,
+  disabled = false,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = colors[LABEL_COLORS[variant]];
+  const isSmall = size === 'small';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], styles[size], busy && styles.busy, style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={color} />}
+      {icon && !busy && (
+        <Icon icon={icon} color={color} size={isSmall ? ICON_SIZE.small : ICON_SIZE.medium} />
+      )}
+      <Text variant={isSmall ? 'label' : 'subtitle'} align="center" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, isDark }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+  },
+  primary: { backgroundColor: colors.primary },
+  // In the dark the quiet fill is the colour of a card, so the button takes the next grey up.
+  secondary: {
+    backgroundColor: isDark ? colors.divider : colors.quiet,
+    borderWidth: 1,
+    borderColor: wash(colors.secondary),
+  },
+  danger: { backgroundColor: colors.danger },
+  text: { paddingHorizontal: space.md },
+  small: { paddingHorizontal: space.md },
+  medium: { minHeight: 48 },
+  large: { minHeight: 56 },
+  busy: { opacity: 0.85 },
+}));

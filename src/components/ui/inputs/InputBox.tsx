@@ -1,0 +1,137 @@
+import { type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+
+import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { Row } from '../layout/Row';
+import { directionOf } from '../text/directionOf';
+
+export interface InputBoxProps extends TextInputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** For secrets: monospace, left to right, and with a keyboard that changes no character. */
+  mono?: boolean;
+  invalid?: boolean;
+  /** A faint border, for a box that its icon already marks as an input. */
+  quiet?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** Keeps the keyboard and autofill from learning, storing or correcting what is typed. */
+const PRIVATE_TYPING: TextInputProps = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  smartInsertDelete: false,
+  spellCheck: false,
+  textContentType: 'none',
+};
+
+/** Any other keyboard curls quotes and joins dashes on iOS, or suggests words on Android. */
+const VERBATIM_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
+/** iOS reads writingDirection, and Android the direction of the view. */
+const LEFT_TO_RIGHT: TextStyle = { direction: 'ltr', writingDirection: 'ltr' };
+
+/** The app's only TextInput. Screens use it through TextField, PasswordField and SearchField. */
+export function InputBox({
+  value,
+  onChangeText,
+  mono,
+  invalid,
+  quiet,
+  leading,
+  trailing,
+  keyboardType,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: InputBoxProps): ReactNode {
+  const { colors, type, isDark } = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const isRevealedSecret = mono && !props.secureTextEntry;
+  const noteDirection = props.multiline && !mono ? directionOf(value) : null;
+
+  // Through a Portal, `value` arrives one render after the keystroke. TextInput would take that
+  // for a refusal and put the old text back, moving the caret. So the keystroke stands in for it.
+  const [justTyped, setJustTyped] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must last exactly one render
+  useLayoutEffect(() => setJustTyped(null), [justTyped]);
+
+  return (
+    <Row
+      align={props.multiline ? 'flex-start' : 'center'}
+      style={[
+        styles.box,
+        quiet && styles.quiet,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        props.editable === false && styles.disabled,
+      ]}
+    >
+      {leading}
+      <TextInput
+        {...PRIVATE_TYPING}
+        keyboardType={keyboardType ?? (isRevealedSecret ? VERBATIM_KEYBOARD : 'default')}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        value={justTyped ?? value}
+        onChangeText={(text) => {
+          setJustTyped(text);
+          onChangeText(text);
+        }}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          mono ? [type.secret, LEFT_TO_RIGHT] : type.input,
+          props.multiline && styles.multiline,
+          noteDirection && styles[noteDirection],
+          style,
+        ]}
+        {...props}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, isRtl }) => ({
+  box: {
+    paddingEnd: space.xxs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  quiet: { borderColor: colors.divider },
+  // A shadow thickens the border without moving the text.
+  focused: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
+  disabled: { opacity: 0.6, backgroundColor: colors.quiet },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: space.md,
+    color: colors.text,
+    // Unlike Text, an input never swaps left and right by itself.
+    textAlign: isRtl ? 'right' : 'left',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
+}));

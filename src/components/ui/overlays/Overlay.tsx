@@ -1,0 +1,60 @@
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Portal } from './Portal';
+import { makeStyles } from '../../../contexts/ThemeContext';
+import { FadeIn } from '../layout/FadeIn';
+
+interface OverlayProps {
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Subscribes only once: Android asks the newest listener first, which is then the top overlay. */
+function useAndroidBack(onBack: () => void): void {
+  const goBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/** What Dialog and Sheet share: a scrim, the ways to leave, and room for the keyboard. */
+export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  useAndroidBack(onDismiss);
+  // This runs before the portal draws, so an input inside can still take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <FadeIn motion="still" style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={() => onDismiss()}
+        style={styles.stage}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onDismiss()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1 },
+}));

@@ -1,0 +1,16 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, type Text as NativeText } from 'react-native';
+
+import { Text, type TextProps } from '../text/Text';
+
+/** The title of a dialog or sheet. It takes the screen reader's focus when it appears. */
+export function OverlayTitle(props: TextProps): ReactNode {
+  const title = useRef<NativeText>(null);
+
+  useEffect(() => {
+    // react-native-web lacks this method.
+    if (title.current) AccessibilityInfo.sendAccessibilityEvent?.(title.current, 'focus');
+  }, []);
+
+  return <Text ref={title} variant="heading" {...props} />;
+}
