@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppShell } from '../components/shell/AppShell';
 import { StartFailure } from '../components/shell/StartFailure';
-import { useStores } from '../contexts/AppContext';
+import { useApp } from '../contexts/AppContext';
 
 export default function RootLayout(): ReactNode {
   return (
@@ -15,7 +15,7 @@ export default function RootLayout(): ReactNode {
 }
 
 function Routes(): ReactNode {
-  const phase = useStore(useStores().session, (session) => session.phase);
+  const phase = useStore(useApp().session, (session) => session.phase);
   if (phase === 'failed') return <StartFailure />;
 
   // Without an animation, no frame of the vault lingers after it locks.

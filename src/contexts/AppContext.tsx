@@ -40,16 +40,16 @@ export function AppProvider({ services, children }: AppProviderProps): ReactNode
   );
 }
 
-function useApp(): App {
+function useRunningApp(): App {
   const app = use(AppContext);
   if (!app) throw new Error('This needs an AppProvider above it');
   return app;
 }
 
 export function useServices(): Services {
-  return useApp().services;
+  return useRunningApp().services;
 }
 
-export function useStores(): Stores {
-  return useApp().stores;
+export function useApp(): Stores {
+  return useRunningApp().stores;
 }

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { useStores } from '../contexts/AppContext';
+import { useApp } from '../contexts/AppContext';
 import type { Entry } from '../vault/model/entry';
 
 /** The live entry with this ID. It becomes undefined when the entry is deleted, here or by sync. */
 export function useEntry(id: string | undefined): Entry | undefined {
-  return useStore(useStores().vault, ({ entries }) => entries.find((entry) => entry.id === id));
+  return useStore(useApp().vault, ({ entries }) => entries.find((entry) => entry.id === id));
 }

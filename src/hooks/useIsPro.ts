@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useStores } from '../contexts/AppContext';
+import { useApp } from '../contexts/AppContext';
 
 export function useIsPro(): boolean {
-  return useStore(useStores().plan, ({ isPro }) => isPro);
+  return useStore(useApp().plan, ({ isPro }) => isPro);
 }

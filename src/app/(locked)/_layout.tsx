@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 export default function LockedLayout(): ReactNode {
-  const hasVault = useStore(useStores().session, ({ phase }) => phase !== 'noVault');
+  const hasVault = useStore(useApp().session, ({ phase }) => phase !== 'noVault');
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -10,12 +10,12 @@ import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
 import { Text } from '../../components/ui/text/Text';
 import { EraseDialog } from '../../components/unlock/EraseDialog';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { allowsBiometrics } from '../../store/biometricStore';
 
 export default function ForgotPasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const offersBiometrics = useStore(useStores().settings, allowsBiometrics);
+  const offersBiometrics = useStore(useApp().settings, allowsBiometrics);
   const biometricButton = useBiometricButton();
   const [isErasing, setErasing] = useState(false);
 

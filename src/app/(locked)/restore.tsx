@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { RestoreSteps } from '../../components/backup/RestoreSteps';
 import { ONBOARDING_STEPS } from '../../components/onboarding/OnboardingStep';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { PickedBackup } from '../../store/backup/backupImport';
 
 export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { restore } = useStores();
+  const { restore } = useApp();
   const { contents } = useStore(restore);
   const [file, setFile] = useState<PickedBackup | null>(null);
 

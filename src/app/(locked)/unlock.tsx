@@ -10,13 +10,13 @@ import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';
 import { Column } from '../../components/ui/layout/Column';
 import { UnlockPage } from '../../components/unlock/UnlockPage';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { allowsBiometrics } from '../../store/biometricStore';
 
 export default function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, settings } = useStores();
+  const { masterPassword, settings } = useApp();
   const offersBiometrics = useStore(settings, allowsBiometrics);
   const biometricVoided = useSetting('biometricVoided');
   const input = usePasswordInput(masterPassword.unlock);

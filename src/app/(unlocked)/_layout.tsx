@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 /** Every route that can show a secret is in this group, which exists only while unlocked. */
 export default function UnlockedLayout(): ReactNode {
-  const { editor, session } = useStores();
+  const { editor, session } = useApp();
   const isNew = useStore(session, (state) => state.isNew);
   const hasRestoredEdit = useStore(editor, (state) => state.isRestored);
 

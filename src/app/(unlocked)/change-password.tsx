@@ -10,11 +10,11 @@ import { Notice } from '../../components/ui/feedback/Notice';
 import { useSnackbar } from '../../components/ui/feedback/Snackbar';
 import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 export default function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useStores();
+  const { masterPassword } = useApp();
   const showSnackbar = useSnackbar();
   const next = useNewPassword();
 

@@ -10,11 +10,11 @@ import { SaveBar } from '../../components/editor/SaveBar';
 import { TitleInput } from '../../components/editor/TitleInput';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Screen } from '../../components/ui/layout/Screen';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 export default function EditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const isNew = useStore(editor, ({ draft }) => !draft?.base);
   const isRestored = useStore(editor, (state) => state.isRestored);
 

@@ -8,14 +8,14 @@ import { MergeOrReplaceStep } from '../../components/backup/MergeOrReplaceStep';
 import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { ImportFinished } from '../../components/import/ImportFinished';
 import { Notice } from '../../components/ui/feedback/Notice';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { PickedBackup } from '../../store/backup/backupImport';
 
 const STEPS = 4;
 
 export default function ImportBackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const { backupImport } = useStores();
+  const { backupImport } = useApp();
   const [file, setFile] = useState<PickedBackup | null>(null);
   const [contents, setContents] = useState<BackupContents | null>(null);
   const [applied, setApplied] = useState<ImportPlan | null>(null);

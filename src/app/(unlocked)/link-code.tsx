@@ -7,12 +7,12 @@ import { Loading } from '../../components/ui/feedback/Loading';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { LinkOffer } from '../../store/sync/linking';
 
 export default function LinkCodeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useStores();
+  const { linking } = useApp();
   const [offer, setOffer] = useState<LinkOffer | 'loading' | 'failed'>('loading');
   const isLoading = offer === 'loading';
 

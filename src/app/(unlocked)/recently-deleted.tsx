@@ -9,12 +9,12 @@ import { ReadFailure } from '../../components/list/ReadFailure';
 import { EmptyState } from '../../components/ui/feedback/EmptyState';
 import { Loading } from '../../components/ui/feedback/Loading';
 import { Screen } from '../../components/ui/layout/Screen';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 
 export default function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();
-  const { recentlyDeleted } = useStores();
+  const { recentlyDeleted } = useApp();
   const { deletions, status } = useStore(recentlyDeleted);
   const showsList = deletions.length > 0 && status !== 'failed';
 

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { BiometricOffer } from '../../components/onboarding/BiometricOffer';
 import { SetUpReceipt } from '../../components/onboarding/SetUpReceipt';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 export default function SetUpScreen(): ReactNode {
-  const hasSensor = useStore(useStores().biometrics, ({ status }) => status === 'ready');
+  const hasSensor = useStore(useApp().biometrics, ({ status }) => status === 'ready');
   const [hasAnswered, setAnswered] = useState(false);
 
   return hasSensor && !hasAnswered ? (

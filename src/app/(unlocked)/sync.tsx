@@ -13,13 +13,13 @@ import { SyncSwitch } from '../../components/sync/SyncSwitch';
 import { Screen } from '../../components/ui/layout/Screen';
 import { Section } from '../../components/ui/layout/Section';
 import { SettingRow } from '../../components/ui/layout/SettingRow';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 
 export default function SyncScreen(): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useStores();
+  const { sync } = useApp();
   const isOn = useSetting('syncEnabled');
   const isPro = useIsPro();
   const hasSpace = useStore(sync, (status) => status.hasSpace);

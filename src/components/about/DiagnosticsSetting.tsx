@@ -2,7 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
@@ -10,7 +10,7 @@ import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 export function DiagnosticsSetting(): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
-  const { settings } = useStores();
+  const { settings } = useApp();
   const isEnabled = useSetting('diagnosticsEnabled');
   const choose = useTask((diagnosticsEnabled: boolean) => settings.update({ diagnosticsEnabled }));
 

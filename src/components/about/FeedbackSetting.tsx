@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
 import { SettingCard, type Setting } from '../ui/layout/SettingCard';
@@ -13,7 +13,7 @@ import { Text } from '../ui/text/Text';
 export function FeedbackSetting(): ReactNode {
   const { t } = useTranslation();
   const { config, mail } = useServices();
-  const { presence } = useStores();
+  const { presence } = useApp();
   const copy = useCopy();
   const [showsAddress, setShowsAddress] = useState(false);
   const { feedbackAddress, platform, version } = config;

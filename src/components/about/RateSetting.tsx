@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { SettingRow } from '../ui/layout/SettingRow';
@@ -10,7 +10,7 @@ import { SettingRow } from '../ui/layout/SettingRow';
 export function RateSetting(): ReactNode {
   const { t } = useTranslation();
   const { config, review } = useServices();
-  const { presence } = useStores();
+  const { presence } = useApp();
   const showSnackbar = useSnackbar();
 
   const rate = useTask(async () => {

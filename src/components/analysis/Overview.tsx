@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Totals } from './Totals';
 import { WeakCount } from './WeakCount';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { Analysis } from '../../passwords/analysis';
 import { ReadFailure } from '../list/ReadFailure';
 import { EmptyState } from '../ui/feedback/EmptyState';
@@ -20,7 +20,7 @@ interface OverviewProps {
 /** What the tab shows when it has no findings to list. */
 export function Overview({ analysis, isPro }: OverviewProps): ReactNode {
   const { t } = useTranslation();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
   if (hasFailed) return <ReadFailure onRetry={vault.reload} />;

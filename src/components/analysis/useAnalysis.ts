@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { analyse, type Analysis } from '../../passwords/analysis';
 import type { VaultState } from '../../store/vaultStore';
 
@@ -11,7 +11,7 @@ import type { VaultState } from '../../store/vaultStore';
  */
 export function useAnalysis(): Analysis | null {
   const { clock } = useServices();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const [analysis, setAnalysis] = useState<Analysis | null>(null);
 
   useFocusEffect(

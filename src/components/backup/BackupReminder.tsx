@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { isBackupOverdue } from '../../store/backup/backupHealth';
 import { Notice } from '../ui/feedback/Notice';
 
@@ -11,7 +11,7 @@ import { Notice } from '../ui/feedback/Notice';
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { backupHealth, settings } = useStores();
+  const { backupHealth, settings } = useApp();
   const current = useStore(settings);
   if (!isBackupOverdue(current, clock.now())) return null;
 

@@ -6,7 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { formatDate } from '../../i18n/formatDates';
@@ -15,7 +15,7 @@ import { SettingRow } from '../ui/layout/SettingRow';
 
 export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
-  const { emergencySheet } = useStores();
+  const { emergencySheet } = useApp();
   const showSnackbar = useSnackbar();
   const health = useHealthDescription();
   const print = useTask(emergencySheet.print, () =>

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { ExportedBackup } from '../../store/backup/backupExport';
 import { allowsBiometrics } from '../../store/biometricStore';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
@@ -26,7 +26,7 @@ interface ExportFormProps {
 
 export function ExportForm({ startsSeparate, onExported }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
-  const { settings, vault } = useStores();
+  const { settings, vault } = useApp();
   const hasBiometrics = useStore(settings, allowsBiometrics);
   const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
   const form = useExportForm(startsSeparate, onExported);

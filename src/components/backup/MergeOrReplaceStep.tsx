@@ -7,7 +7,7 @@ import { ReplaceDialog } from './ReplaceDialog';
 import type { BackupContents } from '../../backup/backupFile';
 import { compareWithBackup } from '../../backup/compare';
 import type { ImportPlan } from '../../backup/importPlan';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import { CountRow } from '../import/CountRow';
@@ -29,7 +29,7 @@ export function MergeOrReplaceStep({
   ...step
 }: MergeOrReplaceStepProps): ReactNode {
   const { t } = useTranslation();
-  const { backupImport, vault } = useStores();
+  const { backupImport, vault } = useApp();
   const entries = useStore(vault, (state) => state.entries);
   const comparison = useMemo(
     () => compareWithBackup(entries, contents.entries),

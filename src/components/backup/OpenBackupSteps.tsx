@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { backupFileName } from '../../backup/backupFile';
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import type { OnProgress } from '../../lib/slices';
 import type { PickedBackup } from '../../store/backup/backupImport';
 import { FileName } from '../import/FileName';
@@ -28,7 +28,7 @@ export function OpenBackupSteps({
 }: OpenBackupStepsProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { backupImport } = useStores();
+  const { backupImport } = useApp();
 
   if (!file) {
     return (

@@ -6,7 +6,7 @@ import { ImportCounts } from './ImportCounts';
 import type { BackupContents } from '../../backup/backupFile';
 import type { Comparison } from '../../backup/compare';
 import { planReplace, type ImportPlan } from '../../backup/importPlan';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -25,7 +25,7 @@ export function ReplaceDialog({
   onCancel,
 }: ReplaceDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { backupImport } = useStores();
+  const { backupImport } = useApp();
   const plan = useMemo(() => planReplace(comparison), [comparison]);
   const { bar, track } = useProgress(t('import.saving'));
   const replace = useTask(() =>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
 import type { BackupContents } from '../../backup/backupFile';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { OnboardingStep } from '../onboarding/OnboardingStep';
 import { SetPasswordStep } from '../onboarding/SetPasswordStep';
@@ -12,7 +12,7 @@ import { Button } from '../ui/inputs/Button';
 /** From an opened backup to a new vault: the preview, then the master password. */
 export function RestoreSteps({ contents }: { contents: BackupContents }): ReactNode {
   const { t } = useTranslation();
-  const { restore } = useStores();
+  const { restore } = useApp();
   const { bar, track } = useProgress(t('import.saving'));
   const [isAccepted, setAccepted] = useState(false);
 

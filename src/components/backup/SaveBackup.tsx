@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
 import { DamagedNotice } from './DamagedNotice';
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { ExportedBackup } from '../../store/backup/backupExport';
 import { FileName } from '../import/FileName';
@@ -21,7 +21,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
   const { t } = useTranslation();
   const { offersSaveToFolder } = useServices().files;
-  const { backupExport, backupHealth } = useStores();
+  const { backupExport, backupHealth } = useApp();
   const showSnackbar = useSnackbar();
   const [isAsking, setAsking] = useState(false);
   const [isSaved, setSaved] = useState(false);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupError } from '../../backup/backupFile';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import type { ExportedBackup } from '../../store/backup/backupExport';
@@ -27,7 +27,7 @@ export function useExportForm(
   onExported: (backup: ExportedBackup) => void,
 ): ExportFormState {
   const { t } = useTranslation();
-  const { backupExport } = useStores();
+  const { backupExport } = useApp();
   const { bar, track } = useProgress(t('exportBackup.working'));
   const [isSeparate, setSeparate] = useState(startsSeparate);
   const [problem, setProblem] = useState<ExportFormState['problem']>(null);

@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 
 import { EnableBiometricsDialog } from './EnableBiometricsDialog';
 import { useSensor } from './useSensor';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 export function BiometricSetting(): ReactNode {
   const { t } = useTranslation();
-  const { biometrics } = useStores();
+  const { biometrics } = useApp();
   const status = useStore(biometrics, (support) => support.status);
   const isEnabled = useSetting('biometricEnabled');
   const { label, icon } = useSensor();

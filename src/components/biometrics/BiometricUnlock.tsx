@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useBiometricButton } from './useBiometricButton';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { Button } from '../ui/inputs/Button';
 
 /** A button that also prompts by itself: once a lock, and never after the user locked on purpose. */
 export function BiometricUnlock(): ReactNode {
-  const { presence, session } = useStores();
+  const { presence, session } = useApp();
   const isActive = useStore(presence, (state) => state.isActive);
   const button = useBiometricButton();
   const owesPrompt = useRef(session.getState().lockedBy === 'app');

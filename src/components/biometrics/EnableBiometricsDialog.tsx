@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 
 /** Takes the password, or anyone enrolled on the phone could turn an open vault into a lasting key. */
 export function EnableBiometricsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useStores();
+  const { masterPassword } = useApp();
   const { icon, label } = useSensor();
   const enable = useEnableBiometrics();
 

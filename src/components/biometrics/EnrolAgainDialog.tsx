@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 
 import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { Dialog } from '../ui/overlays/Dialog';
 
 /** Offers biometrics again after a change of enrolment voided the key. */
 export function EnrolAgainDialog({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { biometrics, settings } = useStores();
+  const { biometrics, settings } = useApp();
   const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
   const isVoided = useSetting('biometricVoided');
   const { icon } = useSensor();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask, type Task } from '../../hooks/useTask';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 
 export function useEnableBiometrics(onEnabled?: () => void): Task {
   const { t } = useTranslation();
-  const { biometrics } = useStores();
+  const { biometrics } = useApp();
   const showSnackbar = useSnackbar();
 
   return useTask(async () => {

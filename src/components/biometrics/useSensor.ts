@@ -3,7 +3,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { IconComponent } from '../ui/text/Icon';
 
 export interface Sensor {
@@ -14,7 +14,7 @@ export interface Sensor {
 
 export function useSensor(): Sensor {
   const { t } = useTranslation();
-  const sensor = useStore(useStores().biometrics, (support) => support.sensor);
+  const sensor = useStore(useApp().biometrics, (support) => support.sensor);
   return {
     label: t(`biometrics.unlockWith.${sensor}`),
     icon: sensor === 'faceId' ? ScanFace : Fingerprint,

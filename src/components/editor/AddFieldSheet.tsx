@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { FieldOptionsForm } from './FieldOptionsForm';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { missingRoles, type FieldOptions } from '../../vault/editing/draft';
 import type { Role } from '../../vault/model/templates';
 import { Chip } from '../ui/inputs/Chip';
@@ -17,7 +17,7 @@ const NEW_FIELD: FieldOptions = { label: '', kind: 'text', hidden: true };
 
 export function AddFieldSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const draft = useStore(editor, (state) => state.draft);
   const suggested = draft ? missingRoles(draft) : [];
 

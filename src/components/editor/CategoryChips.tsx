@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { CATEGORIES } from '../../vault/model/entry';
 import { CATEGORY_LOOKS } from '../entry/categories';
@@ -13,7 +13,7 @@ import { Section } from '../ui/layout/Section';
 export function CategoryChips(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const chosen = useStore(editor, ({ draft }) => draft?.category);
 
   return (

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { hasUnsavedChanges } from '../../vault/editing/draft';
 import { Dialog } from '../ui/overlays/Dialog';
 
@@ -14,7 +14,7 @@ export function DiscardGuard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnsaved = useStore(
-    useStores().editor,
+    useApp().editor,
     ({ draft, isSaved }) => draft !== null && !isSaved && hasUnsavedChanges(draft),
   );
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);

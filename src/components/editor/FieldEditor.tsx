@@ -8,7 +8,7 @@ import { FieldMenu } from './FieldMenu';
 import { FieldOptionsForm } from './FieldOptionsForm';
 import { GeneratorSheet } from './GeneratorSheet';
 import { ValueInput } from './ValueInput';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Column } from '../ui/layout/Column';
@@ -17,7 +17,7 @@ import { Sheet } from '../ui/overlays/Sheet';
 /** One field of the draft, with the sheets that its buttons open. */
 export function FieldEditor({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const field = useStore(editor, ({ draft }) => draft?.fields.find((it) => it.id === id));
   const [sheet, setSheet] = useState<'menu' | 'options' | 'generator' | null>(null);
   if (!field) return null;

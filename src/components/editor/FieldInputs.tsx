@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { AddFieldSheet } from './AddFieldSheet';
 import { FieldEditor } from './FieldEditor';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { Button } from '../ui/inputs/Button';
 import { Column } from '../ui/layout/Column';
 import { Section } from '../ui/layout/Section';
@@ -15,7 +15,7 @@ import { Section } from '../ui/layout/Section';
 export function FieldInputs(): ReactNode {
   const { t } = useTranslation();
   const ids = useStore(
-    useStores().editor,
+    useApp().editor,
     useShallow(({ draft }) => draft?.fields.map(({ id }) => id) ?? []),
   );
   const [isAdding, setAdding] = useState(false);

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
 import { Dialog } from '../ui/overlays/Dialog';
 import { Sheet } from '../ui/overlays/Sheet';
@@ -28,7 +28,7 @@ export function FieldMenu({
   onClose,
 }: FieldMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const fields = useStore(editor, ({ draft }) => draft?.fields) ?? [];
   const position = fields.findIndex(({ id }) => id === field.id) + 1;
   const total = fields.length;

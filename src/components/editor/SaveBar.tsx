@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../ui/feedback/Notice';
@@ -13,7 +13,7 @@ import { Button } from '../ui/inputs/Button';
 /** The Save button, what stands in its way, and the step to the saved entry. */
 export function SaveBar(): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const showSnackbar = useSnackbar();
   const hasProblems = useStore(editor, ({ problems }) => problems !== null);
   const sizeProblem = useStore(editor, ({ problems }) => problems?.entry);
@@ -45,7 +45,7 @@ export function SaveBar(): ReactNode {
 /** An effect, because the discard guard lets go only in the render after the save. */
 function useLeaveOnceSaved(): void {
   const { isWide } = useTheme();
-  const saved = useStore(useStores().editor, ({ draft, isSaved }) => (isSaved ? draft : null));
+  const saved = useStore(useApp().editor, ({ draft, isSaved }) => (isSaved ? draft : null));
 
   useEffect(() => {
     if (!saved) return;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { TITLE, useScrollToProblem } from './useScrollToProblem';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { TextField } from '../ui/inputs/TextField';
 
 export function TitleInput(): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const title = useStore(editor, ({ draft }) => draft?.title ?? '');
   const problem = useStore(editor, ({ problems }) => problems?.title);
   const input = useScrollToProblem(TITLE);

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { CodesPreview } from './CodesPreview';
 import { keyboardFor } from './keyboardFor';
 import { useScrollToProblem } from './useScrollToProblem';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useReveal } from '../../hooks/useReveal';
 import type { DraftField } from '../../vault/editing/draft';
 import { failsCheckDigit } from '../../vault/values/cards';
@@ -22,7 +22,7 @@ interface ValueInputProps {
 
 export function ValueInput({ field, children }: ValueInputProps): ReactNode {
   const { t } = useTranslation();
-  const { editor } = useStores();
+  const { editor } = useApp();
   const { id, label, kind, role, value } = field;
   const problem = useStore(editor, ({ problems }) => problems?.fields[id]);
   const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');

@@ -1,7 +1,7 @@
 import { type RefObject, use, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { EditorState } from '../../store/editorStore';
 import { ScrollToInputContext } from '../ui/layout/PageScroll';
 
@@ -12,7 +12,7 @@ type InputId = typeof TITLE | string;
 
 /** A ref for an input, which comes into view when Save is refused and it has the first problem. */
 export function useScrollToProblem(id: InputId): RefObject<TextInput | null> {
-  const { editor } = useStores();
+  const { editor } = useApp();
   const scrollToInput = use(ScrollToInputContext);
   const input = useRef<TextInput>(null);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldValue } from './FieldValue';
 import { FieldView, type FieldViewProps } from './FieldView';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useTask } from '../../hooks/useTask';
@@ -36,7 +36,7 @@ interface CodeChecklistProps extends Pick<FieldViewProps, 'field' | 'onLargeType
 export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProps): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const copy = useCopy();
   const codes = splitCodes(field.value);
   const remaining = remainingCodes(field);

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Entry } from '../../vault/model/entry';
 import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
@@ -23,7 +23,7 @@ export function DeleteEntryDialog({
   onDeleted,
 }: DeleteEntryDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const showSnackbar = useSnackbar();
   const [hasConfirmedOnce, setConfirmedOnce] = useState(false);
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EntryDetail } from './EntryDetail';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useEntry } from '../../hooks/useEntry';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { Column } from '../ui/layout/Column';
@@ -15,7 +15,7 @@ import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
 export function EntryPane({ entryId }: { entryId?: string }): ReactNode {
   const { t } = useTranslation();
   const entry = useEntry(entryId);
-  const hasEntries = useStore(useStores().vault, ({ entries }) => entries.length > 0);
+  const hasEntries = useStore(useApp().vault, ({ entries }) => entries.length > 0);
   const tabBarClearance = useTabBarClearance();
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Entry } from '../../vault/model/entry';
 
@@ -14,7 +14,7 @@ interface EntryActions {
 /** What the detail screen and the list's long-press sheet both offer. */
 export function useEntryActions(entry: Entry): EntryActions {
   const { t } = useTranslation();
-  const { editor, vault } = useStores();
+  const { editor, vault } = useApp();
   const toggleFavorite = useTask(() =>
     vault.mark(entry.id, (stored) => ({ ...stored, favorite: !entry.favorite })),
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { CharacterOptions } from './CharacterOptions';
 import { LengthSlider } from './LengthSlider';
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import {
   DEFAULT_GENERATOR_OPTIONS,
   generatePassword,
@@ -32,7 +32,7 @@ export function Generator({
 }: GeneratorProps): ReactNode {
   const { t } = useTranslation();
   const { crypto } = useServices();
-  const { diagnostics } = useStores();
+  const { diagnostics } = useApp();
   const [options, setOptions] = useState(initialOptions);
   const [value, setValue] = useState(() => generatePassword(crypto, options));
 

@@ -4,13 +4,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 /** Once on, it cannot be turned off again, or whoever was handed the phone would do just that. */
 export function LockOnClose(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useStores();
+  const { session } = useApp();
   const navigation = useNavigation();
   const [isOn, setOn] = useState(false);
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmErase } from './ConfirmErase';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { KeptHeader } from '../../vault/storage/keptVersions';
 import { Button } from '../ui/inputs/Button';
@@ -15,7 +15,7 @@ interface EraseAllButtonProps {
 export function EraseAllButton({ deletions, disabled }: EraseAllButtonProps): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { history } = useStores();
+  const { history } = useApp();
   // An entry that sync deletes while the dialog is open was never seen here, so it stays.
   const [toErase, setToErase] = useState<KeptHeader[] | null>(null);
   const closeDialog = (): void => setToErase(null);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmErase } from './ConfirmErase';
 import { titleOf } from './titleOf';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
 
 interface EraseDeletedDialogProps {
@@ -14,7 +14,7 @@ interface EraseDeletedDialogProps {
 
 export function EraseDeletedDialog({ deletion, ...handlers }: EraseDeletedDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { history } = useStores();
+  const { history } = useApp();
 
   return (
     <ConfirmErase

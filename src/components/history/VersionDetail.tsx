@@ -10,7 +10,7 @@ import { ConfirmErase } from './ConfirmErase';
 import { KeptEntry } from './KeptEntry';
 import { titleOf } from './titleOf';
 import { useRestore } from './useRestore';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { formatDateTime } from '../../i18n/formatDates';
 import type { EarlierVersion } from '../../vault/history/history';
 import { Notice } from '../ui/feedback/Notice';
@@ -26,7 +26,7 @@ interface VersionDetailProps {
 
 export function VersionDetail({ version, isOfDeletedEntry }: VersionDetailProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const { history } = useStores();
+  const { history } = useApp();
   const [isErasing, setErasing] = useState(false);
   const { entry, changes, replacedAt } = version;
 

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { EntryHistory } from '../../vault/history/history';
 import { ReadFailure } from '../list/ReadFailure';
 import { Loading } from '../ui/feedback/Loading';
@@ -18,7 +18,7 @@ interface WithHistoryProps {
 /** Reads an entry's kept versions for a screen, and again whenever they may have changed. */
 export function WithHistory({ entryId, children }: WithHistoryProps): ReactNode {
   const { t } = useTranslation();
-  const { history } = useStores();
+  const { history } = useApp();
   const changeCount = useStore(history, (state) => state.changeCount);
   const [result, setResult] = useState<EntryHistory | 'loading' | 'failed'>('loading');
   const [retries, setRetries] = useState(0);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FreePlanRoom } from './FreePlanRoom';
 import { PreviewList } from './PreviewList';
 import { useTicks } from './useTicks';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
 import { VaultTooLargeError, type MoveInPreview } from '../../store/backup/moveIn';
@@ -20,7 +20,7 @@ interface ChooseEntriesProps {
 
 export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const { moveIn } = useStores();
+  const { moveIn } = useApp();
   const ticks = useTicks(preview.offered);
   const { bar, track } = useProgress(t('import.saving'));
   const [problem, setProblem] = useState<string | null>(null);

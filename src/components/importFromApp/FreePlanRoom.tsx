@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
 import { Button } from '../ui/inputs/Button';
@@ -13,7 +13,7 @@ import { Text } from '../ui/text/Text';
 /** Says how many entries fit on the free plan, while more than that are ticked. */
 export function FreePlanRoom({ wanted }: { wanted: number }): ReactNode {
   const { t } = useTranslation();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const isPro = useIsPro();
   const room = useStore(vault, ({ entries }) => Math.max(0, FREE_PLAN_ENTRIES - entries.length));
   if (isPro || wanted <= room) return null;

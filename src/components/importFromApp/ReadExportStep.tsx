@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { ImportError } from '../../importers/importError';
 import type { OnProgress } from '../../lib/slices';
 import type { MoveInPreview } from '../../store/backup/moveIn';
@@ -27,7 +27,7 @@ interface ReadExportStepProps {
 /** Picks another app's export and reads it, with a password if it needs one. */
 export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNode {
   const { t } = useTranslation();
-  const { moveIn } = useStores();
+  const { moveIn } = useApp();
   const [protectedFile, setProtectedFile] = useState<NamedBytes | null>(null);
 
   async function pick(onProgress: OnProgress): Promise<void> {

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
 import { Touchable } from '../ui/inputs/Touchable';
 import { SummaryCard } from '../ui/layout/SummaryCard';
 
 export function FreePlanCounter(): ReactNode {
   const { t } = useTranslation();
-  const used = useStore(useStores().vault, ({ entries }) => entries.length);
+  const used = useStore(useApp().vault, ({ entries }) => entries.length);
   const fraction = Math.min(used / FREE_PLAN_ENTRIES, 1);
 
   return (

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { FreePlanCounter } from './FreePlanCounter';
 import { ReadFailure } from './ReadFailure';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
@@ -16,7 +16,7 @@ import { Column } from '../ui/layout/Column';
 export function ListNotices(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { vault } = useStores();
+  const { vault } = useApp();
   const isPro = useIsPro();
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
   const damaged = useStore(vault, ({ damagedIds }) => damagedIds.length);

@@ -8,7 +8,7 @@ import { EntryList } from './EntryList';
 import { FilterChips } from './FilterChips';
 import { ListNotices } from './ListNotices';
 import { NoMatches } from './NoMatches';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { CATEGORIES } from '../../vault/model/entry';
 import { applyFilter, search, type Filter } from '../../vault/search';
@@ -22,7 +22,7 @@ import { LockButton } from '../unlock/LockButton';
 export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { editor, vault } = useStores();
+  const { editor, vault } = useApp();
   const { entries, status } = useStore(vault);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
 import { Button } from '../ui/inputs/Button';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useStores();
+  const { session } = useApp();
   const biometricEnabled = useSetting('biometricEnabled');
   const isLinked = useSetting('syncEnabled');
   const autoLockSeconds = useSetting('autoLockSeconds');

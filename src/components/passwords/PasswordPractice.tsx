@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { PracticeDialog } from './PracticeDialog';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { Dialog } from '../ui/overlays/Dialog';
 
 /** Asks for the master password when practice is due, and offers a way out if it is forgotten. */
 export function PasswordPractice(): ReactNode {
   const { t } = useTranslation();
-  const { practice } = useStores();
+  const { practice } = useApp();
   const isAsking = useStore(practice, (state) => state.isAsking);
   const [isForgotten, setForgotten] = useState(false);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MasterPasswordField } from './MasterPasswordField';
 import { usePasswordInput } from './usePasswordInput';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 import { Column } from '../ui/layout/Column';
@@ -12,7 +12,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, practice } = useStores();
+  const { masterPassword, practice } = useApp();
   const showSnackbar = useSnackbar();
 
   const input = usePasswordInput(async (password) => {

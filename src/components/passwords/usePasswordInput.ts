@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useTypedPassword } from './useTypedPassword';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 
 export interface PasswordInput {
@@ -19,7 +19,7 @@ export function usePasswordInput(
   attempt: (password: string) => Promise<boolean>,
   onFailure?: (error: unknown) => void,
 ): PasswordInput {
-  const { masterPassword } = useStores();
+  const { masterPassword } = useApp();
   const [value, setValue] = useTypedPassword();
   const [problem, setProblem] = useState<PasswordInput['problem']>(null);
   const [secondsToWait, setSecondsToWait] = useState(masterPassword.secondsToWait);

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 
 /** State for a password, emptied on leaving the app so that it is not there for the next person. */
 export function useTypedPassword(): [password: string, setPassword: (password: string) => void] {
-  const { presence } = useStores();
+  const { presence } = useApp();
   const [password, setPassword] = useState('');
 
   useEffect(

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RESULT_STATUSES } from './StoreNotice';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useTask } from '../../hooks/useTask';
 import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
@@ -15,7 +15,7 @@ import { SettingRow } from '../ui/layout/SettingRow';
 
 export function PlanSection(): ReactNode {
   const { t } = useTranslation();
-  const { plan } = useStores();
+  const { plan } = useApp();
   const isPro = useIsPro();
   const showSnackbar = useSnackbar();
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { StoreResult } from './StoreNotice';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Plan } from '../../services/billing';
 
@@ -16,7 +16,7 @@ export interface Checkout {
 }
 
 export function useCheckout(chosen: Plan | undefined): Checkout {
-  const { plan } = useStores();
+  const { plan } = useApp();
   const [latest, setLatest] = useState<Request>('buy');
   const [result, setResult] = useState<StoreResult | null>(null);
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { Plan } from '../../services/billing';
 import type { StoreFailure } from '../../store/planStore';
 
@@ -14,7 +14,7 @@ export interface Offers {
 }
 
 export function useOffers(): Offers {
-  const { plan } = useStores();
+  const { plan } = useApp();
   const [answer, setAnswer] = useState<Plan[] | StoreFailure | null>(null);
   const [choice, choose] = useState<Plan>();
 

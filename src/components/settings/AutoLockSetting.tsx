@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceSetting } from './ChoiceSetting';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { AUTO_LOCK_DELAYS } from '../../security/autoLock';
 
 export function AutoLockSetting(): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useStores();
+  const { settings } = useApp();
   const chosen = useSetting('autoLockSeconds');
 
   return (

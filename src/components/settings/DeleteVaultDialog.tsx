@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { useSyncFailure } from '../sync/useSyncFailure';
@@ -11,7 +11,7 @@ import { Checkbox } from '../ui/inputs/Checkbox';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, session, sync } = useStores();
+  const { masterPassword, session, sync } = useApp();
   const hasSyncedCopy = useStore(sync, (status) => status.hasSpace);
   const [erasesSyncedCopy, setErasesSyncedCopy] = useState(false);
   const showFailure = useSyncFailure(t('deleteVault.failed'));

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceSetting } from './ChoiceSetting';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { LANGUAGES } from '../../i18n/languages';
@@ -11,7 +11,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function LanguageSetting(): ReactNode {
   const { t } = useTranslation();
-  const { language } = useStores();
+  const { language } = useApp();
   const chosen = useSetting('language');
   const [awaitingRestart, setAwaitingRestart] = useState<{ tag: string | null } | null>(null);
 

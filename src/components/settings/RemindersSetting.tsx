@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
@@ -12,7 +12,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function RemindersSetting(): ReactNode {
   const { t } = useTranslation();
-  const { reminders } = useStores();
+  const { reminders } = useApp();
   const isEnabled = useSetting('remindersEnabled');
   const [isRefused, setRefused] = useState(false);
 

@@ -10,7 +10,7 @@ import { CrashGuard } from './CrashGuard';
 import { PrivacyCover } from './PrivacyCover';
 import { useScreenGuard } from './useScreenGuard';
 import { FONTS } from '../../constants/fonts';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { SnackbarProvider } from '../ui/feedback/Snackbar';
 import { OverlayHost } from '../ui/overlays/OverlayHost';
 
@@ -18,7 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 
 /** What stands around every screen. The splash stays up until there is a screen to show. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
-  const hasStarted = useStore(useStores().session, ({ phase }) => phase !== 'starting');
+  const hasStarted = useStore(useApp().session, ({ phase }) => phase !== 'starting');
   const [hasFonts, fontError] = useFonts({ ...FONTS, ...Feather.font });
   const isReady = hasStarted && (hasFonts || fontError !== null);
 

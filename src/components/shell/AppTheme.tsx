@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext';
 import { useSetting } from '../../hooks/useSetting';
 
@@ -13,7 +13,7 @@ import { useSetting } from '../../hooks/useSetting';
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
   const choice = useSetting('theme');
   const devicePalette = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const isLatin = useStore(useStores().language, ({ script }) => script === 'latin');
+  const isLatin = useStore(useApp().language, ({ script }) => script === 'latin');
   const direction = useServices().locale.direction();
 
   return (

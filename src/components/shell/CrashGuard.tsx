@@ -1,14 +1,14 @@
 import { Component, type ReactNode } from 'react';
 
 import { CrashScreen } from './CrashScreen';
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import type { Runtime, Unsubscribe } from '../../services/system';
 import type { Stores } from '../../store/stores';
 
 /** After an error in a render, or one that nothing caught, it locks and offers a restart. */
 export function CrashGuard({ children }: { children: ReactNode }): ReactNode {
   const { runtime } = useServices();
-  const stores = useStores();
+  const stores = useApp();
 
   return (
     <CrashBoundary runtime={runtime} stores={stores}>

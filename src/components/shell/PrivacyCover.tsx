@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Mark } from '../brand/Mark';
 import { Column } from '../ui/layout/Column';
@@ -14,7 +14,7 @@ const VEIL_OPACITY = Platform.OS === 'ios' ? 0.85 : 1;
 /** Hides the app, overlays included, from the app switcher. */
 export function PrivacyCover(): ReactNode {
   const { colors, isDark } = useTheme();
-  const isActive = useStore(useStores().presence, (presence) => presence.isActive);
+  const isActive = useStore(useApp().presence, (presence) => presence.isActive);
   if (isActive) return null;
 
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { useServices, useStores } from '../../contexts/AppContext';
+import { useServices, useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
@@ -12,7 +12,7 @@ import { Button } from '../ui/inputs/Button';
 export function CodeScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { scanner } = useServices();
-  const { presence } = useStores();
+  const { presence } = useApp();
   const styles = useStyles();
   const [camera, setCamera] = useState<'closed' | 'open' | 'refused'>('closed');
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeScanner } from './CodeScanner';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import type { Invitation } from '../../sync/invitation';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
@@ -15,7 +15,7 @@ interface CodeStepProps extends StepPlace {
 
 export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useStores();
+  const { linking } = useApp();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncFailure } from './useSyncFailure';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { SettingRow } from '../ui/layout/SettingRow';
@@ -11,7 +11,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function EraseSyncedSetting(): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useStores();
+  const { sync } = useApp();
   const showSnackbar = useSnackbar();
   const showFailure = useSyncFailure(t('common.notSaved'));
   const [isAsking, setAsking] = useState(false);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncFailure } from './useSyncFailure';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import type { Invitation } from '../../sync/invitation';
 import { SpaceErasedError } from '../../sync/space';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
@@ -20,7 +20,7 @@ interface LinkStepProps extends StepPlace {
 /** Takes the other device's master password, and counts the entries as they arrive. */
 export function LinkStep({ invitation, onLinked, onBack, ...place }: LinkStepProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useStores();
+  const { linking } = useApp();
   const showSnackbar = useSnackbar();
   const showFailure = useSyncFailure(t('common.notSaved'));
   const [received, setReceived] = useState(0);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
@@ -15,7 +15,7 @@ interface MergeStepProps extends StepPlace {
 /** Without the password, whoever held this phone unlocked could merge it into their own vault. */
 export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useStores();
+  const { masterPassword } = useApp();
 
   const input = usePasswordInput(async (password) => {
     const isRight = await masterPassword.check(password);

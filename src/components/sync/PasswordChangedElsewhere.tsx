@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import type { VaultMeta } from '../../security/vaultMeta';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
@@ -11,7 +11,7 @@ import { usePasswordInput } from '../passwords/usePasswordInput';
 
 /** It is mounted anew at each unlock, so "Later" lasts until the next one. */
 export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }): ReactNode {
-  const newerMeta = useStore(useStores().sync, (status) => status.newerMeta);
+  const newerMeta = useStore(useApp().sync, (status) => status.newerMeta);
   const isSyncOn = useSetting('syncEnabled');
   const [isPostponed, setPostponed] = useState(false);
   if (!newerMeta || !isSyncOn || isPostponed) return otherwise;
@@ -21,7 +21,7 @@ export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }
 
 function NewPasswordDialog({ meta, onLater }: { meta: VaultMeta; onLater: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useStores();
+  const { masterPassword } = useApp();
   const input = usePasswordInput((password) => masterPassword.adopt(meta, password));
 
   return (

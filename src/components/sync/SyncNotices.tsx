@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../ui/feedback/Notice';
 
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useStores();
+  const { sync } = useApp();
   const copyIds = useStore(sync, (status) => status.copyIds);
   const wasUnlinked = useStore(sync, (status) => status.wasUnlinked);
   const dismiss = useTask(sync.dismissUnlinked);
@@ -27,7 +27,7 @@ export function SyncNotices(): ReactNode {
 /** Goes by itself once every copy has been deleted. */
 function CopiesNotice({ ids }: { ids: Set<string> }): ReactNode {
   const { t } = useTranslation();
-  const { sync, vault } = useStores();
+  const { sync, vault } = useApp();
   const copies = useStore(vault, (state) => state.entries).filter(({ id }) => ids.has(id));
   const dismiss = useTask(sync.dismissCopies);
   const openEntry = useOpenEntry();

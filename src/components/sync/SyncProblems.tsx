@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { Notice } from '../ui/feedback/Notice';
 
 /** Says why some entries did not sync. */
 export function SyncProblems(): ReactNode {
   const { t } = useTranslation();
-  const { lastReport, unreadable } = useStore(useStores().sync);
+  const { lastReport, unreadable } = useStore(useApp().sync);
   const { damaged, noRoom, tooLarge } = lastReport;
 
   return (

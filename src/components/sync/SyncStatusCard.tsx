@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSyncSummary } from './useSyncSummary';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Badge } from '../ui/feedback/Badge';
 import { useAnnouncement } from '../ui/feedback/useAnnouncement';
@@ -31,7 +31,7 @@ const TILES = {
 export function SyncStatusCard(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const { sync } = useStores();
+  const { sync } = useApp();
   const { headline, lastSync } = useSyncSummary();
   const waiting = useStore(sync, (status) => status.waiting);
   useAnnouncement(headline === 'unavailable' ? t('sync.status.unavailable') : null);

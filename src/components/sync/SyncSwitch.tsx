@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
 import { Notice } from '../ui/feedback/Notice';
@@ -15,7 +15,7 @@ import { SheetOption } from '../ui/overlays/SheetOption';
 
 export function SyncSwitch(): ReactNode {
   const { t } = useTranslation();
-  const { plan, sync } = useStores();
+  const { plan, sync } = useApp();
   const isOn = useSetting('syncEnabled');
   const [isAsking, setAsking] = useState(false);
   const turnOn = useTask(sync.turnOn);

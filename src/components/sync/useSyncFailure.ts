@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { SyncUnavailableError } from '../../sync/connection';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 
@@ -8,7 +8,7 @@ import { useSnackbar } from '../ui/feedback/Snackbar';
 export function useSyncFailure(otherwise: string): (error: unknown) => void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const { session } = useStores();
+  const { session } = useApp();
 
   return (error) => {
     if (!(error instanceof SyncUnavailableError)) showSnackbar(otherwise, 'danger');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useNow } from './useNow';
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
@@ -16,7 +16,7 @@ interface SyncSummary {
 /** What both the Settings row and the Sync screen say. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const { sync } = useStores();
+  const { sync } = useApp();
   const isOn = useSetting('syncEnabled');
   const isPro = useIsPro();
   const headline = useStore(sync, (status) => headlineOf(status, { isOn, isPro }));

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { fold } from '../../vault/fold';
 import { useSnackbar } from '../ui/feedback/Snackbar';
@@ -14,7 +14,7 @@ export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [typed, setTyped] = useState('');
-  const erase = useTask(useStores().session.erase, () =>
+  const erase = useTask(useApp().session.erase, () =>
     showSnackbar(t('deleteVault.failed'), 'danger'),
   );
   const word = t('forgot.word');

@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Sheet } from '../ui/overlays/Sheet';
@@ -12,7 +12,7 @@ import { SheetOption } from '../ui/overlays/SheetOption';
 /** With biometrics on there are two ways to lock, so the button asks which. */
 export function LockButton(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, session } = useStores();
+  const { masterPassword, session } = useApp();
   const biometricEnabled = useSetting('biometricEnabled');
   const [isAsking, setAsking] = useState(false);
   const lock = (): void => session.lock('user');
