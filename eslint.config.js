@@ -7,6 +7,7 @@ const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
 const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 
 const SCREENS = inSrc(['app', 'components', 'contexts', 'hooks']);
+const ACTIONS = inSrc(['actions']);
 const STORES = inSrc(['store']);
 const RULES = inSrc([
   'backup',
@@ -68,8 +69,12 @@ module.exports = defineConfig([
         {
           zones: [
             { target: './src', from: ['./bench', './dev', './server', './test'] },
-            { target: [...SCREENS, ...STORES, ...RULES], from: './src/services/device' },
-            { target: [...STORES, ...RULES, './src/services'], from: SCREENS },
+            {
+              target: [...SCREENS, ...ACTIONS, ...STORES, ...RULES],
+              from: './src/services/device',
+            },
+            { target: [...ACTIONS, ...STORES, ...RULES, './src/services'], from: SCREENS },
+            { target: [...STORES, ...RULES, './src/services'], from: ACTIONS },
             { target: [...RULES, './src/services'], from: STORES },
             { target: './src/services', from: RULES },
           ],
@@ -103,8 +108,8 @@ module.exports = defineConfig([
     },
   },
   {
-    name: 'Rules and stores are plain TypeScript',
-    files: [...RULES, ...STORES].map((folder) => `${folder.slice(2)}/**`),
+    name: 'Rules, stores and actions are plain TypeScript',
+    files: [...RULES, ...STORES, ...ACTIONS].map((folder) => `${folder.slice(2)}/**`),
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],

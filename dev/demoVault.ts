@@ -2,9 +2,11 @@ import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
+import { createApp } from '../src/actions/app';
+import { createVault } from '../src/actions/createVault';
+import { startApp } from '../src/actions/lifecycle';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
-import { createStores, startStores } from '../src/store/stores';
 import type { Entry } from '../src/vault/model/entry';
 import { ROLES, TEMPLATES } from '../src/vault/model/templates';
 import { openDatabase } from '../src/vault/storage/database';
@@ -13,18 +15,18 @@ import { VaultTransaction } from '../src/vault/storage/transaction';
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
 export async function loadDemoVault(services: Services): Promise<void> {
   await emptyDatabase(services);
-  const stores = createStores(services);
-  await startStores(stores);
+  const app = createApp(services);
+  await startApp(app);
 
   const now = services.clock.now();
-  await stores.masterPassword.createVault(DEMO_PASSWORD, async ({ sql, vault }) => {
+  await createVault(app, DEMO_PASSWORD, async ({ sql, vault }) => {
     for (const demo of demoEntries(now)) {
       const id = randomId(services.crypto);
       const changedAt = dayjs(now).subtract(demo.daysOld, 'day').toDate();
       const transaction = new VaultTransaction(sql, vault, changedAt);
       const earlier = { ...demo, daysOld: 400, values: { ...demo.values, ...demo.earlierValues } };
-      if (demo.earlierValues) await transaction.save(toEntry(id, earlier, now, stores.t));
-      await transaction.save(toEntry(id, demo, now, stores.t));
+      if (demo.earlierValues) await transaction.save(toEntry(id, earlier, now, app.t));
+      await transaction.save(toEntry(id, demo, now, app.t));
       if (demo.isDeleted) await transaction.remove(id);
     }
   });

@@ -9,8 +9,13 @@ import {
   type Running,
   type VaultOptions,
 } from './stores';
+import { link } from '../src/actions/link';
+import { offerLink } from '../src/actions/offerLink';
+import { turnOnSync } from '../src/actions/sync';
 import type { Report } from '../src/diagnostics/report';
+import { pause } from '../src/lib/slices';
 import type { Api, ApiRequest, ApiResponse } from '../src/services/api';
+import { claimInvitation } from '../src/sync/invitation';
 import type { Entry } from '../src/vault/model/entry';
 
 type Carrier = (request: ApiRequest, deliver: () => Promise<ApiResponse>) => Promise<ApiResponse>;
@@ -66,19 +71,19 @@ export async function newDevice(
 export async function syncedPhone(options: VaultOptions = {}) {
   const server = createFakeSyncServer();
   const phone = await deviceWithVault(server, options);
-  await phone.sync.turnOn();
+  await turnOnSync(phone);
   await phone.sync.whenIdle();
   return { server, phone };
 }
 
 export async function invite(host: Running, guest: Running) {
-  const invitation = await guest.linking.claim((await host.linking.offer()).code);
+  const invitation = await claimInvitation(guest.connection, (await offerLink(host)).code);
   if (typeof invitation === 'string') throw new Error(`The code was refused as ${invitation}.`);
   return invitation;
 }
 
-export async function link(host: Running, guest: Device, password = PASSWORD) {
-  await guest.linking.join(await invite(host, guest), password);
+export async function linkTo(host: Running, guest: Device, password = PASSWORD) {
+  await link(guest, await invite(host, guest), password, { ownPassword: PASSWORD });
   await guest.vault.whenLoaded();
   await guest.sync.whenIdle();
   return guest;
@@ -87,7 +92,7 @@ export async function link(host: Running, guest: Device, password = PASSWORD) {
 /** A phone and a tablet that hold the same entries. */
 export async function linkedPair(entries: Entry[] = []) {
   const { server, phone } = await syncedPhone({ entries });
-  return { server, phone, tablet: await link(phone, await newDevice(server)) };
+  return { server, phone, tablet: await linkTo(phone, await newDevice(server)) };
 }
 
 export async function syncInTurn(...devices: Running[]) {
@@ -151,4 +156,15 @@ export function duringNext(method: ApiRequest['method'], { line }: Device, actio
     }
     return carry(request, deliver);
   };
+}
+
+/** Starts the action while the device is storing the next page that it pulls. */
+export function whileStoringNextPage(device: Device, action: () => void) {
+  duringNext('GET', device, () => {
+    const release = device.phone.faults.hold('sql.run');
+    void pause(50)
+      .then(action)
+      .then(() => pause(10))
+      .then(release);
+  });
 }

@@ -1,13 +1,17 @@
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 import { quickCrypto } from './phone/crypto';
+import { createApp, type App } from '../src/actions/app';
+import { acceptBiometricsOffer } from '../src/actions/biometrics';
+import { createVault } from '../src/actions/createVault';
+import { startApp } from '../src/actions/lifecycle';
+import { unlockWithPassword } from '../src/actions/unlock';
 import type { Settings } from '../src/store/settings';
-import { createStores, startStores, type Stores } from '../src/store/stores';
 import type { Entry } from '../src/vault/model/entry';
 
 export const PASSWORD = 'walnut harbour lantern';
 
 /** The app's stores, running on a test phone without any screens. */
-export interface Running extends Stores {
+export interface Running extends App {
   phone: Phone;
 }
 
@@ -19,9 +23,9 @@ export interface VaultOptions extends PhoneOptions {
 }
 
 export async function launchStores(phone: Phone): Promise<Running> {
-  const stores = createStores(phone.services);
-  await startStores(stores);
-  return { ...stores, phone };
+  const app = createApp(phone.services);
+  await startApp(app);
+  return { ...app, phone };
 }
 
 /** A new phone with an unlocked, fully loaded vault. */
@@ -31,10 +35,10 @@ export async function openVault(options: VaultOptions = {}): Promise<Running> {
   const app = await launchStores(phone);
   await app.plan.refresh();
   await app.settings.update(options.settings ?? {});
-  await app.masterPassword.createVault(PASSWORD, async (transaction) => {
+  await createVault(app, PASSWORD, async (transaction) => {
     for (const entry of options.entries ?? []) await transaction.save(entry);
   });
-  if (options.withBiometrics) await app.biometrics.enable();
+  if (options.withBiometrics) await acceptBiometricsOffer(app);
   await app.vault.whenLoaded();
   return app;
 }
@@ -48,11 +52,11 @@ export function restart({ phone }: { phone: Phone }): Promise<Running> {
 /** Kills the app, starts it again and unlocks it. */
 export async function reopen(app: { phone: Phone }, password = PASSWORD): Promise<Running> {
   const restarted = await restart(app);
-  await restarted.masterPassword.unlock(password);
+  await unlockWithPassword(restarted, password);
   await restarted.vault.whenLoaded();
   return restarted;
 }
 
-export function titlesOf({ vault }: Stores): string[] {
+export function titlesOf({ vault }: App): string[] {
   return vault.getState().entries.map((entry) => entry.title);
 }

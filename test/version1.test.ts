@@ -6,7 +6,10 @@ import frozenServer from './fixtures/version1/server.json';
 import { createPhone } from './phone';
 import { nodeCrypto } from './phone/crypto';
 import { launchStores, reopen } from './stores';
+import { link } from '../src/actions/link';
+import { turnOnSync } from '../src/actions/sync';
 import { openBackup, parseBackup } from '../src/backup/backupFile';
+import { claimInvitation } from '../src/sync/invitation';
 
 // These files stand for what people already hold. If a test here fails, fix the app, not the files.
 const readFixture = (name) => new Uint8Array(readFileSync(`test/fixtures/version1/${name}`));
@@ -70,12 +73,15 @@ describe('a version 1 database', () => {
 
   it('sends that change, and no other, to its space', async () => {
     const server = await serverWithFrozenBlobs();
-    const { sync } = await openFrozenDatabase(server.api);
+    const app = await openFrozenDatabase(server.api);
 
-    await sync.turnOn();
-    await sync.whenIdle();
+    await turnOnSync(app);
+    await app.sync.whenIdle();
 
-    expect(sync.getState()).toMatchObject({ waiting: 0, lastReport: { stored: 1, damaged: 0 } });
+    expect(app.sync.getState()).toMatchObject({
+      waiting: 0,
+      lastReport: { stored: 1, damaged: 0 },
+    });
   });
 });
 
@@ -89,9 +95,13 @@ it('opens a version 1 backup', async () => {
 
 it('links a new device to version 1 sync blobs', async () => {
   const { api } = await serverWithFrozenBlobs();
-  const { linking, vault } = await launchStores(phoneOfThatDay(api));
+  const app = await launchStores(phoneOfThatDay(api));
 
-  await linking.join(await linking.claim(frozenServer.linkCode), expected.masterPassword);
+  await link(
+    app,
+    await claimInvitation(app.connection, frozenServer.linkCode),
+    expected.masterPassword,
+  );
 
-  expect(await vault.whenLoaded()).toEqual(expected.syncedEntries);
+  expect(await app.vault.whenLoaded()).toEqual(expected.syncedEntries);
 });

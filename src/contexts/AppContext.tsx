@@ -1,13 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { createApp, type App } from '../actions/app';
+import { startApp } from '../actions/lifecycle';
 import type { Services } from '../services/services';
-import { createStores, startStores, type Stores } from '../store/stores';
-
-interface App {
-  services: Services;
-  stores: Stores;
-}
 
 const AppContext = createContext<App | null>(null);
 
@@ -22,9 +18,9 @@ const startedApps = new WeakMap<Services, App>();
 function startOnce(services: Services): App {
   let app = startedApps.get(services);
   if (!app) {
-    app = { services, stores: createStores(services) };
+    app = createApp(services);
     startedApps.set(services, app);
-    void startStores(app.stores);
+    void startApp(app);
   }
   return app;
 }
@@ -35,21 +31,17 @@ export function AppProvider({ services, children }: AppProviderProps): ReactNode
 
   return (
     <AppContext value={app}>
-      <I18nextProvider i18n={app.stores.i18n}>{children}</I18nextProvider>
+      <I18nextProvider i18n={app.i18n}>{children}</I18nextProvider>
     </AppContext>
   );
 }
 
-function useRunningApp(): App {
+export function useApp(): App {
   const app = use(AppContext);
   if (!app) throw new Error('This needs an AppProvider above it');
   return app;
 }
 
 export function useServices(): Services {
-  return useRunningApp().services;
-}
-
-export function useApp(): Stores {
-  return useRunningApp().stores;
+  return useApp().services;
 }

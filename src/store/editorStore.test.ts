@@ -1,5 +1,6 @@
 import { makeEntry, manyEntries, pinEntry, roleField } from '../../test/entries';
 import { openVault, PASSWORD, reopen, titlesOf } from '../../test/stores';
+import { unlockWithPassword } from '../actions/unlock';
 import { PlanLimitError } from '../vault/plan';
 
 const LONG_AGO = '2020-01-01T00:00:00.000Z';
@@ -187,7 +188,7 @@ describe('an unsaved edit, after the user has left the app,', () => {
     await expect(app.editor.save()).rejects.toThrow('disk');
 
     app.session.lock('app');
-    await app.masterPassword.unlock(PASSWORD);
+    await unlockWithPassword(app, PASSWORD);
     await app.vault.whenLoaded();
 
     expect(draftOf(app).title).toBe('New');
@@ -199,7 +200,7 @@ describe('an unsaved edit, after the user has left the app,', () => {
 
     app.phone.lifecycle.leave();
     app.phone.lifecycle.comeBack();
-    await app.masterPassword.unlock(PASSWORD);
+    await unlockWithPassword(app, PASSWORD);
     await app.vault.whenLoaded();
 
     expect(draftOf(app).title).toBe('New');

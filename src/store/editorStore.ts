@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { Diagnostics } from './diagnostics';
-import { createDraftStash } from './draftStash';
 import type { PresenceStore } from './presenceStore';
 import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
 import type { VaultStore } from './vaultStore';
+import type { Diagnostics } from '../diagnostics/diagnostics';
 import { randomId } from '../security/randomId';
 import type { Services } from '../services/services';
 import {
@@ -21,6 +20,7 @@ import {
   type FieldOptions,
 } from '../vault/editing/draft';
 import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
+import { createDraftStash } from '../vault/editing/draftStash';
 import { entryOf, saveOver, type SaveOutcome } from '../vault/editing/saveDraft';
 import type { Category, Entry } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/templates';
@@ -30,7 +30,7 @@ export interface EditorState {
   /** Found when the user first tries to save, and kept up to date from then on. */
   problems: DraftProblems | null;
   /** True when the draft came back from before a lock. */
-  isRestored: boolean;
+  isResumed: boolean;
   isSaved: boolean;
 }
 
@@ -50,6 +50,8 @@ export interface EditorStore extends ReadableStore<EditorState> {
   /** Drops the draft, saved or not. After a lock there is none, and the one set aside stays. */
   close(): Promise<void>;
   setAside(): Promise<void>;
+  /** Brings back the draft that was set aside, if there is one. */
+  resume(): Promise<void>;
 }
 
 interface Dependencies {
@@ -60,7 +62,7 @@ interface Dependencies {
   vault: VaultStore;
 }
 
-const CLOSED: EditorState = { draft: null, problems: null, isRestored: false, isSaved: false };
+const CLOSED: EditorState = { draft: null, problems: null, isResumed: false, isSaved: false };
 
 export function createEditorStore(
   { crypto }: Pick<Services, 'crypto'>,
@@ -113,7 +115,7 @@ export function createEditorStore(
     const { draft, isSaved } = store.getState();
     if (!draft) return;
     // Android can take the screens down in the background. That is not the user giving up.
-    if (!isSaved && !presence.getState().isActive) return store.setState({ isRestored: true });
+    if (!isSaved && !presence.getState().isActive) return store.setState({ isResumed: true });
 
     store.setState(CLOSED);
     await stash.discard(session.vault().database);
@@ -124,13 +126,10 @@ export function createEditorStore(
     if (draft && !isSaved) await stash.put(session.vault(), draft);
   }
 
-  async function restore(): Promise<void> {
+  async function resume(): Promise<void> {
     const draft = await stash.read(session.vault()).catch(() => null);
-    if (draft && !store.getState().draft) store.setState({ draft, isRestored: true });
+    if (draft && !store.getState().draft) store.setState({ draft, isResumed: true });
   }
-
-  presence.onLeave(setAside);
-  session.onPhase('unlocked', restore);
 
   return {
     ...store,
@@ -147,5 +146,6 @@ export function createEditorStore(
     save,
     close,
     setAside,
+    resume,
   };
 }

@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
+import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
-import type { CoreStores } from './coreStores';
 import type { ReadableStore } from './readableStore';
+import type { SettingsStore } from './settingsStore';
 import { directionOf, ENGLISH, type Language } from '../i18n/languages';
 import { matchLanguage } from '../i18n/matchLanguage';
 import type { Services } from '../services/services';
@@ -12,13 +13,15 @@ import type { Direction } from '../services/system';
 export interface LanguageStore extends ReadableStore<Language> {
   /** Applies the stored choice. It restarts the app when the layout has to change direction. */
   apply(): Promise<void>;
+  /** Android keeps the app running when the device's language changes. */
+  followDevice(): Promise<void>;
   choose(tag: string | null): Promise<void>;
   needsRestartFor(tag: string | null): boolean;
 }
 
 export function createLanguageStore(
   { locale, runtime }: Pick<Services, 'locale' | 'runtime'>,
-  { i18n, presence, settings }: Pick<CoreStores, 'i18n' | 'presence' | 'settings'>,
+  { i18n, settings }: { i18n: I18n; settings: SettingsStore },
 ): LanguageStore {
   const store = createStore<Language>(() => ENGLISH);
 
@@ -58,10 +61,9 @@ export function createLanguageStore(
     await apply();
   }
 
-  // Android keeps the app running when the device's language changes.
-  presence.onReturn(() => {
-    if (languageFor(settings.getState().language).tag !== store.getState().tag) void apply();
-  });
+  async function followDevice(): Promise<void> {
+    if (languageFor(settings.getState().language).tag !== store.getState().tag) await apply();
+  }
 
-  return { ...store, apply, choose, needsRestartFor };
+  return { ...store, apply, followDevice, choose, needsRestartFor };
 }

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Diagnostics } from './diagnostics';
 import type { PresenceStore } from './presenceStore';
 import type { ReadableStore } from './readableStore';
 import type { SettingsStore } from './settingsStore';
+import type { Diagnostics } from '../diagnostics/diagnostics';
 import { withDeadline } from '../lib/deadline';
 import { StoreUnavailableError, type Entitlement, type Plan } from '../services/billing';
 import type { Services } from '../services/services';
@@ -37,7 +37,7 @@ interface Dependencies {
 }
 
 export function createPlanStore(
-  { billing, clock, network }: Pick<Services, 'billing' | 'clock' | 'network'>,
+  { billing, clock }: Pick<Services, 'billing' | 'clock'>,
   { diagnostics, presence, settings }: Dependencies,
 ): PlanStore {
   const store = createStore<PlanState>(() => ({ isPro: false }));
@@ -93,9 +93,6 @@ export function createPlanStore(
     }
     return store.getState().isPro ? 'succeeded' : 'nothingFound';
   }
-
-  presence.onReturn(refresh);
-  network.onReconnect(refresh);
 
   return { ...store, refresh, offers, buy, restore };
 }

@@ -1,10 +1,12 @@
 import { DAY } from '../../test/history';
 import { openVault, PASSWORD, restart } from '../../test/stores';
+import { checkPassword } from '../actions/checkPassword';
+import { unlockWithBiometrics, unlockWithPassword } from '../actions/unlock';
 
 async function unlockAfter(days, previous) {
   const app = await restart(previous);
   app.phone.clock.advance(days * DAY);
-  await app.biometrics.unlock();
+  await unlockWithBiometrics(app);
   return app;
 }
 
@@ -29,7 +31,7 @@ it.each([
 it('does not ask someone who unlocked with the password', async () => {
   const app = await restart(await dueForPractice());
 
-  await app.masterPassword.unlock(PASSWORD);
+  await unlockWithPassword(app, PASSWORD);
 
   expect(isAsking(app)).toBe(false);
 });
@@ -41,7 +43,7 @@ it('does not ask in a new vault', async () => {
 it('stops asking once the right password is typed', async () => {
   const app = await dueForPractice();
 
-  await app.masterPassword.check(PASSWORD);
+  await checkPassword(app, PASSWORD);
 
   expect(isAsking(app)).toBe(false);
 });
@@ -49,7 +51,7 @@ it('stops asking once the right password is typed', async () => {
 it('waits another 30 days after the right password', async () => {
   const app = await dueForPractice();
 
-  await app.masterPassword.check(PASSWORD);
+  await checkPassword(app, PASSWORD);
 
   expect(isAsking(await unlockAfter(29, app))).toBe(false);
 });
@@ -57,7 +59,7 @@ it('waits another 30 days after the right password', async () => {
 it('still opens with biometrics after five wrong tries', async () => {
   const app = await dueForPractice();
 
-  for (let tries = 0; tries < 5; tries++) await app.masterPassword.check('not the password');
+  for (let tries = 0; tries < 5; tries++) await checkPassword(app, 'not the password');
 
   expect((await unlockAfter(0, app)).session.getState().phase).toBe('unlocked');
 });

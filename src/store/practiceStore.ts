@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
-import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 import { isPracticeDue } from '../security/practice';
 import type { Services } from '../services/services';
@@ -13,6 +12,7 @@ export interface PracticeState {
 
 /** Asks someone who only uses biometrics to type the master password now and then. */
 export interface PracticeStore extends ReadableStore<PracticeState> {
+  askIfDue(): void;
   /** Stops asking for a few days. */
   postpone(): Promise<void>;
   /** Stops asking until the next unlock. */
@@ -21,7 +21,7 @@ export interface PracticeStore extends ReadableStore<PracticeState> {
 
 export function createPracticeStore(
   { clock }: Pick<Services, 'clock'>,
-  { session, settings }: { session: SessionStore; settings: SettingsStore },
+  { settings }: { settings: SettingsStore },
 ): PracticeStore {
   const store = createStore<PracticeState>(() => ({ isAsking: false }));
 
@@ -34,13 +34,9 @@ export function createPracticeStore(
     return settings.record({ practicePostponedAt: clock.now().toISOString() });
   }
 
-  session.onPhase('unlocked', () => {
+  function askIfDue(): void {
     store.setState({ isAsking: isPracticeDue(settings.getState(), clock.now()) });
-  });
-  // The right password counts wherever it is typed.
-  settings.subscribe(({ passwordTypedAt }, previous) => {
-    if (passwordTypedAt !== previous.passwordTypedAt) dismiss();
-  });
+  }
 
-  return { ...store, postpone, dismiss };
+  return { ...store, askIfDue, postpone, dismiss };
 }

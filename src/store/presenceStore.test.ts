@@ -41,7 +41,7 @@ describe.each(['ios', 'android'])('auto-lock on %s', (platform) => {
   it('locks before the cover comes off', async () => {
     const app = await openVault({ platform });
     let wasLockedOnReturn;
-    app.presence.onReturn(() => (wasLockedOnReturn = isLocked(app)));
+    app.presence.subscribe(({ isActive }) => (wasLockedOnReturn = isActive && isLocked(app)));
 
     stayAway(app, 120);
 

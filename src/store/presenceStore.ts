@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
-import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 import { mustLock, startAbsence, type Absence } from '../security/autoLock';
 import type { Services } from '../services/services';
@@ -14,19 +13,19 @@ export interface PresenceState {
   hasLeft: boolean;
 }
 
-/** Follows the app in and out of the background, and locks it when it has been away too long. */
+/** Whether the app is in front, and for how long it has not been. */
 export interface PresenceStore extends ReadableStore<PresenceState> {
   /** Runs a task that raises a picker, sheet or prompt, which Android reports as leaving the app. */
   withSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
-  /** Called before the auto-lock, so the vault key can still be used. */
-  onLeave(listener: () => void): void;
-  /** Called after the auto-lock. */
-  onReturn(listener: () => void): void;
+  leave(presence: AppPresence): void;
+  comeBack(): void;
+  /** By the user's auto-lock delay. */
+  hasBeenAwayTooLong(): boolean;
 }
 
 export function createPresenceStore(
   { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>,
-  { session, settings }: { session: SessionStore; settings: SettingsStore },
+  { settings }: { settings: SettingsStore },
 ): PresenceStore {
   const store = createStore<PresenceState>(() => ({
     isActive: lifecycle.current() === 'active',
@@ -42,18 +41,15 @@ export function createPresenceStore(
     const isUnderSystemUi = lifecycle.systemUiCausesBackground && systemUiTasks > 0;
     store.setState({ hasLeft: !isUnderSystemUi });
     absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.now());
-    lockIfDue();
   }
 
-  // Timers stop in the background, so the time away is checked here, before the cover comes off.
   function comeBack(): void {
-    lockIfDue();
     absence = null;
     store.setState({ isActive: true, hasLeft: false });
   }
 
-  function lockIfDue(): void {
-    if (absence && mustLock(absence, clock.now())) session.lock('app');
+  function hasBeenAwayTooLong(): boolean {
+    return absence !== null && mustLock(absence, clock.now());
   }
 
   async function withSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -65,18 +61,5 @@ export function createPresenceStore(
     }
   }
 
-  function onBecoming(isActive: boolean, listener: () => void): void {
-    store.subscribe((state, previous) => {
-      if (state.isActive === isActive && previous.isActive !== isActive) listener();
-    });
-  }
-
-  lifecycle.onChange((presence) => (presence === 'active' ? comeBack() : leave(presence)));
-
-  return {
-    ...store,
-    withSystemUi,
-    onLeave: (listener) => onBecoming(false, listener),
-    onReturn: (listener) => onBecoming(true, listener),
-  };
+  return { ...store, withSystemUi, leave, comeBack, hasBeenAwayTooLong };
 }

@@ -5,7 +5,9 @@ import type { SessionStore } from './sessionStore';
 /** A store for decrypted data. Locking empties it, and a late result cannot fill it again. */
 export function createSecretStore<State>(session: SessionStore, empty: State): StoreApi<State> {
   const store = createStore<State>(() => empty);
-  session.onPhase('locked', () => store.setState(empty, true));
+  session.subscribe(({ phase }) => {
+    if (phase !== 'unlocked') store.setState(empty, true);
+  });
 
   return {
     ...store,

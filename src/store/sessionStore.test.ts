@@ -2,6 +2,8 @@ import { pinEntry } from '../../test/entries';
 import { createPhone } from '../../test/phone';
 import { quickCrypto } from '../../test/phone/crypto';
 import { launchStores, openVault, PASSWORD, reopen, restart, titlesOf } from '../../test/stores';
+import { createVault } from '../actions/createVault';
+import { unlockWithPassword } from '../actions/unlock';
 
 const phaseOf = (app) => app.session.getState().phase;
 const vaultWithPin = (options) => openVault({ entries: [pinEntry('Bike', '0042')], ...options });
@@ -64,7 +66,7 @@ it('keeps its device ID across a restart', async () => {
 it('never creates a vault over another', async () => {
   const app = await vaultWithPin();
 
-  await expect(app.masterPassword.createVault('another password')).rejects.toThrow();
+  await expect(createVault(app, 'another password')).rejects.toThrow();
 
   expect(titlesOf(await reopen(app))).toEqual(['Bike']);
 });
@@ -80,7 +82,7 @@ it('zeroes the key on lock', async () => {
 
 it('throws away an unlock that finishes after a lock', async () => {
   const app = await restart(await openVault());
-  const unlocking = app.masterPassword.unlock(PASSWORD);
+  const unlocking = unlockWithPassword(app, PASSWORD);
 
   app.session.lock('app');
   await unlocking;

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import { resolveDeviceId } from './deviceId';
 import type { ReadableStore } from './readableStore';
 import { DEFAULT_VAULT_SETTINGS } from './settings';
 import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
+import { resolveDeviceId } from '../vault/storage/deviceId';
 import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
 import { openVaultFile, type VaultFile } from '../vault/storage/vaultFile';
 
@@ -22,18 +22,17 @@ export interface SessionState {
 /** Writes a new vault's first contents, in the transaction that creates it. */
 export type Fill = (transaction: VaultTransaction) => Promise<void>;
 
-/** Gives null when the password for them is wrong. */
-export type FindKeys = () => Promise<VaultKeys | null>;
-
 /** Whether there is a vault and whether it is open. The only holder of the vault key. */
 export interface SessionStore extends ReadableStore<SessionState> {
   /** Opens the database and finds out whether it holds a vault. */
   start(): Promise<void>;
-  /** False when `findKeys` found none. After a lock meanwhile, the new vault starts out locked. */
-  create(findKeys: FindKeys, fill?: Fill): Promise<boolean>;
+  /** Aborts at the next lock. Take it before looking for a key, and hand it in with the key. */
+  nextLock(): AbortSignal;
+  /** After a lock meanwhile, the new vault starts out locked. */
+  create(keys: VaultKeys, nextLock: AbortSignal, fill?: Fill): Promise<void>;
   finishSetUp(): void;
-  /** False when `findKey` found none. A key that is found after another lock is thrown away. */
-  unlock(findKey: () => Promise<VaultKey | null>): Promise<boolean>;
+  /** After a lock meanwhile, the key is thrown away. */
+  unlock(key: VaultKey, nextLock: AbortSignal): void;
   lock(lockedBy: SessionState['lockedBy']): void;
   /** Deletes this device's vault. The caller has made sure that the user means it. */
   erase(): Promise<void>;
@@ -41,10 +40,8 @@ export interface SessionStore extends ReadableStore<SessionState> {
   vault(): OpenVault;
   meta(): VaultMeta;
   replaceMeta(meta: VaultMeta): Promise<void>;
-  onMetaReplaced(listener: () => void): void;
   /** Moves everything under another vault's keys, which are the session's once this commits. */
   replaceKeys(transaction: VaultTransaction, keys: VaultKeys): Promise<void>;
-  onPhase(phase: Phase, listener: () => void): void;
 }
 
 export function createSessionStore(
@@ -59,8 +56,7 @@ export function createSessionStore(
   let file: VaultFile;
   let deviceId: string;
   let key: VaultKey | null = null;
-  let lockCount = 0;
-  const metaListeners: (() => void)[] = [];
+  let locking = new AbortController();
 
   async function start(): Promise<void> {
     const phase = await openFile().catch((): Phase => 'failed');
@@ -72,14 +68,12 @@ export function createSessionStore(
   async function openFile(): Promise<Phase> {
     file = await openVaultFile(databaseFile);
     if (!file.meta()) await settings.record(DEFAULT_VAULT_SETTINGS);
-    deviceId = await resolveDeviceId(file.database, settings, crypto);
+    deviceId = await resolveDeviceId(file.database, settings.getState().deviceId, crypto);
+    if (deviceId !== settings.getState().deviceId) await settings.record({ deviceId });
     return file.meta() ? 'locked' : 'noVault';
   }
 
-  async function create(findKeys: FindKeys, fill?: Fill): Promise<boolean> {
-    const lockCountBefore = lockCount;
-    const keys = await findKeys();
-    if (!keys) return false;
+  async function create(keys: VaultKeys, nextLock: AbortSignal, fill?: Fill): Promise<void> {
     const { database } = file;
     try {
       await database.write(async (sql) => {
@@ -91,27 +85,24 @@ export function createSessionStore(
       keys.key.zero();
       throw error;
     }
-    store.setState({ isNew: true, phase: hold(keys.key, lockCountBefore) ? 'unlocked' : 'locked' });
-    return true;
+    store.setState({ isNew: true, phase: hold(keys.key, nextLock) ? 'unlocked' : 'locked' });
   }
 
-  async function unlock(findKey: () => Promise<VaultKey | null>): Promise<boolean> {
-    const lockCountBefore = lockCount;
-    const found = await findKey();
-    if (found && hold(found, lockCountBefore)) store.setState({ phase: 'unlocked' });
-    return found !== null;
+  function unlock(found: VaultKey, nextLock: AbortSignal): void {
+    if (hold(found, nextLock)) store.setState({ phase: 'unlocked' });
   }
 
   /** Takes the key, or zeroes it if it comes too late. */
-  function hold(found: VaultKey, lockCountBefore: number): boolean {
-    const isInTime = key === null && lockCount === lockCountBefore;
+  function hold(found: VaultKey, nextLock: AbortSignal): boolean {
+    const isInTime = key === null && !nextLock.aborted;
     if (isInTime) key = found;
     else found.zero();
     return isInTime;
   }
 
   function lock(lockedBy: SessionState['lockedBy']): void {
-    lockCount += 1;
+    locking.abort();
+    locking = new AbortController();
     if (key === null) return;
     key.zero();
     key = null;
@@ -145,7 +136,6 @@ export function createSessionStore(
       if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
       return file.writeMeta(sql, next);
     });
-    for (const listener of metaListeners) listener();
   }
 
   async function replaceKeys(transaction: VaultTransaction, next: VaultKeys): Promise<void> {
@@ -160,15 +150,10 @@ export function createSessionStore(
     });
   }
 
-  function onPhase(phase: Phase, listener: () => void): void {
-    store.subscribe((state, previous) => {
-      if (state.phase === phase && previous.phase !== phase) listener();
-    });
-  }
-
   return {
     ...store,
     start,
+    nextLock: () => locking.signal,
     create,
     finishSetUp: () => store.setState({ isNew: false }),
     unlock,
@@ -177,8 +162,6 @@ export function createSessionStore(
     vault,
     meta,
     replaceMeta,
-    onMetaReplaced: (listener) => void metaListeners.push(listener),
     replaceKeys,
-    onPhase,
   };
 }

@@ -58,3 +58,7 @@ export const DEFAULT_VAULT_SETTINGS: Partial<Settings> = v.parse(vaultSettingsSc
 export function parseSettings(json: string): Settings {
   return v.parse(settingsSchema, JSON.parse(json));
 }
+
+export function allowsBiometrics({ biometricEnabled, passwordRequired }: Settings): boolean {
+  return biometricEnabled && !passwordRequired;
+}

@@ -1,5 +1,6 @@
 import { makeEntry, makeField, manyEntries, pinEntry } from '../../test/entries';
 import { openVault, PASSWORD, reopen, restart, titlesOf } from '../../test/stores';
+import { unlockWithPassword } from '../actions/unlock';
 import { VaultLockedError } from '../security/vaultKey';
 
 /** Unlocks, and stops at the first screenful. */
@@ -8,7 +9,7 @@ async function startLoading(entries) {
   const firstScreen = new Promise((resolve) =>
     app.vault.subscribe(({ status }) => status === 'loading' && resolve()),
   );
-  await app.masterPassword.unlock(PASSWORD);
+  await unlockWithPassword(app, PASSWORD);
   await firstScreen;
   return app;
 }

@@ -1,8 +1,8 @@
-import type { Diagnostics } from './diagnostics';
 import type { PlanStore } from './planStore';
 import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
+import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Services } from '../services/services';
 import type { Entry } from '../vault/model/entry';
 import { FREE_PLAN_ENTRIES } from '../vault/model/limits';
@@ -19,15 +19,26 @@ export interface VaultState {
   status: 'opening' | 'loading' | 'loaded' | 'failed';
 }
 
+export type Origin = 'user' | 'sync';
+
+export interface Change {
+  /** Tombstones included. */
+  written: Entry[];
+  origin: Origin;
+}
+
 /** The decrypted entries, and the one way to change them. */
 export interface VaultStore extends ReadableStore<VaultState> {
   reload(): void;
   /** Waits for the whole vault. Rejects if it locks first or cannot be read. */
   whenLoaded(): Promise<Entry[]>;
   /** Runs the work in one transaction. Screens see its result only after the commit. */
-  change<Result>(work: (transaction: VaultTransaction) => Promise<Result>): Promise<Result>;
-  /** Hears what each committed change wrote, tombstones included. */
-  onChange(listener: (written: Entry[]) => void): void;
+  change<Result>(
+    work: (transaction: VaultTransaction) => Promise<Result>,
+    origin?: Origin,
+  ): Promise<Result>;
+  /** Hears of each committed change. */
+  onChange(listener: (change: Change) => void): void;
   /** The free plan's limit. Synced entries, conflict copies and Replace do not ask. */
   hasRoomFor(count: number): boolean;
   /** Throws `PlanLimitError` unless there is room. Call it inside the change that adds. */
@@ -50,7 +61,7 @@ export function createVaultStore(
   { diagnostics, plan, session }: Dependencies,
 ): VaultStore {
   const store = createSecretStore(session, EMPTY);
-  const listeners: ((written: Entry[]) => void)[] = [];
+  const listeners: ((change: Change) => void)[] = [];
   /** The loader may hold an older row of these, read before they were written. */
   const writtenIds = new Set<string>();
   let loading = Promise.resolve();
@@ -88,18 +99,19 @@ export function createVaultStore(
 
   async function change<Result>(
     work: (transaction: VaultTransaction) => Promise<Result>,
+    origin: Origin = 'user',
   ): Promise<Result> {
     const vault = session.vault();
     return vault.database.write(async (sql) => {
       vault.key.assertUnlocked();
       const transaction = new VaultTransaction(sql, vault, clock.now());
       const result = await work(transaction);
-      sql.onCommit(() => publish(transaction.written));
+      sql.onCommit(() => publish(transaction.written, origin));
       return result;
     });
   }
 
-  function publish(written: Map<string, Entry>): void {
+  function publish(written: Map<string, Entry>, origin: Origin): void {
     if (written.size === 0) return;
     const changed = [...written.values()];
     for (const { id } of changed) writtenIds.add(id);
@@ -110,7 +122,7 @@ export function createVaultStore(
         .sort(newestFirst),
       damagedIds: damagedIds.filter((id) => !written.has(id)),
     }));
-    for (const listener of listeners) listener(changed);
+    for (const listener of listeners) listener({ written: changed, origin });
   }
 
   // The first screenful is larger than the limit, so this is right even while the rest loads.
@@ -134,8 +146,6 @@ export function createVaultStore(
     await change((transaction) => transaction.remove(id));
     diagnostics.record({ name: 'delete' });
   }
-
-  session.onPhase('unlocked', reload);
 
   return {
     ...store,

@@ -31,14 +31,11 @@ export async function receiveMeta(
 
 /** Sends the newest VaultMeta that this device knows. Null when the server has no need of it. */
 export async function pushMeta(
-  { change, space }: SyncClient,
+  { change, key, read, space }: SyncClient,
   ownMeta: VaultMeta,
 ): Promise<PushOutcome | null> {
-  const { key, state, seen } = await change(async ({ sql, vault }) => ({
-    key: vault.key,
-    state: await readSyncState(sql),
-    seen: await readServerBlob(sql, VAULT_META_BLOB_ID),
-  }));
+  const state = await read(readSyncState);
+  const seen = await read((sql) => readServerBlob(sql, VAULT_META_BLOB_ID));
   const meta = newestMeta(ownMeta, state.pulledMeta);
   const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
   if (serverHasIt || seen?.problem === 'unreadable') return null;

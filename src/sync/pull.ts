@@ -2,6 +2,7 @@ import { fromBlob } from './blobs';
 import type { SyncClient } from './client';
 import { receiveMeta } from './metaBlob';
 import { receiveEntry } from './receiveEntry';
+import type { Page, Space } from './space';
 import { forgetServerBlobs, markUnsyncedWhatServerLacks, noteServerBlob } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
@@ -13,22 +14,47 @@ import type { VaultTransaction } from '../vault/storage/transaction';
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
 export type Extent = 'changes' | 'all';
 
+/** Hears how many entries have arrived so far. */
+export type OnReceived = (count: number) => void;
+
 /** Each page is stored together with its cursor, so a pull can be cut off anywhere. */
-export async function pull({ change, crypto, space }: SyncClient, extent: Extent): Promise<void> {
-  const state = await change(({ sql }) => readSyncState(sql));
+export async function pull(client: SyncClient, extent: Extent): Promise<void> {
+  const { change, crypto, read, space } = client;
+  const state = await read(readSyncState);
   let cursor = extent === 'all' ? null : state.cursor;
+  const isPullingAll = cursor === null || state.isPullingAll;
   let hasMore = true;
 
   while (hasMore) {
     const page = await space.readPage(cursor);
-    await change(async (transaction) => {
-      if (cursor === null) await startPullingAll(transaction.sql);
-      await forEachInSlices(page.blobs, (blob) => receive(transaction, blob, crypto));
-      if (page.cursor !== cursor) await updateSyncState(transaction.sql, { cursor: page.cursor });
-      if (!page.hasMore) await finishPulling(transaction.sql);
-    });
+    if (page.cursor === cursor && !isPullingAll) return;
+    await change((transaction) => storePage(transaction, page, crypto));
     ({ cursor, hasMore } = page);
   }
+}
+
+/** The whole space as one page, for a device that stores all of it or nothing. */
+export async function download(space: Space, onReceived?: OnReceived): Promise<Page> {
+  const blobs: WireBlob[] = [];
+  let cursor: string | null = null;
+  for (;;) {
+    const page: Page = await space.readPage(cursor);
+    blobs.push(...page.blobs);
+    onReceived?.(blobs.filter(({ id, deleted }) => !deleted && id !== VAULT_META_BLOB_ID).length);
+    if (!page.hasMore) return { ...page, blobs, isFirst: true };
+    cursor = page.cursor;
+  }
+}
+
+export async function storePage(
+  transaction: VaultTransaction,
+  page: Page,
+  crypto: Crypto,
+): Promise<void> {
+  if (page.isFirst) await startPullingAll(transaction.sql);
+  await forEachInSlices(page.blobs, (blob) => receive(transaction, blob, crypto));
+  await updateSyncState(transaction.sql, { cursor: page.cursor });
+  if (!page.hasMore) await finishPulling(transaction.sql);
 }
 
 async function receive(

@@ -13,7 +13,7 @@ export async function pushEntries(client: SyncClient): Promise<PushOutcome[]> {
   const outcomes: PushOutcome[] = [];
   let afterId = '';
   for (;;) {
-    const rows = await client.change(({ sql }) => readUnsyncedRows(sql, afterId, REQUESTS_AT_ONCE));
+    const rows = await client.read((sql) => readUnsyncedRows(sql, afterId, REQUESTS_AT_ONCE));
     const last = rows.at(-1);
     if (!last) return outcomes;
     const sound = await client.change((transaction) => prepareToSend(transaction, rows));

@@ -34,7 +34,7 @@ async function pullAndPush(
   extent: Extent,
 ): Promise<RunReport> {
   await pull(client, extent);
-  const damaged = await client.change(({ sql }) => countServerBlobs(sql, 'damaged'));
+  const damaged = await client.read((sql) => countServerBlobs(sql, 'damaged'));
 
   const report = { ...EMPTY_REPORT, damaged };
   const metaOutcome = await pushMeta(client, meta);

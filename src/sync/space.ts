@@ -1,8 +1,12 @@
+import { base64urlnopad } from '@scure/base';
 import * as v from 'valibot';
 
 import { isRefusal, requireStored, SyncUnavailableError } from './connection';
 import { blobPageSchema, ciphertextBytes, HEADERS, MAX_BLOB_BYTES, type WireBlob } from './wire';
 import type { Api, ApiRequest, ApiResponse } from '../services/api';
+import type { Crypto } from '../services/crypto';
+
+const VAULT_ID_BYTES = 32;
 
 /** The server does not hold what this device last saw there. */
 export class OutOfStepError extends SyncUnavailableError {
@@ -16,6 +20,8 @@ export class SpaceErasedError extends SyncUnavailableError {
 export interface Page {
   blobs: WireBlob[];
   cursor: string;
+  /** It was read from the start of the space. */
+  isFirst: boolean;
   hasMore: boolean;
 }
 
@@ -27,6 +33,10 @@ export interface Space {
   /** Replaces only the blob that has `seenNonce`. With null, it replaces none. */
   put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome>;
   erase(): Promise<void>;
+}
+
+export function newVaultId(crypto: Crypto): string {
+  return base64urlnopad.encode(crypto.randomBytes(VAULT_ID_BYTES));
 }
 
 export function openSpace(api: Api, vaultId: string, signal?: AbortSignal): Space {
@@ -48,7 +58,7 @@ export function openSpace(api: Api, vaultId: string, signal?: AbortSignal): Spac
     if (status !== 200 || !cursor || isStuck || !v.is(blobPageSchema, body)) {
       throw new SyncUnavailableError();
     }
-    return { blobs: body, cursor, hasMore };
+    return { blobs: body, cursor, isFirst: since === null, hasMore };
   }
 
   async function put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome> {

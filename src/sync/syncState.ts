@@ -1,3 +1,4 @@
+import { SpaceErasedError } from './space';
 import { forgetServerBlobs } from './syncRows';
 import type { VaultKey } from '../security/vaultKey';
 import type { VaultMeta } from '../security/vaultMeta';
@@ -47,6 +48,12 @@ export async function updateSyncState(sql: Sql, changes: Partial<SyncState>): Pr
 /** Null when this device has no space. */
 export async function readVaultId(sql: Sql, key: VaultKey): Promise<string | null> {
   return (await readSealedSlot(sql, key, 'vaultId')) as string | null;
+}
+
+export async function requireVaultId(sql: Sql, key: VaultKey): Promise<string> {
+  const vaultId = await readVaultId(sql, key);
+  if (vaultId === null) throw new SpaceErasedError();
+  return vaultId;
 }
 
 export async function enterSpace({ sql, vault }: VaultTransaction, vaultId: string): Promise<void> {

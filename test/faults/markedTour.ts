@@ -69,7 +69,7 @@ async function deleteAndRestore() {
   await tapInTurn(SECRETS.title, 'Restore entry', 'Back');
 }
 
-async function moveIn(phone) {
+async function importFromOtherApp(phone) {
   const sheet = `Title,Network name,Wi-Fi password\nHome,Birch,${SECRETS.movedInValue}`;
   phone.files.queuePick('networks.csv', sheet);
   await tapInTurn('Import from another app', 'Choose file', 'Import 1 entry', 'Open vault');
@@ -144,7 +144,7 @@ export const DAILY_USE = [
   search,
   handOver,
   deleteAndRestore,
-  moveIn,
+  importFromOtherApp,
   generateAndAnalyse,
   goThroughSettings,
   exportAndImport,

@@ -1,9 +1,24 @@
+import { acceptBiometricsOffer } from '../../src/actions/biometrics';
+import { changePassword } from '../../src/actions/changePassword';
+import { createVault } from '../../src/actions/createVault';
+import { exportBackup } from '../../src/actions/exportBackup';
+import {
+  mergeBackup,
+  openBackupToImport,
+  pickBackup,
+  replaceWithBackup,
+} from '../../src/actions/importBackup';
+import { importFromApp, previewImport } from '../../src/actions/importFromApp';
+import { link } from '../../src/actions/link';
+import { openBackupToRestore, restoreBackup } from '../../src/actions/restoreBackup';
+import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
+import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
 import { BACKUP_PASSWORD, backupOf, queueBackup } from '../backups';
 import {
   deviceWithVault,
   edit,
   invite,
-  link,
+  linkTo,
   NETWORKS,
   newDevice,
   reopenDevice,
@@ -31,7 +46,7 @@ const server = createFakeSyncServer();
 
 async function syncedDevice(entries) {
   const device = await deviceWithVault(server, { entries });
-  await device.sync.turnOn();
+  await turnOnSync(device);
   await device.sync.whenIdle();
   return device;
 }
@@ -48,18 +63,18 @@ function once(setUp) {
 
 const invitationToShed = once(async () => {
   const host = await syncedDevice([shed]);
-  await host.masterPassword.change(PASSWORD, OTHER_PASSWORD);
+  await changePassword(host, PASSWORD, OTHER_PASSWORD);
   return invite(host, host);
 });
 
-async function joining(app) {
+async function linking(app) {
   const invitation = await invitationToShed();
-  return { app, act: () => app.linking.join(invitation, OTHER_PASSWORD) };
+  return { app, act: () => link(app, invitation, OTHER_PASSWORD, { ownPassword: PASSWORD }) };
 }
 
 const phoneLeftBehind = once(async () => {
   const other = await syncedDevice([bike, safe]);
-  const app = await link(other, await newDevice(server));
+  const app = await linkTo(other, await newDevice(server));
   await whileOffline([app], () => edit(app, bike.id, { title: `${MARK} tandem` }));
   await save(other, shed);
   await save(other, changedBike);
@@ -97,14 +112,14 @@ function inLockedVault(action, options): Scenario {
 export const CHANGES: Record<string, Scenario> = {
   async 'creating a vault'() {
     const app = await newDevice(server);
-    return { app, act: () => app.masterPassword.createVault(PASSWORD) };
+    return { app, act: () => createVault(app, PASSWORD) };
   },
 
   async 'restoring from Welcome'() {
     const app = await newDevice(server);
     await queueBackup(app.phone, [bike, safe]);
-    await app.restore.open(await app.backupImport.pick(), BACKUP_PASSWORD);
-    return { app, act: () => app.restore.createVault(PASSWORD) };
+    await openBackupToRestore(app, await pickBackup(app), BACKUP_PASSWORD);
+    return { app, act: () => restoreBackup(app, PASSWORD) };
   },
 
   async 'saving an edit'() {
@@ -116,22 +131,22 @@ export const CHANGES: Record<string, Scenario> = {
   },
 
   'deleting an entry': inVault(({ vault }) => vault.remove(bike.id)),
-  'changing the password': inVault((app) => app.masterPassword.change(PASSWORD, OTHER_PASSWORD)),
-  'enabling biometrics': inVault(({ biometrics }) => biometrics.enable()),
-  'merging a backup': inVault((app) => app.backupImport.merge(backupOf([changedBike, shed]))),
+  'changing the password': inVault((app) => changePassword(app, PASSWORD, OTHER_PASSWORD)),
+  'enabling biometrics': inVault((app) => acceptBiometricsOffer(app)),
+  'merging a backup': inVault((app) => mergeBackup(app, backupOf([changedBike, shed]))),
   'replacing with a backup': inVault((app) =>
-    app.backupImport.replace(backupOf([changedBike, shed])),
+    replaceWithBackup(app, backupOf([changedBike, shed])),
   ),
 
-  'moving in': inVault(async ({ moveIn }) => {
+  'importing from another app': inVault(async (app) => {
     const bytes = bytesOf(`Title,PIN\n${MARK} gym,1185\n${MARK} boat,7310`);
-    const preview = await moveIn.read({ name: 'pins.csv', bytes });
-    await moveIn.add(preview, new Set(preview.offered.map(({ id }) => id)));
+    const preview = await previewImport(app, { name: 'pins.csv', bytes });
+    await importFromApp(app, preview, new Set(preview.offered.map(({ id }) => id)));
   }),
 
-  'linking a new device': async () => joining(await newDevice(server)),
+  'linking a new device': async () => linking(await newDevice(server)),
   'linking a device that has a vault': async () =>
-    joining(await deviceWithVault(server, { entries: [bike, changedBike], withBiometrics: true })),
+    linking(await deviceWithVault(server, { entries: [bike, changedBike], withBiometrics: true })),
 
   async 'syncing a new entry, a deletion and a conflict'() {
     const app = await twinOf(await phoneLeftBehind());
@@ -140,7 +155,7 @@ export const CHANGES: Record<string, Scenario> = {
 
   async 'erasing the synced copy'() {
     const app = await syncedDevice([bike]);
-    return { app, act: app.sync.eraseSyncedCopy };
+    return { app, act: () => eraseSyncedCopy(app) };
   },
 
   async 'deleting the vault'() {
@@ -151,22 +166,24 @@ export const CHANGES: Record<string, Scenario> = {
 
 /** Actions that only decrypt. */
 export const READS: Record<string, Scenario> = {
-  'unlocking with the password': inLockedVault((app) => app.masterPassword.unlock(PASSWORD)),
-  'unlocking with biometrics': inLockedVault(({ biometrics }) => biometrics.unlock(), {
+  'unlocking with the password': inLockedVault((app) => unlockWithPassword(app, PASSWORD)),
+  'unlocking with biometrics': inLockedVault((app) => unlockWithBiometrics(app), {
     withBiometrics: true,
   }),
   'loading several pages': inVault(
     async ({ vault }) => vault.reload(),
     [bike, ...manyEntries(120)],
   ),
-  exporting: inVault(({ backupExport }) => backupExport.withPassword(PASSWORD, BACKUP_PASSWORD)),
+  exporting: inVault((app) => exportBackup(app, PASSWORD, BACKUP_PASSWORD)),
   'reading earlier versions': inVault(({ history }) => history.read(bike.id), [bike, changedBike]),
   'listing deleted entries': inVault((app) => app.recentlyDeleted.refresh(), deleted(bike)),
 
   async 'opening a backup'() {
     const app = await openVault();
-    const { open, pick } = app.backupImport;
     await queueBackup(app.phone, [bike]);
-    return { app, act: async () => open(await pick(), BACKUP_PASSWORD) };
+    return {
+      app,
+      act: async () => openBackupToImport(app, await pickBackup(app), BACKUP_PASSWORD),
+    };
   },
 };

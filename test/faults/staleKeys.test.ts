@@ -1,9 +1,12 @@
 import { stallingEachCall } from './drivers';
 import { CHANGES, OTHER_PASSWORD } from './scenarios';
 import { stateAfterRestart } from './vaultState';
+import { changePassword } from '../../src/actions/changePassword';
+import { createVault } from '../../src/actions/createVault';
+import { unlockWithPassword } from '../../src/actions/unlock';
 import { pause } from '../../src/lib/slices';
 import { unwrapKey } from '../../src/security/vaultMeta';
-import { duringNext } from '../devices';
+import { whileStoringNextPage } from '../devices';
 import { pinEntry } from '../entries';
 import { save } from '../history';
 import { quickCrypto } from '../phone/crypto';
@@ -12,10 +15,10 @@ import { PASSWORD, reopen, titlesOf } from '../stores';
 const merging = CHANGES['linking a device that has a vault'];
 
 it('never seals a new vault under the key of the one that was being deleted', async () => {
-  const unlock = ({ masterPassword }) => masterPassword.unlock(PASSWORD).catch(() => undefined);
+  const unlock = (app) => unlockWithPassword(app, PASSWORD).catch(() => undefined);
 
   for await (const { app } of stallingEachCall(CHANGES['deleting the vault'], unlock)) {
-    await app.masterPassword.createVault(OTHER_PASSWORD);
+    await createVault(app, OTHER_PASSWORD);
     await save(app, pinEntry('Bike', '0042'));
 
     expect(titlesOf(await reopen(app, OTHER_PASSWORD))).toEqual(['Bike']);
@@ -26,8 +29,9 @@ it('throws away an unlock that finds the old key after a link has replaced it', 
   let finishUnlocking;
   async function lockAndStartUnlocking({ session }) {
     session.lock('app');
-    const key = unwrapKey(quickCrypto, session.meta(), PASSWORD);
-    void session.unlock(() => new Promise((resolve) => (finishUnlocking = () => resolve(key))));
+    const nextLock = session.nextLock();
+    const key = await unwrapKey(quickCrypto, session.meta(), PASSWORD);
+    finishUnlocking = () => key && session.unlock(key, nextLock);
   }
 
   for await (const { app } of stallingEachCall(merging, lockAndStartUnlocking)) {
@@ -41,9 +45,8 @@ it('throws away an unlock that finds the old key after a link has replaced it', 
 it('refuses a new password for the old key that was queued behind a link', async () => {
   const { app, act } = await merging();
   let changing;
-  duringNext('GET', app, () => {
-    changing = Promise.allSettled([app.masterPassword.change(PASSWORD, 'a third password')]);
-    return pause();
+  whileStoringNextPage(app, () => {
+    changing = Promise.allSettled([changePassword(app, PASSWORD, 'a third password')]);
   });
 
   await act();

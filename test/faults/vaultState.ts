@@ -1,5 +1,6 @@
 import { untilIdle } from './drivers';
 import { OTHER_PASSWORD, type Scenario } from './scenarios';
+import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
 import { contentOf } from '../../src/vault/model/content';
 import { selectSealed } from '../../src/vault/storage/entryRows';
 import { openEntry } from '../../src/vault/storage/sealedEntry';
@@ -7,10 +8,10 @@ import { NETWORKS } from '../devices';
 import { PASSWORD, restart, type Running } from '../stores';
 
 /** Tries both passwords, and gives those that are right. */
-export async function tryPasswords({ masterPassword }: Running) {
+export async function tryPasswords(app: Running) {
   const right = [];
   for (const password of [PASSWORD, OTHER_PASSWORD]) {
-    if (await masterPassword.unlock(password)) right.push(password);
+    if (await unlockWithPassword(app, password)) right.push(password);
   }
   return right;
 }
@@ -22,7 +23,7 @@ export async function stateOf(app) {
   if (app.session.getState().phase === 'failed') await app.session.start();
   if (app.session.getState().phase === 'noVault') return 'no vault';
 
-  const opensWithBiometrics = await app.biometrics.unlock();
+  const opensWithBiometrics = await unlockWithBiometrics(app);
   const passwords = await tryPasswords(app);
   expect(passwords).toHaveLength(1);
   const entries = await app.vault.whenLoaded();

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { offerLink } from '../../src/actions/offerLink';
 import { QrCode } from '../../src/components/ui/text/QrCode';
 import { PAIRING_LIFETIME_MS } from '../../src/sync/wire';
 import { launchApp } from '../app';
@@ -13,7 +14,7 @@ beforeEach(() => jest.useRealTimers());
 
 async function offeredCode() {
   const { server, phone } = await syncedPhone({ entries: [pinEntry('Safe', '4821')] });
-  return { server, code: (await phone.linking.offer()).code };
+  return { server, code: (await offerLink(phone)).code };
 }
 
 async function startLinking() {

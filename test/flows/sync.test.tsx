@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { changePassword } from '../../src/actions/changePassword';
+import { eraseSyncedCopy } from '../../src/actions/sync';
 import { openApp } from '../app';
 import { edit, linkedPair, NETWORKS, syncedPhone, syncInTurn, whileOffline } from '../devices';
 import { pinEntry } from '../entries';
@@ -122,7 +124,7 @@ it('erases the synced copy after a confirmation', async () => {
 
 it('says why sync is off after another device erased the synced copy', async () => {
   const { phone, tablet } = await linkedPair([safe]);
-  await phone.sync.eraseSyncedCopy();
+  await eraseSyncedCopy(phone);
 
   await openAppOn(tablet);
 
@@ -163,7 +165,7 @@ describe('deleting the vault along with its synced copy', () => {
 
 it('asks for a password that was changed elsewhere until it is typed', async () => {
   const { phone, tablet } = await linkedPair();
-  await phone.masterPassword.change(PASSWORD, 'a newer master password');
+  await changePassword(phone, PASSWORD, 'a newer master password');
   await syncInTurn(phone);
   await openAppOn(tablet);
 
@@ -175,7 +177,7 @@ it('asks for a password that was changed elsewhere until it is typed', async () 
 
 it('holds back the offer to enrol again while it asks for the new password', async () => {
   const { phone, tablet } = await linkedPair();
-  await phone.masterPassword.change(PASSWORD, 'a newer master password');
+  await changePassword(phone, PASSWORD, 'a newer master password');
   await syncInTurn(phone);
   await tablet.settings.update({ biometricVoided: true });
 

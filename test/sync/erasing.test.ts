@@ -1,5 +1,6 @@
+import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
 import { SyncUnavailableError } from '../../src/sync/connection';
-import { edit, link, linkedPair, NETWORKS, sortedTitles, syncInTurn } from '../devices';
+import { edit, linkTo, linkedPair, NETWORKS, sortedTitles, syncInTurn } from '../devices';
 import { pinEntry } from '../entries';
 
 const safe = pinEntry('Safe', '4821');
@@ -8,7 +9,7 @@ it('pulls before it erases', async () => {
   const { server, phone, tablet } = await linkedPair([safe]);
   await edit(phone, safe.id, { title: 'Last edit' });
 
-  await tablet.sync.eraseSyncedCopy();
+  await eraseSyncedCopy(tablet);
 
   expect(sortedTitles(tablet)).toEqual(['Last edit']);
   expect(server.blobs()).toEqual([]);
@@ -19,7 +20,7 @@ it('erases on a lapsed plan', async () => {
   tablet.phone.billing.lapse();
   await tablet.plan.refresh();
 
-  await tablet.sync.eraseSyncedCopy();
+  await eraseSyncedCopy(tablet);
 
   expect(server.blobs()).toEqual([]);
 });
@@ -28,7 +29,7 @@ it('stays linked when the server cannot be reached', async () => {
   const { tablet } = await linkedPair([safe]);
   tablet.line.carry = NETWORKS.offline;
 
-  await expect(tablet.sync.eraseSyncedCopy()).rejects.toThrow(SyncUnavailableError);
+  await expect(eraseSyncedCopy(tablet)).rejects.toThrow(SyncUnavailableError);
 
   expect(tablet.settings.getState().syncEnabled).toBe(true);
 });
@@ -36,7 +37,7 @@ it('stays linked when the server cannot be reached', async () => {
 describe('the other device', () => {
   async function afterErasing() {
     const { phone, tablet } = await linkedPair([safe]);
-    await tablet.sync.eraseSyncedCopy();
+    await eraseSyncedCopy(tablet);
     await syncInTurn(phone);
     return phone;
   }
@@ -59,11 +60,11 @@ describe('the other device', () => {
 
 it('starts a new space, which the other device can join again', async () => {
   const { phone, tablet } = await linkedPair([safe]);
-  await tablet.sync.eraseSyncedCopy();
+  await eraseSyncedCopy(tablet);
   await edit(phone, safe.id, { title: 'Edited meanwhile' });
 
-  await tablet.sync.turnOn();
-  await link(tablet, phone);
+  await turnOnSync(tablet);
+  await linkTo(tablet, phone);
   await syncInTurn(tablet);
 
   expect(sortedTitles(tablet)).toEqual(['Edited meanwhile']);

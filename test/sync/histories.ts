@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { duringNext, link, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
+import { mergeBackup, replaceWithBackup } from '../../src/actions/importBackup';
+import { duringNext, linkTo, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
 import { pinEntry } from '../entries';
 import { reopen } from '../stores';
 
@@ -15,7 +16,7 @@ async function createWorld() {
   const entries = [pinEntry('First', 'value 1'), pinEntry('Second', 'value 2')];
   const { server, phone } = await syncedPhone({ entries });
   const devices = [phone];
-  while (devices.length < 3) devices.push(await link(phone, await newDevice(server)));
+  while (devices.length < 3) devices.push(await linkTo(phone, await newDevice(server)));
 
   const owed = new Set(entries.map(valueOf));
   let valueCount = entries.length;
@@ -87,11 +88,11 @@ const STEPS = {
     world.backup.entries = entriesOf(device);
   },
 
-  mergeBackup: (world, device) => device.backupImport.merge(world.backup),
+  mergeBackup: (world, device) => mergeBackup(device, world.backup),
 
   // Progress is told inside the transaction, while the list still shows what is being replaced.
   replaceWithBackup: (world, device) =>
-    device.backupImport.replace(world.backup, () => {
+    replaceWithBackup(device, world.backup, () => {
       for (const seen of entriesOf(device)) world.owed.delete(valueOf(seen));
     }),
 

@@ -1,3 +1,6 @@
+import { adoptPassword, changePassword } from '../../src/actions/changePassword';
+import { secondsToWait } from '../../src/actions/checkPassword';
+import { unlockWithPassword } from '../../src/actions/unlock';
 import { linkedPair, NETWORKS, reopenDevice, syncInTurn, whileOffline } from '../devices';
 import { openVault, PASSWORD, restart } from '../stores';
 
@@ -5,11 +8,10 @@ const NEW_PASSWORD = 'a newer master password';
 
 async function afterChangeOnPhone() {
   const { phone, tablet } = await linkedPair();
-  await phone.masterPassword.change(PASSWORD, NEW_PASSWORD);
+  await changePassword(phone, PASSWORD, NEW_PASSWORD);
   await phone.sync.whenIdle();
   await syncInTurn(tablet);
-  const adopt = (password) =>
-    tablet.masterPassword.adopt(tablet.sync.getState().newerMeta, password);
+  const adopt = (password) => adoptPassword(tablet, tablet.sync.getState().newerMeta, password);
   return { phone, tablet, adopt };
 }
 
@@ -27,9 +29,9 @@ it('takes over the new password once it is typed', async () => {
 
   await adopt(NEW_PASSWORD);
 
-  const { masterPassword } = await restart(tablet);
-  expect(await masterPassword.unlock(PASSWORD)).toBe(false);
-  expect(await masterPassword.unlock(NEW_PASSWORD)).toBe(true);
+  const app = await restart(tablet);
+  expect(await unlockWithPassword(app, PASSWORD)).toBe(false);
+  expect(await unlockWithPassword(app, NEW_PASSWORD)).toBe(true);
 });
 
 it("counts wrong guesses towards this device's delay", async () => {
@@ -37,22 +39,22 @@ it("counts wrong guesses towards this device's delay", async () => {
 
   for (let attempt = 0; attempt < 5; attempt += 1) await adopt('not the password');
 
-  expect(tablet.masterPassword.secondsToWait()).toBe(30);
+  expect(secondsToWait(tablet)).toBe(30);
   expect(await adopt(NEW_PASSWORD)).toBe(false);
 });
 
 it('refuses a VaultMeta that wraps another key', async () => {
   const [own, other] = [await openVault(), await openVault()];
 
-  expect(await own.masterPassword.adopt(other.session.meta(), PASSWORD)).toBe(false);
+  expect(await adoptPassword(own, other.session.meta(), PASSWORD)).toBe(false);
 });
 
 it('asks only the earlier device when both changed their password', async () => {
   const { phone, tablet } = await linkedPair();
   phone.phone.clock.advance(60_000);
   await whileOffline([phone, tablet], async () => {
-    await phone.masterPassword.change(PASSWORD, 'the later password');
-    await tablet.masterPassword.change(PASSWORD, 'the earlier password');
+    await changePassword(phone, PASSWORD, 'the later password');
+    await changePassword(tablet, PASSWORD, 'the earlier password');
   });
 
   await syncInTurn(tablet, phone, tablet);
@@ -63,10 +65,10 @@ it('asks only the earlier device when both changed their password', async () => 
 
 it('lets a later change win over two earlier ones that were never adopted', async () => {
   const { phone, tablet } = await afterChangeOnPhone();
-  await phone.masterPassword.change(NEW_PASSWORD, 'a second new password');
+  await changePassword(phone, NEW_PASSWORD, 'a second new password');
   await syncInTurn(phone, tablet);
 
-  await tablet.masterPassword.change(PASSWORD, 'the latest password');
+  await changePassword(tablet, PASSWORD, 'the latest password');
   await syncInTurn(tablet, phone);
 
   expect(phone.sync.getState().newerMeta).toEqual(tablet.session.meta());

@@ -1,6 +1,7 @@
 import { base32crockford } from '@scure/base';
 import { createDecipheriv, hkdfSync, pbkdf2Sync } from 'node:crypto';
 
+import { offerLink } from '../../src/actions/offerLink';
 import { syncedPhone } from '../devices';
 import { pinEntry } from '../entries';
 import { nodeCrypto } from '../phone/crypto';
@@ -45,7 +46,7 @@ async function linkAndPull(api, code) {
 it('lets a client that follows the documented protocol read the vault', async () => {
   const entry = pinEntry('Safe', '4821');
   const { server, phone } = await syncedPhone({ entries: [entry], crypto: nodeCrypto });
-  const { code } = await phone.linking.offer();
+  const { code } = await offerLink(phone);
 
   const plaintexts = await linkAndPull(server.api, code);
 

@@ -1,3 +1,5 @@
+import { turnOffSync, turnOnSync } from '../../src/actions/sync';
+import { unlockWithPassword } from '../../src/actions/unlock';
 import { MAX_BLOB_BYTES } from '../../src/sync/wire';
 import {
   blobOf,
@@ -22,9 +24,9 @@ const answering =
   async () => ({ status, body, headers });
 
 const TRIGGERS = {
-  async unlock({ masterPassword, session }) {
-    session.lock('user');
-    await masterPassword.unlock(PASSWORD);
+  async unlock(app) {
+    app.session.lock('user');
+    await unlockWithPassword(app, PASSWORD);
   },
   'a return to the foreground'({ phone }) {
     phone.lifecycle.leave();
@@ -51,17 +53,17 @@ it.each(Object.keys(TRIGGERS))('syncs on %s', async (trigger) => {
 
 it('makes no request with sync off', async () => {
   const { server, phone } = await syncedPhone();
-  await phone.sync.turnOff();
+  await turnOffSync(phone);
 
   expect(await requestsDuring(server, () => fireEveryTrigger(phone))).toEqual([]);
 });
 
 it('keeps its space when it is turned off and on again', async () => {
   const { phone, tablet } = await linkedPair([safe]);
-  await phone.sync.turnOff();
+  await turnOffSync(phone);
   await edit(phone, safe.id, { title: 'Edited' });
 
-  await phone.sync.turnOn();
+  await turnOnSync(phone);
   await syncInTurn(phone, tablet);
 
   expect(sortedTitles(tablet)).toEqual(['Edited']);
@@ -101,7 +103,7 @@ it('serves many requests with one run', async () => {
 
 it.each([
   ['locking', (phone) => phone.session.lock('user')],
-  ['turning sync off', (phone) => phone.sync.turnOff()],
+  ['turning sync off', (phone) => turnOffSync(phone)],
 ])('stops a run on %s', async (_, interrupt) => {
   const { server, phone } = await syncedPhone({ entries: [safe] });
   phone.line.carry = (_request, deliver) => deliver().finally(() => interrupt(phone));
@@ -169,7 +171,7 @@ it.each([
   phone.line.carry = ({ path }, deliver) =>
     path.endsWith(safe.id) ? answering(status)() : deliver();
 
-  await phone.sync.turnOn();
+  await turnOnSync(phone);
   await phone.sync.whenIdle();
 
   expect(phone.sync.getState()).toMatchObject({ waiting: 1, lastReport: { [reason]: 1 } });

@@ -1,3 +1,4 @@
+import { changePassword } from '../../src/actions/changePassword';
 import { toJsonBytes } from '../../src/lib/json';
 import { toBlob } from '../../src/sync/blobs';
 import { VAULT_META_BLOB_ID } from '../../src/sync/wire';
@@ -86,7 +87,7 @@ it('does not bring a deleted entry back for a replayed blob', async () => {
 it('does not ask for an old password whose VaultMeta is replayed', async () => {
   const { server, phone } = await syncedPhone();
   const old = blobOf(server, VAULT_META_BLOB_ID);
-  await phone.masterPassword.change(PASSWORD, 'a newer password');
+  await changePassword(phone, PASSWORD, 'a newer password');
   await phone.sync.whenIdle();
 
   server.overwriteBlob({ ...old, revision: 99 });

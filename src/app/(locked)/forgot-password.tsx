@@ -11,7 +11,7 @@ import { Screen } from '../../components/ui/layout/Screen';
 import { Text } from '../../components/ui/text/Text';
 import { EraseDialog } from '../../components/unlock/EraseDialog';
 import { useApp } from '../../contexts/AppContext';
-import { allowsBiometrics } from '../../store/biometricStore';
+import { allowsBiometrics } from '../../store/settings';
 
 export default function ForgotPasswordScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,19 +2,20 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import type { PickedBackup } from '../../actions/importBackup';
+import { openBackupToRestore } from '../../actions/restoreBackup';
 import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { RestoreSteps } from '../../components/backup/RestoreSteps';
 import { ONBOARDING_STEPS } from '../../components/onboarding/OnboardingStep';
 import { useApp } from '../../contexts/AppContext';
-import type { PickedBackup } from '../../store/backup/backupImport';
 
 export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { restore } = useApp();
-  const { contents } = useStore(restore);
+  const app = useApp();
+  const { contents } = useStore(app.openedBackup);
   const [file, setFile] = useState<PickedBackup | null>(null);
 
-  useEffect(() => () => restore.close(), [restore]);
+  useEffect(() => app.openedBackup.close, [app]);
 
   if (contents) return <RestoreSteps contents={contents} />;
   return (
@@ -23,7 +24,7 @@ export default function RestoreScreen(): ReactNode {
       title={t('welcome.restore')}
       file={file}
       onFile={setFile}
-      onOpen={restore.open}
+      onOpen={(...request) => openBackupToRestore(app, ...request)}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { unlockWithPassword } from '../../actions/unlock';
 import { BiometricUnlock } from '../../components/biometrics/BiometricUnlock';
 import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
 import { usePasswordInput } from '../../components/passwords/usePasswordInput';
@@ -12,14 +13,14 @@ import { Column } from '../../components/ui/layout/Column';
 import { UnlockPage } from '../../components/unlock/UnlockPage';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
-import { allowsBiometrics } from '../../store/biometricStore';
+import { allowsBiometrics } from '../../store/settings';
 
 export default function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, settings } = useApp();
-  const offersBiometrics = useStore(settings, allowsBiometrics);
+  const app = useApp();
+  const offersBiometrics = useStore(app.settings, allowsBiometrics);
   const biometricVoided = useSetting('biometricVoided');
-  const input = usePasswordInput(masterPassword.unlock);
+  const input = usePasswordInput((password) => unlockWithPassword(app, password));
 
   return (
     <UnlockPage>

@@ -11,11 +11,11 @@ import { useApp } from '../../contexts/AppContext';
 export default function UnlockedLayout(): ReactNode {
   const { editor, session } = useApp();
   const isNew = useStore(session, (state) => state.isNew);
-  const hasRestoredEdit = useStore(editor, (state) => state.isRestored);
+  const hasResumedEdit = useStore(editor, (state) => state.isResumed);
 
   useEffect(() => {
-    if (hasRestoredEdit) router.navigate('/editor');
-  }, [hasRestoredEdit]);
+    if (hasResumedEdit) router.navigate('/editor');
+  }, [hasResumedEdit]);
 
   return (
     <>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changePassword } from '../../actions/changePassword';
 import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
 import { NewPasswordFields } from '../../components/passwords/NewPasswordFields';
 import { useNewPassword } from '../../components/passwords/useNewPassword';
@@ -14,12 +15,12 @@ import { useApp } from '../../contexts/AppContext';
 
 export default function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const next = useNewPassword();
 
   const current = usePasswordInput(async (password) => {
-    const isChanged = await masterPassword.change(password, next.password);
+    const isChanged = await changePassword(app, password, next.password);
     if (isChanged) {
       showSnackbar(t('changePassword.done'));
       if (router.canGoBack()) router.back();

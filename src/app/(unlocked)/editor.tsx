@@ -16,7 +16,7 @@ export default function EditorScreen(): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const isNew = useStore(editor, ({ draft }) => !draft?.base);
-  const isRestored = useStore(editor, (state) => state.isRestored);
+  const isResumed = useStore(editor, (state) => state.isResumed);
 
   useEffect(() => () => void editor.close(), [editor]);
 
@@ -26,7 +26,7 @@ export default function EditorScreen(): ReactNode {
       onBack={router.back}
       footer={<SaveBar />}
     >
-      {isRestored && <Notice message={t('editor.restored')} />}
+      {isResumed && <Notice message={t('editor.restored')} />}
       <TitleInput />
       <CategoryChips />
       <FieldInputs />

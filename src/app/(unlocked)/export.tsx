@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import type { ExportedBackup } from '../../actions/exportBackup';
 import { ExportForm } from '../../components/backup/ExportForm';
 import { SaveBackup } from '../../components/backup/SaveBackup';
-import type { ExportedBackup } from '../../store/backup/backupExport';
 
 export default function ExportScreen(): ReactNode {
   const { start } = useLocalSearchParams<{ start?: 'separate' }>();

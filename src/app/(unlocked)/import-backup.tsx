@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openBackupToImport, type PickedBackup } from '../../actions/importBackup';
 import type { BackupContents } from '../../backup/backupFile';
 import type { ImportPlan } from '../../backup/importPlan';
 import { ImportCounts } from '../../components/backup/ImportCounts';
@@ -9,13 +10,12 @@ import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { ImportFinished } from '../../components/import/ImportFinished';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { useApp } from '../../contexts/AppContext';
-import type { PickedBackup } from '../../store/backup/backupImport';
 
 const STEPS = 4;
 
 export default function ImportBackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const { backupImport } = useApp();
+  const app = useApp();
   const [file, setFile] = useState<PickedBackup | null>(null);
   const [contents, setContents] = useState<BackupContents | null>(null);
   const [applied, setApplied] = useState<ImportPlan | null>(null);
@@ -48,7 +48,7 @@ export default function ImportBackupScreen(): ReactNode {
       title={t('importBackup.title')}
       file={file}
       onFile={setFile}
-      onOpen={(...request) => backupImport.open(...request).then(setContents)}
+      onOpen={(...request) => openBackupToImport(app, ...request).then(setContents)}
     />
   );
 }

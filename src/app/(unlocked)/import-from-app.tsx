@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ImportPreview } from '../../actions/importFromApp';
 import { CountRow } from '../../components/import/CountRow';
 import { ImportFinished } from '../../components/import/ImportFinished';
 import { ChooseEntries } from '../../components/importFromApp/ChooseEntries';
 import { ReadExportStep } from '../../components/importFromApp/ReadExportStep';
 import { Notice } from '../../components/ui/feedback/Notice';
-import type { MoveInPreview } from '../../store/backup/moveIn';
 
 const STEPS = 3;
 
 export default function ImportFromAppScreen(): ReactNode {
   const { t } = useTranslation();
-  const [preview, setPreview] = useState<MoveInPreview | null>(null);
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [receipt, setReceipt] = useState<{ name: string; added: number } | null>(null);
 
   if (receipt) {

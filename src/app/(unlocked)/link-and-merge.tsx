@@ -13,7 +13,7 @@ export default function LinkAndMergeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const [isConfirmed, setConfirmed] = useState(false);
+  const [ownPassword, setOwnPassword] = useState<string | null>(null);
   const [invitation, setInvitation] = useState<Invitation | null>(null);
   const place = { steps: 3, onBack: router.back };
 
@@ -22,7 +22,15 @@ export default function LinkAndMergeScreen(): ReactNode {
     if (navigation.isFocused() && router.canGoBack()) router.back();
   }
 
-  if (!isConfirmed) return <MergeStep step={1} {...place} onConfirmed={() => setConfirmed(true)} />;
+  if (ownPassword === null) return <MergeStep step={1} {...place} onConfirmed={setOwnPassword} />;
   if (!invitation) return <CodeStep step={2} {...place} onClaimed={setInvitation} />;
-  return <LinkStep step={3} {...place} invitation={invitation} onLinked={finish} />;
+  return (
+    <LinkStep
+      step={3}
+      {...place}
+      invitation={invitation}
+      ownPassword={ownPassword}
+      onLinked={finish}
+    />
+  );
 }

@@ -2,23 +2,23 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { offerLink, type LinkOffer } from '../../actions/offerLink';
 import { LinkCodeCard } from '../../components/sync/LinkCodeCard';
 import { Loading } from '../../components/ui/feedback/Loading';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
 import { useApp } from '../../contexts/AppContext';
-import type { LinkOffer } from '../../store/sync/linking';
 
 export default function LinkCodeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useApp();
+  const app = useApp();
   const [offer, setOffer] = useState<LinkOffer | 'loading' | 'failed'>('loading');
   const isLoading = offer === 'loading';
 
   useEffect(() => {
-    if (isLoading) linking.offer().then(setOffer, () => setOffer('failed'));
-  }, [isLoading, linking]);
+    if (isLoading) offerLink(app).then(setOffer, () => setOffer('failed'));
+  }, [app, isLoading]);
 
   return (
     <Screen title={t('linkCode.title')} onBack={router.back}>

@@ -6,6 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { printEmergencySheet } from '../../actions/printEmergencySheet';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
@@ -15,11 +16,12 @@ import { SettingRow } from '../ui/layout/SettingRow';
 
 export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
-  const { emergencySheet } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const health = useHealthDescription();
-  const print = useTask(emergencySheet.print, () =>
-    showSnackbar(t('emergencySheet.failed'), 'danger'),
+  const print = useTask(
+    () => printEmergencySheet(app),
+    () => showSnackbar(t('emergencySheet.failed'), 'danger'),
   );
 
   return (

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 
 import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
+import type { ExportedBackup } from '../../actions/exportBackup';
 import { useApp } from '../../contexts/AppContext';
-import type { ExportedBackup } from '../../store/backup/backupExport';
-import { allowsBiometrics } from '../../store/biometricStore';
+import { allowsBiometrics } from '../../store/settings';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';
 import { Notice } from '../ui/feedback/Notice';

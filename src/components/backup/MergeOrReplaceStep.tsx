@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { BackupSummary } from './BackupSummary';
 import { ReplaceDialog } from './ReplaceDialog';
+import { mergeBackup } from '../../actions/importBackup';
 import type { BackupContents } from '../../backup/backupFile';
 import { compareWithBackup } from '../../backup/compare';
 import type { ImportPlan } from '../../backup/importPlan';
@@ -29,8 +30,8 @@ export function MergeOrReplaceStep({
   ...step
 }: MergeOrReplaceStepProps): ReactNode {
   const { t } = useTranslation();
-  const { backupImport, vault } = useApp();
-  const entries = useStore(vault, (state) => state.entries);
+  const app = useApp();
+  const entries = useStore(app.vault, (state) => state.entries);
   const comparison = useMemo(
     () => compareWithBackup(entries, contents.entries),
     [entries, contents],
@@ -38,7 +39,7 @@ export function MergeOrReplaceStep({
   const [isAsking, setAsking] = useState(false);
   const { bar, track } = useProgress(t('import.saving'));
   const merge = useTask(() =>
-    track((onProgress) => backupImport.merge(contents, onProgress)).then(onImported),
+    track((onProgress) => mergeBackup(app, contents, onProgress)).then(onImported),
   );
 
   const footer = (

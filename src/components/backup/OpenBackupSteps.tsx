@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { pickBackup, type PickedBackup } from '../../actions/importBackup';
 import { backupFileName } from '../../backup/backupFile';
 import { useServices, useApp } from '../../contexts/AppContext';
 import type { OnProgress } from '../../lib/slices';
-import type { PickedBackup } from '../../store/backup/backupImport';
 import { FileName } from '../import/FileName';
 import { FilePasswordStep } from '../import/FilePasswordStep';
 import { PickFileStep } from '../import/PickFileStep';
@@ -28,7 +28,7 @@ export function OpenBackupSteps({
 }: OpenBackupStepsProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { backupImport } = useApp();
+  const app = useApp();
 
   if (!file) {
     return (
@@ -36,7 +36,7 @@ export function OpenBackupSteps({
         steps={steps}
         title={title}
         message={t('importBackup.message')}
-        onPick={() => backupImport.pick().then(onFile)}
+        onPick={() => pickBackup(app).then(onFile)}
       >
         <Section title={t('importBackup.hint')}>
           <FileName name={backupFileName(clock.now())} />

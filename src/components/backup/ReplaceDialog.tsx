@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportCounts } from './ImportCounts';
+import { replaceWithBackup } from '../../actions/importBackup';
 import type { BackupContents } from '../../backup/backupFile';
 import type { Comparison } from '../../backup/compare';
 import { planReplace, type ImportPlan } from '../../backup/importPlan';
@@ -25,11 +26,11 @@ export function ReplaceDialog({
   onCancel,
 }: ReplaceDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { backupImport } = useApp();
+  const app = useApp();
   const plan = useMemo(() => planReplace(comparison), [comparison]);
   const { bar, track } = useProgress(t('import.saving'));
   const replace = useTask(() =>
-    track((onProgress) => backupImport.replace(contents, onProgress)).then(onReplaced),
+    track((onProgress) => replaceWithBackup(app, contents, onProgress)).then(onReplaced),
   );
 
   return (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
+import { restoreBackup } from '../../actions/restoreBackup';
 import type { BackupContents } from '../../backup/backupFile';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
@@ -12,7 +13,7 @@ import { Button } from '../ui/inputs/Button';
 /** From an opened backup to a new vault: the preview, then the master password. */
 export function RestoreSteps({ contents }: { contents: BackupContents }): ReactNode {
   const { t } = useTranslation();
-  const { restore } = useApp();
+  const app = useApp();
   const { bar, track } = useProgress(t('import.saving'));
   const [isAccepted, setAccepted] = useState(false);
 
@@ -20,7 +21,7 @@ export function RestoreSteps({ contents }: { contents: BackupContents }): ReactN
     return (
       <SetPasswordStep
         onBack={() => setAccepted(false)}
-        onCreate={(password) => track((onProgress) => restore.createVault(password, onProgress))}
+        onCreate={(password) => track((onProgress) => restoreBackup(app, password, onProgress))}
         progress={bar}
       />
     );
@@ -31,7 +32,7 @@ export function RestoreSteps({ contents }: { contents: BackupContents }): ReactN
       step={3}
       title={t('importBackup.restoreTitle')}
       message={t('importBackup.restoreMessage')}
-      onBack={restore.close}
+      onBack={app.openedBackup.close}
       footer={
         <Button label={t('common.continue')} size="large" onPress={() => setAccepted(true)} />
       }

@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
 import { DamagedNotice } from './DamagedNotice';
+import { recordBackupSaved } from '../../actions/backupHealth';
+import { saveBackupToFolder, shareBackup, type ExportedBackup } from '../../actions/exportBackup';
 import { useServices, useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { ExportedBackup } from '../../store/backup/backupExport';
 import { FileName } from '../import/FileName';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
@@ -21,7 +22,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
   const { t } = useTranslation();
   const { offersSaveToFolder } = useServices().files;
-  const { backupExport, backupHealth } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const [isAsking, setAsking] = useState(false);
   const [isSaved, setSaved] = useState(false);
@@ -31,16 +32,16 @@ export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
   }
 
   const share = useTask(async () => {
-    await backupExport.share(backup);
+    await shareBackup(app, backup);
     setAsking(!isSaved);
   }, sayNotSaved);
 
   const saveToFolder = useTask(async () => {
-    if (await backupExport.saveToFolder(backup)) setSaved(true);
+    if (await saveBackupToFolder(app, backup)) setSaved(true);
   }, sayNotSaved);
 
   function confirmSaved(): void {
-    void backupHealth.recordSaved(backup);
+    void recordBackupSaved(app, backup);
     setAsking(false);
     setSaved(true);
   }

@@ -1,11 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  exportBackup,
+  exportBackupWithBiometrics,
+  type ExportedBackup,
+} from '../../actions/exportBackup';
 import { BackupError } from '../../backup/backupFile';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
-import type { ExportedBackup } from '../../store/backup/backupExport';
 import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';
 import { usePasswordInput, type PasswordInput } from '../passwords/usePasswordInput';
 
@@ -27,7 +31,7 @@ export function useExportForm(
   onExported: (backup: ExportedBackup) => void,
 ): ExportFormState {
   const { t } = useTranslation();
-  const { backupExport } = useApp();
+  const app = useApp();
   const { bar, track } = useProgress(t('exportBackup.working'));
   const [isSeparate, setSeparate] = useState(startsSeparate);
   const [problem, setProblem] = useState<ExportFormState['problem']>(null);
@@ -39,13 +43,15 @@ export function useExportForm(
 
   const master = usePasswordInput(async (typed) => {
     const password = isSeparate ? separate.password : typed;
-    const backup = await track((report) => backupExport.withPassword(typed, password, report));
+    const backup = await track((report) => exportBackup(app, typed, password, report));
     if (backup) onExported(backup);
     return backup !== null;
   }, explain);
 
   const biometric = useTask(async () => {
-    const backup = await track((report) => backupExport.withBiometrics(separate.password, report));
+    const backup = await track((report) =>
+      exportBackupWithBiometrics(app, separate.password, report),
+    );
     if (backup) onExported(backup);
     else setProblem('notConfirmed');
   }, explain);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { EnableBiometricsDialog } from './EnableBiometricsDialog';
 import { useSensor } from './useSensor';
+import { disableBiometrics } from '../../actions/biometrics';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
@@ -11,12 +12,12 @@ import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 
 export function BiometricSetting(): ReactNode {
   const { t } = useTranslation();
-  const { biometrics } = useApp();
-  const status = useStore(biometrics, (support) => support.status);
+  const app = useApp();
+  const status = useStore(app.biometrics, (support) => support.status);
   const isEnabled = useSetting('biometricEnabled');
   const { label, icon } = useSensor();
   const [isAsking, setAsking] = useState(false);
-  const disable = useTask(biometrics.disable);
+  const disable = useTask(() => disableBiometrics(app));
 
   return (
     <>

@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
+import { enableBiometrics } from '../../actions/biometrics';
 import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { useSnackbar } from '../ui/feedback/Snackbar';
 
-/** Takes the password, or anyone enrolled on the phone could turn an open vault into a lasting key. */
 export function EnableBiometricsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useApp();
+  const app = useApp();
   const { icon, label } = useSensor();
-  const enable = useEnableBiometrics();
+  const showSnackbar = useSnackbar();
 
   const input = usePasswordInput(async (password) => {
-    if (!(await masterPassword.check(password))) return false;
+    const outcome = await enableBiometrics(app, password);
+    if (outcome === 'wrongPassword') return false;
+    if (outcome === 'refused') showSnackbar(t('biometrics.notEnabled'), 'danger');
     onClose();
-    await enable.run();
     return true;
   });
 

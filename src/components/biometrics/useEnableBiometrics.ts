@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { acceptBiometricsOffer } from '../../actions/biometrics';
 import { useApp } from '../../contexts/AppContext';
 import { useTask, type Task } from '../../hooks/useTask';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 
 export function useEnableBiometrics(onEnabled?: () => void): Task {
   const { t } = useTranslation();
-  const { biometrics } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
 
   return useTask(async () => {
-    if (await biometrics.enable()) onEnabled?.();
+    if ((await acceptBiometricsOffer(app)) === 'enabled') onEnabled?.();
     else showSnackbar(t('biometrics.notEnabled'), 'danger');
   });
 }

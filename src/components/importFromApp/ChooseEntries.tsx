@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { FreePlanRoom } from './FreePlanRoom';
 import { PreviewList } from './PreviewList';
 import { useTicks } from './useTicks';
+import { importFromApp, VaultTooLargeError, type ImportPreview } from '../../actions/importFromApp';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
-import { VaultTooLargeError, type MoveInPreview } from '../../store/backup/moveIn';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 import { Screen } from '../ui/layout/Screen';
 
 interface ChooseEntriesProps {
-  preview: MoveInPreview;
+  preview: ImportPreview;
   onBack: () => void;
   onAdded: (count: number) => void;
 }
 
 export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const { moveIn } = useApp();
+  const app = useApp();
   const ticks = useTicks(preview.offered);
   const { bar, track } = useProgress(t('import.saving'));
   const [problem, setProblem] = useState<string | null>(null);
@@ -35,7 +35,7 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
 
   const add = useTask(async () => {
     setProblem(null);
-    onAdded(await track((onProgress) => moveIn.add(preview, ticks.ticked, onProgress)));
+    onAdded(await track((onProgress) => importFromApp(app, preview, ticks.ticked, onProgress)));
   }, explain);
 
   const footer = (

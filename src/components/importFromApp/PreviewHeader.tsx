@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from './previewRows';
-import type { MoveInPreview } from '../../store/backup/moveIn';
+import type { ImportPreview } from '../../actions/importFromApp';
 import { Notice } from '../ui/feedback/Notice';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipRow } from '../ui/inputs/ChipRow';
@@ -12,7 +12,7 @@ import { SummaryCard } from '../ui/layout/SummaryCard';
 import { Text } from '../ui/text/Text';
 
 interface PreviewHeaderProps {
-  preview: MoveInPreview;
+  preview: ImportPreview;
   groups: Group[];
   /** The one group that the list shows, or null for all of them. */
   shown: Group | null;

@@ -5,11 +5,11 @@ import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
 import { groupRows, type Group } from './previewRows';
 import type { Ticks } from './useTicks';
+import type { ImportPreview } from '../../actions/importFromApp';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { MoveInPreview } from '../../store/backup/moveIn';
 
 interface PreviewListProps {
-  preview: MoveInPreview;
+  preview: ImportPreview;
   ticks: Ticks;
 }
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { pickAppExport, previewImport, type ImportPreview } from '../../actions/importFromApp';
+import type { NamedBytes } from '../../actions/pickFile';
 import { useApp } from '../../contexts/AppContext';
 import { ImportError } from '../../importers/importError';
 import type { OnProgress } from '../../lib/slices';
-import type { MoveInPreview } from '../../store/backup/moveIn';
-import type { NamedBytes } from '../../store/backup/pickFile';
 import { FilePasswordStep } from '../import/FilePasswordStep';
 import { PickFileStep } from '../import/PickFileStep';
 import { ReceiptRow } from '../steps/ReceiptRow';
@@ -21,20 +21,20 @@ const BEST_FORMATS = {
 
 interface ReadExportStepProps {
   steps: number;
-  onRead: (preview: MoveInPreview) => void;
+  onRead: (preview: ImportPreview) => void;
 }
 
 /** Picks another app's export and reads it, with a password if it needs one. */
 export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNode {
   const { t } = useTranslation();
-  const { moveIn } = useApp();
+  const app = useApp();
   const [protectedFile, setProtectedFile] = useState<NamedBytes | null>(null);
 
   async function pick(onProgress: OnProgress): Promise<void> {
-    const file = await moveIn.pick();
+    const file = await pickAppExport(app);
     if (!file) return;
     try {
-      onRead(await moveIn.read(file, { onProgress }));
+      onRead(await previewImport(app, file, { onProgress }));
     } catch (error) {
       if (error instanceof ImportError && error.reason === 'needsPassword') setProtectedFile(file);
       else throw error;
@@ -52,7 +52,7 @@ export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNod
         label={t('importFromApp.password')}
         onBack={() => setProtectedFile(null)}
         onOpen={(password, onProgress) =>
-          moveIn.read(protectedFile, { password, onProgress }).then(onRead)
+          previewImport(app, protectedFile, { password, onProgress }).then(onRead)
         }
       />
     );

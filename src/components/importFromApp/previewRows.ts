@@ -1,6 +1,6 @@
+import type { ImportPreview } from '../../actions/importFromApp';
 import type { Skipped } from '../../importers/draft';
 import { groupBy } from '../../lib/groupBy';
-import type { MoveInPreview } from '../../store/backup/moveIn';
 import { CATEGORIES, type Category, type Entry } from '../../vault/model/entry';
 
 export type Group = Category | 'skipped';
@@ -13,7 +13,7 @@ export type PreviewItem = { key: string } & (
 );
 
 /** The rows of each group that has any, heading first. What is left behind comes last. */
-export function groupRows({ offered, skipped }: MoveInPreview): Map<Group, PreviewItem[]> {
+export function groupRows({ offered, skipped }: ImportPreview): Map<Group, PreviewItem[]> {
   const byCategory = groupBy(offered, (entry) => entry.category);
   const groups = new Map<Group, PreviewItem[]>();
   for (const category of CATEGORIES) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MasterPasswordField } from './MasterPasswordField';
 import { usePasswordInput } from './usePasswordInput';
+import { checkPassword } from '../../actions/checkPassword';
 import { useApp } from '../../contexts/AppContext';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
@@ -12,11 +13,11 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, practice } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
 
   const input = usePasswordInput(async (password) => {
-    const isRight = await masterPassword.check(password);
+    const isRight = await checkPassword(app, password);
     if (isRight) showSnackbar(t('practice.passed'));
     return isRight;
   });
@@ -31,7 +32,7 @@ export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): Re
       confirmDisabled={input.button.disabled}
       busy={input.button.busy}
       onConfirm={input.submit}
-      onCancel={practice.postpone}
+      onCancel={app.practice.postpone}
     >
       <Column gap="sm">
         <MasterPasswordField input={input} />

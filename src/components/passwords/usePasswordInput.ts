@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useTypedPassword } from './useTypedPassword';
+import { secondsToWait } from '../../actions/checkPassword';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 
@@ -19,31 +20,31 @@ export function usePasswordInput(
   attempt: (password: string) => Promise<boolean>,
   onFailure?: (error: unknown) => void,
 ): PasswordInput {
-  const { masterPassword } = useApp();
+  const app = useApp();
   const [value, setValue] = useTypedPassword();
   const [problem, setProblem] = useState<PasswordInput['problem']>(null);
-  const [secondsToWait, setSecondsToWait] = useState(masterPassword.secondsToWait);
-  const isWaiting = secondsToWait > 0;
+  const [seconds, setSeconds] = useState(() => secondsToWait(app));
+  const isWaiting = seconds > 0;
 
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setInterval(() => setSecondsToWait(masterPassword.secondsToWait()), 250);
+    const timer = setInterval(() => setSeconds(secondsToWait(app)), 250);
     return () => clearInterval(timer);
-  }, [isWaiting, masterPassword]);
+  }, [app, isWaiting]);
 
   const { run, busy } = useTask(async () => {
     setProblem(value === '' ? 'missing' : null);
     if (value === '' || (await attempt(value))) return;
     setValue('');
     setProblem('wrong');
-    setSecondsToWait(masterPassword.secondsToWait());
+    setSeconds(secondsToWait(app));
   }, onFailure);
 
   return {
     value,
     setValue,
     problem: value === '' ? problem : null,
-    secondsToWait,
+    secondsToWait: seconds,
     submit: run,
     button: { busy, disabled: isWaiting, onPress: run },
   };

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { eraseVault } from '../../actions/eraseVault';
 import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
@@ -11,18 +12,15 @@ import { Checkbox } from '../ui/inputs/Checkbox';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, session, sync } = useApp();
-  const hasSyncedCopy = useStore(sync, (status) => status.hasSpace);
-  const [erasesSyncedCopy, setErasesSyncedCopy] = useState(false);
+  const app = useApp();
+  const hasSyncedCopy = useStore(app.sync, (status) => status.hasSpace);
+  const [withSyncedCopy, setWithSyncedCopy] = useState(false);
   const showFailure = useSyncFailure(t('deleteVault.failed'));
 
-  const input = usePasswordInput(async (password) => {
-    if (!(await masterPassword.check(password))) return false;
-    // This comes first, because the vault holds the only way to reach its synced copy.
-    if (erasesSyncedCopy) await sync.eraseSyncedCopy();
-    await session.erase();
-    return true;
-  }, showFailure);
+  const input = usePasswordInput(
+    (password) => eraseVault(app, password, { withSyncedCopy }),
+    showFailure,
+  );
 
   return (
     <MasterPasswordDialog
@@ -38,9 +36,9 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
         <Checkbox
           label={t('eraseSynced.also')}
           description={t('eraseSynced.alsoDescription')}
-          checked={erasesSyncedCopy}
+          checked={withSyncedCopy}
           disabled={input.button.busy}
-          onChange={setErasesSyncedCopy}
+          onChange={setWithSyncedCopy}
         />
       )}
     </MasterPasswordDialog>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { disableReminders, enableReminders } from '../../actions/reminders';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
@@ -12,13 +13,13 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function RemindersSetting(): ReactNode {
   const { t } = useTranslation();
-  const { reminders } = useApp();
+  const app = useApp();
   const isEnabled = useSetting('remindersEnabled');
   const [isRefused, setRefused] = useState(false);
 
   const toggle = useTask(async (turnsOn: boolean) => {
-    if (turnsOn) setRefused(!(await reminders.enable()));
-    else await reminders.disable();
+    if (turnsOn) setRefused(!(await enableReminders(app)));
+    else await disableReminders(app);
   });
   const openSettings = useTask(async () => {
     setRefused(false);

@@ -1,25 +1,17 @@
 import { Component, type ReactNode } from 'react';
 
 import { CrashScreen } from './CrashScreen';
-import { useServices, useApp } from '../../contexts/AppContext';
-import type { Runtime, Unsubscribe } from '../../services/system';
-import type { Stores } from '../../store/stores';
+import type { App } from '../../actions/app';
+import { useApp } from '../../contexts/AppContext';
+import type { Unsubscribe } from '../../services/system';
 
 /** After an error in a render, or one that nothing caught, it locks and offers a restart. */
 export function CrashGuard({ children }: { children: ReactNode }): ReactNode {
-  const { runtime } = useServices();
-  const stores = useApp();
-
-  return (
-    <CrashBoundary runtime={runtime} stores={stores}>
-      {children}
-    </CrashBoundary>
-  );
+  return <CrashBoundary app={useApp()}>{children}</CrashBoundary>;
 }
 
 interface CrashBoundaryProps {
-  runtime: Runtime;
-  stores: Stores;
+  app: App;
   children: ReactNode;
 }
 
@@ -37,7 +29,7 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   }
 
   override componentDidMount(): void {
-    this.stopListening = this.props.runtime.onUncaughtError((thrown) => {
+    this.stopListening = this.props.app.services.runtime.onUncaughtError((thrown) => {
       this.setState({ hasCrashed: true });
       this.shutDown(thrown);
     });
@@ -54,11 +46,11 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   /** Runs once, because later errors only follow from the first. */
   private shutDown(thrown: unknown): void {
     if (this.editWritten) return;
-    const { diagnostics, editor, session } = this.props.stores;
+    const { diagnostics, editor, session } = this.props.app;
     // The edit is sealed at once. Locking must not wait for the write: the editor's screen is
     // about to unmount, and with the vault still open that discards the edit.
     // An edit that had already come back once is dropped, or it could crash every unlock.
-    const written = editor.getState().isRestored ? editor.close() : editor.setAside();
+    const written = editor.getState().isResumed ? editor.close() : editor.setAside();
     this.editWritten = written.catch(() => undefined);
     session.lock('app');
     diagnostics.recordCrash(thrown);
@@ -67,7 +59,7 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   private async restart(): Promise<void> {
     await this.editWritten;
     // If the restart fails, its button is still there.
-    await this.props.runtime.restart().catch(() => undefined);
+    await this.props.app.services.runtime.restart().catch(() => undefined);
   }
 
   override render(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeScanner } from './CodeScanner';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import type { Invitation } from '../../sync/invitation';
+import { claimInvitation, type Invitation } from '../../sync/invitation';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Button } from '../ui/inputs/Button';
 import { TextField } from '../ui/inputs/TextField';
@@ -15,14 +15,14 @@ interface CodeStepProps extends StepPlace {
 
 export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useApp();
+  const { connection } = useApp();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
 
   const claim = useTask(
     async (text: string) => {
       setError(null);
-      const claimed = await linking.claim(text);
+      const claimed = await claimInvitation(connection, text);
       if (typeof claimed === 'string') setError(t(`link.${claimed}`));
       else onClaimed(claimed);
     },

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncFailure } from './useSyncFailure';
+import { eraseSyncedCopy } from '../../actions/sync';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { useSnackbar } from '../ui/feedback/Snackbar';
@@ -11,13 +12,13 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 export function EraseSyncedSetting(): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const showFailure = useSyncFailure(t('common.notSaved'));
   const [isAsking, setAsking] = useState(false);
 
   const erase = useTask(async () => {
-    await sync.eraseSyncedCopy().finally(() => setAsking(false));
+    await eraseSyncedCopy(app).finally(() => setAsking(false));
     showSnackbar(t('eraseSynced.done'));
   }, showFailure);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from './useNow';
-import type { LinkOffer } from '../../store/sync/linking';
+import type { LinkOffer } from '../../actions/offerLink';
 import { formatLinkCode } from '../../sync/linkCode';
 import { Notice } from '../ui/feedback/Notice';
 import { Card } from '../ui/layout/Card';

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncFailure } from './useSyncFailure';
+import { link } from '../../actions/link';
 import { useApp } from '../../contexts/AppContext';
 import type { Invitation } from '../../sync/invitation';
 import { SpaceErasedError } from '../../sync/space';
@@ -14,19 +15,29 @@ import { Text } from '../ui/text/Text';
 
 interface LinkStepProps extends StepPlace {
   invitation: Invitation;
+  ownPassword?: string;
   onLinked?: () => void;
 }
 
 /** Takes the other device's master password, and counts the entries as they arrive. */
-export function LinkStep({ invitation, onLinked, onBack, ...place }: LinkStepProps): ReactNode {
+export function LinkStep({
+  invitation,
+  ownPassword,
+  onLinked,
+  onBack,
+  ...place
+}: LinkStepProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useApp();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const showFailure = useSyncFailure(t('common.notSaved'));
   const [received, setReceived] = useState(0);
 
-  async function join(password: string): Promise<boolean> {
-    const isLinked = await linking.join(invitation, password, setReceived);
+  async function tryLinking(password: string): Promise<boolean> {
+    const isLinked = await link(app, invitation, password, {
+      ownPassword,
+      onReceived: setReceived,
+    });
     if (isLinked) onLinked?.();
     return isLinked;
   }
@@ -37,7 +48,7 @@ export function LinkStep({ invitation, onLinked, onBack, ...place }: LinkStepPro
     else showFailure(error);
   }
 
-  const input = usePasswordInput(join, fail);
+  const input = usePasswordInput(tryLinking, fail);
 
   return (
     <StepScreen

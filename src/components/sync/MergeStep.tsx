@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { checkPassword } from '../../actions/checkPassword';
 import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
@@ -9,17 +10,17 @@ import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 
 interface MergeStepProps extends StepPlace {
-  onConfirmed: () => void;
+  onConfirmed: (password: string) => void;
 }
 
-/** Without the password, whoever held this phone unlocked could merge it into their own vault. */
+/** Linking takes this device's password too. Trying it here first spares a code after a slip. */
 export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useApp();
+  const app = useApp();
 
   const input = usePasswordInput(async (password) => {
-    const isRight = await masterPassword.check(password);
-    if (isRight) onConfirmed();
+    const isRight = await checkPassword(app, password);
+    if (isRight) onConfirmed(password);
     return isRight;
   });
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { adoptPassword } from '../../actions/changePassword';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import type { VaultMeta } from '../../security/vaultMeta';
@@ -21,8 +22,8 @@ export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }
 
 function NewPasswordDialog({ meta, onLater }: { meta: VaultMeta; onLater: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword } = useApp();
-  const input = usePasswordInput((password) => masterPassword.adopt(meta, password));
+  const app = useApp();
+  const input = usePasswordInput((password) => adoptPassword(app, meta, password));
 
   return (
     <MasterPasswordDialog

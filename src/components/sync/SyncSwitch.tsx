@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { turnOffSync, turnOnSync } from '../../actions/sync';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
@@ -15,16 +16,16 @@ import { SheetOption } from '../ui/overlays/SheetOption';
 
 export function SyncSwitch(): ReactNode {
   const { t } = useTranslation();
-  const { plan, sync } = useApp();
+  const app = useApp();
   const isOn = useSetting('syncEnabled');
   const [isAsking, setAsking] = useState(false);
-  const turnOn = useTask(sync.turnOn);
-  const turnOff = useTask(sync.turnOff);
+  const turnOn = useTask(() => turnOnSync(app));
+  const turnOff = useTask(() => turnOffSync(app));
 
   function toggle(): void {
     if (isOn) void turnOff.run();
-    else if (!plan.getState().isPro) router.navigate('/paywall');
-    else if (sync.getState().hasSpace) void turnOn.run();
+    else if (!app.plan.getState().isPro) router.navigate('/paywall');
+    else if (app.sync.getState().hasSpace) void turnOn.run();
     else setAsking(true);
   }
 

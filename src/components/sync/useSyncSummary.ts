@@ -6,7 +6,7 @@ import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
-import { headlineOf, type SyncHeadline } from '../../store/sync/syncStatus';
+import { headlineOf, type SyncHeadline } from '../../sync/status';
 
 interface SyncSummary {
   headline: SyncHeadline;

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { eraseForgottenVault } from '../../actions/eraseVault';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { fold } from '../../vault/fold';
@@ -12,10 +13,12 @@ import { Dialog } from '../ui/overlays/Dialog';
 /** Erases the vault without its password, so the user has to type a word to show they mean it. */
 export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
+  const app = useApp();
   const showSnackbar = useSnackbar();
   const [typed, setTyped] = useState('');
-  const erase = useTask(useApp().session.erase, () =>
-    showSnackbar(t('deleteVault.failed'), 'danger'),
+  const erase = useTask(
+    () => eraseForgottenVault(app),
+    () => showSnackbar(t('deleteVault.failed'), 'danger'),
   );
   const word = t('forgot.word');
 

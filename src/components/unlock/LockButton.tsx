@@ -3,6 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { lockAndRequirePassword } from '../../actions/lock';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { IconButton } from '../ui/inputs/IconButton';
@@ -12,10 +13,10 @@ import { SheetOption } from '../ui/overlays/SheetOption';
 /** With biometrics on there are two ways to lock, so the button asks which. */
 export function LockButton(): ReactNode {
   const { t } = useTranslation();
-  const { masterPassword, session } = useApp();
+  const app = useApp();
   const biometricEnabled = useSetting('biometricEnabled');
   const [isAsking, setAsking] = useState(false);
-  const lock = (): void => session.lock('user');
+  const lock = (): void => app.session.lock('user');
 
   return (
     <>
@@ -36,7 +37,7 @@ export function LockButton(): ReactNode {
             icon={ShieldAlert}
             label={t('lock.requirePassword')}
             description={t('lock.requirePasswordDescription')}
-            onPress={masterPassword.lockAndRequire}
+            onPress={() => lockAndRequirePassword(app)}
           />
         </Sheet>
       )}

@@ -1,0 +1,84 @@
+import type { i18n as I18n, TFunction } from 'i18next';
+
+import { createDiagnostics, type Diagnostics } from '../diagnostics/diagnostics';
+import { createI18n } from '../i18n/i18n';
+import type { Services } from '../services/services';
+import { createBiometricStore, type BiometricStore } from '../store/biometricStore';
+import { createEditorStore, type EditorStore } from '../store/editorStore';
+import { createHistoryStore, type HistoryStore } from '../store/historyStore';
+import { createLanguageStore, type LanguageStore } from '../store/languageStore';
+import { createOpenedBackupStore, type OpenedBackupStore } from '../store/openedBackupStore';
+import { createPlanStore, type PlanStore } from '../store/planStore';
+import { createPracticeStore, type PracticeStore } from '../store/practiceStore';
+import { createPresenceStore, type PresenceStore } from '../store/presenceStore';
+import {
+  createRecentlyDeletedStore,
+  type RecentlyDeletedStore,
+} from '../store/recentlyDeletedStore';
+import { createSessionStore, type SessionStore } from '../store/sessionStore';
+import { createSettingsStore, type SettingsStore } from '../store/settingsStore';
+import { createSyncStore, type SyncStore } from '../store/syncStore';
+import { createVaultStore, type VaultStore } from '../store/vaultStore';
+import { createConnection, type Connection } from '../sync/connection';
+import { createReminderSchedule, type ReminderSchedule } from '../vault/reminderSchedule';
+
+/** What every action is handed: the stores, and the means to reach the phone and the server. */
+export interface App {
+  services: Services;
+  connection: Connection;
+  diagnostics: Diagnostics;
+  i18n: I18n;
+  reminderSchedule: ReminderSchedule;
+  t: TFunction;
+
+  biometrics: BiometricStore;
+  editor: EditorStore;
+  history: HistoryStore;
+  language: LanguageStore;
+  openedBackup: OpenedBackupStore;
+  plan: PlanStore;
+  practice: PracticeStore;
+  presence: PresenceStore;
+  recentlyDeleted: RecentlyDeletedStore;
+  session: SessionStore;
+  settings: SettingsStore;
+  sync: SyncStore;
+  vault: VaultStore;
+}
+
+/** Nothing happens until `startApp`. */
+export function createApp(services: Services): App {
+  const i18n = createI18n();
+  const { t } = i18n;
+  const connection = createConnection(services.api, services.clock);
+  const settings = createSettingsStore(services);
+  const diagnostics = createDiagnostics(services, () => settings.getState().diagnosticsEnabled);
+  const session = createSessionStore(services, { settings });
+  const presence = createPresenceStore(services, { settings });
+  const plan = createPlanStore(services, { diagnostics, presence, settings });
+  const vault = createVaultStore(services, { diagnostics, plan, session });
+  const history = createHistoryStore(services, { session, vault });
+
+  return {
+    services,
+    connection,
+    diagnostics,
+    i18n,
+    reminderSchedule: createReminderSchedule(services.notifications),
+    t,
+
+    biometrics: createBiometricStore(services),
+    editor: createEditorStore(services, { diagnostics, presence, session, t, vault }),
+    history,
+    language: createLanguageStore(services, { i18n, settings }),
+    openedBackup: createOpenedBackupStore(),
+    plan,
+    practice: createPracticeStore(services, { settings }),
+    presence,
+    recentlyDeleted: createRecentlyDeletedStore(services, { history, session }),
+    session,
+    settings,
+    sync: createSyncStore(services, { connection, diagnostics, plan, session, settings, vault }),
+    vault,
+  };
+}

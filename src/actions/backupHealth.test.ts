@@ -1,0 +1,127 @@
+import { dismissBackupReminder, isBackupOverdue, recordBackupSaved } from './backupHealth';
+import { exportBackup, saveBackupToFolder, shareBackup } from './exportBackup';
+import { mergeBackup, replaceWithBackup } from './importBackup';
+import { backupOf } from '../../test/backups';
+import { manyEntries, pinEntry } from '../../test/entries';
+import { openVault, PASSWORD, restart } from '../../test/stores';
+
+const DAY = 24 * 60 * 60 * 1000;
+
+const addEntry = ({ vault }) =>
+  vault.change((transaction) => transaction.save(pinEntry('Safe', '7310')));
+const exportFrom = (app) => exportBackup(app, PASSWORD, PASSWORD);
+const changesOf = ({ settings }) => settings.getState().changesSinceExport;
+
+function isOverdueAfter(days, { phone, settings }) {
+  phone.clock.advance(days * DAY);
+  return isBackupOverdue(settings.getState(), phone.clock.now());
+}
+
+async function changedVault() {
+  const app = await openVault();
+  await addEntry(app);
+  return app;
+}
+
+describe('the count of changes', () => {
+  it('survives a restart', async () => {
+    const app = await changedVault();
+    await new Promise(setImmediate);
+
+    expect(changesOf(await restart(app))).toBe(1);
+  });
+
+  it('goes back to zero once a backup is saved to a folder', async () => {
+    const app = await changedVault();
+
+    await saveBackupToFolder(app, await exportFrom(app));
+
+    expect(changesOf(app)).toBe(0);
+  });
+
+  it('stands when the folder picker is cancelled', async () => {
+    const app = await changedVault();
+    app.phone.files.cancelFolderPicker = true;
+
+    await saveBackupToFolder(app, await exportFrom(app));
+
+    expect(changesOf(app)).toBe(1);
+  });
+
+  it('stands after a share, which may have been cancelled', async () => {
+    const app = await changedVault();
+
+    await shareBackup(app, await exportFrom(app));
+
+    expect(changesOf(app)).toBe(1);
+  });
+
+  it('keeps a change made after the file was written', async () => {
+    const app = await changedVault();
+    const backup = await exportFrom(app);
+    await addEntry(app);
+
+    await recordBackupSaved(app, backup);
+
+    expect(changesOf(app)).toBe(1);
+  });
+
+  it('drops only once for a file that is saved twice', async () => {
+    const app = await changedVault();
+    const backup = await exportFrom(app);
+    await saveBackupToFolder(app, backup);
+    await addEntry(app);
+
+    await saveBackupToFolder(app, backup);
+
+    expect(changesOf(app)).toBe(1);
+  });
+});
+
+describe('the reminder', () => {
+  it('is not due within two weeks of a change', async () => {
+    expect(isOverdueAfter(13, await changedVault())).toBe(false);
+  });
+
+  it('is not put off by further changes', async () => {
+    const app = await changedVault();
+    app.phone.clock.advance(10 * DAY);
+
+    await addEntry(app);
+
+    expect(isOverdueAfter(5, app)).toBe(true);
+  });
+
+  it('comes back two weeks after it was dismissed', async () => {
+    const app = await changedVault();
+    app.phone.clock.advance(20 * DAY);
+
+    await dismissBackupReminder(app);
+
+    expect([isOverdueAfter(13, app), isOverdueAfter(2, app)]).toEqual([false, true]);
+  });
+
+  it('never comes after the vault was replaced from a backup', async () => {
+    const app = await changedVault();
+
+    await replaceWithBackup(app, backupOf(manyEntries(2)));
+
+    expect(isOverdueAfter(100, app)).toBe(false);
+  });
+
+  it('never comes after a backup was merged into an empty vault', async () => {
+    const app = await openVault();
+
+    await mergeBackup(app, backupOf(manyEntries(2)));
+
+    expect(isOverdueAfter(100, app)).toBe(false);
+  });
+
+  it('still comes after a merge into a vault with entries of its own', async () => {
+    const app = await changedVault();
+
+    await mergeBackup(app, backupOf(manyEntries(2)));
+
+    expect(isOverdueAfter(15, app)).toBe(true);
+  });
+});

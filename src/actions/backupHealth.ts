@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+
+import type { App } from './app';
+import type { Settings } from '../store/settings';
+
+const REMINDER_DAYS = 14;
+
+/** The moment at which an export read the vault. */
+export interface Checkpoint {
+  exportedAt: string;
+  changesIncluded: number;
+}
+
+export function isBackupOverdue({ backupAwaitedSince }: Settings, now: Date): boolean {
+  return backupAwaitedSince !== null && dayjs(now).diff(backupAwaitedSince, 'day') >= REMINDER_DAYS;
+}
+
+/** Counts, in the settings, changes that no saved backup holds. */
+export function countUnsavedChanges({ services, settings }: App, count: number): Promise<void> {
+  const { backupAwaitedSince, changesSinceExport } = settings.getState();
+  return settings.record({
+    changesSinceExport: changesSinceExport + count,
+    backupAwaitedSince: backupAwaitedSince ?? services.clock.now().toISOString(),
+  });
+}
+
+export function takeCheckpoint({ services, settings }: App): Checkpoint {
+  const changesIncluded = settings.getState().changesSinceExport;
+  return { exportedAt: services.clock.now().toISOString(), changesIncluded };
+}
+
+/** That export is now kept somewhere. Changes made after its checkpoint still count. */
+export async function recordBackupSaved({ settings }: App, checkpoint: Checkpoint): Promise<void> {
+  const { exportedAt, changesIncluded } = checkpoint;
+  // One file may be saved to several places, but its changes are taken off only once.
+  if (settings.getState().lastExportAt === exportedAt) return;
+  const changesSinceExport = settings.getState().changesSinceExport - changesIncluded;
+  const backupAwaitedSince = changesSinceExport > 0 ? exportedAt : null;
+  await settings.record({ lastExportAt: exportedAt, changesSinceExport, backupAwaitedSince });
+}
+
+/** The vault now holds just what the backup of that time does. */
+export function recordSameAsBackup({ settings }: App, lastExportAt: string): Promise<void> {
+  return settings.record({ lastExportAt, changesSinceExport: 0, backupAwaitedSince: null });
+}
+
+/** Silences the reminder for another two weeks. */
+export function dismissBackupReminder({ services, settings }: App): Promise<void> {
+  return settings.record({ backupAwaitedSince: services.clock.now().toISOString() });
+}

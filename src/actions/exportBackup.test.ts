@@ -1,0 +1,114 @@
+import { exportBackup, exportBackupWithBiometrics } from './exportBackup';
+import { mergeBackup, openBackupToImport, pickBackup } from './importBackup';
+import { unlockWithPassword } from './unlock';
+import { BACKUP_PASSWORD, damage, markedEntry } from '../../test/backups';
+import { pinEntry } from '../../test/entries';
+import { quickCrypto } from '../../test/phone/crypto';
+import { openVault, PASSWORD, reopen, restart } from '../../test/stores';
+import { BackupError, openBackup, parseBackup } from '../backup/backupFile';
+import { VaultLockedError } from '../security/vaultKey';
+
+const bike = pinEntry('Bike lock', '0042');
+
+function exportFrom(app, onProgress) {
+  return exportBackup(app, PASSWORD, BACKUP_PASSWORD, onProgress);
+}
+
+async function entriesIn({ file }) {
+  return (await openBackup(quickCrypto, parseBackup(await file.read()), BACKUP_PASSWORD)).entries;
+}
+
+it('carries favourites, roles and used codes into another vault', async () => {
+  const marked = markedEntry();
+  const backup = await exportFrom(await openVault({ entries: [marked] }));
+  const app = await openVault();
+  app.phone.files.queuePick(backup.name, await backup.file.read());
+
+  await mergeBackup(app, await openBackupToImport(app, await pickBackup(app), BACKUP_PASSWORD));
+
+  expect(app.vault.getState().entries).toEqual([marked]);
+});
+
+it('names the file after the app and the day', async () => {
+  const { name } = await exportFrom(await openVault());
+  expect(name).toMatch(/^innerpocket-\d{4}-\d\d-\d\d\.json$/);
+});
+
+it('writes no file for a wrong master password', async () => {
+  const app = await openVault();
+
+  expect(await exportBackup(app, 'not the password', BACKUP_PASSWORD)).toBeNull();
+  expect(app.phone.files.cache.size).toBe(0);
+});
+
+it('takes a biometric check in place of the master password', async () => {
+  const app = await openVault({ entries: [bike], withBiometrics: true });
+  expect(await entriesIn(await exportBackupWithBiometrics(app, BACKUP_PASSWORD))).toEqual([bike]);
+});
+
+it('does not take a biometric check while biometric unlock is off', async () => {
+  const app = await openVault();
+  expect(await exportBackupWithBiometrics(app, BACKUP_PASSWORD)).toBeNull();
+});
+
+it('counts the damaged entries that it leaves out', async () => {
+  const app = await openVault({ entries: [bike, markedEntry()] });
+  await damage(app.phone, bike);
+
+  expect(await exportFrom(await reopen(app))).toMatchObject({ entryCount: 1, damagedCount: 1 });
+});
+
+it('does not offer a file that was cut short on disk', async () => {
+  const app = await openVault({ entries: [bike] });
+  jest.spyOn(app.phone.files.cache, 'get').mockReturnValue('{"format":"vault-backup"');
+
+  await expect(exportFrom(app)).rejects.toThrow(BackupError);
+});
+
+it('writes no file once the vault has locked', async () => {
+  const app = await openVault({ entries: [bike] });
+
+  await expect(exportFrom(app, () => app.session.lock('app'))).rejects.toThrow(VaultLockedError);
+
+  expect(app.phone.files.cache.size).toBe(0);
+});
+
+it('reports progress that only moves forward', async () => {
+  const shares = [];
+
+  await exportFrom(await openVault(), (done, total) => shares.push(done / total));
+
+  expect(shares).toEqual([1 / 6, 2 / 6, 4 / 6, 5 / 6]);
+});
+
+describe('the file in the cache', () => {
+  it('outlives a lock, because the receiving app may still be reading it', async () => {
+    const app = await openVault();
+    await exportFrom(app);
+
+    app.session.lock('app');
+    await unlockWithPassword(app, PASSWORD);
+
+    expect(app.phone.files.cache.size).toBe(1);
+  });
+
+  it('goes at the next launch', async () => {
+    const app = await openVault();
+    await exportFrom(app);
+
+    await restart(app);
+    await new Promise(setImmediate);
+
+    expect(app.phone.files.cache.size).toBe(0);
+  });
+
+  it('goes when the vault is deleted', async () => {
+    const app = await openVault();
+    await exportFrom(app);
+
+    await app.session.erase();
+    await new Promise(setImmediate);
+
+    expect(app.phone.files.cache.size).toBe(0);
+  });
+});

@@ -1,0 +1,69 @@
+import type { App } from './app';
+import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
+import { confirmWithBiometrics } from './biometrics';
+import { checkPassword } from './checkPassword';
+import { backupFileName, openBackup, parseBackup, writeBackup } from '../backup/backupFile';
+import type { OnProgress } from '../lib/slices';
+import type { OutgoingFile } from '../services/files';
+
+/** A backup in the app's cache, which has been read back but is not kept anywhere yet. */
+export interface ExportedBackup extends Checkpoint {
+  file: OutgoingFile;
+  name: string;
+  entryCount: number;
+  /** Entries that would not decrypt, and so are not in the file. */
+  damagedCount: number;
+}
+
+/** An unlocked vault is not enough to export. Null when `master` is not the master password. */
+export async function exportBackup(
+  app: App,
+  master: string,
+  backupPassword: string,
+  onProgress?: OnProgress,
+): Promise<ExportedBackup | null> {
+  return (await checkPassword(app, master)) ? write(app, backupPassword, onProgress) : null;
+}
+
+/** Null when the biometric check is not passed. */
+export async function exportBackupWithBiometrics(
+  app: App,
+  backupPassword: string,
+  onProgress?: OnProgress,
+): Promise<ExportedBackup | null> {
+  return (await confirmWithBiometrics(app)) ? write(app, backupPassword, onProgress) : null;
+}
+
+/** A cancelled share looks like a finished one, so this does not count as saving. */
+export function shareBackup({ presence }: App, { file }: ExportedBackup): Promise<void> {
+  return presence.withSystemUi(() => file.share());
+}
+
+/** False when the user cancels. */
+export async function saveBackupToFolder(app: App, backup: ExportedBackup): Promise<boolean> {
+  const isSaved = await app.presence.withSystemUi(() => backup.file.saveToFolder());
+  if (isSaved) await recordBackupSaved(app, backup);
+  return isSaved;
+}
+
+async function write(app: App, password: string, onProgress?: OnProgress): Promise<ExportedBackup> {
+  const { clock, crypto, files } = app.services;
+  const firstHalf: OnProgress = (done, total) => onProgress?.(done, 2 * total);
+  const secondHalf: OnProgress = (done, total) => onProgress?.(total + done, 2 * total);
+  const { key } = app.session.vault();
+  await app.vault.whenLoaded();
+  const { entries, damagedIds } = app.vault.getState();
+  const checkpoint = takeCheckpoint(app);
+  const { exportedAt } = checkpoint;
+
+  const text = await writeBackup(crypto, { entries, exportedAt }, password, firstHalf);
+  key.assertUnlocked();
+  const name = backupFileName(clock.now());
+  const file = await files.write(name, text);
+
+  const readBack = await openBackup(crypto, parseBackup(await file.read()), password, secondHalf);
+  if (readBack.exportedAt !== exportedAt) throw new Error('An older backup was read back');
+  app.diagnostics.record({ name: 'export' });
+  const entryCount = readBack.entries.length;
+  return { ...checkpoint, file, name, entryCount, damagedCount: damagedIds.length };
+}

@@ -1,0 +1,80 @@
+import { importFromApp, pickAppExport, previewImport, VaultTooLargeError } from './importFromApp';
+import { makeEntry, manyEntries } from '../../test/entries';
+import { bytesOf } from '../../test/importing';
+import { openVault, reopen, titlesOf } from '../../test/stores';
+import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { ImportError } from '../importers/importError';
+import { PlanLimitError } from '../vault/plan';
+
+const SHEET = 'Title,PIN\nBike lock,0042\nSafe,7310\nLocker,1185';
+
+const previewOf = (app, text = SHEET) =>
+  previewImport(app, { name: 'pins.csv', bytes: bytesOf(text) });
+
+function add(app, preview, ticked = preview.offered) {
+  return importFromApp(app, preview, new Set(ticked.map(({ id }) => id)));
+}
+
+it('adds only the ticked entries', async () => {
+  const app = await openVault();
+  const preview = await previewOf(app);
+
+  await add(app, preview, [preview.offered[1]]);
+
+  expect(titlesOf(await reopen(app))).toEqual(['Safe']);
+});
+
+it('offers nothing of a file that was imported before', async () => {
+  const app = await openVault();
+
+  await add(app, await previewOf(app));
+
+  expect((await previewOf(app)).offered).toEqual([]);
+});
+
+it('passes over entries that arrived after the preview', async () => {
+  const app = await openVault();
+  const preview = await previewOf(app);
+  await add(app, await previewOf(app, 'Title,PIN\nSafe,7310'));
+
+  expect(await add(app, preview)).toBe(2);
+});
+
+it('adds the second of two equal items to a vault that holds the first', async () => {
+  const app = await openVault();
+  await add(app, await previewOf(app, 'Title,PIN\nSafe,7310'));
+
+  await add(app, await previewOf(app, 'Title,PIN\nSafe,7310\nSafe,7310'));
+
+  expect(titlesOf(app)).toEqual(['Safe', 'Safe']);
+});
+
+it('adds none when the free plan lacks room for all', async () => {
+  const app = await openVault({ entries: manyEntries(3) });
+
+  await expect(add(app, await previewOf(app))).rejects.toThrow(PlanLimitError);
+
+  expect(titlesOf(app)).toHaveLength(3);
+});
+
+it('adds none when a write fails midway', async () => {
+  const app = await openVault();
+  const preview = await previewOf(app);
+  app.phone.faults.failWrite(3);
+
+  await expect(add(app, preview)).rejects.toThrow('disk');
+
+  expect(titlesOf(await reopen(app))).toEqual([]);
+});
+
+it('refuses what would make the vault too large to export', async () => {
+  const entries = [makeEntry({ title: 'x'.repeat((MAX_FILE_BYTES * 3) / 4) })];
+  await expect(add(await openVault(), { entries }, entries)).rejects.toThrow(VaultTooLargeError);
+});
+
+it('refuses a file past the size limit', async () => {
+  const app = await openVault();
+  app.phone.files.queuePick('film.mov', new Uint8Array(MAX_FILE_BYTES + 1));
+
+  await expect(pickAppExport(app)).rejects.toThrow(new ImportError('tooLarge'));
+});

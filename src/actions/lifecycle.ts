@@ -1,0 +1,102 @@
+import type { App } from './app';
+import { countUnsavedChanges } from './backupHealth';
+import { purgeKeychain } from './biometrics';
+import { cancelReminders, refreshReminders } from './reminders';
+import type { AppPresence } from '../services/system';
+import type { Change } from '../store/vaultStore';
+
+/** Does what must come before the first screen. The session's phase then says which that is. */
+export async function startApp(app: App): Promise<void> {
+  listen(app);
+  await Promise.all([app.settings.load(), app.biometrics.refreshSupport()]);
+  await app.language.apply();
+  // Not awaited, so that a slow app store never delays unlocking.
+  void app.plan.refresh();
+  await app.session.start();
+  sweepCache(app);
+}
+
+function onUnlock(app: App): void {
+  app.vault.reload();
+  void app.history.sweep();
+  void app.sync.refresh();
+  void app.sync.request();
+  void app.editor.resume();
+  app.practice.askIfDue();
+  void refreshReminders(app);
+}
+
+/** By now the key is zeroed, and every secret store has emptied itself. */
+function onLock(app: App): void {
+  app.sync.stop();
+}
+
+function onLeaving(app: App, presence: AppPresence): void {
+  // This comes before the auto-lock, because it needs the key.
+  if (app.presence.getState().isActive) void app.editor.setAside();
+  app.presence.leave(presence);
+  autoLock(app);
+}
+
+function onReturn(app: App): void {
+  if (app.presence.getState().isActive) return;
+  // Timers stop in the background, so the time away is checked here, before the cover comes off.
+  autoLock(app);
+  app.presence.comeBack();
+  void app.plan.refresh();
+  void app.biometrics.refreshSupport();
+  void app.sync.request();
+  void app.language.followDevice();
+}
+
+function autoLock(app: App): void {
+  if (!app.presence.hasBeenAwayTooLong()) return;
+  app.session.lock('app');
+  app.openedBackup.close();
+}
+
+/** At the first launch, and once the vault has been deleted. */
+function onNoVault(app: App): void {
+  // On iOS a keychain item outlives even an uninstall.
+  void purgeKeychain(app);
+  cancelReminders(app).catch(() => undefined);
+  sweepCache(app);
+}
+
+function onEntriesChanged(app: App, { written, origin }: Change): void {
+  void countUnsavedChanges(app, written.length);
+  app.history.countChange();
+  if (origin === 'user') void app.sync.request();
+  void refreshReminders(app);
+}
+
+function onReconnect(app: App): void {
+  void app.plan.refresh();
+  void app.sync.request();
+}
+
+/** Clears exported and picked files. A sweep that fails is made up for at the next launch. */
+function sweepCache({ services }: App): void {
+  services.files.sweep().catch(() => undefined);
+}
+
+function listen(app: App): void {
+  const { i18n, plan, services, session, vault } = app;
+
+  session.subscribe(({ phase }, before) => {
+    if (phase === before.phase) return;
+    if (phase === 'unlocked') onUnlock(app);
+    if (phase === 'locked') onLock(app);
+    if (phase === 'noVault') onNoVault(app);
+  });
+  services.lifecycle.onChange((presence) => {
+    if (presence === 'active') onReturn(app);
+    else onLeaving(app, presence);
+  });
+  services.network.onReconnect(() => onReconnect(app));
+  vault.onChange((change) => onEntriesChanged(app, change));
+  plan.subscribe(({ isPro }, before) => {
+    if (isPro && !before.isPro) void app.sync.request();
+  });
+  i18n.on('languageChanged', () => void refreshReminders(app));
+}

@@ -1,0 +1,89 @@
+import type { App } from './app';
+import { voidBiometrics } from './biometrics';
+import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
+import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
+import type { Fill } from '../store/sessionStore';
+import { vaultIdIn, type Invitation } from '../sync/invitation';
+import { download, storePage, type OnReceived } from '../sync/pull';
+import { openSpace } from '../sync/space';
+import { enterSpace } from '../sync/syncState';
+
+export interface LinkOptions {
+  /** A device that has a vault needs it, or whoever held it unlocked could merge it into theirs. */
+  ownPassword?: string;
+  onReceived?: OnReceived;
+}
+
+/**
+ * Makes the invitation's vault this device's, with any entries that it has merged in. False when a
+ * password is wrong. A failure changes nothing, and the same invitation can be tried again.
+ */
+export async function link(
+  app: App,
+  invitation: Invitation,
+  password: string,
+  { ownPassword = '', onReceived }: LinkOptions = {},
+): Promise<boolean> {
+  const { connection, diagnostics, plan, services, session, settings, sync } = app;
+  const hasVault = session.getState().phase !== 'noVault';
+  const nextLock = session.nextLock();
+
+  const keys = await unwrapOtherKeys(app, invitation.meta, password);
+  if (!keys || (hasVault && !(await checkPassword(app, ownPassword)))) {
+    keys?.key.zero();
+    return false;
+  }
+  // Not awaited: the first pull needs no plan, and a slow app store must not hold it up.
+  if (!plan.getState().isPro) void plan.restore();
+
+  try {
+    const vaultId = vaultIdIn(invitation, keys.key);
+    const space = openSpace(connection, vaultId, hasVault ? nextLock : undefined);
+    const everything = await download(space, onReceived);
+
+    const fill: Fill = async (transaction) => {
+      await enterSpace(transaction, vaultId);
+      await storePage(transaction, everything, services.crypto);
+    };
+    if (hasVault) await moveUnder(app, keys, fill);
+    else await session.create(keys, nextLock, fill);
+  } catch (error) {
+    keys.key.zero();
+    throw error;
+  }
+
+  await settings.record({ syncEnabled: true, lastSyncAt: services.clock.now().toISOString() });
+  if (hasVault) await voidBiometrics(app);
+  await recordRightPassword(app);
+  diagnostics.record({ name: 'link' });
+  void sync.request();
+  return true;
+}
+
+async function unwrapOtherKeys(
+  app: App,
+  meta: VaultMeta,
+  password: string,
+): Promise<VaultKeys | null> {
+  const { failedAttempts, lockedUntil } = app.settings.getState();
+  const key = await tryPassword(app, meta, password);
+  if (!key) return null;
+  // Knowing another vault's password takes back this attempt, but none of those before it.
+  await app.settings.record({ failedAttempts, lockedUntil });
+  return { key, meta };
+}
+
+/** Seals this device's vault under other keys, and fills it, in one commit. */
+async function moveUnder(
+  { session, sync, vault }: App,
+  keys: VaultKeys,
+  fill: Fill,
+): Promise<void> {
+  await sync.betweenRuns(async () => {
+    await vault.whenLoaded();
+    await vault.change(async (transaction) => {
+      await session.replaceKeys(transaction, keys);
+      await fill(transaction);
+    }, 'sync');
+  });
+}

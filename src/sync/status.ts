@@ -1,0 +1,36 @@
+import type { SyncOverview } from './overview';
+import { EMPTY_REPORT, type RunReport } from './run';
+
+export type RunResult = 'succeeded' | 'failed';
+
+export interface SyncStatus extends SyncOverview {
+  isRunning: boolean;
+  /** Null until a run has ended since the unlock. */
+  lastResult: RunResult | null;
+  lastReport: RunReport;
+}
+
+export const UNREAD_STATUS: SyncStatus = {
+  isRunning: false,
+  lastResult: null,
+  lastReport: EMPTY_REPORT,
+  hasSpace: false,
+  waiting: 0,
+  unreadable: 0,
+  newerMeta: null,
+  copyIds: [],
+  wasUnlinked: false,
+};
+
+export type SyncHeadline = 'off' | 'paused' | 'syncing' | 'unavailable' | 'incomplete' | 'upToDate';
+
+export function headlineOf(
+  { isRunning, lastResult, unreadable, waiting }: SyncStatus,
+  { isOn, isPro }: { isOn: boolean; isPro: boolean },
+): SyncHeadline {
+  if (!isOn) return 'off';
+  if (!isPro) return 'paused';
+  if (isRunning || lastResult === null) return 'syncing';
+  if (lastResult === 'failed') return 'unavailable';
+  return waiting > 0 || unreadable > 0 ? 'incomplete' : 'upToDate';
+}

@@ -1,0 +1,58 @@
+import type { Draft } from './draft';
+import type { Database, SqlTransaction } from '../storage/database';
+import {
+  clearSlot,
+  openValue,
+  readSealedSlot,
+  sealValue,
+  writeSealedSlot,
+  type SealedValue,
+} from '../storage/slots';
+import type { OpenVault } from '../storage/transaction';
+
+/** Where an unsaved edit waits, sealed, while the app is locked or not running. */
+export interface DraftStash {
+  put(vault: OpenVault, draft: Draft): Promise<void>;
+  read(vault: OpenVault): Promise<Draft | null>;
+  /** For the transaction that saves the draft. If that fails, the draft is still here. */
+  clear(sql: SqlTransaction, saved: Draft): Promise<void>;
+  discard(database: Database): Promise<void>;
+}
+
+export function createDraftStash(): DraftStash {
+  /** On a full disk, this is what carries the edit across a lock. */
+  let inMemory: (SealedValue & { draftId: string }) | null = null;
+
+  return {
+    async put({ database, key }, draft) {
+      const sealed = { ...sealValue(key, 'draft', draft), draftId: draft.id };
+      inMemory = sealed;
+      await database
+        .write(async (sql) => {
+          // The draft's save may have been ahead of this in the queue.
+          if (inMemory === sealed) await writeSealedSlot(sql, sealed);
+        })
+        .catch(() => undefined);
+    },
+
+    async read({ database, key }) {
+      const draft = inMemory
+        ? openValue(key, inMemory)
+        : await database.read((sql) => readSealedSlot(sql, key, 'draft'));
+      return draft as Draft | null;
+    },
+
+    clear(sql, saved) {
+      sql.onCommit(() => {
+        if (inMemory?.draftId === saved.id) inMemory = null;
+      });
+      return clearSlot(sql, 'draft');
+    },
+
+    async discard(database) {
+      inMemory = null;
+      // At worst the discarded draft is offered once more after the next unlock.
+      await database.write((sql) => clearSlot(sql, 'draft')).catch(() => undefined);
+    },
+  };
+}
