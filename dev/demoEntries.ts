@@ -1,11 +1,12 @@
 import dayjs from 'dayjs';
 
-import type { Entry } from '../src/vault/model/entry';
+import { type Category, type Entry } from '../src/vault/model/entry';
 import type { Role } from '../src/vault/model/templates';
 
 export const DEMO_PASSWORD = 'demo-password';
 
-export interface DemoEntry extends Pick<Entry, 'title' | 'category' | 'favorite'> {
+export interface DemoEntry extends Pick<Entry, 'title' | 'favorite'> {
+  category: Category;
   daysOld: number;
   values: Partial<Record<Role, string>>;
   usedCodes?: string[];

@@ -1,6 +1,14 @@
 import { roleField, makeEntry } from './entries';
 import type { Phone } from './phone';
-import { writeBackup } from '../src/backup/backupFile';
+import { PASSWORD, type Running } from './stores';
+import { exportBackup } from '../src/actions/exportBackup';
+import { restoreBackup } from '../src/actions/restoreBackup';
+import {
+  openBackup,
+  parseBackup,
+  writeBackup,
+  type BackupContents,
+} from '../src/backup/backupFile';
 import type { Entry } from '../src/vault/model/entry';
 
 export const BACKUP_PASSWORD = 'copper meadow violin';
@@ -31,4 +39,18 @@ export function markedEntry() {
 /** Spoils an entry's row on disk. The app finds out at its next unlock. */
 export function damage(phone: Phone, { id }: Entry) {
   return phone.database.run('UPDATE entries SET ciphertext = zeroblob(40) WHERE id = ?', [id]);
+}
+
+/** Exports the vault, and opens that file again. */
+export async function exportedContents(app: Running) {
+  const { file } = await exportBackup(app, PASSWORD, BACKUP_PASSWORD);
+  return openBackup(app.services.crypto, parseBackup(await file.read()), BACKUP_PASSWORD);
+}
+
+/** Makes the backup the vault of a phone that has none. */
+export async function restoreOn<App extends Running>(app: App, contents: BackupContents) {
+  await app.openedBackup.hold(Promise.resolve(contents));
+  await restoreBackup(app, PASSWORD);
+  await app.vault.whenLoaded();
+  return app;
 }

@@ -53,10 +53,11 @@ async function write(app: App, password: string, onProgress?: OnProgress): Promi
   const { key } = app.session.vault();
   await app.vault.whenLoaded();
   const { entries, damagedIds } = app.vault.getState();
+  const edits = Object.fromEntries(entries.map(({ id }) => [id, app.vault.editsOf(id)]));
   const checkpoint = takeCheckpoint(app);
   const { exportedAt } = checkpoint;
 
-  const text = await writeBackup(crypto, { entries, exportedAt }, password, firstHalf);
+  const text = await writeBackup(crypto, { entries, exportedAt, edits }, password, firstHalf);
   key.assertUnlocked();
   const name = backupFileName(clock.now());
   const file = await files.write(name, text);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { mergeBackup, openBackupToImport, pickBackup, replaceWithBackup } from './importBackup';
 import { BACKUP_PASSWORD, backupOf, damage, queueBackup } from '../../test/backups';
+import { editInEditor } from '../../test/editing';
 import { manyEntries, pinEntry } from '../../test/entries';
 import { propertyRuns } from '../../test/propertyRuns';
 import { openVault, reopen, titlesOf } from '../../test/stores';
@@ -73,7 +74,7 @@ describe.each(Object.entries({ mergeBackup, replaceWithBackup }))('%s', (_, acti
   it('writes nothing the second time', async () => {
     await fc.assert(
       fc.asyncProperty(clashingEntries, clashingEntries, async (entries, inBackup) => {
-        const app = await openVault({ entries });
+        const app = await openVault({ entries, isPro: true });
         await action(app, backupOf(inBackup));
         const rows = await rowsOf(app);
 
@@ -157,12 +158,14 @@ describe('the free plan', () => {
     expect(titlesOf(app)).toEqual(['Bike lock']);
   });
 
-  it('takes a conflict copy into a full vault', async () => {
-    const app = await openVault({ entries: [bike, ...manyEntries(4)] });
+  it('blocks a merge whose conflict copies would make ten', async () => {
+    const entries = manyEntries(5);
+    const app = await openVault({ entries });
+    for (const { id } of entries) await editInEditor(app, id, { pin: '9999' });
 
-    await mergeBackup(app, backupOf([{ ...bike, title: 'Bicycle lock', revision: 2 }]));
+    await expect(mergeBackup(app, backupOf(entries))).rejects.toThrow(PlanLimitError);
 
-    expect(titlesOf(app)).toContain('Bike lock (conflict)');
+    expect(titlesOf(app)).toHaveLength(5);
   });
 
   it('replaces with any number of entries', async () => {

@@ -17,7 +17,6 @@ import {
   type ImportPlan,
 } from '../backup/importPlan';
 import { pause, type OnProgress } from '../lib/slices';
-import { randomId } from '../security/randomId';
 
 export interface PickedBackup extends BackupFile {
   name: string;
@@ -89,9 +88,14 @@ async function apply(
   return applied;
 }
 
-function planWithinLimit({ services, vault }: App, comparison: Comparison): Promise<ImportPlan> {
+async function planWithinLimit(
+  { session, vault }: App,
+  comparison: Comparison,
+): Promise<ImportPlan> {
+  const plan = await planMerge(comparison, session.vault().key);
   // Healing a damaged entry is not adding one.
   const damaged = new Set(vault.getState().damagedIds);
-  vault.requireRoomFor(comparison.onlyInBackup.filter(({ id }) => !damaged.has(id)).length);
-  return planMerge(comparison, () => randomId(services.crypto));
+  const gained = [...plan.added, ...plan.copies].filter(({ id }) => !damaged.has(id));
+  vault.requireRoomFor(gained.length);
+  return plan;
 }

@@ -43,7 +43,7 @@ export async function link(
 
     const fill: Fill = async (transaction) => {
       await enterSpace(transaction, vaultId);
-      await storePage(transaction, everything, services.crypto);
+      await storePage(transaction, everything);
     };
     if (hasVault) await moveUnder(app, keys, fill);
     else await session.create(keys, nextLock, fill);

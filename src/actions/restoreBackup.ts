@@ -2,7 +2,7 @@ import type { App } from './app';
 import { recordSameAsBackup } from './backupHealth';
 import { createVault } from './createVault';
 import { openBackup, type BackupFile } from '../backup/backupFile';
-import { applyPlan, planAdding } from '../backup/importPlan';
+import { fillFromBackup } from '../backup/fillFromBackup';
 import type { OnProgress } from '../lib/slices';
 
 /** Throws a `BackupError`. A backup that opens after the auto-lock is thrown away. */
@@ -24,7 +24,7 @@ export async function restoreBackup(
   const { contents } = app.openedBackup.getState();
   if (!contents) throw new Error('No backup is open');
   await createVault(app, password, (transaction) =>
-    applyPlan(transaction, planAdding(contents.entries), onProgress),
+    fillFromBackup(transaction, contents, onProgress),
   );
   app.openedBackup.close();
   await recordSameAsBackup(app, contents.exportedAt);

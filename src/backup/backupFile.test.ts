@@ -145,7 +145,8 @@ describe('bad input', () => {
     ['no list of entries', { entries: {} }],
     ['an entry twice', { entries: [ENTRY, ENTRY] }],
     ['an entry that is null', { entries: [ENTRY, null] }],
-    ['an unknown category', { entries: [{ ...ENTRY, category: 'boat' }] }],
+    ['a number for a category', { entries: [{ ...ENTRY, category: 7 }] }],
+    ['a negative count of edits', { edits: { [ENTRY.id]: { phone: -1 } } }],
     ['a field twice', { entries: [{ ...ENTRY, fields: [FIELD, FIELD] }] }],
     ['a number for a value', { entries: [{ ...ENTRY, fields: [{ ...FIELD, value: 42 }] }] }],
   ])('refuses contents with %s', async (_name, changes) => {

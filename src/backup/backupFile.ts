@@ -14,6 +14,7 @@ import {
   type KdfParameters,
 } from '../security/passwordKey';
 import type { Crypto } from '../services/crypto';
+import { editsSchema, type Edits } from '../vault/merge/edits';
 import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/model/entry';
 import { jsonByteLength } from '../vault/model/limits';
 
@@ -51,6 +52,8 @@ export interface BackupFile extends KdfParameters, Sealed {}
 export interface BackupContents {
   entries: Entry[];
   exportedAt: string;
+  /** Each entry's version vector, by its ID. The first release wrote none. */
+  edits?: Record<string, Edits | undefined>;
 }
 
 const fileSchema = v.object({
@@ -63,7 +66,11 @@ const fileSchema = v.object({
   ciphertext: v.string(),
 });
 
-const contentsSchema = v.object({ entries: v.array(v.unknown()), exportedAt: timeSchema });
+const contentsSchema = v.object({
+  entries: v.array(v.unknown()),
+  exportedAt: timeSchema,
+  edits: v.optional(v.record(v.string(), editsSchema)),
+});
 
 /** Other apps and services see this name, so it says nothing about the vault or its owner. */
 export function backupFileName(now: Date): string {
@@ -81,12 +88,12 @@ export async function fitsInBackup(entries: readonly Entry[]): Promise<boolean> 
 /** The text of a backup of the live entries. Refuses what could not be read back. */
 export async function writeBackup(
   crypto: Crypto,
-  { entries, exportedAt }: BackupContents,
+  unchecked: BackupContents,
   password: string,
   onProgress?: OnProgress,
 ): Promise<string> {
-  if (!(await fitsInBackup(entries))) throw new BackupError('tooLarge');
-  const contents = await checkedContents({ entries, exportedAt });
+  if (!(await fitsInBackup(unchecked.entries))) throw new BackupError('tooLarge');
+  const contents = await checkedContents(unchecked);
 
   await finishStage(1, onProgress);
   const parameters = freshKdfParameters(crypto);
@@ -144,11 +151,11 @@ function finishStage(stage: number, onProgress?: OnProgress): Promise<void> {
 }
 
 async function checkedContents(value: unknown): Promise<BackupContents> {
-  const { entries: unchecked, exportedAt } = checked(contentsSchema, value);
+  const { entries: unchecked, ...rest } = checked(contentsSchema, value);
   const entries: Entry[] = [];
   await forEachInSlices(unchecked, (entry) => entries.push(checked(entrySchema, entry)));
   if (!hasUniqueIds(entries)) throw new BackupError('invalid');
-  return { entries: liveEntries(entries), exportedAt };
+  return { entries: liveEntries(entries), ...rest };
 }
 
 function liveEntries(entries: readonly Entry[]): Entry[] {

@@ -1,5 +1,5 @@
 import { hasSameContent } from '../vault/model/content';
-import { orderedFields, type Entry } from '../vault/model/entry';
+import { type Entry } from '../vault/model/entry';
 
 /** The two versions of an entry that both the vault and the backup hold. */
 export interface Pair {
@@ -30,13 +30,4 @@ export function compareWithBackup(vault: readonly Entry[], backup: readonly Entr
     else different.push({ inVault, inBackup });
   }
   return { onlyInBackup, onlyInVault: [...unmatched.values()], same, different };
-}
-
-export function hasSameMarks(a: Entry, b: Entry): boolean {
-  return marksOf(a) === marksOf(b);
-}
-
-function marksOf(entry: Entry): string {
-  const usedCodes = orderedFields(entry).map((field) => [...(field.usedCodes ?? [])].sort());
-  return JSON.stringify([entry.favorite ?? false, usedCodes]);
 }

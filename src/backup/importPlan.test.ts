@@ -2,7 +2,9 @@ import { compareWithBackup } from './compare';
 import { countChanges, planMerge, planReplace } from './importPlan';
 import { markedEntry } from '../../test/backups';
 import { pinEntry } from '../../test/entries';
-import { conflictCopy } from '../vault/merge/conflict';
+import { nodeCrypto } from '../../test/phone/crypto';
+import { VaultKey } from '../security/vaultKey';
+import { conflictCopy } from '../vault/merge/conflictCopy';
 
 const bike = pinEntry('Bike lock', '0042');
 const renamedBike = { ...bike, title: 'Bicycle lock', revision: 2 };
@@ -10,7 +12,10 @@ const safe = pinEntry('Safe', '7310');
 const marked = markedEntry();
 const unticked = { ...marked, fields: [{ ...marked.fields[0], usedCodes: [] }] };
 
-const merge = (vault, backup) => planMerge(compareWithBackup(vault, backup), () => 'copy');
+const key = new VaultKey(nodeCrypto, nodeCrypto.randomBytes(32));
+const earlierCopy = { ...conflictCopy(key, bike), id: 'earlier' };
+
+const merge = (vault, backup) => planMerge(compareWithBackup(vault, backup), key);
 const replace = (vault, backup) => planReplace(compareWithBackup(vault, backup));
 
 describe('merging', () => {
@@ -25,7 +30,7 @@ describe('merging', () => {
   it('keeps the backup’s older version as a copy', async () => {
     expect(await merge([renamedBike], [bike])).toMatchObject({
       overwritten: [],
-      copies: [{ id: 'copy', title: 'Bike lock (conflict)' }],
+      copies: [{ title: 'Bike lock (conflict)' }],
     });
   });
 
@@ -42,12 +47,12 @@ describe('merging', () => {
   });
 
   it('makes no copy that the vault holds already', async () => {
-    const plan = await merge([renamedBike, conflictCopy(bike, 'earlier')], [bike]);
+    const plan = await merge([renamedBike, earlierCopy], [bike]);
     expect(countChanges(plan)).toBe(0);
   });
 
   it('makes no copy that the backup brings along', async () => {
-    const plan = await merge([bike], [renamedBike, conflictCopy(bike, 'earlier')]);
+    const plan = await merge([bike], [renamedBike, earlierCopy]);
     expect(plan.copies).toEqual([]);
   });
 });

@@ -1,6 +1,10 @@
-import { hasSameMarks, type Comparison } from './compare';
+import type { Comparison } from './compare';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
-import { resolveConflict } from '../vault/merge/conflict';
+import { randomId } from '../security/randomId';
+import type { VaultKey } from '../security/vaultKey';
+import { addCopy, conflictCopy } from '../vault/merge/conflictCopy';
+import { hasSameMarks } from '../vault/merge/marks';
+import { merge } from '../vault/merge/merge';
 import { contentOf, hasSameContent } from '../vault/model/content';
 import type { Entry } from '../vault/model/entry';
 import type { VaultTransaction } from '../vault/storage/transaction';
@@ -19,18 +23,18 @@ export function planAdding(added: Entry[]): ImportPlan {
   return { added, overwritten: [], copies: [], removed: [] };
 }
 
-export async function planMerge(comparison: Comparison, newId: () => string): Promise<ImportPlan> {
+export async function planMerge(comparison: Comparison, key: VaultKey): Promise<ImportPlan> {
   const { onlyInBackup, onlyInVault, same, different } = comparison;
-  const merged = [...onlyInBackup, ...onlyInVault, ...same.map(({ inVault }) => inVault)];
+  const merged = [...onlyInBackup, ...onlyInVault];
   const overwritten: Entry[] = [];
   const copies: Entry[] = [];
 
-  await forEachInSlices(different, ({ inVault, inBackup }) => {
-    const { winner, copy } = resolveConflict(inVault, inBackup, newId());
+  await forEachInSlices([...same, ...different], ({ inVault, inBackup }) => {
+    const { winner, loser } = merge(inVault, inBackup);
     const isUnchanged = hasSameContent(inVault, winner) && hasSameMarks(inVault, winner);
     merged.push(winner);
     if (!isUnchanged) overwritten.push(winner);
-    if (copy) copies.push(copy);
+    if (loser) copies.push(conflictCopy(key, loser));
   });
   return { added: onlyInBackup, overwritten, copies: await notAmong(merged, copies), removed: [] };
 }
@@ -64,7 +68,14 @@ export function applyPlan(
   { added, overwritten, copies, removed }: ImportPlan,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const saves = [...added, ...overwritten, ...copies].map((entry) => () => transaction.save(entry));
+  const saves = [...added, ...overwritten].map((entry) => () => transaction.save(entry));
+  const newCopies = copies.map((copy) => () => addCopyAnew(transaction, copy));
   const removals = removed.map((entry) => () => transaction.remove(entry.id));
-  return forEachInSlices([...saves, ...removals], (write) => write(), onProgress);
+  return forEachInSlices([...saves, ...newCopies, ...removals], (write) => write(), onProgress);
+}
+
+/** Merging brings back what was deleted, so a copy that is gone or changed is made again. */
+async function addCopyAnew(transaction: VaultTransaction, copy: Entry): Promise<void> {
+  if (await addCopy(transaction, copy)) return;
+  await addCopy(transaction, { ...copy, id: randomId(transaction.vault.crypto) });
 }

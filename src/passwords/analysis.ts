@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { strengthOf } from './strength';
 import { groupBy } from '../lib/groupBy';
-import type { Category, Entry, Field } from '../vault/model/entry';
+import { shownCategory, type Category, type Entry, type Field } from '../vault/model/entry';
 
 const OLD_AFTER_DAYS = 365;
 
@@ -73,7 +73,7 @@ function check(entry: Entry, field: Field): CheckedField {
     fieldId: field.id,
     title: entry.title,
     label: field.label,
-    category: entry.category,
+    category: shownCategory(entry),
     bits,
     isCommon,
     valueChangedAt: field.valueChangedAt,

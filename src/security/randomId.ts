@@ -2,7 +2,11 @@ import { base64urlnopad } from '@scure/base';
 
 import type { Crypto } from '../services/crypto';
 
-/** 21 random characters of `A-Za-z0-9_-`. */
 export function randomId(crypto: Crypto): string {
-  return base64urlnopad.encode(crypto.randomBytes(16)).slice(0, 21);
+  return idFrom(crypto.randomBytes(16));
+}
+
+/** 21 characters of `A-Za-z0-9_-`. */
+export function idFrom(bytes: Uint8Array): string {
+  return base64urlnopad.encode(bytes).slice(0, 21);
 }

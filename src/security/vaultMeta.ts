@@ -10,7 +10,8 @@ const VERIFIER_DATA = 'verifier|1';
 
 const base64Schema = v.pipe(v.string(), v.base64());
 
-export const vaultMetaSchema = v.object({
+/** Keys that this release does not know are kept. */
+export const vaultMetaSchema = v.looseObject({
   version: v.literal(1),
   kdf: v.literal(KDF),
   iterations: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_ITERATIONS)),

@@ -21,7 +21,7 @@ import {
 } from '../vault/editing/draft';
 import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
 import { createDraftStash } from '../vault/editing/draftStash';
-import { entryOf, saveOver, type SaveOutcome } from '../vault/editing/saveDraft';
+import { saveDraft, type SaveOutcome } from '../vault/editing/saveDraft';
 import type { Category, Entry } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/templates';
 
@@ -96,11 +96,8 @@ export function createEditorStore(
     const outcome = await vault.change(async (transaction): Promise<SaveOutcome> => {
       transaction.sql.onCommit(() => markSaved(draft));
       await stash.clear(transaction.sql, draft);
-      const stored = await transaction.read(draft.id);
-      if (stored) return saveOver(transaction, stored.entry, draft, randomId(crypto));
-      vault.requireRoomFor(1);
-      await transaction.save(entryOf(draft, transaction.now));
-      return 'saved';
+      if (!(await transaction.read(draft.id))) vault.requireRoomFor(1);
+      return saveDraft(transaction, draft);
     });
     diagnostics.record({ name: 'save' });
     return outcome;

@@ -38,7 +38,8 @@ export function createHistoryStore(
   }
 
   async function read(entryId: string): Promise<EntryHistory> {
-    return readHistory(session.vault(), entryId);
+    const { database, key } = session.vault();
+    return database.read((sql) => readHistory(sql, key, entryId));
   }
 
   function restore(version: KeptHeader): Promise<void> {

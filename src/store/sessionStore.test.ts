@@ -52,15 +52,17 @@ describe('a database that arrives on another phone without its settings', () => 
 
     const moved = await moveToNewPhone(app);
 
-    expect(moved.session.vault().deviceId).not.toBe(app.session.vault().deviceId);
+    expect(moved.session.vault().deviceId.current()).not.toBe(
+      app.session.vault().deviceId.current(),
+    );
   });
 });
 
 it('keeps its device ID across a restart', async () => {
   const app = await openVault();
-  const { deviceId } = app.session.vault();
+  const deviceId = app.session.vault().deviceId.current();
 
-  expect((await reopen(app)).session.vault().deviceId).toBe(deviceId);
+  expect((await reopen(app)).session.vault().deviceId.current()).toBe(deviceId);
 });
 
 it('never creates a vault over another', async () => {

@@ -6,7 +6,7 @@ import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
-import { resolveDeviceId } from '../vault/storage/deviceId';
+import { loadDeviceId, type DeviceId } from '../vault/storage/deviceId';
 import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
 import { openVaultFile, type VaultFile } from '../vault/storage/vaultFile';
 
@@ -54,7 +54,7 @@ export function createSessionStore(
     isNew: false,
   }));
   let file: VaultFile;
-  let deviceId: string;
+  let deviceId: DeviceId;
   let key: VaultKey | null = null;
   let locking = new AbortController();
 
@@ -68,8 +68,10 @@ export function createSessionStore(
   async function openFile(): Promise<Phase> {
     file = await openVaultFile(databaseFile);
     if (!file.meta()) await settings.record(DEFAULT_VAULT_SETTINGS);
-    deviceId = await resolveDeviceId(file.database, settings.getState().deviceId, crypto);
-    if (deviceId !== settings.getState().deviceId) await settings.record({ deviceId });
+    deviceId = await loadDeviceId(file.database, settings.getState().deviceId, crypto);
+    if (deviceId.current() !== settings.getState().deviceId) {
+      await settings.record({ deviceId: deviceId.current() });
+    }
     return file.meta() ? 'locked' : 'noVault';
   }
 
@@ -79,7 +81,9 @@ export function createSessionStore(
       await database.write(async (sql) => {
         if (file.meta()) throw new Error('This device already has a vault');
         await file.writeMeta(sql, keys.meta);
-        await fill?.(new VaultTransaction(sql, { database, key: keys.key, deviceId }, clock.now()));
+        await fill?.(
+          new VaultTransaction(sql, { crypto, database, deviceId, key: keys.key }, clock.now()),
+        );
       });
     } catch (error) {
       keys.key.zero();
@@ -121,7 +125,7 @@ export function createSessionStore(
 
   function vault(): OpenVault {
     if (key === null) throw new VaultLockedError();
-    return { database: file.database, key, deviceId };
+    return { crypto, database: file.database, deviceId, key };
   }
 
   function meta(): VaultMeta {

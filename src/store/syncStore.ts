@@ -48,7 +48,7 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  { clock, crypto }: Pick<Services, 'clock' | 'crypto'>,
+  { clock }: Pick<Services, 'clock'>,
   { connection, diagnostics, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
   const store = createSecretStore(session, UNREAD_STATUS);
@@ -112,7 +112,6 @@ export function createSyncStore(
     const vaultId = await database.read((sql) => requireVaultId(sql, key));
     // A client ends with its key, so it cannot carry entries into the space of another vault.
     return {
-      crypto,
       key,
       space: openSpace(connection, vaultId, signal),
       read: (work) =>

@@ -4,11 +4,13 @@ import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Services } from '../services/services';
+import type { Edits } from '../vault/merge/edits';
 import type { Entry } from '../vault/model/entry';
 import { FREE_PLAN_ENTRIES } from '../vault/model/limits';
 import { PlanLimitError } from '../vault/plan';
 import { prepareSearch } from '../vault/search';
 import { loadEntries, newestFirst, type Batch } from '../vault/storage/load';
+import type { EntryVersion } from '../vault/storage/sealedEntry';
 import { VaultTransaction } from '../vault/storage/transaction';
 
 export interface VaultState {
@@ -32,6 +34,7 @@ export interface VaultStore extends ReadableStore<VaultState> {
   reload(): void;
   /** Waits for the whole vault. Rejects if it locks first or cannot be read. */
   whenLoaded(): Promise<Entry[]>;
+  editsOf(id: string): Edits | undefined;
   /** Runs the work in one transaction. Screens see its result only after the commit. */
   change<Result>(
     work: (transaction: VaultTransaction) => Promise<Result>,
@@ -39,7 +42,7 @@ export interface VaultStore extends ReadableStore<VaultState> {
   ): Promise<Result>;
   /** Hears of each committed change. */
   onChange(listener: (change: Change) => void): void;
-  /** The free plan's limit. Synced entries, conflict copies and Replace do not ask. */
+  /** The free plan's limit. Sync, the editor's conflict copy and Replace do not ask. */
   hasRoomFor(count: number): boolean;
   /** Throws `PlanLimitError` unless there is room. Call it inside the change that adds. */
   requireRoomFor(count: number): void;
@@ -62,13 +65,12 @@ export function createVaultStore(
 ): VaultStore {
   const store = createSecretStore(session, EMPTY);
   const listeners: ((change: Change) => void)[] = [];
-  /** The loader may hold an older row of these, read before they were written. */
-  const writtenIds = new Set<string>();
+  const editsById = new Map<string, Edits>();
   let loading = Promise.resolve();
 
   function reload(): void {
     const vault = session.vault();
-    writtenIds.clear();
+    editsById.clear();
     store.setState(EMPTY);
     loading = loadEntries(vault, addBatch);
     loading.then(
@@ -83,8 +85,11 @@ export function createVaultStore(
   }
 
   function addBatch(batch: Batch): void {
+    // The loader may hold an older row of an entry that was written after it was read.
+    const added = batch.versions.filter(({ entry }) => !editsById.has(entry.id));
+    for (const { entry, edits } of added) editsById.set(entry.id, edits);
     store.setState(({ entries, damagedIds }) => ({
-      entries: entries.concat(batch.entries.filter(({ id }) => !writtenIds.has(id))),
+      entries: entries.concat(added.map(({ entry }) => entry)),
       damagedIds: damagedIds.concat(batch.damagedIds),
       status: 'loading',
     }));
@@ -111,10 +116,10 @@ export function createVaultStore(
     });
   }
 
-  function publish(written: Map<string, Entry>, origin: Origin): void {
+  function publish(written: Map<string, EntryVersion>, origin: Origin): void {
     if (written.size === 0) return;
-    const changed = [...written.values()];
-    for (const { id } of changed) writtenIds.add(id);
+    const changed = Array.from(written.values(), ({ entry }) => entry);
+    for (const [id, { edits }] of written) editsById.set(id, edits);
     store.setState(({ entries, damagedIds }) => ({
       entries: changed
         .filter((entry) => !entry.deleted)
@@ -151,6 +156,7 @@ export function createVaultStore(
     ...store,
     reload,
     whenLoaded,
+    editsOf: (id) => editsById.get(id),
     change,
     onChange: (listener) => void listeners.push(listener),
     hasRoomFor,

@@ -7,6 +7,7 @@ import type { WireBlob } from './wire';
 import { fromJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
+import { editsSchema } from '../vault/merge/edits';
 import { entrySchema } from '../vault/model/entry';
 import {
   associatedDataOf,
@@ -18,7 +19,7 @@ type WireSealed = Pick<WireBlob, 'nonce' | 'ciphertext'>;
 
 const versionSchema = v.looseObject({
   entry: entrySchema,
-  edits: v.record(v.string(), v.pipe(v.number(), v.safeInteger(), v.minValue(0))),
+  edits: editsSchema,
 });
 
 export function encodeSealed({ nonce, ciphertext }: Sealed): WireSealed {

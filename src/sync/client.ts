@@ -1,12 +1,10 @@
 import type { Space } from './space';
 import type { VaultKey } from '../security/vaultKey';
-import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** The two ends of a sync: the vault's space on the server, and the vault on this device. */
 export interface SyncClient {
-  crypto: Crypto;
   key: VaultKey;
   space: Space;
   /** Like `change`, it rejects once the vault is locked. */

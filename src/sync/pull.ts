@@ -7,7 +7,6 @@ import { forgetServerBlobs, markUnsyncedWhatServerLacks, noteServerBlob } from '
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
-import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
@@ -19,7 +18,7 @@ export type OnReceived = (count: number) => void;
 
 /** Each page is stored together with its cursor, so a pull can be cut off anywhere. */
 export async function pull(client: SyncClient, extent: Extent): Promise<void> {
-  const { change, crypto, read, space } = client;
+  const { change, read, space } = client;
   const state = await read(readSyncState);
   let cursor = extent === 'all' ? null : state.cursor;
   const isPullingAll = cursor === null || state.isPullingAll;
@@ -28,7 +27,7 @@ export async function pull(client: SyncClient, extent: Extent): Promise<void> {
   while (hasMore) {
     const page = await space.readPage(cursor);
     if (page.cursor === cursor && !isPullingAll) return;
-    await change((transaction) => storePage(transaction, page, crypto));
+    await change((transaction) => storePage(transaction, page));
     ({ cursor, hasMore } = page);
   }
 }
@@ -46,26 +45,18 @@ export async function download(space: Space, onReceived?: OnReceived): Promise<P
   }
 }
 
-export async function storePage(
-  transaction: VaultTransaction,
-  page: Page,
-  crypto: Crypto,
-): Promise<void> {
+export async function storePage(transaction: VaultTransaction, page: Page): Promise<void> {
   if (page.isFirst) await startPullingAll(transaction.sql);
-  await forEachInSlices(page.blobs, (blob) => receive(transaction, blob, crypto));
+  await forEachInSlices(page.blobs, (blob) => receive(transaction, blob));
   await updateSyncState(transaction.sql, { cursor: page.cursor });
   if (!page.hasMore) await finishPulling(transaction.sql);
 }
 
-async function receive(
-  transaction: VaultTransaction,
-  blob: WireBlob,
-  crypto: Crypto,
-): Promise<void> {
+async function receive(transaction: VaultTransaction, blob: WireBlob): Promise<void> {
   const problem =
     blob.id === VAULT_META_BLOB_ID
       ? await receiveMeta(transaction, fromBlob(blob))
-      : await receiveEntry(transaction, fromBlob(blob), crypto);
+      : await receiveEntry(transaction, fromBlob(blob));
   await noteServerBlob(transaction.sql, { id: blob.id, nonce: blob.nonce, problem });
 }
 

@@ -1,14 +1,12 @@
 import { isSameSealedEntry, openPulledEntry } from './blobs';
-import { merge } from './merge';
 import { markSynced, markUnsynced, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
-import { randomId } from '../security/randomId';
-import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
 import { findAncestor, keepAncestor } from '../vault/merge/ancestors';
-import { isConflictCopy } from '../vault/merge/conflict';
-import { commonEdits, covers } from '../vault/merge/edits';
-import { hasSameContent } from '../vault/model/content';
+import { addCopy, conflictCopy, isConflictCopy } from '../vault/merge/conflictCopy';
+import { joinEdits } from '../vault/merge/edits';
+import { merge } from '../vault/merge/merge';
+import { supersedes } from '../vault/merge/supersedes';
 import { readEntryRow } from '../vault/storage/entryRows';
 import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
@@ -17,7 +15,6 @@ import type { VaultTransaction } from '../vault/storage/transaction';
 export async function receiveEntry(
   transaction: VaultTransaction,
   sealed: SealedEntry,
-  crypto: Crypto,
 ): Promise<BlobProblem | null> {
   const { sql, vault } = transaction;
   const row = await readEntryRow(sql, sealed.id);
@@ -42,32 +39,25 @@ export async function receiveEntry(
     await markUnsynced(sql, sealed.id);
     await keepAncestor(sql, vault.key, theirs);
   } else {
-    await saveMerged(transaction, ours, theirs, randomId(crypto));
+    await storeMerged(transaction, ours, theirs);
     await keepAncestor(sql, vault.key, theirs);
   }
   return null;
 }
 
-function supersedes(a: EntryVersion, b: EntryVersion): boolean {
-  if (!covers(a.edits, b.edits)) return false;
-  // A phone that was put back to an earlier state can give two changes the same count.
-  return !covers(b.edits, a.edits) || hasSameContent(a.entry, b.entry);
-}
-
-async function saveMerged(
+async function storeMerged(
   transaction: VaultTransaction,
   ours: EntryVersion,
   theirs: EntryVersion,
-  copyId: string,
 ): Promise<void> {
   const { sql, vault } = transaction;
-  const sharedEdits = commonEdits(ours.edits, theirs.edits);
-  const ancestor = await findAncestor(sql, vault.key, ours.entry.id, sharedEdits);
-  const { winner, copy } = merge(ours.entry, theirs.entry, ancestor, copyId);
-  await transaction.save(winner, theirs.edits);
-  if (!copy) return;
-  await transaction.save(copy);
-  await noteCopy(sql, copy.id);
+  const ancestor = await findAncestor(sql, vault.key, ours, theirs);
+  const { winner, loser } = merge(ours.entry, theirs.entry, ancestor);
+  const edits = joinEdits(ours.edits, theirs.edits);
+  await transaction.putCounted({ ...ours, ...theirs, entry: winner, edits });
+
+  const copy = loser && conflictCopy(vault.key, loser);
+  if (copy && (await addCopy(transaction, copy))) await noteCopy(sql, copy.id);
 }
 
 async function noteCopy(sql: Sql, id: string): Promise<void> {

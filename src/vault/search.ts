@@ -1,5 +1,5 @@
 import { fold } from './fold';
-import type { Category, Entry } from './model/entry';
+import { shownCategory, shownFields, type Category, type Entry } from './model/entry';
 import { forEachInSlices, pause } from '../lib/slices';
 import type { VaultKey } from '../security/vaultKey';
 
@@ -12,9 +12,9 @@ const searchTexts = new WeakMap<Entry, string>();
 function searchTextOf(entry: Entry): string {
   let text = searchTexts.get(entry);
   if (text === undefined) {
-    const fields = entry.fields
-      .filter((field) => field.value !== '')
-      .map((field) => (field.hidden ? field.label : `${field.label} ${field.value}`));
+    const fields = shownFields(entry).map((field) =>
+      field.hidden ? field.label : `${field.label} ${field.value}`,
+    );
     text = fold([entry.title, ...fields].join(' '));
     searchTexts.set(entry, text);
   }
@@ -40,5 +40,5 @@ export function search(entries: Entry[], query: string): Entry[] {
 export function applyFilter(entries: Entry[], filter: Filter): Entry[] {
   if (filter === 'all') return entries;
   if (filter === 'favorites') return entries.filter((entry) => entry.favorite);
-  return entries.filter((entry) => entry.category === filter);
+  return entries.filter((entry) => shownCategory(entry) === filter);
 }

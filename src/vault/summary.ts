@@ -1,4 +1,4 @@
-import { orderedFields, type Entry } from './model/entry';
+import { shownFields, type Entry } from './model/entry';
 import { shorten } from './model/limits';
 import { fieldWithRole } from './model/templates';
 import { cardBrand } from './values/cards';
@@ -11,8 +11,6 @@ export function summaryOf(entry: Entry): string | null {
   const brand = cardNumber && cardBrand(cardNumber.value);
   if (brand) return brand;
 
-  const shown = orderedFields(entry).find(
-    ({ kind, hidden, value }) => kind === 'text' && !hidden && value !== '',
-  );
+  const shown = shownFields(entry).find(({ kind, hidden }) => kind === 'text' && !hidden);
   return shown ? shorten(shown.value, MAX_SUMMARY_LENGTH) : null;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openEntry, stayAway } from '../app';
-import { makeEntry, pinEntry, roleField } from '../entries';
+import { makeEntry, makeField, pinEntry, roleField } from '../entries';
 import { tap, wait } from '../user';
 
 const bike = pinEntry('Bike lock', '0742');
@@ -136,4 +136,14 @@ describe('deleting', () => {
 
     expect(screen.getByText(`Delete “${title}”?`)).toBeVisible();
   });
+});
+
+it('shows an unknown category as Other, and a field of an unknown kind as hidden text', async () => {
+  const berth = makeField({ label: 'Berth', kind: 'position', value: 'B12', hidden: false });
+
+  await openEntry(makeEntry({ title: 'Boat', category: 'vessel', fields: [berth] }));
+
+  expect(screen.getByText('Other')).toBeVisible();
+  expect(screen.getByText('Berth')).toBeVisible();
+  expect(screen.queryByText(/B12/)).toBeNull();
 });

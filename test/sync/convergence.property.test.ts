@@ -24,6 +24,27 @@ it('brings three devices to the same entries and loses no value unseen', async (
   await fc.assert(property, propertyRuns(40));
 });
 
+it('makes no copy twice', async () => {
+  const steps = {
+    edit: 9,
+    remove: 2,
+    star: 3,
+    ...MISHAPS,
+    sync: 4,
+    dumpServer: 1,
+    restoreServer: 1,
+  };
+
+  const property = fc.asyncProperty(histories(steps), async (history) => {
+    const { vaults } = await play(history);
+
+    const lines = vaults[0].map((entry) => `${entry.title}: ${valueOf(entry)}`);
+    expect(lines).toEqual([...new Set(lines)]);
+  });
+
+  await fc.assert(property, propertyRuns(15));
+});
+
 it('makes no copy while one device edits and the others only star', async () => {
   const steps = { editOnFirstDevice: 5, star: 6, ...MISHAPS, sync: 4 };
 

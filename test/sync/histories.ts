@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { mergeBackup, replaceWithBackup } from '../../src/actions/importBackup';
 import { duringNext, linkTo, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
+import { editInEditor } from '../editing';
 import { pinEntry } from '../entries';
 import { reopen } from '../stores';
 
@@ -56,10 +57,8 @@ const STEPS = {
   async edit(world, device, number) {
     const entry = pickEntry(entriesOf(device), number);
     if (!entry) return;
-    await overwrite(world, device, entry.id, (transaction) => {
-      const fields = [{ ...entry.fields[0], value: world.newValue() }];
-      return transaction.save({ ...entry, fields, updatedAt: transaction.now.toISOString() });
-    });
+    world.owed.delete(valueOf(entry));
+    await editInEditor(device, entry.id, { pin: world.newValue() });
   },
 
   editOnFirstDevice: (world, _device, number) => STEPS.edit(world, world.devices[0], number),

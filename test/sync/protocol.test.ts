@@ -50,6 +50,6 @@ it('lets a client that follows the documented protocol read the vault', async ()
 
   const plaintexts = await linkAndPull(server.api, code);
 
-  const edits = { [phone.session.vault().deviceId]: 1 };
+  const edits = { [phone.session.vault().deviceId.current()]: 1 };
   expect(plaintexts).toEqual([phone.session.meta(), { entry, edits }]);
 });

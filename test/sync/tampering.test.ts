@@ -106,7 +106,7 @@ it("stores a pulled entry with the server's own bytes", async () => {
 });
 
 describe.each([
-  ['has a category from a later release', { entry: { ...safe, category: 'passkey' }, edits: {} }],
+  ['has a shape from a later release', { entry: { ...safe, fields: {} }, edits: {} }],
   ['disagrees with its header', { entry: { ...safe, id: bike.id }, edits: {} }],
   ['has no edits', { entry: safe }],
 ])('an entry that decrypts but %s', (_, version) => {

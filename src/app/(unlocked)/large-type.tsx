@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EntryGone } from '../../components/entry/EntryGone';
 import { LargeType } from '../../components/handOver/LargeType';
 import { useEntry } from '../../hooks/useEntry';
+import { shownField } from '../../vault/model/entry';
 
 type LargeTypeParams = { entryId: string; fieldId: string; start: 'shown' | 'masked' };
 
@@ -11,5 +12,5 @@ export default function LargeTypeScreen(): ReactNode {
   const { entryId, fieldId, start } = useLocalSearchParams<LargeTypeParams>();
   const field = useEntry(entryId)?.fields.find(({ id }) => id === fieldId);
   if (!field) return <EntryGone />;
-  return <LargeType field={field} startsShown={start === 'shown'} />;
+  return <LargeType field={shownField(field)} startsShown={start === 'shown'} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_LOOKS } from './categories';
 import { ExpiryBadge } from './ExpiryBadge';
 import { formatDate } from '../../i18n/formatDates';
-import type { Entry } from '../../vault/model/entry';
+import { shownCategory, type Entry } from '../../vault/model/entry';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { IconTile } from '../ui/text/IconTile';
@@ -15,10 +15,10 @@ export function EntryHeading({ entry }: { entry: Entry }): ReactNode {
 
   return (
     <Row gap="md">
-      <IconTile {...CATEGORY_LOOKS[entry.category]} size={52} />
+      <IconTile {...CATEGORY_LOOKS[shownCategory(entry)]} size={52} />
       <Column grow gap="xxs">
         <Row wrap gap="sm">
-          <Text variant="subtitle">{t(`categories.${entry.category}`)}</Text>
+          <Text variant="subtitle">{t(`categories.${shownCategory(entry)}`)}</Text>
           <ExpiryBadge entry={entry} />
         </Row>
         <Text variant="caption" tone="muted">

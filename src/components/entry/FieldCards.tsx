@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { orderedFields, type Entry, type Field } from '../../vault/model/entry';
+import { shownFields, type Entry, type Field } from '../../vault/model/entry';
 import { Notice } from '../ui/feedback/Notice';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
@@ -14,7 +14,7 @@ interface FieldCardsProps {
 /** One card for each field that is filled in. */
 export function FieldCards({ entry, renderField }: FieldCardsProps): ReactNode {
   const { t } = useTranslation();
-  const filled = orderedFields(entry).filter((field) => field.value !== '');
+  const filled = shownFields(entry);
   if (filled.length === 0) return <Notice message={t('entry.noValues')} />;
 
   return (

@@ -1,7 +1,7 @@
 import type { ImportPreview } from '../../actions/importFromApp';
 import type { Skipped } from '../../importers/draft';
 import { groupBy } from '../../lib/groupBy';
-import { CATEGORIES, type Category, type Entry } from '../../vault/model/entry';
+import { CATEGORIES, shownCategory, type Category, type Entry } from '../../vault/model/entry';
 
 export type Group = Category | 'skipped';
 
@@ -14,7 +14,7 @@ export type PreviewItem = { key: string } & (
 
 /** The rows of each group that has any, heading first. What is left behind comes last. */
 export function groupRows({ offered, skipped }: ImportPreview): Map<Group, PreviewItem[]> {
-  const byCategory = groupBy(offered, (entry) => entry.category);
+  const byCategory = groupBy(offered, (entry) => shownCategory(entry));
   const groups = new Map<Group, PreviewItem[]>();
   for (const category of CATEGORIES) {
     const entries = byCategory.get(category);

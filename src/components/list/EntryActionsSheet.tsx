@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCopy } from '../../hooks/useCopy';
-import { orderedFields, type Entry } from '../../vault/model/entry';
+import { shownFields, type Entry } from '../../vault/model/entry';
 import { textToCopy } from '../../vault/values/fieldText';
 import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
 import { useEntryActions } from '../entry/useEntryActions';
@@ -27,7 +27,7 @@ export function EntryActionsSheet({
   const copy = useCopy();
   const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
   const [isDeleting, setDeleting] = useState(false);
-  const secrets = orderedFields(entry).filter(({ hidden, value }) => hidden && value !== '');
+  const secrets = shownFields(entry).filter(({ hidden }) => hidden);
 
   function closeAnd(action: () => void): void {
     onClose();

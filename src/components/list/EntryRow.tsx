@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
-import type { Entry } from '../../vault/model/entry';
+import { shownCategory, type Entry } from '../../vault/model/entry';
 import { summaryOf } from '../../vault/summary';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { ExpiryBadge } from '../entry/ExpiryBadge';
@@ -29,7 +29,7 @@ export const EntryRow = memo(function EntryRow({
   const openEntry = useOpenEntry();
   const summary = summaryOf(entry);
   const subtitle = [
-    t(`categories.${entry.category}`),
+    t(`categories.${shownCategory(entry)}`),
     summary && isRtl ? isolated(summary) : summary,
   ]
     .filter(Boolean)
@@ -37,7 +37,7 @@ export const EntryRow = memo(function EntryRow({
 
   return (
     <ListRow
-      {...CATEGORY_LOOKS[entry.category]}
+      {...CATEGORY_LOOKS[shownCategory(entry)]}
       title={entry.title}
       subtitle={subtitle}
       badge={<ExpiryBadge entry={entry} />}

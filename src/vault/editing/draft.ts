@@ -1,11 +1,20 @@
-import { withoutMarks } from '../merge/marks';
-import { orderedFields, type Category, type Entry, type Field } from '../model/entry';
+import {
+  orderedFields,
+  shownCategory,
+  shownField,
+  type Category,
+  type Entry,
+  type Field,
+  type FieldKind,
+} from '../model/entry';
 import { TEMPLATES, type Role } from '../model/templates';
 import { printedMonth } from '../values/fieldText';
 
-export type DraftField = Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'>;
+export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'> {
+  kind: FieldKind;
+}
 
-export type FieldOptions = Pick<Field, 'label' | 'kind' | 'hidden'>;
+export type FieldOptions = Pick<DraftField, 'label' | 'kind' | 'hidden'>;
 
 /** An entry while it is in the editor. Its text is as typed, and may not be valid yet. */
 export interface Draft {
@@ -18,11 +27,12 @@ export interface Draft {
 }
 
 export function draftOf(entry: Entry): Draft {
-  const { id, title, category } = entry;
-  const fields = orderedFields(withoutMarks(entry)).map((field) =>
-    field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
-  );
-  return { id, title, category, fields, base: entry };
+  const fields = orderedFields(entry)
+    .map(shownField)
+    .map(({ usedCodes, ...field }) =>
+      field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
+    );
+  return { id: entry.id, title: entry.title, category: shownCategory(entry), fields, base: entry };
 }
 
 /** Brings in the category's template. Only template fields that nothing was typed in make way. */

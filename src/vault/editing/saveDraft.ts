@@ -1,63 +1,46 @@
-import type { Draft, DraftField } from './draft';
-import { resolveConflict } from '../merge/conflict';
-import { withMarksOf, withoutMarks } from '../merge/marks';
+import { applyDraft, overwritesUnseenChange } from './applyDraft';
+import type { Draft } from './draft';
+import { addCopy, conflictCopy } from '../merge/conflictCopy';
+import { merge } from '../merge/merge';
 import { hasSameContent } from '../model/content';
-import type { Entry, Field } from '../model/entry';
+import type { Entry } from '../model/entry';
 import type { VaultTransaction } from '../storage/transaction';
-import { parseDate } from '../values/dates';
-import { toAsciiDigits } from '../values/digits';
 
-/** `conflict` means that the entry changed while it was being edited, and a copy was made. */
+/** `conflict` means that the same field was changed elsewhere meanwhile, and a copy was made. */
 export type SaveOutcome = 'saved' | 'conflict';
 
-/** The entry that a valid draft stands for. It has no star and no ticked codes. */
-export function entryOf(draft: Draft, now: Date): Entry {
-  const { id, title, category, base } = draft;
-  const time = now.toISOString();
-  const fields = draft.fields.map((field, order): Field => {
-    const value = normalisedValue(field);
-    const before = base?.fields.find((saved) => saved.id === field.id);
-    const valueChangedAt = before?.value === value ? before.valueChangedAt : time;
-    return { ...field, value, order, valueChangedAt };
-  });
-  return withoutMarks({
-    // Carries the keys that this release does not know.
-    ...base,
-    id,
-    title,
-    category,
-    fields,
-    createdAt: base?.createdAt ?? time,
-    updatedAt: time,
-    deleted: false,
-    revision: (base?.revision ?? 0) + 1,
-  });
-}
-
-/** Saves a draft over its stored entry, which sync may have changed since editing began. */
-export async function saveOver(
-  transaction: VaultTransaction,
-  stored: Entry,
-  draft: Draft,
-  copyId: string,
-): Promise<SaveOutcome> {
-  const edited = entryOf(draft, transaction.now);
-  const base = draft.base ?? stored;
-  if (hasSameContent(edited, base)) return 'saved';
-
-  if (hasSameContent(stored, base)) {
-    await transaction.save(withMarksOf(stored, edited));
+/** Saves a valid draft over its entry, which sync may have changed since editing began. */
+export async function saveDraft(transaction: VaultTransaction, draft: Draft): Promise<SaveOutcome> {
+  const { now, vault } = transaction;
+  const stored = (await transaction.read(draft.id))?.entry;
+  if (!stored || stored.deleted) {
+    await transaction.save(applyDraft(draft, draft.base ?? emptyEntry(draft, now), now));
     return 'saved';
   }
 
-  const { winner, copy } = resolveConflict(edited, stored, copyId);
+  const edited = applyDraft(draft, stored, now);
+  if (hasSameContent(edited, stored)) return 'saved';
+  if (!draft.base || !overwritesUnseenChange(draft.base, stored, edited)) {
+    await transaction.save(edited);
+    return 'saved';
+  }
+
+  const { winner, loser } = merge(edited, stored);
   await transaction.save(winner);
-  if (copy) await transaction.save(copy);
-  return copy ? 'conflict' : 'saved';
+  if (loser) await addCopy(transaction, conflictCopy(vault.key, loser));
+  return 'conflict';
 }
 
-function normalisedValue({ kind, value }: DraftField): string {
-  if (kind === 'date') return parseDate(value) ?? value.trim();
-  if (kind === 'pin' || kind === 'number') return toAsciiDigits(value);
-  return value;
+function emptyEntry({ id, title, category }: Draft, now: Date): Entry {
+  const time = now.toISOString();
+  return {
+    id,
+    title,
+    category,
+    fields: [],
+    createdAt: time,
+    updatedAt: time,
+    deleted: false,
+    revision: 0,
+  };
 }

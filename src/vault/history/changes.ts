@@ -1,4 +1,4 @@
-import { orderedFields, type Category, type Entry, type Field } from '../model/entry';
+import { shownCategory, shownFields, type Category, type Entry, type Field } from '../model/entry';
 
 /** Carries the new title, category or field. A removed field is as it was. */
 export type Change =
@@ -11,7 +11,8 @@ export function changesBetween(before: Entry, after: Entry): Change[] {
   const changes: Change[] = [];
   const { title, category } = after;
   if (title !== before.title) changes.push({ kind: 'title', title });
-  if (category !== before.category) changes.push({ kind: 'category', category });
+  if (category !== before.category)
+    changes.push({ kind: 'category', category: shownCategory(after) });
 
   const oldFields = filledFieldsById(before);
   const newFields = filledFieldsById(after);
@@ -27,8 +28,7 @@ export function changesBetween(before: Entry, after: Entry): Change[] {
 }
 
 function filledFieldsById(entry: Entry): Map<string, Field> {
-  const filled = orderedFields(entry).filter(({ value }) => value !== '');
-  return new Map(filled.map((field) => [field.id, field]));
+  return new Map(shownFields(entry).map((field) => [field.id, field]));
 }
 
 function differ(a: Field, b: Field): boolean {

@@ -1,9 +1,10 @@
 import { changesBetween, type Change } from './changes';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Sql } from '../../services/storage';
 import type { Entry } from '../model/entry';
 import { readEntryRow } from '../storage/entryRows';
 import { openKeptRow, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
 import { openEntry } from '../storage/sealedEntry';
-import type { OpenVault } from '../storage/transaction';
 
 export interface EarlierVersion extends KeptVersion {
   /** What the next readable version changed. Null when there are not two to compare. */
@@ -17,12 +18,9 @@ export interface EntryHistory {
   earlier: EarlierVersion[];
 }
 
-/** An entry's kept versions, for showing. Restoring reads the stored one again. */
-export async function readHistory({ database, key }: OpenVault, id: string): Promise<EntryHistory> {
-  const { storedRow, keptRows } = await database.read(async (sql) => ({
-    storedRow: await readEntryRow(sql, id),
-    keptRows: await readKeptRowsOf(sql, id),
-  }));
+export async function readHistory(sql: Sql, key: VaultKey, id: string): Promise<EntryHistory> {
+  const storedRow = await readEntryRow(sql, id);
+  const keptRows = await readKeptRowsOf(sql, id);
   const versions = keptRows.map((row) => openKeptRow(key, row));
 
   if (storedRow?.deleted) {

@@ -1,3 +1,4 @@
+import { entryIn } from '../../../test/editing';
 import { makeEntry, manyEntries, pinEntry, roleField } from '../../../test/entries';
 import { damageKeptVersion, DAY, deleted, withValue } from '../../../test/history';
 import { openVault, reopen, titlesOf } from '../../../test/stores';
@@ -48,7 +49,7 @@ describe('an earlier version', () => {
 
     expect(await app.vault.change((transaction) => transaction.read(safe.id))).toMatchObject({
       entry: { revision: 3 },
-      edits: { [app.session.vault().deviceId]: 3 },
+      edits: { [app.session.vault().deviceId.current()]: 3 },
     });
   });
 
@@ -150,4 +151,17 @@ describe('a deleted entry', () => {
 
     expect((await app.history.read(safe.id)).deletion.entry.title).toBe('Safe');
   });
+});
+
+it('keeps a field hidden when a version from before it was hidden is restored', async () => {
+  const username = roleField('username', 'anna');
+  const mail = makeEntry({ fields: [username] });
+  const app = await openVault({ entries: [mail] });
+  app.editor.startEditing(mail);
+  app.editor.changeField(username.id, { hidden: true, value: 'berta' });
+  await app.editor.save();
+
+  await app.history.restore((await app.history.read(mail.id)).earlier[0]);
+
+  expect(entryIn(app, mail.id).fields).toMatchObject([{ value: 'anna', hidden: true }]);
 });

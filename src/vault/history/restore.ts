@@ -1,12 +1,8 @@
+import { readHistory } from './history';
 import { withMarksOf } from '../merge/marks';
 import { hasSameContent } from '../model/content';
 import type { Entry, Field } from '../model/entry';
-import {
-  eraseKeptVersion,
-  openKeptRow,
-  readKeptRowsOf,
-  type KeptHeader,
-} from '../storage/keptVersions';
+import { eraseKeptVersion, type KeptHeader } from '../storage/keptVersions';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** Makes a kept version the present one. `requireRoom` may refuse to bring a deleted entry back. */
@@ -16,9 +12,9 @@ export async function restoreVersion(
   requireRoom: () => void,
 ): Promise<void> {
   const { sql, vault, now } = transaction;
-  const rows = await readKeptRowsOf(sql, id);
-  const row = rows.find((candidate) => candidate.number === number);
-  const kept = row && openKeptRow(vault.key, row).entry;
+  // It comes back as the history shows it, so a field that was hidden since stays hidden.
+  const { deletion, earlier } = await readHistory(sql, vault.key, id);
+  const kept = [deletion, ...earlier].find((version) => version?.number === number)?.entry;
   if (!kept) throw new Error('The version is gone or damaged');
 
   const present = (await transaction.read(id))?.entry;
@@ -27,15 +23,15 @@ export async function restoreVersion(
     requireRoom();
     await transaction.save({ ...kept, updatedAt });
     // Undoing a deletion would otherwise leave the entry among its own earlier versions.
-    if (row === rows[0]) await eraseKeptVersion(sql, number);
+    if (number === deletion?.number) await eraseKeptVersion(sql, number);
   } else if (!hasSameContent(present, kept)) {
     await transaction.save({ ...withContentOf(kept, present), updatedAt });
   }
 }
 
-function withContentOf({ title, category, fields }: Entry, present: Entry): Entry {
-  const restored = fields.map((field) => withoutOutdatedTicks(field, present));
-  return withMarksOf(present, { ...present, title, category, fields: restored });
+function withContentOf(kept: Entry, present: Entry): Entry {
+  const fields = kept.fields.map((field) => withoutOutdatedTicks(field, present));
+  return withMarksOf(present, { ...kept, fields, favorite: present.favorite });
 }
 
 /** The present entry knows best about the codes that it holds. Any other used code stays used. */

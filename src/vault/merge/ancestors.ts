@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base64 } from '@scure/base';
 
-import type { Edits } from './edits';
+import { commonEdits, covers, type Edits } from './edits';
 import { fromJsonBytes, toJsonBytes } from '../../lib/json';
 import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
@@ -12,16 +12,31 @@ import type { EntryVersion } from '../storage/sealedEntry';
 
 /**
  * A version that another device may be building on, kept while the entry has unsynced changes.
- * It tells a merge which side changed what. It has only a digest, so no erased value stays here.
+ * It tells a merge which side changed what. It has only digests, so no erased value stays here.
  */
 export interface Ancestor {
   contentDigest: string;
   favorite: boolean;
+  /** The first release kept none. */
+  tickDigests?: string[];
 }
 
 export function ancestorOf(entry: Entry): Ancestor {
-  const contentDigest = base64.encode(sha256(toJsonBytes([entry.deleted, contentOf(entry)])));
-  return { contentDigest, favorite: entry.favorite ?? false };
+  return {
+    contentDigest: contentDigestOf(entry),
+    favorite: entry.favorite ?? false,
+    tickDigests: entry.fields.flatMap(({ id, usedCodes = [] }) =>
+      usedCodes.map((code) => digestOf([id, code])),
+    ),
+  };
+}
+
+export function hasContentOf({ contentDigest }: Ancestor, entry: Entry): boolean {
+  return contentDigestOf(entry) === contentDigest;
+}
+
+export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, code: string): boolean {
+  return tickDigests.includes(digestOf([fieldId, code]));
 }
 
 export function keepAncestor(
@@ -34,17 +49,29 @@ export function keepAncestor(
   return sql.run(statement, [entry.id, textOf(edits), joinSealed(sealed)]);
 }
 
-/** The version that had exactly these edits. Null when it was not kept. */
+/** The version that had just the edits which both of these have. Null when it was not kept. */
 export async function findAncestor(
   sql: Sql,
   key: VaultKey,
-  id: string,
-  edits: Edits,
+  ours: EntryVersion,
+  theirs: EntryVersion,
 ): Promise<Ancestor | null> {
+  // Where a count was used twice, the version kept under it is no ancestor of the other.
+  if (covers(theirs.edits, ours.edits)) return null;
+  const { id } = ours.entry;
+  const edits = commonEdits(ours.edits, theirs.edits);
   const query = 'SELECT sealed FROM ancestors WHERE id = ? AND edits = ?';
   const [row] = await sql.all<{ sealed: Uint8Array }>(query, [id, textOf(edits)]);
   const plaintext = row && key.open(splitSealed(row.sealed), associatedDataOf(id, edits));
   return plaintext ? (fromJsonBytes(plaintext) as Ancestor) : null;
+}
+
+function contentDigestOf(entry: Entry): string {
+  return digestOf([entry.deleted, contentOf(entry)]);
+}
+
+function digestOf(value: unknown): string {
+  return base64.encode(sha256(toJsonBytes(value)));
 }
 
 function associatedDataOf(id: string, edits: Edits): string {

@@ -1,5 +1,9 @@
+import * as v from 'valibot';
+
 /** A version vector: for each device, how many changes it made to one entry. */
 export type Edits = Record<string, number>;
+
+export const editsSchema = v.record(v.string(), v.pipe(v.number(), v.safeInteger(), v.minValue(0)));
 
 export function countEdit(edits: Edits, deviceId: string): Edits {
   return { ...edits, [deviceId]: (edits[deviceId] ?? 0) + 1 };

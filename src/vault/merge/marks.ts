@@ -1,23 +1,51 @@
-import type { Entry, Field } from '../model/entry';
+import { hadTick, type Ancestor } from './ancestors';
+import { orderedFields, type Entry, type Field } from '../model/entry';
 
 /**
- * Adds another version's marks, which are its star and its ticked codes, to this one. A tick whose
- * code is no longer in the field is dropped, so that the old code does not linger.
+ * Brings another version's marks, which are its star and its ticked codes, into this one. Where
+ * the two differ, the side that changed the mark is right. With no ancestor, the mark is kept.
  */
-export function withMarksOf(other: Entry, entry: Entry): Entry {
-  if (entry.deleted) return entry;
+export function withMarksOf(other: Entry, entry: Entry, ancestor: Ancestor | null = null): Entry {
+  if (entry.deleted || other.deleted) return entry;
   const fields = entry.fields.map((field) => {
     const twin = other.fields.find(({ id }) => id === field.id);
-    return twin?.usedCodes ? withUsedCodes(field, twin.usedCodes) : field;
+    return twin ? withTicksOf(twin, field, ancestor) : field;
   });
-  return { ...entry, fields, favorite: entry.favorite ?? other.favorite };
+  if (isStarred(entry) === isStarred(other)) return { ...entry, fields };
+  return { ...entry, fields, favorite: !ancestor?.favorite };
 }
 
-export function withoutMarks({ favorite, ...entry }: Entry): Entry {
-  return { ...entry, fields: entry.fields.map(({ usedCodes, ...field }) => field) };
+export function hasSameMarks(a: Entry, b: Entry): boolean {
+  return isStarred(a) === isStarred(b) && ticksAsText(a) === ticksAsText(b);
 }
 
-function withUsedCodes(field: Field, codes: string[]): Field {
-  const usedCodes = new Set([...(field.usedCodes ?? []), ...codes]);
-  return { ...field, usedCodes: [...usedCodes].filter((code) => field.value.includes(code)) };
+/** Drops each tick whose code is no longer in the field, so that the old code does not linger. */
+export function withoutStrayTicks(field: Field): Field {
+  if (!field.usedCodes) return field;
+  return { ...field, usedCodes: field.usedCodes.filter((code) => field.value.includes(code)) };
+}
+
+function withTicksOf(twin: Field, field: Field, ancestor: Ancestor | null): Field {
+  const ticked = new Set([...(field.usedCodes ?? []), ...(twin.usedCodes ?? [])]);
+  if (ticked.size === 0) return field;
+
+  function wasUnticked(code: string): boolean {
+    if (!ancestor || !hadTick(ancestor, field.id, code)) return false;
+    return holdsUnticked(field, code) || holdsUnticked(twin, code);
+  }
+
+  const usedCodes = [...ticked].filter((code) => !wasUnticked(code));
+  return withoutStrayTicks({ ...field, usedCodes });
+}
+
+function holdsUnticked({ value, usedCodes = [] }: Field, code: string): boolean {
+  return value.includes(code) && !usedCodes.includes(code);
+}
+
+function isStarred({ favorite = false }: Entry): boolean {
+  return favorite;
+}
+
+function ticksAsText(entry: Entry): string {
+  return JSON.stringify(orderedFields(entry).map(({ usedCodes = [] }) => [...usedCodes].sort()));
 }

@@ -1,20 +1,26 @@
-import { orderedFields, type Entry } from './entry';
+import { orderedFields, type Entry, type Field } from './entry';
 
 /**
- * An entry's content as text that can be compared: its title, category and fields. IDs, times,
- * the star and ticked codes are not content.
+ * An entry's content as text that can be compared: everything but its IDs, revision, times and
+ * marks. Keys that this release does not know are content too.
  */
 export function contentOf(entry: Entry): string {
-  const fields = orderedFields(entry).map((field) => [
-    field.label,
-    field.kind,
-    field.value,
-    field.hidden,
-    field.role,
-  ]);
-  return JSON.stringify([entry.title, entry.category, fields]);
+  const { id, revision, createdAt, updatedAt, deleted, favorite, ...content } = entry;
+  const { title, category, fields, ...others } = content;
+  const fieldContents = orderedFields(entry).map(contentOfField);
+  return JSON.stringify([title, category, fieldContents, ...sortedPairs(others)]);
 }
 
 export function hasSameContent(a: Entry, b: Entry): boolean {
   return a.deleted === b.deleted && contentOf(a) === contentOf(b);
+}
+
+function contentOfField({ id, order, valueChangedAt, usedCodes, ...content }: Field): unknown[] {
+  const { label, kind, value, hidden, role, ...others } = content;
+  return [label, kind, value, hidden, role, ...sortedPairs(others)];
+}
+
+function sortedPairs(object: object): [key: string, value: unknown][] {
+  const pairs = Object.entries(object).filter(([, value]) => value !== undefined);
+  return pairs.sort(([a], [b]) => (a < b ? -1 : 1));
 }

@@ -18,7 +18,8 @@ export type FieldKind = (typeof FIELD_KINDS)[number];
 export interface Field {
   id: string;
   label: string;
-  kind: FieldKind;
+  /** Another client may have kinds that we lack. Show a field through `shownField`. */
+  kind: string;
   value: string;
   hidden: boolean;
   order: number;
@@ -31,7 +32,8 @@ export interface Field {
 export interface Entry {
   id: string;
   title: string;
-  category: Category;
+  /** Another client may have categories that we lack. Show it through `shownCategory`. */
+  category: string;
   fields: Field[];
   createdAt: string;
   updatedAt: string;
@@ -49,7 +51,7 @@ export const timeSchema = v.pipe(
 const fieldSchema = v.looseObject({
   id: v.string(),
   label: v.string(),
-  kind: v.picklist(FIELD_KINDS),
+  kind: v.string(),
   value: v.string(),
   hidden: v.boolean(),
   order: v.pipe(v.number(), v.safeInteger()),
@@ -65,7 +67,7 @@ const fieldSchema = v.looseObject({
 export const entrySchema: v.GenericSchema<unknown, Entry> = v.looseObject({
   id: v.pipe(v.string(), v.regex(/^[\w-]{21}$/)),
   title: v.string(),
-  category: v.picklist(CATEGORIES),
+  category: v.string(),
   fields: v.pipe(
     v.array(fieldSchema),
     v.check((fields) => hasUniqueIds(fields)),
@@ -83,4 +85,21 @@ export function hasUniqueIds(items: { id: string }[]): boolean {
 
 export function orderedFields(entry: Entry): Field[] {
   return [...entry.fields].sort((a, b) => a.order - b.order);
+}
+
+export function shownCategory({ category }: Entry): Category {
+  return CATEGORIES.find((known) => known === category) ?? 'other';
+}
+
+/** A field of an unknown kind may hold anything, so it shows as hidden text. */
+export function shownField(field: Field): Field & { kind: FieldKind } {
+  const kind = FIELD_KINDS.find((known) => known === field.kind);
+  return kind ? { ...field, kind } : { ...field, kind: 'text', hidden: true };
+}
+
+/** The fields that are filled in, in order and as they are shown. */
+export function shownFields(entry: Entry): Field[] {
+  return orderedFields(entry)
+    .filter(({ value }) => value !== '')
+    .map(shownField);
 }

@@ -1,5 +1,5 @@
 import { readNewestRows } from './entryRows';
-import { openEntry, type SealedEntry } from './sealedEntry';
+import { openEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
 import type { OpenVault } from './transaction';
 import { startSlices } from '../../lib/slices';
 import type { Entry } from '../model/entry';
@@ -10,7 +10,7 @@ const PAGE = 32;
 const BATCH_INTERVAL_MS = 500;
 
 export interface Batch {
-  entries: Entry[];
+  versions: EntryVersion[];
   damagedIds: string[];
 }
 
@@ -20,7 +20,7 @@ export async function loadEntries(
   onBatch: (batch: Batch) => void,
 ): Promise<void> {
   const slice = startSlices();
-  let batch: Batch = { entries: [], damagedIds: [] };
+  let batch: Batch = { versions: [], damagedIds: [] };
   let deliveredAt = -Infinity;
   let last: SealedEntry | undefined;
 
@@ -29,7 +29,7 @@ export async function loadEntries(
     for (const row of rows) {
       if (slice.isOver()) await slice.rest();
       const version = openEntry(key, row);
-      if (version) batch.entries.push(version.entry);
+      if (version) batch.versions.push(version);
       else batch.damagedIds.push(row.id);
     }
     key.assertUnlocked();
@@ -38,7 +38,7 @@ export async function loadEntries(
 
     if (performance.now() - deliveredAt >= BATCH_INTERVAL_MS) {
       onBatch(batch);
-      batch = { entries: [], damagedIds: [] };
+      batch = { versions: [], damagedIds: [] };
       deliveredAt = performance.now();
       await slice.rest();
     }

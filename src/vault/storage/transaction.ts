@@ -1,25 +1,28 @@
 import type { Database, SqlTransaction } from './database';
+import type { DeviceId } from './deviceId';
 import { readEntryRow, writeEntryRow } from './entryRows';
 import { keepStoredVersion } from './keptVersions';
 import { resealVault } from './reseal';
 import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
 import type { VaultKey } from '../../security/vaultKey';
+import type { Crypto } from '../../services/crypto';
 import { forgetServerBlob, isRowSynced } from '../../sync/syncRows';
 import { keepAncestor } from '../merge/ancestors';
-import { countEdit, joinEdits, type Edits } from '../merge/edits';
+import { countEdit } from '../merge/edits';
 import { hasSameContent } from '../model/content';
 import type { Entry } from '../model/entry';
 
 export interface OpenVault {
+  crypto: Crypto;
   database: Database;
+  deviceId: DeviceId;
   key: VaultKey;
-  deviceId: string;
 }
 
 /** The entries, as seen inside one SQL transaction. Every change to an entry goes through here. */
 export class VaultTransaction {
   /** What this transaction wrote, by ID, tombstones included. */
-  readonly written = new Map<string, Entry>();
+  readonly written = new Map<string, EntryVersion>();
   /** Spares decrypting a row again when it is read and then replaced. */
   private readonly opened = new Map<string, EntryVersion | null>();
   private readonly damagedIds = new Set<string>();
@@ -51,17 +54,29 @@ export class VaultTransaction {
     if (losesContent) await keepStoredVersion(this.sql, entry.id, this.now);
     await writeEntryRow(this.sql, alreadySealed ?? sealEntry(this.vault.key, version));
     this.opened.set(entry.id, version);
-    this.written.set(entry.id, entry);
+    this.written.set(entry.id, version);
   }
 
-  /** Stores a change made on this device. `alsoSeen` is the other side of a settled conflict. */
-  async save(entry: Entry, alsoSeen: Edits = {}): Promise<void> {
+  /** Stores a change made on this device. An edit raises the revision, and a mark does not. */
+  async save(entry: Entry): Promise<void> {
     const stored = await this.read(entry.id);
-    const revision = Math.max(entry.revision, (stored?.entry.revision ?? 0) + 1);
-    const seen = joinEdits(stored?.edits ?? {}, alsoSeen);
-    const edits = countEdit(seen, this.nameFor(entry.id, seen));
-    await this.prepareForMerge(entry.id, stored);
-    await this.put({ ...stored, entry: { ...entry, revision }, edits });
+    const isEdit = !stored || !hasSameContent(stored.entry, entry);
+    const revision = Math.max(entry.revision, (stored?.entry.revision ?? 0) + (isEdit ? 1 : 0));
+    await this.putCounted({ edits: {}, ...stored, entry: { ...entry, revision } });
+  }
+
+  /** Stores a version with one more change by this device in its `edits`. */
+  async putCounted(version: EntryVersion): Promise<void> {
+    const { sql, vault } = this;
+    const { id } = version.entry;
+    const stored = await this.read(id);
+    if (stored && (await isRowSynced(sql, id))) await keepAncestor(sql, vault.key, stored);
+    if (!stored && this.damagedIds.has(id)) {
+      await vault.deviceId.renew(sql);
+      // The synced copy of a damaged row must be pulled again before a push may replace it.
+      await forgetServerBlob(sql, id);
+    }
+    await this.put({ ...version, edits: countEdit(version.edits, vault.deviceId.current()) });
   }
 
   /** Leaves a tombstone, so that the deletion reaches linked devices. */
@@ -85,23 +100,5 @@ export class VaultTransaction {
     await resealVault(this.sql, this.vault.key, key);
     this.vault.key.assertUnlocked();
     this.vault = { ...this.vault, key };
-  }
-
-  private async prepareForMerge(id: string, stored: EntryVersion | null): Promise<void> {
-    const { sql, vault } = this;
-    if (stored && (await isRowSynced(sql, id))) await keepAncestor(sql, vault.key, stored);
-    // The synced copy of a damaged row must be pulled again before a push may replace it.
-    if (this.damagedIds.has(id)) await forgetServerBlob(sql, id);
-  }
-
-  /**
-   * The name under which this device counts a change. A damaged row's counts are lost, so from then
-   * on it uses a new one for that entry, which conflicts with the synced copy and cannot hide it.
-   */
-  private nameFor(id: string, edits: Edits): string {
-    const { deviceId } = this.vault;
-    const names = Object.keys(edits).filter((name) => name.startsWith(deviceId));
-    if (this.damagedIds.has(id)) names.push(`${deviceId}-${this.now.getTime()}`);
-    return names.sort().at(-1) ?? deviceId;
   }
 }

@@ -1,0 +1,41 @@
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { toJsonBytes } from '../../lib/json';
+import { KEY_BYTES } from '../../security/aes';
+import { idFrom } from '../../security/randomId';
+import type { VaultKey } from '../../security/vaultKey';
+import { contentOf } from '../model/content';
+import type { Entry } from '../model/entry';
+import { MAX_TITLE_LENGTH, shorten } from '../model/limits';
+import type { VaultTransaction } from '../storage/transaction';
+
+/** Part of the sync protocol, so it is the same in every language. */
+const COPY_SUFFIX = ' (conflict)';
+
+/** The loser of a conflict as an entry of its own. Every device makes the same one. */
+export function conflictCopy(key: VaultKey, loser: Entry): Entry {
+  const title = shorten(loser.title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  return { ...loser, id: copyIdOf(key, loser), title, revision: 1 };
+}
+
+/** False when that copy was made before. The user may have changed or deleted it, and that stands. */
+export async function addCopy(transaction: VaultTransaction, copy: Entry): Promise<boolean> {
+  if (await transaction.read(copy.id)) return false;
+  // It counts as nobody's edit, so any change to it replaces the same copy on other devices.
+  await transaction.put({ entry: copy, edits: {} });
+  return true;
+}
+
+export function isConflictCopy({ title }: Entry): boolean {
+  return title.endsWith(COPY_SUFFIX);
+}
+
+/** It names the losing edit. A plain hash would let the server guess a PIN from it. */
+function copyIdOf(key: VaultKey, loser: Entry): string {
+  const idKey = hkdf(sha256, key.bytes(), undefined, utf8ToBytes('copyId|1'), KEY_BYTES);
+  const edit = toJsonBytes([loser.id, loser.revision, loser.updatedAt, contentOf(loser)]);
+  return idFrom(hmac(sha256, idKey, edit));
+}

@@ -1,0 +1,35 @@
+import { hasContentOf, type Ancestor } from './ancestors';
+import { withMarksOf } from './marks';
+import { hasSameContent } from '../model/content';
+import type { Entry } from '../model/entry';
+
+export interface Merged {
+  /** It has the marks of both. Merging is no edit, so its revision is just the higher of theirs. */
+  winner: Entry;
+  /** What must be kept as a conflict copy. Null when the winner leaves nothing out. */
+  loser: Entry | null;
+}
+
+/**
+ * Settles two versions of one entry, for sync, backups and the editor alike. A side that only
+ * starred or ticked gives way. Without their ancestor, both count as edits.
+ */
+export function merge(ours: Entry, theirs: Entry, ancestor: Ancestor | null = null): Merged {
+  const weEdited = !ancestor || !hasContentOf(ancestor, ours);
+  const theyEdited = !ancestor || !hasContentOf(ancestor, theirs);
+  const weWin = weEdited && (!theyEdited || beats(ours, theirs));
+  const [winner, loser] = weWin ? [ours, theirs] : [theirs, ours];
+
+  const revision = Math.max(ours.revision, theirs.revision);
+  const isConflict = weEdited && theyEdited && !hasSameContent(ours, theirs);
+  return {
+    winner: { ...withMarksOf(loser, winner, ancestor), revision },
+    loser: isConflict && !loser.deleted ? loser : null,
+  };
+}
+
+/** The higher revision wins, then the later time. */
+function beats(a: Entry, b: Entry): boolean {
+  if (a.revision !== b.revision) return a.revision > b.revision;
+  return Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
+}

@@ -1,0 +1,38 @@
+import { covers, type Edits } from './edits';
+import { hasSameMarks } from './marks';
+import { randomId } from '../../security/randomId';
+import type { Crypto } from '../../services/crypto';
+import { hasSameContent } from '../model/content';
+import type { Entry } from '../model/entry';
+import type { EntryVersion } from '../storage/sealedEntry';
+
+/** No device ID has a colon. */
+const RESTORED = 'restored:';
+
+/** For an entry from a backup that has no `edits`. No other version covers these. */
+export function unknownEdits(crypto: Crypto): Edits {
+  return { [RESTORED + randomId(crypto)]: 1 };
+}
+
+/** True when `next` can take the place of `previous` with no merge, and nothing is lost. */
+export function supersedes(next: EntryVersion, previous: EntryVersion): boolean {
+  if (covers(next.edits, previous.edits)) {
+    // A phone that was put back to an earlier state can give two changes the same count.
+    return !covers(previous.edits, next.edits) || looksTheSame(next.entry, previous.entry);
+  }
+  return isAsRestored(previous.edits) && seemsToFollow(next.entry, previous.entry);
+}
+
+function isAsRestored(edits: Edits): boolean {
+  return Object.keys(edits).every((name) => name.startsWith(RESTORED));
+}
+
+function seemsToFollow(next: Entry, previous: Entry): boolean {
+  if (next.revision === previous.revision) return looksTheSame(next, previous);
+  const isNoOlder = Date.parse(next.updatedAt) >= Date.parse(previous.updatedAt);
+  return next.revision > previous.revision && isNoOlder;
+}
+
+function looksTheSame(a: Entry, b: Entry): boolean {
+  return hasSameContent(a, b) && hasSameMarks(a, b);
+}
