@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const shared = {
+  setupFiles: ['<rootDir>/test/setUpAes.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

@@ -21,7 +21,11 @@ async function readAnyFile(path: string): Promise<Omit<ImportResult, 'source'>> 
       return readImport(bytes, { ...options, password: await readPassword() });
     }
     if (reason !== 'ownBackup') throw error;
-    const { entries } = await openBackup(crypto, parseBackup(bytes), (await readPassword()) ?? '');
+    const { entries } = await openBackup(
+      crypto,
+      parseBackup(crypto, bytes),
+      (await readPassword()) ?? '',
+    );
     return { entries, skipped: [] };
   }
 }

@@ -1,5 +1,6 @@
 import { roleField, makeEntry } from './entries';
 import type { Phone } from './phone';
+import { nodeCrypto } from './phone/crypto';
 import { PASSWORD, type Running } from './stores';
 import { exportBackup } from '../src/actions/exportBackup';
 import { restoreBackup } from '../src/actions/restoreBackup';
@@ -43,8 +44,13 @@ export function damage(phone: Phone, { id }: Entry) {
 
 /** Exports the vault, and opens that file again. */
 export async function exportedContents(app: Running) {
-  const { file } = await exportBackup(app, PASSWORD, BACKUP_PASSWORD);
-  return openBackup(app.services.crypto, parseBackup(await file.read()), BACKUP_PASSWORD);
+  const backup = await exportBackup(app, PASSWORD, BACKUP_PASSWORD);
+  if (!backup) throw new Error('The export was refused.');
+  return openBackup(
+    app.services.crypto,
+    parseBackup(nodeCrypto, await backup.file.read()),
+    BACKUP_PASSWORD,
+  );
 }
 
 /** Makes the backup the vault of a phone that has none. */

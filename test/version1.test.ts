@@ -86,7 +86,7 @@ describe('a version 1 database', () => {
 });
 
 it('opens a version 1 backup', async () => {
-  const file = parseBackup(readFixture('backup.json'));
+  const file = parseBackup(nodeCrypto, readFixture('backup.json'));
 
   const contents = await openBackup(nodeCrypto, file, expected.backupPassword);
 

@@ -1,3 +1,5 @@
+import { base64 } from '@scure/base';
+
 import type { Crypto } from '../../src/services/crypto';
 
 const KEY_BITS = 256;
@@ -11,4 +13,6 @@ export const webCrypto: Crypto = {
     const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: salt.slice(), iterations };
     return new Uint8Array(await crypto.subtle.deriveBits(algorithm, key, KEY_BITS));
   },
+  toBase64: base64.encode,
+  fromBase64: base64.decode,
 };

@@ -58,7 +58,8 @@ export async function readKeychainKey(app: App): Promise<VaultKey | null> {
   }
 
   const bytes = secret === null ? null : base64.decode(secret);
-  if (bytes && isVaultKey(bytes, session.meta().verifierTag)) return new VaultKey(crypto, bytes);
+  const { verifierTag } = session.meta();
+  if (bytes && (await isVaultKey(bytes, verifierTag))) return new VaultKey(crypto, bytes);
   await voidBiometrics(app);
   return null;
 }

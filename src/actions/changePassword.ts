@@ -19,7 +19,8 @@ export async function changePassword(app: App, current: string, next: string): P
 /** Takes over a password that was set on a linked device. False when it is wrong. */
 export async function adoptPassword(app: App, meta: VaultMeta, password: string): Promise<boolean> {
   const key = await tryPassword(app, meta, password);
-  const opensThisVault = key !== null && isVaultKey(key.bytes(), app.session.meta().verifierTag);
+  const { verifierTag } = app.session.meta();
+  const opensThisVault = key !== null && (await isVaultKey(key.bytes(), verifierTag));
   key?.zero();
   if (!opensThisVault) return false;
   await recordRightPassword(app);

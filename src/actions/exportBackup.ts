@@ -48,8 +48,6 @@ export async function saveBackupToFolder(app: App, backup: ExportedBackup): Prom
 
 async function write(app: App, password: string, onProgress?: OnProgress): Promise<ExportedBackup> {
   const { clock, crypto, files } = app.services;
-  const firstHalf: OnProgress = (done, total) => onProgress?.(done, 2 * total);
-  const secondHalf: OnProgress = (done, total) => onProgress?.(total + done, 2 * total);
   const { key } = app.session.vault();
   await app.vault.whenLoaded();
   const { entries, damagedIds } = app.vault.getState();
@@ -57,12 +55,13 @@ async function write(app: App, password: string, onProgress?: OnProgress): Promi
   const checkpoint = takeCheckpoint(app);
   const { exportedAt } = checkpoint;
 
-  const text = await writeBackup(crypto, { entries, exportedAt, edits }, password, firstHalf);
+  const text = await writeBackup(crypto, { entries, exportedAt, edits }, password);
   key.assertUnlocked();
   const name = backupFileName(clock.now());
   const file = await files.write(name, text);
 
-  const readBack = await openBackup(crypto, parseBackup(await file.read()), password, secondHalf);
+  const written = parseBackup(crypto, await file.read());
+  const readBack = await openBackup(crypto, written, password, onProgress);
   if (readBack.exportedAt !== exportedAt) throw new Error('An older backup was read back');
   app.diagnostics.record({ name: 'export' });
   const entryCount = readBack.entries.length;

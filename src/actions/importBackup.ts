@@ -25,7 +25,7 @@ export interface PickedBackup extends BackupFile {
 /** Null when the user cancels. A bad file throws a `BackupError`. */
 export async function pickBackup(app: App): Promise<PickedBackup | null> {
   const picked = await pickFile(app, new BackupError('tooLarge'));
-  return picked && { ...parseBackup(picked.bytes), name: picked.name };
+  return picked && { ...parseBackup(app.services.crypto, picked.bytes), name: picked.name };
 }
 
 /** A wrong password throws a `BackupError`. */

@@ -37,7 +37,7 @@ export async function link(
   if (!plan.getState().isPro) void plan.restore();
 
   try {
-    const vaultId = vaultIdIn(invitation, keys.key);
+    const vaultId = await vaultIdIn(invitation, keys.key);
     const space = openSpace(connection, vaultId, hasVault ? nextLock : undefined);
     const everything = await download(space, onReceived);
 

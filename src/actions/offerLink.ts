@@ -17,7 +17,7 @@ export async function offerLink({ connection, services, session, sync }: App): P
 
   const { database, key } = session.vault();
   const vaultId = await database.read((sql) => requireVaultId(sql, key));
-  const invitation = invitationTo({ key, meta: session.meta() }, vaultId);
+  const invitation = await invitationTo({ key, meta: session.meta() }, vaultId);
   const expiresAt = new Date(services.clock.now().getTime() + PAIRING_LIFETIME_MS);
   return { code: await postInvitation(connection, services.crypto, invitation), expiresAt };
 }

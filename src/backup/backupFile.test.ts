@@ -11,7 +11,7 @@ import {
 } from './backupFile';
 import { anyEntries, anyText, anyTime, mutationsOf } from '../../test/arbitraries';
 import { makeEntry, pinEntry } from '../../test/entries';
-import { quickCrypto } from '../../test/phone/crypto';
+import { nodeCrypto, quickCrypto } from '../../test/phone/crypto';
 import { propertyRuns } from '../../test/propertyRuns';
 import { encrypt } from '../security/aes';
 import { freshKdfParameters, withPasswordKey } from '../security/passwordKey';
@@ -25,7 +25,7 @@ const zeros = (length) => Buffer.alloc(length).toString('base64');
 const write = (entries = [ENTRY]) => writeBackup(quickCrypto, { ...CONTENTS, entries }, PASSWORD);
 
 async function read(file, password = PASSWORD) {
-  return openBackup(quickCrypto, parseBackup(Buffer.from(file)), password);
+  return openBackup(quickCrypto, parseBackup(nodeCrypto, Buffer.from(file)), password);
 }
 
 async function fileWith(changes) {
@@ -111,13 +111,15 @@ describe('bad input', () => {
   });
 
   it.each(['null', '[]', '{}', 'title,pin\nBike,0042'])('refuses the file %j', (text) => {
-    expect(() => parseBackup(Buffer.from(text))).toThrow(new BackupError('invalid'));
+    expect(() => parseBackup(nodeCrypto, Buffer.from(text))).toThrow(new BackupError('invalid'));
   });
 
   it('refuses a file cut off at any point', async () => {
     const bytes = Buffer.from(await write());
     for (let length = 0; length < bytes.length; length++) {
-      expect(() => parseBackup(bytes.subarray(0, length))).toThrow(new BackupError('invalid'));
+      expect(() => parseBackup(nodeCrypto, bytes.subarray(0, length))).toThrow(
+        new BackupError('invalid'),
+      );
     }
   });
 
@@ -137,7 +139,7 @@ describe('bad input', () => {
     { ciphertext: zeros(99).slice(1) },
   ])('refuses a file with %j before asking for its password', async (changes) => {
     const bytes = await fileWith(changes);
-    expect(() => parseBackup(bytes)).toThrow(new BackupError('invalid'));
+    expect(() => parseBackup(nodeCrypto, bytes)).toThrow(new BackupError('invalid'));
   });
 
   it.each([
@@ -181,12 +183,14 @@ describe('limits', () => {
   const ROOM = (MAX_FILE_BYTES * 3) / 4;
 
   it('takes 10,000,000 iterations', async () => {
-    expect(parseBackup(await fileWith({ iterations: 10_000_000 })).iterations).toBe(10_000_000);
+    expect(parseBackup(nodeCrypto, await fileWith({ iterations: 10_000_000 })).iterations).toBe(
+      10_000_000,
+    );
   });
 
   it('refuses one iteration more', async () => {
     const bytes = await fileWith({ iterations: 10_000_001 });
-    expect(() => parseBackup(bytes)).toThrow(new BackupError('tooManyIterations'));
+    expect(() => parseBackup(nodeCrypto, bytes)).toThrow(new BackupError('tooManyIterations'));
   });
 
   it('takes a file of exactly 64 MiB', async () => {
@@ -194,7 +198,7 @@ describe('limits', () => {
   });
 
   it('refuses one byte more', () => {
-    expect(() => parseBackup(new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
+    expect(() => parseBackup(nodeCrypto, new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
       new BackupError('tooLarge'),
     );
   });

@@ -1,9 +1,8 @@
-import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 import * as v from 'valibot';
 
 import { toJsonBytes } from '../lib/json';
-import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
+import { forEachInSlices, type OnProgress } from '../lib/slices';
 import { decrypt, encrypt, NONCE_BYTES, type Sealed } from '../security/aes';
 import {
   freshKdfParameters,
@@ -20,18 +19,15 @@ import { jsonByteLength } from '../vault/model/limits';
 
 export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 
-/** Base64 writes three bytes as four, and a kibibyte covers all that surrounds the entries. */
-const MAX_ENTRIES_BYTES = ((MAX_FILE_BYTES - 1024) * 3) / 4;
+/** Base64 writes three bytes as four, and a kibibyte covers all that surrounds the contents. */
+const MAX_CONTENTS_BYTES = ((MAX_FILE_BYTES - 1024) * 3) / 4;
+
+/** In bytes. An entry's ID and the counts of three devices fit. */
+const ROOM_FOR_EDITS = 128;
 
 const FORMAT = 'vault-backup';
 const VERSION = 1;
 const TAG_BYTES = 16;
-
-/** A multiple of three, so that only the last chunk is padded. */
-const BASE64_CHUNK_BYTES = 3 * 16_384;
-
-/** Writing and opening each report their progress in this many stages. */
-const STAGES = 3;
 
 export type BackupErrorReason = 'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations';
 
@@ -80,49 +76,45 @@ export function backupFileName(now: Date): string {
 export async function fitsInBackup(entries: readonly Entry[]): Promise<boolean> {
   let bytes = 0;
   await forEachInSlices(liveEntries(entries), (entry) => {
-    bytes += jsonByteLength(entry) + ','.length;
+    bytes += jsonByteLength(entry) + ROOM_FOR_EDITS;
   });
-  return bytes <= MAX_ENTRIES_BYTES;
+  return bytes <= MAX_CONTENTS_BYTES;
 }
 
-/** The text of a backup of the live entries. Refuses what could not be read back. */
+/** The text of a backup of the live entries. Refuses one that would be too large to read. */
 export async function writeBackup(
   crypto: Crypto,
-  unchecked: BackupContents,
+  contents: BackupContents,
   password: string,
-  onProgress?: OnProgress,
 ): Promise<string> {
-  if (!(await fitsInBackup(unchecked.entries))) throw new BackupError('tooLarge');
-  const contents = await checkedContents(unchecked);
+  const plaintext = toJsonBytes({ ...contents, entries: liveEntries(contents.entries) });
+  if (plaintext.length > MAX_CONTENTS_BYTES) throw new BackupError('tooLarge');
 
-  await finishStage(1, onProgress);
   const parameters = freshKdfParameters(crypto);
   const { nonce, ciphertext } = await withPasswordKey(crypto, password, parameters, (key) =>
-    encrypt(crypto, key, toJsonBytes(contents)),
+    encrypt(crypto, key, plaintext),
   );
-
-  await finishStage(2, onProgress);
   return JSON.stringify({
     format: FORMAT,
     version: VERSION,
     kdf: KDF,
     iterations: parameters.iterations,
-    salt: base64.encode(parameters.salt),
-    nonce: base64.encode(nonce),
-    ciphertext: await encodeBase64InSlices(ciphertext),
+    salt: crypto.toBase64(parameters.salt),
+    nonce: crypto.toBase64(nonce),
+    ciphertext: crypto.toBase64(ciphertext),
   });
 }
 
 /** Checks all that can be checked without the password. */
-export function parseBackup(bytes: Uint8Array): BackupFile {
+export function parseBackup(crypto: Crypto, bytes: Uint8Array): BackupFile {
   if (bytes.length > MAX_FILE_BYTES) throw new BackupError('tooLarge');
   const json = checked(fileSchema, decodeJson(bytes));
   if (json.iterations > MAX_ITERATIONS) throw new BackupError('tooManyIterations');
 
-  const salt = decodeBase64(json.salt);
-  const nonce = decodeBase64(json.nonce);
+  const salt = decodeBase64(crypto, json.salt);
+  const nonce = decodeBase64(crypto, json.nonce);
   if (salt.length !== SALT_BYTES || nonce.length !== NONCE_BYTES) throw new BackupError('invalid');
-  const ciphertext = decodeBase64(json.ciphertext);
+  const ciphertext = decodeBase64(crypto, json.ciphertext);
   if (ciphertext.length < TAG_BYTES) throw new BackupError('invalid');
   return { iterations: json.iterations, salt, nonce, ciphertext };
 }
@@ -134,26 +126,19 @@ export async function openBackup(
   password: string,
   onProgress?: OnProgress,
 ): Promise<BackupContents> {
-  const plaintext = await withPasswordKey(crypto, password, file, async (key) => {
-    await finishStage(1, onProgress);
-    return decrypt(key, file);
-  });
+  const plaintext = await withPasswordKey(crypto, password, file, (key) => decrypt(key, file));
   if (!plaintext) throw new BackupError('wrongPassword');
-
-  await finishStage(2, onProgress);
-  return checkedContents(decodeJson(plaintext));
+  return checkedContents(decodeJson(plaintext), onProgress);
 }
 
-/** Lets the screen draw, because AES-GCM and JSON each work in one call that cannot be sliced. */
-function finishStage(stage: number, onProgress?: OnProgress): Promise<void> {
-  onProgress?.(stage, STAGES);
-  return pause();
-}
-
-async function checkedContents(value: unknown): Promise<BackupContents> {
+async function checkedContents(value: unknown, onProgress?: OnProgress): Promise<BackupContents> {
   const { entries: unchecked, ...rest } = checked(contentsSchema, value);
   const entries: Entry[] = [];
-  await forEachInSlices(unchecked, (entry) => entries.push(checked(entrySchema, entry)));
+  await forEachInSlices(
+    unchecked,
+    (entry) => entries.push(checked(entrySchema, entry)),
+    onProgress,
+  );
   if (!hasUniqueIds(entries)) throw new BackupError('invalid');
   return { entries: liveEntries(entries), ...rest };
 }
@@ -177,20 +162,12 @@ function decodeJson(bytes: Uint8Array): unknown {
   }
 }
 
-async function encodeBase64InSlices(bytes: Uint8Array): Promise<string> {
-  const chunks: Uint8Array[] = [];
-  for (let start = 0; start < bytes.length; start += BASE64_CHUNK_BYTES) {
-    chunks.push(bytes.subarray(start, start + BASE64_CHUNK_BYTES));
-  }
-  const encoded: string[] = [];
-  await forEachInSlices(chunks, (chunk) => encoded.push(base64.encode(chunk)));
-  return encoded.join('');
-}
-
-function decodeBase64(text: string): Uint8Array {
+function decodeBase64(crypto: Crypto, text: string): Uint8Array {
   try {
-    return base64.decode(text);
+    const bytes = crypto.fromBase64(text);
+    if (crypto.toBase64(bytes) === text) return bytes;
   } catch {
-    throw new BackupError('invalid');
+    // Native decoders differ in what they refuse, and what they pass over.
   }
+  throw new BackupError('invalid');
 }

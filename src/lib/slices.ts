@@ -7,35 +7,19 @@ export function pause(milliseconds = 0): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
-/** Keeps the time for long work, which rests whenever a slice is over. */
-export interface Slicer {
-  isOver(): boolean;
-  rest(): Promise<void>;
-}
-
-export function startSlices(): Slicer {
-  let start = performance.now();
-  return {
-    isOver: () => performance.now() - start >= SLICE_MS,
-    async rest() {
-      await pause();
-      start = performance.now();
-    },
-  };
-}
-
 /** Works through a long list without freezing the screen. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
   work: (item: Item) => unknown,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const slice = startSlices();
+  let sliceStart = performance.now();
   for (const [index, item] of items.entries()) {
     await work(item);
-    if (slice.isOver()) {
+    if (performance.now() - sliceStart >= SLICE_MS) {
       onProgress?.(index + 1, items.length);
-      await slice.rest();
+      await pause();
+      sliceStart = performance.now();
     }
   }
   onProgress?.(items.length, items.length);

@@ -1,10 +1,12 @@
-import { gcm } from '@noble/ciphers/aes.js';
-import { concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { concatBytes } from '@noble/ciphers/utils.js';
+import { gcm } from '@noble/ciphers/webcrypto.js';
 
 import type { Crypto } from '../services/crypto';
 
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;
+
+const encoder = new TextEncoder();
 
 export interface Sealed {
   nonce: Uint8Array;
@@ -12,21 +14,26 @@ export interface Sealed {
   ciphertext: Uint8Array;
 }
 
-/** AES-256-GCM under a fresh random nonce. */
-export function encrypt(
+/** The platform's AES-256-GCM, under a fresh random nonce. The key is read before this returns. */
+export async function encrypt(
   crypto: Crypto,
   key: Uint8Array,
   plaintext: Uint8Array,
   associatedData = '',
-): Sealed {
+): Promise<Sealed> {
   const nonce = crypto.randomBytes(NONCE_BYTES);
-  return { nonce, ciphertext: gcm(key, nonce, utf8ToBytes(associatedData)).encrypt(plaintext) };
+  const ciphertext = await gcm(key, nonce, encoder.encode(associatedData)).encrypt(plaintext);
+  return { nonce, ciphertext };
 }
 
 /** Null when the key is wrong or anything was altered. */
-export function decrypt(key: Uint8Array, sealed: Sealed, associatedData = ''): Uint8Array | null {
+export async function decrypt(
+  key: Uint8Array,
+  sealed: Sealed,
+  associatedData = '',
+): Promise<Uint8Array | null> {
   try {
-    return gcm(key, sealed.nonce, utf8ToBytes(associatedData)).decrypt(sealed.ciphertext);
+    return await gcm(key, sealed.nonce, encoder.encode(associatedData)).decrypt(sealed.ciphertext);
   } catch {
     return null;
   }

@@ -29,13 +29,16 @@ export class VaultKey {
     return this.secret;
   }
 
-  seal(plaintext: Uint8Array, associatedData: string): Sealed {
+  /** What is being sealed as the vault locks is still sealed whole. */
+  async seal(plaintext: Uint8Array, associatedData: string): Promise<Sealed> {
     return encrypt(this.crypto, this.bytes(), plaintext, associatedData);
   }
 
   /** Null when it was altered, or sealed under another key or as something else. */
-  open(sealed: Sealed, associatedData: string): Uint8Array | null {
-    return decrypt(this.bytes(), sealed, associatedData);
+  async open(sealed: Sealed, associatedData: string): Promise<Uint8Array | null> {
+    const plaintext = await decrypt(this.bytes(), sealed, associatedData);
+    this.assertUnlocked();
+    return plaintext;
   }
 
   zero(): void {

@@ -36,7 +36,7 @@ it('keeps the vault key when the password changes', async () => {
 it("tells another vault's key from its own", async () => {
   const [ours, theirs] = [await createKeys(), await createKeys()];
 
-  expect(isVaultKey(theirs.key.bytes(), ours.meta.verifierTag)).toBe(false);
+  expect(await isVaultKey(theirs.key.bytes(), ours.meta.verifierTag)).toBe(false);
 });
 
 it("refuses to wrap a key that is not the vault's", async () => {
@@ -62,7 +62,7 @@ describe('a zeroed key', () => {
 
     key.zero();
 
-    expect(() => key.seal(new Uint8Array(1), 'entry')).toThrow(VaultLockedError);
+    await expect(key.seal(new Uint8Array(1), 'entry')).rejects.toThrow(VaultLockedError);
   });
 
   it('is not wrapped, even if wrapping began before the lock', async () => {

@@ -38,7 +38,7 @@ export async function createVaultKeys(
   now: Date,
 ): Promise<VaultKeys> {
   const key = new VaultKey(crypto, crypto.randomBytes(KEY_BYTES));
-  const verifierTag = base64.encode(joinSealed(key.seal(new Uint8Array(), VERIFIER_DATA)));
+  const verifierTag = base64.encode(joinSealed(await key.seal(new Uint8Array(), VERIFIER_DATA)));
   const meta: VaultMeta = {
     version: 1,
     kdf: KDF,
@@ -84,14 +84,14 @@ export function unwrapKey(
   password: string,
 ): Promise<VaultKey | null> {
   const parameters = { salt: base64.decode(meta.salt), iterations: meta.iterations };
-  return withPasswordKey(crypto, password, parameters, (passwordKey) => {
-    const bytes = decrypt(passwordKey, splitSealed(base64.decode(meta.wrappedKey)));
+  return withPasswordKey(crypto, password, parameters, async (passwordKey) => {
+    const bytes = await decrypt(passwordKey, splitSealed(base64.decode(meta.wrappedKey)));
     return bytes && new VaultKey(crypto, bytes);
   });
 }
 
-export function isVaultKey(bytes: Uint8Array, verifierTag: string): boolean {
-  return decrypt(bytes, splitSealed(base64.decode(verifierTag)), VERIFIER_DATA) !== null;
+export async function isVaultKey(bytes: Uint8Array, verifierTag: string): Promise<boolean> {
+  return (await decrypt(bytes, splitSealed(base64.decode(verifierTag)), VERIFIER_DATA)) !== null;
 }
 
 function wrap(
@@ -101,12 +101,12 @@ function wrap(
   verifierTag: string,
 ): Promise<Pick<VaultMeta, 'iterations' | 'salt' | 'wrappedKey'>> {
   const { salt, iterations } = freshKdfParameters(crypto);
-  return withPasswordKey(crypto, password, { salt, iterations }, (passwordKey) => {
-    const wrapped = encrypt(crypto, passwordKey, key.bytes());
+  return withPasswordKey(crypto, password, { salt, iterations }, async (passwordKey) => {
+    const wrapped = await encrypt(crypto, passwordKey, key.bytes());
 
     // Storing a bad wrapped key would lose the whole vault, so it is tried first.
-    const unwrapped = decrypt(passwordKey, wrapped);
-    if (!unwrapped || !isVaultKey(unwrapped, verifierTag)) {
+    const unwrapped = await decrypt(passwordKey, wrapped);
+    if (!unwrapped || !(await isVaultKey(unwrapped, verifierTag))) {
       throw new Error('The wrapped key does not open this vault');
     }
     unwrapped.fill(0);

@@ -48,9 +48,12 @@ export function isSameSealedEntry(a: SealedEntry, b: SealedEntry): boolean {
 }
 
 /** Opens what another device sealed, and checks all that `openEntry` later takes on trust. */
-export function openPulledEntry(key: VaultKey, sealed: SealedEntry): EntryVersion | BlobProblem {
+export async function openPulledEntry(
+  key: VaultKey,
+  sealed: SealedEntry,
+): Promise<EntryVersion | BlobProblem> {
   const header = associatedDataOf(sealed);
-  const plaintext = key.open(sealed, header);
+  const plaintext = await key.open(sealed, header);
   if (!plaintext) return 'damaged';
   const version = parsePlaintext(versionSchema, plaintext);
   return version && associatedDataOf(version.entry) === header ? version : 'unreadable';

@@ -28,12 +28,13 @@ export type Invitation = v.InferOutput<typeof invitationSchema>;
 
 export type CodeProblem = 'malformed' | 'gone' | 'unreadable';
 
-export function invitationTo({ key, meta }: VaultKeys, vaultId: string): Invitation {
-  return { meta, sealedVaultId: base64.encode(sealValue(key, 'vaultId', vaultId).bytes) };
+export async function invitationTo({ key, meta }: VaultKeys, vaultId: string): Promise<Invitation> {
+  const { bytes } = await sealValue(key, 'vaultId', vaultId);
+  return { meta, sealedVaultId: base64.encode(bytes) };
 }
 
-export function vaultIdIn({ sealedVaultId }: Invitation, key: VaultKey): string {
-  const vaultId = openValue(key, { name: 'vaultId', bytes: base64.decode(sealedVaultId) });
+export async function vaultIdIn({ sealedVaultId }: Invitation, key: VaultKey): Promise<string> {
+  const vaultId = await openValue(key, { name: 'vaultId', bytes: base64.decode(sealedVaultId) });
   if (!v.is(vaultIdSchema, vaultId)) throw new Error('The invitation holds no vault ID');
   return vaultId;
 }
@@ -46,7 +47,7 @@ export async function postInvitation(
 ): Promise<string> {
   const code = newLinkCode(crypto);
   const { path, key } = pairingOf(code);
-  const body = encodeSealed(encrypt(crypto, key, toJsonBytes(invitation), ASSOCIATED_DATA));
+  const body = encodeSealed(await encrypt(crypto, key, toJsonBytes(invitation), ASSOCIATED_DATA));
   requireStored(await api.send({ method: 'PUT', path, body }));
   return code;
 }
@@ -61,7 +62,7 @@ export async function claimInvitation(api: Api, text: string): Promise<Invitatio
   if (isRefusal(response, 404)) return 'gone';
   if (!v.is(pairingSchema, response.body)) throw new SyncUnavailableError();
 
-  const plaintext = decrypt(key, decodeSealed(response.body), ASSOCIATED_DATA);
+  const plaintext = await decrypt(key, decodeSealed(response.body), ASSOCIATED_DATA);
   if (!plaintext) throw new SyncUnavailableError();
   return parsePlaintext(invitationSchema, plaintext) ?? 'unreadable';
 }

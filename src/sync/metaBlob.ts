@@ -17,7 +17,7 @@ export async function receiveMeta(
   { sql, vault }: VaultTransaction,
   sealed: Sealed,
 ): Promise<BlobProblem | null> {
-  const plaintext = vault.key.open(sealed, ASSOCIATED_DATA);
+  const plaintext = await vault.key.open(sealed, ASSOCIATED_DATA);
   const meta = plaintext && parsePlaintext(vaultMetaSchema, plaintext);
   if (!meta) return plaintext ? 'unreadable' : 'damaged';
 
@@ -40,7 +40,7 @@ export async function pushMeta(
   const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
   if (serverHasIt || seen?.problem === 'unreadable') return null;
 
-  const blob = sealMeta(key, meta);
+  const blob = await sealMeta(key, meta);
   const outcome = await space.put(blob, seen?.nonce ?? null);
   if (outcome === 'stored') {
     await change(async ({ sql }) => {
@@ -51,12 +51,12 @@ export async function pushMeta(
   return outcome;
 }
 
-function sealMeta(key: VaultKey, meta: VaultMeta): WireBlob {
+async function sealMeta(key: VaultKey, meta: VaultMeta): Promise<WireBlob> {
   return toBlob({
     id: VAULT_META_BLOB_ID,
     revision: meta.passwordChanges,
     updatedAt: meta.passwordChangedAt,
     deleted: false,
-    ...key.seal(toJsonBytes(meta), ASSOCIATED_DATA),
+    ...(await key.seal(toJsonBytes(meta), ASSOCIATED_DATA)),
   });
 }

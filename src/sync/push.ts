@@ -29,7 +29,7 @@ async function prepareToSend(
 ): Promise<UnsyncedRow[]> {
   const sound: UnsyncedRow[] = [];
   for (const row of rows) {
-    const version = openEntry(vault.key, row);
+    const version = await openEntry(vault.key, row);
     if (!version) continue;
     await keepAncestor(sql, vault.key, version);
     sound.push(row);

@@ -23,7 +23,7 @@ export async function receiveEntry(
     return null;
   }
 
-  const theirs = openPulledEntry(vault.key, sealed);
+  const theirs = await openPulledEntry(vault.key, sealed);
   if (theirs === 'unreadable') return theirs;
   if (theirs === 'damaged') {
     await markUnsynced(sql, sealed.id);

@@ -58,7 +58,7 @@ export async function requireVaultId(sql: Sql, key: VaultKey): Promise<string> {
 
 export async function enterSpace({ sql, vault }: VaultTransaction, vaultId: string): Promise<void> {
   await leaveSpace(sql);
-  await writeSealedSlot(sql, sealValue(vault.key, 'vaultId', vaultId));
+  await writeSealedSlot(sql, await sealValue(vault.key, 'vaultId', vaultId));
 }
 
 export async function leaveSpace(sql: Sql, { wasUnlinked = false } = {}): Promise<void> {

@@ -55,5 +55,6 @@ export async function wholeStatesOf(scenario: Scenario) {
 
 async function keptTitlesOf({ phone, session }: Running) {
   const rows = await selectSealed(phone.database, 'SELECT * FROM keptVersions');
-  return rows.map((row) => openEntry(session.vault().key, row).entry.title).sort();
+  const versions = await Promise.all(rows.map((row) => openEntry(session.vault().key, row)));
+  return versions.map(({ entry }) => entry.title).sort();
 }

@@ -10,6 +10,8 @@ export const nodeCrypto: Crypto = {
   // On this thread, because a test's fake timers would run out while another thread worked.
   pbkdf2: async (password, salt, iterations) =>
     new Uint8Array(pbkdf2Sync(password, salt, iterations, KEY_BYTES, 'sha256')),
+  toBase64: (bytes) => Buffer.from(bytes).toString('base64'),
+  fromBase64: (text) => new Uint8Array(Buffer.from(text, 'base64')),
 };
 
 /** For tests that derive many keys. It cannot open what `nodeCrypto` sealed. */

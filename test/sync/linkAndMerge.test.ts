@@ -94,7 +94,7 @@ it('keeps earlier versions readable', async () => {
   await linkGuest();
 
   const [kept] = await selectSealed(guest.phone.database, 'SELECT * FROM keptVersions');
-  expect(openEntry(guest.session.vault().key, kept).entry.title).toBe('Bike');
+  expect((await openEntry(guest.session.vault().key, kept)).entry.title).toBe('Bike');
 });
 
 it('removes the old key from the keychain, and offers biometrics again', async () => {

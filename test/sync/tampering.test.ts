@@ -112,7 +112,9 @@ describe.each([
 ])('an entry that decrypts but %s', (_, version) => {
   async function afterPullingIt() {
     const { server, phone } = await syncedPhone({ entries: [safe] });
-    const sealed = phone.session.vault().key.seal(toJsonBytes(version), associatedDataOf(safe));
+    const sealed = await phone.session
+      .vault()
+      .key.seal(toJsonBytes(version), associatedDataOf(safe));
     const blob = toBlob({ ...safe, ...sealed });
     server.overwriteBlob(blob);
     await syncInTurn(phone);

@@ -6,6 +6,7 @@ import { pbkdf2 } from 'react-native-quick-crypto';
 import { crypto } from './crypto';
 
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn() }));
+jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({ pbkdf2: jest.fn() }));
 
 const derive = () => crypto.pbkdf2(utf8ToBytes('passwd'), utf8ToBytes('salt'), 1);

@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
-import { pbkdf2 } from 'react-native-quick-crypto';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { pbkdf2, subtle } from 'react-native-quick-crypto';
 
 import type { Crypto } from '../crypto';
 
@@ -15,4 +16,11 @@ export const crypto: Crypto = {
         else reject(error);
       });
     }),
+  toBase64: (bytes) => fromByteArray(bytes),
+  fromBase64: (text) => toByteArray(text),
 };
+
+/** Hermes has no Web Crypto. quick-crypto's own `install` would also replace `Buffer`. */
+export function provideNativeAes(): void {
+  Object.defineProperty(globalThis, 'crypto', { configurable: true, get: () => ({ subtle }) });
+}

@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from './deviceServices';
+import { nodeCrypto } from '../../../test/phone/crypto';
+import { decrypt, encrypt } from '../../security/aes';
 import { StoreUnavailableError } from '../billing';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
@@ -10,7 +12,10 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
-jest.mock('react-native-quick-crypto', () => ({}));
+jest.mock('react-native-quick-base64', () => ({}));
+jest.mock('react-native-quick-crypto', () => ({
+  subtle: jest.requireActual('node:crypto').subtle,
+}));
 
 function builtWith(extra) {
   Constants.expoConfig = { version: '1.2.3', extra };
@@ -53,3 +58,13 @@ it.each(['getPlans', 'buy', 'restore', 'currentEntitlement'])(
     await expect(builtWith({}).billing[method]()).rejects.toThrow(StoreUnavailableError);
   },
 );
+
+it('provides the AES that Hermes lacks', async () => {
+  delete globalThis.crypto;
+  const key = nodeCrypto.randomBytes(32);
+
+  builtWith({});
+
+  const sealed = await encrypt(nodeCrypto, key, Uint8Array.of(4, 2));
+  expect(await decrypt(key, sealed)).toEqual(Uint8Array.of(4, 2));
+});

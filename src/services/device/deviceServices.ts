@@ -5,7 +5,7 @@ import { billing } from './billing';
 import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { readApiUrl, readAppConfig } from './config';
-import { crypto } from './crypto';
+import { crypto, provideNativeAes } from './crypto';
 import { databaseFile } from './databaseFile';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -25,6 +25,7 @@ import { screenGuard } from './screenGuard';
 const clock: Clock = { now: () => new Date() };
 
 export function createDeviceServices(): Services {
+  provideNativeAes();
   const apiUrl = readApiUrl();
   return {
     api: apiUrl ? createApi(apiUrl) : null,

@@ -21,23 +21,23 @@ export interface DraftStash {
 
 export function createDraftStash(): DraftStash {
   /** On a full disk, this is what carries the edit across a lock. */
-  let inMemory: (SealedValue & { draftId: string }) | null = null;
+  let inMemory: { draftId: string; sealing: Promise<SealedValue> } | null = null;
 
   return {
     async put({ database, key }, draft) {
-      const sealed = { ...sealValue(key, 'draft', draft), draftId: draft.id };
-      inMemory = sealed;
+      const sealing = sealValue(key, 'draft', draft);
+      inMemory = { draftId: draft.id, sealing };
       await database
         .write(async (sql) => {
           // The draft's save may have been ahead of this in the queue.
-          if (inMemory === sealed) await writeSealedSlot(sql, sealed);
+          if (inMemory?.sealing === sealing) await writeSealedSlot(sql, await sealing);
         })
         .catch(() => undefined);
     },
 
     async read({ database, key }) {
       const draft = inMemory
-        ? openValue(key, inMemory)
+        ? await openValue(key, await inMemory.sealing)
         : await database.read((sql) => readSealedSlot(sql, key, 'draft'));
       return draft as Draft | null;
     },

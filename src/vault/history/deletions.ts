@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
 import { chunk } from '../../lib/chunk';
-import { forEachInSlices, pause } from '../../lib/slices';
+import { pause } from '../../lib/slices';
 import type { Database } from '../storage/database';
 import {
   KEPT_DAYS_AFTER_DELETE,
@@ -63,7 +63,7 @@ export async function eraseDeletions(database: Database, deletions: KeptHeader[]
   }
 }
 
-/** Decrypts the deleted entries in slices, and hands them over a batch at a time. */
+/** Decrypts the deleted entries, and hands them over a batch at a time. */
 export async function openDeletions(
   { database, key }: OpenVault,
   deletions: KeptHeader[],
@@ -73,8 +73,7 @@ export async function openDeletions(
   for (const batch of chunk(deletions, BATCH)) {
     const numbers = batch.map(({ number }) => number);
     const rows = await database.read((sql) => readKeptRows(sql, numbers));
-    const versions: KeptVersion[] = [];
-    await forEachInSlices(rows, (row) => versions.push(openKeptRow(key, row)));
+    const versions = await Promise.all(rows.map((row) => openKeptRow(key, row)));
     if (signal.aborted) return;
     onBatch(versions);
     await pause();

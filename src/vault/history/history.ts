@@ -21,13 +21,13 @@ export interface EntryHistory {
 export async function readHistory(sql: Sql, key: VaultKey, id: string): Promise<EntryHistory> {
   const storedRow = await readEntryRow(sql, id);
   const keptRows = await readKeptRowsOf(sql, id);
-  const versions = keptRows.map((row) => openKeptRow(key, row));
+  const versions = await Promise.all(keptRows.map((row) => openKeptRow(key, row)));
 
   if (storedRow?.deleted) {
     const [deletion = null, ...older] = versions;
     return { deletion, earlier: compareInTurn(deletion?.entry, older) };
   }
-  const present = storedRow && openEntry(key, storedRow);
+  const present = storedRow && (await openEntry(key, storedRow));
   return { deletion: null, earlier: compareInTurn(present?.entry, versions) };
 }
 

@@ -39,12 +39,12 @@ export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, code: s
   return tickDigests.includes(digestOf([fieldId, code]));
 }
 
-export function keepAncestor(
+export async function keepAncestor(
   sql: Sql,
   key: VaultKey,
   { entry, edits }: EntryVersion,
 ): Promise<void> {
-  const sealed = key.seal(toJsonBytes(ancestorOf(entry)), associatedDataOf(entry.id, edits));
+  const sealed = await key.seal(toJsonBytes(ancestorOf(entry)), associatedDataOf(entry.id, edits));
   const statement = 'INSERT OR REPLACE INTO ancestors (id, edits, sealed) VALUES (?, ?, ?)';
   return sql.run(statement, [entry.id, textOf(edits), joinSealed(sealed)]);
 }
@@ -62,7 +62,7 @@ export async function findAncestor(
   const edits = commonEdits(ours.edits, theirs.edits);
   const query = 'SELECT sealed FROM ancestors WHERE id = ? AND edits = ?';
   const [row] = await sql.all<{ sealed: Uint8Array }>(query, [id, textOf(edits)]);
-  const plaintext = row && key.open(splitSealed(row.sealed), associatedDataOf(id, edits));
+  const plaintext = row && (await key.open(splitSealed(row.sealed), associatedDataOf(id, edits)));
   return plaintext ? (fromJsonBytes(plaintext) as Ancestor) : null;
 }
 

@@ -47,9 +47,9 @@ export function readKeptRows(sql: Sql, numbers: number[]): Promise<KeptRow[]> {
   return selectSealed(sql, query, [JSON.stringify(numbers)]);
 }
 
-export function openKeptRow(key: VaultKey, row: KeptRow): KeptVersion {
+export async function openKeptRow(key: VaultKey, row: KeptRow): Promise<KeptVersion> {
   const { number, id, replacedAt } = row;
-  return { number, id, replacedAt, entry: openEntry(key, row)?.entry ?? null };
+  return { number, id, replacedAt, entry: (await openEntry(key, row))?.entry ?? null };
 }
 
 export function eraseKeptVersion(sql: Sql, number: number): Promise<void> {

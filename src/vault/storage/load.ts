@@ -1,12 +1,12 @@
 import { readNewestRows } from './entryRows';
 import { openEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
 import type { OpenVault } from './transaction';
-import { startSlices } from '../../lib/slices';
+import { pause } from '../../lib/slices';
 import type { Entry } from '../model/entry';
 
 const FIRST_SCREENFUL = 14;
-const PAGE = 32;
-/** The list is drawn again at each batch, which takes longer than a slice of decrypting. */
+const PAGE = 100;
+/** The list is drawn again at each batch, which takes longer than decrypting a page. */
 const BATCH_INTERVAL_MS = 500;
 
 export interface Batch {
@@ -14,24 +14,20 @@ export interface Batch {
   damagedIds: string[];
 }
 
-/** Decrypts the live entries newest first: one screenful at once, then the rest in slices. */
+/** Decrypts the live entries newest first: one screenful at once, then the rest a page at a time. */
 export async function loadEntries(
   { database, key }: OpenVault,
   onBatch: (batch: Batch) => void,
 ): Promise<void> {
-  const slice = startSlices();
   let batch: Batch = { versions: [], damagedIds: [] };
   let deliveredAt = -Infinity;
   let last: SealedEntry | undefined;
 
   for (let limit = FIRST_SCREENFUL; ; limit = PAGE) {
     const rows = await database.read((sql) => readNewestRows(sql, limit, last));
-    for (const row of rows) {
-      if (slice.isOver()) await slice.rest();
-      const version = openEntry(key, row);
-      if (version) batch.versions.push(version);
-      else batch.damagedIds.push(row.id);
-    }
+    const versions = await Promise.all(rows.map((row) => openEntry(key, row)));
+    batch.versions.push(...versions.filter((version) => version !== null));
+    batch.damagedIds.push(...rows.filter((_, index) => !versions[index]).map(({ id }) => id));
     key.assertUnlocked();
     if (rows.length < limit) return onBatch(batch);
     last = rows.at(-1);
@@ -40,8 +36,8 @@ export async function loadEntries(
       onBatch(batch);
       batch = { versions: [], damagedIds: [] };
       deliveredAt = performance.now();
-      await slice.rest();
     }
+    await pause();
   }
 }
 

@@ -12,10 +12,10 @@ export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey):
     const update = `UPDATE ${table} SET nonce = ?, ciphertext = ? WHERE rowid = ?`;
     const rows = await selectSealed<SealedEntry & { position: number }>(sql, query);
     await forEachInSlices(rows, async (row) => {
-      const plaintext = oldKey.open(row, associatedDataOf(row));
+      const plaintext = await oldKey.open(row, associatedDataOf(row));
       // A damaged row stays as it is, and is still reported as damaged.
       if (!plaintext) return;
-      const { nonce, ciphertext } = newKey.seal(plaintext, associatedDataOf(row));
+      const { nonce, ciphertext } = await newKey.seal(plaintext, associatedDataOf(row));
       await sql.run(update, [nonce, ciphertext, row.position]);
     });
   }

@@ -20,14 +20,14 @@ export function associatedDataOf({ id, revision, updatedAt, deleted }: EntryHead
   return `entry|1|${id}|${revision}|${updatedAt}|${deleted}`;
 }
 
-export function sealEntry(key: VaultKey, version: EntryVersion): SealedEntry {
+export async function sealEntry(key: VaultKey, version: EntryVersion): Promise<SealedEntry> {
   const { id, revision, updatedAt, deleted } = version.entry;
-  const sealed = key.seal(toJsonBytes(version), associatedDataOf(version.entry));
+  const sealed = await key.seal(toJsonBytes(version), associatedDataOf(version.entry));
   return { id, revision, updatedAt, deleted, ...sealed };
 }
 
 /** Opens what this device sealed, whose structure was checked on its way in. Null if damaged. */
-export function openEntry(key: VaultKey, sealed: SealedEntry): EntryVersion | null {
-  const plaintext = key.open(sealed, associatedDataOf(sealed));
+export async function openEntry(key: VaultKey, sealed: SealedEntry): Promise<EntryVersion | null> {
+  const plaintext = await key.open(sealed, associatedDataOf(sealed));
   return plaintext && (fromJsonBytes(plaintext) as EntryVersion);
 }

@@ -23,13 +23,17 @@ export interface SealedValue {
 }
 
 /** Sealing is apart from writing, so that a value sealed just before a lock is still written. */
-export function sealValue(key: VaultKey, name: SealedSlot, value: unknown): SealedValue {
-  return { name, bytes: joinSealed(key.seal(toJsonBytes(value), `${name}|1`)) };
+export async function sealValue(
+  key: VaultKey,
+  name: SealedSlot,
+  value: unknown,
+): Promise<SealedValue> {
+  return { name, bytes: joinSealed(await key.seal(toJsonBytes(value), `${name}|1`)) };
 }
 
 /** Null when it is damaged. */
-export function openValue(key: VaultKey, { name, bytes }: SealedValue): unknown {
-  const plaintext = key.open(splitSealed(bytes), `${name}|1`);
+export async function openValue(key: VaultKey, { name, bytes }: SealedValue): Promise<unknown> {
+  const plaintext = await key.open(splitSealed(bytes), `${name}|1`);
   return plaintext && fromJsonBytes(plaintext);
 }
 

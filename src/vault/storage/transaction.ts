@@ -37,7 +37,7 @@ export class VaultTransaction {
   async read(id: string): Promise<EntryVersion | null> {
     if (!this.opened.has(id)) {
       const row = await readEntryRow(this.sql, id);
-      const version = row && openEntry(this.vault.key, row);
+      const version = row && (await openEntry(this.vault.key, row));
       if (row && !version) this.damagedIds.add(id);
       this.opened.set(id, version);
     }
@@ -52,7 +52,7 @@ export class VaultTransaction {
       ? !replaced.deleted && !hasSameContent(replaced, entry)
       : this.damagedIds.has(entry.id);
     if (losesContent) await keepStoredVersion(this.sql, entry.id, this.now);
-    await writeEntryRow(this.sql, alreadySealed ?? sealEntry(this.vault.key, version));
+    await writeEntryRow(this.sql, alreadySealed ?? (await sealEntry(this.vault.key, version)));
     this.opened.set(entry.id, version);
     this.written.set(entry.id, version);
   }
