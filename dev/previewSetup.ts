@@ -50,7 +50,7 @@ export async function createSetup(): Promise<DevSetup> {
   await claimTheVault();
 
   const clock = createClock(await storedSlot('clockOffset'));
-  const lifecycle = createLifecycle(PLATFORM);
+  const lifecycle = createLifecycle(PLATFORM, clock);
   const { biometrics, keychain } = createBiometrics(
     PLATFORM,
     lifecycle,

@@ -44,7 +44,7 @@ export function damage(phone: Phone, { id }: Entry) {
 
 /** Exports the vault, and opens that file again. */
 export async function exportedContents(app: Running) {
-  const backup = await exportBackup(app, PASSWORD, BACKUP_PASSWORD);
+  const backup = await exportBackup(app, { password: PASSWORD }, BACKUP_PASSWORD);
   if (!backup) throw new Error('The export was refused.');
   return openBackup(
     app.services.crypto,

@@ -12,8 +12,9 @@ describe('leaving the foreground', () => {
     ['android', 'background'],
   ])('on %s, a biometric prompt reports %s', async (platform, presence) => {
     const phone = createPhone({ platform });
+    await phone.services.keychain.write('key', 'Turn on');
     const seen = recordPresence(phone);
-    await phone.services.biometrics.confirm('Export', 'Cancel');
+    await phone.services.keychain.read('Unlock');
     expect(seen).toEqual([presence, 'active']);
   });
 

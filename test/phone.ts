@@ -60,7 +60,7 @@ export interface Phone extends StandIns {
 
 function createStandIns(platform: AppConfig['platform']): StandIns {
   const clock = createClock();
-  const lifecycle = createLifecycle(platform);
+  const lifecycle = createLifecycle(platform, clock);
   return {
     ...createBiometrics(platform, lifecycle),
     ...createRecorders(lifecycle),

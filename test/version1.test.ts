@@ -17,7 +17,7 @@ const readFixture = (name) => new Uint8Array(readFileSync(`test/fixtures/version
 /** Its clock is set back, or the deleted entry's 30 days would be over. */
 function phoneOfThatDay(api) {
   const phone = createPhone({ api, crypto: nodeCrypto });
-  phone.clock.advance(Date.parse(expected.frozenAt) - Date.now());
+  phone.clock.shiftDate(Date.parse(expected.frozenAt) - Date.now());
   return phone;
 }
 

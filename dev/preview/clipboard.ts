@@ -12,4 +12,7 @@ export const clipboard: Clipboard = {
     clearing = window.setTimeout(() => setStringAsync(''), clearAfterSeconds * 1000);
   },
   paste: () => getStringAsync(),
+  async clear() {
+    await setStringAsync('');
+  },
 };

@@ -1,6 +1,11 @@
 import type { StandInLifecycle } from './lifecycle';
 import { memorySlot, type Slot } from './slot';
-import type { Biometrics, BiometricSupport, Keychain } from '../../src/services/biometrics';
+import {
+  SensorLockedOutError,
+  type Biometrics,
+  type BiometricSupport,
+  type Keychain,
+} from '../../src/services/biometrics';
 import type { AppConfig } from '../../src/services/support';
 
 export type BiometricOutcome = 'success' | 'cancel' | 'lockout';
@@ -8,7 +13,7 @@ export type BiometricOutcome = 'success' | 'cancel' | 'lockout';
 export interface StandInBiometrics extends Biometrics, BiometricSupport {
   /** How every prompt ends from now on. */
   outcome: BiometricOutcome;
-  /** How many prompts were shown, the keychain's included. */
+  /** How many prompts were shown. */
   prompts: number;
   /** The user adds a finger or a face, which voids the keychain's secret. */
   changeEnrolment(): void;
@@ -30,20 +35,14 @@ export function createBiometrics(
     outcome: 'success',
     prompts: 0,
     support: async () => ({ status: biometrics.status, sensor: biometrics.sensor }),
-    confirm: passesPrompt,
     changeEnrolment: () => item.set(null),
   };
 
-  async function passesPrompt(): Promise<boolean> {
-    if (biometrics.status !== 'ready') return false;
+  async function authenticate(): Promise<void> {
     biometrics.prompts += 1;
     await lifecycle.showPrompt();
-    return biometrics.outcome === 'success';
-  }
-
-  /** The phone's errors do not tell a cancel from a lockout either. */
-  async function authenticate(): Promise<void> {
-    if (!(await passesPrompt())) throw new Error('Could not authenticate the user.');
+    if (biometrics.outcome === 'lockout') throw new SensorLockedOutError();
+    if (biometrics.outcome === 'cancel') throw new Error('Could not authenticate the user.');
   }
 
   const keychain: StandInKeychain = {

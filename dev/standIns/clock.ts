@@ -2,13 +2,27 @@ import { memorySlot, type Slot } from './slot';
 import type { Clock } from '../../src/services/system';
 
 export interface StandInClock extends Clock {
-  /** A negative amount sets the clock back. No timer fires. */
+  /** Time passes. No timer fires. */
   advance(milliseconds: number): void;
+  /** Someone sets the date forward, or back with a negative amount. No time passes. */
+  shiftDate(milliseconds: number): void;
+  reboot(): void;
 }
 
-export function createClock(offset: Slot<number> = memorySlot()): StandInClock {
+export function createClock(skipped: Slot<number> = memorySlot()): StandInClock {
+  let dateError = 0;
+  let bootedAt = 0;
+  const trueTime = (): number => Date.now() + (skipped.get() ?? 0);
+
   return {
-    now: () => new Date(Date.now() + (offset.get() ?? 0)),
-    advance: (milliseconds) => offset.set((offset.get() ?? 0) + milliseconds),
+    now: () => new Date(trueTime() + dateError),
+    uptime: () => trueTime() - bootedAt,
+    advance: (milliseconds) => skipped.set((skipped.get() ?? 0) + milliseconds),
+    shiftDate(milliseconds) {
+      dateError += milliseconds;
+    },
+    reboot() {
+      bootedAt = trueTime();
+    },
   };
 }

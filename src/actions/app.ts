@@ -57,7 +57,7 @@ export function createApp(services: Services): App {
   const presence = createPresenceStore(services, { settings });
   const plan = createPlanStore(services, { diagnostics, presence, settings });
   const vault = createVaultStore(services, { diagnostics, plan, session });
-  const history = createHistoryStore(services, { session, vault });
+  const history = createHistoryStore(services, { session, settings, vault });
 
   return {
     services,
@@ -75,7 +75,7 @@ export function createApp(services: Services): App {
     plan,
     practice: createPracticeStore(services, { settings }),
     presence,
-    recentlyDeleted: createRecentlyDeletedStore(services, { history, session }),
+    recentlyDeleted: createRecentlyDeletedStore({ history, session }),
     session,
     settings,
     sync: createSyncStore(services, { connection, diagnostics, plan, session, settings, vault }),

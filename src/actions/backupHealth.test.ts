@@ -9,7 +9,7 @@ const DAY = 24 * 60 * 60 * 1000;
 
 const addEntry = ({ vault }) =>
   vault.change((transaction) => transaction.save(pinEntry('Safe', '7310')));
-const exportFrom = (app) => exportBackup(app, PASSWORD, PASSWORD);
+const exportFrom = (app) => exportBackup(app, { password: PASSWORD }, PASSWORD);
 const changesOf = ({ settings }) => settings.getState().changesSinceExport;
 
 function isOverdueAfter(days, { phone, settings }) {

@@ -1,7 +1,8 @@
 import { acceptBiometricsOffer, disableBiometrics } from './biometrics';
+import { exportBackup } from './exportBackup';
 import { lockAndRequirePassword } from './lock';
 import { unlockWithBiometrics, unlockWithPassword } from './unlock';
-import { openVault, PASSWORD, restart } from '../../test/stores';
+import { openVault, PASSWORD, reopen, restart } from '../../test/stores';
 
 describe.each(['ios', 'android'])('biometric unlock on %s', (platform) => {
   const lockedVault = async () =>
@@ -18,7 +19,7 @@ describe.each(['ios', 'android'])('biometric unlock on %s', (platform) => {
   it.each(['cancel', 'lockout'])('still works after a %s', async (outcome) => {
     const app = await lockedVault();
     app.phone.biometrics.outcome = outcome;
-    await unlockWithBiometrics(app);
+    await Promise.allSettled([unlockWithBiometrics(app)]);
 
     app.phone.biometrics.outcome = 'success';
 
@@ -58,11 +59,30 @@ describe.each(['ios', 'android'])('biometric unlock on %s', (platform) => {
     expect(await unlockWithBiometrics(await restart(app))).toBe(false);
   });
 
-  it('works again once the required password has been typed', async () => {
+  it('is refused after "Lock and require password" on a full disk', async () => {
+    const app = await openVault({ platform, withBiometrics: true });
+    app.phone.faults.fillDisk();
+
+    await lockAndRequirePassword(app);
+
+    expect(await unlockWithBiometrics(await restart(app))).toBe(false);
+  });
+
+  it('clears the failed attempts', async () => {
+    const app = await lockedVault();
+    await unlockWithPassword(app, 'wrong');
+
+    await unlockWithBiometrics(app);
+
+    expect(app.settings.getState().failedAttempts).toBe(0);
+  });
+
+  it('can be turned on again once the required password has been typed', async () => {
     const app = await openVault({ platform, withBiometrics: true });
     await lockAndRequirePassword(app);
 
     await unlockWithPassword(app, PASSWORD);
+    await acceptBiometricsOffer(app);
 
     expect(await unlockWithBiometrics(await restart(app))).toBe(true);
   });
@@ -83,4 +103,23 @@ it("stays off when Android's prompt for storing the key is cancelled", async () 
   await acceptBiometricsOffer(app);
 
   expect(app.settings.getState().biometricEnabled).toBe(false);
+});
+
+describe('a finger that is enrolled while the vault is open', () => {
+  async function withNewFinger() {
+    const app = await reopen(await openVault({ withBiometrics: true }));
+    app.phone.biometrics.changeEnrolment();
+    return app;
+  }
+
+  it('cannot export', async () => {
+    expect(await exportBackup(await withNewFinger(), 'biometrics', 'a backup password')).toBeNull();
+  });
+
+  it('cannot turn biometrics back on without the password', async () => {
+    const app = await withNewFinger();
+    await exportBackup(app, 'biometrics', 'a backup password');
+
+    expect(await acceptBiometricsOffer(app)).toBe('refused');
+  });
 });

@@ -4,7 +4,8 @@ import type { App } from './app';
 import { checkPassword } from './checkPassword';
 import { VaultKey } from '../security/vaultKey';
 import { isVaultKey } from '../security/vaultMeta';
-import { allowsBiometrics } from '../store/settings';
+import { SensorLockedOutError } from '../services/biometrics';
+import { allowsBiometrics, offersBiometricsAgain } from '../store/settings';
 
 /** It is `refused` when the prompt was cancelled or the key could not be stored. */
 export type Enabling = 'enabled' | 'refused';
@@ -19,7 +20,7 @@ export async function enableBiometrics(
 
 /** The app makes this offer only just after the password was typed, so it does not ask again. */
 export async function acceptBiometricsOffer(app: App): Promise<Enabling> {
-  const isOffered = app.session.getState().isNew || app.settings.getState().biometricVoided;
+  const isOffered = app.session.getState().isNew || offersBiometricsAgain(app.settings.getState());
   return isOffered ? writeKeychainKey(app) : 'refused';
 }
 
@@ -28,32 +29,24 @@ export async function disableBiometrics({ services, settings }: App): Promise<vo
   await settings.record({ biometricEnabled: false, biometricVoided: false });
 }
 
-/** For a keychain that no longer holds this vault's key. Biometrics are then offered again. */
+/** For a keychain that no longer holds this vault's key. They are offered again after the password. */
 export async function voidBiometrics(app: App): Promise<void> {
   const biometricVoided = app.settings.getState().biometricEnabled;
   await purgeKeychain(app);
-  await app.settings.record({ biometricEnabled: false, biometricVoided });
+  await app.settings.record({ biometricEnabled: false, biometricVoided, passwordRequired: true });
 }
 
-/** A fresh check that the owner is holding the phone. */
-export async function confirmWithBiometrics(app: App): Promise<boolean> {
-  const { presence, services, settings, t } = app;
-  if (!allowsBiometrics(settings.getState())) return false;
-  return presence.withSystemUi(() =>
-    services.biometrics.confirm(t('biometrics.confirmPrompt'), t('common.cancel')),
-  );
-}
-
-/** Prompts. Null when the password is needed. */
-export async function readKeychainKey(app: App): Promise<VaultKey | null> {
-  const { presence, session, settings, t } = app;
+/** Null when the password is needed. Throws `SensorLockedOutError`. */
+export async function readKeychainKey(app: App, prompt: string): Promise<VaultKey | null> {
+  const { presence, session, settings } = app;
   const { crypto, keychain } = app.services;
   if (!allowsBiometrics(settings.getState())) return null;
   let secret: string | null;
   try {
-    secret = await presence.withSystemUi(() => keychain.read(t('biometrics.unlockPrompt')));
-  } catch {
-    // Cancelled, or the sensor is locked out for now. The stored key is still good.
+    secret = await presence.withSystemUi(() => keychain.read(prompt));
+  } catch (error) {
+    if (error instanceof SensorLockedOutError) throw error;
+    // The prompt was cancelled. The stored key is still good.
     return null;
   }
 

@@ -1,19 +1,44 @@
 import type { App } from './app';
-import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
+import { recordRightPassword, tryPassword, unwrapOwnKey } from './checkPassword';
 import { isVaultKey, newestMeta, withNewPassword, type VaultMeta } from '../security/vaultMeta';
 import { readSyncState } from '../sync/syncState';
 
-/** False when `current` is wrong. */
-export async function changePassword(app: App, current: string, next: string): Promise<boolean> {
-  const { clock, crypto } = app.services;
-  const { database, key } = app.session.vault();
-  if (!(await checkPassword(app, current))) return false;
-  // It must also count as newer than a change on a linked device that was never adopted here.
-  const { pulledMeta } = await database.read(readSyncState);
-  const meta = newestMeta(app.session.meta(), pulledMeta);
-  await storeMeta(app, await withNewPassword(crypto, { meta, key }, next, clock.now()));
-  app.diagnostics.record({ name: 'changePassword' });
-  return true;
+/** False when `current` is wrong. It works with its own copy of the key, so it outlasts a lock. */
+export function changePassword(app: App, current: string, next: string): Promise<boolean> {
+  return reportingPasswordChange(app, async () => {
+    const { clock, crypto } = app.services;
+    const { database } = app.session.vault();
+    const key = await unwrapOwnKey(app, current);
+    if (!key) return false;
+    try {
+      // It must also count as newer than a change on a linked device that was never adopted here.
+      const { pulledMeta } = await database.read(readSyncState);
+      const meta = newestMeta(app.session.meta(), pulledMeta);
+      await storeMeta(app, await withNewPassword(crypto, { meta, key }, next, clock.now()));
+    } finally {
+      key.zero();
+    }
+    app.diagnostics.record({ name: 'changePassword' });
+    return true;
+  });
+}
+
+/** If the vault locks or the app is killed during the change, Unlock then says how it ended. */
+export async function reportingPasswordChange<Result>(
+  app: App,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  void app.settings.record({ changingPasswordFrom: app.session.meta().salt });
+  return change().finally(() => concludePasswordChange(app));
+}
+
+export async function concludePasswordChange({ session, settings }: App): Promise<void> {
+  const { changingPasswordFrom } = settings.getState();
+  const { phase } = session.getState();
+  if (changingPasswordFrom === null || (phase !== 'locked' && phase !== 'unlocked')) return;
+  const outcome = session.meta().salt === changingPasswordFrom ? 'unchanged' : 'changed';
+  const passwordChange = phase === 'locked' ? outcome : null;
+  await settings.record({ changingPasswordFrom: null, passwordChange });
 }
 
 /** Takes over a password that was set on a linked device. False when it is wrong. */

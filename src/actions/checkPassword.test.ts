@@ -1,8 +1,6 @@
-import { changePassword } from './changePassword';
 import { checkPassword, secondsToWait } from './checkPassword';
 import { unlockWithPassword } from './unlock';
-import { pinEntry } from '../../test/entries';
-import { openVault, PASSWORD, reopen, restart, titlesOf } from '../../test/stores';
+import { openVault, PASSWORD, restart } from '../../test/stores';
 
 const YEAR = 365 * 24 * 60 * 60 * 1000;
 
@@ -37,9 +35,27 @@ describe('the delay', () => {
   it('is not stretched by a clock that was set back', async () => {
     const app = await afterWrongPasswords(5);
 
-    app.phone.clock.advance(-YEAR);
+    app.phone.clock.shiftDate(-YEAR);
 
     expect(secondsToWait(app)).toBe(30);
+  });
+
+  it('is not ended by a date that was set forward', async () => {
+    const app = await afterWrongPasswords(5);
+
+    app.phone.clock.shiftDate(YEAR);
+
+    expect(await unlockWithPassword(await restart(app), PASSWORD)).toBe(false);
+  });
+
+  it('starts again after a reboot, and then ends', async () => {
+    const app = await afterWrongPasswords(5);
+    app.phone.clock.advance(20_000);
+    app.phone.clock.reboot();
+
+    expect(secondsToWait(app)).toBe(30);
+    app.phone.clock.advance(30_000);
+    expect(secondsToWait(app)).toBe(0);
   });
 
   it('counts an attempt that was cut short by killing the app', async () => {
@@ -67,38 +83,5 @@ describe('the delay', () => {
     for (let attempt = 0; attempt < 5; attempt++) await checkPassword(app, 'wrong');
 
     expect(await checkPassword(app, PASSWORD)).toBe(false);
-  });
-});
-
-describe('changing it', () => {
-  it('needs the current password', async () => {
-    const app = await openVault();
-
-    expect(await changePassword(app, 'wrong', 'a new password')).toBe(false);
-  });
-
-  it('opens the same entries with the new password', async () => {
-    const app = await openVault({ entries: [pinEntry('Bike', '0042')] });
-
-    await changePassword(app, PASSWORD, 'a new password');
-
-    expect(titlesOf(await reopen(app, 'a new password'))).toEqual(['Bike']);
-  });
-
-  it('stops the old password from working', async () => {
-    const app = await openVault();
-
-    await changePassword(app, PASSWORD, 'a new password');
-
-    expect(await unlockWithPassword(await restart(app), PASSWORD)).toBe(false);
-  });
-
-  it('leaves no trace of the old wrapped key on disk', async () => {
-    const app = await openVault();
-    const { wrappedKey } = app.session.meta();
-
-    await changePassword(app, PASSWORD, 'a new password');
-
-    expect(Buffer.from(app.phone.database.bytes()).includes(wrappedKey)).toBe(false);
   });
 });

@@ -26,7 +26,7 @@ export async function tryPassword(
   const { services, settings } = app;
   if (secondsToWait(app) > 0) return null;
   // It counts as wrong until proven right, so that killing the app does not undo an attempt.
-  await settings.record(startLockout(settings.getState().failedAttempts + 1, services.clock.now()));
+  await settings.record(startLockout(settings.getState().failedAttempts + 1, services.clock));
   return unwrapKey(services.crypto, meta, password);
 }
 
@@ -38,10 +38,9 @@ export function recordRightPassword({ practice, services, settings }: App): Prom
 
 /** How long until another password may be tried. */
 export function secondsToWait({ services: { clock }, settings }: App): number {
+  const seconds = secondsLeft(settings.getState(), clock.uptime());
+  if (seconds !== null) return seconds;
   const { failedAttempts } = settings.getState();
-  // A clock that was set back would stretch the wait, so the wait starts again from now instead.
-  if (secondsLeft(settings.getState(), clock.now()) > delaySeconds(failedAttempts)) {
-    void settings.record(startLockout(failedAttempts, clock.now()));
-  }
-  return secondsLeft(settings.getState(), clock.now());
+  void settings.record(startLockout(failedAttempts, clock));
+  return delaySeconds(failedAttempts);
 }

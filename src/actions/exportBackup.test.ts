@@ -1,4 +1,4 @@
-import { exportBackup, exportBackupWithBiometrics } from './exportBackup';
+import { exportBackup } from './exportBackup';
 import { mergeBackup, openBackupToImport, pickBackup } from './importBackup';
 import { unlockWithPassword } from './unlock';
 import { BACKUP_PASSWORD, damage, markedEntry } from '../../test/backups';
@@ -11,7 +11,7 @@ import { VaultLockedError } from '../security/vaultKey';
 const bike = pinEntry('Bike lock', '0042');
 
 function exportFrom(app, onProgress) {
-  return exportBackup(app, PASSWORD, BACKUP_PASSWORD, onProgress);
+  return exportBackup(app, { password: PASSWORD }, BACKUP_PASSWORD, onProgress);
 }
 
 async function entriesIn({ file }) {
@@ -39,18 +39,18 @@ it('names the file after the app and the day', async () => {
 it('writes no file for a wrong master password', async () => {
   const app = await openVault();
 
-  expect(await exportBackup(app, 'not the password', BACKUP_PASSWORD)).toBeNull();
+  expect(await exportBackup(app, { password: 'not the password' }, BACKUP_PASSWORD)).toBeNull();
   expect(app.phone.files.cache.size).toBe(0);
 });
 
 it('takes a biometric check in place of the master password', async () => {
   const app = await openVault({ entries: [bike], withBiometrics: true });
-  expect(await entriesIn(await exportBackupWithBiometrics(app, BACKUP_PASSWORD))).toEqual([bike]);
+  expect(await entriesIn(await exportBackup(app, 'biometrics', BACKUP_PASSWORD))).toEqual([bike]);
 });
 
 it('does not take a biometric check while biometric unlock is off', async () => {
   const app = await openVault();
-  expect(await exportBackupWithBiometrics(app, BACKUP_PASSWORD)).toBeNull();
+  expect(await exportBackup(app, 'biometrics', BACKUP_PASSWORD)).toBeNull();
 });
 
 it('counts the damaged entries that it leaves out', async () => {

@@ -1,7 +1,6 @@
 import type { App } from './app';
 import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
-import { confirmWithBiometrics } from './biometrics';
-import { checkPassword } from './checkPassword';
+import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { backupFileName, openBackup, parseBackup, writeBackup } from '../backup/backupFile';
 import type { OnProgress } from '../lib/slices';
 import type { OutgoingFile } from '../services/files';
@@ -15,38 +14,14 @@ export interface ExportedBackup extends Checkpoint {
   damagedCount: number;
 }
 
-/** An unlocked vault is not enough to export. Null when `master` is not the master password. */
+/** An unlocked vault is not enough to export. Null when the owner is not confirmed. */
 export async function exportBackup(
   app: App,
-  master: string,
-  backupPassword: string,
+  proof: OwnerProof,
+  password: string,
   onProgress?: OnProgress,
 ): Promise<ExportedBackup | null> {
-  return (await checkPassword(app, master)) ? write(app, backupPassword, onProgress) : null;
-}
-
-/** Null when the biometric check is not passed. */
-export async function exportBackupWithBiometrics(
-  app: App,
-  backupPassword: string,
-  onProgress?: OnProgress,
-): Promise<ExportedBackup | null> {
-  return (await confirmWithBiometrics(app)) ? write(app, backupPassword, onProgress) : null;
-}
-
-/** A cancelled share looks like a finished one, so this does not count as saving. */
-export function shareBackup({ presence }: App, { file }: ExportedBackup): Promise<void> {
-  return presence.withSystemUi(() => file.share());
-}
-
-/** False when the user cancels. */
-export async function saveBackupToFolder(app: App, backup: ExportedBackup): Promise<boolean> {
-  const isSaved = await app.presence.withSystemUi(() => backup.file.saveToFolder());
-  if (isSaved) await recordBackupSaved(app, backup);
-  return isSaved;
-}
-
-async function write(app: App, password: string, onProgress?: OnProgress): Promise<ExportedBackup> {
+  if (!(await confirmOwner(app, proof))) return null;
   const { clock, crypto, files } = app.services;
   const { key } = app.session.vault();
   await app.vault.whenLoaded();
@@ -66,4 +41,16 @@ async function write(app: App, password: string, onProgress?: OnProgress): Promi
   app.diagnostics.record({ name: 'export' });
   const entryCount = readBack.entries.length;
   return { ...checkpoint, file, name, entryCount, damagedCount: damagedIds.length };
+}
+
+/** A cancelled share looks like a finished one, so this does not count as saving. */
+export function shareBackup({ presence }: App, { file }: ExportedBackup): Promise<void> {
+  return presence.withSystemUi(() => file.share());
+}
+
+/** False when the user cancels. */
+export async function saveBackupToFolder(app: App, backup: ExportedBackup): Promise<boolean> {
+  const isSaved = await app.presence.withSystemUi(() => backup.file.saveToFolder());
+  if (isSaved) await recordBackupSaved(app, backup);
+  return isSaved;
 }

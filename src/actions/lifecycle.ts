@@ -1,6 +1,7 @@
 import type { App } from './app';
 import { countUnsavedChanges } from './backupHealth';
 import { purgeKeychain } from './biometrics';
+import { concludePasswordChange } from './changePassword';
 import { cancelReminders, refreshReminders } from './reminders';
 import type { AppPresence } from '../services/system';
 import type { Change } from '../store/vaultStore';
@@ -13,6 +14,7 @@ export async function startApp(app: App): Promise<void> {
   // Not awaited, so that a slow app store never delays unlocking.
   void app.plan.refresh();
   await app.session.start();
+  await concludePasswordChange(app);
   sweepCache(app);
 }
 
@@ -23,6 +25,7 @@ function onUnlock(app: App): void {
   void app.sync.request();
   void app.editor.resume();
   app.practice.askIfDue();
+  void app.settings.record({ passwordChange: null });
   void refreshReminders(app);
 }
 

@@ -65,11 +65,11 @@ async function unwrapOtherKeys(
   meta: VaultMeta,
   password: string,
 ): Promise<VaultKeys | null> {
-  const { failedAttempts, lockedUntil } = app.settings.getState();
+  const { failedAttempts, lockedUntil, failedAt } = app.settings.getState();
   const key = await tryPassword(app, meta, password);
   if (!key) return null;
   // Knowing another vault's password takes back this attempt, but none of those before it.
-  await app.settings.record({ failedAttempts, lockedUntil });
+  await app.settings.record({ failedAttempts, lockedUntil, failedAt });
   return { key, meta };
 }
 

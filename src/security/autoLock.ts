@@ -6,19 +6,22 @@ const SYSTEM_UI_SECONDS = 120;
 
 /** A stay in the background. */
 export interface Absence {
-  since: Date;
+  /** An uptime, so that setting the date changes nothing. */
+  since: number;
   allowedSeconds: number;
 }
 
-export function startAbsence(delay: AutoLockSeconds, isUnderSystemUi: boolean, now: Date): Absence {
+export function startAbsence(
+  delay: AutoLockSeconds,
+  isUnderSystemUi: boolean,
+  uptime: number,
+): Absence {
   return {
-    since: now,
+    since: uptime,
     allowedSeconds: isUnderSystemUi ? Math.max(delay, SYSTEM_UI_SECONDS) : delay,
   };
 }
 
-/** A clock that went backwards says nothing about how long the app was away, so that locks too. */
-export function mustLock({ since, allowedSeconds }: Absence, now: Date): boolean {
-  const awaySeconds = (now.getTime() - since.getTime()) / 1000;
-  return awaySeconds < 0 || awaySeconds >= allowedSeconds;
+export function mustLock({ since, allowedSeconds }: Absence, uptime: number): boolean {
+  return uptime - since >= allowedSeconds * 1000;
 }

@@ -3,4 +3,5 @@ export interface Clipboard {
   copy(text: string, clearAfterSeconds: number): Promise<void>;
   /** Only for Paste buttons: reading the clipboard prompts on iOS. */
   paste(): Promise<string>;
+  clear(): Promise<void>;
 }

@@ -1,7 +1,10 @@
 export type Unsubscribe = () => void;
 
 export interface Clock {
+  /** The date as the device is set. Whoever holds the device can change it. */
   now(): Date;
+  /** Milliseconds since the device started. It counts sleep, and nobody can set it. */
+  uptime(): number;
 }
 
 export type AppPresence = 'active' | 'inactive' | 'background';
@@ -10,6 +13,8 @@ export interface Lifecycle {
   /** True on Android, which reports `background` under pickers, share sheets and prompts. */
   systemUiCausesBackground: boolean;
   current(): AppPresence;
+  /** The uptime at which the app last left. iOS may suspend it before JavaScript hears of that. */
+  leftAt(): number;
   onChange(listener: (presence: AppPresence) => void): Unsubscribe;
 }
 

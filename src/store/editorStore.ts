@@ -10,6 +10,7 @@ import { randomId } from '../security/randomId';
 import type { Services } from '../services/services';
 import {
   draftOf,
+  hasUnsavedChanges,
   withCategory,
   withField,
   withFieldChanged,
@@ -120,12 +121,15 @@ export function createEditorStore(
 
   async function setAside(): Promise<void> {
     const { draft, isSaved } = store.getState();
-    if (draft && !isSaved) await stash.put(session.vault(), draft);
+    if (!draft || isSaved) return;
+    if (hasUnsavedChanges(draft)) await stash.put(session.vault(), draft);
+    else await stash.discard(session.vault().database);
   }
 
   async function resume(): Promise<void> {
     const draft = await stash.read(session.vault()).catch(() => null);
-    if (draft && !store.getState().draft) store.setState({ draft, isResumed: true });
+    if (!draft || !hasUnsavedChanges(draft) || store.getState().draft) return;
+    store.setState({ draft, isResumed: true });
   }
 
   return {

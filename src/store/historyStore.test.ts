@@ -72,6 +72,38 @@ describe('the sweep', () => {
     expect(await keptCiphertexts(app.phone)).toEqual([]);
   });
 
+  it('spares a deleted entry when the date is a year ahead', async () => {
+    const app = await openVault({ entries: deleted(safe) });
+    app.phone.clock.shiftDate(365 * DAY);
+
+    await (await reopen(app)).history.sweep();
+
+    expect(await keptCiphertexts(app.phone)).toHaveLength(1);
+  });
+
+  it('spares an entry that was deleted while the date was a year behind', async () => {
+    const app = await openVault({ entries: [safe] });
+    app.phone.clock.shiftDate(-365 * DAY);
+    await app.vault.remove(safe.id);
+    app.phone.clock.shiftDate(365 * DAY);
+
+    await (await reopen(app)).history.sweep();
+
+    expect(await keptCiphertexts(app.phone)).toHaveLength(1);
+  });
+
+  it('adds up the days before and after a reboot', async () => {
+    const app = await openVault({ entries: deleted(safe) });
+    app.phone.clock.advance(20 * DAY);
+    await app.history.sweep();
+    app.phone.clock.reboot();
+    app.phone.clock.advance(11 * DAY);
+
+    await (await reopen(app)).history.sweep();
+
+    expect(await keptCiphertexts(app.phone)).toEqual([]);
+  });
+
   it('leaves the vault usable when the disk is full', async () => {
     const app = await vaultWithExpiredEntry();
     app.phone.faults.fillDisk();

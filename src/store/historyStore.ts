@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
 import type { SessionStore } from './sessionStore';
+import type { SettingsStore } from './settingsStore';
 import type { VaultStore } from './vaultStore';
 import type { Services } from '../services/services';
 import { eraseDeletions, sweepDeletions } from '../vault/history/deletions';
@@ -27,9 +28,15 @@ export interface HistoryStore extends ReadableStore<HistoryState> {
   countChange(): void;
 }
 
+interface Dependencies {
+  session: SessionStore;
+  settings: SettingsStore;
+  vault: VaultStore;
+}
+
 export function createHistoryStore(
   { clock }: Pick<Services, 'clock'>,
-  { session, vault }: { session: SessionStore; vault: VaultStore },
+  { session, settings, vault }: Dependencies,
 ): HistoryStore {
   const store = createStore<HistoryState>(() => ({ changeCount: 0 }));
 
@@ -60,7 +67,12 @@ export function createHistoryStore(
   async function sweep(): Promise<void> {
     try {
       await vault.whenLoaded();
-      await sweepDeletions(session.vault().database, clock.now());
+      const uptime = clock.uptime();
+      const sweptAt = settings.getState().deletionsSweptAt ?? uptime;
+      await settings.record({ deletionsSweptAt: uptime });
+      // After a reboot, only the time since then is known.
+      const elapsed = uptime < sweptAt ? uptime : uptime - sweptAt;
+      await sweepDeletions(session.vault().database, clock.now(), elapsed);
     } catch {
       // The next unlock sweeps again.
     }

@@ -58,3 +58,15 @@ it('counts a store with no plans on offer as failed', async () => {
 
   expect(await app.plan.offers()).toBe('failed');
 });
+
+it.each(['buy', 'restore'])('fails to %s when the store never answers', async (action) => {
+  const app = await openVault();
+  app.phone.billing.outcome = 'neverAnswer';
+  jest.useFakeTimers();
+
+  const result = app.plan[action](YEARLY_PLAN.productId);
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(await result).toBe('failed');
+});

@@ -64,34 +64,30 @@ export function createPlanStore(
     }
   }
 
-  /** A late answer still counts, but a store that never answers must not ease the lock for good. */
-  async function behindPrompt<Answer>(answer: Promise<Answer>): Promise<Answer> {
-    await presence
-      .withSystemUi(() => withDeadline(answer, PROMPT_DEADLINE_MS))
-      .catch(() => undefined);
-    return answer;
+  /** A store that never answers ends in an error, and does not ease the lock for good. */
+  function behindPrompt<Result>(task: () => Promise<Result>): Promise<Result | StoreFailure> {
+    // The task goes on past the deadline, so a late answer still counts.
+    return presence.withSystemUi(() => withDeadline(task(), PROMPT_DEADLINE_MS)).catch(failureOf);
   }
 
   async function purchase(productId: string): Promise<PurchaseResult> {
-    const entitlement = await behindPrompt(billing.buy(productId));
+    const entitlement = await billing.buy(productId);
     if (!entitlement) return 'cancelled';
     await cache(entitlement);
     return store.getState().isPro ? 'succeeded' : 'failed';
   }
 
   async function buy(productId: string): Promise<PurchaseResult> {
-    const result = await purchase(productId).catch(failureOf);
+    const result = await behindPrompt(() => purchase(productId));
     if (result !== 'unavailable') diagnostics.record({ name: 'purchase', result });
     return result;
   }
 
-  async function restore(): Promise<RestoreResult> {
-    try {
-      await cache(await behindPrompt(billing.restore()));
-    } catch (error) {
-      return failureOf(error);
-    }
-    return store.getState().isPro ? 'succeeded' : 'nothingFound';
+  function restore(): Promise<RestoreResult> {
+    return behindPrompt(async () => {
+      await cache(await billing.restore());
+      return store.getState().isPro ? 'succeeded' : 'nothingFound';
+    });
   }
 
   return { ...store, refresh, offers, buy, restore };

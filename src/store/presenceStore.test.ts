@@ -1,5 +1,8 @@
 import { openVault } from '../../test/stores';
+import { printEmergencySheet } from '../actions/print';
+import { pause } from '../lib/slices';
 
+const EIGHT_HOURS = 8 * 60 * 60 * 1000;
 const isLocked = (app) => app.session.getState().phase === 'locked';
 
 function stayAway({ phone }, seconds) {
@@ -30,10 +33,40 @@ describe.each(['ios', 'android'])('auto-lock on %s', (platform) => {
     expect(isLocked(app)).toBe(true);
   });
 
-  it('locks when the clock went backwards', async () => {
+  it('locks after 8 hours although the date was set back by as much', async () => {
+    const app = await openVault({ platform });
+    app.phone.lifecycle.leave();
+    app.phone.clock.advance(EIGHT_HOURS);
+    app.phone.clock.shiftDate(-EIGHT_HOURS);
+
+    app.phone.lifecycle.comeBack();
+
+    expect(isLocked(app)).toBe(true);
+  });
+
+  it('locks when the app was suspended before it heard that it had left', async () => {
     const app = await openVault({ platform });
 
-    stayAway(app, -3600);
+    app.phone.lifecycle.suspendDuring(() => app.phone.clock.advance(EIGHT_HOURS));
+
+    expect(isLocked(app)).toBe(true);
+  });
+
+  it('lets the print dialog come and go', async () => {
+    const app = await openVault({ platform, settings: { autoLockSeconds: 0 } });
+
+    await printEmergencySheet(app);
+    await pause(5);
+
+    expect(isLocked(app)).toBe(false);
+  });
+
+  it('locks when the user leaves just after printing', async () => {
+    const app = await openVault({ platform, settings: { autoLockSeconds: 0 } });
+    await printEmergencySheet(app);
+    await pause(5);
+
+    app.phone.lifecycle.leave();
 
     expect(isLocked(app)).toBe(true);
   });

@@ -6,6 +6,8 @@ import { mustLock, startAbsence, type Absence } from '../security/autoLock';
 import type { Services } from '../services/services';
 import type { AppPresence } from '../services/system';
 
+const SYSTEM_UI_OPENS_WITHIN_MS = 5000;
+
 export interface PresenceState {
   /** While this is false the screen is covered. */
   isActive: boolean;
@@ -17,6 +19,8 @@ export interface PresenceState {
 export interface PresenceStore extends ReadableStore<PresenceState> {
   /** Runs a task that raises a picker, sheet or prompt, which Android reports as leaving the app. */
   withSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** For system UI that opens only after its task has finished, as Android's print dialog does. */
+  expectSystemUi(): void;
   leave(presence: AppPresence): void;
   comeBack(): void;
   /** By the user's auto-lock delay. */
@@ -33,14 +37,17 @@ export function createPresenceStore(
   }));
   let absence: Absence | null = null;
   let systemUiTasks = 0;
+  let systemUiExpectedUntil = 0;
 
   function leave(presence: AppPresence): void {
     store.setState({ isActive: false });
     // Face ID and the notification shade only make the app inactive, which is not leaving it.
     if (presence !== 'background') return;
-    const isUnderSystemUi = lifecycle.systemUiCausesBackground && systemUiTasks > 0;
+    const expectsSystemUi = systemUiTasks > 0 || clock.uptime() < systemUiExpectedUntil;
+    const isUnderSystemUi = lifecycle.systemUiCausesBackground && expectsSystemUi;
+    systemUiExpectedUntil = 0;
     store.setState({ hasLeft: !isUnderSystemUi });
-    absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.now());
+    absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.uptime());
   }
 
   function comeBack(): void {
@@ -49,7 +56,10 @@ export function createPresenceStore(
   }
 
   function hasBeenAwayTooLong(): boolean {
-    return absence !== null && mustLock(absence, clock.now());
+    if (!absence) return false;
+    // The system's own time of leaving is known only once the app is back.
+    const leftAt = lifecycle.current() === 'active' ? lifecycle.leftAt() : Infinity;
+    return mustLock({ ...absence, since: Math.min(absence.since, leftAt) }, clock.uptime());
   }
 
   async function withSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -61,5 +71,9 @@ export function createPresenceStore(
     }
   }
 
-  return { ...store, withSystemUi, leave, comeBack, hasBeenAwayTooLong };
+  function expectSystemUi(): void {
+    systemUiExpectedUntil = clock.uptime() + SYSTEM_UI_OPENS_WITHIN_MS;
+  }
+
+  return { ...store, withSystemUi, expectSystemUi, leave, comeBack, hasBeenAwayTooLong };
 }

@@ -38,13 +38,13 @@ it('leaves out the earlier versions of live entries', async () => {
   expect(listed(app)).toEqual([]);
 });
 
-it('leaves out an entry whose time is up, even before the sweep', async () => {
+it('lists an entry that is kept although the date says that its time is up', async () => {
   const app = await watch(deleted(safe));
-  app.phone.clock.advance(31 * DAY);
+  app.phone.clock.shiftDate(31 * DAY);
 
   await app.recentlyDeleted.refresh();
 
-  expect(listed(app)).toEqual([]);
+  expect(listed(app)).toHaveLength(1);
 });
 
 it('shows the first of hundreds before it has opened the rest', async () => {

@@ -2,7 +2,6 @@ import type { HistoryStore } from './historyStore';
 import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
-import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/system';
 import { listRecentDeletions, openDeletions } from '../vault/history/deletions';
 import type { KeptVersion } from '../vault/storage/keptVersions';
@@ -23,16 +22,19 @@ export interface RecentlyDeletedStore extends ReadableStore<RecentlyDeletedState
 
 const EMPTY: RecentlyDeletedState = { deletions: [], status: 'loading' };
 
-export function createRecentlyDeletedStore(
-  { clock }: Pick<Services, 'clock'>,
-  { history, session }: { history: HistoryStore; session: SessionStore },
-): RecentlyDeletedStore {
+export function createRecentlyDeletedStore({
+  history,
+  session,
+}: {
+  history: HistoryStore;
+  session: SessionStore;
+}): RecentlyDeletedStore {
   const store = createSecretStore(session, EMPTY);
   let latestLoad = new AbortController();
 
   async function load(signal: AbortSignal): Promise<void> {
     const vault = session.vault();
-    const headers = await listRecentDeletions(vault.database, clock.now());
+    const headers = await listRecentDeletions(vault.database);
     // What is listed already stays in place, and is not decrypted again.
     const opened = new Map(store.getState().deletions.map((version) => [version.number, version]));
 

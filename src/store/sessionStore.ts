@@ -135,7 +135,7 @@ export function createSessionStore(
   }
 
   async function replaceMeta(next: VaultMeta): Promise<void> {
-    await vault().database.write((sql) => {
+    await file.database.write((sql) => {
       // A link may have replaced the keys while this waited.
       if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
       return file.writeMeta(sql, next);

@@ -7,6 +7,7 @@ export const THEMES = ['system', 'light', 'dark', 'black'] as const;
 
 const offByDefault = v.fallback(v.boolean(), false);
 const count = v.fallback(v.pipe(v.number(), v.integer(), v.minValue(0)), 0);
+const uptimeOrNull = v.fallback(v.nullable(v.number()), null);
 const textOrNull = v.fallback(v.nullable(v.string()), null);
 const timeOrNull = v.fallback(v.nullable(timeSchema), null);
 
@@ -30,6 +31,14 @@ const vaultSettingsSchema = v.object({
   practicePostponedAt: timeOrNull,
   failedAttempts: count,
   lockedUntil: timeOrNull,
+  failedAt: uptimeOrNull,
+  /** The salt of the password that is being changed, for as long as that takes. */
+  changingPasswordFrom: textOrNull,
+  /** How a change ended that the user did not see end. */
+  passwordChange: v.fallback(v.nullable(v.picklist(['changed', 'unchanged'])), null),
+  /** The app crashed on an edit that had come back, so the next unlock asks before opening it. */
+  editCrashed: offByDefault,
+  deletionsSweptAt: uptimeOrNull,
   syncEnabled: offByDefault,
   lastSyncAt: timeOrNull,
   remindersEnabled: offByDefault,
@@ -61,4 +70,9 @@ export function parseSettings(json: string): Settings {
 
 export function allowsBiometrics({ biometricEnabled, passwordRequired }: Settings): boolean {
   return biometricEnabled && !passwordRequired;
+}
+
+/** Only once the password was typed, or whoever enrolled the new finger could accept the offer. */
+export function offersBiometricsAgain({ biometricVoided, passwordRequired }: Settings): boolean {
+  return biometricVoided && !passwordRequired;
 }

@@ -19,17 +19,14 @@ export interface Connection extends Api {
 }
 
 export function createConnection(api: Api | null, clock: Clock): Connection {
-  let wait = { from: 0, until: 0 };
+  let waitUntil = 0;
 
   function millisecondsToWait(): number {
-    const now = clock.now().getTime();
-    // A clock that was set back would otherwise stretch the wait.
-    return now < wait.from ? 0 : Math.max(0, wait.until - now);
+    return Math.max(0, waitUntil - clock.uptime());
   }
 
   function startWait(seconds: number): void {
-    const from = clock.now().getTime();
-    wait = { from, until: from + Math.min(seconds, MAX_RETRY_AFTER_SECONDS) * 1000 };
+    waitUntil = clock.uptime() + Math.min(seconds, MAX_RETRY_AFTER_SECONDS) * 1000;
   }
 
   return {

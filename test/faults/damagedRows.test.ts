@@ -27,7 +27,7 @@ it("counts the 30 days of a damaged entry's versions from its deletion", async (
   app.phone.clock.advance(100 * DAY);
   await save(app, tombstone);
 
-  await sweepDeletions(app.session.vault().database, app.phone.clock.now());
+  await sweepDeletions(app.session.vault().database, app.phone.clock.now(), 100 * DAY);
 
   expect((await app.history.read(safe.id)).earlier).toMatchObject([{ entry: safe }]);
 });

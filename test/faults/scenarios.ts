@@ -174,7 +174,7 @@ export const READS: Record<string, Scenario> = {
     async ({ vault }) => vault.reload(),
     [bike, ...manyEntries(120)],
   ),
-  exporting: inVault((app) => exportBackup(app, PASSWORD, BACKUP_PASSWORD)),
+  exporting: inVault((app) => exportBackup(app, { password: PASSWORD }, BACKUP_PASSWORD)),
   'reading earlier versions': inVault(({ history }) => history.read(bike.id), [bike, changedBike]),
   'listing deleted entries': inVault((app) => app.recentlyDeleted.refresh(), deleted(bike)),
 

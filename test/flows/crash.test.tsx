@@ -120,3 +120,17 @@ it('restarts only once the unsaved edit is on disk', async () => {
   await settle();
   expect(phone.runtime.restarts).toBe(1);
 });
+
+it('asks before opening an edit that it crashed on a second time, and keeps it', async () => {
+  const phone = await startEdit();
+  for (let crashes = 0; crashes < 2; crashes += 1) {
+    await screen.findByDisplayValue('Half typed');
+    await crash(phone);
+    await launchApp(phone);
+    await unlock();
+  }
+
+  expect(screen.queryByDisplayValue('Half typed')).toBeNull();
+  await tap('Keep editing');
+  expect(await screen.findByDisplayValue('Half typed')).toBeVisible();
+});

@@ -109,3 +109,20 @@ describe('deleting the vault', () => {
     expect(screen.getByRole('button', { name: 'Create vault' })).toBeVisible();
   });
 });
+
+it('ignores Back while the password is being changed', async () => {
+  const phone = await openApp();
+  await openTab('Settings');
+  await tap('Change master password');
+  await type('Current password', PASSWORD);
+  await type('New password', 'copper meadow violin');
+  await type('Confirm password', 'copper meadow violin');
+  const finish = phone.faults.hold('crypto.pbkdf2');
+  await tap('Change password');
+
+  await tap('Back');
+
+  expect(screen.getByLabelText('New password')).toBeVisible();
+  finish();
+  expect(await screen.findByText('Danger zone')).toBeVisible();
+});

@@ -74,6 +74,31 @@ describe('with biometrics on', () => {
   }
   const cancelPrompts = (biometrics) => (biometrics.outcome = 'cancel');
 
+  it('says that the sensor is locked out', async () => {
+    await launchAfter((biometrics) => (biometrics.outcome = 'lockout'));
+
+    expect(screen.getByText(/paused biometrics after too many attempts/)).toBeVisible();
+  });
+
+  it('withdraws them from Forgot password once they prove void', async () => {
+    const phone = await launchAfter(cancelPrompts);
+    phone.biometrics.changeEnrolment();
+    await tap('Forgot password?');
+
+    await tap(/^Unlock with/);
+
+    expect(screen.queryByText(/still open your vault/)).toBeNull();
+    expect(screen.getByText(/biometrics have changed/)).toBeVisible();
+  });
+
+  it('does not offer them under Forgot password when none are enrolled any more', async () => {
+    await launchAfter((biometrics) => (biometrics.status = 'notEnrolled'));
+
+    await tap('Forgot password?');
+
+    expect(screen.queryByText(/still open your vault/)).toBeNull();
+  });
+
   it('prompts only once when the prompt is cancelled', async () => {
     const phone = await launchAfter(cancelPrompts);
 

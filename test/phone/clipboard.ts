@@ -22,6 +22,7 @@ export function createClipboard(clock: Clock): StandInClipboard {
   return {
     copy: async (text, clearAfterSeconds) => put(text, clearAfterSeconds),
     paste: async () => currentText(),
+    clear: async () => put('', Infinity),
     text: currentText,
     copyInAnotherApp: (text) => put(text, Infinity),
   };

@@ -6,7 +6,7 @@ export interface Faults {
   writes: string[];
   /** Fails the nth write from now. The next one is 1. */
   failWrite(nth: number): void;
-  /** Fails every write until `freeDisk`. */
+  /** Fails every write but a removal, until `freeDisk`. */
   fillDisk(): void;
   freeDisk(): void;
   /** Starts `action` while the app waits for its nth call from now, which then carries on. */
@@ -57,7 +57,8 @@ export function createFaults(): { faults: Faults; gate: Gate } {
     },
     passWrite(name) {
       writes.push(name);
-      if (diskIsFull || failingWrites.has(writes.length)) throw new Error('The disk is full.');
+      const lacksRoom = diskIsFull && !name.endsWith('.remove');
+      if (lacksRoom || failingWrites.has(writes.length)) throw new Error('The disk is full.');
     },
   };
 

@@ -49,7 +49,9 @@ export function createRecorders(lifecycle: StandInLifecycle): Recorders {
       printed: [],
       async print(html) {
         recorders.printer.printed.push(html);
-        await lifecycle.showSheet();
+        // Android answers as its dialog is about to open.
+        if (lifecycle.systemUiCausesBackground) setTimeout(lifecycle.showSheet);
+        else await lifecycle.showSheet();
       },
     },
     review: {

@@ -76,8 +76,8 @@ export function startRun(device: Services, gate: Gate): Run {
   const services: Services = {
     api: device.api && gated('api', device.api, ['send']),
     billing: gated('billing', device.billing, ['getPlans', 'buy', 'restore', 'currentEntitlement']),
-    biometrics: gated('biometrics', device.biometrics, ['support', 'confirm']),
-    clipboard: gated('clipboard', device.clipboard, ['copy', 'paste']),
+    biometrics: gated('biometrics', device.biometrics, ['support']),
+    clipboard: gated('clipboard', device.clipboard, ['copy', 'paste', 'clear']),
     clock: device.clock,
     config: device.config,
     crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },

@@ -102,7 +102,7 @@ const STEPS = {
     device.line.carry = networks[number % networks.length];
   },
 
-  skewClock: (_world, device, number) => device.phone.clock.advance(((number % 5) - 2) * DAY),
+  skewClock: (_world, device, number) => device.phone.clock.shiftDate(((number % 5) - 2) * DAY),
 
   async restartMidSync(world, device, number) {
     const killed = new Promise((resolve) => device.phone.faults.duringCall(number + 1, resolve));

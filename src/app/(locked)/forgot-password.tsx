@@ -2,21 +2,22 @@ import { router } from 'expo-router';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useBiometricButton } from '../../components/biometrics/useBiometricButton';
+import { useBiometricUnlock } from '../../components/biometrics/useBiometricUnlock';
+import { useOffersBiometrics } from '../../components/biometrics/useOffersBiometrics';
 import { BenefitRow } from '../../components/steps/BenefitRow';
+import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
 import { Text } from '../../components/ui/text/Text';
 import { EraseDialog } from '../../components/unlock/EraseDialog';
-import { useApp } from '../../contexts/AppContext';
-import { allowsBiometrics } from '../../store/settings';
+import { useSetting } from '../../hooks/useSetting';
 
 export default function ForgotPasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const offersBiometrics = useStore(useApp().settings, allowsBiometrics);
-  const biometricButton = useBiometricButton();
+  const offersBiometrics = useOffersBiometrics();
+  const biometricVoided = useSetting('biometricVoided');
+  const { button, isLockedOut } = useBiometricUnlock();
   const [isErasing, setErasing] = useState(false);
 
   return (
@@ -31,13 +32,15 @@ export default function ForgotPasswordScreen(): ReactNode {
       {offersBiometrics && (
         <>
           <BenefitRow
-            icon={biometricButton.icon}
+            icon={button.icon}
             title={t('forgot.biometricsTitle')}
             message={t('forgot.biometricsMessage')}
           />
-          <Button {...biometricButton} />
+          <Button {...button} />
         </>
       )}
+      {isLockedOut && <Notice announced tone="warning" message={t('biometrics.lockedOut')} />}
+      {biometricVoided && <Notice announced message={t('biometrics.voided')} />}
       <BenefitRow
         icon={FileLock}
         title={t('forgot.backupTitle')}

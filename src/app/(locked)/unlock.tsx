@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { unlockWithPassword } from '../../actions/unlock';
 import { BiometricUnlock } from '../../components/biometrics/BiometricUnlock';
+import { useOffersBiometrics } from '../../components/biometrics/useOffersBiometrics';
 import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
 import { usePasswordInput } from '../../components/passwords/usePasswordInput';
 import { Notice } from '../../components/ui/feedback/Notice';
@@ -13,18 +13,21 @@ import { Column } from '../../components/ui/layout/Column';
 import { UnlockPage } from '../../components/unlock/UnlockPage';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
-import { allowsBiometrics } from '../../store/settings';
 
 export default function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
-  const offersBiometrics = useStore(app.settings, allowsBiometrics);
+  const offersBiometrics = useOffersBiometrics();
   const biometricVoided = useSetting('biometricVoided');
+  const passwordChange = useSetting('passwordChange');
   const input = usePasswordInput((password) => unlockWithPassword(app, password));
 
   return (
     <UnlockPage>
       {biometricVoided && <Notice announced message={t('biometrics.voided')} />}
+      {passwordChange && (
+        <Notice announced message={t(`changePassword.outcomes.${passwordChange}`)} />
+      )}
       <MasterPasswordField input={input} />
       <Column gap="sm">
         <Button label={t('unlock.submit')} size="large" {...input.button} />

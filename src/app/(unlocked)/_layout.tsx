@@ -1,21 +1,17 @@
-import { router, Stack } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { Stack } from 'expo-router';
+import { type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
+import { ResumeEdit } from '../../components/unsavedEdit/ResumeEdit';
 import { useApp } from '../../contexts/AppContext';
 
 /** Every route that can show a secret is in this group, which exists only while unlocked. */
 export default function UnlockedLayout(): ReactNode {
-  const { editor, session } = useApp();
+  const { session } = useApp();
   const isNew = useStore(session, (state) => state.isNew);
-  const hasResumedEdit = useStore(editor, (state) => state.isResumed);
-
-  useEffect(() => {
-    if (hasResumedEdit) router.navigate('/editor');
-  }, [hasResumedEdit]);
 
   return (
     <>
@@ -27,6 +23,7 @@ export default function UnlockedLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
       </Stack>
+      <ResumeEdit />
       {/* One question at a time, the most pressing first. */}
       <PasswordChangedElsewhere otherwise={<EnrolAgainDialog otherwise={<PasswordPractice />} />} />
     </>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changePassword } from '../../actions/changePassword';
@@ -12,21 +12,27 @@ import { useSnackbar } from '../../components/ui/feedback/Snackbar';
 import { Button } from '../../components/ui/inputs/Button';
 import { Screen } from '../../components/ui/layout/Screen';
 import { useApp } from '../../contexts/AppContext';
+import { useStayWhile } from '../../hooks/useStayWhile';
 
 export default function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const showSnackbar = useSnackbar();
   const next = useNewPassword();
+  const [isChanged, setChanged] = useState(false);
 
   const current = usePasswordInput(async (password) => {
-    const isChanged = await changePassword(app, password, next.password);
-    if (isChanged) {
-      showSnackbar(t('changePassword.done'));
-      if (router.canGoBack()) router.back();
-    }
-    return isChanged;
+    const isRight = await changePassword(app, password, next.password);
+    if (isRight) showSnackbar(t('changePassword.done'));
+    setChanged(isRight);
+    return isRight;
   });
+  const { busy } = current.button;
+
+  useStayWhile(busy);
+  useEffect(() => {
+    if (isChanged && !busy) router.back();
+  }, [busy, isChanged]);
 
   function submit(): void {
     if (next.validate()) current.submit();

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CategoryChips } from '../../components/editor/CategoryChips';
-import { DiscardGuard } from '../../components/editor/DiscardGuard';
 import { FieldInputs } from '../../components/editor/FieldInputs';
 import { SaveBar } from '../../components/editor/SaveBar';
 import { TitleInput } from '../../components/editor/TitleInput';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Screen } from '../../components/ui/layout/Screen';
+import { DiscardGuard } from '../../components/unsavedEdit/DiscardGuard';
+import { SetAsideWhileTyping } from '../../components/unsavedEdit/SetAsideWhileTyping';
 import { useApp } from '../../contexts/AppContext';
 
 export default function EditorScreen(): ReactNode {
@@ -31,6 +32,7 @@ export default function EditorScreen(): ReactNode {
       <CategoryChips />
       <FieldInputs />
       <DiscardGuard />
+      <SetAsideWhileTyping />
     </Screen>
   );
 }

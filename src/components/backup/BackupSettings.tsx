@@ -6,7 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { printEmergencySheet } from '../../actions/printEmergencySheet';
+import { printEmergencySheet } from '../../actions/print';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';

@@ -8,7 +8,7 @@ import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
 import type { ExportedBackup } from '../../actions/exportBackup';
 import { useApp } from '../../contexts/AppContext';
-import { allowsBiometrics } from '../../store/settings';
+import { useOffersBiometrics } from '../biometrics/useOffersBiometrics';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';
 import { Notice } from '../ui/feedback/Notice';
@@ -26,8 +26,8 @@ interface ExportFormProps {
 
 export function ExportForm({ startsSeparate, onExported }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
-  const { settings, vault } = useApp();
-  const hasBiometrics = useStore(settings, allowsBiometrics);
+  const { vault } = useApp();
+  const hasBiometrics = useOffersBiometrics();
   const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
   const form = useExportForm(startsSeparate, onExported);
   // Under the separate password's fields, this field and its own error can be out of view.
@@ -35,7 +35,7 @@ export function ExportForm({ startsSeparate, onExported }: ExportFormProps): Rea
 
   const footer = (
     <>
-      {form.problem && <Notice tone="danger" message={t(`exportBackup.${form.problem}`)} />}
+      {form.problem && <Notice tone="danger" message={form.problem} />}
       {lacksProof && !form.busy && <Notice tone="warning" message={t('masterPassword.missing')} />}
       {form.bar}
       <Button

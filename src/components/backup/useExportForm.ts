@@ -1,15 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  exportBackup,
-  exportBackupWithBiometrics,
-  type ExportedBackup,
-} from '../../actions/exportBackup';
+import { exportBackup, type ExportedBackup } from '../../actions/exportBackup';
 import { BackupError } from '../../backup/backupFile';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
+import { SensorLockedOutError } from '../../services/biometrics';
 import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';
 import { usePasswordInput, type PasswordInput } from '../passwords/usePasswordInput';
 
@@ -22,7 +19,8 @@ export interface ExportFormState {
   submitWithBiometrics(): void;
   busy: boolean;
   bar: ReactNode;
-  problem: 'notConfirmed' | 'tooLarge' | 'failed' | null;
+  /** In words for the user. */
+  problem: string | null;
 }
 
 /** The state of `ExportForm`. */
@@ -34,26 +32,30 @@ export function useExportForm(
   const app = useApp();
   const { bar, track } = useProgress(t('exportBackup.working'));
   const [isSeparate, setSeparate] = useState(startsSeparate);
-  const [problem, setProblem] = useState<ExportFormState['problem']>(null);
+  const [problem, setProblem] = useState<string | null>(null);
   const separate = useNewPassword();
 
   function explain(error: unknown): void {
-    setProblem(error instanceof BackupError && error.reason === 'tooLarge' ? 'tooLarge' : 'failed');
+    const isTooLarge = error instanceof BackupError && error.reason === 'tooLarge';
+    if (error instanceof SensorLockedOutError) setProblem(t('biometrics.lockedOut'));
+    else setProblem(t(isTooLarge ? 'exportBackup.tooLarge' : 'exportBackup.failed'));
   }
 
   const master = usePasswordInput(async (typed) => {
     const password = isSeparate ? separate.password : typed;
-    const backup = await track((report) => exportBackup(app, typed, password, report));
+    const backup = await track((report) =>
+      exportBackup(app, { password: typed }, password, report),
+    );
     if (backup) onExported(backup);
     return backup !== null;
   }, explain);
 
   const biometric = useTask(async () => {
     const backup = await track((report) =>
-      exportBackupWithBiometrics(app, separate.password, report),
+      exportBackup(app, 'biometrics', separate.password, report),
     );
     if (backup) onExported(backup);
-    else setProblem('notConfirmed');
+    else setProblem(t('exportBackup.notConfirmed'));
   }, explain);
 
   const busy = master.button.busy || biometric.busy;

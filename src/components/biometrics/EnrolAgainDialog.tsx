@@ -5,18 +5,18 @@ import { useStore } from 'zustand';
 import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
 import { useApp } from '../../contexts/AppContext';
-import { useSetting } from '../../hooks/useSetting';
+import { offersBiometricsAgain } from '../../store/settings';
 import { Dialog } from '../ui/overlays/Dialog';
 
-/** Offers biometrics again after a change of enrolment voided the key. */
+/** Offers biometrics again after the keychain's key was voided or removed. */
 export function EnrolAgainDialog({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { biometrics, settings } = useApp();
   const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
-  const isVoided = useSetting('biometricVoided');
+  const isOffered = useStore(settings, offersBiometricsAgain);
   const { icon } = useSensor();
   const enable = useEnableBiometrics();
-  if (!isVoided || !hasSensor) return otherwise;
+  if (!isOffered || !hasSensor) return otherwise;
 
   return (
     <Dialog

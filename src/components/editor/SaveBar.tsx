@@ -45,12 +45,15 @@ export function SaveBar(): ReactNode {
 /** An effect, because the discard guard lets go only in the render after the save. */
 function useLeaveOnceSaved(): void {
   const { isWide } = useTheme();
-  const saved = useStore(useApp().editor, ({ draft, isSaved }) => (isSaved ? draft : null));
+  const { editor } = useApp();
+  const isResumed = useStore(editor, (state) => state.isResumed);
+  const saved = useStore(editor, ({ draft, isSaved }) => (isSaved ? draft : null));
 
   useEffect(() => {
     if (!saved) return;
-    if (saved.base) router.back();
+    // An edit that came back after a lock has only the list behind it.
+    if (saved.base && !isResumed) router.back();
     else if (isWide) router.dismissTo({ pathname: '/', params: { entryId: saved.id } });
     else router.replace(`/entry/${saved.id}`);
-  }, [saved, isWide]);
+  }, [saved, isResumed, isWide]);
 }

@@ -22,7 +22,7 @@ interface CrashBoundaryState {
 class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   override state = { hasCrashed: false };
   private stopListening?: Unsubscribe;
-  private editWritten?: Promise<void>;
+  private editWritten?: Promise<unknown>;
 
   static getDerivedStateFromError(): CrashBoundaryState {
     return { hasCrashed: true };
@@ -46,11 +46,11 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   /** Runs once, because later errors only follow from the first. */
   private shutDown(thrown: unknown): void {
     if (this.editWritten) return;
-    const { diagnostics, editor, session } = this.props.app;
+    const { diagnostics, editor, session, settings } = this.props.app;
     // The edit is sealed at once. Locking must not wait for the write: the editor's screen is
     // about to unmount, and with the vault still open that discards the edit.
-    // An edit that had already come back once is dropped, or it could crash every unlock.
-    const written = editor.getState().isResumed ? editor.close() : editor.setAside();
+    const editCrashed = editor.getState().isResumed;
+    const written = Promise.all([editor.setAside(), settings.record({ editCrashed })]);
     this.editWritten = written.catch(() => undefined);
     session.lock('app');
     diagnostics.recordCrash(thrown);

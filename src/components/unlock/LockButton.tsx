@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { lockAndRequirePassword } from '../../actions/lock';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
+import { useSnackbar } from '../ui/feedback/Snackbar';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
@@ -16,6 +18,11 @@ export function LockButton(): ReactNode {
   const app = useApp();
   const biometricEnabled = useSetting('biometricEnabled');
   const [isAsking, setAsking] = useState(false);
+  const showSnackbar = useSnackbar();
+  const requirePassword = useTask(
+    () => lockAndRequirePassword(app),
+    () => showSnackbar(t('lock.keyStays'), 'danger'),
+  );
   const lock = (): void => app.session.lock('user');
 
   return (
@@ -37,7 +44,7 @@ export function LockButton(): ReactNode {
             icon={ShieldAlert}
             label={t('lock.requirePassword')}
             description={t('lock.requirePasswordDescription')}
-            onPress={() => lockAndRequirePassword(app)}
+            onPress={requirePassword.run}
           />
         </Sheet>
       )}

@@ -1,5 +1,4 @@
 import {
-  authenticateAsync,
   AuthenticationType,
   hasHardwareAsync,
   isEnrolledAsync,
@@ -30,15 +29,4 @@ async function sensor(): Promise<BiometricSensor> {
 
 export const biometrics: Biometrics = {
   support: async () => ({ status: await status(), sensor: await sensor() }),
-  async confirm(prompt, cancelLabel) {
-    const { success } = await authenticateAsync({
-      promptMessage: prompt,
-      cancelLabel,
-      biometricsSecurityLevel: 'strong',
-      disableDeviceFallback: true,
-      // An empty label hides iOS's "Enter Password" button, which would lead nowhere.
-      fallbackLabel: '',
-    });
-    return success;
-  },
 };

@@ -1,4 +1,4 @@
-import { getStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import { copyExpiring } from '../../../modules/expiring-clipboard';
 import type { Clipboard } from '../clipboard';
@@ -6,4 +6,7 @@ import type { Clipboard } from '../clipboard';
 export const clipboard: Clipboard = {
   copy: copyExpiring,
   paste: () => getStringAsync(),
+  async clear() {
+    await setStringAsync('');
+  },
 };

@@ -21,8 +21,9 @@ import { review } from './review';
 import { runtime } from './runtime';
 import { scanner } from './scanner';
 import { screenGuard } from './screenGuard';
+import { steadyClock } from '../../../modules/steady-clock';
 
-const clock: Clock = { now: () => new Date() };
+const clock: Clock = { now: () => new Date(), uptime: () => steadyClock().uptime() };
 
 export function createDeviceServices(): Services {
   provideNativeAes();

@@ -1,6 +1,13 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  canUseBiometricAuthentication,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 import { keychain } from './keychain';
+import { SensorLockedOutError } from '../biometrics';
 
 jest.mock('expo-secure-store', () => ({
   ...jest.createMockFromModule('expo-secure-store'),
@@ -8,6 +15,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 beforeEach(() => {
+  canUseBiometricAuthentication.mockReturnValue(true);
   const items = new Map();
   const place = (key, { keychainService }) => `${keychainService}/${key}`;
   getItemAsync.mockImplementation(async (key, options) => items.get(place(key, options)) ?? null);
@@ -42,4 +50,14 @@ it('reads null once the secret is removed', async () => {
 it('does not take a cancelled prompt for a missing secret', async () => {
   getItemAsync.mockRejectedValue(new Error('User canceled the operation.'));
   await expect(keychain.read('Unlock')).rejects.toThrow('canceled');
+});
+
+it('tells a locked-out sensor from a cancelled prompt', async () => {
+  const message = Platform.select({
+    ios: 'Authentication failed.',
+    android: 'Lockout. Try later.',
+  });
+  getItemAsync.mockRejectedValue(new Error(message));
+  canUseBiometricAuthentication.mockReturnValue(Platform.OS === 'android');
+  await expect(keychain.read('Unlock')).rejects.toThrow(SensorLockedOutError);
 });

@@ -1,5 +1,6 @@
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
+import { steadyClock } from '../../../modules/steady-clock';
 import type { AppPresence, Lifecycle } from '../system';
 
 /** Any other state, such as `unknown` during launch, keeps the screen covered. */
@@ -10,6 +11,7 @@ function toPresence(state: AppStateStatus): AppPresence {
 export const lifecycle: Lifecycle = {
   systemUiCausesBackground: Platform.OS === 'android',
   current: () => toPresence(AppState.currentState),
+  leftAt: () => steadyClock().leftAt(),
   onChange(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       listener(toPresence(state));

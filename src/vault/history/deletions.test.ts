@@ -8,7 +8,7 @@ const changedSafe = withValue(safe, '2222');
 
 function sweepAfter(days, { phone, session }) {
   phone.clock.advance(days * DAY);
-  return sweepDeletions(session.vault().database, phone.clock.now());
+  return sweepDeletions(session.vault().database, phone.clock.now(), days * DAY);
 }
 
 it('keeps a deleted entry through its thirtieth day', async () => {

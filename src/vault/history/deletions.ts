@@ -37,15 +37,31 @@ export function daysLeft(deletion: KeptHeader, now: Date): number {
 }
 
 /** The deletions that can still be undone, newest first. */
-export function listRecentDeletions(database: Database, now: Date): Promise<KeptHeader[]> {
-  const query = `${DELETIONS} AND replacedAt > ? ORDER BY replacedAt DESC, number DESC`;
-  return database.read((sql) => sql.all(query, [expiryLine(now)]));
+export function listRecentDeletions(database: Database): Promise<KeptHeader[]> {
+  return database.read((sql) => sql.all(`${DELETIONS} ORDER BY replacedAt DESC, number DESC`));
 }
 
-/** Erases the deletions whose time is up. It decrypts nothing. */
-export async function sweepDeletions(database: Database, now: Date): Promise<void> {
-  const query = `${DELETIONS} AND replacedAt <= ?`;
-  const expired = await database.read((sql) => sql.all<KeptHeader>(query, [expiryLine(now)]));
+/**
+ * Erases the deletions whose time is up. The date can be wrong, so that time must also have passed
+ * by uptime, of which `elapsed` milliseconds have since the last sweep.
+ */
+export async function sweepDeletions(
+  database: Database,
+  now: Date,
+  elapsed: number,
+): Promise<void> {
+  const any = await database.read((sql) => sql.all(`${DELETIONS} LIMIT 1`));
+  if (any.length === 0) return;
+
+  const expired = await database.write(async (sql) => {
+    await sql.run(
+      `UPDATE keptVersions SET keptMilliseconds = keptMilliseconds + ?
+       WHERE number IN (SELECT number FROM (${DELETIONS}))`,
+      [Math.round(elapsed)],
+    );
+    const query = `${DELETIONS} AND replacedAt <= ? AND keptMilliseconds >= ?`;
+    return sql.all<KeptHeader>(query, [expiryLine(now), KEPT_HOURS * 60 * 60 * 1000]);
+  });
   await eraseDeletions(database, expired);
 }
 

@@ -40,6 +40,18 @@ const MIGRATIONS = [
     PRIMARY KEY (id, edits)
   );
   `,
+  `
+  CREATE TABLE metaCopy (value BLOB NOT NULL, digest BLOB NOT NULL);
+
+  -- For a deleted entry, the time that has surely passed since, whatever the date says.
+  ALTER TABLE keptVersions ADD COLUMN keptMilliseconds INTEGER NOT NULL DEFAULT 0;
+
+  -- Why the server did not take this version. Writing a row clears it.
+  ALTER TABLE entries ADD COLUMN refusal TEXT;
+
+  -- Entries of an unknown category are readable now, so they are pulled again.
+  DELETE FROM serverBlobs WHERE problem = 'unreadable';
+  `,
 ];
 
 /** The statements that bring the database up to this release's version. Null when it is there. */

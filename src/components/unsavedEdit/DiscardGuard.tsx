@@ -1,13 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { DiscardDialog } from './DiscardDialog';
 import { useApp } from '../../contexts/AppContext';
 import { hasUnsavedChanges } from '../../vault/editing/draft';
-import { Dialog } from '../ui/overlays/Dialog';
 
 /** Asks before unsaved changes are lost to the back button, Android's back or iOS's swipe. */
 export function DiscardGuard(): ReactNode {
@@ -23,15 +22,10 @@ export function DiscardGuard(): ReactNode {
   if (!heldBack) return null;
 
   return (
-    <Dialog
-      icon={Undo2}
-      tone="danger"
-      title={t('editor.discardTitle')}
+    <DiscardDialog
       message={t('editor.discardMessage')}
-      confirmLabel={t('editor.discard')}
-      cancelLabel={t('editor.keepEditing')}
-      onConfirm={() => navigation.dispatch(heldBack)}
-      onCancel={() => setHeldBack(null)}
+      onDiscard={() => navigation.dispatch(heldBack)}
+      onKeep={() => setHeldBack(null)}
     />
   );
 }
