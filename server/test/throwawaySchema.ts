@@ -4,6 +4,7 @@ import { connect } from '../src/postgres/connect';
 import { readSettings } from '../src/settings';
 
 export interface ThrowawaySchema {
+  name: string;
   /** DATABASE_URL, changed so that it reaches only this schema. */
   url: string;
   drop(): Promise<void>;
@@ -22,6 +23,7 @@ export async function createThrowawaySchema(): Promise<ThrowawaySchema> {
   await run(`CREATE SCHEMA ${name}`);
   const separator = databaseUrl.includes('?') ? '&' : '?';
   return {
+    name,
     url: `${databaseUrl}${separator}options=--search_path%3D${name}`,
     drop: () => run(`DROP SCHEMA ${name} CASCADE`),
   };
