@@ -1,9 +1,10 @@
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
 import { answerError } from './errors';
+import { dropForwardedPorts } from './forwardedFor';
 import { logRequest } from './logging';
+import { limitRate } from './rateLimit';
 import { Refusal } from './refusal';
 import { blobRoutes } from './routes/blobs';
 import { diagnosticsRoutes } from './routes/diagnostics';
@@ -34,6 +35,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   // Some HTTP clients label every request as JSON, and an empty JSON body would be refused.
   app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
 
+  app.addHook('onRequest', dropForwardedPorts);
   app.addHook('onResponse', logRequest);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
@@ -46,11 +48,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
     exposedHeaders: [HEADERS.cursor, HEADERS.more, HEADERS.retryAfter],
     maxAge: 2 * 60 * 60,
   });
-  app.register(rateLimit, {
-    max: options.rateLimitPerMinute,
-    timeWindow: '1 minute',
-    errorResponseBuilder: () => new Refusal(429, 'Too many requests from this address.'),
-  });
+  limitRate(app, options.rateLimitPerMinute);
 
   app.register(blobRoutes, { store });
   app.register(pairingRoutes, { store, clock });

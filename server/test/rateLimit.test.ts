@@ -53,6 +53,36 @@ it('counts all routes together', async () => {
   expect((await pullFrom(app, ANA)).statusCode).toBe(429);
 });
 
+it.each([
+  ['no body', { method: 'GET' }],
+  ['a broken body', { method: 'PUT', headers: { 'content-type': 'application/json' }, body: '{' }],
+])('counts a request for an unknown route, with %s', async (_, request) => {
+  const app = allowingOne();
+  await app.inject({ ...request, url: '/unknown', remoteAddress: ANA });
+
+  expect((await pullFrom(app, ANA)).statusCode).toBe(429);
+});
+
+it('answers 429 for an unknown route past the limit', async () => {
+  const app = allowingOne();
+  await app.inject('/unknown');
+
+  expect((await app.inject('/unknown')).statusCode).toBe(429);
+});
+
+it.each([
+  [`${ANA}:50001`, ANA],
+  ['[2001:db8::1]:50001', '2001:db8::1'],
+  ['[2001:db8::1]', '2001:db8::1'],
+  ['[2001:db8::2]:50001', '2001:db8::1'],
+  [`${ANA}:50001, ${PROXY}:443`, ANA],
+])('counts the forwarded %s with %s', async (forwarded, address) => {
+  const app = allowingOne({ trustProxy: PROXY });
+  await pullFrom(app, PROXY, { 'x-forwarded-for': forwarded });
+
+  expect((await pullFrom(app, PROXY, { 'x-forwarded-for': address })).statusCode).toBe(429);
+});
+
 it('counts the clients behind a trusted proxy apart', async () => {
   const app = allowingOne({ trustProxy: PROXY });
   await pullFrom(app, PROXY, { 'x-forwarded-for': ANA });

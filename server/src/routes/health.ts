@@ -6,8 +6,7 @@ export async function healthRoutes(
   app: FastifyInstance,
   { store }: { store: Store },
 ): Promise<void> {
-  // A load balancer would take a 429 for a dead process.
-  app.get('/health', { config: { rateLimit: false } }, async () => {
+  app.get('/health', async () => {
     await store.ping();
     return { status: 'ok' };
   });
