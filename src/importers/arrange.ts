@@ -1,5 +1,5 @@
 import { completeTemplate } from './completeTemplate';
-import { isFilled, type Draft, type DraftField } from './draft';
+import { isFilled, type SourceItem, type SourceField } from './sourceItem';
 import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
 import type { Category, Field, FieldKind } from '../vault/model/entry';
@@ -14,11 +14,11 @@ const LONGEST_DATE = 40;
 
 /** Gives an item its category, and its values their roles, kinds and labels. */
 export function arrange(
-  draft: Draft,
+  item: SourceItem,
   labels: Labels,
 ): { category: Category; fields: FieldContent[] } {
-  const given = draft.fields.filter(hasValue);
-  const category = draft.category ?? guessCategory(given);
+  const given = item.fields.filter(hasValue);
+  const category = item.category ?? guessCategory(given);
   const filled = completeTemplate(given, category);
 
   const roles = assignRoles(filled, category);
@@ -27,8 +27,8 @@ export function arrange(
   for (const field of filled) {
     if (!roles.has(field)) fields.push(customField(field, labels));
   }
-  if (draft.note && isFilled(draft.note)) {
-    const note = { ...ROLES.note, label: labels.note, value: draft.note };
+  if (item.note && isFilled(item.note)) {
+    const note = { ...ROLES.note, label: labels.note, value: item.note };
     fields.push(category === 'note' ? { ...note, role: 'note' } : note);
   }
   return { category, fields: category === 'card' ? fields : fields.map(monthAsText) };
@@ -41,23 +41,23 @@ function monthAsText(field: FieldContent): FieldContent {
 }
 
 /** The folder and tags stay visible, so that a search finds them. */
-export function filingFields(draft: Draft, labels: Labels): FieldContent[] {
+export function filingFields(item: SourceItem, labels: Labels): FieldContent[] {
   return (['folder', 'tags'] as const).flatMap((name) => {
-    const value = draft[name]?.trim();
+    const value = item[name]?.trim();
     return value ? { label: labels[name], hidden: false, ...typedValue('text', value) } : [];
   });
 }
 
-function hasValue(field: DraftField): boolean {
+function hasValue(field: SourceField): boolean {
   // Even a password made of spaces is a password.
   return isFilled(field.value) || (field.value !== '' && isPassword(field));
 }
 
-function isPassword(field: DraftField): boolean {
+function isPassword(field: SourceField): boolean {
   return field.key.endsWith('password') || field.key.endsWith('passphrase');
 }
 
-function templateField(field: DraftField, role: Role, labels: Labels): FieldContent {
+function templateField(field: SourceField, role: Role, labels: Labels): FieldContent {
   const template = ROLES[role];
   const label = (keepsOwnLabel(field) && field.label.trim()) || labels[role];
   const mayHoldToken = role === 'website' && /[@?#]/.test(field.value);
@@ -69,7 +69,7 @@ function templateField(field: DraftField, role: Role, labels: Labels): FieldCont
 }
 
 /** Nothing says what a field outside the template holds, so it arrives hidden. */
-function customField(field: DraftField, labels: Labels): FieldContent {
+function customField(field: SourceField, labels: Labels): FieldContent {
   const name = ONE_TIME_CODE_KEY.test(field.key)
     ? labels.oneTimeCode
     : field.label.trim() || labels.untitled;
@@ -77,7 +77,7 @@ function customField(field: DraftField, labels: Labels): FieldContent {
   return { label, hidden: true, ...typedValue(customKind(field), field.value) };
 }
 
-function customKind(field: DraftField): FieldKind {
+function customKind(field: SourceField): FieldKind {
   // Only an expiry is known to mean a month and a year by something as short as 03/27.
   if (field.isDate && field.value.replace(/\s/g, '').length > 'MM/YY'.length) return 'date';
   return isPassword(field) ? 'password' : 'text';

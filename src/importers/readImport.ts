@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { checkItemCount, type Skipped, type Source } from './draft';
+import { checkItemCount, type Skipped, type Source } from './sourceItem';
 import { ImportError } from './importError';
 import { translateLabels } from './labels';
 import { recognize } from './recognize';

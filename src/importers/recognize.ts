@@ -1,7 +1,7 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { readCsv } from './csv/readCsv';
-import { checkItemCount, isFilled, type Export } from './draft';
+import { checkItemCount, isFilled, type Export } from './sourceItem';
 import { decodeText, parseJson, type Node } from './formats/tree';
 import { listZip, unpack, type ZipFile } from './formats/zip';
 import { ImportError } from './importError';

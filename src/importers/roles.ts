@@ -1,4 +1,4 @@
-import { isFilled, keys, type DraftField } from './draft';
+import { isFilled, keys, type SourceField } from './sourceItem';
 import type { Category } from '../vault/model/entry';
 import { TEMPLATES, type Role } from '../vault/model/templates';
 
@@ -49,12 +49,12 @@ export function isRoleKey(key: string, role?: Role): boolean {
   return role ? ROLE_KEYS[role].includes(key) : ALL_KEYS.has(key);
 }
 
-export function keepsOwnLabel(field: DraftField): boolean {
+export function keepsOwnLabel(field: SourceField): boolean {
   return TELLING_KEYS.has(field.key);
 }
 
 /** The category of an item whose source has no types, such as KeePass or a spreadsheet. */
-export function guessCategory(fields: DraftField[]): Category {
+export function guessCategory(fields: SourceField[]): Category {
   const has = (wanted: string[]): boolean => fields.some((field) => wanted.includes(field.key));
   if (has(CARD_NUMBERS) || (has(['number']) && has(['cvv', 'cvc', 'securitycode']))) return 'card';
   if (fields.some((field) => isNetworkKey(field.key))) return 'wifi';
@@ -67,7 +67,7 @@ export function guessCategory(fields: DraftField[]): Category {
 }
 
 /** An identity is a set of personal details. It is a document only if it holds a document's number. */
-export function identityCategory(fields: DraftField[]): Category {
+export function identityCategory(fields: SourceField[]): Category {
   const hasNumber = fields.some(
     ({ key, value }) => DOCUMENT_NUMBERS.includes(key) && isFilled(value),
   );
@@ -75,13 +75,13 @@ export function identityCategory(fields: DraftField[]): Category {
 }
 
 /** The fields that fill the category's template, in the template's order. */
-export function assignRoles(fields: DraftField[], category: Category): Map<DraftField, Role> {
-  const firstByKey = new Map<string, DraftField>();
+export function assignRoles(fields: SourceField[], category: Category): Map<SourceField, Role> {
+  const firstByKey = new Map<string, SourceField>();
   for (const field of fields) {
     if (!firstByKey.has(field.key)) firstByKey.set(field.key, field);
   }
 
-  const roles = new Map<DraftField, Role>();
+  const roles = new Map<SourceField, Role>();
   for (const role of TEMPLATES[category]) {
     const key = ROLE_KEYS[role].find((candidate) => firstByKey.has(candidate));
     const field = key && firstByKey.get(key);

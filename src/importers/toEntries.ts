@@ -1,5 +1,5 @@
 import { arrange, filingFields, type FieldContent } from './arrange';
-import { ITEM_PARTS, type Draft, type Skipped, type SkipReason } from './draft';
+import { ITEM_PARTS, type SourceItem, type Skipped, type SkipReason } from './sourceItem';
 import { fitLimits } from './fitLimits';
 import type { Labels } from './labels';
 import { randomId } from '../security/randomId';
@@ -24,11 +24,11 @@ const NAMING_ROLES = ['wifiName', 'website', 'username', 'account', 'fullName', 
 
 /** One item as entries (more than one only past the limits), and what it leaves behind. */
 export function toEntries(
-  draft: Draft,
+  item: SourceItem,
   { crypto, now, labels, checkSize }: Conversion,
 ): { entries: ImportedEntry[]; skipped: Skipped[] } {
-  const { category, fields } = arrange(draft, labels);
-  const name = draft.title.trim() || nameFromFields(fields);
+  const { category, fields } = arrange(item, labels);
+  const name = item.title.trim() || nameFromFields(fields);
   const title = name.replace(/[\r\n]+/g, ' ') || labels.untitled;
   const skip = (reason: SkipReason, whole: boolean): Skipped => ({
     title: shorten(title, MAX_TITLE_LENGTH),
@@ -36,9 +36,9 @@ export function toEntries(
     whole,
   });
 
-  if (draft.trashed) return { entries: [], skipped: [skip('trashed', true)] };
-  const parts = ITEM_PARTS.filter((part) => draft.leftBehind?.[part]);
-  const allFields = fields.concat(filingFields(draft, labels));
+  if (item.trashed) return { entries: [], skipped: [skip('trashed', true)] };
+  const parts = ITEM_PARTS.filter((part) => item.leftBehind?.[part]);
+  const allFields = fields.concat(filingFields(item, labels));
   if (fields.length === 0 && parts.some((part) => part !== 'oldVersions')) {
     return { entries: [], skipped: parts.map((part, index) => skip(part, index === 0)) };
   }
@@ -48,7 +48,7 @@ export function toEntries(
   }
 
   checkSize(allFields);
-  const time = timeOfChange(draft, now);
+  const time = timeOfChange(item, now);
   const entries = fitLimits(title, allFields, labels).map((page) => {
     const id = randomId(crypto);
     const entry: ImportedEntry = {
@@ -66,7 +66,7 @@ export function toEntries(
       deleted: false,
       revision: 1,
     };
-    if (draft.favorite) entry.favorite = true;
+    if (item.favorite) entry.favorite = true;
     if (!name) entry.untitled = true;
     return entry;
   });
@@ -89,6 +89,6 @@ function hostOf(address: string): string {
 }
 
 /** The source's own time, so that an old password still counts as old. */
-function timeOfChange({ changedAt = 0 }: Draft, now: Date): string {
+function timeOfChange({ changedAt = 0 }: SourceItem, now: Date): string {
   return new Date(changedAt > 0 && changedAt < now.getTime() ? changedAt : now).toISOString();
 }

@@ -1,4 +1,4 @@
-import { keys, nameKey, readableLabel } from '../draft';
+import { keys, nameKey, readableLabel } from '../sourceItem';
 import { isRoleKey } from '../roles';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { isFilled } from '../draft';
+import { isFilled } from '../sourceItem';
 import { ImportError } from '../importError';
 import { isKnownColumn } from './columns';
 

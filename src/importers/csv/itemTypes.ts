@@ -1,5 +1,5 @@
 import type { Category } from '../../vault/model/entry';
-import { nameKey, type Draft, type DraftField } from '../draft';
+import { nameKey, type SourceItem, type SourceField } from '../sourceItem';
 
 /** Types that say no more than their category does. */
 const PLAIN_TYPES: [RegExp, Category][] = [
@@ -21,12 +21,12 @@ const NARROWER_TYPES: [RegExp, Category][] = [
 ];
 
 /** Sets the category that a type names. A type that says more than that is also kept as a field. */
-export function applyType(draft: Draft, type: DraftField): void {
+export function applyType(item: SourceItem, type: SourceField): void {
   const key = nameKey(type.value);
   const categoryIn = (types: [RegExp, Category][]): Category | undefined =>
     types.find(([pattern]) => pattern.test(key))?.[1];
 
   const plain = categoryIn(PLAIN_TYPES);
-  draft.category ??= plain ?? categoryIn(NARROWER_TYPES);
-  if (!plain || plain !== draft.category) draft.fields.push(type);
+  item.category ??= plain ?? categoryIn(NARROWER_TYPES);
+  if (!plain || plain !== item.category) item.fields.push(type);
 }

@@ -1,4 +1,4 @@
-import { draftField, type Draft, type DraftField } from '../draft';
+import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
 import { applyType } from './itemTypes';
 import { fieldsIn, isNode, list, text } from '../formats/tree';
 
@@ -8,15 +8,15 @@ const LASTPASS_NOTES = '\nNotes:';
 const LASTPASS_NO_ADDRESS = /^http:\/\/(?:sn)?$/;
 
 /** One field a line. A line without the separator continues the value above it. */
-export function fieldsInLines(lines: string, separator: string): DraftField[] {
-  const fields: DraftField[] = [];
+export function fieldsInLines(lines: string, separator: string): SourceField[] {
+  const fields: SourceField[] = [];
   let isInKey = false;
   for (const line of lines.split('\n')) {
     const at = isInKey ? -1 : line.indexOf(separator);
     const above = fields[fields.length - 1];
-    if (at !== -1) fields.push(draftField(line.slice(0, at), line.slice(at + separator.length)));
+    if (at !== -1) fields.push(sourceField(line.slice(0, at), line.slice(at + separator.length)));
     else if (above) above.value += `\n${line}`;
-    else fields.push(draftField('', line));
+    else fields.push(sourceField('', line));
 
     // An encrypted private key has lines such as "Proc-Type: 4,ENCRYPTED".
     if (line.includes('-----BEGIN')) isInKey = true;
@@ -26,11 +26,11 @@ export function fieldsInLines(lines: string, separator: string): DraftField[] {
 }
 
 /** NordPass writes further addresses and the user's own fields as a JSON list in one cell. */
-export function fieldsInJson(cell: DraftField): DraftField[] {
+export function fieldsInJson(cell: SourceField): SourceField[] {
   try {
     return list(JSON.parse(cell.value)).flatMap((part) => {
       if (!isNode(part) || !('value' in part)) return fieldsIn(part, cell.label);
-      const field = draftField(text(part.label), text(part.value));
+      const field = sourceField(text(part.label), text(part.value));
       return { ...field, isDate: part.type === 'date', isConcealed: part.type === 'hidden' };
     });
   } catch {
@@ -39,20 +39,20 @@ export function fieldsInJson(cell: DraftField): DraftField[] {
 }
 
 /** LastPass keeps a card, passport and so on as a note of "Label:value" lines, with its type first. */
-export function unpackLastPass(row: Draft): Draft {
+export function unpackLastPass(row: SourceItem): SourceItem {
   const fields = row.fields.filter(
     ({ key, value }) => key !== 'url' || !LASTPASS_NO_ADDRESS.test(value),
   );
   if (!row.note?.startsWith(LASTPASS_TYPE)) return { ...row, fields };
 
   const [lines = '', ...notes] = row.note.split(LASTPASS_NOTES);
-  const draft = { ...row, fields, note: notes.join(LASTPASS_NOTES) };
+  const item = { ...row, fields, note: notes.join(LASTPASS_NOTES) };
   for (const field of fieldsInLines(lines, ':')) {
     const isLocale = field.key === 'language' && /^[a-z]{2}-[A-Z]{2}$/.test(field.value);
     const isEmptyDate = /^,,?$/.test(field.value);
     const isDate = /^[A-Z][a-z]+,(?:\d*,)?\d{4}$/.test(field.value);
-    if (field.key === 'notetype') applyType(draft, { ...field, label: 'Note type' });
+    if (field.key === 'notetype') applyType(item, { ...field, label: 'Note type' });
     else if (!isLocale && !isEmptyDate) fields.push({ ...field, isDate });
   }
-  return { ...draft, category: draft.category ?? 'other' };
+  return { ...item, category: item.category ?? 'other' };
 }

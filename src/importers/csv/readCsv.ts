@@ -3,7 +3,7 @@ import type { Row } from './header';
 import { applyType } from './itemTypes';
 import { fieldsInJson, fieldsInLines, unpackLastPass } from './packedFields';
 import { parseTable } from './table';
-import { draftField, isFilled, type Draft, type Export, type Skipped } from '../draft';
+import { sourceField, isFilled, type SourceItem, type Export, type Skipped } from '../sourceItem';
 
 const UNNAMED_COLUMN: Column = { key: '', label: '', use: 'field' };
 /** What a spreadsheet makes of a card number: 4.24242E+15. */
@@ -18,7 +18,7 @@ export function readCsv(text: string): Export {
   const itemRows = rows.filter((row) => !isFolderRow(row, layout));
   return {
     source: 'CSV',
-    items: itemRows.map((row) => () => withAppRules(toDraft(row, layout.columns), layout.app)),
+    items: itemRows.map((row) => () => withAppRules(toSourceItem(row, layout.columns), layout.app)),
     skipped: above.flatMap(skipUnlessTitle),
   };
 }
@@ -34,74 +34,74 @@ function isFolderRow(row: Row, { app, columns }: Layout): boolean {
     (app === 'nordPass' && row.includes('folder')) ||
     (app === 'lastPass' && row.includes('http://group'));
   if (!isMarked) return false;
-  const { fields, note } = toDraft(row, columns);
+  const { fields, note } = toSourceItem(row, columns);
   return !note && fields.length === 1 && fields[0]?.key === (app === 'nordPass' ? 'type' : 'url');
 }
 
-function toDraft(row: Row, columns: Column[]): Draft {
+function toSourceItem(row: Row, columns: Column[]): SourceItem {
   const roundedDigits = row.some((value) => ROUNDED_NUMBER.test(value));
-  const draft: Draft = { title: '', fields: [], leftBehind: { roundedDigits } };
+  const item: SourceItem = { title: '', fields: [], leftBehind: { roundedDigits } };
   row.forEach((value, index) => {
-    if (value !== '') addCell(draft, columns[index] ?? UNNAMED_COLUMN, value);
+    if (value !== '') addCell(item, columns[index] ?? UNNAMED_COLUMN, value);
   });
-  return draft;
+  return item;
 }
 
 /** A cell that does not fit its column's use becomes a field. */
-function addCell(draft: Draft, { key, label, use }: Column, value: string): void {
-  const field = draftField(label, value, key);
+function addCell(item: SourceItem, { key, label, use }: Column, value: string): void {
+  const field = sourceField(label, value, key);
   switch (use) {
     case 'title':
     case 'note':
     case 'folder':
     case 'tags':
-      if (draft[use]) draft.fields.push(field);
-      else draft[use] = value;
+      if (item[use]) item.fields.push(field);
+      else item[use] = value;
       return;
     case 'type':
-      return applyType(draft, field);
+      return applyType(item, field);
     case 'favorite':
-      if (YES.test(value.trim())) draft.favorite = true;
-      else if (!NO.test(value.trim())) draft.fields.push(field);
+      if (YES.test(value.trim())) item.favorite = true;
+      else if (!NO.test(value.trim())) item.fields.push(field);
       return;
     case 'changedAt':
-      draft.changedAt = Date.parse(value);
+      item.changedAt = Date.parse(value);
       return;
     case 'fieldLines':
-      draft.fields = draft.fields.concat(fieldsInLines(value, ': '));
+      item.fields = item.fields.concat(fieldsInLines(value, ': '));
       return;
     case 'fieldsJson':
-      draft.fields = draft.fields.concat(fieldsInJson(field));
+      item.fields = item.fields.concat(fieldsInJson(field));
       return;
     case 'field':
-      draft.fields.push(field);
+      item.fields.push(field);
       return;
     case 'setting':
       return;
   }
 }
 
-function withAppRules(draft: Draft, app?: App): Draft {
+function withAppRules(item: SourceItem, app?: App): SourceItem {
   switch (app) {
     case 'lastPass':
-      return unpackLastPass(draft);
+      return unpackLastPass(item);
     case 'keePassXc':
-      return { ...draft, trashed: KEEPASS_BIN.test(draft.folder ?? '') };
+      return { ...item, trashed: KEEPASS_BIN.test(item.folder ?? '') };
     case 'dashlaneIds':
       // Here the type "card" is an identity card.
-      return { ...draft, category: 'idDocument' };
+      return { ...item, category: 'idDocument' };
     case 'dashlanePersonal':
-      return { ...draft, category: 'other' };
+      return { ...item, category: 'other' };
     case 'dashlanePayments':
-      return withDashlaneAccountName(draft);
+      return withDashlaneAccountName(item);
     default:
-      return draft;
+      return item;
   }
 }
 
 /** Dashlane's "account_name" is a bank account's title, but the name on a card. */
-function withDashlaneAccountName(draft: Draft): Draft {
-  const name = draft.fields.find((field) => field.key === 'accountname');
-  const fields = draft.fields.map((field) => (field === name ? { ...field, key: 'name' } : field));
-  return { ...draft, fields, title: draft.title || (name?.value ?? '') };
+function withDashlaneAccountName(item: SourceItem): SourceItem {
+  const name = item.fields.find((field) => field.key === 'accountname');
+  const fields = item.fields.map((field) => (field === name ? { ...field, key: 'name' } : field));
+  return { ...item, fields, title: item.title || (name?.value ?? '') };
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { findHeader, MAX_COLUMNS, type Guess, type Row } from './header';
-import { checkItemCount, isFilled } from '../draft';
+import { checkItemCount, isFilled } from '../sourceItem';
 import { ImportError } from '../importError';
 
 export interface Table {

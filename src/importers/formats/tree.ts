@@ -1,4 +1,4 @@
-import { draftField, readableLabel, type DraftField } from '../draft';
+import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 import { ImportError, orDamaged } from '../importError';
 
 /**
@@ -56,10 +56,10 @@ export function fromUnixSeconds(value: unknown): number {
 }
 
 /** Every value inside, labelled by its key. This is how item types that we do not know arrive. */
-export function fieldsIn(value: unknown, name = '', depth = 0): DraftField[] {
+export function fieldsIn(value: unknown, name = '', depth = 0): SourceField[] {
   if (depth > MAX_DEPTH) throw new ImportError('damaged');
   if (Array.isArray(value)) return value.flatMap((inner) => fieldsIn(inner, name, depth + 1));
   if (isNode(value))
     return Object.keys(value).flatMap((key) => fieldsIn(value[key], key, depth + 1));
-  return text(value) === '' ? [] : [draftField(readableLabel(name), text(value))];
+  return text(value) === '' ? [] : [sourceField(readableLabel(name), text(value))];
 }

@@ -1,5 +1,5 @@
 import type { Category } from '../../vault/model/entry';
-import { draftField, type Draft, type DraftField, type Export } from '../draft';
+import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/tree';
 import { ImportError } from '../importError';
 import { identityCategory } from '../roles';
@@ -17,17 +17,17 @@ export function readBitwarden(file: Node): Export {
   const folderNames = new Map(folders.map((folder) => [folder.id, text(folder.name)]));
   return {
     source: 'Bitwarden',
-    items: nodes(file.items).map((item) => () => toDraft(item, folderNames)),
+    items: nodes(file.items).map((item) => () => toSourceItem(item, folderNames)),
   };
 }
 
-function toDraft(item: Node, folderNames: Map<unknown, string>): Draft {
+function toSourceItem(item: Node, folderNames: Map<unknown, string>): SourceItem {
   // Each type keeps its values in an object of its own: card, identity, sshKey, passport and so on.
   const { login, secureNote, permissions, ...others } = item;
   const { uris, fido2Credentials, passwordRevisionDate, ...credentials } = node(login);
   const fields = [
     ...fieldsIn(credentials),
-    ...nodes(uris).map(({ uri }) => draftField('URL', text(uri))),
+    ...nodes(uris).map(({ uri }) => sourceField('URL', text(uri))),
     ...fieldsIn(Object.values(others).filter(isNode)),
     ...nodes(item.fields).map(customField),
   ];
@@ -49,12 +49,12 @@ function toDraft(item: Node, folderNames: Map<unknown, string>): Draft {
   };
 }
 
-function categoryOf(item: Node, fields: DraftField[]): Category {
+function categoryOf(item: Node, fields: SourceField[]): Category {
   if (item.passport || item.driversLicense) return 'idDocument';
   if (item.identity) return identityCategory(fields);
   return CATEGORIES.get(text(item.type)) ?? 'other';
 }
 
-function customField({ name, value, type }: Node): DraftField {
-  return { ...draftField(text(name), text(value)), isConcealed: text(type) === HIDDEN_FIELD };
+function customField({ name, value, type }: Node): SourceField {
+  return { ...sourceField(text(name), text(value)), isConcealed: text(type) === HIDDEN_FIELD };
 }

@@ -1,5 +1,11 @@
 import type { Category } from '../../vault/model/entry';
-import { draftField, nameKey, type Draft, type DraftField, type Export } from '../draft';
+import {
+  sourceField,
+  nameKey,
+  type SourceItem,
+  type SourceField,
+  type Export,
+} from '../sourceItem';
 import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
 import { identityCategory } from '../roles';
 
@@ -33,18 +39,18 @@ export function readEnpass(file: Node): Export {
   const tagNames = new Map(nodes(file.folders).map((tag) => [tag.uuid, text(tag.title)]));
   return {
     source: 'Enpass',
-    items: nodes(file.items).map((item) => () => toDraft(item, tagNames)),
+    items: nodes(file.items).map((item) => () => toSourceItem(item, tagNames)),
   };
 }
 
-function toDraft(item: Node, tagNames: Map<unknown, string>): Draft {
+function toSourceItem(item: Node, tagNames: Map<unknown, string>): SourceItem {
   const template = text(item.template_type);
   const category = CATEGORIES.find(([pattern]) => pattern.test(template))?.[1] ?? 'other';
   const stored = nodes(item.fields);
   const fields = toFields(stored, template, category);
   // A subtitle repeats a field or a note's start. Without either, it is the only copy.
   if (stored.length === 0 && category !== 'note') {
-    fields.push(draftField('Subtitle', text(item.subtitle)));
+    fields.push(sourceField('Subtitle', text(item.subtitle)));
   }
   return {
     title: text(item.title),
@@ -64,8 +70,8 @@ function toDraft(item: Node, tagNames: Map<unknown, string>): Draft {
   };
 }
 
-function toFields(stored: Node[], template: string, category: Category): DraftField[] {
-  const fields: DraftField[] = [];
+function toFields(stored: Node[], template: string, category: Category): SourceField[] {
+  const fields: SourceField[] = [];
   const labelsSeen = new Set<string>();
   let section: Node = {};
   for (const field of stored.filter(({ deleted }) => !isSet(deleted))) {

@@ -2,18 +2,18 @@ import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 
 import {
-  draftField,
+  sourceField,
   isFilled,
-  type Draft,
-  type DraftField,
+  type SourceItem,
+  type SourceField,
   type Export,
   type Skipped,
-} from '../draft';
+} from '../sourceItem';
 import { everyNamed, named, textIn, textOf, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
 import { createEntryParser, cutEntries } from './keePassOutline';
 
-type Place = Pick<Draft, 'folder' | 'trashed'>;
+type Place = Pick<SourceItem, 'folder' | 'trashed'>;
 
 const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
@@ -46,18 +46,18 @@ export function readKeePass(xml: string): Export {
   const items = entries.map(
     ({ hadOldVersions }, index) =>
       () =>
-        toDraft(parseEntry(index), hadOldVersions, places[index]),
+        toSourceItem(parseEntry(index), hadOldVersions, places[index]),
   );
   return { source: 'KeePass', items, skipped };
 }
 
-function toDraft(entry: XmlElement[], hadOldVersions: boolean, place: Place = {}): Draft {
+function toSourceItem(entry: XmlElement[], hadOldVersions: boolean, place: Place = {}): SourceItem {
   const leftBehind = {
     attachment: named(entry, 'Binary').length > 0,
     oldVersions: hadOldVersions,
     passkey: false,
   };
-  const draft: Draft = {
+  const item: SourceItem = {
     title: '',
     fields: [],
     folder: place.folder,
@@ -68,23 +68,23 @@ function toDraft(entry: XmlElement[], hadOldVersions: boolean, place: Place = {}
   };
 
   for (const field of fieldsOf(entry)) {
-    if (field.label === 'Title' && !draft.title) draft.title = field.value;
-    else if (field.label === 'Notes' && !draft.note) draft.note = field.value;
+    if (field.label === 'Title' && !item.title) item.title = field.value;
+    else if (field.label === 'Notes' && !item.note) item.note = field.value;
     else if (field.label.startsWith(PASSKEY_PREFIX)) leftBehind.passkey = true;
-    else draft.fields.push(field);
+    else item.fields.push(field);
   }
-  draft.fields.push(draftField('Override URL', textOf(entry, 'OverrideURL')));
+  item.fields.push(sourceField('Override URL', textOf(entry, 'OverrideURL')));
   if (textOf(entry, 'Expires').trim().toLowerCase() === 'true') {
     const day = dayjs(parseTime(textOf(entry, 'ExpiryTime')));
     const value = day.isValid() ? day.format('YYYY-MM-DD') : textOf(entry, 'ExpiryTime');
-    draft.fields.push({ ...draftField('Expires', value), isDate: true });
+    item.fields.push({ ...sourceField('Expires', value), isDate: true });
   }
-  return draft;
+  return item;
 }
 
 /** Each value follows its key. */
-function fieldsOf(entry: XmlElement[]): DraftField[] {
-  const fields: DraftField[] = [];
+function fieldsOf(entry: XmlElement[]): SourceField[] {
+  const fields: SourceField[] = [];
   let previous: XmlElement = {};
   for (const element of entry) {
     if (element.Value) fields.push(toField(previous, element));
@@ -93,12 +93,12 @@ function fieldsOf(entry: XmlElement[]): DraftField[] {
   return fields;
 }
 
-function toField(key: XmlElement, value: XmlElement): DraftField {
+function toField(key: XmlElement, value: XmlElement): SourceField {
   if (!key.Key) throw new ImportError('damaged');
   const attributes = value[':@'] ?? {};
   // The XML from inside a database, where these values are still encrypted.
   if (attributes.Protected === 'True') throw new ImportError('keePassDatabase');
-  const field = draftField(textIn(key.Key), textIn(value.Value));
+  const field = sourceField(textIn(key.Key), textIn(value.Value));
   field.isConcealed = attributes.ProtectInMemory === 'True';
   return field;
 }

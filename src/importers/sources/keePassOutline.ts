@@ -1,4 +1,4 @@
-import { checkItemCount } from '../draft';
+import { checkItemCount } from '../sourceItem';
 import { everyNamed, parseXml, withOnlyTags, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
 

@@ -1,12 +1,12 @@
 import type { Category } from '../../vault/model/entry';
 import {
-  draftField,
+  sourceField,
   nameKey,
   readableLabel,
-  type Draft,
-  type DraftField,
+  type SourceItem,
+  type SourceField,
   type Export,
-} from '../draft';
+} from '../sourceItem';
 import {
   fieldsIn,
   fromUnixSeconds,
@@ -39,12 +39,12 @@ export function readOnePassword(file: Node): Export {
   const items = vaults.flatMap((vault) => {
     const folder = text(node(vault.attrs).name);
     // Early exports wrap each item in an object.
-    return nodes(vault.items).map((item) => () => toDraft(node(item.item ?? item), folder));
+    return nodes(vault.items).map((item) => () => toSourceItem(node(item.item ?? item), folder));
   });
   return { source: '1Password', items };
 }
 
-function toDraft(item: Node, folder: string): Draft {
+function toSourceItem(item: Node, folder: string): SourceItem {
   const type = text(item.categoryUuid);
   const overview = node(item.overview);
   const details = node(item.details);
@@ -58,8 +58,8 @@ function toDraft(item: Node, folder: string): Draft {
     category: CATEGORIES.get(type) ?? 'other',
     fields: [
       ...loginFields(nodes(details.loginFields)),
-      draftField('Password', text(details.password)),
-      ...Array.from(addresses, (address) => draftField('URL', text(address))),
+      sourceField('Password', text(details.password)),
+      ...Array.from(addresses, (address) => sourceField('URL', text(address))),
       ...sections.flatMap((section) => sectionFields(section, type)),
     ],
     note: text(details.notesPlain),
@@ -77,30 +77,30 @@ function toDraft(item: Node, folder: string): Draft {
 }
 
 /** The inputs of a saved web form. Those that 1Password marked as the sign-in come first. */
-function loginFields(inputs: Node[]): DraftField[] {
+function loginFields(inputs: Node[]): SourceField[] {
   const marked = inputs.filter((input) => input.designation);
   const unmarked = inputs.filter((input) => !input.designation);
   return [...marked, ...unmarked].map(({ designation, name, id, value, fieldType }) => ({
-    ...draftField(readableLabel(text(designation || name || id)), text(value)),
+    ...sourceField(readableLabel(text(designation || name || id)), text(value)),
     isConcealed: fieldType === 'P',
   }));
 }
 
-function sectionFields({ name, title, fields }: Node, type: string): DraftField[] {
+function sectionFields({ name, title, fields }: Node, type: string): SourceField[] {
   const section = TEMPLATE_SECTION.test(text(name)) ? '' : text(title);
   return nodes(fields)
     .flatMap((field) => toFields(field, type))
     .map((field) => ({ ...field, section }));
 }
 
-function toFields(field: Node, type: string): DraftField[] {
+function toFields(field: Node, type: string): SourceField[] {
   // Titles are in the user's language, so a template field is known by its ID.
   const id = text(field.id);
   const isOfRouter = type === ROUTER && (id === 'name' || id === 'password');
   const key = nameKey(isOfRouter ? `base station ${id}` : id);
 
   // A value is an object whose one key names its type.
-  return Object.entries(node(field.value)).flatMap(([valueType, value]): DraftField[] => {
+  return Object.entries(node(field.value)).flatMap(([valueType, value]): SourceField[] => {
     const label = text(field.title) || readableLabel(valueType);
     if (valueType === 'file') return [];
     if (valueType === 'date') return [{ key, label, value: dayOf(value), isDate: true }];

@@ -1,5 +1,5 @@
 import type { Category } from '../../vault/model/entry';
-import { draftField, type Draft, type DraftField, type Export } from '../draft';
+import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 import {
   fieldsIn,
   fromUnixSeconds,
@@ -26,24 +26,24 @@ const WIFI_SECURITY = ['', 'WPA', 'WPA2', 'WPA3', 'WEP'];
 export function readProtonPass(file: Node): Export {
   const vaults = Object.values(node(file.vaults)).map(node);
   const items = vaults.flatMap((vault) =>
-    nodes(vault.items).map((item) => () => toDraft(item, text(vault.name))),
+    nodes(vault.items).map((item) => () => toSourceItem(item, text(vault.name))),
   );
   return { source: 'Proton Pass', items };
 }
 
-function toDraft(item: Node, folder: string): Draft {
+function toSourceItem(item: Node, folder: string): SourceItem {
   const data = node(item.data);
   const metadata = node(data.metadata);
   const { itemUsername, itemEmail, urls, passkeys, security, cardType, ...content } = node(
     data.content,
   );
   const fields = [
-    draftField('Username', text(itemUsername)),
-    draftField('Email', text(itemEmail)),
-    draftField('Email', text(item.aliasEmail)),
-    ...list(urls).map((url) => draftField('URL', text(url))),
+    sourceField('Username', text(itemUsername)),
+    sourceField('Email', text(itemEmail)),
+    sourceField('Email', text(item.aliasEmail)),
+    ...list(urls).map((url) => sourceField('URL', text(url))),
     ...Object.entries(content).flatMap(([name, value]) => contentFields(name, value)),
-    draftField('Security', WIFI_SECURITY[Number(text(security))] ?? text(security)),
+    sourceField('Security', WIFI_SECURITY[Number(text(security))] ?? text(security)),
     ...extraFields(data.extraFields),
   ];
   return {
@@ -61,7 +61,7 @@ function toDraft(item: Node, folder: string): Draft {
 }
 
 /** Lists hold the user's own fields, alone or in sections. */
-function contentFields(name: string, value: unknown): DraftField[] {
+function contentFields(name: string, value: unknown): SourceField[] {
   if (!Array.isArray(value)) return fieldsIn(value, name);
   return value.flatMap((part) => {
     if (isNode(part) && 'fieldName' in part) return extraFields([part]);
@@ -72,10 +72,10 @@ function contentFields(name: string, value: unknown): DraftField[] {
   });
 }
 
-function extraFields(fields: unknown, section?: string): DraftField[] {
+function extraFields(fields: unknown, section?: string): SourceField[] {
   return nodes(fields).flatMap(({ fieldName, type, data }) =>
     fieldsIn(data).map(({ value }) => ({
-      ...draftField(text(fieldName), value),
+      ...sourceField(text(fieldName), value),
       section,
       isDate: type === 'timestamp',
       isConcealed: type === 'hidden' || type === 'totp',

@@ -17,7 +17,7 @@ export interface Skipped {
   whole: boolean;
 }
 
-export interface DraftField {
+export interface SourceField {
   /** The source's name for the field as a `nameKey`. It decides the field's role. */
   key: string;
   label: string;
@@ -30,11 +30,11 @@ export interface DraftField {
 }
 
 /** One item of any source, before roles and limits are applied. */
-export interface Draft {
+export interface SourceItem {
   title: string;
   /** Worked out from the fields when the source does not say. */
   category?: Category;
-  fields: DraftField[];
+  fields: SourceField[];
   note?: string;
   folder?: string;
   tags?: string;
@@ -48,12 +48,12 @@ export interface Draft {
 export interface Export {
   source: Source;
   /** A function for each item, so that the items can be read in slices. */
-  items: (() => Draft)[];
+  items: (() => SourceItem)[];
   /** What the file holds beside its items. */
   skipped?: Skipped[];
 }
 
-export function draftField(label: string, value: string, key = nameKey(label)): DraftField {
+export function sourceField(label: string, value: string, key = nameKey(label)): SourceField {
   return { key, label, value };
 }
 
