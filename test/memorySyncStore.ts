@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { judgePut, type SpaceState } from '../server/src/putRules';
-import type { Change, SpaceKey, Store } from '../server/src/store';
+import type { Change, PageRequest, SpaceKey, Store } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import {
+  checksumOf,
   ciphertextBytes,
   MAX_PAGE_BLOBS,
-  MAX_PAGE_BYTES,
   type WireBlob,
   type WirePairing,
 } from '../src/sync/wire';
 
 interface MemorySpace extends SpaceState {
   counter: number;
+  checksum: string;
   /** By blob ID, oldest change first. */
   changes: Map<string, Change>;
 }
@@ -47,6 +48,9 @@ export function spaceIn(tables: MemoryTables, key: SpaceKey): MemorySpace {
 }
 
 export function appendChange(space: MemorySpace, blob: WireBlob): void {
+  const replaced = space.changes.get(blob.id)?.blob;
+  if (replaced) space.checksum = checksumOf([space.checksum, replaced.nonce]);
+  space.checksum = checksumOf([space.checksum, blob.nonce]);
   space.counter += 1;
   space.changes.delete(blob.id);
   space.changes.set(blob.id, { position: space.counter, blob });
@@ -54,10 +58,10 @@ export function appendChange(space: MemorySpace, blob: WireBlob): void {
 
 export function createMemoryStore(tables: MemoryTables): Store {
   return {
-    async readPage(key, afterPosition) {
+    async readPage(key, request) {
       const space = spaceIn(tables, key);
-      const { erased, counter } = space;
-      return { epoch: tables.epoch, erased, counter, changes: pageOf(space, afterPosition) };
+      const { erased, counter, checksum } = space;
+      return { epoch: tables.epoch, erased, counter, checksum, changes: pageOf(space, request) };
     },
 
     async putBlob(key, request) {
@@ -95,16 +99,24 @@ export function createMemoryStore(tables: MemoryTables): Store {
 }
 
 function emptySpace(): MemorySpace {
-  return { erased: false, counter: 0, blobCount: 0, byteCount: 0, changes: new Map() };
+  return {
+    erased: false,
+    counter: 0,
+    checksum: checksumOf([]),
+    blobCount: 0,
+    byteCount: 0,
+    changes: new Map(),
+  };
 }
 
-function pageOf(space: MemorySpace, afterPosition: number): Change[] {
+function pageOf(space: MemorySpace, { afterPosition, maxCiphertextBytes }: PageRequest): Change[] {
   const page: Change[] = [];
   let bytes = 0;
   for (const change of space.changes.values()) {
     if (change.position <= afterPosition) continue;
     bytes += ciphertextBytes(change.blob);
-    if (page.length === MAX_PAGE_BLOBS || bytes > MAX_PAGE_BYTES) break;
+    if (page.length === MAX_PAGE_BLOBS) break;
+    if (page.length > 0 && bytes > maxCiphertextBytes) break;
     page.push(change);
   }
   return page;

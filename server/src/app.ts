@@ -45,7 +45,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   // Any origin may call: there are no cookies, so a page gains nothing without the vault ID.
   app.register(cors, {
     methods: ['GET', 'PUT', 'POST', 'DELETE'],
-    exposedHeaders: [HEADERS.cursor, HEADERS.more, HEADERS.retryAfter],
+    exposedHeaders: [HEADERS.cursor, HEADERS.more, HEADERS.checksum, HEADERS.retryAfter],
     maxAge: 2 * 60 * 60,
   });
   limitRate(app, options.rateLimitPerMinute);

@@ -11,18 +11,25 @@ export interface Change {
   blob: WireBlob;
 }
 
+export interface PageRequest {
+  afterPosition: number;
+  maxCiphertextBytes: number;
+}
+
 /** A space at one instant. An unknown space is empty, with its counter at zero. */
 export interface SpacePage {
   epoch: string;
   erased: boolean;
   counter: number;
-  /** Oldest first, as many as the page limits allow. */
+  /** Of all the space's blobs, and not only those on this page. */
+  checksum: string;
+  /** Oldest first. The first is always there, and as many more as the limits allow. */
   changes: Change[];
 }
 
 /** All that the server keeps. Any method may reject with `DatabaseUnavailableError`. */
 export interface Store {
-  readPage(space: SpaceKey, afterPosition: number): Promise<SpacePage>;
+  readPage(space: SpaceKey, request: PageRequest): Promise<SpacePage>;
   /** Applies `judgePut` and its write as one step, with no other write to the space between. */
   putBlob(space: SpaceKey, request: PutRequest): Promise<PutOutcome>;
   /** False when the space was erased already. */

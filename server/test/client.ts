@@ -1,4 +1,5 @@
 import { bearer, newVaultId } from './samples';
+import { checksumOf } from '../../src/sync/wire';
 import { inject } from '../../test/fakeSyncServer';
 
 export const apiOf = (app) => ({ send: (request) => inject(app, request) });
@@ -7,6 +8,8 @@ export const ifMatch = (blob) => ({ 'if-match': `"${blob.nonce}"` });
 export const IF_NEW = { 'if-none-match': '*' };
 
 export const cursorOf = (page) => page.headers['x-cursor'];
+export const checksumIn = (page) => page.headers['x-checksum'];
+export const checksumOfBlobs = (blobs) => checksumOf(blobs.map((blob) => blob.nonce));
 
 /** The blob routes, as one vault calls them. */
 export function vaultOn(api, id = newVaultId()) {
@@ -20,6 +23,8 @@ export function vaultOn(api, id = newVaultId()) {
     id,
     send,
     pull,
+    pullWithin: (maxBytes, since = '') =>
+      send({ method: 'GET', path: '/blobs', query: { since, maxBytes: String(maxBytes) } }),
     put,
     async putAll(blobs) {
       for (const blob of blobs) expect((await put(blob)).status).toBe(204);

@@ -29,7 +29,7 @@ it("lets that page read the API's headers, even on a 429", async () => {
     statusCode: 429,
     headers: {
       'access-control-allow-origin': '*',
-      'access-control-expose-headers': 'x-cursor, x-more, retry-after',
+      'access-control-expose-headers': 'x-cursor, x-more, x-checksum, retry-after',
     },
   });
 });

@@ -1,4 +1,12 @@
-import { checkHealth, cursorOf, statusesOf, times, vaultOn } from './client';
+import {
+  checkHealth,
+  checksumIn,
+  checksumOfBlobs,
+  cursorOf,
+  statusesOf,
+  times,
+  vaultOn,
+} from './client';
 import { edited, newBlob, newVaultId } from './samples';
 import { startServerProcess } from './serverProcess';
 import { ABSENT_DATABASE_URL } from './testDatabase';
@@ -36,7 +44,10 @@ async function delaySomeCommits() {
   await client.end();
 }
 
-/** Follows its cursor, never starting over, until the writers are done and no page is left. */
+/**
+ * Follows its cursor, never starting over, until the writers are done and no page is left. Like a
+ * device, it checks what it has seen against each last page's checksum.
+ */
 async function readAlongside(vaults, writing) {
   let writersDone = false;
   Promise.allSettled([writing]).then(() => (writersDone = true));
@@ -47,7 +58,9 @@ async function readAlongside(vaults, writing) {
     const page = await vaults[turn % vaults.length].pull(cursor);
     for (const blob of page.body) seen[blob.id] = blob;
     cursor = cursorOf(page);
-    if (isAfterLastWrite && page.headers['x-more'] === 'false') return seen;
+    if (page.headers['x-more'] === 'true') continue;
+    expect(checksumIn(page)).toBe(checksumOfBlobs(Object.values(seen)));
+    if (isAfterLastWrite) return seen;
   }
 }
 

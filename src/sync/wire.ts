@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
 import { timeSchema } from '../vault/model/entry';
@@ -24,6 +25,7 @@ export const HEADERS = {
   ifNoneMatch: 'if-none-match',
   cursor: 'x-cursor',
   more: 'x-more',
+  checksum: 'x-checksum',
   retryAfter: 'retry-after',
 } as const;
 
@@ -33,7 +35,7 @@ export const blobIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{21}$/));
 export const vaultIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
 export const pairingIdSchema = vaultIdSchema;
 
-/** 12 bytes. */
+const NONCE_BYTES = 12;
 const nonceSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{16}$/));
 
 /** The bits left over before the padding must be zero, so that the same bytes have one spelling. */
@@ -64,4 +66,14 @@ export const blobPageSchema = v.array(v.object(blobSchema.entries));
 export function ciphertextBytes({ ciphertext }: { ciphertext: string }): number {
   const digits = ciphertext.endsWith('=') ? ciphertext.indexOf('=') : ciphertext.length;
   return Math.floor((digits * 3) / 4);
+}
+
+/** `X-Checksum`: the XOR of a space's nonces. They and the result are base64. */
+export function checksumOf(nonces: string[]): string {
+  let checksum = new Uint8Array(NONCE_BYTES);
+  for (const nonce of nonces) {
+    const bytes = base64.decode(nonce);
+    checksum = checksum.map((byte, index) => byte ^ (bytes[index] ?? 0));
+  }
+  return base64.encode(checksum);
 }

@@ -1,5 +1,5 @@
 import type { Database, Query } from './database';
-import { MAX_PAGE_BLOBS, MAX_PAGE_BYTES, type WireBlob } from '../../../src/sync/wire';
+import { MAX_PAGE_BLOBS, type WireBlob } from '../../../src/sync/wire';
 import {
   judgePut,
   type PutOutcome,
@@ -7,7 +7,7 @@ import {
   type SpaceState,
   type Usage,
 } from '../putRules';
-import type { SpaceKey, SpacePage } from '../store';
+import type { PageRequest, SpaceKey, SpacePage } from '../store';
 
 /** The driver gives a bigint as a string. */
 interface BlobRow {
@@ -21,21 +21,24 @@ interface BlobRow {
 }
 
 /** An empty page is one row without a blob. */
-type PageRow = { epoch: string; erased: boolean; counter: string } & (BlobRow | { id: null });
+type PageRow = { epoch: string; erased: boolean; counter: string; checksum: string } & (
+  BlobRow | { id: null }
+);
 
-/** One statement, so that the epoch, the counter and the blobs come from the same instant. */
+/** One statement, so that the counter, the checksum and the blobs come from the same instant. */
 const READ_PAGE = `
   WITH page AS (
     SELECT id, position, revision, updated_at, deleted, nonce, ciphertext,
-           sum(octet_length(ciphertext)) OVER (ORDER BY position) AS bytes_so_far
+           sum(octet_length(ciphertext)) OVER (ORDER BY position) AS bytes_so_far,
+           row_number() OVER (ORDER BY position) = 1 AS is_first
     FROM blobs WHERE space = $1 AND position > $2
     ORDER BY position LIMIT $3
   )
   SELECT epoch.value AS epoch, coalesce(erased, false) AS erased, coalesce(counter, 0) AS counter,
-         page.*
+         coalesce(checksum, 0::bit(96)) AS checksum, page.*
   FROM (SELECT value FROM epoch LIMIT 1) AS epoch
   LEFT JOIN spaces ON key = $1
-  LEFT JOIN page ON bytes_so_far <= $4
+  LEFT JOIN page ON is_first OR bytes_so_far <= $4
   ORDER BY position`;
 
 /** Creates the space if need be. The update changes nothing, but locks the row until the commit. */
@@ -66,9 +69,9 @@ const MARK_ERASED = `
 export async function readPage(
   database: Database,
   space: SpaceKey,
-  afterPosition: number,
+  { afterPosition, maxCiphertextBytes }: PageRequest,
 ): Promise<SpacePage> {
-  const values = [Buffer.from(space, 'hex'), afterPosition, MAX_PAGE_BLOBS, MAX_PAGE_BYTES];
+  const values = [Buffer.from(space, 'hex'), afterPosition, MAX_PAGE_BLOBS, maxCiphertextBytes];
   const rows = await database.query<PageRow>(READ_PAGE, values);
   const [first] = rows;
   if (!first) throw new Error('The epoch table is empty.');
@@ -76,6 +79,7 @@ export async function readPage(
     epoch: first.epoch,
     erased: first.erased,
     counter: Number(first.counter),
+    checksum: bitsToBase64(first.checksum),
     changes: rows
       .filter((row) => row.id !== null)
       .map((row) => ({ position: Number(row.position), blob: toBlob(row) })),
@@ -134,4 +138,10 @@ function toBlob(row: BlobRow): WireBlob {
     nonce: row.nonce.toString('base64'),
     ciphertext: row.ciphertext.toString('base64'),
   };
+}
+
+/** The driver gives a bit string as text of ones and zeros. */
+function bitsToBase64(bits: string): string {
+  const bytes = Array.from(bits.matchAll(/.{8}/g), ([byte]) => parseInt(byte, 2));
+  return Buffer.from(bytes).toString('base64');
 }

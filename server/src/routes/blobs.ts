@@ -7,9 +7,11 @@ import {
   ciphertextBytes,
   HEADERS,
   MAX_BLOB_BYTES,
+  MAX_PAGE_BYTES,
 } from '../../../src/sync/wire';
 import { authenticate } from '../bearer';
 import { formatCursor, parseCursor } from '../cursor';
+import { changesWithin } from '../pageSize';
 import type { PutRequest } from '../putRules';
 import { parsePart, Refusal } from '../refusal';
 import type { SpaceKey, Store } from '../store';
@@ -24,7 +26,10 @@ declare module 'fastify' {
 const ERASED = 'This space was erased.';
 
 const pathSchema = v.object({ id: blobIdSchema });
-const querySchema = v.object({ since: v.optional(v.string()) });
+const querySchema = v.object({
+  since: v.optional(v.string()),
+  maxBytes: v.optional(v.pipe(v.string(), v.digits(), v.toNumber())),
+});
 const preconditionSchema = v.object({
   [HEADERS.ifMatch]: v.optional(v.pipe(v.string(), v.regex(/^"[^"]*"$/))),
   [HEADERS.ifNoneMatch]: v.optional(v.literal('*')),
@@ -39,19 +44,25 @@ export async function blobRoutes(app: FastifyInstance, { store }: { store: Store
   });
 
   app.get('/blobs', async (request, reply) => {
-    const { since } = parsePart('query', querySchema, request.query);
+    const { since, maxBytes } = parsePart('query', querySchema, request.query);
     const cursor = since ? parseCursor(since) : null;
-    const page = await store.readPage(request.space, cursor?.position ?? 0);
+    const page = await store.readPage(request.space, {
+      afterPosition: cursor?.position ?? 0,
+      maxCiphertextBytes: Math.min(maxBytes ?? Infinity, MAX_PAGE_BYTES),
+    });
 
     if (page.erased) throw new Refusal(410, ERASED);
     const cursorFits = cursor?.epoch === page.epoch && cursor.position <= page.counter;
     if (since && !cursorFits) throw new Refusal(409, 'Unknown cursor. Pull from the start.');
 
-    const position = page.changes.at(-1)?.position ?? page.counter;
+    const changes = maxBytes === undefined ? page.changes : changesWithin(maxBytes, page.changes);
+    const position = changes.at(-1)?.position ?? page.counter;
+    const hasMore = position < page.counter;
+    if (!hasMore) reply.header(HEADERS.checksum, page.checksum);
     return reply
       .header(HEADERS.cursor, formatCursor({ epoch: page.epoch, position }))
-      .header(HEADERS.more, String(position < page.counter))
-      .send(page.changes.map((change) => change.blob));
+      .header(HEADERS.more, String(hasMore))
+      .send(changes.map((change) => change.blob));
   });
 
   // The body limit leaves room for base64 and for JSON's escapes.

@@ -1,6 +1,8 @@
 import { describeAccess } from './access';
 import { describeBadInput } from './badInput';
+import { describeChecksum } from './checksum';
 import { describeDiagnostics } from './diagnostics';
+import { describePageSize } from './pageSize';
 import { describePairings } from './pairings';
 import { describePulling } from './pulling';
 import { describePutting } from './putting';
@@ -10,6 +12,8 @@ export function describeContract(store) {
   describeAccess(store);
   describePutting(store);
   describePulling(store);
+  describePageSize(store);
+  describeChecksum(store);
   describePairings(store);
   describeDiagnostics(store);
   describeBadInput(store);
