@@ -1,89 +1,135 @@
-import { XMLParser } from 'fast-xml-parser';
+import { Parser } from 'saxen';
 
+import { forEachInSlices } from '../../lib/slices';
 import { ImportError, orDamaged } from '../importError';
 
-/** An element as fast-xml-parser gives it in document order: its one name holds its children. */
-export type XmlElement = Record<string, XmlElement[] | undefined> & {
-  '#text'?: string;
-  /** Its attributes. */
-  ':@'?: Record<string, string>;
-};
+export interface XmlElement {
+  name: string;
+  attributes: Record<string, string>;
+  children: XmlElement[];
+  /** The text directly inside, with all its whitespace. */
+  text: string;
+}
 
+/** The elements that a file has thousands of, such as its entries or rows. */
+export interface Records {
+  name: string;
+  take(record: XmlElement, parent: XmlElement): void;
+}
+
+const PIECE_LENGTH = 32_768;
+const MAX_DEPTH = 100;
+/** Such as "&#233;", "&#xE9;" or "&amp;". */
+const ENTITY = /&#(\d+);|&#x([\da-fA-F]+);|&\w+;/g;
 const STANDARD_ENTITIES: Record<string, string> = {
-  amp: '&',
-  apos: "'",
-  gt: '>',
-  lt: '<',
-  quot: '"',
+  '&amp;': '&',
+  '&apos;': "'",
+  '&gt;': '>',
+  '&lt;': '<',
+  '&quot;': '"',
 };
-const ENTITY = /&(amp|apos|gt|lt|quot|#\d+|#x[\da-fA-F]+);/g;
-/** One that is left open runs to the end, or each further one would search the whole file again. */
-const DECLARATION = /<!(?:--[^]*?(?:-->|$)|\[CDATA\[([^]*?)(?:\]\]>|$))?/g;
-const END_MARK = 'EndOfText';
 
-function ignore(): void {}
+/**
+ * Gives the top element, without freezing the screen. Each record is handed over as soon as it is
+ * complete and stays out of the tree, because a large file's whole tree would not fit in memory.
+ */
+export async function parseXml(xml: string, records?: Records): Promise<XmlElement> {
+  const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
+  const parser = createTreeBuilder(document, records);
+  await forEachInSlices(piecesOf(xml), (piece) => parser.write(withLineFeeds(piece)));
+  parser.end();
 
-const parser = new XMLParser({
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  ignorePiTags: true,
-  parseTagValue: false,
-  trimValues: false,
-  jPath: false,
-  entityDecoder: {
-    decode: decodeEntities,
-    addInputEntities: ignore,
-    setExternalEntities: ignore,
-    setXmlVersion: ignore,
-    reset: ignore,
-  },
-});
-
-function decodeEntities(text: string): string {
-  if (!text.includes('&')) return text;
-  return text.replace(
-    ENTITY,
-    (_, name: string) =>
-      STANDARD_ENTITIES[name] ?? String.fromCodePoint(Number(name.replace('#', '0'))),
-  );
+  const [top, second] = document.children;
+  if (!top || second || document.text !== '') refuse();
+  return top;
 }
 
-/** The children of the text's one top element. */
-export function parseXml(xml: string, name: string): XmlElement[] {
-  // The parser forgives tags that are left open. A mark after the text would end up inside them.
-  const [top, next]: XmlElement[] = orDamaged(() => parser.parse(`${xml}<${END_MARK}/>`));
-  const children = top?.[name];
-  if (!children || !next?.[END_MARK]) throw new ImportError('damaged');
-  return children;
+export function childNamed(parent: XmlElement | undefined, name: string): XmlElement | undefined {
+  return parent?.children.find((child) => child.name === name);
 }
 
-/** Removes comments and turns CDATA into ordinary text, so that each "<" left opens a tag. */
-export function withOnlyTags(xml: string): string {
-  return xml.replace(DECLARATION, (whole, data = '') => {
-    // A DOCTYPE, which could declare entities.
-    if (whole === '<!') throw new ImportError('damaged');
-    return data.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+export function childrenNamed(parent: XmlElement | undefined, name: string): XmlElement[] {
+  return parent?.children.filter((child) => child.name === name) ?? [];
+}
+
+/** A missing child counts as empty. One with tags inside is refused, as their text would be lost. */
+export function childText(parent: XmlElement | undefined, name: string): string {
+  const child = childNamed(parent, name);
+  if (!child) return '';
+  if (child.children.length > 0) refuse();
+  return child.text;
+}
+
+function createTreeBuilder(document: XmlElement, records?: Records): Parser {
+  const parser = new Parser();
+  const ancestors: XmlElement[] = [];
+  let current = document;
+
+  parser.on('openTag', (name, getAttributes) => {
+    ancestors.push(current);
+    if (ancestors.length > MAX_DEPTH) refuse();
+    current = { name, attributes: decodeAttributes(getAttributes()), children: [], text: '' };
   });
+  parser.on('text', (text) => {
+    current.text += decodeEntities(text);
+  });
+  parser.on('cdata', (text) => {
+    current.text += text;
+  });
+  parser.on('closeTag', () => {
+    // A record within a record is only a part of the outer one.
+    const isRecord = current.name === records?.name && !hasName(ancestors, records.name);
+    const parent = ancestors.pop() ?? refuse();
+    if (isRecord) records.take(current, parent);
+    else parent.children.push(current);
+    current = parent;
+  });
+  // A DOCTYPE, which could declare entities.
+  parser.on('attention', refuse);
+  parser.on('warn', refuse);
+  parser.on('error', refuse);
+  return parser;
 }
 
-/** The children of each element that has this name. */
-export function everyNamed(elements: XmlElement[], name: string): XmlElement[][] {
-  return elements.map((element) => element[name]).filter((children) => children !== undefined);
+function hasName(elements: XmlElement[], name: string): boolean {
+  return elements.some((element) => element.name === name);
 }
 
-/** The children of the first element that has this name. */
-export function named(elements: XmlElement[], name: string): XmlElement[] {
-  return elements.find((element) => element[name])?.[name] ?? [];
+/** Cuts only before a "<". saxen misreads an attribute that is cut after a ">" in its value. */
+function piecesOf(xml: string): string[] {
+  const pieces: string[] = [];
+  let start = 0;
+  while (start < xml.length) {
+    const nextTag = xml.indexOf('<', start + PIECE_LENGTH);
+    const end = nextTag === -1 ? xml.length : nextTag;
+    pieces.push(xml.slice(start, end));
+    start = end;
+  }
+  return pieces;
 }
 
-export function textOf(elements: XmlElement[], name: string): string {
-  return textIn(named(elements, name));
+/** In XML every kind of line end means a line feed. A real carriage return is written "&#13;". */
+function withLineFeeds(xml: string): string {
+  return xml.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
 }
 
-export function textIn(children: XmlElement[] = []): string {
-  if (children.length === 0) return '';
-  const text = children[0]?.['#text'];
-  if (text === undefined || children.length > 1) throw new ImportError('damaged');
-  return text;
+function decodeAttributes(attributes: Record<string, string>): Record<string, string> {
+  for (const name in attributes) attributes[name] = decodeEntities(attributes[name] ?? '');
+  return attributes;
+}
+
+/** saxen's own decoder garbles characters above U+FFFF, such as emoji. */
+function decodeEntities(text: string): string {
+  return text.includes('&') ? text.replace(ENTITY, decodeEntity) : text;
+}
+
+function decodeEntity(entity: string, decimal?: string, hexadecimal?: string): string {
+  if (decimal) return orDamaged(() => String.fromCodePoint(parseInt(decimal, 10)));
+  if (hexadecimal) return orDamaged(() => String.fromCodePoint(parseInt(hexadecimal, 16)));
+  return STANDARD_ENTITIES[entity] ?? entity;
+}
+
+/** Passes nothing on from the parser, whose messages can quote the file. */
+function refuse(): never {
+  throw new ImportError('damaged');
 }

@@ -1,17 +1,17 @@
 import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 
+import { childNamed, childrenNamed, childText, parseXml, type XmlElement } from '../formats/xml';
+import { ImportError } from '../importError';
 import {
-  sourceField,
+  checkItemCount,
   isFilled,
-  type SourceItem,
-  type SourceField,
+  sourceField,
   type Export,
   type Skipped,
+  type SourceField,
+  type SourceItem,
 } from '../sourceItem';
-import { everyNamed, named, textIn, textOf, type XmlElement } from '../formats/xml';
-import { ImportError } from '../importError';
-import { createEntryParser, cutEntries } from './keePassOutline';
 
 type Place = Pick<SourceItem, 'folder' | 'trashed'>;
 
@@ -19,88 +19,96 @@ const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
 const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
 
-export function readKeePass(xml: string): Export {
+export async function readKeePass(xml: string): Promise<Export> {
   if (!xml.includes('<KeePassFile')) throw new ImportError('unknownFile');
-  const { outline, entries } = cutEntries(xml);
-  const recycleBin = textOf(named(outline, 'Meta'), 'RecycleBinUUID').trim();
-  const places: Place[] = [];
-  const skipped: Skipped[] = [];
 
-  function readGroup(group: XmlElement[], path: string[], isInBin: boolean): void {
-    const trashed = isInBin || (recycleBin !== '' && textOf(group, 'UUID').trim() === recycleBin);
-    const place = { folder: path.filter(isFilled).join('/'), trashed };
-    if (isFilled(textOf(group, 'Notes'))) {
-      skipped.push({ title: textOf(group, 'Name'), reason: 'outsideItems', whole: false });
-    }
-    for (const { Entry: entry, Group: inner } of group) {
-      if (entry) places.push(place);
-      if (inner) readGroup(inner, [...path, textOf(inner, 'Name')], trashed);
+  const found: { item: SourceItem; group: XmlElement }[] = [];
+  const file = await parseXml(xml, {
+    name: 'Entry',
+    take(entry, group) {
+      found.push({ item: toSourceItem(entry), group });
+      checkItemCount(found.length);
+    },
+  });
+  if (file.name !== 'KeePassFile') throw new ImportError('unknownFile');
+
+  const places = placesOfGroups(file);
+  const items = found.map(({ item, group }) => {
+    const place = places.get(group);
+    if (!place) throw new ImportError('damaged');
+    return () => ({ ...item, ...place });
+  });
+  return { source: 'KeePass', items, skipped: skippedNotes([...places.keys()]) };
+}
+
+function placesOfGroups(file: XmlElement): Map<XmlElement, Place> {
+  const binId = childText(childNamed(file, 'Meta'), 'RecycleBinUUID').trim();
+  const places = new Map<XmlElement, Place>();
+
+  function visit(group: XmlElement, path: string[], isInBin: boolean): void {
+    const isBin = binId !== '' && childText(group, 'UUID').trim() === binId;
+    const trashed = isBin || isInBin;
+    places.set(group, { folder: path.filter(isFilled).join('/'), trashed });
+    for (const inner of childrenNamed(group, 'Group')) {
+      visit(inner, [...path, childText(inner, 'Name')], trashed);
     }
   }
 
   // The top group is the database itself, and not a folder.
-  for (const top of everyNamed(named(outline, 'Root'), 'Group')) readGroup(top, [], false);
-  if (places.length !== entries.length) throw new ImportError('damaged');
-
-  const parseEntry = createEntryParser(entries);
-  const items = entries.map(
-    ({ hadOldVersions }, index) =>
-      () =>
-        toSourceItem(parseEntry(index), hadOldVersions, places[index]),
-  );
-  return { source: 'KeePass', items, skipped };
+  for (const top of childrenNamed(childNamed(file, 'Root'), 'Group')) visit(top, [], false);
+  return places;
 }
 
-function toSourceItem(entry: XmlElement[], hadOldVersions: boolean, place: Place = {}): SourceItem {
+function skippedNotes(groups: XmlElement[]): Skipped[] {
+  return groups
+    .filter((group) => isFilled(childText(group, 'Notes')))
+    .map((group) => ({ title: childText(group, 'Name'), reason: 'outsideItems', whole: false }));
+}
+
+function toSourceItem(entry: XmlElement): SourceItem {
+  // Only History may hold further entries. One directly inside would be lost in silence.
+  if (childNamed(entry, 'Entry')) throw new ImportError('damaged');
+
+  const times = childNamed(entry, 'Times');
   const leftBehind = {
-    attachment: named(entry, 'Binary').length > 0,
-    oldVersions: hadOldVersions,
+    attachment: childNamed(entry, 'Binary') !== undefined,
+    oldVersions: childNamed(childNamed(entry, 'History'), 'Entry') !== undefined,
     passkey: false,
   };
   const item: SourceItem = {
     title: '',
     fields: [],
-    folder: place.folder,
-    trashed: place.trashed,
-    tags: textOf(entry, 'Tags'),
-    changedAt: parseTime(textOf(entry, 'LastModificationTime')),
+    tags: childText(entry, 'Tags'),
+    changedAt: parseTime(childText(times, 'LastModificationTime')),
     leftBehind,
   };
 
-  for (const field of fieldsOf(entry)) {
+  for (const field of childrenNamed(entry, 'String').map(toField)) {
     if (field.label === 'Title' && !item.title) item.title = field.value;
     else if (field.label === 'Notes' && !item.note) item.note = field.value;
     else if (field.label.startsWith(PASSKEY_PREFIX)) leftBehind.passkey = true;
     else item.fields.push(field);
   }
-  item.fields.push(sourceField('Override URL', textOf(entry, 'OverrideURL')));
-  if (textOf(entry, 'Expires').trim().toLowerCase() === 'true') {
-    const day = dayjs(parseTime(textOf(entry, 'ExpiryTime')));
-    const value = day.isValid() ? day.format('YYYY-MM-DD') : textOf(entry, 'ExpiryTime');
-    item.fields.push({ ...sourceField('Expires', value), isDate: true });
+  item.fields.push(sourceField('Override URL', childText(entry, 'OverrideURL')));
+  if (childText(times, 'Expires').trim().toLowerCase() === 'true') {
+    item.fields.push(expiryField(childText(times, 'ExpiryTime')));
   }
   return item;
 }
 
-/** Each value follows its key. */
-function fieldsOf(entry: XmlElement[]): SourceField[] {
-  const fields: SourceField[] = [];
-  let previous: XmlElement = {};
-  for (const element of entry) {
-    if (element.Value) fields.push(toField(previous, element));
-    previous = element;
-  }
-  return fields;
+function toField(pair: XmlElement): SourceField {
+  const attributes = childNamed(pair, 'Value')?.attributes;
+  // The XML from inside a database, where these values are still encrypted.
+  if (attributes?.Protected === 'True') throw new ImportError('keePassDatabase');
+  const field = sourceField(childText(pair, 'Key'), childText(pair, 'Value'));
+  field.isConcealed = attributes?.ProtectInMemory === 'True';
+  return field;
 }
 
-function toField(key: XmlElement, value: XmlElement): SourceField {
-  if (!key.Key) throw new ImportError('damaged');
-  const attributes = value[':@'] ?? {};
-  // The XML from inside a database, where these values are still encrypted.
-  if (attributes.Protected === 'True') throw new ImportError('keePassDatabase');
-  const field = sourceField(textIn(key.Key), textIn(value.Value));
-  field.isConcealed = attributes.ProtectInMemory === 'True';
-  return field;
+function expiryField(time: string): SourceField {
+  const day = dayjs(parseTime(time));
+  const value = day.isValid() ? day.format('YYYY-MM-DD') : time;
+  return { ...sourceField('Expires', value), isDate: true };
 }
 
 /** KeePass writes ISO times. KeePassXC may write the seconds since the year 1, in base64. */
