@@ -1,8 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Leaves out the icon font of expo-router's native tabs, which the app does not use.
-process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
-
 const config = getDefaultConfig(__dirname);
 
 // With inline requires a module is evaluated at its first use, not where it is imported. So the
