@@ -78,6 +78,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Built for iOS 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-localization', { supportedLocales: languages }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],

@@ -30,6 +30,11 @@ it('refuses a build without iPad support', () => {
   expect(problemsAfter(({ ios }) => delete ios.supportsTablet)).toEqual(['iPad support is off.']);
 });
 
+it('refuses a build without the scene life cycle', () => {
+  const problems = problemsAfter(({ infoPlist }) => delete infoPlist.UIApplicationSceneManifest);
+  expect(problems).toEqual([expect.stringContaining('scene life cycle is off')]);
+});
+
 it('refuses a manifest that blocks no permission', () => {
   const problems = problemsAfter(({ manifest }) => delete manifest['uses-permission']);
   expect(problems).toContain('Android does not block RECORD_AUDIO.');

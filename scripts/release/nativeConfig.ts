@@ -17,10 +17,19 @@ const UNWANTED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** Expo's class, which opens the window and starts React Native in it. */
+const SCENE_DELEGATE = 'EXExpoAppSceneDelegate';
+
+interface SceneManifest {
+  UISceneConfigurations?: {
+    UIWindowSceneSessionRoleApplication?: { UISceneDelegateClassName?: string }[];
+  };
+}
+
 export interface NativeConfig {
   ios: ExpoConfig['ios'];
   locales: Record<string, { ios: Record<string, string | undefined> }>;
-  infoPlist: InfoPlist;
+  infoPlist: InfoPlist & { UIApplicationSceneManifest?: SceneManifest };
   entitlements: Record<string, unknown>;
   manifest: AndroidManifest['manifest'];
 }
@@ -48,7 +57,15 @@ export function checkIosConfig({ ios, locales, infoPlist, entitlements }: Native
   if ('NSMicrophoneUsageDescription' in infoPlist) problems.push('iOS asks for the microphone.');
   if ('aps-environment' in entitlements) problems.push('iOS has the push entitlement.');
   if (!ios?.supportsTablet) problems.push('iPad support is off.');
+  if (sceneDelegateOf(infoPlist.UIApplicationSceneManifest) !== SCENE_DELEGATE) {
+    problems.push('The scene life cycle is off, so a build for iOS 27 would stop at launch.');
+  }
   return problems;
+}
+
+function sceneDelegateOf(manifest?: SceneManifest): string | undefined {
+  const scenes = manifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication;
+  return scenes?.[0]?.UISceneDelegateClassName;
 }
 
 export function checkAndroidConfig({ manifest }: NativeConfig): string[] {
