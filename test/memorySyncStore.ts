@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { judgePut, type SpaceState } from '../server/src/putRules';
+import { NO_USAGE } from '../server/src/quota';
 import type { Change, PageRequest, SpaceKey, Store } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import {
@@ -103,8 +104,7 @@ function emptySpace(): MemorySpace {
     erased: false,
     counter: 0,
     checksum: checksumOf([]),
-    blobCount: 0,
-    byteCount: 0,
+    ...NO_USAGE,
     changes: new Map(),
   };
 }

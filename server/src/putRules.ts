@@ -1,9 +1,5 @@
-import {
-  ciphertextBytes,
-  MAX_SPACE_BLOBS,
-  MAX_SPACE_BYTES,
-  type WireBlob,
-} from '../../src/sync/wire';
+import { hasRoom, type Usage, usageAfter } from './quota';
+import type { WireBlob } from '../../src/sync/wire';
 
 export interface PutRequest {
   blob: WireBlob;
@@ -11,11 +7,6 @@ export interface PutRequest {
   expectedNonce?: string;
   /** From `If-None-Match: *`. */
   mustBeNew?: boolean;
-}
-
-export interface Usage {
-  blobCount: number;
-  byteCount: number;
 }
 
 export interface SpaceState extends Usage {
@@ -37,13 +28,8 @@ export function judgePut(
   // A client whose answer was lost repeats its PUT, with a precondition that no longer holds.
   if (stored && isSameBlob(stored, request.blob)) return { outcome: 'unchanged' };
   if (!preconditionHolds(stored, request)) return { outcome: 'stale' };
-
-  const growth = ciphertextBytes(request.blob) - (stored ? ciphertextBytes(stored) : 0);
-  const blobCount = space.blobCount + (stored ? 0 : 1);
-  const byteCount = space.byteCount + growth;
-  if (!stored && blobCount > MAX_SPACE_BLOBS) return { outcome: 'full' };
-  if (growth > 0 && byteCount > MAX_SPACE_BYTES) return { outcome: 'full' };
-  return { outcome: 'written', usage: { blobCount, byteCount } };
+  if (!hasRoom(space, stored, request.blob)) return { outcome: 'full' };
+  return { outcome: 'written', usage: usageAfter(space, stored, request.blob) };
 }
 
 function preconditionHolds(stored: WireBlob | undefined, request: PutRequest): boolean {

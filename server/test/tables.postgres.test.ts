@@ -1,6 +1,6 @@
 import { appOn } from './apps';
 import { apiOf, cursorOf, sendReport, statusesOf, times, vaultOn } from './client';
-import { newBlob, newSealed, usageReport } from './samples';
+import { edited, newBlob, newSealed, usageReport } from './samples';
 import { openTestDatabase } from './testDatabase';
 import { MAX_SPACE_BLOBS } from '../../src/sync/wire';
 import { removeExpired } from '../src/postgres/removeExpired';
@@ -41,6 +41,27 @@ it('gives the last place in a space to one of several racing blobs', async () =>
   const responses = await Promise.all(times(4, () => vault.put(newBlob())));
 
   expect(statusesOf(responses).sort()).toEqual([204, 507, 507, 507]);
+});
+
+it('gives the place of a deleted blob to one new blob', async () => {
+  const vault = vaultOn(api);
+  const blob = newBlob();
+  await vault.put(blob);
+  await database.query('UPDATE spaces SET blob_count = $1', [MAX_SPACE_BLOBS]);
+
+  await vault.put(edited(blob, { deleted: true }));
+
+  expect(statusesOf([await vault.put(newBlob()), await vault.put(newBlob())])).toEqual([204, 507]);
+});
+
+it('no longer tallies a tombstone whose blob came back', async () => {
+  const tombstone = newBlob({ deleted: true });
+
+  await vaultOn(api).putAll([tombstone, edited(tombstone)]);
+
+  expect(await database.query('SELECT tombstone_count, tombstone_bytes FROM spaces')).toEqual([
+    { tombstone_count: 0, tombstone_bytes: 0 },
+  ]);
 });
 
 it('answers 409 to earlier cursors once the epoch is replaced', async () => {

@@ -1,4 +1,3 @@
-import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
 import { timeSchema } from '../vault/model/entry';
@@ -6,6 +5,8 @@ import { timeSchema } from '../vault/model/entry';
 /** Sizes count the bytes of ciphertext, tag included, and not its base64. */
 export const MAX_BLOB_BYTES = 256 * 1024;
 export const MAX_PAIRING_BYTES = 4 * 1024;
+
+/** Tombstones count toward neither. */
 export const MAX_SPACE_BYTES = 64 * 1024 * 1024;
 export const MAX_SPACE_BLOBS = 50_000;
 
@@ -72,8 +73,8 @@ export function ciphertextBytes({ ciphertext }: { ciphertext: string }): number 
 export function checksumOf(nonces: string[]): string {
   let checksum = new Uint8Array(NONCE_BYTES);
   for (const nonce of nonces) {
-    const bytes = base64.decode(nonce);
-    checksum = checksum.map((byte, index) => byte ^ (bytes[index] ?? 0));
+    const bytes = atob(nonce);
+    checksum = checksum.map((byte, index) => byte ^ bytes.charCodeAt(index));
   }
-  return base64.encode(checksum);
+  return btoa(String.fromCharCode(...checksum));
 }

@@ -45,10 +45,12 @@ const READ_PAGE = `
 const LOCK_SPACE = `
   INSERT INTO spaces (key) VALUES ($1)
   ON CONFLICT (key) DO UPDATE SET counter = spaces.counter
-  RETURNING erased, blob_count AS "blobCount", byte_count AS "byteCount"`;
+  RETURNING erased, blob_count AS "blobCount", byte_count AS "byteCount",
+            tombstone_count AS "tombstoneCount", tombstone_bytes AS "tombstoneBytes"`;
 
 const READ_BLOB = 'SELECT * FROM blobs WHERE space = $1 AND id = $2';
 
+/** The trigger `tally_blob` keeps up the checksum and the tombstones' share of the usage. */
 const WRITE_BLOB = `
   WITH raised AS (
     UPDATE spaces SET counter = counter + 1, blob_count = $2, byte_count = $3

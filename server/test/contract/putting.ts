@@ -157,5 +157,11 @@ export function describePutting(store) {
     it('passes for a blob that shrinks', async () => {
       expect((await vault.put(edited(large, newSealed(MAX_BLOB_BYTES - 101)))).status).toBe(204);
     });
+
+    it('passes for a new blob once one of its size is deleted', async () => {
+      await vault.putAll([edited(small, { ...newSealed(120), deleted: true })]);
+
+      expect((await vault.put(newBlob(newSealed(99)))).status).toBe(204);
+    });
   });
 }
