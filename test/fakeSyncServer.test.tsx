@@ -67,3 +67,11 @@ it('refuses earlier cursors after a restore with a new epoch', async () => {
 
   expect((await pull(server, { since })).status).toBe(409);
 });
+
+it('expires a space that was used today, when asked to', async () => {
+  const server = await serverHolding(newBlob());
+
+  await server.expireSpaces();
+
+  expect(server.blobs()).toEqual([]);
+});

@@ -6,11 +6,12 @@ import {
   copyTables,
   createMemoryStore,
   emptyTables,
+  findOrMakeSpace,
   type MemoryTables,
-  spaceIn,
 } from './memorySyncStore';
 import { type AppOptions, buildApp } from '../server/src/app';
 import { spaceKeyOf } from '../server/src/bearer';
+import { dayOf } from '../server/src/day';
 import type { SpaceKey } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import type { Api, ApiRequest, ApiResponse } from '../src/services/api';
@@ -31,6 +32,8 @@ export interface FakeSyncServer {
   blobs(vaultId?: string): WireBlob[];
   /** Stores a blob as the newest change, past every rule, as a dishonest server could. */
   overwriteBlob(blob: WireBlob, vaultId?: string): void;
+  /** Removes every space that is not erased, as if nobody had used it for the idle period. */
+  expireSpaces(): Promise<void>;
   /** The diagnostics that the server accepted. */
   reports(): Report[];
 }
@@ -41,16 +44,18 @@ export function createFakeSyncServer(
 ): FakeSyncServer {
   const tables = emptyTables();
   const requests: ApiRequest[] = [];
+  const store = createMemoryStore(tables);
+  const { clock = { now: () => new Date() } } = options;
   const app = buildApp({
-    store: createMemoryStore(tables),
-    clock: { now: () => new Date() },
+    store,
+    clock,
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
     ...options,
   });
 
   function findSpaceKey(vaultId?: string): SpaceKey | undefined {
     if (vaultId) return spaceKeyOf(vaultId);
-    const used = [...tables.spaces.keys()].filter((key) => spaceIn(tables, key).changes.size > 0);
+    const used = [...tables.spaces.keys()].filter((key) => tables.spaces.get(key)?.changes.size);
     if (used.length > 1) throw new Error('Several spaces hold blobs. Pass a vault ID.');
     return used[0];
   }
@@ -71,14 +76,17 @@ export function createFakeSyncServer(
     },
     blobs(vaultId) {
       const key = findSpaceKey(vaultId);
-      if (!key) return [];
-      return Array.from(spaceIn(tables, key).changes.values(), ({ blob }) => ({ ...blob }));
+      const space = key && tables.spaces.get(key);
+      if (!space) return [];
+      return Array.from(space.changes.values(), ({ blob }) => ({ ...blob }));
     },
     overwriteBlob(blob, vaultId) {
       const key = findSpaceKey(vaultId);
       if (!key) throw new Error('No space holds blobs. Pass a vault ID.');
-      appendChange(spaceIn(tables, key), { ...blob });
+      const visit = { space: key, day: dayOf(clock.now()) };
+      appendChange(findOrMakeSpace(tables, visit), { ...blob });
     },
+    expireSpaces: () => store.removeSpacesUnusedSince('9999-12-31'),
     reports: () => tables.reports.map(({ report }) => report),
   };
 }

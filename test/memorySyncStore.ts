@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Day } from '../server/src/day';
 import { judgePut, type SpaceState } from '../server/src/putRules';
 import { NO_USAGE } from '../server/src/quota';
-import type { Change, PageRequest, SpaceKey, Store } from '../server/src/store';
+import type { Change, PageRequest, SpaceKey, Store, Visit } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import {
   checksumOf,
@@ -13,6 +14,8 @@ import {
 } from '../src/sync/wire';
 
 interface MemorySpace extends SpaceState {
+  usedOn: Day;
+  startPosition: number;
   counter: number;
   checksum: string;
   /** By blob ID, oldest change first. */
@@ -22,18 +25,26 @@ interface MemorySpace extends SpaceState {
 /** What PostgreSQL's tables hold. */
 export interface MemoryTables {
   epoch: string;
+  /** Where the counter of a new space starts. */
+  startPosition: number;
   spaces: Map<SpaceKey, MemorySpace>;
   pairings: Map<string, { pairing: WirePairing; expiresAt: Date }>;
   reports: { report: Report; day: string }[];
 }
 
 export function emptyTables(): MemoryTables {
-  return { epoch: randomUUID(), spaces: new Map(), pairings: new Map(), reports: [] };
+  return {
+    epoch: randomUUID(),
+    startPosition: 0,
+    spaces: new Map(),
+    pairings: new Map(),
+    reports: [],
+  };
 }
 
-export function copyTables({ epoch, spaces, pairings, reports }: MemoryTables): MemoryTables {
+export function copyTables({ spaces, pairings, reports, ...rest }: MemoryTables): MemoryTables {
   return {
-    epoch,
+    ...rest,
     spaces: new Map(
       Array.from(spaces, ([key, space]) => [key, { ...space, changes: new Map(space.changes) }]),
     ),
@@ -42,10 +53,19 @@ export function copyTables({ epoch, spaces, pairings, reports }: MemoryTables): 
   };
 }
 
-export function spaceIn(tables: MemoryTables, key: SpaceKey): MemorySpace {
-  const space = tables.spaces.get(key) ?? emptySpace();
-  tables.spaces.set(key, space);
+/** Notes the use of the space, if there is one. */
+function findSpace(tables: MemoryTables, key: SpaceKey, day: Day): MemorySpace | undefined {
+  const space = tables.spaces.get(key);
+  if (space && space.usedOn < day) space.usedOn = day;
   return space;
+}
+
+export function findOrMakeSpace(tables: MemoryTables, visit: Visit): MemorySpace {
+  const found = findSpace(tables, visit.space, visit.day);
+  if (found) return found;
+  const made = emptySpace(tables, visit.day);
+  tables.spaces.set(visit.space, made);
+  return made;
 }
 
 export function appendChange(space: MemorySpace, blob: WireBlob): void {
@@ -59,14 +79,15 @@ export function appendChange(space: MemorySpace, blob: WireBlob): void {
 
 export function createMemoryStore(tables: MemoryTables): Store {
   return {
-    async readPage(key, request) {
-      const space = spaceIn(tables, key);
-      const { erased, counter, checksum } = space;
-      return { epoch: tables.epoch, erased, counter, checksum, changes: pageOf(space, request) };
+    async readPage({ space: key, day }, request) {
+      const space = findSpace(tables, key, day) ?? emptySpace(tables, day);
+      const { erased, startPosition, counter, checksum } = space;
+      const changes = pageOf(space, request);
+      return { epoch: tables.epoch, erased, startPosition, counter, checksum, changes };
     },
 
-    async putBlob(key, request) {
-      const space = spaceIn(tables, key);
+    async putBlob(visit, request) {
+      const space = findOrMakeSpace(tables, visit);
       const verdict = judgePut(space, space.changes.get(request.blob.id)?.blob, request);
       if (verdict.outcome === 'written') {
         Object.assign(space, verdict.usage);
@@ -75,10 +96,18 @@ export function createMemoryStore(tables: MemoryTables): Store {
       return verdict.outcome;
     },
 
-    async eraseSpace(key) {
-      if (spaceIn(tables, key).erased) return false;
-      tables.spaces.set(key, { ...emptySpace(), erased: true });
+    async eraseSpace(visit) {
+      if (findOrMakeSpace(tables, visit).erased) return false;
+      tables.spaces.set(visit.space, { ...emptySpace(tables, visit.day), erased: true });
       return true;
+    },
+
+    async removeSpacesUnusedSince(day) {
+      for (const [key, space] of tables.spaces) {
+        if (space.erased || space.usedOn >= day) continue;
+        tables.spaces.delete(key);
+        tables.startPosition = Math.max(tables.startPosition, space.counter + 1);
+      }
     },
 
     async putPairing(id, pairing, expiresAt) {
@@ -99,10 +128,12 @@ export function createMemoryStore(tables: MemoryTables): Store {
   };
 }
 
-function emptySpace(): MemorySpace {
+function emptySpace({ startPosition }: MemoryTables, usedOn: Day): MemorySpace {
   return {
     erased: false,
-    counter: 0,
+    usedOn,
+    startPosition,
+    counter: startPosition,
     checksum: checksumOf([]),
     ...NO_USAGE,
     changes: new Map(),

@@ -11,6 +11,7 @@ import { diagnosticsRoutes } from './routes/diagnostics';
 import { healthRoutes } from './routes/health';
 import { pairingRoutes } from './routes/pairings';
 import type { Store } from './store';
+import { requireVaultId } from './visit';
 import type { Clock } from '../../src/services/system';
 import { HEADERS } from '../../src/sync/wire';
 
@@ -50,7 +51,10 @@ export function buildApp(options: AppOptions): FastifyInstance {
   });
   limitRate(app, options.rateLimitPerMinute);
 
-  app.register(blobRoutes, { store });
+  app.register(async (scope) => {
+    requireVaultId(scope, clock);
+    scope.register(blobRoutes, { store });
+  });
   app.register(pairingRoutes, { store, clock });
   app.register(diagnosticsRoutes, { store, clock });
   app.register(healthRoutes, { store });

@@ -1,3 +1,5 @@
+import type { SpacePage } from './store';
+
 export interface Cursor {
   epoch: string;
   position: number;
@@ -11,4 +13,10 @@ export function formatCursor({ epoch, position }: Cursor): string {
 export function parseCursor(text: string): Cursor | null {
   const [, epoch, position] = /^([\w-]+)\.(\d{1,15})$/.exec(text) ?? [];
   return epoch ? { epoch, position: Number(position) } : null;
+}
+
+/** Whether the space, as it is now, could have given out this cursor. */
+export function cursorFits(cursor: Cursor | null, space: SpacePage): boolean {
+  if (cursor?.epoch !== space.epoch) return false;
+  return space.startPosition <= cursor.position && cursor.position <= space.counter;
 }

@@ -24,16 +24,16 @@ async function start(): Promise<void> {
     logger: true,
   });
   app.addHook('onClose', () => database.close());
-  cleanUpRegularly(app, database);
+  cleanUpRegularly(app, database, settings.idleSpaceDays);
   process.on('SIGTERM', () => stop(app));
   process.on('SIGINT', () => stop(app));
 
   await app.listen({ host: settings.host, port: settings.port });
 }
 
-function cleanUpRegularly(app: FastifyInstance, database: Database): void {
+function cleanUpRegularly(app: FastifyInstance, database: Database, idleSpaceDays: number): void {
   const timer = setInterval(() => {
-    removeExpired(database, new Date()).catch((error: Error) => {
+    removeExpired(database, new Date(), idleSpaceDays).catch((error: Error) => {
       app.log.error(describeError(error), 'Expired rows were not removed.');
     });
   }, CLEAN_UP_EVERY_MS);

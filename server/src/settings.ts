@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+import { DEFAULT_IDLE_SPACE_DAYS } from '../../src/sync/wire';
+
 export interface Settings {
   databaseUrl: string;
   host: string;
   port: number;
   rateLimitPerMinute: number;
+  idleSpaceDays: number;
   /** Addresses and ranges, separated by commas. */
   trustedProxies: string | undefined;
 }
@@ -40,6 +43,14 @@ export function readSettings(environment: Environment): Settings {
       'RATE_LIMIT_PER_MINUTE',
       'a whole number above 0',
       v.optional(v.pipe(wholeNumber, v.minValue(1)), String(DEFAULT_RATE_LIMIT)),
+    ),
+    idleSpaceDays: read(
+      'IDLE_SPACE_DAYS',
+      'a whole number from 1 to 36500',
+      v.optional(
+        v.pipe(wholeNumber, v.minValue(1), v.maxValue(36_500)),
+        String(DEFAULT_IDLE_SPACE_DAYS),
+      ),
     ),
     trustedProxies: read(
       'TRUSTED_PROXIES',

@@ -1,9 +1,17 @@
+import type { Day } from './day';
 import type { PutOutcome, PutRequest } from './putRules';
 import type { Report } from '../../src/diagnostics/report';
 import type { WireBlob, WirePairing } from '../../src/sync/wire';
 
 /** The SHA-256 of a vault ID, in hex. A store never sees the ID itself. */
 export type SpaceKey = string;
+
+/** One request's use of a space. */
+export interface Visit {
+  space: SpaceKey;
+  /** The store notes that the space was used on this day. */
+  day: Day;
+}
 
 export interface Change {
   /** The value of the space's counter when this blob was last written. */
@@ -16,10 +24,12 @@ export interface PageRequest {
   maxCiphertextBytes: number;
 }
 
-/** A space at one instant. An unknown space is empty, with its counter at zero. */
+/** A space at one instant. An unknown one is shown as it would be made: empty. */
 export interface SpacePage {
   epoch: string;
   erased: boolean;
+  /** Where the counter began, which is past every position of any space removed before then. */
+  startPosition: number;
   counter: number;
   /** Of all the space's blobs, and not only those on this page. */
   checksum: string;
@@ -29,16 +39,17 @@ export interface SpacePage {
 
 /** All that the server keeps. Any method may reject with `DatabaseUnavailableError`. */
 export interface Store {
-  readPage(space: SpaceKey, request: PageRequest): Promise<SpacePage>;
+  readPage(visit: Visit, request: PageRequest): Promise<SpacePage>;
   /** Applies `judgePut` and its write as one step, with no other write to the space between. */
-  putBlob(space: SpaceKey, request: PutRequest): Promise<PutOutcome>;
+  putBlob(visit: Visit, request: PutRequest): Promise<PutOutcome>;
   /** False when the space was erased already. */
-  eraseSpace(space: SpaceKey): Promise<boolean>;
+  eraseSpace(visit: Visit): Promise<boolean>;
+  /** Erased spaces stay. When very many are due, some may be left for the next call. */
+  removeSpacesUnusedSince(day: Day): Promise<void>;
   putPairing(id: string, pairing: WirePairing, expiresAt: Date): Promise<void>;
   /** Hands a pairing out once. Null when it is unknown, claimed or expired. */
   claimPairing(id: string, now: Date): Promise<WirePairing | null>;
-  /** `day` is `YYYY-MM-DD`. */
-  addReport(report: Report, day: string): Promise<void>;
+  addReport(report: Report, day: Day): Promise<void>;
   ping(): Promise<void>;
 }
 

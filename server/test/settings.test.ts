@@ -8,6 +8,7 @@ it('listens on loopback and trusts no proxy by default', () => {
     host: '127.0.0.1',
     port: 8787,
     rateLimitPerMinute: 12_000,
+    idleSpaceDays: 730,
     trustedProxies: undefined,
   });
 });
@@ -17,6 +18,7 @@ it.each([
   ['PORT', ' 9000 ', { port: 9000 }],
   ['PORT', '', { port: 8787 }],
   ['RATE_LIMIT_PER_MINUTE', '600', { rateLimitPerMinute: 600 }],
+  ['IDLE_SPACE_DAYS', '1000', { idleSpaceDays: 1000 }],
   ['TRUSTED_PROXIES', '::1, 10.0.0.0/8', { trustedProxies: '::1, 10.0.0.0/8' }],
 ])('reads %s=%j', (name, value, expected) => {
   expect(readSettings({ DATABASE_URL, [name]: value })).toMatchObject(expected);
@@ -29,6 +31,8 @@ it.each([
   ['PORT', '70000'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['RATE_LIMIT_PER_MINUTE', '12,000'],
+  ['IDLE_SPACE_DAYS', '0'],
+  ['IDLE_SPACE_DAYS', '999999999'],
   ['TRUSTED_PROXIES', 'true'],
 ])('refuses %s=%j by name', (name, value) => {
   expect(() => readSettings({ DATABASE_URL, [name]: value })).toThrow(`Set ${name} to`);

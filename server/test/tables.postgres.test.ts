@@ -7,6 +7,7 @@ import { removeExpired } from '../src/postgres/removeExpired';
 import { createPostgresStore } from '../src/postgres/store';
 
 const NOW = new Date('2026-04-01T23:30:00.000Z');
+const IDLE_DAYS = 30;
 
 const database = openTestDatabase();
 const store = createPostgresStore(database);
@@ -86,7 +87,7 @@ it('removes only the pairings that have expired', async () => {
   await store.putPairing('expired', newSealed(), NOW);
   await store.putPairing('live', newSealed(), new Date(NOW.getTime() + 1));
 
-  await removeExpired(database, NOW);
+  await removeExpired(database, NOW, IDLE_DAYS);
 
   expect(await database.query('SELECT id FROM pairings')).toEqual([{ id: 'live' }]);
 });
@@ -97,9 +98,39 @@ it('removes only the reports that are over 90 days old, however many', async () 
     `INSERT INTO diagnostics SELECT '2025-12-31', '{}' FROM generate_series(1, 12000)`,
   );
 
-  await removeExpired(database, NOW);
+  await removeExpired(database, NOW, IDLE_DAYS);
 
   expect(await database.query('SELECT day::text FROM diagnostics')).toEqual([
     { day: '2026-01-01' },
   ]);
+});
+
+it('removes only the spaces that have been idle for the whole period', async () => {
+  await database.query(
+    `INSERT INTO spaces (key, used_on)
+     VALUES ('a', '2026-02-28'), ('b', '2026-03-01'), ('c', '2026-03-02')`,
+  );
+
+  await removeExpired(database, NOW, IDLE_DAYS);
+
+  expect(await database.query('SELECT used_on::text FROM spaces')).toEqual([
+    { used_on: '2026-03-02' },
+  ]);
+});
+
+it('writes nothing for a pull from a space that was already used today', async () => {
+  const readRowVersion = () => database.query('SELECT xmin::text, xmax::text FROM spaces');
+  const vault = vaultOn(api);
+  await vault.put(newBlob());
+  const before = await readRowVersion();
+
+  await vault.pull();
+
+  expect(await readRowVersion()).toEqual(before);
+});
+
+it('makes no space for a pull', async () => {
+  await vaultOn(api).pull();
+
+  expect(await database.query('SELECT key FROM spaces')).toEqual([]);
 });

@@ -16,6 +16,9 @@ export const MAX_PAGE_BLOBS = 200;
 
 export const PAIRING_LIFETIME_MS = 10 * 60 * 1000;
 
+/** The server removes a space that nobody has read or written for this long, unless set otherwise. */
+export const DEFAULT_IDLE_SPACE_DAYS = 730;
+
 /** The one blob that holds the sealed VaultMeta and not an entry. */
 export const VAULT_META_BLOB_ID = 'vault-meta-0000000000';
 

@@ -1,12 +1,18 @@
 import type { Database } from './database';
+import { removeSpacesUnusedSince } from './idleSpaces';
+import { daysBefore } from '../day';
 
 const DIAGNOSTICS_DAYS = 90;
 
 /** A whole day of reports expires at once, which one statement might not finish in time. */
 const BATCH_ROWS = 5000;
 
-/** Removes expired pairings and old diagnostics. Several processes may run it at once. */
-export async function removeExpired(database: Database, now: Date): Promise<void> {
+/** Removes expired pairings, old diagnostics and idle spaces. Processes may run it at once. */
+export async function removeExpired(
+  database: Database,
+  now: Date,
+  idleSpaceDays: number,
+): Promise<void> {
   await database.query('DELETE FROM pairings WHERE expires_at <= $1', [now]);
 
   let removed: unknown[];
@@ -20,4 +26,6 @@ export async function removeExpired(database: Database, now: Date): Promise<void
       [now, DIAGNOSTICS_DAYS, BATCH_ROWS],
     );
   } while (removed.length === BATCH_ROWS);
+
+  await removeSpacesUnusedSince(database, daysBefore(now, idleSpaceDays));
 }

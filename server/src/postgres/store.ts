@@ -1,13 +1,17 @@
 import type { Database } from './database';
-import { eraseSpace, putBlob, readPage } from './spaces';
+import { removeSpacesUnusedSince } from './idleSpaces';
+import { putBlob } from './putBlob';
+import { readPage } from './readPage';
+import { eraseSpace } from './spaces';
 import type { WirePairing } from '../../../src/sync/wire';
 import type { Store } from '../store';
 
 export function createPostgresStore(database: Database): Store {
   return {
-    readPage: (space, afterPosition) => readPage(database, space, afterPosition),
-    putBlob: (space, request) => putBlob(database, space, request),
-    eraseSpace: (space) => eraseSpace(database, space),
+    readPage: (visit, request) => readPage(database, visit, request),
+    putBlob: (visit, request) => putBlob(database, visit, request),
+    eraseSpace: (visit) => eraseSpace(database, visit),
+    removeSpacesUnusedSince: (day) => removeSpacesUnusedSince(database, day),
 
     async putPairing(id, pairing, expiresAt) {
       await database.query(

@@ -9,19 +9,11 @@ import {
   MAX_BLOB_BYTES,
   MAX_PAGE_BYTES,
 } from '../../../src/sync/wire';
-import { authenticate } from '../bearer';
-import { formatCursor, parseCursor } from '../cursor';
+import { cursorFits, formatCursor, parseCursor } from '../cursor';
 import { changesWithin } from '../pageSize';
 import type { PutRequest } from '../putRules';
 import { parsePart, Refusal } from '../refusal';
-import type { SpaceKey, Store } from '../store';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    /** Set on the blob routes only. */
-    space: SpaceKey;
-  }
-}
+import type { Store } from '../store';
 
 const ERASED = 'This space was erased.';
 
@@ -36,24 +28,18 @@ const preconditionSchema = v.object({
 });
 
 export async function blobRoutes(app: FastifyInstance, { store }: { store: Store }): Promise<void> {
-  app.decorateRequest('space', '');
-  // After the rate limit has counted the request, and before its body is read.
-  app.addHook('preParsing', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    request.space = authenticate(request);
-  });
-
   app.get('/blobs', async (request, reply) => {
     const { since, maxBytes } = parsePart('query', querySchema, request.query);
     const cursor = since ? parseCursor(since) : null;
-    const page = await store.readPage(request.space, {
+    const page = await store.readPage(request.visit, {
       afterPosition: cursor?.position ?? 0,
       maxCiphertextBytes: Math.min(maxBytes ?? Infinity, MAX_PAGE_BYTES),
     });
 
     if (page.erased) throw new Refusal(410, ERASED);
-    const cursorFits = cursor?.epoch === page.epoch && cursor.position <= page.counter;
-    if (since && !cursorFits) throw new Refusal(409, 'Unknown cursor. Pull from the start.');
+    if (since && !cursorFits(cursor, page)) {
+      throw new Refusal(409, 'Unknown cursor. Pull from the start.');
+    }
 
     const changes = maxBytes === undefined ? page.changes : changesWithin(maxBytes, page.changes);
     const position = changes.at(-1)?.position ?? page.counter;
@@ -67,7 +53,7 @@ export async function blobRoutes(app: FastifyInstance, { store }: { store: Store
 
   // The body limit leaves room for base64 and for JSON's escapes.
   app.put('/blobs/:id', { bodyLimit: 2 * MAX_BLOB_BYTES }, async (request, reply) => {
-    const outcome = await store.putBlob(request.space, parsePut(request));
+    const outcome = await store.putBlob(request.visit, parsePut(request));
     if (outcome === 'erased') throw new Refusal(410, ERASED);
     if (outcome === 'stale') throw new Refusal(412, 'The stored blob has changed. Pull first.');
     if (outcome === 'full') throw new Refusal(507, 'This space is full.');
@@ -75,7 +61,7 @@ export async function blobRoutes(app: FastifyInstance, { store }: { store: Store
   });
 
   app.delete('/blobs', async (request, reply) => {
-    const erasedNow = await store.eraseSpace(request.space);
+    const erasedNow = await store.eraseSpace(request.visit);
     if (!erasedNow) throw new Refusal(410, ERASED);
     return reply.code(204).send();
   });

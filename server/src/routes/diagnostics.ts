@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { reportSchema } from '../../../src/diagnostics/report';
 import type { Clock } from '../../../src/services/system';
+import { dayOf } from '../day';
 import { parsePart } from '../refusal';
 import type { Store } from '../store';
 
@@ -12,8 +13,7 @@ export async function diagnosticsRoutes(
   app.post('/diagnostics', async (request, reply) => {
     const report = parsePart('body', reportSchema, request.body);
     // An exact time would tie a "save" report to the blob that was updated at that moment.
-    const day = clock.now().toISOString().slice(0, 'YYYY-MM-DD'.length);
-    await store.addReport(report, day);
+    await store.addReport(report, dayOf(clock.now()));
     return reply.code(204).send();
   });
 }

@@ -2,6 +2,7 @@ import { describeAccess } from './access';
 import { describeBadInput } from './badInput';
 import { describeChecksum } from './checksum';
 import { describeDiagnostics } from './diagnostics';
+import { describeIdleSpaces } from './idleSpaces';
 import { describePageSize } from './pageSize';
 import { describePairings } from './pairings';
 import { describePulling } from './pulling';
@@ -16,5 +17,6 @@ export function describeContract(store) {
   describeChecksum(store);
   describePairings(store);
   describeDiagnostics(store);
+  describeIdleSpaces(store);
   describeBadInput(store);
 }

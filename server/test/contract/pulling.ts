@@ -91,14 +91,14 @@ export function describePulling(store) {
     });
 
     it.each([
-      ['is ahead of the space', { position: 2 }],
-      ['is from another epoch', { epoch: 'another' }],
-      ['no server made', { position: 1e30 }],
-    ])('answers 409 to a cursor that %s', async (_, changes) => {
+      ['is ahead of the space', ({ position }) => ({ position: position + 1 })],
+      ['is from another epoch', () => ({ epoch: 'another' })],
+      ['no server made', () => ({ position: 1e30 })],
+    ])('answers 409 to a cursor that %s', async (_, change) => {
       await vault.put(newBlob());
       const cursor = parseCursor(cursorOf(await vault.pull()));
 
-      expect((await vault.pull(formatCursor({ ...cursor, ...changes }))).status).toBe(409);
+      expect((await vault.pull(formatCursor({ ...cursor, ...change(cursor) }))).status).toBe(409);
     });
 
     it('tells caches to keep nothing', async () => {

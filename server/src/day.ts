@@ -1,0 +1,12 @@
+/** A day in UTC, as `YYYY-MM-DD`. */
+export type Day = string;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function dayOf(time: Date): Day {
+  return time.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function daysBefore(time: Date, days: number): Day {
+  return dayOf(new Date(time.getTime() - days * DAY_MS));
+}
