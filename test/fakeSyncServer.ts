@@ -38,7 +38,7 @@ export interface FakeSyncServer {
   reports(): Report[];
 }
 
-/** The real routes over an in-memory store. It has no rate limit unless it is given one. */
+/** The real routes over an in-memory store. It has no rate limit or budget unless it is given one. */
 export function createFakeSyncServer(
   options: Partial<Omit<AppOptions, 'store'>> = {},
 ): FakeSyncServer {
@@ -50,6 +50,8 @@ export function createFakeSyncServer(
     store,
     clock,
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
+    newSpacesPerDay: Infinity,
+    uploadMibPerDay: Infinity,
     ...options,
   });
 
@@ -83,7 +85,7 @@ export function createFakeSyncServer(
     overwriteBlob(blob, vaultId) {
       const key = findSpaceKey(vaultId);
       if (!key) throw new Error('No space holds blobs. Pass a vault ID.');
-      const visit = { space: key, day: dayOf(clock.now()) };
+      const visit = { space: key, day: dayOf(clock.now()), admitNewSpace() {} };
       appendChange(findOrMakeSpace(tables, visit), { ...blob });
     },
     expireSpaces: () => store.removeSpacesUnusedSince('9999-12-31'),

@@ -63,6 +63,7 @@ function findSpace(tables: MemoryTables, key: SpaceKey, day: Day): MemorySpace |
 export function findOrMakeSpace(tables: MemoryTables, visit: Visit): MemorySpace {
   const found = findSpace(tables, visit.space, visit.day);
   if (found) return found;
+  visit.admitNewSpace();
   const made = emptySpace(tables, visit.day);
   tables.spaces.set(visit.space, made);
   return made;

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
+import { createDailyBudget } from './dailyBudget';
 import { answerError } from './errors';
 import { dropForwardedPorts } from './forwardedFor';
 import { logRequest } from './logging';
@@ -11,6 +12,7 @@ import { diagnosticsRoutes } from './routes/diagnostics';
 import { healthRoutes } from './routes/health';
 import { pairingRoutes } from './routes/pairings';
 import type { Store } from './store';
+import { limitUploads } from './uploads';
 import { requireVaultId } from './visit';
 import type { Clock } from '../../src/services/system';
 import { HEADERS } from '../../src/sync/wire';
@@ -18,7 +20,10 @@ import { HEADERS } from '../../src/sync/wire';
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   store: Store;
   clock: Clock;
+  /** Each limit is for one address. */
   rateLimitPerMinute: number;
+  newSpacesPerDay: number;
+  uploadMibPerDay: number;
 }
 
 export function buildApp(options: AppOptions): FastifyInstance {
@@ -50,9 +55,10 @@ export function buildApp(options: AppOptions): FastifyInstance {
     maxAge: 2 * 60 * 60,
   });
   limitRate(app, options.rateLimitPerMinute);
+  limitUploads(app, clock, options.uploadMibPerDay);
 
   app.register(async (scope) => {
-    requireVaultId(scope, clock);
+    requireVaultId(scope, clock, options.newSpacesPerDay);
     scope.register(blobRoutes, { store });
   });
   app.register(pairingRoutes, { store, clock });

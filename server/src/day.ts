@@ -10,3 +10,7 @@ export function dayOf(time: Date): Day {
 export function daysBefore(time: Date, days: number): Day {
   return dayOf(new Date(time.getTime() - days * DAY_MS));
 }
+
+export function secondsUntilNextDay(time: Date): number {
+  return Math.ceil((DAY_MS - (time.getTime() % DAY_MS)) / 1000);
+}

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeError } from './logging';
 import { Refusal } from './refusal';
 import { DatabaseUnavailableError } from './store';
+import { HEADERS } from '../../src/sync/wire';
 
 /** Answers every error as `{error}`, in our own words: Fastify's and the driver's quote input. */
 export function answerError(
@@ -10,8 +11,9 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, message } = toRefusal(error);
+  const { statusCode, message, retryAfterSeconds } = toRefusal(error);
   if (statusCode === 500 || statusCode === 503) request.log.error(describeError(error), message);
+  if (retryAfterSeconds) reply.header(HEADERS.retryAfter, retryAfterSeconds);
   reply.code(statusCode).send({ error: message });
 }
 

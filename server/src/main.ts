@@ -20,6 +20,8 @@ async function start(): Promise<void> {
     store: createPostgresStore(database),
     clock: { now: () => new Date() },
     rateLimitPerMinute: settings.rateLimitPerMinute,
+    newSpacesPerDay: settings.newSpacesPerDay,
+    uploadMibPerDay: settings.uploadMibPerDay,
     trustProxy: settings.trustedProxies,
     logger: true,
   });

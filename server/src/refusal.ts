@@ -4,10 +4,12 @@ import * as v from 'valibot';
 export class Refusal extends Error {
   override name = 'Refusal';
   readonly statusCode: number;
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(statusCode: number, message: string) {
+  constructor(statusCode: number, message: string, retryAfterSeconds?: number) {
     super(message);
     this.statusCode = statusCode;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

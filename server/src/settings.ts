@@ -7,6 +7,8 @@ export interface Settings {
   host: string;
   port: number;
   rateLimitPerMinute: number;
+  newSpacesPerDay: number;
+  uploadMibPerDay: number;
   idleSpaceDays: number;
   /** Addresses and ranges, separated by commas. */
   trustedProxies: string | undefined;
@@ -17,6 +19,8 @@ type Environment = Record<string, string | undefined>;
 /** A first sync of 10,000 entries fits in one minute. */
 const DEFAULT_RATE_LIMIT = 12_000;
 
+const wholeNumber = v.pipe(v.string(), v.digits(), v.toNumber());
+
 /** Throws one line that names the setting at fault. It never quotes a value. */
 export function readSettings(environment: Environment): Settings {
   function read<Value>(name: string, rule: string, schema: v.GenericSchema<unknown, Value>): Value {
@@ -26,7 +30,11 @@ export function readSettings(environment: Environment): Settings {
     return result.output;
   }
 
-  const wholeNumber = v.pipe(v.string(), v.digits(), v.toNumber());
+  function readLimit(name: string, fallback: number): number {
+    const schema = v.optional(v.pipe(wholeNumber, v.minValue(1)), String(fallback));
+    return read(name, 'a whole number above 0', schema);
+  }
+
   return {
     databaseUrl: read(
       'DATABASE_URL',
@@ -39,11 +47,9 @@ export function readSettings(environment: Environment): Settings {
       'a whole number up to 65535',
       v.optional(v.pipe(wholeNumber, v.maxValue(65_535)), '8787'),
     ),
-    rateLimitPerMinute: read(
-      'RATE_LIMIT_PER_MINUTE',
-      'a whole number above 0',
-      v.optional(v.pipe(wholeNumber, v.minValue(1)), String(DEFAULT_RATE_LIMIT)),
-    ),
+    rateLimitPerMinute: readLimit('RATE_LIMIT_PER_MINUTE', DEFAULT_RATE_LIMIT),
+    newSpacesPerDay: readLimit('NEW_SPACES_PER_DAY', 100),
+    uploadMibPerDay: readLimit('UPLOAD_MIB_PER_DAY', 2048),
     idleSpaceDays: read(
       'IDLE_SPACE_DAYS',
       'a whole number from 1 to 36500',

@@ -11,6 +11,8 @@ export interface Visit {
   space: SpaceKey;
   /** The store notes that the space was used on this day. */
   day: Day;
+  /** The store calls this when it makes the space. If it throws, the store keeps nothing. */
+  admitNewSpace(): void;
 }
 
 export interface Change {

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { authenticate } from './bearer';
+import { createDailyBudget } from './dailyBudget';
 import { dayOf } from './day';
 import type { Visit } from './store';
 import type { Clock } from '../../src/services/system';
@@ -12,8 +13,15 @@ declare module 'fastify' {
   }
 }
 
+const OVER_BUDGET = 'This address has made too many spaces today.';
+
 /** Makes every route of this scope take a vault ID, and gives its requests their `visit`. */
-export function requireVaultId(scope: FastifyInstance, clock: Clock): void {
+export function requireVaultId(
+  scope: FastifyInstance,
+  clock: Clock,
+  newSpacesPerDay: number,
+): void {
+  const newSpaces = createDailyBudget(newSpacesPerDay, OVER_BUDGET, clock);
   scope.decorateRequest('visit');
   // After the rate limit has counted the request, and before its body is read.
   scope.addHook('preParsing', async (request, reply) => {
@@ -21,6 +29,7 @@ export function requireVaultId(scope: FastifyInstance, clock: Clock): void {
     request.visit = {
       space: authenticate(request),
       day: dayOf(clock.now()),
+      admitNewSpace: () => newSpaces.spend(request.ip, 1),
     };
   });
 }

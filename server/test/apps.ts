@@ -8,5 +8,7 @@ export const appOn = (store, options = {}) =>
     store,
     clock: { now: () => new Date() },
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
+    newSpacesPerDay: Infinity,
+    uploadMibPerDay: Infinity,
     ...options,
   });

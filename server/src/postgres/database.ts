@@ -1,4 +1,4 @@
-import { DatabaseError, Pool, type QueryResultRow } from 'pg';
+import { DatabaseError, Pool, type PoolClient, type QueryResultRow } from 'pg';
 
 import { DatabaseUnavailableError } from '../store';
 
@@ -63,9 +63,19 @@ async function transact<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Closing the connection rolls back, and unlike ROLLBACK it cannot fail or hang.
-    client.release(true);
+    // Closing the connection rolls back too, and in an outage ROLLBACK could hang.
+    if (error instanceof DatabaseUnavailableError) client.release(true);
+    else await rollBackAndRelease(client);
     throw error;
+  }
+}
+
+async function rollBackAndRelease(client: PoolClient): Promise<void> {
+  try {
+    await client.query('ROLLBACK');
+    client.release();
+  } catch {
+    client.release(true);
   }
 }
 

@@ -29,7 +29,9 @@ export async function lockSpace(query: Query, visit: Visit): Promise<SpaceState>
   const key = Buffer.from(visit.space, 'hex');
   let [space] = await query<LockedSpace>(LOCK_SPACE, [key, visit.day]);
   if (!space) {
-    await query(CREATE_SPACE, [key, visit.day]);
+    const created = await query(CREATE_SPACE, [key, visit.day]);
+    // Of several requests that race to make a space, only one does.
+    if (created.length > 0) visit.admitNewSpace();
     [space] = await query<LockedSpace>(LOCK_SPACE, [key, visit.day]);
   }
   if (!space) throw new Error('The space was not made.');

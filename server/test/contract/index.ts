@@ -3,6 +3,7 @@ import { describeBadInput } from './badInput';
 import { describeChecksum } from './checksum';
 import { describeDiagnostics } from './diagnostics';
 import { describeIdleSpaces } from './idleSpaces';
+import { describeNewSpaces } from './newSpaces';
 import { describePageSize } from './pageSize';
 import { describePairings } from './pairings';
 import { describePulling } from './pulling';
@@ -17,6 +18,7 @@ export function describeContract(store) {
   describeChecksum(store);
   describePairings(store);
   describeDiagnostics(store);
+  describeNewSpaces(store);
   describeIdleSpaces(store);
   describeBadInput(store);
 }

@@ -1,0 +1,19 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { createDailyBudget } from './dailyBudget';
+import type { Clock } from '../../src/services/system';
+
+const OVER_BUDGET = 'This address has uploaded too much today.';
+
+/** Every route that stores something takes a body, so counting all bodies leaves none out. */
+export function limitUploads(app: FastifyInstance, clock: Clock, mibPerDay: number): void {
+  const budget = createDailyBudget(mibPerDay * 1024 * 1024, OVER_BUDGET, clock);
+  app.addHook('preHandler', async (request) => {
+    if (request.body !== undefined) budget.spend(request.ip, bodyBytes(request));
+  });
+}
+
+/** Fastify has checked Content-Length against the body. A chunked request has none. */
+function bodyBytes({ headers, body }: FastifyRequest): number {
+  return Number(headers['content-length'] ?? Buffer.byteLength(JSON.stringify(body)));
+}
