@@ -10,8 +10,8 @@ import {
   type MemoryTables,
 } from './memorySyncStore';
 import { type AppOptions, buildApp } from '../server/src/app';
-import { spaceKeyOf } from '../server/src/bearer';
 import { dayOf } from '../server/src/day';
+import { spaceKeyOf } from '../server/src/keys';
 import type { SpaceKey } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import type { Api, ApiRequest, ApiResponse } from '../src/services/api';

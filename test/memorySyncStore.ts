@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Day } from '../server/src/day';
 import { judgePut, type SpaceState } from '../server/src/putRules';
 import { NO_USAGE } from '../server/src/quota';
-import type { Change, PageRequest, SpaceKey, Store, Visit } from '../server/src/store';
+import type { Change, PageRequest, RescueKey, SpaceKey, Store, Visit } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
 import {
   checksumOf,
@@ -11,6 +11,7 @@ import {
   MAX_PAGE_BLOBS,
   type WireBlob,
   type WirePairing,
+  type WireRescueRecord,
 } from '../src/sync/wire';
 
 interface MemorySpace extends SpaceState {
@@ -20,6 +21,7 @@ interface MemorySpace extends SpaceState {
   checksum: string;
   /** By blob ID, oldest change first. */
   changes: Map<string, Change>;
+  rescue?: { key: RescueKey; record: WireRescueRecord };
 }
 
 /** What PostgreSQL's tables hold. */
@@ -111,6 +113,20 @@ export function createMemoryStore(tables: MemoryTables): Store {
       }
     },
 
+    async putRescue(visit, key, record) {
+      if (tables.spaces.get(visit.space)?.erased) return 'erased';
+      const owner = ownerOfRescue(tables, key);
+      if (owner && owner !== visit.space) return 'taken';
+      findOrMakeSpace(tables, visit).rescue = { key, record };
+      return 'written';
+    },
+
+    async readRescue(key, day) {
+      const owner = ownerOfRescue(tables, key);
+      if (!owner) return null;
+      return findSpace(tables, owner, day)?.rescue?.record ?? null;
+    },
+
     async putPairing(id, pairing, expiresAt) {
       tables.pairings.set(id, { pairing, expiresAt });
     },
@@ -139,6 +155,10 @@ function emptySpace({ startPosition }: MemoryTables, usedOn: Day): MemorySpace {
     ...NO_USAGE,
     changes: new Map(),
   };
+}
+
+function ownerOfRescue({ spaces }: MemoryTables, key: RescueKey): SpaceKey | undefined {
+  return [...spaces.keys()].find((space) => spaces.get(space)?.rescue?.key === key);
 }
 
 function pageOf(space: MemorySpace, { afterPosition, maxCiphertextBytes }: PageRequest): Change[] {

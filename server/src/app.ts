@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
-import { createDailyBudget } from './dailyBudget';
 import { answerError } from './errors';
 import { dropForwardedPorts } from './forwardedFor';
 import { logRequest } from './logging';
@@ -11,6 +10,7 @@ import { blobRoutes } from './routes/blobs';
 import { diagnosticsRoutes } from './routes/diagnostics';
 import { healthRoutes } from './routes/health';
 import { pairingRoutes } from './routes/pairings';
+import { getRescueRoute, putRescueRoute } from './routes/rescues';
 import type { Store } from './store';
 import { limitUploads } from './uploads';
 import { requireVaultId } from './visit';
@@ -60,7 +60,9 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.register(async (scope) => {
     requireVaultId(scope, clock, options.newSpacesPerDay);
     scope.register(blobRoutes, { store });
+    scope.register(putRescueRoute, { store });
   });
+  app.register(getRescueRoute, { store, clock });
   app.register(pairingRoutes, { store, clock });
   app.register(diagnosticsRoutes, { store, clock });
   app.register(healthRoutes, { store });

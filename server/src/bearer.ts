@@ -1,14 +1,10 @@
 import type { FastifyRequest } from 'fastify';
-import { createHash } from 'node:crypto';
 import * as v from 'valibot';
 
+import { spaceKeyOf } from './keys';
 import { Refusal } from './refusal';
 import type { SpaceKey } from './store';
 import { HEADERS, vaultIdSchema } from '../../src/sync/wire';
-
-export function spaceKeyOf(vaultId: string): SpaceKey {
-  return createHash('sha256').update(vaultId).digest('hex');
-}
 
 /** The space that the request's vault ID names. Refuses with 401 when it has none. */
 export function authenticate(request: FastifyRequest): SpaceKey {

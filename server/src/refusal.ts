@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+export const ERASED = 'This space was erased.';
+
 /** A request that the API turns down. Its message goes to the client and never quotes input. */
 export class Refusal extends Error {
   override name = 'Refusal';

@@ -1,10 +1,16 @@
 import type { Day } from './day';
 import type { PutOutcome, PutRequest } from './putRules';
 import type { Report } from '../../src/diagnostics/report';
-import type { WireBlob, WirePairing } from '../../src/sync/wire';
+import type { WireBlob, WirePairing, WireRescueRecord } from '../../src/sync/wire';
 
 /** The SHA-256 of a vault ID, in hex. A store never sees the ID itself. */
 export type SpaceKey = string;
+
+/** The SHA-256 of a rescue ID, in hex. */
+export type RescueKey = string;
+
+/** `taken` means that another space has the key. */
+export type RescueOutcome = 'written' | 'erased' | 'taken';
 
 /** One request's use of a space. */
 export interface Visit {
@@ -48,6 +54,10 @@ export interface Store {
   eraseSpace(visit: Visit): Promise<boolean>;
   /** Erased spaces stay. When very many are due, some may be left for the next call. */
   removeSpacesUnusedSince(day: Day): Promise<void>;
+  /** Replaces the space's one record, which goes when the space is erased or removed. */
+  putRescue(visit: Visit, key: RescueKey, record: WireRescueRecord): Promise<RescueOutcome>;
+  /** Counts as a use of the record's space on that day. */
+  readRescue(key: RescueKey, day: Day): Promise<WireRescueRecord | null>;
   putPairing(id: string, pairing: WirePairing, expiresAt: Date): Promise<void>;
   /** Hands a pairing out once. Null when it is unknown, claimed or expired. */
   claimPairing(id: string, now: Date): Promise<WirePairing | null>;

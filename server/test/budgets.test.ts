@@ -1,7 +1,15 @@
 import { Readable } from 'node:stream';
 
 import { appOn, newMemoryStore } from './apps';
-import { bearer, newBlob, newPairingId, newSealed, newVaultId, usageReport } from './samples';
+import {
+  bearer,
+  newBlob,
+  newPairingId,
+  newRescue,
+  newSealed,
+  newVaultId,
+  usageReport,
+} from './samples';
 
 const [ANA, BEN, PROXY] = ['192.0.2.1', '192.0.2.2', '198.51.100.1'];
 
@@ -71,6 +79,7 @@ it('gives one budget to a whole IPv6 /64', async () => {
 
 it.each([
   ['a pairing', { method: 'PUT', url: `/pairings/${newPairingId()}`, body: newSealed() }],
+  ['a rescue record', { method: 'PUT', url: '/rescue', body: newRescue() }],
   ['a report', { method: 'POST', url: '/diagnostics', body: usageReport }],
 ])('counts %s as an upload', async (_, request) => {
   const app = appWith(roomForOne(request));

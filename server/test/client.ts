@@ -30,6 +30,7 @@ export function vaultOn(api, id = newVaultId()) {
       for (const blob of blobs) expect((await put(blob)).status).toBe(204);
     },
     firstPage: async () => (await pull()).body,
+    putRescue: (body) => send({ method: 'PUT', path: '/rescue', body }),
     erase: () => send({ method: 'DELETE', path: '/blobs' }),
   };
 }
@@ -37,6 +38,7 @@ export function vaultOn(api, id = newVaultId()) {
 export const offerPairing = (api, id, body) =>
   api.send({ method: 'PUT', path: `/pairings/${id}`, body });
 export const claimPairing = (api, id) => api.send({ method: 'DELETE', path: `/pairings/${id}` });
+export const fetchRescue = (api, id) => api.send({ method: 'GET', path: `/rescues/${id}` });
 export const sendReport = (api, body) => api.send({ method: 'POST', path: '/diagnostics', body });
 export const checkHealth = (api) => api.send({ method: 'GET', path: '/health' });
 

@@ -1,9 +1,10 @@
 import { appOn, newMemoryStore } from './apps';
-import { bearer, newBlob, newPairingId, newSealed, newVaultId } from './samples';
-import { spaceKeyOf } from '../src/bearer';
+import { bearer, newBlob, newPairingId, newRescue, newSealed, newVaultId } from './samples';
+import { spaceKeyOf } from '../src/keys';
 
 const remoteAddress = '192.0.2.77';
 const [vaultId, pairingId, blob, pairing] = [newVaultId(), newPairingId(), newBlob(), newSealed()];
+const rescue = newRescue();
 const PRIVATE = [
   remoteAddress,
   vaultId,
@@ -12,6 +13,8 @@ const PRIVATE = [
   blob.id,
   blob.ciphertext,
   pairing.ciphertext,
+  rescue.id,
+  rescue.ciphertext,
 ];
 
 const putBlob = { method: 'PUT', url: `/blobs/${blob.id}`, body: blob };
@@ -44,6 +47,8 @@ it.each([
   ['a blob', putBlob],
   ['a pairing', { method: 'PUT', url: `/pairings/${pairingId}`, body: pairing }],
   ['an unknown pairing', { method: 'DELETE', url: `/pairings/${pairingId}` }],
+  ['a rescue record', { method: 'PUT', url: '/rescue', body: rescue }],
+  ['an unknown rescue record', { method: 'GET', url: `/rescues/${rescue.id}` }],
   ['an unknown route', { method: 'GET', url: `/pairings/${pairingId}` }],
   ['a malformed URL', { method: 'DELETE', url: `/pairings/${pairingId}%` }],
   ['broken JSON', { ...putBlob, body: JSON.stringify(blob).slice(0, -1) }],

@@ -3,12 +3,13 @@ import {
   apiOf,
   checkHealth,
   claimPairing,
+  fetchRescue,
   offerPairing,
   sendReport,
   statusesOf,
   vaultOn,
 } from './client';
-import { newBlob, newPairingId, newSealed, usageReport } from './samples';
+import { newBlob, newPairingId, newRescue, newSealed, usageReport } from './samples';
 import { ABSENT_DATABASE_URL, openTestDatabase } from './testDatabase';
 import { createPostgresStore } from '../src/postgres/store';
 
@@ -38,13 +39,15 @@ it('answers 503 on every route while the database is down', async () => {
     vault.pull(),
     vault.put(newBlob()),
     vault.erase(),
+    vault.putRescue(newRescue()),
+    fetchRescue(apiWithoutDatabase, newRescue().id),
     offerPairing(apiWithoutDatabase, newPairingId(), newSealed()),
     claimPairing(apiWithoutDatabase, newPairingId()),
     sendReport(apiWithoutDatabase, usageReport),
     checkHealth(apiWithoutDatabase),
   ]);
 
-  expect(statusesOf(responses)).toEqual(Array(7).fill(503));
+  expect(statusesOf(responses)).toEqual(Array(9).fill(503));
 });
 
 it('answers 503 and stores nothing when the connection is lost during a PUT', async () => {

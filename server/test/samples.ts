@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { Report } from '../../src/diagnostics/report';
-import type { WireBlob } from '../../src/sync/wire';
+import type { WireBlob, WireRescue } from '../../src/sync/wire';
 
 export const randomBase64 = (bytes: number) => randomBytes(bytes).toString('base64');
 export const newVaultId = () => randomBytes(32).toString('base64url');
@@ -11,6 +11,12 @@ export const bearer = (vaultId: string) => ({ authorization: `Bearer ${vaultId}`
 export const newSealed = (bytes = 48) => ({
   nonce: randomBase64(12),
   ciphertext: randomBase64(bytes),
+});
+
+export const newRescue = (changes: Partial<WireRescue> = {}): WireRescue => ({
+  id: newVaultId(),
+  ...newSealed(),
+  ...changes,
 });
 
 export const newBlob = (changes: Partial<WireBlob> = {}): WireBlob => ({

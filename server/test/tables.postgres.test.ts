@@ -1,6 +1,6 @@
 import { appOn } from './apps';
 import { apiOf, cursorOf, sendReport, statusesOf, times, vaultOn } from './client';
-import { edited, newBlob, newSealed, usageReport } from './samples';
+import { edited, newBlob, newRescue, newSealed, usageReport } from './samples';
 import { openTestDatabase } from './testDatabase';
 import { MAX_SPACE_BLOBS } from '../../src/sync/wire';
 import { removeExpired } from '../src/postgres/removeExpired';
@@ -13,7 +13,7 @@ const database = openTestDatabase();
 const store = createPostgresStore(database);
 const api = apiOf(appOn(store, { clock: { now: () => NOW } }));
 
-beforeEach(() => database.query('TRUNCATE spaces, blobs, pairings, diagnostics'));
+beforeEach(() => database.query('TRUNCATE spaces, blobs, rescues, pairings, diagnostics'));
 
 it('files a space under the SHA-256 of its vault ID', async () => {
   const vault = vaultOn(api);
@@ -21,6 +21,15 @@ it('files a space under the SHA-256 of its vault ID', async () => {
   await vault.put(newBlob());
 
   const rows = await database.query('SELECT key = sha256($1) AS hashed FROM spaces', [vault.id]);
+  expect(rows).toEqual([{ hashed: true }]);
+});
+
+it('files a rescue record under the SHA-256 of its ID', async () => {
+  const rescue = newRescue();
+
+  await vaultOn(api).putRescue(rescue);
+
+  const rows = await database.query('SELECT key = sha256($1) AS hashed FROM rescues', [rescue.id]);
   expect(rows).toEqual([{ hashed: true }]);
 });
 

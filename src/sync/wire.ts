@@ -5,6 +5,7 @@ import { timeSchema } from '../vault/model/entry';
 /** Sizes count the bytes of ciphertext, tag included, and not its base64. */
 export const MAX_BLOB_BYTES = 256 * 1024;
 export const MAX_PAIRING_BYTES = 4 * 1024;
+export const MAX_RESCUE_BYTES = MAX_PAIRING_BYTES;
 
 /** Tombstones count toward neither. */
 export const MAX_SPACE_BYTES = 64 * 1024 * 1024;
@@ -35,9 +36,10 @@ export const HEADERS = {
 
 export const blobIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{21}$/));
 
-/** Both are 32 bytes as unpadded base64url. */
+/** Each is 32 bytes as unpadded base64url. */
 export const vaultIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
 export const pairingIdSchema = vaultIdSchema;
+export const rescueIdSchema = vaultIdSchema;
 
 const NONCE_BYTES = 12;
 const nonceSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{16}$/));
@@ -51,6 +53,14 @@ const ciphertextSchema = v.pipe(
 
 export const pairingSchema = v.strictObject({ nonce: nonceSchema, ciphertext: ciphertextSchema });
 export type WirePairing = v.InferOutput<typeof pairingSchema>;
+
+/** The body of `GET /rescues/{id}`. A reader passes over keys that a later server may add. */
+export const rescueRecordSchema = v.object(pairingSchema.entries);
+export type WireRescueRecord = v.InferOutput<typeof rescueRecordSchema>;
+
+/** The body of `PUT /rescue`. */
+export const rescueSchema = v.strictObject({ id: rescueIdSchema, ...rescueRecordSchema.entries });
+export type WireRescue = v.InferOutput<typeof rescueSchema>;
 
 export const blobSchema = v.strictObject({
   id: blobIdSchema,

@@ -2,6 +2,7 @@ import type { Database } from './database';
 import { removeSpacesUnusedSince } from './idleSpaces';
 import { putBlob } from './putBlob';
 import { readPage } from './readPage';
+import { putRescue, readRescue } from './rescues';
 import { eraseSpace } from './spaces';
 import type { WirePairing } from '../../../src/sync/wire';
 import type { Store } from '../store';
@@ -12,6 +13,8 @@ export function createPostgresStore(database: Database): Store {
     putBlob: (visit, request) => putBlob(database, visit, request),
     eraseSpace: (visit) => eraseSpace(database, visit),
     removeSpacesUnusedSince: (day) => removeSpacesUnusedSince(database, day),
+    putRescue: (visit, key, record) => putRescue(database, visit, key, record),
+    readRescue: (key, day) => readRescue(database, key, day),
 
     async putPairing(id, pairing, expiresAt) {
       await database.query(

@@ -12,10 +12,8 @@ import {
 import { cursorFits, formatCursor, parseCursor } from '../cursor';
 import { changesWithin } from '../pageSize';
 import type { PutRequest } from '../putRules';
-import { parsePart, Refusal } from '../refusal';
+import { ERASED, parsePart, Refusal } from '../refusal';
 import type { Store } from '../store';
-
-const ERASED = 'This space was erased.';
 
 const pathSchema = v.object({ id: blobIdSchema });
 const querySchema = v.object({

@@ -16,6 +16,7 @@ export function describeAccess(store) {
       ['GET', '/blobs'],
       ['PUT', '/blobs/V1StGXR8_Z5jdHi6B-myT'],
       ['DELETE', '/blobs'],
+      ['PUT', '/rescue'],
     ])('is needed for %s %s', async (method, path) => {
       expect((await api.send({ method, path })).status).toBe(401);
     });

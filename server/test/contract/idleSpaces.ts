@@ -1,6 +1,6 @@
 import { appOn } from '../apps';
-import { apiOf, checksumIn, cursorOf, times, vaultOn } from '../client';
-import { newBlob } from '../samples';
+import { apiOf, checksumIn, cursorOf, fetchRescue, times, vaultOn } from '../client';
+import { newBlob, newRescue } from '../samples';
 
 /** Long ago, so that the spaces of other tests are never due. */
 const [MADE_ON, NEXT_DAY] = ['2001-03-01', '2001-03-02'];
@@ -10,6 +10,7 @@ export function describeIdleSpaces(store) {
     let today;
     let vault;
     let cursors;
+    let rescue;
     const api = apiOf(appOn(store, { clock: { now: () => new Date(today) } }));
     const blob = newBlob();
 
@@ -18,6 +19,8 @@ export function describeIdleSpaces(store) {
       vault = vaultOn(api);
       const before = cursorOf(await vault.pull());
       await vault.putAll([blob]);
+      rescue = newRescue();
+      await vault.putRescue(rescue);
       cursors = { before, after: cursorOf(await vault.pull()) };
       today = NEXT_DAY;
     });
@@ -31,6 +34,8 @@ export function describeIdleSpaces(store) {
     it.each([
       ['a pull that finds no change', () => vault.pull(cursors.after)],
       ['a PUT', () => vault.put(newBlob())],
+      ['its rescue record is sent', () => vault.putRescue(rescue)],
+      ['its rescue record is fetched', () => fetchRescue(api, rescue.id)],
     ])('stays after %s', async (_, use) => {
       await use();
 
@@ -63,6 +68,10 @@ export function describeIdleSpaces(store) {
 
       it('is empty', async () => {
         expect(await vault.firstPage()).toEqual([]);
+      });
+
+      it('has no rescue record', async () => {
+        expect((await fetchRescue(api, rescue.id)).status).toBe(404);
       });
 
       it('can be filled again, from a new cursor', async () => {

@@ -8,6 +8,7 @@ import { describePageSize } from './pageSize';
 import { describePairings } from './pairings';
 import { describePulling } from './pulling';
 import { describePutting } from './putting';
+import { describeRescues } from './rescues';
 
 /** What the API must do, whichever store is behind it. */
 export function describeContract(store) {
@@ -17,6 +18,7 @@ export function describeContract(store) {
   describePageSize(store);
   describeChecksum(store);
   describePairings(store);
+  describeRescues(store);
   describeDiagnostics(store);
   describeNewSpaces(store);
   describeIdleSpaces(store);

@@ -73,6 +73,7 @@ const request = (method, prefix, rest, { headers = {}, body = fc.constant(undefi
   });
 
 const PAIRING_ID = 'P'.repeat(43);
+const RESCUE_ID = 'R'.repeat(43);
 const sealed = { nonce: 'N'.repeat(16), ciphertext: 'C'.repeat(64) };
 const blob = {
   id: 'B'.repeat(21),
@@ -104,6 +105,11 @@ export const MUTATED_REQUESTS = {
   }),
   'PUT /pairings/:id': request('PUT', '/pairings/', PAIRING_ID, { body: bodyNear(sealed) }),
   'DELETE /pairings/:id': request('DELETE', '/pairings/', PAIRING_ID, { body: rarely('{}') }),
+  'PUT /rescue': request('PUT', '/rescue', '', {
+    headers: { authorization: bearerNear('V') },
+    body: bodyNear({ id: RESCUE_ID, ...sealed }),
+  }),
+  'GET /rescues/:id': request('GET', '/rescues/', RESCUE_ID),
   'POST /diagnostics': request('POST', '/diagnostics', '', {
     body: fc.oneof(bodyNear(usageReport), bodyNear(crashReport)),
   }),

@@ -1,9 +1,10 @@
 import { appOn } from '../apps';
 import { apiOf, statusesOf, times, vaultOn } from '../client';
-import { newBlob } from '../samples';
+import { newBlob, newRescue } from '../samples';
 
 const WAYS_TO_MAKE_A_SPACE = [
   ['a blob', (vault) => vault.put(newBlob())],
+  ['a rescue record', (vault) => vault.putRescue(newRescue())],
   ['erasing', (vault) => vault.erase()],
 ];
 
