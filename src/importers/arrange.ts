@@ -1,7 +1,7 @@
 import { completeTemplate } from './completeTemplate';
-import { isFilled, type SourceItem, type SourceField } from './sourceItem';
 import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
+import { isFilled, type SourceItem, type SourceField } from './sourceItem';
 import type { Category, Field, FieldKind } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/templates';
 import { isFullDate, parseDate } from '../vault/values/dates';

@@ -1,5 +1,5 @@
-import { sourceField, type SourceField } from './sourceItem';
 import { isNetworkKey, isRoleKey } from './roles';
+import { sourceField, type SourceField } from './sourceItem';
 import type { Category } from '../vault/model/entry';
 import { parseDate } from '../vault/values/dates';
 

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { checkItemCount, type Skipped, type Source } from './sourceItem';
 import { ImportError } from './importError';
 import { translateLabels } from './labels';
 import { recognize } from './recognize';
+import { checkItemCount, type Skipped, type Source } from './sourceItem';
 import { toEntries, type Conversion, type ImportedEntry } from './toEntries';
 import { MAX_FILE_BYTES } from '../backup/backupFile';
 import { forEachInSlices, type OnProgress } from '../lib/slices';

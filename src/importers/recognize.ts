@@ -1,10 +1,10 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { readCsv } from './csv/readCsv';
-import { checkItemCount, isFilled, type Export } from './sourceItem';
 import { decodeText, parseJson, type Node } from './formats/tree';
 import { listZip, unpack, type ZipFile } from './formats/zip';
 import { ImportError } from './importError';
+import { checkItemCount, isFilled, type Export } from './sourceItem';
 import { readBitwarden } from './sources/bitwarden';
 import { decryptBitwarden } from './sources/bitwardenEncrypted';
 import { readEnpass } from './sources/enpass';

@@ -1,7 +1,7 @@
 import { arrange, filingFields, type FieldContent } from './arrange';
-import { ITEM_PARTS, type SourceItem, type Skipped, type SkipReason } from './sourceItem';
 import { fitLimits } from './fitLimits';
 import type { Labels } from './labels';
+import { ITEM_PARTS, type SourceItem, type Skipped, type SkipReason } from './sourceItem';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
 import type { Entry } from '../vault/model/entry';

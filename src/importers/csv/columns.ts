@@ -1,5 +1,5 @@
-import { keys, nameKey, readableLabel } from '../sourceItem';
 import { isRoleKey } from '../roles';
+import { keys, nameKey, readableLabel } from '../sourceItem';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */
 const APP_COLUMNS = {

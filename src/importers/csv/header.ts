@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { isFilled } from '../sourceItem';
 import { ImportError } from '../importError';
+import { isFilled } from '../sourceItem';
 import { isKnownColumn } from './columns';
 
 export type Row = string[];

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import { findHeader, MAX_COLUMNS, type Guess, type Row } from './header';
-import { checkItemCount, isFilled } from '../sourceItem';
 import { ImportError } from '../importError';
+import { checkItemCount, isFilled } from '../sourceItem';
 
 export interface Table {
   above: Row[];

@@ -1,5 +1,5 @@
-import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 import { ImportError, orDamaged } from '../importError';
+import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 
 /**
  * An object of a JSON file. The readers below take a missing value as empty and refuse one of the

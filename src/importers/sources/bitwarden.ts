@@ -1,8 +1,8 @@
 import type { Category } from '../../vault/model/entry';
-import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/tree';
 import { ImportError } from '../importError';
 import { identityCategory } from '../roles';
+import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 
 const CATEGORIES = new Map<string, Category>([
   ['1', 'password'],

@@ -1,4 +1,6 @@
 import type { Category } from '../../vault/model/entry';
+import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
+import { identityCategory } from '../roles';
 import {
   sourceField,
   nameKey,
@@ -6,8 +8,6 @@ import {
   type SourceField,
   type Export,
 } from '../sourceItem';
-import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
-import { identityCategory } from '../roles';
 
 /** By template, such as "creditcard.default" or "travel.passport". */
 const CATEGORIES: [RegExp, Category][] = [

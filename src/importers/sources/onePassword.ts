@@ -1,13 +1,5 @@
 import type { Category } from '../../vault/model/entry';
 import {
-  sourceField,
-  nameKey,
-  readableLabel,
-  type SourceItem,
-  type SourceField,
-  type Export,
-} from '../sourceItem';
-import {
   fieldsIn,
   fromUnixSeconds,
   isNode,
@@ -17,6 +9,14 @@ import {
   text,
   type Node,
 } from '../formats/tree';
+import {
+  sourceField,
+  nameKey,
+  readableLabel,
+  type SourceItem,
+  type SourceField,
+  type Export,
+} from '../sourceItem';
 
 const ROUTER = '109';
 const CATEGORIES = new Map<string, Category>([

@@ -1,5 +1,4 @@
 import type { Category } from '../../vault/model/entry';
-import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 import {
   fieldsIn,
   fromUnixSeconds,
@@ -11,6 +10,7 @@ import {
   type Node,
 } from '../formats/tree';
 import { identityCategory } from '../roles';
+import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
 
 const CATEGORIES = new Map<unknown, Category>([
   ['login', 'password'],
