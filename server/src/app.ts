@@ -19,7 +19,7 @@ import { HEADERS } from '../../src/sync/wire';
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   store: Store;
-  clock: Clock;
+  clock: Pick<Clock, 'now'>;
   /** Each limit is for one address. */
   rateLimitPerMinute: number;
   newSpacesPerDay: number;

@@ -13,7 +13,11 @@ export interface DailyBudget {
   spend(ip: string, amount: number): void;
 }
 
-export function createDailyBudget(limit: number, refusal: string, clock: Clock): DailyBudget {
+export function createDailyBudget(
+  limit: number,
+  refusal: string,
+  clock: Pick<Clock, 'now'>,
+): DailyBudget {
   const spentBy = new Map<string, number>();
   let countedDay: Day | undefined;
 

@@ -6,7 +6,11 @@ import type { Clock } from '../../src/services/system';
 const OVER_BUDGET = 'This address has uploaded too much today.';
 
 /** Every route that stores something takes a body, so counting all bodies leaves none out. */
-export function limitUploads(app: FastifyInstance, clock: Clock, mibPerDay: number): void {
+export function limitUploads(
+  app: FastifyInstance,
+  clock: Pick<Clock, 'now'>,
+  mibPerDay: number,
+): void {
   const budget = createDailyBudget(mibPerDay * 1024 * 1024, OVER_BUDGET, clock);
   app.addHook('preHandler', async (request) => {
     if (request.body !== undefined) budget.spend(request.ip, bodyBytes(request));

@@ -18,7 +18,7 @@ const OVER_BUDGET = 'This address has made too many spaces today.';
 /** Makes every route of this scope take a vault ID, and gives its requests their `visit`. */
 export function requireVaultId(
   scope: FastifyInstance,
-  clock: Clock,
+  clock: Pick<Clock, 'now'>,
   newSpacesPerDay: number,
 ): void {
   const newSpaces = createDailyBudget(newSpacesPerDay, OVER_BUDGET, clock);

@@ -8,7 +8,7 @@ import type { Store } from '../store';
 
 export async function diagnosticsRoutes(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Clock },
+  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
 ): Promise<void> {
   app.post('/diagnostics', async (request, reply) => {
     const report = parsePart('body', reportSchema, request.body);

@@ -16,7 +16,7 @@ const pathSchema = v.object({ id: pairingIdSchema });
 
 export async function pairingRoutes(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Clock },
+  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
 ): Promise<void> {
   app.put('/pairings/:id', async (request, reply) => {
     const { id } = parsePart('path', pathSchema, request.params);

@@ -34,7 +34,7 @@ export async function putRescueRoute(
 /** It takes no vault ID, since that is what the caller has lost. */
 export async function getRescueRoute(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Clock },
+  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
 ): Promise<void> {
   app.get('/rescues/:id', async (request, reply) => {
     reply.header('cache-control', 'no-store');

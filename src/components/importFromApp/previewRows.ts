@@ -1,5 +1,5 @@
 import type { ImportPreview } from '../../actions/importFromApp';
-import type { Skipped } from '../../importers/draft';
+import type { Skipped } from '../../importers/sourceItem';
 import { groupBy } from '../../lib/groupBy';
 import { CATEGORIES, shownCategory, type Category, type Entry } from '../../vault/model/entry';
 
