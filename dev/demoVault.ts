@@ -9,7 +9,7 @@ import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import type { Entry } from '../src/vault/model/entry';
 import { ROLES, TEMPLATES } from '../src/vault/model/templates';
-import { openDatabase } from '../src/vault/storage/database';
+import { createDatabase } from '../src/vault/storage/database';
 import { VaultTransaction } from '../src/vault/storage/transaction';
 
 /** Replaces this device's vault with one that shows every feature. Restart the app afterwards. */
@@ -33,8 +33,8 @@ export async function loadDemoVault(services: Services): Promise<void> {
 }
 
 /** The file itself cannot be removed, because the app that was running still has it open. */
-async function emptyDatabase({ databaseFile }: Services): Promise<void> {
-  const database = await openDatabase(databaseFile);
+async function emptyDatabase({ databases }: Services): Promise<void> {
+  const database = createDatabase(databases);
   await database.write(async (sql) => {
     const tables = await sql.all<{ name: string }>(
       "SELECT name FROM sqlite_master WHERE type = 'table'",

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 import { createFakeBilling } from './fakeBilling';
 import { clipboard } from './preview/clipboard';
-import { databaseFile } from './preview/databaseFile';
+import { databases } from './preview/databases';
 import { files, printer } from './preview/files';
 import {
   createRuntime,
@@ -72,7 +72,7 @@ export async function createSetup(): Promise<DevSetup> {
     clock,
     config: { version, platform: PLATFORM, feedbackAddress, storePage: appStorePage },
     crypto: webCrypto,
-    databaseFile,
+    databases,
     files,
     haptics: { tick() {} },
     keychain,

@@ -1,6 +1,7 @@
 import { createClipboard, type StandInClipboard } from './phone/clipboard';
 import { nodeCrypto } from './phone/crypto';
 import { createDatabase, type TestDatabase } from './phone/database';
+import { createDatabases, type TestDatabases } from './phone/databases';
 import { createFaults, type Faults } from './phone/faults';
 import { createFiles, type TestFiles } from './phone/files';
 import { createRecorders, type Recorders } from './phone/recorders';
@@ -41,7 +42,9 @@ interface StandIns extends Recorders {
   biometrics: StandInBiometrics;
   clipboard: StandInClipboard;
   clock: StandInClock;
+  /** The vault's own file. */
   database: TestDatabase;
+  databases: TestDatabases;
   files: TestFiles;
   keychain: StandInKeychain;
   lifecycle: StandInLifecycle;
@@ -61,13 +64,15 @@ export interface Phone extends StandIns {
 function createStandIns(platform: AppConfig['platform']): StandIns {
   const clock = createClock();
   const lifecycle = createLifecycle(platform, clock);
+  const database = createDatabase();
   return {
     ...createBiometrics(platform, lifecycle),
     ...createRecorders(lifecycle),
     billing: createFakeBilling({ clock, showPrompt: lifecycle.showPrompt }),
     clipboard: createClipboard(clock),
     clock,
-    database: createDatabase(),
+    database,
+    databases: createDatabases(database),
     files: createFiles(platform, lifecycle),
     lifecycle,
     notifications: createNotifications(lifecycle),
@@ -91,8 +96,7 @@ export function createPhone(options: PhoneOptions = {}): Phone {
 
   function launch(): Run {
     const locale = createLocale(languages, nextDirection);
-    const databaseFile = standIns.database;
-    return startRun({ ...standIns, api, config, crypto, databaseFile, locale }, gate);
+    return startRun({ ...standIns, api, config, crypto, locale }, gate);
   }
 
   let run = launch();
@@ -102,7 +106,7 @@ export function createPhone(options: PhoneOptions = {}): Phone {
     services: run.services,
     kill() {
       run.end();
-      standIns.database.dropConnection();
+      standIns.databases.dropConnections();
       run = launch();
       phone.services = run.services;
     },

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app';
 import { describeError } from './logging';
-import { type Database, openDatabase } from './postgres/database';
+import { type Database, createDatabase } from './postgres/database';
 import { migrate } from './postgres/migrate';
 import { removeExpired } from './postgres/removeExpired';
 import { createPostgresStore } from './postgres/store';
@@ -15,7 +15,7 @@ async function start(): Promise<void> {
   const settings = readSettings(process.env);
   await migrate(settings.databaseUrl);
 
-  const database = openDatabase(settings.databaseUrl);
+  const database = createDatabase(settings.databaseUrl);
   const app = buildApp({
     store: createPostgresStore(database),
     clock: { now: () => new Date() },

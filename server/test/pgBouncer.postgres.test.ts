@@ -5,7 +5,7 @@ import { startServerProcess } from './serverProcess';
 import { createThrowawaySchema } from './throwawaySchema';
 import { createApi } from '../../src/services/device/api';
 import { connect } from '../src/postgres/connect';
-import { openDatabase } from '../src/postgres/database';
+import { createDatabase } from '../src/postgres/database';
 
 const describeWithPgBouncer = process.env.PGBOUNCER ? describe : describe.skip;
 
@@ -23,7 +23,7 @@ describeWithPgBouncer('behind PgBouncer in transaction mode', () => {
   beforeEach(async () => {
     schema = await createThrowawaySchema();
     pgBouncer = await startPgBouncer(schema);
-    database = openDatabase(pgBouncer.url);
+    database = createDatabase(pgBouncer.url);
     servers = [];
   });
 

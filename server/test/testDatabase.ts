@@ -1,11 +1,11 @@
-import { openDatabase } from '../src/postgres/database';
+import { createDatabase } from '../src/postgres/database';
 
 /** The migrated schema that this run's tests share. */
 export const databaseUrl = process.env.THROWAWAY_DATABASE_URL;
 
 /** Stays open until the calling file's tests have run. */
 export function openTestDatabase(url = databaseUrl) {
-  const database = openDatabase(url);
+  const database = createDatabase(url);
   afterAll(() => database.close());
   return database;
 }

@@ -4,7 +4,7 @@ import { edited, newBlob, newRescue, newSealed, newVaultId } from './samples';
 import { startServerProcess } from './serverProcess';
 import { createThrowawaySchema } from './throwawaySchema';
 import { createApi } from '../../src/services/device/api';
-import { openDatabase } from '../src/postgres/database';
+import { createDatabase } from '../src/postgres/database';
 
 const tombstone = newBlob({ ...newSealed(200), deleted: true });
 const large = { id: newVaultId(), blobs: [tombstone, ...times(20, () => newBlob())] };
@@ -20,7 +20,7 @@ let api;
 
 beforeAll(async () => {
   schema = await createThrowawaySchema();
-  database = openDatabase(schema.url);
+  database = createDatabase(schema.url);
   firstRelease = firstReleaseOn(database);
   await firstRelease.migrate();
   for (const { id, blobs } of [large, small, empty]) await firstRelease.putAll(id, blobs);

@@ -70,7 +70,9 @@ it('does not offer a file that was cut short on disk', async () => {
 it('writes no file once the vault has locked', async () => {
   const app = await openVault({ entries: [bike] });
 
-  await expect(exportFrom(app, () => app.session.lock('app'))).rejects.toThrow(VaultLockedError);
+  app.phone.faults.duringCall(4, () => app.session.lock('app'));
+
+  await expect(exportFrom(app)).rejects.toThrow(VaultLockedError);
 
   expect(app.phone.files.cache.size).toBe(0);
 });

@@ -1,6 +1,7 @@
 import type { App } from './app';
 import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
+import { countUnreadable } from './repair';
 import { backupFileName, openBackup, parseBackup, writeBackup } from '../backup/backupFile';
 import type { OnProgress } from '../lib/slices';
 import type { OutgoingFile } from '../services/files';
@@ -10,7 +11,7 @@ export interface ExportedBackup extends Checkpoint {
   file: OutgoingFile;
   name: string;
   entryCount: number;
-  /** Entries that would not decrypt, and so are not in the file. */
+  /** Entries that could not be read, and so are not in the file. */
   damagedCount: number;
 }
 
@@ -25,7 +26,8 @@ export async function exportBackup(
   const { clock, crypto, files } = app.services;
   const { key } = app.session.vault();
   await app.vault.whenLoaded();
-  const { entries, damagedIds } = app.vault.getState();
+  const { entries } = app.vault.getState();
+  const damagedCount = countUnreadable(app);
   const edits = Object.fromEntries(entries.map(({ id }) => [id, app.vault.editsOf(id)]));
   const checkpoint = takeCheckpoint(app);
   const { exportedAt } = checkpoint;
@@ -40,7 +42,7 @@ export async function exportBackup(
   if (readBack.exportedAt !== exportedAt) throw new Error('An older backup was read back');
   app.diagnostics.record({ name: 'export' });
   const entryCount = readBack.entries.length;
-  return { ...checkpoint, file, name, entryCount, damagedCount: damagedIds.length };
+  return { ...checkpoint, file, name, entryCount, damagedCount };
 }
 
 /** A cancelled share looks like a finished one, so this does not count as saving. */

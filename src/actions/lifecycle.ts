@@ -3,6 +3,7 @@ import { countUnsavedChanges } from './backupHealth';
 import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
 import { cancelReminders, refreshReminders } from './reminders';
+import { checkVaultFile, recordEntryCount } from './repair';
 import type { AppPresence } from '../services/system';
 import type { Change } from '../store/vaultStore';
 
@@ -20,6 +21,7 @@ export async function startApp(app: App): Promise<void> {
 
 function onUnlock(app: App): void {
   app.vault.reload();
+  void checkVaultFile(app);
   void app.history.sweep();
   void app.sync.refresh();
   void app.sync.request();
@@ -60,14 +62,20 @@ function autoLock(app: App): void {
 
 /** At the first launch, and once the vault has been deleted. */
 function onNoVault(app: App): void {
-  // On iOS a keychain item outlives even an uninstall.
-  void purgeKeychain(app);
-  cancelReminders(app).catch(() => undefined);
+  undoWhatIsTurnedOff(app);
   sweepCache(app);
+}
+
+/** The keychain's key and pending reminders outlive the settings, on iOS even an uninstall. */
+function undoWhatIsTurnedOff(app: App): void {
+  const { biometricEnabled, remindersEnabled } = app.settings.getState();
+  if (!biometricEnabled) void purgeKeychain(app);
+  if (!remindersEnabled) cancelReminders(app).catch(() => undefined);
 }
 
 function onEntriesChanged(app: App, { written, origin }: Change): void {
   void countUnsavedChanges(app, written.length);
+  void recordEntryCount(app);
   app.history.countChange();
   if (origin === 'user') void app.sync.request();
   void refreshReminders(app);
@@ -84,7 +92,7 @@ function sweepCache({ services }: App): void {
 }
 
 function listen(app: App): void {
-  const { i18n, plan, services, session, vault } = app;
+  const { i18n, plan, services, session, settings, vault } = app;
 
   session.subscribe(({ phase }, before) => {
     if (phase === before.phase) return;
@@ -95,6 +103,9 @@ function listen(app: App): void {
   services.lifecycle.onChange((presence) => {
     if (presence === 'active') onReturn(app);
     else onLeaving(app, presence);
+  });
+  settings.subscribe(({ settingsProblem }, before) => {
+    if (settingsProblem === 'lost' && before.settingsProblem !== 'lost') undoWhatIsTurnedOff(app);
   });
   services.network.onReconnect(() => onReconnect(app));
   vault.onChange((change) => onEntriesChanged(app, change));

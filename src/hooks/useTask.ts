@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/feedback/Snackbar';
 import { VaultLockedError } from '../security/vaultKey';
 import { PlanLimitError } from '../vault/plan';
+import { VaultDamagedError } from '../vault/storage/database';
 
 export interface Task<Args extends unknown[] = []> {
   run(...args: Args): Promise<void>;
@@ -12,8 +13,9 @@ export interface Task<Args extends unknown[] = []> {
 }
 
 /**
- * Runs what a button does. A second tap is ignored while the first is at work, the free plan's
- * limit opens the paywall, and any other failure is shown: by `onFailure`, or else as a failed save.
+ * Runs what a button does. A second tap is ignored while the first is at work. The free plan's
+ * limit opens the paywall, and a damaged file the repair. Any other failure is shown: by
+ * `onFailure`, or else as a failed save.
  */
 export function useTask<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
@@ -28,6 +30,7 @@ export function useTask<Args extends unknown[]>(
   function fail(error: unknown): void {
     if (error instanceof VaultLockedError) return;
     if (error instanceof PlanLimitError) router.navigate('/paywall');
+    else if (error instanceof VaultDamagedError) router.navigate('/repair');
     else if (onFailure) onFailure(error);
     else showSnackbar(t('common.notSaved'), 'danger');
   }

@@ -6,7 +6,7 @@ import type { Crypto } from './crypto';
 import type { Files, Printer } from './files';
 import type { Notifications } from './notifications';
 import type { Scanner } from './scanner';
-import type { DatabaseFile, Preferences } from './storage';
+import type { Databases, Preferences } from './storage';
 import type { AppConfig, Mail, Review } from './support';
 import type { Clock, Haptics, Lifecycle, Locale, Runtime, ScreenGuard } from './system';
 
@@ -20,7 +20,7 @@ export interface Services {
   clock: Clock;
   config: AppConfig;
   crypto: Crypto;
-  databaseFile: DatabaseFile;
+  databases: Databases;
   files: Files;
   haptics: Haptics;
   keychain: Keychain;

@@ -11,12 +11,19 @@ export interface SqlConnection extends Sql {
   close(): Promise<void>;
 }
 
-/** The SQLite file that holds the vault. */
-export interface DatabaseFile {
+/** SQLite's name for a database that is never written to disk. */
+export const IN_MEMORY = ':memory:';
+
+/** The folder of SQLite files. */
+export interface Databases {
   /** Creates the file if there is none. */
-  open(): Promise<SqlConnection>;
+  open(name: string): Promise<SqlConnection>;
+  list(): Promise<string[]>;
+  read(name: string): Promise<Uint8Array>;
+  /** The file must be closed. Rejects when the new name is taken. */
+  rename(name: string, newName: string): Promise<void>;
   /** Rejects when the file is open or missing. */
-  remove(): Promise<void>;
+  remove(name: string): Promise<void>;
 }
 
 /** Small values that are not secret. */

@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
-import { DEFAULT_VAULT_SETTINGS } from './settings';
+import { correctionsFor } from './settings';
 import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
 import { loadDeviceId, type DeviceId } from '../vault/storage/deviceId';
+import { eraseSetAside, hasSetAside, VAULT_FILE } from '../vault/storage/fileNames';
 import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
 import { openVaultFile, type VaultFile } from '../vault/storage/vaultFile';
 
@@ -17,6 +18,10 @@ export interface SessionState {
   lockedBy: 'app' | 'user';
   /** True from creating the vault until its set-up screens are done. */
   isNew: boolean;
+  /** The vault's file is damaged, so that it can only be read until it is repaired. */
+  isDamaged: boolean;
+  /** A damaged file from earlier lies beside the vault's. */
+  hasSetAside: boolean;
 }
 
 /** Writes a new vault's first contents, in the transaction that creates it. */
@@ -26,6 +31,8 @@ export type Fill = (transaction: VaultTransaction) => Promise<void>;
 export interface SessionStore extends ReadableStore<SessionState> {
   /** Opens the database and finds out whether it holds a vault. */
   start(): Promise<void>;
+  /** Brings `isDamaged` and `hasSetAside` up to date. */
+  noteFiles(): Promise<void>;
   /** Aborts at the next lock. Take it before looking for a key, and hand it in with the key. */
   nextLock(): AbortSignal;
   /** After a lock meanwhile, the new vault starts out locked. */
@@ -45,13 +52,15 @@ export interface SessionStore extends ReadableStore<SessionState> {
 }
 
 export function createSessionStore(
-  { clock, crypto, databaseFile }: Pick<Services, 'clock' | 'crypto' | 'databaseFile'>,
+  { clock, crypto, databases }: Pick<Services, 'clock' | 'crypto' | 'databases'>,
   { settings }: { settings: SettingsStore },
 ): SessionStore {
   const store = createStore<SessionState>(() => ({
     phase: 'starting',
     lockedBy: 'app',
     isNew: false,
+    isDamaged: false,
+    hasSetAside: false,
   }));
   let file: VaultFile;
   let deviceId: DeviceId;
@@ -66,13 +75,28 @@ export function createSessionStore(
   }
 
   async function openFile(): Promise<Phase> {
-    file = await openVaultFile(databaseFile);
-    if (!file.meta()) await settings.record(DEFAULT_VAULT_SETTINGS);
+    file = await openVaultFile(databases, () => store.setState({ isDamaged: true }));
+    await noteFiles();
+    const corrections = correctionsFor(settings.getState(), { hasVault: file.meta() !== null });
+    if (corrections) await settings.record(corrections);
     deviceId = await loadDeviceId(file.database, settings.getState().deviceId, crypto);
     if (deviceId.current() !== settings.getState().deviceId) {
       await settings.record({ deviceId: deviceId.current() });
     }
     return file.meta() ? 'locked' : 'noVault';
+  }
+
+  async function noteFiles(): Promise<void> {
+    store.setState({
+      isDamaged: file.database.isDamaged(),
+      hasSetAside: await hasSetAside(databases),
+    });
+  }
+
+  /** A file that was set aside would still open with the old password, and give the old key. */
+  async function dropSetAside(): Promise<void> {
+    if (!store.getState().hasSetAside) return;
+    await eraseSetAside(databases).finally(noteFiles);
   }
 
   async function create(keys: VaultKeys, nextLock: AbortSignal, fill?: Fill): Promise<void> {
@@ -117,7 +141,10 @@ export function createSessionStore(
     lock('user');
     try {
       await file.database.close();
-      await databaseFile.remove();
+      await dropSetAside();
+      // Or the next start would report the vault as missing.
+      await settings.record({ passwordTypedAt: null });
+      await databases.remove(VAULT_FILE);
     } finally {
       await start();
     }
@@ -135,10 +162,11 @@ export function createSessionStore(
   }
 
   async function replaceMeta(next: VaultMeta): Promise<void> {
-    await file.database.write((sql) => {
+    await file.database.write(async (sql) => {
       // A link may have replaced the keys while this waited.
       if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
-      return file.writeMeta(sql, next);
+      await file.writeMeta(sql, next);
+      await dropSetAside();
     });
   }
 
@@ -146,6 +174,7 @@ export function createSessionStore(
     const oldKey = transaction.vault.key;
     await file.writeMeta(transaction.sql, next.meta);
     await transaction.reseal(next.key);
+    await dropSetAside();
     transaction.sql.onCommit(() => {
       const wasLockedMeanwhile = key !== oldKey;
       key?.zero();
@@ -157,6 +186,7 @@ export function createSessionStore(
   return {
     ...store,
     start,
+    noteFiles,
     nextLock: () => locking.signal,
     create,
     finishSetUp: () => store.setState({ isNew: false }),

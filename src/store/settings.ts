@@ -39,6 +39,10 @@ const vaultSettingsSchema = v.object({
   /** The app crashed on an edit that had come back, so the next unlock asks before opening it. */
   editCrashed: offByDefault,
   deletionsSweptAt: uptimeOrNull,
+  /** It tells how many entries a damaged file has lost. */
+  entryCount: count,
+  /** Why these are the safe settings and not the user's, until that notice is dismissed. */
+  settingsProblem: v.fallback(v.nullable(v.picklist(['unread', 'lost'])), null),
   syncEnabled: offByDefault,
   lastSyncAt: timeOrNull,
   remindersEnabled: offByDefault,
@@ -61,11 +65,35 @@ const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
-export const DEFAULT_VAULT_SETTINGS: Partial<Settings> = v.parse(vaultSettingsSchema, {});
+const DEFAULT_VAULT_SETTINGS: Partial<Settings> = v.parse(vaultSettingsSchema, {});
 
-/** A missing or bad key gets its default. Throws when the text is not a JSON object. */
+/** What holds while the user's own choices are not known. */
+export const SAFE_SETTINGS = { autoLockSeconds: 0, diagnosticsEnabled: false } as const;
+
+/** What has to change once the start has found out whether there is a vault. Null if nothing. */
+export function correctionsFor(
+  { deviceId, passwordTypedAt, settingsProblem }: Settings,
+  { hasVault }: { hasVault: boolean },
+): Partial<Settings> | null {
+  if (settingsProblem === 'unread') return null;
+  if (!hasVault) return { ...DEFAULT_VAULT_SETTINGS, passwordTypedAt };
+  // Every start stores a device ID, so settings that have none are not the vault's own.
+  if (deviceId !== null) return null;
+  return { ...SAFE_SETTINGS, settingsProblem: 'lost' };
+}
+
+/** True from the making of a vault until the user deletes it. */
+export function remembersVault({ passwordTypedAt }: Settings): boolean {
+  return passwordTypedAt !== null;
+}
+
+/** A missing or bad key gets its default. Text that is no JSON object gives the safe settings. */
 export function parseSettings(json: string): Settings {
-  return v.parse(settingsSchema, JSON.parse(json));
+  try {
+    return v.parse(settingsSchema, JSON.parse(json));
+  } catch {
+    return { ...DEFAULT_SETTINGS, ...SAFE_SETTINGS };
+  }
 }
 
 export function allowsBiometrics({ biometricEnabled, passwordRequired }: Settings): boolean {

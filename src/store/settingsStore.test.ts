@@ -1,5 +1,7 @@
 import { createSettingsStore } from './settingsStore';
 import { createPhone } from '../../test/phone';
+import { openVault, PASSWORD, reopen, restart } from '../../test/stores';
+import { unlockWithPassword } from '../actions/unlock';
 
 async function loadSettings(stored, phone = createPhone()) {
   if (stored) await phone.services.preferences.set('settings', stored);
@@ -47,4 +49,55 @@ it('stores both of two changes made at once', async () => {
 
   const reloaded = await loadSettings(null, phone);
   expect(reloaded.getState()).toMatchObject({ theme: 'dark', failedAttempts: 2 });
+});
+
+describe('settings that cannot be read', () => {
+  const chosen = { autoLockSeconds: 300, syncEnabled: true, failedAttempts: 5 };
+
+  async function restartFailingReads(count) {
+    const app = await openVault();
+    await app.settings.update(chosen);
+    const get = jest.spyOn(app.phone.preferences, 'get');
+    for (let read = 0; read < count; read += 1) get.mockRejectedValueOnce(new Error('I/O error'));
+    return restart(app);
+  }
+
+  it('are read again at once', async () => {
+    expect((await restartFailingReads(1)).settings.getState()).toMatchObject(chosen);
+  });
+
+  it('are not written over by a whole run of the app', async () => {
+    const app = await restartFailingReads(2);
+    await unlockWithPassword(app, PASSWORD);
+
+    expect(app.settings.getState()).toMatchObject({
+      settingsProblem: 'unread',
+      autoLockSeconds: 0,
+    });
+    expect((await restart(app)).settings.getState()).toMatchObject(chosen);
+  });
+});
+
+describe.each([
+  ['missing', (values) => values.clear()],
+  ['cut off', (values) => values.set('settings', '{"diagnosticsEnab')],
+])('a vault whose settings are %s', (_, lose) => {
+  async function afterLosingThem() {
+    const app = await openVault({ withBiometrics: true });
+    app.phone.kill();
+    lose(app.phone.preferences.values);
+    return reopen(app);
+  }
+
+  it('falls to the safe side, and says so', async () => {
+    expect((await afterLosingThem()).settings.getState()).toMatchObject({
+      autoLockSeconds: 0,
+      diagnosticsEnabled: false,
+      settingsProblem: 'lost',
+    });
+  });
+
+  it('leaves no key in the keychain', async () => {
+    expect((await afterLosingThem()).phone.keychain.secret()).toBeNull();
+  });
 });

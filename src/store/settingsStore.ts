@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
-import { DEFAULT_SETTINGS, parseSettings, type Settings } from './settings';
+import { DEFAULT_SETTINGS, parseSettings, SAFE_SETTINGS, type Settings } from './settings';
 import { createQueue } from '../lib/queue';
 import type { Services } from '../services/services';
 
 const KEY = 'settings';
 
-/** Until the user's own choice has been read, diagnostics count as off. */
-const UNREAD_SETTINGS: Settings = { ...DEFAULT_SETTINGS, diagnosticsEnabled: false };
+const UNREAD: Settings = { ...DEFAULT_SETTINGS, ...SAFE_SETTINGS, settingsProblem: 'unread' };
 
 export interface SettingsStore extends ReadableStore<Settings> {
   /** Never rejects: unreadable settings must not keep anyone out of the vault. */
@@ -20,28 +19,33 @@ export interface SettingsStore extends ReadableStore<Settings> {
 }
 
 export function createSettingsStore({ preferences }: Pick<Services, 'preferences'>): SettingsStore {
-  const store = createStore<Settings>(() => UNREAD_SETTINGS);
+  const store = createStore<Settings>(() => UNREAD);
   const enqueue = createQueue();
 
   async function load(): Promise<void> {
     try {
-      store.setState(parseSettings((await preferences.get(KEY)) ?? '{}'));
+      const json = await preferences.get(KEY).catch(() => preferences.get(KEY));
+      store.setState(parseSettings(json ?? '{}'));
     } catch {
-      store.setState(UNREAD_SETTINGS);
+      // They stay unread, and the next start tries again.
     }
+  }
+
+  async function write(settings: Settings): Promise<void> {
+    if (settings.settingsProblem === 'unread') throw new Error('The stored settings were not read');
+    await preferences.set(KEY, JSON.stringify(settings));
   }
 
   function update(changes: Partial<Settings>): Promise<void> {
     return enqueue(async () => {
-      await preferences.set(KEY, JSON.stringify({ ...store.getState(), ...changes }));
+      await write({ ...store.getState(), ...changes });
       store.setState(changes);
     });
   }
 
   function record(changes: Partial<Settings>): Promise<void> {
     store.setState(changes);
-    const write = (): Promise<void> => preferences.set(KEY, JSON.stringify(store.getState()));
-    return enqueue(write).catch(() => undefined);
+    return enqueue(() => write(store.getState())).catch(() => undefined);
   }
 
   return { ...store, load, update, record };

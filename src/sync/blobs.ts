@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import type { BlobProblem } from './syncRows';
 import type { WireBlob } from './wire';
-import { fromJsonBytes } from '../lib/json';
+import { parseJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { editsSchema } from '../vault/merge/edits';
@@ -55,18 +55,6 @@ export async function openPulledEntry(
   const header = associatedDataOf(sealed);
   const plaintext = await key.open(sealed, header);
   if (!plaintext) return 'damaged';
-  const version = parsePlaintext(versionSchema, plaintext);
+  const version = parseJsonBytes(versionSchema, plaintext);
   return version && associatedDataOf(version.entry) === header ? version : 'unreadable';
-}
-
-/** Null when it is not JSON of this shape. The errors are dropped, because they quote the text. */
-export function parsePlaintext<Value>(
-  schema: v.GenericSchema<unknown, Value>,
-  plaintext: Uint8Array,
-): Value | null {
-  try {
-    return v.parse(schema, fromJsonBytes(plaintext));
-  } catch {
-    return null;
-  }
 }

@@ -4,11 +4,11 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64, base64urlnopad } from '@scure/base';
 import * as v from 'valibot';
 
-import { decodeSealed, encodeSealed, parsePlaintext } from './blobs';
+import { decodeSealed, encodeSealed } from './blobs';
 import { isRefusal, requireStored, SyncUnavailableError } from './connection';
 import { bytesOfLinkCode, newLinkCode, parseLinkCode } from './linkCode';
 import { pairingSchema, vaultIdSchema } from './wire';
-import { toJsonBytes } from '../lib/json';
+import { parseJsonBytes, toJsonBytes } from '../lib/json';
 import { decrypt, encrypt, KEY_BYTES } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { vaultMetaSchema, type VaultKeys } from '../security/vaultMeta';
@@ -64,7 +64,7 @@ export async function claimInvitation(api: Api, text: string): Promise<Invitatio
 
   const plaintext = await decrypt(key, decodeSealed(response.body), ASSOCIATED_DATA);
   if (!plaintext) throw new SyncUnavailableError();
-  return parsePlaintext(invitationSchema, plaintext) ?? 'unreadable';
+  return parseJsonBytes(invitationSchema, plaintext) ?? 'unreadable';
 }
 
 /** The server sees the ID in the path, and cannot work out the key from it. */

@@ -1,10 +1,10 @@
-import { parsePlaintext, toBlob } from './blobs';
+import { toBlob } from './blobs';
 import type { SyncClient } from './client';
 import type { PushOutcome } from './space';
 import { noteServerBlob, readServerBlob, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
-import { toJsonBytes } from '../lib/json';
+import { parseJsonBytes, toJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { newestMeta, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
@@ -18,7 +18,7 @@ export async function receiveMeta(
   sealed: Sealed,
 ): Promise<BlobProblem | null> {
   const plaintext = await vault.key.open(sealed, ASSOCIATED_DATA);
-  const meta = plaintext && parsePlaintext(vaultMetaSchema, plaintext);
+  const meta = plaintext && parseJsonBytes(vaultMetaSchema, plaintext);
   if (!meta) return plaintext ? 'unreadable' : 'damaged';
 
   const { pulledMeta } = await readSyncState(sql);

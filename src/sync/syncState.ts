@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import { SpaceErasedError } from './space';
 import { forgetServerBlobs } from './syncRows';
 import type { VaultKey } from '../security/vaultKey';
-import type { VaultMeta } from '../security/vaultMeta';
+import { vaultMetaSchema } from '../security/vaultMeta';
 import type { Sql } from '../services/storage';
 import {
   clearSlot,
@@ -14,31 +16,27 @@ import {
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What this device remembers of its space from one run to the next. */
-export interface SyncState {
-  cursor: string | null;
+const syncStateSchema = v.object({
+  cursor: v.nullish(v.string(), null),
   /** A pull from the start has begun, and has not reached its last page. */
-  isPullingAll: boolean;
+  isPullingAll: v.optional(v.boolean(), false),
   /** The VaultMeta with the newest password that was ever pulled. */
-  pulledMeta: VaultMeta | null;
+  pulledMeta: v.nullish(vaultMetaSchema, null),
   /** Tells which VaultMeta the server holds now. */
-  serverMetaSalt: string | null;
+  serverMetaSalt: v.nullish(v.string(), null),
   /** Conflict copies whose notice the user has not dismissed. */
-  copyIds: string[];
+  copyIds: v.optional(v.array(v.string()), []),
   /** Another device erased the space, and the user has not dismissed that notice. */
-  wasUnlinked: boolean;
-}
+  wasUnlinked: v.optional(v.boolean(), false),
+});
 
-const FRESH_STATE: SyncState = {
-  cursor: null,
-  isPullingAll: false,
-  pulledMeta: null,
-  serverMetaSalt: null,
-  copyIds: [],
-  wasUnlinked: false,
-};
+export type SyncState = v.InferOutput<typeof syncStateSchema>;
 
+const FRESH_STATE = v.parse(syncStateSchema, {});
+
+/** A damaged state counts as a fresh one, which only costs a pull from the start. */
 export async function readSyncState(sql: Sql): Promise<SyncState> {
-  return ((await readSlot(sql, 'syncState')) as SyncState | null) ?? FRESH_STATE;
+  return (await readSlot(sql, 'syncState', syncStateSchema)) ?? FRESH_STATE;
 }
 
 export async function updateSyncState(sql: Sql, changes: Partial<SyncState>): Promise<void> {

@@ -89,7 +89,8 @@ export function stallingEachCall(scenario: Scenario, meanwhile: (app: Running) =
 }
 
 const SLOW_CALLS = [
-  ...['sql.exec', 'sql.run', 'sql.all', 'sql.close', 'databaseFile.open', 'databaseFile.remove'],
+  ...['sql.exec', 'sql.run', 'sql.all', 'sql.close', 'databases.open', 'databases.remove'],
+  ...['databases.list', 'databases.read', 'databases.rename', 'clipboard.clear'],
   ...['keychain.read', 'keychain.write', 'keychain.remove', 'preferences.set'],
   ...['files.pick', 'files.write', 'file.read', 'crypto.pbkdf2', 'api.send'],
 ];

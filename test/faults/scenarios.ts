@@ -10,10 +10,11 @@ import {
 } from '../../src/actions/importBackup';
 import { importFromApp, previewImport } from '../../src/actions/importFromApp';
 import { link } from '../../src/actions/link';
+import { repairVault } from '../../src/actions/repair';
 import { openBackupToRestore, restoreBackup } from '../../src/actions/restoreBackup';
 import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
-import { BACKUP_PASSWORD, backupOf, queueBackup } from '../backups';
+import { BACKUP_PASSWORD, backupOf, damage, queueBackup } from '../backups';
 import {
   deviceWithVault,
   edit,
@@ -28,7 +29,7 @@ import { manyEntries, pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { deleted, save, withValue } from '../history';
 import { bytesOf } from '../importing';
-import { openVault, PASSWORD, restart, type Running } from '../stores';
+import { openVault, PASSWORD, reopen, restart, type Running } from '../stores';
 
 /** Sets a new phone up, and gives the action that a fault will interrupt. */
 export type Scenario = () => Promise<{ app: Running; act: () => Promise<unknown> }>;
@@ -156,6 +157,13 @@ export const CHANGES: Record<string, Scenario> = {
   async 'erasing the synced copy'() {
     const app = await syncedDevice([bike]);
     return { app, act: () => eraseSyncedCopy(app) };
+  },
+
+  async 'repairing the vault'() {
+    const before = await openVault({ entries: [bike, changedBike, safe] });
+    await damage(before.phone, bike);
+    const app = await reopen(before);
+    return { app, act: () => repairVault(app) };
   },
 
   async 'deleting the vault'() {

@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import { sqlOn } from '../../dev/standIns/sqlJs';
-import type { DatabaseFile, Sql, SqlConnection } from '../../src/services/storage';
+import type { Sql, SqlConnection } from '../../src/services/storage';
 
 /** Its own `exec`, `run` and `all` reach the file behind the app's back, past any fault. */
-export interface TestDatabase extends DatabaseFile, Sql {
+export interface TestDatabase extends Sql {
+  open(): Promise<SqlConnection>;
+  remove(): Promise<void>;
   failToOpen: boolean;
   exists(): boolean;
   isOpen(): boolean;
@@ -43,9 +45,13 @@ export function createDatabase(): TestDatabase {
 
   function dropConnection(): void {
     if (!opened) return;
-    // The savepoint gives ROLLBACK something to undo when no transaction is open.
-    opened.run('SAVEPOINT closing; ROLLBACK');
-    file = opened.export();
+    try {
+      // The savepoint gives ROLLBACK something to undo when no transaction is open.
+      opened.run('SAVEPOINT closing; ROLLBACK');
+      file = opened.export();
+    } catch {
+      // SQLite refuses this file, so it has not changed it either.
+    }
     opened.close();
     opened = null;
     connections.clear();

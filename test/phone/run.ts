@@ -3,7 +3,8 @@ import type { Services } from '../../src/services/services';
 import type { Unsubscribe } from '../../src/services/system';
 
 const WRITING_CALLS = [
-  'databaseFile.remove',
+  'databases.remove',
+  'databases.rename',
   'files.write',
   'keychain.remove',
   'keychain.write',
@@ -63,10 +64,10 @@ export function startRun(device: Services, gate: Gate): Run {
       });
   }
 
-  const databaseFile: Services['databaseFile'] = {
-    open: async () =>
-      gated('sql', await device.databaseFile.open(), ['exec', 'run', 'all', 'close']),
-    remove: () => device.databaseFile.remove(),
+  const databases: Services['databases'] = {
+    ...device.databases,
+    open: async (name) =>
+      gated('sql', await device.databases.open(name), ['exec', 'run', 'all', 'close']),
   };
   const outgoingFiles: Pick<Services['files'], 'write'> = {
     write: async (name, text) =>
@@ -81,7 +82,7 @@ export function startRun(device: Services, gate: Gate): Run {
     clock: device.clock,
     config: device.config,
     crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },
-    databaseFile: gated('databaseFile', databaseFile, ['open', 'remove']),
+    databases: gated('databases', databases, ['open', 'list', 'read', 'rename', 'remove']),
     files: {
       offersSaveToFolder: device.files.offersSaveToFolder,
       ...gated('files', device.files, ['pick', 'sweep']),

@@ -12,6 +12,7 @@ import {
   invite,
   linkTo,
   NETWORKS,
+  reopenDevice,
   sortedTitles,
   syncedPhone,
   syncInTurn,
@@ -109,14 +110,16 @@ it('removes the old key from the keychain, and offers biometrics again', async (
   });
 });
 
-it('drops the stashed draft', async () => {
+it('keeps the edit that was set aside', async () => {
   const { guest, linkGuest } = await twoVaults();
   guest.editor.startNew('pin');
+  guest.editor.setTitle('Half typed');
   await guest.editor.setAside();
 
   await linkGuest();
 
-  expect(await guest.phone.database.all("SELECT * FROM slots WHERE name = 'draft'")).toEqual([]);
+  const { editor } = await reopenDevice(guest, HOST_PASSWORD);
+  expect(editor.getState().draft.title).toBe('Half typed');
 });
 
 it('leaves one password that opens a whole vault, whichever write fails', async () => {

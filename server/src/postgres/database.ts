@@ -33,7 +33,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function openDatabase(url: string): Database {
+export function createDatabase(url: string): Database {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,

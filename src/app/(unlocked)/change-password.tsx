@@ -7,6 +7,7 @@ import { MasterPasswordField } from '../../components/passwords/MasterPasswordFi
 import { NewPasswordFields } from '../../components/passwords/NewPasswordFields';
 import { useNewPassword } from '../../components/passwords/useNewPassword';
 import { usePasswordInput } from '../../components/passwords/usePasswordInput';
+import { SetAsideNotice } from '../../components/repair/SetAsideNotice';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { useSnackbar } from '../../components/ui/feedback/Snackbar';
 import { Button } from '../../components/ui/inputs/Button';
@@ -47,6 +48,7 @@ export default function ChangePasswordScreen(): ReactNode {
       <MasterPasswordField label={t('changePassword.current')} input={current} onSubmit={submit} />
       <NewPasswordFields label={t('changePassword.new')} input={next} onSubmit={submit} />
       <Notice message={t('changePassword.backups')} />
+      <SetAsideNotice />
     </Screen>
   );
 }

@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
 import type { ExportedBackup } from '../../actions/exportBackup';
-import { useApp } from '../../contexts/AppContext';
 import { useOffersBiometrics } from '../biometrics/useOffersBiometrics';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { NewPasswordFields } from '../passwords/NewPasswordFields';
+import { useUnreadableCount } from '../repair/useUnreadableCount';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
@@ -26,9 +25,8 @@ interface ExportFormProps {
 
 export function ExportForm({ startsSeparate, onExported }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
-  const { vault } = useApp();
   const hasBiometrics = useOffersBiometrics();
-  const damagedCount = useStore(vault, ({ damagedIds }) => damagedIds.length);
+  const damagedCount = useUnreadableCount();
   const form = useExportForm(startsSeparate, onExported);
   // Under the separate password's fields, this field and its own error can be out of view.
   const lacksProof = form.isSeparate && form.master.problem === 'missing';

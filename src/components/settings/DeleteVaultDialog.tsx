@@ -7,6 +7,7 @@ import { eraseVault } from '../../actions/eraseVault';
 import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { useSyncFailure } from '../sync/useSyncFailure';
 import { Checkbox } from '../ui/inputs/Checkbox';
 
@@ -32,6 +33,7 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
       onCancel={onCancel}
       input={input}
     >
+      <SetAsideNotice />
       {hasSyncedCopy && (
         <Checkbox
           label={t('eraseSynced.also')}

@@ -5,6 +5,7 @@ import { checkPassword } from '../../actions/checkPassword';
 import { useApp } from '../../contexts/AppContext';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
@@ -32,6 +33,7 @@ export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode 
       footer={<Button label={t('common.continue')} size="large" {...input.button} />}
     >
       <Notice tone="warning" message={t('link.mergeWarning')} />
+      <SetAsideNotice />
       <MasterPasswordField input={input} />
     </StepScreen>
   );

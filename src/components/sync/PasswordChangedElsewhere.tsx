@@ -9,6 +9,7 @@ import { useSetting } from '../../hooks/useSetting';
 import type { VaultMeta } from '../../security/vaultMeta';
 import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
+import { SetAsideNotice } from '../repair/SetAsideNotice';
 
 /** It is mounted anew at each unlock, so "Later" lasts until the next one. */
 export function PasswordChangedElsewhere({ otherwise }: { otherwise: ReactNode }): ReactNode {
@@ -35,6 +36,8 @@ function NewPasswordDialog({ meta, onLater }: { meta: VaultMeta; onLater: () => 
       onCancel={onLater}
       fieldLabel={t('changePassword.new')}
       input={input}
-    />
+    >
+      <SetAsideNotice />
+    </MasterPasswordDialog>
   );
 }

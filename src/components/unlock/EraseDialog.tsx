@@ -6,6 +6,7 @@ import { eraseForgottenVault } from '../../actions/eraseVault';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { fold } from '../../vault/fold';
+import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { TextField } from '../ui/inputs/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -34,6 +35,7 @@ export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
       onConfirm={erase.run}
       onCancel={onCancel}
     >
+      <SetAsideNotice />
       <TextField label={t('forgot.typeWord', { word })} value={typed} onChangeText={setTyped} />
     </Dialog>
   );

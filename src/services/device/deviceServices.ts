@@ -6,7 +6,7 @@ import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { readApiUrl, readAppConfig } from './config';
 import { crypto, provideNativeAes } from './crypto';
-import { databaseFile } from './databaseFile';
+import { databases } from './databases';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
@@ -36,7 +36,7 @@ export function createDeviceServices(): Services {
     clock,
     config: readAppConfig(),
     crypto,
-    databaseFile,
+    databases,
     files,
     haptics,
     keychain,

@@ -1,5 +1,6 @@
 import type { Draft } from './draft';
-import type { Database, SqlTransaction } from '../storage/database';
+import type { SqlTransaction } from '../storage/connect';
+import type { Database } from '../storage/database';
 import {
   clearSlot,
   openValue,

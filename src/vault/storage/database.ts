@@ -1,54 +1,107 @@
-import { pendingMigration } from './schema';
+import { connect, inTransaction, type Writing } from './connect';
+import { concludeRepair, REPAIRED_FILE, setAside, VAULT_FILE } from './fileNames';
 import { createQueue } from '../../lib/queue';
-import type { DatabaseFile, Sql } from '../../services/storage';
+import type { Databases, Sql, SqlConnection } from '../../services/storage';
+import { openSalvage } from '../repair/salvage';
 
-export interface SqlTransaction extends Sql {
-  /** For keeping memory in step with the disk: it runs after the commit, before any queued work. */
-  onCommit(listener: () => void): void;
+/** Nothing is written to a damaged file. The vault has to be repaired first. */
+export class VaultDamagedError extends Error {
+  override name = 'VaultDamagedError';
 }
 
-type Writing<Result> = (sql: SqlTransaction) => Promise<Result>;
-
-/** One connection behind a queue, so that no query can land inside another caller's transaction. */
+/**
+ * One connection behind a queue, so that no query can land inside another caller's transaction.
+ * Once the file proves damaged, reads go to a copy in memory of all that could be salvaged.
+ */
 export interface Database {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** Runs the work in one transaction: all of it is stored, or none. */
   write<Result>(work: Writing<Result>): Promise<Result>;
+  /** Looks at every page for damage that no query has met yet. It does so once. */
+  check(): Promise<void>;
+  isDamaged(): boolean;
+  /** Goes on with a fresh file that `fill` has filled, and sets the old one aside. */
+  rebuild<Result>(fill: (from: Sql, to: Sql) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
-export async function openDatabase(file: DatabaseFile): Promise<Database> {
-  const connection = await file.open();
-  try {
-    // Without these, erased entries and old wrapped keys would linger in free pages or in the WAL.
-    await connection.exec('PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;');
-    const migration = await pendingMigration(connection);
-    if (migration) await inTransaction(connection, (sql) => sql.exec(migration));
-  } catch (error) {
-    await connection.close();
-    throw error;
+/** The file is opened by the first query. */
+export function createDatabase(databases: Databases, onDamage?: () => void): Database {
+  const enqueue = createQueue();
+  let connection: SqlConnection | null = null;
+  let isDamaged = false;
+  let isChecked = false;
+
+  async function open(): Promise<SqlConnection> {
+    if (isDamaged) return openSalvage(databases);
+    await concludeRepair(databases);
+    return connect(databases, VAULT_FILE);
   }
 
-  const enqueue = createQueue();
+  /** The next read opens whatever then stands for the vault. */
+  async function letGo(): Promise<void> {
+    await connection?.close();
+    connection = null;
+  }
+
+  async function noteDamage(): Promise<void> {
+    await letGo();
+    isDamaged = true;
+    onDamage?.();
+  }
+
+  async function read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    try {
+      connection ??= await open();
+      return await work(connection);
+    } catch (error) {
+      if (isDamaged || !isCorruption(error)) throw error;
+      await noteDamage();
+      return read(work);
+    }
+  }
+
+  function write<Result>(work: Writing<Result>): Promise<Result> {
+    return read(async (sql) => {
+      if (isDamaged) throw new VaultDamagedError();
+      return inTransaction(sql, work);
+    });
+  }
+
+  async function check(): Promise<void> {
+    if (isChecked) return;
+    const [row] = await read((sql) => sql.all<{ quick_check: string }>('PRAGMA quick_check(1)'));
+    if (row?.quick_check !== 'ok') await noteDamage();
+    isChecked = true;
+  }
+
+  async function rebuild<Result>(fill: (from: Sql, to: Sql) => Promise<Result>): Promise<Result> {
+    await concludeRepair(databases);
+    try {
+      const fresh = await connect(databases, REPAIRED_FILE);
+      const filling = read((from) => inTransaction(fresh, (to) => fill(from, to)));
+      const result = await filling.finally(fresh.close);
+      await letGo();
+      await setAside(databases);
+      isDamaged = false;
+      return result;
+    } finally {
+      // If this fails, opening the file does it.
+      await concludeRepair(databases).catch(() => undefined);
+    }
+  }
+
   return {
-    read: (work) => enqueue(() => work(connection)),
-    write: (work) => enqueue(() => inTransaction(connection, work)),
-    close: () => enqueue(() => connection.close()),
+    read: (work) => enqueue(() => read(work)),
+    write: (work) => enqueue(() => write(work)),
+    check: () => enqueue(check),
+    isDamaged: () => isDamaged,
+    rebuild: (fill) => enqueue(() => rebuild(fill)),
+    close: () => enqueue(async () => connection?.close()),
   };
 }
 
-async function inTransaction<Result>(sql: Sql, work: Writing<Result>): Promise<Result> {
-  const listeners: (() => void)[] = [];
-  let result: Result;
-  await sql.exec('BEGIN');
-  try {
-    result = await work({ ...sql, onCommit: (listener) => void listeners.push(listener) });
-    await sql.exec('COMMIT');
-  } catch (error) {
-    // On a full disk SQLite has rolled back already, and then this ROLLBACK fails.
-    await sql.exec('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
-  for (const listener of listeners) listener();
-  return result;
+/** SQLITE_CORRUPT and SQLITE_NOTADB. Their messages are all that expo-sqlite passes on. */
+function isCorruption(error: unknown): boolean {
+  return /image is malformed|malformed database|not a database/.test(String(error));
 }

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type { Database } from './database';
 import { clearSlot, readSlot, writeSlot } from './slots';
 import { randomId } from '../../security/randomId';
@@ -20,7 +22,9 @@ export async function loadDeviceId(
   inSettings: string | null,
   crypto: Crypto,
 ): Promise<DeviceId> {
-  const stored = await database.read((sql) => readSlot(sql, 'deviceId')).catch(() => null);
+  const stored = await database
+    .read((sql) => readSlot(sql, 'deviceId', v.string()))
+    .catch(() => null);
   let id = inSettings !== null && inSettings === stored ? inSettings : randomId(crypto);
   // One that cannot be stored still serves for this run.
   if (id !== stored) {

@@ -4,7 +4,7 @@ import type { Sql, SqlValue } from '../../services/storage';
 export const SEALED_COLUMNS = 'id, revision, updatedAt, deleted, nonce, ciphertext';
 
 /** The values for `SEALED_COLUMNS`. */
-function sealedValues(sealed: SealedEntry): SqlValue[] {
+export function sealedValues(sealed: SealedEntry): SqlValue[] {
   const { id, revision, updatedAt, deleted, nonce, ciphertext } = sealed;
   return [id, revision, updatedAt, Number(deleted), nonce, ciphertext];
 }

@@ -1,4 +1,4 @@
-import { SEALED_COLUMNS, selectSealed } from './entryRows';
+import { SEALED_COLUMNS, sealedValues, selectSealed } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
@@ -21,7 +21,7 @@ export interface KeptVersion extends KeptHeader {
   entry: Entry | null;
 }
 
-type KeptRow = KeptHeader & SealedEntry;
+export type KeptRow = KeptHeader & SealedEntry;
 
 /** Sets the entry's stored version aside, still sealed, before something replaces it. */
 export async function keepStoredVersion(sql: Sql, id: string, now: Date): Promise<void> {
@@ -34,6 +34,13 @@ export async function keepStoredVersion(sql: Sql, id: string, now: Date): Promis
     `DELETE FROM keptVersions WHERE id = ?1 AND number NOT IN
        (SELECT number FROM keptVersions WHERE id = ?1 ORDER BY number DESC LIMIT ?2)`,
     [id, KEPT_VERSIONS],
+  );
+}
+
+export function writeKeptRow(sql: Sql, row: KeptRow): Promise<void> {
+  return sql.run(
+    `INSERT INTO keptVersions (number, replacedAt, ${SEALED_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [row.number, row.replacedAt, ...sealedValues(row)],
   );
 }
 

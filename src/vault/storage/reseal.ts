@@ -1,11 +1,11 @@
 import { selectSealed } from './entryRows';
 import { associatedDataOf, type SealedEntry } from './sealedEntry';
-import { clearSlot } from './slots';
+import { copySealedSlots } from './slots';
 import { forEachInSlices } from '../../lib/slices';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 
-/** Seals every entry and kept version under another key, and drops the stashed draft. */
+/** Seals every entry, kept version and sealed slot under another key. */
 export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey): Promise<void> {
   for (const table of ['entries', 'keptVersions']) {
     const query = `SELECT rowid AS position, * FROM ${table}`;
@@ -19,5 +19,5 @@ export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey):
       await sql.run(update, [nonce, ciphertext, row.position]);
     });
   }
-  await clearSlot(sql, 'draft');
+  await copySealedSlots(sql, sql, oldKey, newKey);
 }

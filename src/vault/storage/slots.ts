@@ -1,16 +1,23 @@
-import { fromJsonBytes, toJsonBytes } from '../../lib/json';
+import type { GenericSchema } from 'valibot';
+
+import { fromJsonBytes, parseJsonBytes, toJsonBytes } from '../../lib/json';
 import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 
 /** The single values that the database holds beside the entries. */
 type PlainSlot = 'meta' | 'deviceId' | 'syncState';
-type SealedSlot = 'draft' | 'vaultId';
+const SEALED_SLOTS = ['draft', 'vaultId'] as const;
+type SealedSlot = (typeof SEALED_SLOTS)[number];
 
-/** Null when the slot is empty. */
-export async function readSlot(sql: Sql, name: PlainSlot): Promise<unknown> {
+/** Null when the slot is empty or damaged. */
+export async function readSlot<Value>(
+  sql: Sql,
+  name: PlainSlot,
+  schema: GenericSchema<unknown, Value>,
+): Promise<Value | null> {
   const bytes = await readBytes(sql, name);
-  return bytes && fromJsonBytes(bytes);
+  return bytes && parseJsonBytes(schema, bytes);
 }
 
 export function writeSlot(sql: Sql, name: PlainSlot, value: unknown): Promise<void> {
@@ -45,6 +52,19 @@ export async function readSealedSlot(sql: Sql, key: VaultKey, name: SealedSlot):
 
 export function writeSealedSlot(sql: Sql, { name, bytes }: SealedValue): Promise<void> {
   return writeBytes(sql, name, bytes);
+}
+
+/** Copies the sealed slots that open, under a key that may be another. */
+export async function copySealedSlots(
+  from: Sql,
+  to: Sql,
+  key: VaultKey,
+  newKey = key,
+): Promise<void> {
+  for (const name of SEALED_SLOTS) {
+    const value = await readSealedSlot(from, key, name);
+    if (value !== null) await writeSealedSlot(to, await sealValue(newKey, name, value));
+  }
 }
 
 export function clearSlot(sql: Sql, name: PlainSlot | SealedSlot): Promise<void> {

@@ -1,4 +1,5 @@
-import type { Database, SqlTransaction } from './database';
+import type { SqlTransaction } from './connect';
+import type { Database } from './database';
 import type { DeviceId } from './deviceId';
 import { readEntryRow, writeEntryRow } from './entryRows';
 import { keepStoredVersion } from './keptVersions';

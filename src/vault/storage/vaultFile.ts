@@ -1,9 +1,9 @@
-import * as v from 'valibot';
-
-import { openDatabase, type Database, type SqlTransaction } from './database';
-import { readSlot, writeSlot } from './slots';
-import { vaultMetaSchema, type VaultMeta } from '../../security/vaultMeta';
-import type { DatabaseFile, Sql } from '../../services/storage';
+import type { SqlTransaction } from './connect';
+import { createDatabase, type Database } from './database';
+import { setAside } from './fileNames';
+import { readStoredMeta, writeStoredMeta } from './storedMeta';
+import type { VaultMeta } from '../../security/vaultMeta';
+import type { Databases } from '../../services/storage';
 
 /** The open database, and the VaultMeta that it last committed. */
 export interface VaultFile {
@@ -13,29 +13,43 @@ export interface VaultFile {
   writeMeta(sql: SqlTransaction, meta: VaultMeta): Promise<void>;
 }
 
-export async function openVaultFile(file: DatabaseFile): Promise<VaultFile> {
-  const database = await openDatabase(file);
-  let committed = await database.read(readVaultMeta).catch(async (error: unknown) => {
+/** A file that has lost its keys is set aside, so that no new vault is written over it. */
+export async function openVaultFile(
+  databases: Databases,
+  onDamage: () => void,
+): Promise<VaultFile> {
+  const database = createDatabase(databases, onDamage);
+  try {
+    const { meta, hasBothCopies } = await database.read(readStoredMeta);
+    if (meta && !hasBothCopies) {
+      // On a full disk one copy has to do until the next start.
+      await database.write((sql) => writeStoredMeta(sql, meta)).catch(() => undefined);
+    }
+    if (meta || (await isUnused(database))) return vaultFileOf(database, meta);
+  } catch (error) {
     await database.close();
     throw error;
-  });
+  }
 
+  await database.close();
+  await setAside(databases);
+  return vaultFileOf(createDatabase(databases, onDamage), null);
+}
+
+function vaultFileOf(database: Database, stored: VaultMeta | null): VaultFile {
+  let committed = stored;
   return {
     database,
     meta: () => committed,
     writeMeta(sql, meta) {
       sql.onCommit(() => (committed = meta));
-      return writeSlot(sql, 'meta', meta);
+      return writeStoredMeta(sql, meta);
     },
   };
 }
 
-/** Null only when there is no vault. Damage throws, so that nobody starts a new vault over it. */
-async function readVaultMeta(sql: Sql): Promise<VaultMeta | null> {
-  const stored = await readSlot(sql, 'meta');
-  if (stored !== null) return v.parse(vaultMetaSchema, stored);
-
-  const entries = await sql.all('SELECT id FROM entries LIMIT 1');
-  if (entries.length > 0) throw new Error('The vault has entries but no keys');
-  return null;
+async function isUnused(database: Database): Promise<boolean> {
+  const query = 'SELECT id FROM entries UNION ALL SELECT id FROM keptVersions LIMIT 1';
+  const rows = await database.read((sql) => sql.all(query));
+  return rows.length === 0 && !database.isDamaged();
 }

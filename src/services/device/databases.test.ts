@@ -1,12 +1,16 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import { databaseFile } from './databaseFile';
+import { databases } from './databases';
 
-jest.mock('expo-sqlite', () => ({ deleteDatabaseAsync: jest.fn(), openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/files/SQLite',
+  openDatabaseAsync: jest.fn(),
+}));
 
 function openOn(database) {
   openDatabaseAsync.mockResolvedValue(database);
-  return databaseFile.open();
+  return databases.open('vault.db');
 }
 
 it('opens vault.db on a connection of its own', async () => {
@@ -31,7 +35,17 @@ it('returns the rows of a query', async () => {
   expect(await connection.all('SELECT ? AS id', ['a'])).toEqual([{ id: 'a' }]);
 });
 
-it('removes the file that it opens', async () => {
-  await databaseFile.remove();
-  expect(deleteDatabaseAsync).toHaveBeenCalledWith('vault.db');
+it('lists no file before the first one is made', async () => {
+  expect(await databases.list()).toEqual([]);
+});
+
+it("renames and reads a file in expo-sqlite's folder", async () => {
+  const file = new File('file:///files/SQLite/vault.db');
+  file.create({ intermediates: true });
+  file.write(Uint8Array.of(4, 2));
+
+  await databases.rename('vault.db', 'aside.db');
+
+  expect(await databases.list()).toEqual(['aside.db']);
+  expect([...(await databases.read('aside.db'))]).toEqual([4, 2]);
 });

@@ -1,0 +1,34 @@
+import { Directory, File } from 'expo-file-system';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { Databases } from '../storage';
+
+/** expo-sqlite gives a path, and expo-file-system takes a URI. */
+function folder(): Directory {
+  return new Directory(`file://${defaultDatabaseDirectory}`);
+}
+
+export const databases: Databases = {
+  async open(name) {
+    // By default a second open shares the first one's handle, which Android closes as soon as
+    // either of them is garbage-collected.
+    const database = await openDatabaseAsync(name, { useNewConnection: true });
+    return {
+      exec: (statements) => database.execAsync(statements),
+      async run(statement, parameters = []) {
+        await database.runAsync(statement, parameters);
+      },
+      all: (query, parameters = []) => database.getAllAsync(query, parameters),
+      close: () => database.closeAsync(),
+    };
+  },
+  list: async () =>
+    folder().exists
+      ? folder()
+          .list()
+          .map(({ name }) => name)
+      : [],
+  read: (name) => new File(folder(), name).bytes(),
+  rename: async (name, newName) => new File(folder(), name).rename(newName),
+  remove: (name) => deleteDatabaseAsync(name),
+};

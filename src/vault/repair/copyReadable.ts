@@ -1,0 +1,32 @@
+import { forEachInSlices } from '../../lib/slices';
+import type { VaultKey } from '../../security/vaultKey';
+import type { Sql } from '../../services/storage';
+import type { Entry } from '../model/entry';
+import { selectSealed, writeEntryRow } from '../storage/entryRows';
+import { writeKeptRow, type KeptRow } from '../storage/keptVersions';
+import { openEntry } from '../storage/sealedEntry';
+
+/**
+ * Copies the entries and kept versions that decrypt. A lost entry's newest kept version takes its
+ * place, with its old `edits`, so that a later one from sync replaces it. Gives those entries.
+ */
+export async function copyReadable(from: Sql, to: Sql, key: VaultKey): Promise<Entry[]> {
+  const copiedIds = new Set<string>();
+  await forEachInSlices(await selectSealed(from, 'SELECT * FROM entries'), async (row) => {
+    if (!(await openEntry(key, row))) return;
+    await writeEntryRow(to, row);
+    copiedIds.add(row.id);
+  });
+
+  const refilled: Entry[] = [];
+  const kept = await selectSealed<KeptRow>(from, 'SELECT * FROM keptVersions ORDER BY number DESC');
+  await forEachInSlices(kept, async (row) => {
+    const version = await openEntry(key, row);
+    if (!version) return;
+    if (copiedIds.has(row.id)) return writeKeptRow(to, row);
+    await writeEntryRow(to, row);
+    copiedIds.add(row.id);
+    refilled.push(version.entry);
+  });
+  return refilled;
+}
