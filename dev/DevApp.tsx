@@ -1,13 +1,16 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { controlGroups } from './controls/controlGroups';
 import { DevControls } from './controls/DevControls';
 import { Notice } from './controls/Notice';
 import { DEMO_PASSWORD } from './demoEntries';
 import { loadDemoVault } from './demoVault';
+import { imitatePhoneViews } from './preview/page';
 import type { DevSetup } from './setup';
 import { Root } from '../src/Root';
+
+if (Platform.OS === 'web') imitatePhoneViews();
 
 /** The app, with the dev controls over it. */
 export function DevApp({ setup }: { setup: DevSetup }): ReactElement {

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import type { Network } from '../../src/services/api';
 import type { Mail, Review } from '../../src/services/support';
 import type { Runtime, Unsubscribe } from '../../src/services/system';
@@ -9,6 +11,12 @@ function listen<Type extends keyof WindowEventMap>(
 ): Unsubscribe {
   window.addEventListener(type, listener, { capture: true });
   return () => window.removeEventListener(type, listener, { capture: true });
+}
+
+function addStyles(css: string): void {
+  const style = document.createElement('style');
+  style.textContent = css;
+  document.head.append(style);
 }
 
 /** Hiding the tab counts as leaving the app. */
@@ -23,10 +31,30 @@ export function followPageVisibility(lifecycle: StandInLifecycle): void {
  * which then measures every row as empty, draws rows by the thousand.
  */
 export function keepCoveredScreensLaidOut(): void {
-  const style = document.createElement('style');
-  style.textContent =
-    '#root div[style*="display: none"] { display: flex !important; visibility: hidden }';
-  document.head.append(style);
+  addStyles('#root div[style*="display: none"] { display: flex !important; visibility: hidden }');
+}
+
+/** Makes up for what react-native-web does differently, so that the app need not know of it. */
+export function imitatePhoneViews(): void {
+  // react-native-web lacks this method.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
+
+  addStyles(`
+    /* A sheet that slides in from below the screen does not make the page longer. */
+    #root { overflow: clip }
+
+    /* An input shrinks to fit its row, and has no focus ring of its own. */
+    #root :is(input, textarea) { min-width: 0; outline: none }
+
+    /* A switch's thumb stays white when it is on. */
+    #root div:has(+ input[role="switch"]) { background-color: white !important }
+
+    /* In a right-to-left layout, text swaps left and right. Inputs do not. */
+    html[dir="rtl"] :not(input, textarea) {
+      &[style*="text-align: left"] { text-align: right !important }
+      &[style*="text-align: right"] { text-align: left !important }
+    }
+  `);
 }
 
 export function createRuntime(): Runtime {

@@ -122,14 +122,11 @@ const useStyles = makeStyles(({ colors, space, radius, isRtl }) => ({
   disabled: { opacity: 0.6, backgroundColor: colors.quiet },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 48,
     padding: space.md,
     color: colors.text,
     // Unlike Text, an input never swaps left and right by itself.
     textAlign: isRtl ? 'right' : 'left',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   ltr: { textAlign: 'left' },

@@ -19,13 +19,6 @@ export function SettingSwitch({
   ...setting
 }: SettingSwitchProps): ReactNode {
   const { colors } = useTheme();
-  const switchColors = {
-    trackColor: { false: colors.inputBorder, true: colors.primary },
-    ios_backgroundColor: colors.inputBorder,
-    thumbColor: colors.onPrimary,
-    // react-native-web would otherwise turn the thumb teal.
-    activeThumbColor: colors.onPrimary,
-  };
 
   return (
     <Touchable
@@ -40,7 +33,12 @@ export function SettingSwitch({
         {...setting}
         control={
           <View aria-hidden style={styles.inert}>
-            <Switch value={value} {...switchColors} />
+            <Switch
+              value={value}
+              trackColor={{ false: colors.inputBorder, true: colors.primary }}
+              ios_backgroundColor={colors.inputBorder}
+              thumbColor={colors.onPrimary}
+            />
           </View>
         }
       />

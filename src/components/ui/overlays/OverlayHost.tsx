@@ -27,8 +27,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   // Without `collapsable`, hiding a view would rebuild the native tree under it.
   return (
     <LayersContext value={layers}>
-      <GestureHandlerRootView style={styles.host}>
-        <View aria-hidden={contents.size > 0} collapsable={false} style={styles.app}>
+      <GestureHandlerRootView style={styles.fill}>
+        <View aria-hidden={contents.size > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>
         {[...contents].map(([id, content], index) => (
@@ -46,7 +46,4 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  host: { flex: 1, overflow: 'hidden' },
-  app: { flex: 1 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -8,8 +8,7 @@ export function OverlayTitle(props: TextProps): ReactNode {
   const title = useRef<NativeText>(null);
 
   useEffect(() => {
-    // react-native-web lacks this method.
-    if (title.current) AccessibilityInfo.sendAccessibilityEvent?.(title.current, 'focus');
+    if (title.current) AccessibilityInfo.sendAccessibilityEvent(title.current, 'focus');
   }, []);
 
   return <Text ref={title} variant="heading" {...props} />;

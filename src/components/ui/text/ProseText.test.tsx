@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { I18nManager } from 'react-native';
 
 import { ProseText } from './ProseText';
 import { renderWithKit } from '../../../../test/renderWithKit';
@@ -9,8 +8,6 @@ function renderProse(text, { direction, isNote }) {
   return screen.getByText(text);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it('sets an Arabic note flush right in a left-to-right layout', () => {
   const note = renderProse('المفتاح في الحديقة', { direction: 'ltr', isNote: true });
 
@@ -18,8 +15,6 @@ it('sets an Arabic note flush right in a left-to-right layout', () => {
 });
 
 it('sets an English note flush left on a mirrored phone, which swaps left and right', () => {
-  jest.replaceProperty(I18nManager, 'isRTL', true);
-
   const note = renderProse('The key is in the shed', { direction: 'rtl', isNote: true });
 
   expect(note).toHaveStyle({ textAlign: 'right' });

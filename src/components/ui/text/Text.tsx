@@ -1,10 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  I18nManager,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Tone } from '../../../constants/colors';
 import type { TextVariant } from '../../../constants/typography';
@@ -12,24 +7,18 @@ import { useTheme } from '../../../contexts/ThemeContext';
 
 export type TextTone = Tone | 'default' | 'secondary';
 
-type Alignment = 'start' | 'center' | 'end';
+/** React Native has no "start". In a right-to-left layout it swaps left and right itself. */
+const ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
-  align?: Alignment;
+  align?: keyof typeof ALIGNMENTS;
   ref?: Ref<NativeText>;
 }
 
 /** Headlines start large. Doubled, a single word would be wider than a small phone. */
 const HEADLINE_GROWTH_LIMIT = 1.5;
-
-/** React Native has no "start". It swaps left and right itself, but only under I18nManager. */
-function toTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
-  if (align === 'center') return 'center';
-  if (isRtl && !I18nManager.isRTL) return align === 'start' ? 'right' : 'left';
-  return align === 'start' ? 'left' : 'right';
-}
 
 export function Text({
   variant = 'body',
@@ -38,7 +27,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, type, isRtl } = useTheme();
+  const { colors, type } = useTheme();
   const isHeadline = variant === 'display' || variant === 'title';
   const color = tone === 'default' ? colors.text : colors[tone];
 
@@ -46,7 +35,7 @@ export function Text({
     <NativeText
       role={isHeadline || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={isHeadline ? HEADLINE_GROWTH_LIMIT : undefined}
-      style={[type[variant], { color, textAlign: toTextAlign(align, isRtl), flexShrink: 1 }, style]}
+      style={[type[variant], { color, textAlign: ALIGNMENTS[align], flexShrink: 1 }, style]}
       {...props}
     />
   );
