@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CodesPreview } from './CodesPreview';
 import { keyboardFor } from './keyboardFor';
-import { useScrollToProblem } from './useScrollToProblem';
 import { useApp } from '../../contexts/AppContext';
 import { useReveal } from '../../hooks/useReveal';
 import type { DraftField } from '../../vault/editing/draft';
@@ -26,7 +26,7 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
   const { id, label, kind, role, value } = field;
   const problem = useStore(editor, ({ problems }) => problems?.fields[id]);
   const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
-  const input = useScrollToProblem(id);
+  const input = useRef<TextInput>(null);
 
   const [isRevealed, setRevealed] = useReveal();
   const isMasked = field.hidden && !isRevealed;

@@ -34,9 +34,6 @@ export function SetPasswordStep({ onBack, onCreate, progress }: SetPasswordStepP
       onBack={onBack}
       footer={
         <>
-          {input.wasSubmitted && !input.problem && !isAcknowledged && (
-            <Notice tone="danger" message={t('masterPassword.mustAcknowledge')} />
-          )}
           {progress}
           <Button label={t('welcome.create')} size="large" busy={create.busy} onPress={submit} />
         </>
@@ -48,6 +45,7 @@ export function SetPasswordStep({ onBack, onCreate, progress }: SetPasswordStepP
         label={t('masterPassword.acknowledge')}
         checked={isAcknowledged}
         onChange={setAcknowledged}
+        error={input.wasSubmitted && !isAcknowledged ? t('masterPassword.mustAcknowledge') : null}
       />
     </OnboardingStep>
   );

@@ -6,6 +6,7 @@ import { type Status, STATUSES } from './statuses';
 import { useAnnouncement } from './useAnnouncement';
 import { wash } from '../../../constants/colors';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { useProblem } from '../forms/useProblem';
 import { Button, type ButtonAction } from '../inputs/Button';
 import { IconButton } from '../inputs/IconButton';
 import { Column } from '../layout/Column';
@@ -18,6 +19,8 @@ interface NoticeProps {
   message: string;
   /** For news that arrives while the screen is open. A failure is always announced. */
   announced?: boolean;
+  /** Says why a button did not do its job, so its page scrolls to it. A failure does by default. */
+  isProblem?: boolean;
   action?: ButtonAction;
   onDismiss?: () => void;
 }
@@ -26,6 +29,7 @@ export function Notice({
   tone: status = 'info',
   message,
   announced,
+  isProblem = status === 'danger',
   action,
   onDismiss,
 }: NoticeProps): ReactNode {
@@ -34,10 +38,12 @@ export function Notice({
   const styles = useStyles();
   const { icon, tone } = STATUSES[status];
   const isUrgent = status === 'danger';
+  const view = useProblem(isProblem ? message : null);
   useAnnouncement(isUrgent || announced ? message : null);
 
   return (
     <Row
+      ref={view}
       align="flex-start"
       style={[styles.notice, { backgroundColor: washes[tone], borderColor: wash(colors[tone]) }]}
     >

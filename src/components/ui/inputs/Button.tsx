@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Touchable } from './Touchable';
 import { wash } from '../../../constants/colors';
 import { ICON_SIZE } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { FormContext } from '../forms/useForm';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -17,6 +18,8 @@ export interface ButtonAction {
 interface ButtonProps extends ButtonAction {
   variant?: 'primary' | 'secondary' | 'danger' | 'text';
   size?: 'small' | 'medium' | 'large';
+  /** Sends the form, which then shows its first problem. A blue or red button does by default. */
+  submits?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
@@ -36,21 +39,29 @@ export function Button({
   icon,
   variant = 'primary',
   size = 'medium',
+  submits = variant === 'primary' || variant === 'danger',
   busy = false,
   disabled = false,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const form = use(FormContext);
   const color = colors[LABEL_COLORS[variant]];
   const isSmall = size === 'small';
+
+  function press(): void {
+    if (submits) form?.submitted();
+    else form?.pressed();
+    onPress();
+  }
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.button, styles[variant], styles[size], busy && styles.busy, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Touchable } from './Touchable';
 import { ICON_SIZE } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { Field } from '../forms/Field';
 import { Column } from '../layout/Column';
 import { Icon } from '../text/Icon';
 import { SecretText } from '../text/SecretText';
@@ -17,6 +18,7 @@ interface CheckboxProps {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  error?: string | null;
 }
 
 export function Checkbox({
@@ -26,36 +28,43 @@ export function Checkbox({
   checked,
   onChange,
   disabled,
+  error,
 }: CheckboxProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={checked}
-      accessibilityHint={description}
-      disabled={disabled}
-      onPress={() => onChange(!checked)}
-      style={styles.row}
-    >
-      <Column align="center" justify="center" style={[styles.box, checked && styles.checked]}>
-        {checked && <Icon icon={Check} size={ICON_SIZE.small} color={colors.onPrimary} />}
-      </Column>
-      <Column style={styles.words}>
-        {secret ? (
-          <SecretText tone={checked ? 'muted' : 'default'}>{label}</SecretText>
-        ) : (
-          <Text>{label}</Text>
-        )}
-        {!!description && (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        )}
-      </Column>
-    </Touchable>
+    <Field error={error}>
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checked}
+        accessibilityHint={error || description}
+        disabled={disabled}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        <Column
+          align="center"
+          justify="center"
+          style={[styles.box, checked && styles.checked, !!error && styles.invalid]}
+        >
+          {checked && <Icon icon={Check} size={ICON_SIZE.small} color={colors.onPrimary} />}
+        </Column>
+        <Column style={styles.words}>
+          {secret ? (
+            <SecretText tone={checked ? 'muted' : 'default'}>{label}</SecretText>
+          ) : (
+            <Text>{label}</Text>
+          )}
+          {!!description && (
+            <Text variant="caption" tone="muted">
+              {description}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+    </Field>
   );
 }
 
@@ -70,5 +79,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     backgroundColor: colors.surface,
   },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+  invalid: { borderColor: colors.danger },
   words: { flexShrink: 1 },
 }));

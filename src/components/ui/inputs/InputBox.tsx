@@ -1,7 +1,8 @@
-import { type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
+import { type ReactNode, type Ref, use, useLayoutEffect, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { FormContext } from '../forms/useForm';
 import { Row } from '../layout/Row';
 import { directionOf } from '../text/directionOf';
 
@@ -47,11 +48,13 @@ export function InputBox({
   keyboardType,
   onFocus,
   onBlur,
+  onSubmitEditing,
   style,
   ...props
 }: InputBoxProps): ReactNode {
   const { colors, type, isDark } = useTheme();
   const styles = useStyles();
+  const form = use(FormContext);
   const [focused, setFocused] = useState(false);
   const isRevealedSecret = mono && !props.secureTextEntry;
   const noteDirection = props.multiline && !mono ? directionOf(value) : null;
@@ -82,6 +85,7 @@ export function InputBox({
         cursorColor={colors.accent}
         value={justTyped ?? value}
         onChangeText={(text) => {
+          form?.edited();
           setJustTyped(text);
           onChangeText(text);
         }}
@@ -92,6 +96,10 @@ export function InputBox({
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
+        }}
+        onSubmitEditing={(event) => {
+          if (onSubmitEditing && props.returnKeyType !== 'next') form?.submitted();
+          onSubmitEditing?.(event);
         }}
         style={[
           styles.input,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { SpaceName } from '../../../constants/layout';
@@ -10,6 +10,7 @@ export interface ColumnProps extends ViewProps {
   grow?: boolean;
   align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
   justify?: 'flex-start' | 'center' | 'flex-end' | 'space-between';
+  ref?: Ref<View>;
 }
 
 export function Column({ gap, grow, align, justify, style, ...props }: ColumnProps): ReactNode {
