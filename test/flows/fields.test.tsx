@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { openEntry } from '../app';
 import { makeEntry, makeField } from '../entries';
@@ -98,4 +99,105 @@ it('renders no other input while one is typed in', async () => {
 
   expect(otherProps()[0]).toBe(title);
   expect(otherProps()[1]).toBe(second);
+});
+
+describe('the keyboard of a hidden field', () => {
+  const input = () => screen.getByLabelText('Secret');
+
+  async function editHidden(kind) {
+    const field = makeField({ label: 'Secret', kind, hidden: true, value: '2031' });
+    await openEntry(makeEntry({ fields: [field] }));
+    await tap('Edit');
+  }
+
+  async function changeKind(name) {
+    await tap('Options for Secret');
+    await tap('Change label or kind');
+    await tap(name);
+    await tap('Done');
+  }
+
+  it('has letters, and still masks, when a PIN becomes text', async () => {
+    await editHidden('pin');
+
+    await changeKind('Text');
+
+    expect(input().props).toMatchObject({ keyboardType: 'default', secureTextEntry: true });
+  });
+
+  it('offers every script for revealed text', async () => {
+    await editHidden('text');
+
+    await tap('Show Secret');
+
+    expect(input()).toHaveProp('keyboardType', 'default');
+  });
+
+  it('has its quotes and dashes stored as they came, straight or curled', async () => {
+    const text = `it's--"так" it’s—“نعم”`;
+    await editHidden('text');
+
+    await type('Secret', text);
+    await tap('Save');
+    await tap('Show Secret');
+
+    expect(screen.getByText(text)).toBeVisible();
+  });
+
+  if (Platform.OS === 'ios') {
+    it('changes within the same input, which so keeps its focus', async () => {
+      await editHidden('password');
+      const masked = input();
+
+      fireEvent(masked, 'focus');
+
+      expect(masked).toHaveProp('keyboardType', 'ascii-capable');
+    });
+  }
+
+  if (Platform.OS === 'android') {
+    it('comes with a new input when a PIN becomes text, since the old one would unmask', async () => {
+      await editHidden('pin');
+      const pinInput = input();
+
+      await changeKind('Text');
+
+      expect(pinInput).not.toBeOnTheScreen();
+    });
+
+    it('comes with a new input when a date is hidden again', async () => {
+      await editHidden('date');
+      await tap('Show Secret');
+      const revealed = input();
+
+      await tap('Hide Secret');
+
+      expect(revealed).not.toBeOnTheScreen();
+    });
+
+    it('stays open when a password is revealed for editing', async () => {
+      await editHidden('password');
+
+      fireEvent(input(), 'focus');
+
+      expect(input().props).toMatchObject({ keyboardType: 'visible-password', autoFocus: true });
+    });
+
+    it('stays closed when a password is only shown', async () => {
+      await editHidden('password');
+
+      await tap('Show Secret');
+
+      expect(input()).toHaveProp('autoFocus', false);
+    });
+
+    it('closes when a password is hidden, since the focus would reveal it again', async () => {
+      await editHidden('password');
+      fireEvent(input(), 'focus');
+
+      await tap('Hide Secret');
+
+      expect(input().props).toMatchObject({ secureTextEntry: true, autoFocus: false });
+    });
+  }
 });

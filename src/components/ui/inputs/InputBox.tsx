@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, use, useLayoutEffect, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { useInputIdentity } from './useInputIdentity';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { FormContext } from '../forms/useForm';
 import { Row } from '../layout/Row';
@@ -19,7 +20,10 @@ export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** Keeps the keyboard and autofill from learning, storing or correcting what is typed. */
+/**
+ * Keeps the keyboard and autofill from learning, storing or correcting what is typed. iOS's smart
+ * quotes and dashes have no prop, so modules/plain-punctuation turns them off.
+ */
 const PRIVATE_TYPING: TextInputProps = {
   autoCapitalize: 'none',
   autoComplete: 'off',
@@ -30,7 +34,7 @@ const PRIVATE_TYPING: TextInputProps = {
   textContentType: 'none',
 };
 
-/** Any other keyboard curls quotes and joins dashes on iOS, or suggests words on Android. */
+/** Each platform's keyboard for a password in plain sight. It neither composes nor suggests. */
 const VERBATIM_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 /** iOS reads writingDirection, and Android the direction of the view. */
@@ -46,6 +50,7 @@ export function InputBox({
   leading,
   trailing,
   keyboardType,
+  secureTextEntry,
   onFocus,
   onBlur,
   onSubmitEditing,
@@ -55,8 +60,9 @@ export function InputBox({
   const { colors, type, isDark } = useTheme();
   const styles = useStyles();
   const form = use(FormContext);
-  const [focused, setFocused] = useState(false);
-  const isRevealedSecret = mono && !props.secureTextEntry;
+  const isRevealedSecret = mono && !secureTextEntry;
+  const keyboard = keyboardType ?? (isRevealedSecret ? VERBATIM_KEYBOARD : 'default');
+  const { key, isFocused, setFocused } = useInputIdentity(keyboard, secureTextEntry);
   const noteDirection = props.multiline && !mono ? directionOf(value) : null;
 
   // Through a Portal, `value` arrives one render after the keystroke. TextInput would take that
@@ -71,15 +77,20 @@ export function InputBox({
       style={[
         styles.box,
         quiet && styles.quiet,
-        focused && styles.focused,
+        isFocused && styles.focused,
         invalid && styles.invalid,
         props.editable === false && styles.disabled,
       ]}
     >
       {leading}
       <TextInput
+        key={key}
+        autoFocus={isFocused}
         {...PRIVATE_TYPING}
-        keyboardType={keyboardType ?? (isRevealedSecret ? VERBATIM_KEYBOARD : 'default')}
+        keyboardType={keyboard}
+        // Even `false` would clear the bits that choose this keyboard.
+        secureTextEntry={keyboard === 'visible-password' ? undefined : secureTextEntry}
+        disableFullscreenUI
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
