@@ -41,6 +41,22 @@ it('says at what price the chosen plan renews', async () => {
   expect(screen.getByText(/^Renews automatically at \$1\.99 a month/)).toBeVisible();
 });
 
+it('names the yearly plan and its price on the button at first', async () => {
+  await openPaywall();
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toHaveTextContent(/Yearly · \$14\.99/);
+});
+
+it('has a screen reader say which plan the button buys', async () => {
+  await openPaywall();
+
+  await tap(/Monthly/, 'radio');
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toHaveAccessibilityValue({
+    text: 'Monthly · $1.99 a month',
+  });
+});
+
 it('buys the chosen plan once on a double tap', async () => {
   const phone = await openPaywall();
   const buy = jest.spyOn(phone.billing, 'buy');

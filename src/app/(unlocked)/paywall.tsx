@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckoutBar } from '../../components/plan/CheckoutBar';
 import { Pitch } from '../../components/plan/Pitch';
-import { PlanOption } from '../../components/plan/PlanOption';
+import { PlanChoice } from '../../components/plan/PlanChoice';
+import { StoreNotice } from '../../components/plan/StoreNotice';
 import { useCheckout } from '../../components/plan/useCheckout';
 import { useOffers } from '../../components/plan/useOffers';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { useSnackbar } from '../../components/ui/feedback/Snackbar';
 import { Button } from '../../components/ui/inputs/Button';
 import { IconButton } from '../../components/ui/inputs/IconButton';
-import { Column } from '../../components/ui/layout/Column';
 import { Page } from '../../components/ui/layout/Page';
 import { PageBody } from '../../components/ui/layout/PageBody';
 import { Row } from '../../components/ui/layout/Row';
+import { useHasLargeText } from '../../components/ui/text/useHasLargeText';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
 
@@ -26,6 +27,9 @@ export default function PaywallScreen(): ReactNode {
   const isPro = useIsPro();
   const offers = useOffers();
   const checkout = useCheckout(offers.chosen);
+  // The plans stay in view in the footer, unless large text would then push the button out of it.
+  const hasLargeText = useHasLargeText();
+  const plans = <PlanChoice offers={offers} disabled={checkout.pending !== null} />;
 
   // As an effect, so that an answer that comes after the paywall has closed closes nothing else.
   useEffect(() => {
@@ -57,19 +61,18 @@ export default function PaywallScreen(): ReactNode {
           </Pitch>
         </PageBody>
       ) : (
-        <PageBody footer={<CheckoutBar offers={offers} checkout={checkout} />}>
+        <PageBody
+          footer={
+            <CheckoutBar offers={offers} checkout={checkout}>
+              {!hasLargeText && plans}
+            </CheckoutBar>
+          }
+        >
           <Pitch title={t('paywall.title')}>
-            <Column role="radiogroup" aria-label={t('paywall.choose')} gap="sm">
-              {offers.plans.map((plan) => (
-                <PlanOption
-                  key={plan.productId}
-                  plan={plan}
-                  selected={plan === offers.chosen}
-                  disabled={checkout.pending !== null}
-                  onPress={() => offers.choose(plan)}
-                />
-              ))}
-            </Column>
+            {hasLargeText && plans}
+            {checkout.result && checkout.result !== offers.failure && (
+              <StoreNotice result={checkout.result} onRetry={checkout.retry} />
+            )}
           </Pitch>
         </PageBody>
       )}
@@ -78,6 +81,11 @@ export default function PaywallScreen(): ReactNode {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  header: { paddingTop: space.sm, paddingStart: space.lg, paddingEnd: space.xs },
+  header: {
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+  },
   restore: { flexShrink: 1 },
 }));

@@ -10,17 +10,18 @@ import { Text } from '../ui/text/Text';
 interface CheckoutBarProps {
   offers: Offers;
   checkout: Checkout;
+  /** Goes above the button. */
+  children: ReactNode;
 }
 
-/** The price and its terms stay beside the button, however far the page has scrolled. */
-export function CheckoutBar({ offers, checkout }: CheckoutBarProps): ReactNode {
+/** The button names the plan that it buys and its price, with the terms under it. */
+export function CheckoutBar({ offers, checkout, children }: CheckoutBarProps): ReactNode {
   const { t } = useTranslation();
   const { chosen, failure } = offers;
-  const { pending, result } = checkout;
+  const { pending } = checkout;
 
   return (
     <>
-      {result && result !== failure && <StoreNotice result={result} onRetry={checkout.retry} />}
       {failure && <StoreNotice result={failure} onRetry={offers.retry} />}
       {!failure && !chosen && (
         <Button
@@ -33,8 +34,13 @@ export function CheckoutBar({ offers, checkout }: CheckoutBarProps): ReactNode {
       )}
       {chosen && (
         <>
+          {children}
           <Button
             label={t(chosen.period === 'lifetime' ? 'paywall.buy' : 'paywall.subscribe')}
+            detail={[
+              t(`paywall.${chosen.period}.name`),
+              t(`paywall.${chosen.period}.price`, { price: chosen.price }),
+            ].join(' · ')}
             size="large"
             busy={pending === 'buy'}
             disabled={pending === 'restore'}

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Benefit } from './Benefit';
+import { TABLET } from '../../constants/layout';
 import { useServices } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { Mark } from '../brand/Mark';
 import { CATEGORY_LOOKS } from '../entry/categories';
 import { Column } from '../ui/layout/Column';
@@ -11,12 +13,12 @@ import { Row } from '../ui/layout/Row';
 import { IconTile } from '../ui/text/IconTile';
 import { Text } from '../ui/text/Text';
 
-/** In a shorter window, each of these would push the plans out of sight. */
-const MIN_HEIGHT = { picture: 820, benefitsFirst: 720 };
+/** In a shorter window, each of these would push the benefits out of sight. */
+const MIN_HEIGHT = { picture: 820, largeHeadline: 720 };
 
 interface PitchProps {
   title: string;
-  /** The plans, or what stands in for them. */
+  /** Goes at the end, next to the footer. */
   children: ReactNode;
 }
 
@@ -24,8 +26,10 @@ interface PitchProps {
 export function Pitch({ title, children }: PitchProps): ReactNode {
   const { t } = useTranslation();
   const canSync = useServices().api !== null;
-  const { height } = useWindowDimensions();
-  const isShort = height < MIN_HEIGHT.benefitsFirst;
+  const { isTablet } = useTheme();
+  // A tablet draws everything larger, so the same height holds less.
+  const height = useWindowDimensions().height / (isTablet ? TABLET.spaceScale : 1);
+  const isShort = height < MIN_HEIGHT.largeHeadline;
 
   return (
     <Column gap={isShort ? 'lg' : 'xl'} style={{ flexGrow: 1 }}>
@@ -49,13 +53,12 @@ export function Pitch({ title, children }: PitchProps): ReactNode {
           {t('paywall.promise')}
         </Text>
       </Column>
-      {isShort && children}
       <Column gap="md" style={{ flexGrow: 1 }}>
         <Benefit name="entries" />
         {canSync && <Benefit name="sync" />}
         <Benefit name="analysis" />
       </Column>
-      {!isShort && children}
+      {children}
     </Column>
   );
 }

@@ -28,6 +28,7 @@ export function StoreNotice({ result, onRetry }: StoreNoticeProps): ReactNode {
   return (
     <Notice
       announced
+      isProblem
       tone={RESULT_STATUSES[result]}
       message={message}
       action={hasFailed ? { label: t('common.retry'), onPress: onRetry } : undefined}

@@ -6,6 +6,7 @@ import { wash } from '../../../constants/colors';
 import { ICON_SIZE } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { FormContext } from '../forms/useForm';
+import { Column } from '../layout/Column';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -16,6 +17,8 @@ export interface ButtonAction {
 }
 
 interface ButtonProps extends ButtonAction {
+  /** A second line, such as what the button buys. */
+  detail?: string;
   variant?: 'primary' | 'secondary' | 'danger' | 'text';
   size?: 'small' | 'medium' | 'large';
   /** Sends the form, which then shows its first problem. A blue or red button does by default. */
@@ -35,6 +38,7 @@ const LABEL_COLORS = {
 
 export function Button({
   label,
+  detail,
   onPress,
   icon,
   variant = 'primary',
@@ -59,6 +63,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={detail}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={press}
@@ -68,9 +73,16 @@ export function Button({
       {icon && !busy && (
         <Icon icon={icon} color={color} size={isSmall ? ICON_SIZE.small : ICON_SIZE.medium} />
       )}
-      <Text variant={isSmall ? 'label' : 'subtitle'} align="center" style={{ color }}>
-        {label}
-      </Text>
+      <Column style={styles.words}>
+        <Text variant={isSmall ? 'label' : 'subtitle'} align="center" style={{ color }}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="label" align="center" style={{ color }}>
+            {detail}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 }
@@ -86,6 +98,7 @@ const useStyles = makeStyles(({ colors, space, radius, isDark }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
   },
+  words: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   // In the dark the quiet fill is the colour of a card, so the button takes the next grey up.
   secondary: {
