@@ -47,6 +47,12 @@ describe('a new password', () => {
     expect(newPasswordProblem(password, password)).toBe('tooShort');
   });
 
+  it('may not be the current one, however its accents are composed', () => {
+    const composed = 'caf\u00e9 au lait';
+
+    expect(newPasswordProblem(composed, composed, 'cafe\u0301 au lait')).toBe('unchanged');
+  });
+
   it('must match its repetition', () => {
     expect(newPasswordProblem('abcdefghij', 'abcdefghik')).toBe('mismatch');
   });

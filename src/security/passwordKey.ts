@@ -33,12 +33,17 @@ export async function withPasswordKey<Result>(
   }
 }
 
-export type NewPasswordProblem = 'tooShort' | 'mismatch';
+export type NewPasswordProblem = 'tooShort' | 'unchanged' | 'mismatch';
 
-/** The rule for a new master password or backup password. */
-export function newPasswordProblem(password: string, repeated: string): NewPasswordProblem | null {
+/** The rule for a new master password or backup password. `current` is the one that it replaces. */
+export function newPasswordProblem(
+  password: string,
+  repeated: string,
+  current?: string,
+): NewPasswordProblem | null {
   const composed = password.normalize('NFC');
   if (Array.from(composed).length < MIN_PASSWORD_LENGTH) return 'tooShort';
+  if (composed === current?.normalize('NFC')) return 'unchanged';
   if (composed !== repeated.normalize('NFC')) return 'mismatch';
   return null;
 }

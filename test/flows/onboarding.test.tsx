@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { installApp, launchApp, unlock } from '../app';
+import { installApp, launchApp, stayAway, unlock } from '../app';
 import { PASSWORD } from '../stores';
 import { doubleTap, tap, type } from '../user';
 
@@ -69,6 +69,49 @@ it('needs the warning to be acknowledged', async () => {
   await tap('Create vault');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Tick the box/);
+});
+
+describe('a weak password', () => {
+  const QUESTION = 'Use a weak password?';
+  const COMMON = 'password123';
+
+  it.each([COMMON, '8302957146'])('gets a second question as "%s"', async (password) => {
+    await installApp();
+
+    await createVault(password);
+
+    expect(screen.getByText(QUESTION)).toBeVisible();
+  });
+
+  it('is used when the user insists', async () => {
+    const phone = await installApp();
+    await createVault(COMMON);
+
+    await tap('Use it anyway');
+    await launchApp(phone);
+    await unlock(COMMON);
+
+    expect(screen.getByText('No entries yet')).toBeVisible();
+  });
+
+  it('makes no vault when the user would rather choose another', async () => {
+    const phone = await installApp();
+    await createVault(COMMON);
+
+    await tap('Choose another');
+
+    expect(screen.getByLabelText('Master password')).toBeVisible();
+    expect(phone.faults.calls).not.toContain('crypto.pbkdf2');
+  });
+
+  it('is no longer on offer after leaving the app, which empties the form', async () => {
+    const phone = await installApp();
+    await createVault(COMMON);
+
+    await stayAway(phone);
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
 });
 
 it('makes one vault of a double tap', async () => {

@@ -13,9 +13,14 @@ tour('onboarding', async ({ page, t, openTab, press, tap, type, see, shot }) => 
   await type('masterPassword.label', 'password');
   await tap('welcome.create');
   await shot('password-refused');
+  await type('masterPassword.label', 'password123');
+  await type('masterPassword.repeat', 'password123');
+  await press(t('masterPassword.acknowledge'), 'checkbox');
+  await tap('welcome.create');
+  await shot('password-weak');
+  await tap('masterPassword.chooseAnother');
   await type('masterPassword.label', 'walnut harbour lantern');
   await type('masterPassword.repeat', 'walnut harbour lantern');
-  await press(t('masterPassword.acknowledge'), 'checkbox');
   await shot('password');
 
   await tap('welcome.create');

@@ -23,7 +23,7 @@ export function SetPasswordStep({ onBack, onCreate, progress }: SetPasswordStepP
   const create = useTask(onCreate);
 
   function submit(): void {
-    if (input.validate() && isAcknowledged) void create.run(input.password);
+    if (input.validate() && isAcknowledged) input.askIfWeak(() => create.run(input.password));
   }
 
   return (

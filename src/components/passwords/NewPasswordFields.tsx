@@ -1,3 +1,4 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -6,6 +7,7 @@ import { StrengthMeter } from './StrengthMeter';
 import type { NewPassword } from './useNewPassword';
 import { MIN_PASSWORD_LENGTH } from '../../security/passwordKey';
 import { PasswordField } from '../ui/inputs/PasswordField';
+import { Dialog } from '../ui/overlays/Dialog';
 
 interface NewPasswordFieldsProps {
   label: string;
@@ -15,17 +17,29 @@ interface NewPasswordFieldsProps {
 
 export function NewPasswordFields({ label, input, onSubmit }: NewPasswordFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const passwordField = useRef<TextInput>(null);
   const repeatField = useRef<TextInput>(null);
   const lengthRule = t('masterPassword.tooShort', { min: MIN_PASSWORD_LENGTH });
+  const passwordErrors = {
+    tooShort: lengthRule,
+    unchanged: t('masterPassword.unchanged'),
+    mismatch: null,
+  };
+
+  function chooseAnother(): void {
+    input.question?.decline();
+    passwordField.current?.focus();
+  }
 
   return (
     <>
       <PasswordField
+        ref={passwordField}
         label={label}
         value={input.password}
         onChangeText={input.setPassword}
         hint={lengthRule}
-        error={input.problem === 'tooShort' ? lengthRule : null}
+        error={input.problem && passwordErrors[input.problem]}
         returnKeyType="next"
         onSubmitEditing={() => repeatField.current?.focus()}
       />
@@ -38,6 +52,18 @@ export function NewPasswordFields({ label, input, onSubmit }: NewPasswordFieldsP
         error={input.problem === 'mismatch' ? t('masterPassword.mismatch') : null}
         onSubmitEditing={() => onSubmit()}
       />
+      {input.question && (
+        <Dialog
+          icon={ShieldAlert}
+          tone="danger"
+          title={t('masterPassword.weakTitle')}
+          message={t('masterPassword.weakMessage')}
+          cancelLabel={t('masterPassword.chooseAnother')}
+          confirmLabel={t('masterPassword.useAnyway')}
+          onCancel={chooseAnother}
+          onConfirm={input.question.accept}
+        />
+      )}
     </>
   );
 }
