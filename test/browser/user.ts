@@ -24,6 +24,17 @@ export function userOf(page: Page, tag = 'en') {
     see: (key, values = {}) =>
       page.getByText(t(key, values)).locator('visible=true').first().waitFor(),
 
+    /** From Welcome to the empty Vault List. */
+    async createVault(password = 'walnut harbour lantern') {
+      await user.tap('welcome.create');
+      await user.type('masterPassword.label', password);
+      await user.type('masterPassword.repeat', password);
+      await user.press(t('masterPassword.acknowledge'), 'checkbox');
+      await user.tap('welcome.create');
+      await user.tap('biometrics.notNow');
+      await user.tap('receipt.open');
+    },
+
     async unlock(password = DEMO_PASSWORD) {
       await user.type('masterPassword.label', password);
       await user.tap('unlock.submit');

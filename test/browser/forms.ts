@@ -1,0 +1,136 @@
+// The forms that forms.spec.ts checks, by the screen that they start from. Each says, in string keys:
+//   open     how to get from that screen to a form that will be refused
+//   submit   the button that sends it
+//   field    the control with the first problem
+//   error    what that control then says
+//   leave    the buttons that lead back to that screen
+// `hasFooter: false` marks a form whose button scrolls with the rest.
+import { writeBackup } from '../../src/backup/backupFile';
+import { BACKUP_PASSWORD, backupOf } from '../backups';
+import { nodeCrypto } from '../phone/crypto';
+import { chooseFile } from '../screenshots/chooseFile';
+
+const PASSWORD = 'walnut harbour lantern';
+
+async function typeNewPassword({ type }, field, repeated = PASSWORD) {
+  await type(field, PASSWORD);
+  await type('masterPassword.repeat', repeated);
+}
+
+export const FROM_WELCOME = {
+  'set password, left empty': {
+    open: ({ tap }) => tap('welcome.create'),
+    submit: 'welcome.create',
+    field: 'masterPassword.label',
+    error: 'masterPassword.tooShort',
+    leave: ['common.back'],
+  },
+  'set password, box not ticked': {
+    async open(user) {
+      await user.tap('welcome.create');
+      await typeNewPassword(user, 'masterPassword.label');
+    },
+    submit: 'welcome.create',
+    field: 'masterPassword.acknowledge',
+    error: 'masterPassword.mustAcknowledge',
+    leave: ['common.back'],
+  },
+  'backup password': {
+    async open(user) {
+      await user.tap('welcome.restore');
+      await chooseFile(
+        user,
+        'backup.json',
+        await writeBackup(nodeCrypto, backupOf([]), BACKUP_PASSWORD),
+      );
+      await user.type('backup.password', 'not the password');
+    },
+    submit: 'import.open',
+    field: 'backup.password',
+    error: 'backupErrors.wrongPassword',
+    leave: ['common.back', 'common.back'],
+  },
+  'link code': {
+    open: ({ tap }) => tap('welcome.link'),
+    submit: 'common.continue',
+    field: 'link.code',
+    error: 'link.malformed',
+    leave: ['common.back'],
+  },
+};
+
+const MISSING_PASSWORD = { field: 'masterPassword.label', error: 'masterPassword.missing' };
+
+export const FROM_UNLOCK = {
+  unlock: { open() {}, submit: 'unlock.submit', ...MISSING_PASSWORD, leave: [], hasFooter: false },
+};
+
+export const FROM_VAULT = {
+  'editor, no title': {
+    open: ({ tap }) => tap('list.add'),
+    submit: 'common.save',
+    field: 'editor.title',
+    error: 'problems.titleMissing',
+    leave: ['common.back'],
+  },
+  'editor, bad date': {
+    async open({ tap, type }) {
+      await tap('list.add');
+      await type('roles.expiry', '13/31');
+      await type('editor.title', 'Debit');
+    },
+    submit: 'common.save',
+    field: 'roles.expiry',
+    error: 'problems.monthInvalid',
+    leave: ['common.back', 'editor.discard'],
+  },
+  'sheet for a new field': {
+    async open({ tap }) {
+      await tap('list.add');
+      await tap('editor.addField');
+    },
+    submit: 'common.add',
+    field: 'editor.label',
+    error: 'problems.labelMissing',
+    leave: ['common.close', 'common.back'],
+    hasFooter: false,
+  },
+};
+
+export const FROM_SETTINGS = {
+  'change password': {
+    async open(user) {
+      await user.tap('changePassword.title');
+      await user.type('changePassword.current', 'the current password');
+      await typeNewPassword(user, 'changePassword.new', 'something else');
+    },
+    submit: 'changePassword.submit',
+    field: 'masterPassword.repeat',
+    error: 'masterPassword.mismatch',
+    leave: ['common.back'],
+  },
+  'export with a separate password': {
+    async open(user) {
+      await user.tap('exportBackup.title');
+      await user.press(user.t('exportBackup.separate'), 'switch');
+      await typeNewPassword(user, 'backup.password');
+    },
+    submit: 'exportBackup.submit',
+    ...MISSING_PASSWORD,
+    leave: ['common.back'],
+  },
+  'dialog that turns biometrics on': {
+    open: ({ press, t }) => press(t('biometrics.title'), 'switch'),
+    submit: 'biometrics.turnOn',
+    ...MISSING_PASSWORD,
+    leave: ['common.cancel'],
+    hasFooter: false,
+  },
+  'dialog that deletes the vault': {
+    open: ({ tap }) => tap('deleteVault.title'),
+    submit: 'common.delete',
+    ...MISSING_PASSWORD,
+    leave: ['common.cancel'],
+    hasFooter: false,
+  },
+};
