@@ -1,7 +1,7 @@
 import { checkBundle } from './release/bundle';
 import { PLATFORMS, runExpo } from './release/expo';
 import { checkAndroidConfig, checkIosConfig, readNativeConfig } from './release/nativeConfig';
-import { checkClipboardModule } from './release/nativeModules';
+import { checkLocalModules } from './release/nativeModules';
 import { checkStartUp } from './release/startUp';
 
 async function main(): Promise<void> {
@@ -11,7 +11,7 @@ async function main(): Promise<void> {
   const problems = [
     ...checkIosConfig(config),
     ...checkAndroidConfig(config),
-    ...PLATFORMS.flatMap(checkClipboardModule),
+    ...PLATFORMS.flatMap(checkLocalModules),
     ...PLATFORMS.flatMap(checkBundle),
     ...(await checkStartUp()),
   ];

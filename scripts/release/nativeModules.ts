@@ -1,10 +1,12 @@
 import { type Platform, runExpo } from './expo';
 
-const MODULE_CLASS = 'ExpiringClipboardModule';
+const ON_BOTH = ['ExpiringClipboardModule', 'SteadyClockModule'];
+const CLASSES = { android: ON_BOTH, ios: [...ON_BOTH, 'PlainPunctuationSubscriber'] };
 
-/** A build without the local module still succeeds, and then fails at the first copy. */
-export function checkClipboardModule(platform: Platform): string[] {
+/** A build without a local module still succeeds, and then fails in use. */
+export function checkLocalModules(platform: Platform): string[] {
   const target = platform === 'ios' ? 'apple' : platform;
   const linked = runExpo('expo-modules-autolinking', ['resolve', '--platform', target, '--json']);
-  return linked.includes(MODULE_CLASS) ? [] : [`${MODULE_CLASS} is not linked on ${platform}.`];
+  const missing = CLASSES[platform].filter((name) => !linked.includes(name));
+  return missing.map((name) => `${name} is not linked on ${platform}.`);
 }

@@ -11,8 +11,8 @@ const SYSTEM_UI_OPENS_WITHIN_MS = 5000;
 export interface PresenceState {
   /** While this is false the screen is covered. */
   isActive: boolean;
-  /** True when the user is in another app, and not just under a prompt or picker of ours. */
-  hasLeft: boolean;
+  /** How often the user went to another app, and not just under a prompt or picker of ours. */
+  departures: number;
 }
 
 /** Whether the app is in front, and for how long it has not been. */
@@ -33,7 +33,7 @@ export function createPresenceStore(
 ): PresenceStore {
   const store = createStore<PresenceState>(() => ({
     isActive: lifecycle.current() === 'active',
-    hasLeft: false,
+    departures: 0,
   }));
   let absence: Absence | null = null;
   let systemUiTasks = 0;
@@ -46,13 +46,13 @@ export function createPresenceStore(
     const expectsSystemUi = systemUiTasks > 0 || clock.uptime() < systemUiExpectedUntil;
     const isUnderSystemUi = lifecycle.systemUiCausesBackground && expectsSystemUi;
     systemUiExpectedUntil = 0;
-    store.setState({ hasLeft: !isUnderSystemUi });
+    if (!isUnderSystemUi) store.setState(({ departures }) => ({ departures: departures + 1 }));
     absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.uptime());
   }
 
   function comeBack(): void {
     absence = null;
-    store.setState({ isActive: true, hasLeft: false });
+    store.setState({ isActive: true });
   }
 
   function hasBeenAwayTooLong(): boolean {

@@ -5,16 +5,6 @@ import { userOf } from './user';
 
 const PASSWORD = 'walnut harbour lantern';
 
-async function createVault({ t, press, tap, type }) {
-  await tap('welcome.create');
-  await type('masterPassword.label', PASSWORD);
-  await type('masterPassword.repeat', PASSWORD);
-  await press(t('masterPassword.acknowledge'), 'checkbox');
-  await tap('welcome.create');
-  await tap('biometrics.notNow');
-  await tap('receipt.open');
-}
-
 async function addEntry({ tap, type, see }, { title, category, role, value }) {
   await tap('list.add');
   await type('editor.title', title);
@@ -30,7 +20,7 @@ test('a secret stored before the app was closed can be copied after unlocking', 
 }) => {
   const user = userOf(page);
   await openPreview(page);
-  await createVault(user);
+  await user.createVault(PASSWORD);
   await addEntry(user, {
     title: 'Debit',
     category: 'card',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PALETTES } from '../../src/constants/colors';
+import en from '../../src/i18n/locales/en.json';
 import { launchApp, openApp, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { PASSWORD } from '../stores';
@@ -110,13 +111,33 @@ describe('deleting the vault', () => {
   });
 });
 
-it('ignores Back while the password is being changed', async () => {
-  const phone = await openApp();
-  await openTab('Settings');
+async function typeNewPassword(password) {
+  const phone = await openSettings();
   await tap('Change master password');
   await type('Current password', PASSWORD);
-  await type('New password', 'copper meadow violin');
-  await type('Confirm password', 'copper meadow violin');
+  await type('New password', password);
+  await type('Confirm password', password);
+  return phone;
+}
+
+it('refuses a new password that equals the old one', async () => {
+  await typeNewPassword(PASSWORD);
+
+  await tap('Change password');
+
+  expect(screen.getByText(en.masterPassword.unchanged)).toBeVisible();
+});
+
+it('asks again before changing to a common password', async () => {
+  await typeNewPassword('qwertyuiop');
+
+  await tap('Change password');
+
+  expect(screen.getByText(en.masterPassword.weakTitle)).toBeVisible();
+});
+
+it('ignores Back while the password is being changed', async () => {
+  const phone = await typeNewPassword('copper meadow violin');
   const finish = phone.faults.hold('crypto.pbkdf2');
   await tap('Change password');
 

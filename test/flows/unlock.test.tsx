@@ -188,3 +188,13 @@ describe('a database that will not open', () => {
     expect(screen.getByText('Bike lock')).toBeVisible();
   });
 });
+
+it('stops showing the password once the app was left', async () => {
+  const phone = await openLockedApp();
+  await tap('Show Master password');
+
+  await stayAway(phone);
+  await type('Master password', 'typed in public');
+
+  expect(screen.queryByText(/typed in public/)).toBeNull();
+});

@@ -36,7 +36,7 @@ export default function ChangePasswordScreen(): ReactNode {
   }, [busy, isChanged]);
 
   function submit(): void {
-    if (next.validate()) current.submit();
+    if (next.validate(current.value)) next.askIfWeak(current.submit);
   }
 
   return (

@@ -28,13 +28,10 @@ export function ExportForm({ startsSeparate, onExported }: ExportFormProps): Rea
   const hasBiometrics = useOffersBiometrics();
   const damagedCount = useUnreadableCount();
   const form = useExportForm(startsSeparate, onExported);
-  // Under the separate password's fields, this field and its own error can be out of view.
-  const lacksProof = form.isSeparate && form.master.problem === 'missing';
 
   const footer = (
     <>
       {form.problem && <Notice tone="danger" message={form.problem} />}
-      {lacksProof && !form.busy && <Notice tone="warning" message={t('masterPassword.missing')} />}
       {form.bar}
       <Button
         label={t('exportBackup.submit')}
@@ -69,6 +66,7 @@ export function ExportForm({ startsSeparate, onExported }: ExportFormProps): Rea
           <Button
             label={t('exportBackup.withBiometrics')}
             variant="secondary"
+            submits
             disabled={form.busy}
             onPress={form.submitWithBiometrics}
           />

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FileName } from './FileName';
 import { useFileReading } from './useFileReading';
 import type { OnProgress } from '../../lib/slices';
+import { TypedPasswordField } from '../passwords/TypedPasswordField';
 import { useTypedPassword } from '../passwords/useTypedPassword';
 import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/inputs/Button';
-import { PasswordField } from '../ui/inputs/PasswordField';
 
 interface FilePasswordStepProps {
   step: number;
@@ -39,7 +39,7 @@ export function FilePasswordStep({
   return (
     <StepScreen {...step} footer={footer}>
       <FileName name={fileName} />
-      <PasswordField
+      <TypedPasswordField
         label={label}
         value={password}
         onChangeText={setPassword}

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TypedPasswordField } from './TypedPasswordField';
 import type { PasswordInput } from './usePasswordInput';
 import { Notice } from '../ui/feedback/Notice';
 import { useAnnouncement } from '../ui/feedback/useAnnouncement';
-import { PasswordField } from '../ui/inputs/PasswordField';
 
 interface MasterPasswordFieldProps {
   input: PasswordInput;
@@ -23,7 +23,7 @@ export function MasterPasswordField({
 
   return (
     <>
-      <PasswordField
+      <TypedPasswordField
         label={label ?? t('masterPassword.label')}
         value={input.value}
         onChangeText={input.setValue}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { StrengthMeter } from './StrengthMeter';
+import { TypedPasswordField } from './TypedPasswordField';
 import type { NewPassword } from './useNewPassword';
 import { MIN_PASSWORD_LENGTH } from '../../security/passwordKey';
-import { PasswordField } from '../ui/inputs/PasswordField';
 import { Dialog } from '../ui/overlays/Dialog';
 
 interface NewPasswordFieldsProps {
@@ -33,7 +33,7 @@ export function NewPasswordFields({ label, input, onSubmit }: NewPasswordFieldsP
 
   return (
     <>
-      <PasswordField
+      <TypedPasswordField
         ref={passwordField}
         label={label}
         value={input.password}
@@ -44,7 +44,7 @@ export function NewPasswordFields({ label, input, onSubmit }: NewPasswordFieldsP
         onSubmitEditing={() => repeatField.current?.focus()}
       />
       <StrengthMeter value={input.password} />
-      <PasswordField
+      <TypedPasswordField
         ref={repeatField}
         label={t('masterPassword.repeat')}
         value={input.repeated}

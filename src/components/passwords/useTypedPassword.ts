@@ -9,8 +9,8 @@ export function useTypedPassword(): [password: string, setPassword: (password: s
 
   useEffect(
     () =>
-      presence.subscribe(({ hasLeft }) => {
-        if (hasLeft) setPassword('');
+      presence.subscribe(({ departures }, before) => {
+        if (departures !== before.departures) setPassword('');
       }),
     [presence],
   );
