@@ -24,6 +24,7 @@ import { createPermission } from './standIns/permission';
 import { storedSlot } from './storedSlot';
 import { version } from '../package.json';
 import { preferences } from '../src/services/device/preferences';
+import { timers } from '../src/services/device/timers';
 import type { Services } from '../src/services/services';
 
 const PLATFORM = 'ios';
@@ -90,6 +91,7 @@ export async function createSetup(): Promise<DevSetup> {
       Viewfinder: TypedViewfinder,
     },
     screenGuard: { async protect() {} },
+    timers,
   };
   const showsControls = new URLSearchParams(location.search).get('controls') !== 'off';
   return { services, billing, system: { biometrics, clock, lifecycle }, showsControls };

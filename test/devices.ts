@@ -9,8 +9,9 @@ import {
   type Running,
   type VaultOptions,
 } from './stores';
-import { link } from '../src/actions/link';
+import { claimCode, link } from '../src/actions/link';
 import { offerLink } from '../src/actions/offerLink';
+import { showRescueCode } from '../src/actions/showRescueCode';
 import { turnOnSync } from '../src/actions/sync';
 import type { Report } from '../src/diagnostics/report';
 import { pause } from '../src/lib/slices';
@@ -30,6 +31,18 @@ export const NETWORKS = {
     return response;
   },
 } satisfies Record<string, Carrier>;
+
+/** A network that carries one blob a page, and loses every third answer. */
+export function slowNetwork(): Carrier {
+  let requests = 0;
+  return async (request, deliver) => {
+    if (request.query?.maxBytes) request.query.maxBytes = '1';
+    const response = await deliver();
+    requests += 1;
+    if (requests % 3 === 0) throw new Error('The line broke off.');
+    return response;
+  };
+}
 
 /** One device's line to the server. A test changes `carry` to change its network. */
 export interface Line extends Api {
@@ -87,6 +100,18 @@ export async function linkTo(host: Running, guest: Device, password = PASSWORD) 
   await guest.vault.whenLoaded();
   await guest.sync.whenIdle();
   return guest;
+}
+
+export async function rescueCodeOn(device: Running, password = PASSWORD) {
+  await showRescueCode(device, password);
+  return device.sync.getState().rescueCode;
+}
+
+/** Brings the vault to the device with a rescue code, and no other device's help. */
+export async function rescue(device: Device, code: string, password = PASSWORD) {
+  await link(device, await claimCode(device, code), password, { ownPassword: PASSWORD });
+  await device.sync.whenIdle();
+  return device;
 }
 
 /** A phone and a tablet that hold the same entries. */

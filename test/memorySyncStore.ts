@@ -131,6 +131,11 @@ export function createMemoryStore(tables: MemoryTables): Store {
       tables.pairings.set(id, { pairing, expiresAt });
     },
 
+    async hasPairing(id, now) {
+      const stored = tables.pairings.get(id);
+      return stored !== undefined && stored.expiresAt > now;
+    },
+
     async claimPairing(id, now) {
       const stored = tables.pairings.get(id);
       tables.pairings.delete(id);

@@ -8,6 +8,7 @@ import { createRecorders, type Recorders } from './phone/recorders';
 import { type Run, startRun } from './phone/run';
 import { createScanner, type StandInScanner } from './phone/scanner';
 import { createFakeBilling, type FakeBilling } from '../dev/fakeBilling';
+import { createTimers, type TestTimers } from './phone/timers';
 import {
   createBiometrics,
   type StandInBiometrics,
@@ -50,6 +51,7 @@ interface StandIns extends Recorders {
   lifecycle: StandInLifecycle;
   notifications: StandInNotifications;
   scanner: StandInScanner;
+  timers: TestTimers;
 }
 
 /** The app gets `services`. The rest is for a test to play the user and the system with. */
@@ -77,6 +79,7 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
     lifecycle,
     notifications: createNotifications(lifecycle),
     scanner: createScanner(lifecycle),
+    timers: createTimers(clock),
   };
 }
 

@@ -59,6 +59,7 @@ export interface Store {
   /** Counts as a use of the record's space on that day. */
   readRescue(key: RescueKey, day: Day): Promise<WireRescueRecord | null>;
   putPairing(id: string, pairing: WirePairing, expiresAt: Date): Promise<void>;
+  hasPairing(id: string, now: Date): Promise<boolean>;
   /** Hands a pairing out once. Null when it is unknown, claimed or expired. */
   claimPairing(id: string, now: Date): Promise<WirePairing | null>;
   addReport(report: Report, day: Day): Promise<void>;

@@ -4,6 +4,7 @@ import { createDiagnostics, type Diagnostics } from '../diagnostics/diagnostics'
 import { createI18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { createBiometricStore, type BiometricStore } from '../store/biometricStore';
+import { createClaimStore, type ClaimStore } from '../store/claimStore';
 import { createEditorStore, type EditorStore } from '../store/editorStore';
 import { createHistoryStore, type HistoryStore } from '../store/historyStore';
 import { createLanguageStore, type LanguageStore } from '../store/languageStore';
@@ -32,6 +33,7 @@ export interface App {
   t: TFunction;
 
   biometrics: BiometricStore;
+  claim: ClaimStore;
   editor: EditorStore;
   history: HistoryStore;
   language: LanguageStore;
@@ -68,6 +70,7 @@ export function createApp(services: Services): App {
     t,
 
     biometrics: createBiometricStore(services),
+    claim: createClaimStore(),
     editor: createEditorStore(services, { diagnostics, presence, session, t, vault }),
     history,
     language: createLanguageStore(services, { i18n, settings }),

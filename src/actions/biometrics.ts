@@ -36,6 +36,13 @@ export async function voidBiometrics(app: App): Promise<void> {
   await app.settings.record({ biometricEnabled: false, biometricVoided, passwordRequired: true });
 }
 
+/** For a vault that has just got a new key. */
+export async function renewKeychainKey(app: App): Promise<void> {
+  if (!app.settings.getState().biometricEnabled) return;
+  const outcome = await writeKeychainKey(app).catch(() => 'refused');
+  if (outcome === 'refused') await voidBiometrics(app);
+}
+
 /** Null when the password is needed. Throws `SensorLockedOutError`. */
 export async function readKeychainKey(app: App, prompt: string): Promise<VaultKey | null> {
   const { presence, session, settings } = app;

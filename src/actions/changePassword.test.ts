@@ -8,7 +8,7 @@ describe('changing it', () => {
   it('needs the current password', async () => {
     const app = await openVault();
 
-    expect(await changePassword(app, 'wrong', 'a new password')).toBe(false);
+    expect(await changePassword(app, 'wrong', 'a new password')).toBe('wrongPassword');
   });
 
   it('opens the same entries with the new password', async () => {

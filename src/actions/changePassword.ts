@@ -1,15 +1,20 @@
 import type { App } from './app';
 import { recordRightPassword, tryPassword, unwrapOwnKey } from './checkPassword';
+import { cutOffOtherDevices, type CutOffOptions, type CutOffOutcome } from './cutOff';
 import { isVaultKey, newestMeta, withNewPassword, type VaultMeta } from '../security/vaultMeta';
 import { readSyncState } from '../sync/syncState';
 
-/** False when `current` is wrong. It works with its own copy of the key, so it outlasts a lock. */
-export function changePassword(app: App, current: string, next: string): Promise<boolean> {
+/** It works with its own copy of the key, so it outlasts a lock. */
+export function changePassword(
+  app: App,
+  current: string,
+  next: string,
+): Promise<'done' | 'wrongPassword'> {
   return reportingPasswordChange(app, async () => {
     const { clock, crypto } = app.services;
     const { database } = app.session.vault();
     const key = await unwrapOwnKey(app, current);
-    if (!key) return false;
+    if (!key) return 'wrongPassword';
     try {
       // It must also count as newer than a change on a linked device that was never adopted here.
       const { pulledMeta } = await database.read(readSyncState);
@@ -19,12 +24,23 @@ export function changePassword(app: App, current: string, next: string): Promise
       key.zero();
     }
     app.diagnostics.record({ name: 'changePassword' });
-    return true;
+    return 'done';
   });
 }
 
+export function changePasswordAndCutOff(
+  app: App,
+  current: string,
+  newPassword: string,
+  mayLeaveBehind?: CutOffOptions['mayLeaveBehind'],
+): Promise<CutOffOutcome> {
+  return reportingPasswordChange(app, () =>
+    cutOffOtherDevices(app, current, { newPassword, mayLeaveBehind }),
+  );
+}
+
 /** If the vault locks or the app is killed during the change, Unlock then says how it ended. */
-export async function reportingPasswordChange<Result>(
+async function reportingPasswordChange<Result>(
   app: App,
   change: () => Promise<Result>,
 ): Promise<Result> {
@@ -55,6 +71,5 @@ export async function adoptPassword(app: App, meta: VaultMeta, password: string)
 
 async function storeMeta({ session, sync }: App, meta: VaultMeta): Promise<void> {
   await session.replaceMeta(meta);
-  void sync.refresh();
-  void sync.request();
+  void sync.requestWithNewKeys();
 }

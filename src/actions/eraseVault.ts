@@ -8,11 +8,12 @@ export async function eraseVault(
   password: string,
   { withSyncedCopy = false } = {},
 ): Promise<boolean> {
-  if (!(await checkPassword(app, password))) return false;
-  // This comes first, because the vault holds the only way to reach its synced copy.
-  if (withSyncedCopy) await eraseSyncedCopy(app);
-  await erase(app);
-  return true;
+  // The synced copy goes first, because erasing it takes the vault.
+  const isOwner = await (withSyncedCopy
+    ? eraseSyncedCopy(app, { password })
+    : checkPassword(app, password));
+  if (isOwner) await erase(app);
+  return isOwner;
 }
 
 /** The way on for someone who has forgotten the password. It opens nothing, so it checks none. */

@@ -4,6 +4,7 @@ import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
 import { cancelReminders, refreshReminders } from './reminders';
 import { checkVaultFile, recordEntryCount } from './repair';
+import { turnOnSyncIfJustLinked } from './sync';
 import type { AppPresence } from '../services/system';
 import type { Change } from '../store/vaultStore';
 
@@ -24,6 +25,7 @@ function onUnlock(app: App): void {
   void checkVaultFile(app);
   void app.history.sweep();
   void app.sync.refresh();
+  void turnOnSyncIfJustLinked(app);
   void app.sync.request();
   void app.editor.resume();
   app.practice.askIfDue();
@@ -58,6 +60,7 @@ function autoLock(app: App): void {
   if (!app.presence.hasBeenAwayTooLong()) return;
   app.session.lock('app');
   app.openedBackup.close();
+  app.claim.set(null);
 }
 
 /** At the first launch, and once the vault has been deleted. */

@@ -1,17 +1,28 @@
 import type { App } from './app';
 import { voidBiometrics } from './biometrics';
 import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
+import { turnOnSyncIfJustLinked } from './sync';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Fill } from '../store/sessionStore';
-import { vaultIdIn, type Invitation } from '../sync/invitation';
+import { parseCode } from '../sync/codes';
+import { claimInvitation, vaultIdIn, type Claim, type CodeProblem } from '../sync/invitation';
 import { download, storePage, type OnReceived } from '../sync/pull';
 import { openSpace } from '../sync/space';
-import { enterSpace } from '../sync/syncState';
+import { enterSpace, updateSyncState } from '../sync/syncState';
 
 export interface LinkOptions {
   /** A device that has a vault needs it, or whoever held it unlocked could merge it into theirs. */
   ownPassword?: string;
   onReceived?: OnReceived;
+}
+
+/** Takes a link code or a rescue code. A link code that this device has used up still works here. */
+export async function claimCode(app: App, text: string): Promise<Claim | CodeProblem> {
+  const earlier = app.claim.getState().claim;
+  if (earlier?.code === parseCode(text)) return earlier;
+  const claimed = await claimInvitation(app.connection, text);
+  if (typeof claimed === 'object' && !claimed.isRescue) app.claim.set(claimed);
+  return claimed;
 }
 
 /**
@@ -20,7 +31,7 @@ export interface LinkOptions {
  */
 export async function link(
   app: App,
-  invitation: Invitation,
+  invitation: Claim,
   password: string,
   { ownPassword = '', onReceived }: LinkOptions = {},
 ): Promise<boolean> {
@@ -44,6 +55,9 @@ export async function link(
     const fill: Fill = async (transaction) => {
       await enterSpace(transaction, vaultId);
       await storePage(transaction, everything);
+      const { isRescue } = invitation;
+      const notices = { isRescueCodeKept: isRescue, suggestsCutOff: isRescue };
+      await updateSyncState(transaction.sql, { ...notices, isJustLinked: true });
     };
     if (hasVault) await moveUnder(app, keys, fill);
     else await session.create(keys, nextLock, fill);
@@ -52,11 +66,13 @@ export async function link(
     throw error;
   }
 
-  await settings.record({ syncEnabled: true, lastSyncAt: services.clock.now().toISOString() });
+  app.claim.set(null);
+  await turnOnSyncIfJustLinked(app);
+  await settings.record({ lastSyncAt: services.clock.now().toISOString() });
   if (hasVault) await voidBiometrics(app);
   await recordRightPassword(app);
   diagnostics.record({ name: 'link' });
-  void sync.request();
+  void sync.requestWithNewKeys();
   return true;
 }
 

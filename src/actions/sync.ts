@@ -1,17 +1,38 @@
 import type { App } from './app';
-import { pull } from '../sync/pull';
-import { newVaultId, SpaceErasedError } from '../sync/space';
-import { enterSpace, readVaultId } from '../sync/syncState';
+import { confirmOwner, type OwnerProof } from './confirmOwner';
+import { rescueCodeOf } from '../sync/codes';
+import { eraseOldSpaces } from '../sync/oldSpaces';
+import { pullAllThatIsLeft } from '../sync/pull';
+import { newVaultId } from '../sync/space';
+import { enterSpace, readSyncState, readVaultId, updateSyncState } from '../sync/syncState';
 
-/** Goes on with this device's space, or starts a new one. */
+/** Goes on with this device's space, or starts a new one and shows its rescue code. */
 export async function turnOnSync({ services, settings, sync, vault }: App): Promise<void> {
-  await vault.change(async (transaction) => {
-    if (await readVaultId(transaction.sql, transaction.vault.key)) return;
-    await enterSpace(transaction, newVaultId(services.crypto));
+  const newRescueCode = await vault.change(async (transaction) => {
+    const { key } = transaction.vault;
+    if (await readVaultId(transaction.sql, key)) return null;
+    const vaultId = newVaultId(services.crypto);
+    await enterSpace(transaction, vaultId);
+    return rescueCodeOf(key, vaultId);
   });
   await sync.refresh();
   await settings.update({ syncEnabled: true });
-  void sync.request();
+  sync.setRescueCode(newRescueCode);
+  void sync.requestWithNewKeys();
+}
+
+/** Turns sync on once a link or a cut-off is committed, even if a kill came between. Never rejects. */
+export async function turnOnSyncIfJustLinked({ session, settings, sync }: App): Promise<void> {
+  await sync.betweenRuns(async () => {
+    try {
+      const { database } = session.vault();
+      if (!(await database.read(readSyncState)).isJustLinked) return;
+      await settings.update({ syncEnabled: true });
+      await database.write((sql) => updateSyncState(sql, { isJustLinked: false }));
+    } catch {
+      // The next unlock tries again.
+    }
+  });
 }
 
 export async function turnOffSync({ settings, sync }: App): Promise<void> {
@@ -19,16 +40,15 @@ export async function turnOffSync({ settings, sync }: App): Promise<void> {
   sync.stop();
 }
 
-/** Pulls, then erases the space, which unlinks every device. It needs no plan. */
-export function eraseSyncedCopy({ sync }: App): Promise<void> {
-  return sync.betweenRuns(async () => {
-    try {
-      const client = await sync.openClient();
-      await pull(client, 'all');
-      await client.space.erase();
-    } catch (error) {
-      if (!(error instanceof SpaceErasedError)) throw error;
-    }
-    await sync.unlink({ wasUnlinked: false });
+/** False when the owner is not confirmed. It needs no plan. */
+export async function eraseSyncedCopy(app: App, proof: OwnerProof): Promise<boolean> {
+  if (!(await confirmOwner(app, proof))) return false;
+  await app.sync.betweenRuns(async () => {
+    const client = await app.sync.openClient();
+    await pullAllThatIsLeft(client);
+    await eraseOldSpaces(client);
+    await client.space.erase();
+    await app.sync.unlink({ wasUnlinked: false });
   });
+  return true;
 }

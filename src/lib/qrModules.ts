@@ -1,9 +1,13 @@
-import { encode } from 'uqr';
+import { encode, renderSVG } from 'uqr';
 
-/** The margin that the QR standard asks for, in modules. */
-const QUIET_ZONE = 4;
+/** The border is the margin that the QR standard asks for, in modules. */
+const OPTIONS = { ecc: 'M', border: 4 } as const;
 
 /** The rows of a QR code. True is dark. */
 export function qrModules(text: string): boolean[][] {
-  return encode(text, { ecc: 'M', border: QUIET_ZONE }).data;
+  return encode(text, OPTIONS).data;
+}
+
+export function qrSvg(text: string): string {
+  return renderSVG(text, OPTIONS);
 }

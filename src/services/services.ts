@@ -8,7 +8,7 @@ import type { Notifications } from './notifications';
 import type { Scanner } from './scanner';
 import type { Databases, Preferences } from './storage';
 import type { AppConfig, Mail, Review } from './support';
-import type { Clock, Haptics, Lifecycle, Locale, Runtime, ScreenGuard } from './system';
+import type { Clock, Haptics, Lifecycle, Locale, Runtime, ScreenGuard, Timers } from './system';
 
 /** Everything the app needs from outside. An entry point builds one and hands it to the root. */
 export interface Services {
@@ -35,4 +35,5 @@ export interface Services {
   runtime: Runtime;
   scanner: Scanner;
   screenGuard: ScreenGuard;
+  timers: Timers;
 }

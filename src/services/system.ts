@@ -7,6 +7,11 @@ export interface Clock {
   uptime(): number;
 }
 
+export interface Timers {
+  /** It does not run while the app is in the background. */
+  after(milliseconds: number, work: () => void): Unsubscribe;
+}
+
 export type AppPresence = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {

@@ -7,35 +7,41 @@ import type { VaultStore } from './vaultStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import { createQueue, type Queue } from '../lib/queue';
 import type { Services } from '../services/services';
-import type { SyncClient } from '../sync/client';
+import type { Unsubscribe } from '../services/system';
+import { openSyncClient, type SyncClient } from '../sync/client';
 import type { Connection } from '../sync/connection';
-import { readOverview } from '../sync/overview';
+import { delayBeforeNextRun } from '../sync/nextRun';
+import { eraseOldSpaces } from '../sync/oldSpaces';
+import { readOverview, type SyncNotices } from '../sync/overview';
 import type { Extent } from '../sync/pull';
+import { keepRescueRecord } from '../sync/rescueRecord';
 import { EMPTY_REPORT, runSync } from '../sync/run';
-import { openSpace, SpaceErasedError } from '../sync/space';
+import { SpaceErasedError } from '../sync/space';
 import { UNREAD_STATUS, type RunResult, type SyncStatus } from '../sync/status';
-import { leaveSpace, requireVaultId, updateSyncState, type SyncState } from '../sync/syncState';
+import { leaveSpace, updateSyncState } from '../sync/syncState';
 
 /** Runs syncs, one at a time, and holds what the screens say about them. */
 export interface SyncStore extends ReadableStore<SyncStatus> {
-  /** Syncs after the run under way, if sync is on and paid for. Never rejects. */
+  /** Syncs after the run under way, and from then on by itself until `stop`. Never rejects. */
   request(): Promise<void>;
   /** The same, but it compares every entry with the server's. */
   syncNow(): Promise<void>;
+  /** The same, for when the password or the space has changed, and so the rescue record must. */
+  requestWithNewKeys(): Promise<void>;
   /** Waits for the runs that were requested so far. */
   whenIdle(): Promise<void>;
   /** Runs a job that no sync may overlap. */
   betweenRuns: Queue;
-  /** Ties the unlocked vault to its space. Throws `SpaceErasedError` when it has none. */
+  /** Throws `SpaceErasedError` when this device has no space. */
   openClient(): Promise<SyncClient>;
-  /** Cancels the requests of every client that was opened so far, and any retry. */
+  /** Cancels the requests of every client that was opened so far, and the next run. */
   stop(): void;
   /** Forgets the space and turns sync off. */
-  unlink(notice: Pick<SyncState, 'wasUnlinked'>): Promise<void>;
+  unlink(notice: Pick<SyncNotices, 'wasUnlinked'>): Promise<void>;
   /** Reads the status from the database. Never rejects. */
   refresh(): Promise<void>;
-  dismissCopies(): Promise<void>;
-  dismissUnlinked(): Promise<void>;
+  note(changes: Partial<SyncNotices>): Promise<void>;
+  setRescueCode(code: string | null): void;
 }
 
 interface Dependencies {
@@ -48,7 +54,7 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  { clock }: Pick<Services, 'clock'>,
+  { clock, crypto, timers }: Pick<Services, 'clock' | 'crypto' | 'timers'>,
   { connection, diagnostics, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
   const store = createSecretStore(session, UNREAD_STATUS);
@@ -56,7 +62,8 @@ export function createSyncStore(
   let nextRun: Promise<void> | null = null;
   let nextExtent: Extent = 'changes';
   let nextStop = new AbortController();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelTimer: Unsubscribe | undefined;
+  let failures = 0;
 
   // Requests that arrive during a run share the one run that follows it.
   function request(): Promise<void> {
@@ -64,9 +71,8 @@ export function createSyncStore(
       const extent = nextExtent;
       nextRun = null;
       nextExtent = 'changes';
-      if (session.getState().phase !== 'unlocked' || !settings.getState().syncEnabled) return;
-      if (plan.getState().isPro) await run(extent);
-      await refresh();
+      store.setState({ isRunning: true });
+      await run(extent);
       store.setState({ isRunning: false });
     });
     return nextRun;
@@ -77,25 +83,46 @@ export function createSyncStore(
     return request();
   }
 
+  function requestWithNewKeys(): Promise<void> {
+    void refresh();
+    // A run under way may be looking at the old record, so this waits its turn.
+    return enqueue(async () => {
+      store.setState({ isRescuable: null, lastResult: null });
+      await run('changes');
+    });
+  }
+
   async function run(extent: Extent): Promise<void> {
+    if (session.getState().phase !== 'unlocked' || !settings.getState().syncEnabled) return;
     const { signal } = nextStop;
-    store.setState({ isRunning: true });
     try {
-      const lastReport = await runSync(await openClient(), session.meta(), extent);
-      store.setState({ lastReport });
-      await settings.record({ lastSyncAt: clock.now().toISOString() });
-      recordResult('succeeded');
+      await exchange(await openClient(), extent);
+      failures = 0;
     } catch (error) {
       if (error instanceof SpaceErasedError) await unlink({ wasUnlinked: true }).catch(fail);
       else if (!signal.aborted) fail();
     }
+    await refresh();
+    if (!signal.aborted) planNextRun();
+  }
+
+  /** Finishing a cut-off and keeping the rescue record need no plan. */
+  async function exchange(client: SyncClient, extent: Extent): Promise<void> {
+    if (plan.getState().isPro || store.getState().isCuttingOff) {
+      const lastReport = await runSync(client, session.meta(), extent);
+      await eraseOldSpaces(client);
+      await settings.record({ lastSyncAt: clock.now().toISOString() });
+      store.setState(lastReport.hasPulledAll ? { lastReport, isRescuable: null } : { lastReport });
+      recordResult('succeeded');
+    }
+    if (store.getState().isRescuable === null) {
+      store.setState({ isRescuable: await keepRescueRecord(client, crypto, session.meta()) });
+    }
   }
 
   function fail(): void {
+    failures += 1;
     recordResult('failed');
-    clearTimeout(retryTimer);
-    const wait = connection.millisecondsToWait();
-    if (wait > 0) retryTimer = setTimeout(request, wait);
   }
 
   function recordResult(result: RunResult): void {
@@ -104,36 +131,28 @@ export function createSyncStore(
     store.setState({ lastResult: result });
   }
 
+  /** That run does not show as "Syncing…", which would flicker all day. */
+  function planNextRun(): void {
+    const delay = Math.max(delayBeforeNextRun(failures), connection.millisecondsToWait());
+    cancelTimer?.();
+    cancelTimer = timers.after(delay, () => void enqueue(() => run('changes')));
+  }
+
   async function openClient(): Promise<SyncClient> {
     const { signal } = nextStop;
-    const { database, key } = session.vault();
+    const opened = session.vault();
     // Showing the list comes first.
     await vault.whenLoaded();
-    const vaultId = await database.read((sql) => requireVaultId(sql, key));
-    // A client ends with its key, so it cannot carry entries into the space of another vault.
-    return {
-      key,
-      space: openSpace(connection, vaultId, signal),
-      read: (work) =>
-        database.read((sql) => {
-          key.assertUnlocked();
-          return work(sql);
-        }),
-      change: (work) =>
-        vault.change((transaction) => {
-          key.assertUnlocked();
-          return work(transaction);
-        }, 'sync'),
-    };
+    return openSyncClient(opened, (work) => vault.change(work, 'sync'), connection, signal);
   }
 
   function stop(): void {
-    clearTimeout(retryTimer);
+    cancelTimer?.();
     nextStop.abort();
     nextStop = new AbortController();
   }
 
-  async function unlink(notice: Pick<SyncState, 'wasUnlinked'>): Promise<void> {
+  async function unlink(notice: Pick<SyncNotices, 'wasUnlinked'>): Promise<void> {
     await vault.change(({ sql }) => leaveSpace(sql, notice));
     await refresh();
     // Sync goes off last, so that the next run finishes an unlinking that was cut short.
@@ -152,7 +171,7 @@ export function createSyncStore(
     }
   }
 
-  async function update(changes: Partial<SyncState>): Promise<void> {
+  async function note(changes: Partial<SyncNotices>): Promise<void> {
     await vault.change(({ sql }) => updateSyncState(sql, changes));
     await refresh();
   }
@@ -161,13 +180,14 @@ export function createSyncStore(
     ...store,
     request,
     syncNow,
+    requestWithNewKeys,
     whenIdle: () => enqueue(() => Promise.resolve()),
     betweenRuns: enqueue,
     openClient,
     stop,
     unlink,
     refresh,
-    dismissCopies: () => update({ copyIds: [] }),
-    dismissUnlinked: () => update({ wasUnlinked: false }),
+    note,
+    setRescueCode: (rescueCode) => store.setState({ rescueCode }),
   };
 }

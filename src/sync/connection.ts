@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { createPageSize } from './pageSize';
 import { HEADERS } from './wire';
-import type { Api, ApiResponse } from '../services/api';
+import { type Api, type ApiRequest, type ApiResponse } from '../services/api';
 import type { Clock } from '../services/system';
 
 const MAX_RETRY_AFTER_SECONDS = 60 * 60;
@@ -16,9 +17,12 @@ export class SyncUnavailableError extends Error {
 /** The API as sync uses it. It sends nothing while the server has asked for a wait. */
 export interface Connection extends Api {
   millisecondsToWait(): number;
+  /** Sends a pull, asking for as many bytes as this line has lately managed. */
+  sendPull: Api['send'];
 }
 
 export function createConnection(api: Api | null, clock: Clock): Connection {
+  const pageSize = createPageSize();
   let waitUntil = 0;
 
   function millisecondsToWait(): number {
@@ -29,18 +33,32 @@ export function createConnection(api: Api | null, clock: Clock): Connection {
     waitUntil = clock.uptime() + Math.min(seconds, MAX_RETRY_AFTER_SECONDS) * 1000;
   }
 
-  return {
-    millisecondsToWait,
-    async send(request) {
-      if (!api || millisecondsToWait() > 0) throw new SyncUnavailableError();
-      const response = await api.send(request).catch(() => null);
-      if (!response) throw new SyncUnavailableError();
+  async function send(request: ApiRequest): Promise<ApiResponse> {
+    if (!api || request.signal?.aborted || millisecondsToWait() > 0)
+      throw new SyncUnavailableError();
+    const response = await api.send(request).catch(() => null);
+    if (!response) throw new SyncUnavailableError();
 
-      const retryAfter = Number(response.headers[HEADERS.retryAfter]);
-      if (retryAfter > 0) startWait(retryAfter);
+    const retryAfter = Number(response.headers[HEADERS.retryAfter]);
+    if (retryAfter > 0) startWait(retryAfter);
+    return response;
+  }
+
+  async function sendPull(request: ApiRequest): Promise<ApiResponse> {
+    const query = { ...request.query, maxBytes: String(pageSize.bytes()) };
+    const sentAt = clock.uptime();
+    try {
+      const response = await send({ ...request, query });
+      // The last page may be nearly empty, and then says nothing about the line.
+      if (response.headers[HEADERS.more] === 'true') pageSize.adjustAfter(clock.uptime() - sentAt);
       return response;
-    },
-  };
+    } catch (error) {
+      if (!pageSize.shrinkAfter(clock.uptime() - sentAt)) throw error;
+      return sendPull(request);
+    }
+  }
+
+  return { millisecondsToWait, send, sendPull };
 }
 
 /** True when the server itself gave this status, and not a proxy or a captive portal. */

@@ -2,13 +2,20 @@ import { fromBlob } from './blobs';
 import type { SyncClient } from './client';
 import { receiveMeta } from './metaBlob';
 import { receiveEntry } from './receiveEntry';
-import type { Page, Space } from './space';
-import { forgetServerBlobs, markUnsyncedWhatServerLacks, noteServerBlob } from './syncRows';
+import { OutOfStepError, SpaceErasedError, type Page, type Space } from './space';
+import {
+  forgetServerBlobs,
+  markUnsyncedWhatServerLacks,
+  matchesServer,
+  noteServerBlob,
+} from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
 import type { Sql } from '../services/storage';
 import type { VaultTransaction } from '../vault/storage/transaction';
+
+const MAX_FAILED_CHECKS = 3;
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
 export type Extent = 'changes' | 'all';
@@ -16,19 +23,49 @@ export type Extent = 'changes' | 'all';
 /** Hears how many entries have arrived so far. */
 export type OnReceived = (count: number) => void;
 
-/** Each page is stored together with its cursor, so a pull can be cut off anywhere. */
-export async function pull(client: SyncClient, extent: Extent): Promise<void> {
-  const { change, read, space } = client;
-  const state = await read(readSyncState);
+/**
+ * Each page is stored together with its cursor, so a pull can be cut off anywhere. Tells whether
+ * the space has changed. Throws `OutOfStepError` when this device still differs from it afterwards.
+ */
+export async function pull(client: SyncClient, extent: Extent): Promise<boolean> {
+  const state = await client.read(readSyncState);
   let cursor = extent === 'all' ? null : state.cursor;
   const isPullingAll = cursor === null || state.isPullingAll;
-  let hasMore = true;
 
-  while (hasMore) {
-    const page = await space.readPage(cursor);
-    if (page.cursor === cursor && !isPullingAll) return;
-    await change((transaction) => storePage(transaction, page));
-    ({ cursor, hasMore } = page);
+  for (;;) {
+    const page = await client.space.readPage(cursor);
+    if (isPullingAll || page.cursor !== cursor) {
+      await client.change((transaction) => storePage(transaction, page));
+    }
+    cursor = page.cursor;
+    if (!page.hasMore) {
+      await requireInStep(client, page, state.failedChecks);
+      return cursor !== state.cursor;
+    }
+  }
+}
+
+async function requireInStep(
+  client: SyncClient,
+  lastPage: Page,
+  failedBefore: number,
+): Promise<void> {
+  const isInStep = await client.read((sql) => matchesServer(sql, lastPage.checksum));
+  // A server whose checksum is simply wrong must not have everything pulled again and again.
+  if (!isInStep && failedBefore >= MAX_FAILED_CHECKS) return;
+  const failedChecks = isInStep ? 0 : failedBefore + 1;
+  if (failedChecks !== failedBefore) {
+    await client.change(({ sql }) => updateSyncState(sql, { failedChecks }));
+  }
+  if (!isInStep) throw new OutOfStepError();
+}
+
+/** Takes all that the space still holds, before it is given up. */
+export async function pullAllThatIsLeft(client: SyncClient): Promise<void> {
+  try {
+    await pull(client, 'all');
+  } catch (error) {
+    if (!(error instanceof SpaceErasedError)) throw error;
   }
 }
 

@@ -1,25 +1,51 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
-import type { PushOutcome } from './space';
-import { markSynced, noteServerBlob, readUnsyncedRows, type UnsyncedRow } from './syncRows';
+import type { Refusal } from './space';
+import {
+  markRefused,
+  markSynced,
+  noteServerBlob,
+  readUnsyncedRows,
+  type UnsyncedRow,
+} from './syncRows';
 import { keepAncestor } from '../vault/merge/ancestors';
 import { openEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 const REQUESTS_AT_ONCE = 8;
+/** Requests share the line, so a large entry goes alone. */
+const BYTES_AT_ONCE = 48 * 1024;
 
-/** Sends every unsynced row once, and gives the server's answer to each. */
-export async function pushEntries(client: SyncClient): Promise<PushOutcome[]> {
-  const outcomes: PushOutcome[] = [];
-  let afterId = '';
-  for (;;) {
-    const rows = await client.read((sql) => readUnsyncedRows(sql, afterId, REQUESTS_AT_ONCE));
-    const last = rows.at(-1);
-    if (!last) return outcomes;
-    const sound = await client.change((transaction) => prepareToSend(transaction, rows));
-    outcomes.push(...(await send(client, sound)));
-    afterId = last.id;
+/** Sends each unsynced row that the server has not refused before. Tells how many it stored. */
+export async function pushEntries(client: SyncClient): Promise<number> {
+  let stored = 0;
+  let rows = await nextBatch(client, null);
+  while (rows.length > 0) {
+    stored += await send(client, rows);
+    rows = await nextBatch(client, null, rows.at(-1)?.id);
   }
+  return stored;
+}
+
+/** Tries the rows that found no room again, for as long as any of them get in. */
+export async function pushWhatFoundNoRoom(client: SyncClient): Promise<void> {
+  let rows = await nextBatch(client, 'noRoom');
+  while (rows.length > 0 && (await send(client, rows)) > 0) {
+    rows = await nextBatch(client, 'noRoom', rows.at(-1)?.id);
+  }
+}
+
+async function nextBatch(
+  { read }: SyncClient,
+  refusal: Refusal | null,
+  afterId = '',
+): Promise<UnsyncedRow[]> {
+  const rows = await read((sql) => readUnsyncedRows(sql, refusal, afterId, REQUESTS_AT_ONCE));
+  let bytes = 0;
+  return rows.filter(({ ciphertext }, index) => {
+    bytes += ciphertext.length;
+    return index === 0 || bytes <= BYTES_AT_ONCE;
+  });
 }
 
 /** Leaves out damaged rows. Other devices may build on the rest even if no answer reaches us. */
@@ -37,18 +63,25 @@ async function prepareToSend(
   return sound;
 }
 
-async function send({ change, space }: SyncClient, rows: UnsyncedRow[]): Promise<PushOutcome[]> {
-  const requests = rows.map((row) => space.put(toBlob(row), row.serverNonce));
+async function send({ change, space }: SyncClient, batch: UnsyncedRow[]): Promise<number> {
+  const rows = await change((transaction) => prepareToSend(transaction, batch));
+  const requests = rows.map(async (row) => ({
+    row,
+    outcome: await space.put(toBlob(row), row.serverNonce),
+  }));
   // No request outlives its run. If one fails, the next pull shows which of the others arrived.
   await Promise.allSettled(requests);
-  const outcomes = await Promise.all(requests);
+  const answers = await Promise.all(requests);
 
-  const stored = rows.filter((_, index) => outcomes[index] === 'stored');
   await change(async ({ sql }) => {
-    for (const row of stored) {
-      await noteServerBlob(sql, toBlob(row));
-      await markSynced(sql, row);
+    for (const { row, outcome } of answers) {
+      if (outcome === 'stored') {
+        await noteServerBlob(sql, toBlob(row));
+        await markSynced(sql, row);
+      } else {
+        await markRefused(sql, row, outcome);
+      }
     }
   });
-  return outcomes;
+  return answers.filter(({ outcome }) => outcome === 'stored').length;
 }

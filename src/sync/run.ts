@@ -1,44 +1,62 @@
 import type { SyncClient } from './client';
 import { pushMeta } from './metaBlob';
 import { pull, type Extent } from './pull';
-import { pushEntries } from './push';
-import { OutOfStepError, type PushOutcome } from './space';
-import { countServerBlobs } from './syncRows';
+import { pushEntries, pushWhatFoundNoRoom } from './push';
+import { OutOfStepError, StalePushError } from './space';
+import { countServerBlobs, forgetRefusals } from './syncRows';
 import type { VaultMeta } from '../security/vaultMeta';
 
-/** How many pushes ended each way, and how many blobs the server had damaged. */
-export type RunReport = Record<PushOutcome | 'damaged', number>;
+export interface RunReport {
+  /** How many entries the server took. */
+  stored: number;
+  /** How many blobs the server had damaged. */
+  damaged: number;
+  hasPulledAll: boolean;
+}
 
-export const EMPTY_REPORT: RunReport = { stored: 0, tooLarge: 0, noRoom: 0, damaged: 0 };
+export const EMPTY_REPORT: RunReport = { stored: 0, damaged: 0, hasPulledAll: false };
 
-/** One sync: pull, then push. It pulls from the start at most once. */
+/** One sync: pull, then push. With `all`, it also sends what the server has refused before. */
 export async function runSync(
   client: SyncClient,
   meta: VaultMeta,
   extent: Extent,
 ): Promise<RunReport> {
-  const report = await pullAndPush(client, meta, extent).catch((error: unknown) => {
-    if (!(error instanceof OutOfStepError)) throw error;
-    return pullAndPush(client, meta, extent === 'all' ? 'changes' : 'all');
-  });
-  if (report.stored <= 1) return report;
-
+  if (extent === 'all') await client.change(({ sql }) => forgetRefusals(sql));
+  const report = await untilInStep(client, meta, extent);
   // What was pushed comes back in the next pull. Taking it now keeps the next edit's sync small.
-  const { tooLarge, noRoom } = await pullAndPush(client, meta, 'changes');
-  return { ...report, tooLarge, noRoom };
+  if (report.stored > 1) await untilInStep(client, meta, 'changes');
+  return report;
+}
+
+/** A stale push is met with a pull of the changes, and anything more with one pull of everything. */
+async function untilInStep(client: SyncClient, meta: VaultMeta, first: Extent): Promise<RunReport> {
+  let extent = first;
+  let hasPulledAll = false;
+  let wasStale = false;
+  for (;;) {
+    hasPulledAll ||= extent === 'all';
+    try {
+      return { ...(await pullAndPush(client, meta, extent)), hasPulledAll };
+    } catch (error) {
+      if (error instanceof StalePushError && !wasStale) extent = 'changes';
+      else if (error instanceof OutOfStepError && !hasPulledAll) extent = 'all';
+      else throw error;
+      wasStale ||= error instanceof StalePushError;
+    }
+  }
 }
 
 async function pullAndPush(
   client: SyncClient,
   meta: VaultMeta,
   extent: Extent,
-): Promise<RunReport> {
-  await pull(client, extent);
+): Promise<Pick<RunReport, 'stored' | 'damaged'>> {
+  const hasChanged = await pull(client, extent);
   const damaged = await client.read((sql) => countServerBlobs(sql, 'damaged'));
-
-  const report = { ...EMPTY_REPORT, damaged };
-  const metaOutcome = await pushMeta(client, meta);
-  if (metaOutcome) report[metaOutcome] += 1;
-  for (const outcome of await pushEntries(client)) report[outcome] += 1;
-  return report;
+  await pushMeta(client, meta);
+  const stored = await pushEntries(client);
+  // Only a change to the space can have made room in it.
+  if (hasChanged || stored > 0) await pushWhatFoundNoRoom(client);
+  return { stored, damaged };
 }

@@ -1,9 +1,16 @@
 import { base64urlnopad } from '@scure/base';
 import * as v from 'valibot';
 
-import { isRefusal, requireStored, SyncUnavailableError } from './connection';
-import { blobPageSchema, ciphertextBytes, HEADERS, MAX_BLOB_BYTES, type WireBlob } from './wire';
-import type { Api, ApiRequest, ApiResponse } from '../services/api';
+import { isRefusal, requireStored, SyncUnavailableError, type Connection } from './connection';
+import {
+  blobPageSchema,
+  ciphertextBytes,
+  HEADERS,
+  MAX_BLOB_BYTES,
+  type WireBlob,
+  type WireRescue,
+} from './wire';
+import type { ApiRequest, ApiResponse } from '../services/api';
 import type { Crypto } from '../services/crypto';
 
 const VAULT_ID_BYTES = 32;
@@ -11,6 +18,11 @@ const VAULT_ID_BYTES = 32;
 /** The server does not hold what this device last saw there. */
 export class OutOfStepError extends SyncUnavailableError {
   override name = 'OutOfStepError';
+}
+
+/** A push met a blob that this device has not pulled yet. */
+export class StalePushError extends OutOfStepError {
+  override name = 'StalePushError';
 }
 
 export class SpaceErasedError extends SyncUnavailableError {
@@ -23,42 +35,50 @@ export interface Page {
   /** It was read from the start of the space. */
   isFirst: boolean;
   hasMore: boolean;
+  /** Of the whole space. Only the last page has it, and not from a server of the first release. */
+  checksum?: string;
 }
 
-export type PushOutcome = 'stored' | 'tooLarge' | 'noRoom';
+export type Refusal = 'tooLarge' | 'noRoom';
+export type PushOutcome = 'stored' | Refusal;
 
 /** One vault's blobs on the server. */
 export interface Space {
   readPage(cursor: string | null): Promise<Page>;
   /** Replaces only the blob that has `seenNonce`. With null, it replaces none. */
   put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome>;
+  /** A space that was erased before counts as erased now. */
   erase(): Promise<void>;
+  /** False when the server keeps no rescue records. */
+  putRescue(record: WireRescue): Promise<boolean>;
 }
 
 export function newVaultId(crypto: Crypto): string {
   return base64urlnopad.encode(crypto.randomBytes(VAULT_ID_BYTES));
 }
 
-export function openSpace(api: Api, vaultId: string, signal?: AbortSignal): Space {
-  async function send(request: ApiRequest): Promise<ApiResponse> {
-    if (signal?.aborted) throw new SyncUnavailableError();
+export function openSpace(connection: Connection, vaultId: string, signal?: AbortSignal): Space {
+  async function send(request: ApiRequest, by = connection.send): Promise<ApiResponse> {
     const headers = { ...request.headers, [HEADERS.authorization]: `Bearer ${vaultId}` };
-    const response = await api.send({ ...request, headers, signal });
+    const response = await by({ ...request, headers, signal });
     if (isRefusal(response, 410)) throw new SpaceErasedError();
-    if (isRefusal(response, 409) || isRefusal(response, 412)) throw new OutOfStepError();
+    if (isRefusal(response, 409)) throw new OutOfStepError();
+    if (isRefusal(response, 412)) throw new StalePushError();
     return response;
   }
 
   async function readPage(since: string | null): Promise<Page> {
     const query = since === null ? undefined : { since };
-    const { status, headers, body } = await send({ method: 'GET', path: '/blobs', query });
+    const pull: ApiRequest = { method: 'GET', path: '/blobs', query };
+    const { status, headers, body } = await send(pull, connection.sendPull);
     const cursor = headers[HEADERS.cursor];
     const hasMore = headers[HEADERS.more] === 'true';
     const isStuck = hasMore && cursor === since;
     if (status !== 200 || !cursor || isStuck || !v.is(blobPageSchema, body)) {
       throw new SyncUnavailableError();
     }
-    return { blobs: body, cursor, isFirst: since === null, hasMore };
+    const checksum = headers[HEADERS.checksum];
+    return { blobs: body, cursor, isFirst: since === null, hasMore, checksum };
   }
 
   async function put(blob: WireBlob, seenNonce: string | null): Promise<PushOutcome> {
@@ -73,8 +93,19 @@ export function openSpace(api: Api, vaultId: string, signal?: AbortSignal): Spac
   }
 
   async function erase(): Promise<void> {
-    requireStored(await send({ method: 'DELETE', path: '/blobs' }));
+    try {
+      requireStored(await send({ method: 'DELETE', path: '/blobs' }));
+    } catch (error) {
+      if (!(error instanceof SpaceErasedError)) throw error;
+    }
   }
 
-  return { readPage, put, erase };
+  async function putRescue(body: WireRescue): Promise<boolean> {
+    const response = await send({ method: 'PUT', path: '/rescue', body });
+    if (isRefusal(response, 404)) return false;
+    requireStored(response);
+    return true;
+  }
+
+  return { readPage, put, erase, putRescue };
 }

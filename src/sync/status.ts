@@ -1,4 +1,4 @@
-import type { SyncOverview } from './overview';
+import { NO_SPACE, type SyncOverview } from './overview';
 import { EMPTY_REPORT, type RunReport } from './run';
 
 export type RunResult = 'succeeded' | 'failed';
@@ -8,18 +8,19 @@ export interface SyncStatus extends SyncOverview {
   /** Null until a run has ended since the unlock. */
   lastResult: RunResult | null;
   lastReport: RunReport;
+  /** Null until the rescue record has been looked at since the unlock. */
+  isRescuable: boolean | null;
+  /** Set only while it is shown. */
+  rescueCode: string | null;
 }
 
 export const UNREAD_STATUS: SyncStatus = {
+  ...NO_SPACE,
   isRunning: false,
   lastResult: null,
   lastReport: EMPTY_REPORT,
-  hasSpace: false,
-  waiting: 0,
-  unreadable: 0,
-  newerMeta: null,
-  copyIds: [],
-  wasUnlinked: false,
+  isRescuable: null,
+  rescueCode: null,
 };
 
 export type SyncHeadline = 'off' | 'paused' | 'syncing' | 'unavailable' | 'incomplete' | 'upToDate';

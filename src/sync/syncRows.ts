@@ -1,3 +1,5 @@
+import type { Refusal } from './space';
+import { checksumOf, VAULT_META_BLOB_ID } from './wire';
 import type { Sql } from '../services/storage';
 import { selectSealed } from '../vault/storage/entryRows';
 import type { SealedEntry } from '../vault/storage/sealedEntry';
@@ -40,20 +42,61 @@ export async function countServerBlobs(sql: Sql, problem: BlobProblem): Promise<
   return row?.count ?? 0;
 }
 
-export async function countUnsyncedRows(sql: Sql): Promise<number> {
-  const query = 'SELECT count(*) AS count FROM entries WHERE isSynced = 0';
-  const [row] = await sql.all<{ count: number }>(query);
-  return row?.count ?? 0;
+/** True when this device has seen just the blobs that the server holds, and has a row for each. */
+export async function matchesServer(sql: Sql, checksum: string | undefined): Promise<boolean> {
+  const [seen] = await sql.all<{ nonces: string; lostRows: number }>(
+    `SELECT ifnull(group_concat(nonce, ''), '') AS nonces,
+       total(problem IS NULL AND id != ? AND id NOT IN (SELECT id FROM entries)) AS lostRows
+     FROM serverBlobs`,
+    [VAULT_META_BLOB_ID],
+  );
+  if (seen?.lostRows !== 0) return false;
+  return checksum === undefined || checksum === checksumOf([seen.nonces]);
+}
+
+/** The entries that the server holds in a form which this device could not take in. */
+export async function listMissedIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    `SELECT id FROM serverBlobs WHERE id != ? AND
+       (problem = 'unreadable' OR (problem = 'damaged' AND id NOT IN (SELECT id FROM entries)))`,
+    [VAULT_META_BLOB_ID],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** `waiting` includes the refused ones. */
+export type UnsyncedCounts = Record<'waiting' | Refusal, number>;
+
+export async function countUnsyncedRows(sql: Sql): Promise<UnsyncedCounts | undefined> {
+  const [counts] = await sql.all<UnsyncedCounts>(
+    `SELECT count(*) AS waiting, total(refusal = 'tooLarge') AS tooLarge, total(refusal = 'noRoom') AS noRoom
+     FROM entries WHERE isSynced = 0`,
+  );
+  return counts;
 }
 
 /** The next rows to push, by ID. A row whose blob is unreadable is held back. */
-export function readUnsyncedRows(sql: Sql, afterId: string, limit: number): Promise<UnsyncedRow[]> {
+export function readUnsyncedRows(
+  sql: Sql,
+  refusal: Refusal | null,
+  afterId: string,
+  limit: number,
+): Promise<UnsyncedRow[]> {
   return selectSealed<UnsyncedRow>(
     sql,
     `SELECT entries.*, serverBlobs.nonce AS serverNonce FROM entries LEFT JOIN serverBlobs USING (id)
-     WHERE isSynced = 0 AND id > ? AND problem IS NOT 'unreadable' ORDER BY id LIMIT ?`,
-    [afterId, limit],
+     WHERE isSynced = 0 AND refusal IS ? AND id > ? AND problem IS NOT 'unreadable'
+     ORDER BY id LIMIT ?`,
+    [refusal, afterId, limit],
   );
+}
+
+export function markRefused(sql: Sql, { id, nonce }: SealedEntry, refusal: Refusal): Promise<void> {
+  return sql.run('UPDATE entries SET refusal = ? WHERE id = ? AND nonce = ?', [refusal, id, nonce]);
+}
+
+export function forgetRefusals(sql: Sql): Promise<void> {
+  return sql.run('UPDATE entries SET refusal = NULL WHERE isSynced = 0 AND refusal IS NOT NULL');
 }
 
 export async function isRowSynced(sql: Sql, id: string): Promise<boolean> {
@@ -63,7 +106,10 @@ export async function isRowSynced(sql: Sql, id: string): Promise<boolean> {
 
 /** The server holds this sealed version. A row that has changed since stays unsynced. */
 export async function markSynced(sql: Sql, { id, nonce }: SealedEntry): Promise<void> {
-  await sql.run('UPDATE entries SET isSynced = 1 WHERE id = ? AND nonce = ?', [id, nonce]);
+  await sql.run('UPDATE entries SET isSynced = 1, refusal = NULL WHERE id = ? AND nonce = ?', [
+    id,
+    nonce,
+  ]);
   await sql.run(
     'DELETE FROM ancestors WHERE id IN (SELECT id FROM entries WHERE id = ? AND isSynced = 1)',
     [id],

@@ -54,6 +54,9 @@ const ciphertextSchema = v.pipe(
 export const pairingSchema = v.strictObject({ nonce: nonceSchema, ciphertext: ciphertextSchema });
 export type WirePairing = v.InferOutput<typeof pairingSchema>;
 
+/** The body of `GET /pairings/{id}`. */
+export const pairingStateSchema = v.object({ isWaiting: v.boolean() });
+
 /** The body of `GET /rescues/{id}`. A reader passes over keys that a later server may add. */
 export const rescueRecordSchema = v.object(pairingSchema.entries);
 export type WireRescueRecord = v.InferOutput<typeof rescueRecordSchema>;
@@ -84,10 +87,11 @@ export function ciphertextBytes({ ciphertext }: { ciphertext: string }): number 
 
 /** `X-Checksum`: the XOR of a space's nonces. They and the result are base64. */
 export function checksumOf(nonces: string[]): string {
-  let checksum = new Uint8Array(NONCE_BYTES);
-  for (const nonce of nonces) {
-    const bytes = atob(nonce);
-    checksum = checksum.map((byte, index) => byte ^ bytes.charCodeAt(index));
-  }
+  const bytes = atob(nonces.join(''));
+  const checksum = new Uint8Array(NONCE_BYTES).map((_, offset) => {
+    let byte = 0;
+    for (let at = offset; at < bytes.length; at += NONCE_BYTES) byte ^= bytes.charCodeAt(at);
+    return byte;
+  });
   return btoa(String.fromCharCode(...checksum));
 }

@@ -3,13 +3,29 @@ import { DEMO_PASSWORD } from '../../dev/demoEntries';
 
 export async function openSyncScreen(user) {
   await user.openTab('tabs.settings');
-  await user.tap('sync.title');
+  await user.tap('sync.more');
 }
 
+/** Ends on the Sync screen, and gives the rescue code. */
 export async function turnOnSync(user) {
   await openSyncScreen(user);
   await user.press(user.t('sync.toggle'), 'switch');
   await user.tap('sync.firstNo');
+  return keepRescueCode(user);
+}
+
+export async function keepRescueCode(user) {
+  await user.see('rescue.keepTitle');
+  const code = await shownCode(user);
+  await user.tap('rescue.kept');
+  await user.see('rescue.doneTitle');
+  await user.tap('common.done');
+  return code;
+}
+
+async function shownCode({ page }) {
+  const shown = await page.getByText(/\w{4}-\w{4}-\w{4}/).innerText();
+  return shown.match(/\w{4}/g).join('-');
 }
 
 export function untilPushed(page, change) {
@@ -20,8 +36,7 @@ export function untilPushed(page, change) {
 /** From the Sync screen to the link code, which it gives as it is shown. */
 export async function showLinkCode(user) {
   await user.tap('linkCode.title');
-  const shown = await user.page.getByText(/\w{4}-\w{4}-\w{4}/).innerText();
-  return shown.match(/\w{4}/g).join('-');
+  return shownCode(user);
 }
 
 /** From a new install to the step that takes the code. */

@@ -48,7 +48,7 @@ async function editAcrossLock(phone) {
   await type(SECRETS.label, SECRETS.editedValue);
   await stayAway(phone, 61);
   await unlock(SECRETS.masterPassword);
-  await tap('Save');
+  await tapInTurn('Save', 'Back');
 }
 
 async function search() {
@@ -113,12 +113,12 @@ async function exportAndImport(phone) {
 }
 
 export async function syncAndOfferLink() {
-  await openSetting('Sync');
+  await openSetting('Devices and rescue code');
   await tap('Sync this vault', 'switch');
-  await tap('No, this is the first');
+  await tapInTurn('No, this is the first', 'Print', 'I have kept it', 'Done');
   await screen.findByText('Up to date');
-  await tap('Link a device');
-  await screen.findByRole('img', { name: 'Link code' });
+  await tap('Add another device');
+  await screen.findByRole('img', { name: 'Add another device' });
   await tapInTurn('Back', 'Back');
 }
 

@@ -1,5 +1,5 @@
 import { acceptBiometricsOffer } from '../../src/actions/biometrics';
-import { changePassword } from '../../src/actions/changePassword';
+import { changePassword, changePasswordAndCutOff } from '../../src/actions/changePassword';
 import { createVault } from '../../src/actions/createVault';
 import { exportBackup } from '../../src/actions/exportBackup';
 import {
@@ -156,7 +156,12 @@ export const CHANGES: Record<string, Scenario> = {
 
   async 'erasing the synced copy'() {
     const app = await syncedDevice([bike]);
-    return { app, act: () => eraseSyncedCopy(app) };
+    return { app, act: () => eraseSyncedCopy(app, { password: PASSWORD }) };
+  },
+
+  async 'cutting off other devices'() {
+    const app = await syncedDevice([bike]);
+    return { app, act: () => changePasswordAndCutOff(app, PASSWORD, OTHER_PASSWORD) };
   },
 
   async 'repairing the vault'() {

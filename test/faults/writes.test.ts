@@ -2,6 +2,7 @@ import { duringEachCall, failingEachWrite } from './drivers';
 import { CHANGES } from './scenarios';
 import { stateAfterRestart, stateOf, wholeStatesOf } from './vaultState';
 import { reopenDevice } from '../devices';
+import { restart } from '../stores';
 
 const kill = ({ phone }) => phone.kill();
 
@@ -34,3 +35,15 @@ it('finishes unlinking at the next sync, wherever erasing the synced copy was cu
     expect(sync.getState().hasSpace).toBe(settings.getState().syncEnabled);
   }
 });
+
+it.each(['linking a new device', 'linking a device that has a vault'])(
+  'never leaves sync off, wherever %s is killed',
+  async (name) => {
+    for await (const { app } of duringEachCall(CHANGES[name], kill)) {
+      const restarted = { ...(await restart(app)), line: app.line };
+      const { isLinked = false } = await stateOf(restarted);
+
+      expect(restarted.settings.getState().syncEnabled).toBe(isLinked);
+    }
+  },
+);

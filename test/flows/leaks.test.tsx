@@ -65,7 +65,7 @@ async function leaksOn(stops, { phone, readPlaces }) {
 /** Finding nothing proves nothing about a place that the tour never reached. */
 function expectEveryOutletUsed({ mail, notifications, printer, requests }) {
   const paths = new Set(requests.map(({ path }) => path.split('/')[1]));
-  expect(paths).toEqual(new Set(['blobs', 'diagnostics', 'pairings']));
+  expect(paths).toEqual(new Set(['blobs', 'diagnostics', 'pairings', 'rescue', 'rescues']));
   expect([mail, notifications, printer]).not.toContainEqual([]);
 }
 

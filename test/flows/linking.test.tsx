@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { offerLink } from '../../src/actions/offerLink';
 import { QrCode } from '../../src/components/ui/text/QrCode';
+import { claimInvitation } from '../../src/sync/invitation';
 import { PAIRING_LIFETIME_MS } from '../../src/sync/wire';
 import { launchApp } from '../app';
 import { deviceWithVault, newDevice, syncedPhone } from '../devices';
@@ -20,12 +21,12 @@ async function offeredCode() {
 async function startLinking() {
   const { server, code } = await offeredCode();
   const tablet = await launchApp((await newDevice(server)).phone);
-  await tap('Link to my vault');
+  await tap('Get my vault with a code');
   return { tablet, code };
 }
 
 async function enterCode(text) {
-  await type('Link code', text);
+  await type('Link code or rescue code', text);
   await tap('Continue');
 }
 
@@ -61,11 +62,11 @@ it('leaves typing when the camera is refused', async () => {
   await tap('Scan QR code');
 
   expect(screen.getByText(/Type the code/)).toBeVisible();
-  expect(screen.getByLabelText('Link code')).toBeEnabled();
+  expect(screen.getByLabelText('Link code or rescue code')).toBeEnabled();
 });
 
 it.each([
-  ['is too short', 'ABCD-1234', /isn’t a link code/],
+  ['is too short', 'ABCD-1234', /isn’t a code/],
   ['the server does not know', 'A'.repeat(24), /already used, has expired/],
 ])('says so when a code %s', async (_, text, message) => {
   await startLinking();
@@ -89,11 +90,12 @@ it('merges a vault in from the Sync screen', async () => {
   await openAppOn(await deviceWithVault(server, { entries: [pinEntry('Bike', '0077')] }));
   await openSyncScreen();
 
-  await tap('Link to my vault');
+  await tap('Get my vault with a code');
   await type('Master password', PASSWORD);
   await tap('Continue');
   await enterCode(code);
   await enterPassword(PASSWORD);
+  await tap('Done');
   await screen.findByText('Up to date');
   await tap('Back');
   await openTab('Vault');
@@ -105,12 +107,12 @@ it('merges a vault in from the Sync screen', async () => {
 it("takes no code for a merge without this device's password", async () => {
   await openAppOn((await syncedPhone()).phone);
   await openSyncScreen();
-  await tap('Link to my vault');
+  await tap('Get my vault with a code');
 
   await type('Master password', 'not the password');
   await tap('Continue');
 
-  expect(screen.queryByLabelText('Link code')).toBeNull();
+  expect(screen.queryByLabelText('Link code or rescue code')).toBeNull();
 });
 
 describe('the code on the first device', () => {
@@ -118,8 +120,8 @@ describe('the code on the first device', () => {
     const { phone } = await syncedPhone();
     await openAppOn(phone);
     await openSyncScreen();
-    await tap('Link a device');
-    await screen.findByRole('img', { name: 'Link code' });
+    await tap('Add another device');
+    await screen.findByRole('img', { name: 'Add another device' });
     return phone.phone;
   }
 
@@ -146,6 +148,31 @@ describe('the code on the first device', () => {
     await wait(1);
 
     expect(screen.getByText('This code has expired.')).toBeVisible();
-    expect(screen.queryByRole('img', { name: 'Link code' })).toBeNull();
+    expect(screen.queryByRole('img', { name: 'Add another device' })).toBeNull();
   });
+});
+
+it('does not waste the code on Back, even all the way to Welcome', async () => {
+  const { code } = await startLinking();
+  await enterCode(code);
+
+  await tap('Back');
+  await tap('Back');
+  await tap('Get my vault with a code');
+  await tap('Continue');
+
+  expect(screen.getByText('Enter its master password')).toBeVisible();
+});
+
+it('says on the first device when its code was used', async () => {
+  const { phone } = await syncedPhone();
+  await openAppOn(phone);
+  await openSyncScreen();
+  await tap('Add another device');
+  await screen.findByText(/Works once/);
+
+  void claimInvitation(phone.line, screen.UNSAFE_getByType(QrCode).props.value);
+  await wait(7);
+
+  expect(await screen.findByText(/Another device has used this code/)).toBeVisible();
 });

@@ -172,10 +172,11 @@ describe('a database that will not open', () => {
     return launchApp(phone);
   }
 
-  it('offers Retry and nothing else', async () => {
+  it('offers Retry, and no new vault', async () => {
     await launchBrokenApp();
 
-    expect(screen.getByRole('button')).toHaveAccessibleName('Retry');
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(screen.queryByText('Create vault')).toBeNull();
   });
 
   it('opens after a retry that works', async () => {

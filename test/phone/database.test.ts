@@ -1,8 +1,9 @@
+import { VAULT_FILE } from '../../src/vault/storage/fileNames';
 import { createPhone } from '../phone';
 
 async function phoneWithNotes() {
   const phone = createPhone();
-  const sql = await phone.services.databases.open();
+  const sql = await phone.services.databases.open(VAULT_FILE);
   await sql.exec("CREATE TABLE notes (body); INSERT INTO notes VALUES ('first')");
   return { phone, sql };
 }
@@ -18,7 +19,7 @@ it('gives bytes back as a plain Uint8Array', async () => {
 it('keeps its rows when it is closed and opened again', async () => {
   const { phone, sql } = await phoneWithNotes();
   await sql.close();
-  const reopened = await phone.services.databases.open();
+  const reopened = await phone.services.databases.open(VAULT_FILE);
   expect(await reopened.all('SELECT body FROM notes')).toEqual([{ body: 'first' }]);
 });
 
@@ -66,7 +67,7 @@ it('can roll back on a full disk', async () => {
 
 it('refuses to remove the file while any connection is open', async () => {
   const { phone, sql } = await phoneWithNotes();
-  await phone.services.databases.open();
+  await phone.services.databases.open(VAULT_FILE);
   await sql.close();
-  await expect(phone.services.databases.remove()).rejects.toThrow('open');
+  await expect(phone.services.databases.remove(VAULT_FILE)).rejects.toThrow('open');
 });

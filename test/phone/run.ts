@@ -107,6 +107,12 @@ export function startRun(device: Services, gate: Gate): Run {
     },
     scanner: { ...device.scanner, ...gated('scanner', device.scanner, ['requestPermission']) },
     screenGuard: gated('screenGuard', device.screenGuard, ['protect']),
+    timers: {
+      after: (milliseconds, work) =>
+        device.timers.after(milliseconds, () => {
+          if (!hasEnded) work();
+        }),
+    },
   };
 
   return {

@@ -23,13 +23,25 @@ async function damageOneEntry(page) {
   await page.evaluate(writeDatabase, database.export());
 }
 
-tour('damage', async ({ page, unlock, see, shot }) => {
+tour('damage', async ({ page, unlock, see, shot, tap }) => {
   await openDemoVault(page);
   await damageOneEntry(page);
   await openPreview(page);
   await unlock();
   await see('list.damaged', { count: 1 });
   await shot('entry');
+
+  await page.evaluate(writeDatabase, (await page.evaluate(readDatabase)).fill(0, 0, 4096));
+  await page.evaluate(() => localStorage.removeItem('settings'));
+  await openPreview(page);
+  await unlock();
+  await see('settings.lost');
+  await shot('file');
+  await tap('repair.action');
+  await shot('repair');
+  await tap('repair.action');
+  await see('repair.doneTitle');
+  await shot('repaired');
 
   await page.evaluate(writeDatabase, 'This is not a database.'.repeat(100));
   await openPreview(page);

@@ -21,6 +21,21 @@ tour('sync', async (user) => {
   await press(t('sync.toggle'), 'switch');
   await shot('first-time');
   await tap('sync.firstNo');
+  await see('rescue.keepTitle');
+  await shot('rescue-code');
+  await tap('common.back');
+  await shot('rescue-not-kept');
+  await tap('rescue.show');
+  await user.type('masterPassword.label', DEMO_PASSWORD);
+  await shot('rescue-password');
+  await tap('common.continue');
+  await tap('rescue.kept');
+  await see('rescue.doneTitle');
+  await shot('rescue-receipt');
+  await tap('common.done');
+  await tap('cutOff.title');
+  await shot('cut-off');
+  await tap('common.back');
   await see('sync.status.upToDate');
   await shot('on');
 
@@ -39,10 +54,13 @@ tour('sync', async (user) => {
   await shot('erase');
   await tap('common.cancel');
   await tap('common.back');
-  await page.getByRole('button', { name: t('sync.title'), exact: true }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: t('sync.more'), exact: true }).scrollIntoViewIfNeeded();
   await shot('setting');
   await tap('deleteVault.title');
   await shot('delete-vault');
+  await tap('common.cancel');
+  await submitNewPassword(user);
+  await shot('password-and-cut-off');
 });
 
 tour('linking', async (user) => {
@@ -63,22 +81,27 @@ tour('linking', async (user) => {
   await shot('password');
   await finishLinking(user);
   await user.changeEntry('Bike lock', 'roles.pin', '1111');
-  await changeSamePin(host);
+  await changeSameEntry(host);
+  await shot('list-paused');
   await openSyncScreen(user);
   await shot('paused');
 
   await tap('list.upgrade');
   await tap('paywall.subscribe');
   await see('sync.status.upToDate');
-  await see('sync.review');
+  await see('compare.title');
   await shot('conflict');
+  await tap('compare.title');
+  await shot('compare');
+  await tap('common.back');
   await changePassword(host);
   await tap('sync.now');
   await see('changedElsewhere.message');
   await shot('password-changed');
 
-  await host.tap('sync.title');
+  await host.tap('sync.more');
   await host.tap('eraseSynced.title');
+  await host.type('masterPassword.label', NEW_PASSWORD);
   await host.tap('eraseSynced.confirm');
   await host.see('eraseSynced.done');
   await openPreview(page);
@@ -89,18 +112,23 @@ tour('linking', async (user) => {
 });
 
 /** From the link code to the Vault List. */
-async function changeSamePin({ page, openTab, changeEntry, tap }) {
+async function changeSameEntry({ page, openTab, changeEntry, tap }) {
   await tap('common.back');
   await tap('common.back');
   await openTab('tabs.vault');
-  await untilPushed(page, () => changeEntry('Bike lock', 'roles.pin', '2222'));
+  await untilPushed(page, () => changeEntry('Bike lock', 'roles.usedFor', 'Cargo bike'));
 }
 
-async function changePassword({ page, openTab, tap, type }) {
-  await openTab('tabs.settings');
+async function changePassword(user) {
+  await user.openTab('tabs.settings');
+  await submitNewPassword(user);
+  await untilPushed(user.page, () => user.tap('cutOff.passwordOnly'));
+}
+
+async function submitNewPassword({ tap, type }) {
   await tap('changePassword.title');
   await type('changePassword.current', DEMO_PASSWORD);
   await type('changePassword.new', NEW_PASSWORD);
   await type('masterPassword.repeat', NEW_PASSWORD);
-  await untilPushed(page, () => tap('changePassword.submit'));
+  await tap('changePassword.submit');
 }

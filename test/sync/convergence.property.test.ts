@@ -7,11 +7,19 @@ import { propertyRuns } from '../propertyRuns';
 jest.setTimeout(60 * 60 * 1000);
 
 const MISHAPS = { changeNetwork: 4, editDuringPush: 2, skewClock: 1, restartMidSync: 2 };
+const DISASTERS = {
+  dumpServer: 2,
+  restoreServer: 1,
+  restoreServerSilently: 1,
+  loseAndRescue: 1,
+  cutOff: 1,
+  addDevicesAgain: 1,
+};
 
 it('brings three devices to the same entries and loses no value unseen', async () => {
   const changes = { add: 1, edit: 9, remove: 2, star: 2 };
   const imports = { exportBackup: 1, mergeBackup: 1, replaceWithBackup: 1 };
-  const steps = { ...changes, ...imports, ...MISHAPS, sync: 4, dumpServer: 1, restoreServer: 1 };
+  const steps = { ...changes, ...imports, ...MISHAPS, ...DISASTERS, sync: 4 };
 
   const property = fc.asyncProperty(histories(steps), async (history) => {
     const { vaults, waiting, owed } = await play(history);
@@ -30,9 +38,8 @@ it('makes no copy twice', async () => {
     remove: 2,
     star: 3,
     ...MISHAPS,
+    ...DISASTERS,
     sync: 4,
-    dumpServer: 1,
-    restoreServer: 1,
   };
 
   const property = fc.asyncProperty(histories(steps), async (history) => {

@@ -2,6 +2,7 @@ import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
 import { SyncUnavailableError } from '../../src/sync/connection';
 import { edit, linkTo, linkedPair, NETWORKS, sortedTitles, syncInTurn } from '../devices';
 import { pinEntry } from '../entries';
+import { PASSWORD } from '../stores';
 
 const safe = pinEntry('Safe', '4821');
 
@@ -9,10 +10,17 @@ it('pulls before it erases', async () => {
   const { server, phone, tablet } = await linkedPair([safe]);
   await edit(phone, safe.id, { title: 'Last edit' });
 
-  await eraseSyncedCopy(tablet);
+  await eraseSyncedCopy(tablet, { password: PASSWORD });
 
   expect(sortedTitles(tablet)).toEqual(['Last edit']);
   expect(server.blobs()).toEqual([]);
+});
+
+it('erases nothing for a wrong password', async () => {
+  const { server, tablet } = await linkedPair([safe]);
+
+  expect(await eraseSyncedCopy(tablet, { password: 'a guess' })).toBe(false);
+  expect(server.blobs()).toHaveLength(2);
 });
 
 it('erases on a lapsed plan', async () => {
@@ -20,7 +28,7 @@ it('erases on a lapsed plan', async () => {
   tablet.phone.billing.lapse();
   await tablet.plan.refresh();
 
-  await eraseSyncedCopy(tablet);
+  await eraseSyncedCopy(tablet, { password: PASSWORD });
 
   expect(server.blobs()).toEqual([]);
 });
@@ -29,7 +37,9 @@ it('stays linked when the server cannot be reached', async () => {
   const { tablet } = await linkedPair([safe]);
   tablet.line.carry = NETWORKS.offline;
 
-  await expect(eraseSyncedCopy(tablet)).rejects.toThrow(SyncUnavailableError);
+  await expect(eraseSyncedCopy(tablet, { password: PASSWORD })).rejects.toThrow(
+    SyncUnavailableError,
+  );
 
   expect(tablet.settings.getState().syncEnabled).toBe(true);
 });
@@ -37,7 +47,7 @@ it('stays linked when the server cannot be reached', async () => {
 describe('the other device', () => {
   async function afterErasing() {
     const { phone, tablet } = await linkedPair([safe]);
-    await eraseSyncedCopy(tablet);
+    await eraseSyncedCopy(tablet, { password: PASSWORD });
     await syncInTurn(phone);
     return phone;
   }
@@ -60,7 +70,7 @@ describe('the other device', () => {
 
 it('starts a new space, which the other device can join again', async () => {
   const { phone, tablet } = await linkedPair([safe]);
-  await eraseSyncedCopy(tablet);
+  await eraseSyncedCopy(tablet, { password: PASSWORD });
   await edit(phone, safe.id, { title: 'Edited meanwhile' });
 
   await turnOnSync(tablet);

@@ -1,10 +1,22 @@
 import fc from 'fast-check';
 
+import { cutOffOtherDevices } from '../../src/actions/cutOff';
 import { mergeBackup, replaceWithBackup } from '../../src/actions/importBackup';
-import { duringNext, linkTo, NETWORKS, newDevice, syncedPhone, syncInTurn } from '../devices';
+import {
+  duringNext,
+  linkTo,
+  NETWORKS,
+  newDevice,
+  reopenDevice,
+  rescue,
+  rescueCodeOn,
+  slowNetwork,
+  syncedPhone,
+  syncInTurn,
+} from '../devices';
 import { editInEditor } from '../editing';
 import { pinEntry } from '../entries';
-import { reopen } from '../stores';
+import { PASSWORD, reopen } from '../stores';
 
 const DAY = 24 * 60 * 60 * 1000;
 const MAX_ROUNDS_TO_CONVERGE = 3;
@@ -98,7 +110,7 @@ const STEPS = {
   sync: (_world, device) => device.sync.request(),
 
   changeNetwork(_world, device, number) {
-    const networks = Object.values(NETWORKS);
+    const networks = [...Object.values(NETWORKS), slowNetwork()];
     device.line.carry = networks[number % networks.length];
   },
 
@@ -115,7 +127,41 @@ const STEPS = {
   },
 
   restoreServer: (world) => world.server.restore(world.dump, { newEpoch: true }),
+
+  restoreServerSilently: (world) => world.server.restore(world.dump),
+
+  /** The phone is lost just after it said "Up to date", and a new one is rescued in its place. */
+  async loseAndRescue(world, device) {
+    device.line.carry = NETWORKS.online;
+    const lost = await reopenDevice(device);
+    world.devices[world.devices.indexOf(device)] = lost;
+    const { isRescuable, lastResult, waiting } = lost.sync.getState();
+    if (!isRescuable || lastResult !== 'succeeded' || waiting > 0) return;
+
+    const code = await rescueCodeOn(lost);
+    lost.phone.kill();
+    world.devices[world.devices.indexOf(lost)] = await rescue(await newDevice(world.server), code);
+  },
+
+  /** On a bad network it stops before or after its commit. The others go on as they are. */
+  async cutOff(_world, device) {
+    await Promise.allSettled([cutOffOtherDevices(device, PASSWORD)]);
+  },
+
+  addDevicesAgain: (world) => linkAllToOne(world),
 };
+
+/** Brings every device into one space, where a cut-off has parted them. */
+async function linkAllToOne({ devices }) {
+  for (const { line } of devices) line.carry = NETWORKS.online;
+  await syncInTurn(...devices, ...devices);
+  const host = devices.find(({ sync }) => sync.getState().hasSpace);
+  const keyOf = ({ session }) => session.meta().verifierTag;
+  for (const device of devices) {
+    if (keyOf(device) !== keyOf(host) || !device.sync.getState().hasSpace)
+      await linkTo(host, device);
+  }
+}
 
 /** `weights` says how often each of the steps is drawn. */
 export function histories(weights) {
@@ -134,7 +180,7 @@ export async function play(history) {
   for (const { name, device, number } of history)
     await STEPS[name](world, world.devices[device], number);
 
-  for (const { line } of world.devices) line.carry = NETWORKS.online;
+  await linkAllToOne(world);
   for (let round = 0; round < MAX_ROUNDS_TO_CONVERGE; round += 1)
     await syncInTurn(...world.devices);
 

@@ -23,12 +23,12 @@ function openJson(key, { nonce, ciphertext }, associatedData) {
   );
 }
 
-async function linkAndPull(api, code) {
+async function linkAndPull(api, code, { method, name }) {
   const derive = (info) =>
     Buffer.from(hkdfSync('sha256', base32crockford.decode(code), '', info, 32));
-  const path = `/pairings/${derive('pairingId|1').toString('base64url')}`;
-  const pairing = await api.send({ method: 'DELETE', path });
-  const { meta, sealedVaultId } = openJson(derive('pairingKey|1'), pairing.body, 'pairing|1');
+  const path = `/${name}s/${derive(`${name}Id|1`).toString('base64url')}`;
+  const { body } = await api.send({ method, path });
+  const { meta, sealedVaultId } = openJson(derive(`${name}Key|1`), body, `${name}|1`);
 
   const passwordKey = pbkdf2Sync(PASSWORD, bytesOf(meta.salt), meta.iterations, 32, 'sha256');
   const vaultKey = open(passwordKey, bytesOf(meta.wrappedKey), '');
@@ -48,8 +48,20 @@ it('lets a client that follows the documented protocol read the vault', async ()
   const { server, phone } = await syncedPhone({ entries: [entry], crypto: nodeCrypto });
   const { code } = await offerLink(phone);
 
-  const plaintexts = await linkAndPull(server.api, code);
+  const plaintexts = await linkAndPull(server.api, code, { method: 'DELETE', name: 'pairing' });
 
   const edits = { [phone.session.vault().deviceId.current()]: 1 };
   expect(plaintexts).toEqual([phone.session.meta(), { entry, edits }]);
+});
+
+it('lets that client work out the rescue code, and read the vault with it', async () => {
+  const entry = pinEntry('Safe', '4821');
+  const { server, phone } = await syncedPhone({ entries: [entry], crypto: nodeCrypto });
+  const { key, vaultId } = await phone.sync.openClient();
+  const bytes = hkdfSync('sha256', key.bytes(), vaultId, 'rescueCode|1', 20);
+  const code = base32crockford.encode(new Uint8Array(bytes));
+
+  const plaintexts = await linkAndPull(server.api, code, { method: 'GET', name: 'rescue' });
+
+  expect(plaintexts).toMatchObject([phone.session.meta(), { entry }]);
 });

@@ -9,5 +9,5 @@ export async function openAppOn(device) {
 
 export async function openSyncScreen() {
   await openTab('Settings');
-  await tap('Sync');
+  await tap('Devices and rescue code');
 }

@@ -142,6 +142,7 @@ describe.each([
 describe('a row that is damaged on this device', () => {
   async function afterDamage() {
     const { server, phone } = await syncedPhone({ entries: [safe] });
+    await syncInTurn(phone);
     const goodBlob = blobOf(server, safe.id);
     await whileOffline([phone], () => edit(phone, safe.id, { title: 'Unsynced' }));
     await phone.phone.database.run("UPDATE entries SET ciphertext = x'00'");

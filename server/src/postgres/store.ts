@@ -24,6 +24,11 @@ export function createPostgresStore(database: Database): Store {
       );
     },
 
+    async hasPairing(id, now) {
+      const query = 'SELECT id FROM pairings WHERE id = $1 AND expires_at > $2';
+      return (await database.query(query, [id, now])).length > 0;
+    },
+
     async claimPairing(id, now) {
       const [row] = await database.query<{ body: WirePairing; live: boolean }>(
         'DELETE FROM pairings WHERE id = $1 RETURNING body, expires_at > $2 AS live',

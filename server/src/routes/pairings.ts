@@ -28,6 +28,11 @@ export async function pairingRoutes(
     return reply.code(204).send();
   });
 
+  app.get('/pairings/:id', async (request) => {
+    const { id } = parsePart('path', pathSchema, request.params);
+    return { isWaiting: await store.hasPairing(id, clock.now()) };
+  });
+
   app.delete('/pairings/:id', async (request) => {
     const { id } = parsePart('path', pathSchema, request.params);
     const pairing = await store.claimPairing(id, clock.now());

@@ -26,6 +26,15 @@ export function describePairings(store) {
       expect(statusesOf(responses).sort()).toEqual([200, 404, 404]);
     });
 
+    it('is said to be waiting until it is claimed', async () => {
+      const ask = () => api.send({ method: 'GET', path: `/pairings/${id}` });
+      expect((await ask()).body).toEqual({ isWaiting: true });
+
+      expect((await claimPairing(api, id)).status).toBe(200);
+
+      expect((await ask()).body).toEqual({ isWaiting: false });
+    });
+
     it('is not found under another ID', async () => {
       expect((await claimPairing(api, newPairingId())).status).toBe(404);
     });

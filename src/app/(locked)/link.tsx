@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { CodeStep } from '../../components/sync/CodeStep';
-import { LinkStep } from '../../components/sync/LinkStep';
-import type { Invitation } from '../../sync/invitation';
+import { CodeStep } from '../../components/link/CodeStep';
+import { LinkStep } from '../../components/link/LinkStep';
+import type { Claim } from '../../sync/invitation';
 
 /** Links a device that has no vault yet. */
 export default function LinkScreen(): ReactNode {
-  const [invitation, setInvitation] = useState<Invitation | null>(null);
-  const place = { steps: 2, onBack: router.back };
+  const [claim, setClaim] = useState<Claim | null>(null);
 
-  if (!invitation) return <CodeStep step={1} {...place} onClaimed={setInvitation} />;
-  return <LinkStep step={2} {...place} invitation={invitation} />;
+  if (!claim) return <CodeStep step={1} steps={2} onBack={router.back} onClaimed={setClaim} />;
+  return <LinkStep step={2} steps={2} onBack={() => setClaim(null)} claim={claim} />;
 }

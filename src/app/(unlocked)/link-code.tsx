@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { offerLink, type LinkOffer } from '../../actions/offerLink';
-import { LinkCodeCard } from '../../components/sync/LinkCodeCard';
+import { LinkCodeCard } from '../../components/link/LinkCodeCard';
 import { Loading } from '../../components/ui/feedback/Loading';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';

@@ -17,6 +17,7 @@ import { useEntryActions } from './useEntryActions';
 import type { Entry, Field } from '../../vault/model/entry';
 import { splitCodes } from '../../vault/values/recoveryCodes';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
+import { ConflictNotice } from '../compare/ConflictNotice';
 import { Button } from '../ui/inputs/Button';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Screen } from '../ui/layout/Screen';
@@ -44,6 +45,7 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
   return (
     <Screen title={entry.title} onBack={onBack} actions={<HeaderButtons entry={entry} />}>
       <EntryHeading entry={entry} />
+      <ConflictNotice entry={entry} />
       <FieldCards
         entry={entry}
         renderField={(field) =>

@@ -3,8 +3,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { EntryActionsSheet } from './EntryActionsSheet';
 import { EntryRow } from './EntryRow';
+import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useEntry } from '../../hooks/useEntry';
+import { useSetting } from '../../hooks/useSetting';
+import { useTask } from '../../hooks/useTask';
 import type { Entry } from '../../vault/model/entry';
 import { ADD_BUTTON_SIZE } from '../ui/inputs/AddButton';
 import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
@@ -29,6 +32,8 @@ export function EntryList({
   const clearance = useTabBarClearance() + ADD_BUTTON_SIZE;
   const list = useRef<FlashListRef<Entry>>(null);
   const [heldId, setHeldId] = useState<string>();
+  const isSyncOn = useSetting('syncEnabled');
+  const sync = useTask(useApp().sync.request);
   const held = useEntry(heldId);
 
   useEffect(() => {
@@ -48,6 +53,8 @@ export function EntryList({
         ListEmptyComponent={<>{empty}</>}
         // An entry that was just saved belongs in view at the top, not scrolled out above it.
         maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={sync.busy}
+        onRefresh={isSyncOn ? sync.run : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{

@@ -9,6 +9,7 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
 import { DamageNotice } from '../repair/DamageNotice';
 import { SettingsNotice } from '../settings/SettingsNotice';
+import { SyncLine } from '../sync/SyncLine';
 import { SyncNotices } from '../sync/SyncNotices';
 import { Column } from '../ui/layout/Column';
 
@@ -26,6 +27,7 @@ export function ListNotices(): ReactNode {
       <SettingsNotice />
       <SyncNotices />
       <BackupReminder />
+      <SyncLine />
       {!isPro && <FreePlanCounter />}
     </Column>
   );

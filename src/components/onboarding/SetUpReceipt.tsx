@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
-import { useApp } from '../../contexts/AppContext';
+import { useApp, useServices } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
+import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 
 export function SetUpReceipt(): ReactNode {
@@ -13,6 +15,8 @@ export function SetUpReceipt(): ReactNode {
   const biometricEnabled = useSetting('biometricEnabled');
   const isLinked = useSetting('syncEnabled');
   const autoLockSeconds = useSetting('autoLockSeconds');
+  const isRestored = useSetting('lastExportAt') !== null;
+  const offersCatchUp = useServices().api !== null && isRestored && !isLinked;
 
   return (
     <OnboardingStep
@@ -21,6 +25,12 @@ export function SetUpReceipt(): ReactNode {
       message={t(isLinked ? 'link.receipt' : 'receipt.message')}
       footer={<Button label={t('receipt.open')} size="large" onPress={session.finishSetUp} />}
     >
+      {offersCatchUp && (
+        <Notice
+          message={t('link.catchUpMessage')}
+          action={{ label: t('link.catchUp'), onPress: () => router.navigate('/link-and-merge') }}
+        />
+      )}
       <ReceiptRow label={t('receipt.encryption')} value="AES-256-GCM" />
       <ReceiptRow
         label={t('receipt.storage')}

@@ -5,6 +5,11 @@ import { useStore } from 'zustand';
 import { useApp } from '../../contexts/AppContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useTask } from '../../hooks/useTask';
+import { isConflictCopy } from '../../vault/merge/conflictCopy';
+import { findTwins } from '../../vault/merge/twins';
+import { openCompare } from '../compare/openCompare';
+import { CutOffQuestion } from '../rescue/CutOffQuestion';
+import { CutOffUnfinished } from '../rescue/CutOffUnfinished';
 import { Notice } from '../ui/feedback/Notice';
 
 export function SyncNotices(): ReactNode {
@@ -12,33 +17,39 @@ export function SyncNotices(): ReactNode {
   const { sync } = useApp();
   const copyIds = useStore(sync, (status) => status.copyIds);
   const wasUnlinked = useStore(sync, (status) => status.wasUnlinked);
-  const dismiss = useTask(sync.dismissUnlinked);
+  const dismiss = useTask(() => sync.note({ wasUnlinked: false }));
 
   return (
     <>
       {wasUnlinked && (
         <Notice tone="warning" message={t('sync.unlinked')} onDismiss={dismiss.run} />
       )}
+      <CutOffQuestion />
+      <CutOffUnfinished />
       {copyIds.length > 0 && <CopiesNotice ids={new Set(copyIds)} />}
     </>
   );
 }
 
-/** Goes by itself once every copy has been deleted. */
+/** Goes by itself once every copy has been settled or deleted. */
 function CopiesNotice({ ids }: { ids: Set<string> }): ReactNode {
   const { t } = useTranslation();
   const { sync, vault } = useApp();
-  const copies = useStore(vault, (state) => state.entries).filter(({ id }) => ids.has(id));
-  const dismiss = useTask(sync.dismissCopies);
+  const entries = useStore(vault, (state) => state.entries);
+  const copies = entries.filter((entry) => ids.has(entry.id) && isConflictCopy(entry));
+  const dismiss = useTask(() => sync.note({ copyIds: [] }));
   const openEntry = useOpenEntry();
   const [first] = copies;
   if (!first) return null;
 
+  const action = findTwins(entries, first)
+    ? { label: t('compare.title'), onPress: () => openCompare(first.id) }
+    : { label: t('sync.review'), onPress: () => openEntry(first.id) };
   return (
     <Notice
       tone="warning"
       message={t('sync.copies', { count: copies.length })}
-      action={{ label: t('sync.review'), onPress: () => openEntry(first.id) }}
+      action={action}
       onDismiss={dismiss.run}
     />
   );

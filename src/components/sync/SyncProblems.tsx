@@ -8,8 +8,8 @@ import { Notice } from '../ui/feedback/Notice';
 /** Says why some entries did not sync. */
 export function SyncProblems(): ReactNode {
   const { t } = useTranslation();
-  const { lastReport, unreadable } = useStore(useApp().sync);
-  const { damaged, noRoom, tooLarge } = lastReport;
+  const { lastReport, noRoom, tooLarge, unreadable } = useStore(useApp().sync);
+  const { damaged } = lastReport;
 
   return (
     <>

@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncSwitch } from './SyncSwitch';
 import { useSyncSummary } from './useSyncSummary';
 import { useServices } from '../../contexts/AppContext';
+import { RescueReminder } from '../rescue/RescueReminder';
 import { SettingCard } from '../ui/layout/SettingCard';
 import { SettingRow } from '../ui/layout/SettingRow';
 
 export function SyncSetting(): ReactNode {
   const { t } = useTranslation();
-  if (useServices().api) return <SyncRow />;
+  if (useServices().api) return <SyncRows />;
 
   return (
     <SettingCard
@@ -23,17 +26,22 @@ export function SyncSetting(): ReactNode {
   );
 }
 
-function SyncRow(): ReactNode {
+function SyncRows(): ReactNode {
   const { t } = useTranslation();
   const { headline, lastSync } = useSyncSummary();
+  const status = `${t(`sync.status.${headline}`)}\n${lastSync}`;
 
   return (
-    <SettingRow
-      icon={RefreshCw}
-      title={t('sync.title')}
-      description={headline === 'off' ? t('sync.description') : lastSync}
-      value={t(`sync.status.${headline}`)}
-      onPress={() => router.navigate('/sync')}
-    />
+    <>
+      <SyncSwitch status={headline === 'off' ? undefined : status} />
+      <RescueReminder />
+      <SettingRow
+        icon={TabletSmartphone}
+        hue="violet"
+        title={t('sync.more')}
+        description={t('sync.description')}
+        onPress={() => router.navigate('/sync')}
+      />
+    </>
   );
 }

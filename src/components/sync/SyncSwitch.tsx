@@ -14,12 +14,15 @@ import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
 
-export function SyncSwitch(): ReactNode {
+export function SyncSwitch({ status }: { status?: string }): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const isOn = useSetting('syncEnabled');
   const [isAsking, setAsking] = useState(false);
-  const turnOn = useTask(() => turnOnSync(app));
+  const turnOn = useTask(async () => {
+    await turnOnSync(app);
+    if (!app.sync.getState().isRescueCodeKept) router.navigate('/rescue-code');
+  });
   const turnOff = useTask(() => turnOffSync(app));
 
   function toggle(): void {
@@ -44,7 +47,7 @@ export function SyncSwitch(): ReactNode {
       <SettingSwitch
         icon={RefreshCw}
         title={t('sync.toggle')}
-        description={t('sync.encrypted')}
+        description={status ?? t('sync.encrypted')}
         value={isOn}
         onChange={toggle}
       />

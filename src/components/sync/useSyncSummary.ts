@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useNow } from './useNow';
 import { useApp } from '../../contexts/AppContext';
 import { useIsPro } from '../../hooks/useIsPro';
+import { useNow } from '../../hooks/useNow';
 import { useSetting } from '../../hooks/useSetting';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
 import { headlineOf, type SyncHeadline } from '../../sync/status';

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { eraseForgottenVault } from '../../actions/eraseVault';
 import { useApp } from '../../contexts/AppContext';
+import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
+import { DEFAULT_IDLE_SPACE_DAYS } from '../../sync/wire';
 import { fold } from '../../vault/fold';
 import { SetAsideNotice } from '../repair/SetAsideNotice';
+import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { TextField } from '../ui/inputs/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -21,6 +24,7 @@ export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
     () => eraseForgottenVault(app),
     () => showSnackbar(t('deleteVault.failed'), 'danger'),
   );
+  const hasSynced = useSetting('lastSyncAt') !== null;
   const word = t('forgot.word');
 
   return (
@@ -35,6 +39,9 @@ export function EraseDialog({ onCancel }: { onCancel: () => void }): ReactNode {
       onConfirm={erase.run}
       onCancel={onCancel}
     >
+      {hasSynced && (
+        <Notice message={t('forgot.staysOnServer', { days: DEFAULT_IDLE_SPACE_DAYS })} />
+      )}
       <SetAsideNotice />
       <TextField label={t('forgot.typeWord', { word })} value={typed} onChangeText={setTyped} />
     </Dialog>

@@ -21,6 +21,7 @@ import { review } from './review';
 import { runtime } from './runtime';
 import { scanner } from './scanner';
 import { screenGuard } from './screenGuard';
+import { timers } from './timers';
 import { steadyClock } from '../../../modules/steady-clock';
 
 const clock: Clock = { now: () => new Date(), uptime: () => steadyClock().uptime() };
@@ -51,5 +52,6 @@ export function createDeviceServices(): Services {
     runtime,
     scanner,
     screenGuard,
+    timers,
   };
 }

@@ -3,6 +3,7 @@ import { base64 } from '@scure/base';
 
 import { commonEdits, covers, type Edits } from './edits';
 import { fromJsonBytes, toJsonBytes } from '../../lib/json';
+import { forEachInSlices } from '../../lib/slices';
 import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
@@ -44,7 +45,10 @@ export async function keepAncestor(
   key: VaultKey,
   { entry, edits }: EntryVersion,
 ): Promise<void> {
-  const sealed = await key.seal(toJsonBytes(ancestorOf(entry)), associatedDataOf(entry.id, edits));
+  const sealed = await key.seal(
+    toJsonBytes(ancestorOf(entry)),
+    associatedDataOf(entry.id, textOf(edits)),
+  );
   const statement = 'INSERT OR REPLACE INTO ancestors (id, edits, sealed) VALUES (?, ?, ?)';
   return sql.run(statement, [entry.id, textOf(edits), joinSealed(sealed)]);
 }
@@ -62,8 +66,25 @@ export async function findAncestor(
   const edits = commonEdits(ours.edits, theirs.edits);
   const query = 'SELECT sealed FROM ancestors WHERE id = ? AND edits = ?';
   const [row] = await sql.all<{ sealed: Uint8Array }>(query, [id, textOf(edits)]);
-  const plaintext = row && (await key.open(splitSealed(row.sealed), associatedDataOf(id, edits)));
+  const plaintext =
+    row && (await key.open(splitSealed(row.sealed), associatedDataOf(id, textOf(edits))));
   return plaintext ? (fromJsonBytes(plaintext) as Ancestor) : null;
+}
+
+export async function resealAncestors(sql: Sql, oldKey: VaultKey, newKey: VaultKey): Promise<void> {
+  const rows = await sql.all<{ id: string; edits: string; sealed: Uint8Array }>(
+    'SELECT * FROM ancestors',
+  );
+  await forEachInSlices(rows, async ({ id, edits, sealed }) => {
+    const plaintext = await oldKey.open(splitSealed(sealed), associatedDataOf(id, edits));
+    if (!plaintext) return;
+    const resealed = joinSealed(await newKey.seal(plaintext, associatedDataOf(id, edits)));
+    await sql.run('UPDATE ancestors SET sealed = ? WHERE id = ? AND edits = ?', [
+      resealed,
+      id,
+      edits,
+    ]);
+  });
 }
 
 function contentDigestOf(entry: Entry): string {
@@ -74,8 +95,8 @@ function digestOf(value: unknown): string {
   return base64.encode(sha256(toJsonBytes(value)));
 }
 
-function associatedDataOf(id: string, edits: Edits): string {
-  return `ancestor|1|${id}|${textOf(edits)}`;
+function associatedDataOf(id: string, editsAsText: string): string {
+  return `ancestor|1|${id}|${editsAsText}`;
 }
 
 function textOf(edits: Edits): string {

@@ -17,8 +17,7 @@ const COPY_SUFFIX = ' (conflict)';
 
 /** The loser of a conflict as an entry of its own. Every device makes the same one. */
 export function conflictCopy(key: VaultKey, loser: Entry): Entry {
-  const title = shorten(loser.title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-  return { ...loser, id: copyIdOf(key, loser), title, revision: 1 };
+  return { ...loser, id: copyIdOf(key, loser), title: copyTitleOf(loser), revision: 1 };
 }
 
 /** False when that copy was made before. The user may have changed or deleted it, and that stands. */
@@ -31,6 +30,16 @@ export async function addCopy(transaction: VaultTransaction, copy: Entry): Promi
 
 export function isConflictCopy({ title }: Entry): boolean {
   return title.endsWith(COPY_SUFFIX);
+}
+
+/** The title that the losing version had. Beside the suffix, a long one was shortened. */
+export function titleBeforeConflict(copy: Entry, original: Entry | null): string {
+  if (original && copyTitleOf(original) === copy.title) return original.title;
+  return copy.title.slice(0, -COPY_SUFFIX.length);
+}
+
+function copyTitleOf({ title }: Entry): string {
+  return shorten(title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 
 /** It names the losing edit. A plain hash would let the server guess a PIN from it. */

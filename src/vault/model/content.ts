@@ -15,6 +15,10 @@ export function hasSameContent(a: Entry, b: Entry): boolean {
   return a.deleted === b.deleted && contentOf(a) === contentOf(b);
 }
 
+export function hasSameFieldContent(a: Field, b: Field): boolean {
+  return JSON.stringify(contentOfField(a)) === JSON.stringify(contentOfField(b));
+}
+
 function contentOfField({ id, order, valueChangedAt, usedCodes, ...content }: Field): unknown[] {
   const { label, kind, value, hidden, role, ...others } = content;
   return [label, kind, value, hidden, role, ...sortedPairs(others)];

@@ -4,8 +4,9 @@ import { copySealedSlots } from './slots';
 import { forEachInSlices } from '../../lib/slices';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
+import { resealAncestors } from '../merge/ancestors';
 
-/** Seals every entry, kept version and sealed slot under another key. */
+/** Seals all that is sealed in the database under another key. */
 export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey): Promise<void> {
   for (const table of ['entries', 'keptVersions']) {
     const query = `SELECT rowid AS position, * FROM ${table}`;
@@ -19,5 +20,6 @@ export async function resealVault(sql: Sql, oldKey: VaultKey, newKey: VaultKey):
       await sql.run(update, [nonce, ciphertext, row.position]);
     });
   }
+  await resealAncestors(sql, oldKey, newKey);
   await copySealedSlots(sql, sql, oldKey, newKey);
 }

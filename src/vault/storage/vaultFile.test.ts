@@ -50,5 +50,5 @@ it("changes the password although sync's slot is damaged", async () => {
   const { phone } = await syncedPhone();
   await phone.phone.database.run("UPDATE slots SET value = x'7b' WHERE name = 'syncState'");
 
-  expect(await changePassword(phone, PASSWORD, 'a new master password')).toBe(true);
+  expect(await changePassword(phone, PASSWORD, 'a new master password')).toBe('done');
 });

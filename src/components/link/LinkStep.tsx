@@ -1,32 +1,28 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncFailure } from './useSyncFailure';
 import { link } from '../../actions/link';
 import { useApp } from '../../contexts/AppContext';
-import type { Invitation } from '../../sync/invitation';
+import { useStayWhile } from '../../hooks/useStayWhile';
+import type { Claim } from '../../sync/invitation';
 import { SpaceErasedError } from '../../sync/space';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { useSyncFailure } from '../sync/useSyncFailure';
+import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 import { Text } from '../ui/text/Text';
 
 interface LinkStepProps extends StepPlace {
-  invitation: Invitation;
+  claim: Claim;
   ownPassword?: string;
   onLinked?: () => void;
 }
 
-/** Takes the other device's master password, and counts the entries as they arrive. */
-export function LinkStep({
-  invitation,
-  ownPassword,
-  onLinked,
-  onBack,
-  ...place
-}: LinkStepProps): ReactNode {
+/** Takes the synced vault's master password, and counts the entries as they arrive. */
+export function LinkStep({ claim, ownPassword, onLinked, ...place }: LinkStepProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const showSnackbar = useSnackbar();
@@ -34,7 +30,7 @@ export function LinkStep({
   const [received, setReceived] = useState(0);
 
   async function tryLinking(password: string): Promise<boolean> {
-    const isLinked = await link(app, invitation, password, {
+    const isLinked = await link(app, claim, password, {
       ownPassword,
       onReceived: setReceived,
     });
@@ -49,13 +45,13 @@ export function LinkStep({
   }
 
   const input = usePasswordInput(tryLinking, fail);
+  useStayWhile(input.button.busy);
 
   return (
     <StepScreen
       {...place}
       title={t('link.passwordTitle')}
       message={t('link.passwordMessage')}
-      onBack={input.button.busy ? undefined : onBack}
       footer={
         <>
           {received > 0 && (
@@ -68,6 +64,7 @@ export function LinkStep({
       }
     >
       <MasterPasswordField input={input} />
+      {claim.isRescue && input.problem === 'wrong' && <Notice message={t('link.tryPrevious')} />}
     </StepScreen>
   );
 }

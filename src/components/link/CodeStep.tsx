@@ -2,27 +2,28 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeScanner } from './CodeScanner';
+import { claimCode } from '../../actions/link';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
-import { claimInvitation, type Invitation } from '../../sync/invitation';
+import type { Claim } from '../../sync/invitation';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { Button } from '../ui/inputs/Button';
 import { TextField } from '../ui/inputs/TextField';
 
 interface CodeStepProps extends StepPlace {
-  onClaimed: (invitation: Invitation) => void;
+  onClaimed: (claim: Claim) => void;
 }
 
 export function CodeStep({ onClaimed, ...place }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { connection } = useApp();
-  const [typed, setTyped] = useState('');
+  const app = useApp();
+  const [typed, setTyped] = useState(app.claim.getState().claim?.code ?? '');
   const [error, setError] = useState<string | null>(null);
 
   const claim = useTask(
     async (text: string) => {
       setError(null);
-      const claimed = await claimInvitation(connection, text);
+      const claimed = await claimCode(app, text);
       if (typeof claimed === 'string') setError(t(`link.${claimed}`));
       else onClaimed(claimed);
     },

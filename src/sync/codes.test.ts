@@ -1,4 +1,4 @@
-import { formatLinkCode, newLinkCode, parseLinkCode } from './linkCode';
+import { formatCode, newLinkCode, parseCode } from './codes';
 import { nodeCrypto } from '../../test/phone/crypto';
 
 const CODE = '0011ABCDEFGHJKMNPQRSTVWX';
@@ -6,11 +6,11 @@ const CODE = '0011ABCDEFGHJKMNPQRSTVWX';
 it('reads back a code as it is shown', () => {
   const code = newLinkCode(nodeCrypto);
 
-  expect(parseLinkCode(formatLinkCode(code))).toBe(code);
+  expect(parseCode(formatCode(code))).toBe(code);
 });
 
 it('shows six groups of four', () => {
-  expect(formatLinkCode(CODE)).toBe('0011-ABCD-EFGH\nJKMN-PQRS-TVWX');
+  expect(formatCode(CODE)).toBe('0011-ABCD-EFGH\nJKMN-PQRS-TVWX');
 });
 
 it.each([
@@ -20,12 +20,12 @@ it.each([
   ['O for 0, and I or L for 1', 'OoIlABCDEFGHJKMNPQRSTVWX'],
   ['Arabic-Indic digits', '٠٠١١ABCDEFGHJKMNPQRSTVWX'],
 ])('forgives %s', (_, typed) => {
-  expect(parseLinkCode(typed)).toBe(CODE);
+  expect(parseCode(typed)).toBe(CODE);
 });
 
 it.each(['', CODE.slice(1), `${CODE}0`, CODE.replace('X', 'U'), 'WIFI:S:Home;P:secret;;'])(
   'refuses "%s"',
   (typed) => {
-    expect(parseLinkCode(typed)).toBeNull();
+    expect(parseCode(typed)).toBeNull();
   },
 );

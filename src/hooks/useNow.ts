@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../contexts/AppContext';
+import { useServices } from '../contexts/AppContext';
 
 /** The time, kept fresh. */
 export function useNow(everySeconds: number): Date {

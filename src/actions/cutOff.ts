@@ -1,0 +1,65 @@
+import type { App } from './app';
+import { renewKeychainKey } from './biometrics';
+import { checkPassword } from './checkPassword';
+import { turnOnSyncIfJustLinked } from './sync';
+import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
+import { rescueCodeOf } from '../sync/codes';
+import { addOldVaultId } from '../sync/oldSpaces';
+import { pullAllThatIsLeft } from '../sync/pull';
+import { newVaultId } from '../sync/space';
+import { listMissedIds } from '../sync/syncRows';
+import { enterSpace, updateSyncState } from '../sync/syncState';
+
+export interface CutOffOptions {
+  /** Changes the password in the same step, so that the old space never hears of the new one. */
+  newPassword?: string;
+  /** Asked when the old space holds entries that this device cannot read, and so cannot take along. */
+  mayLeaveBehind?: (ids: string[]) => Promise<boolean>;
+}
+
+export type CutOffOutcome = 'done' | 'declined' | 'wrongPassword';
+
+/**
+ * Moves the vault to a new key and a new space, and shows its rescue code. The sync that follows
+ * uploads and then erases the old space, however often it has to try.
+ */
+export async function cutOffOtherDevices(
+  app: App,
+  password: string,
+  { newPassword = password, mayLeaveBehind }: CutOffOptions = {},
+): Promise<CutOffOutcome> {
+  const { services, sync } = app;
+  if (!(await checkPassword(app, password))) return 'wrongPassword';
+  // If this ends before its commit, the app asks again.
+  await sync.note({ suggestsCutOff: true });
+
+  const rescueCode = await sync.betweenRuns(async () => {
+    const old = await sync.openClient();
+    await pullAllThatIsLeft(old);
+    const missedIds = await old.read(listMissedIds);
+    if (missedIds.length > 0 && !(await mayLeaveBehind?.(missedIds))) return null;
+
+    const keys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
+    return moveToNewSpace(app, keys, old.vaultId);
+  });
+
+  if (rescueCode === null) return 'declined';
+
+  await turnOnSyncIfJustLinked(app);
+  await renewKeychainKey(app);
+  await sync.requestWithNewKeys();
+  sync.setRescueCode(rescueCode);
+  return 'done';
+}
+
+/** Commits the new key, the new vault ID and the old one to erase, together. Gives the rescue code. */
+function moveToNewSpace(app: App, keys: VaultKeys, oldVaultId: string): Promise<string> {
+  const vaultId = newVaultId(app.services.crypto);
+  return app.vault.change(async (transaction) => {
+    await app.session.replaceKeys(transaction, keys);
+    await enterSpace(transaction, vaultId);
+    await addOldVaultId(transaction, oldVaultId);
+    await updateSyncState(transaction.sql, { isJustLinked: true });
+    return rescueCodeOf(keys.key, vaultId);
+  });
+}

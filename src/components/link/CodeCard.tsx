@@ -1,0 +1,25 @@
+import { type ReactNode } from 'react';
+
+import { formatCode } from '../../sync/codes';
+import { Card } from '../ui/layout/Card';
+import { QrCode } from '../ui/text/QrCode';
+import { SecretText } from '../ui/text/SecretText';
+
+interface CodeCardProps {
+  code: string;
+  label: string;
+  children?: ReactNode;
+}
+
+/** A link code or a rescue code, to scan and to read. */
+export function CodeCard({ code, label, children }: CodeCardProps): ReactNode {
+  return (
+    <Card align="center">
+      <QrCode value={code} label={label} />
+      <SecretText size="large" align="center">
+        {formatCode(code)}
+      </SecretText>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type { SyncClient } from './client';
+import { openSpace } from './space';
+import type { VaultKey } from '../security/vaultKey';
+import type { Sql } from '../services/storage';
+import { clearSlot, readSealedSlot, sealValue, writeSealedSlot } from '../vault/storage/slots';
+import type { VaultTransaction } from '../vault/storage/transaction';
+
+/** The spaces that a cut-off has left, and that are not erased yet. */
+export async function readOldVaultIds(sql: Sql, key: VaultKey): Promise<string[]> {
+  return ((await readSealedSlot(sql, key, 'oldVaultIds')) as string[] | null) ?? [];
+}
+
+export async function addOldVaultId({ sql, vault }: VaultTransaction, id: string): Promise<void> {
+  const ids = [...(await readOldVaultIds(sql, vault.key)), id];
+  await writeSealedSlot(sql, await sealValue(vault.key, 'oldVaultIds', ids));
+}
+
+export async function eraseOldSpaces({ change, connection, key, read }: SyncClient): Promise<void> {
+  const ids = await read((sql) => readOldVaultIds(sql, key));
+  if (ids.length === 0) return;
+  for (const id of ids) await openSpace(connection, id).erase();
+  await change(({ sql }) => clearSlot(sql, 'oldVaultIds'));
+}
