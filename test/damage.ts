@@ -20,5 +20,6 @@ export async function zeroRootPage(phone: Phone, name: string) {
 export async function reopenAndCheck(app: { phone: Phone }) {
   const reopened = await reopen(app);
   await checkVaultFile(reopened);
+  await reopened.vault.whenLoaded();
   return reopened;
 }

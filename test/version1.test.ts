@@ -85,6 +85,29 @@ describe('a version 1 database', () => {
   });
 });
 
+describe('a version 1 database on a full disk', () => {
+  function openOnFullDisk() {
+    const phone = phoneOfThatDay(null);
+    phone.database.replaceWith(readFixture('vault.db'));
+    phone.faults.fillDisk();
+    return reopen({ phone }, expected.masterPassword);
+  }
+
+  it('opens with its entries', async () => {
+    expect((await openOnFullDisk()).vault.getState().entries).toEqual(expected.entries);
+  });
+
+  it('takes changes once there is room', async () => {
+    const app = await openOnFullDisk();
+    app.phone.faults.freeDisk();
+
+    await app.vault.remove(expected.entries[0].id);
+
+    const { vault } = await reopen(app, expected.masterPassword);
+    expect(vault.getState().entries).toEqual(expected.entries.slice(1));
+  });
+});
+
 it('opens a version 1 backup', async () => {
   const file = parseBackup(nodeCrypto, readFixture('backup.json'));
 

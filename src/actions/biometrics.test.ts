@@ -123,3 +123,12 @@ describe('a finger that is enrolled while the vault is open', () => {
     expect(await acceptBiometricsOffer(app)).toBe('refused');
   });
 });
+
+it('withdraws its offer once the user has left, and could have enrolled a finger', async () => {
+  const app = await openVault();
+
+  app.phone.lifecycle.leave();
+  app.phone.lifecycle.comeBack();
+
+  expect(await acceptBiometricsOffer(app)).toBe('refused');
+});

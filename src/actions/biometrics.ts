@@ -5,7 +5,7 @@ import { checkPassword } from './checkPassword';
 import { VaultKey } from '../security/vaultKey';
 import { isVaultKey } from '../security/vaultMeta';
 import { SensorLockedOutError } from '../services/biometrics';
-import { allowsBiometrics, offersBiometricsAgain } from '../store/settings';
+import { allowsBiometrics } from '../store/settings';
 
 /** It is `refused` when the prompt was cancelled or the key could not be stored. */
 export type Enabling = 'enabled' | 'refused';
@@ -20,8 +20,7 @@ export async function enableBiometrics(
 
 /** The app makes this offer only just after the password was typed, so it does not ask again. */
 export async function acceptBiometricsOffer(app: App): Promise<Enabling> {
-  const isOffered = app.session.getState().isNew || offersBiometricsAgain(app.settings.getState());
-  return isOffered ? writeKeychainKey(app) : 'refused';
+  return app.presence.getState().isPasswordFresh ? writeKeychainKey(app) : 'refused';
 }
 
 export async function disableBiometrics({ services, settings }: App): Promise<void> {
@@ -32,6 +31,7 @@ export async function disableBiometrics({ services, settings }: App): Promise<vo
 /** For a keychain that no longer holds this vault's key. They are offered again after the password. */
 export async function voidBiometrics(app: App): Promise<void> {
   const biometricVoided = app.settings.getState().biometricEnabled;
+  app.presence.setPasswordFresh(false);
   await purgeKeychain(app);
   await app.settings.record({ biometricEnabled: false, biometricVoided, passwordRequired: true });
 }

@@ -30,10 +30,17 @@ export async function tryPassword(
   return unwrapKey(services.crypto, meta, password);
 }
 
-export function recordRightPassword({ practice, services, settings }: App): Promise<void> {
+export function recordRightPassword(app: App): Promise<void> {
+  const { practice, presence, services, settings } = app;
   practice.dismiss();
+  presence.setPasswordFresh(presence.getState().isActive);
   const passwordTypedAt = services.clock.now().toISOString();
-  return settings.record({ ...NO_LOCKOUT, passwordRequired: false, passwordTypedAt });
+  return settings.record({
+    ...NO_LOCKOUT,
+    passwordChange: null,
+    passwordRequired: false,
+    passwordTypedAt,
+  });
 }
 
 /** How long until another password may be tried. */

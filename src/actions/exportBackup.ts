@@ -24,7 +24,8 @@ export async function exportBackup(
 ): Promise<ExportedBackup | null> {
   if (!(await confirmOwner(app, proof))) return null;
   const { clock, crypto, files } = app.services;
-  const { key } = app.session.vault();
+  const { database, key } = app.session.vault();
+  await database.check();
   await app.vault.whenLoaded();
   const { entries } = app.vault.getState();
   const damagedCount = countUnreadable(app);

@@ -29,7 +29,6 @@ function onUnlock(app: App): void {
   void app.sync.request();
   void app.editor.resume();
   app.practice.askIfDue();
-  void app.settings.record({ passwordChange: null });
   void refreshReminders(app);
 }
 
@@ -61,6 +60,18 @@ function autoLock(app: App): void {
   app.session.lock('app');
   app.openedBackup.close();
   app.claim.set(null);
+}
+
+/** After an error that nothing caught. It locks at once, and resolves when any edit is on disk. */
+export async function onCrash(app: App, thrown: unknown): Promise<void> {
+  const { diagnostics, editor, session, settings } = app;
+  const editCrashed = editor.getState().isResumed;
+  // Locking must not wait for these writes: the editor's screen is about to unmount, and with the
+  // vault still open that discards the edit.
+  const writes = [editor.setAside(), settings.record({ editCrashed })];
+  session.lock('app');
+  diagnostics.recordCrash(thrown);
+  await Promise.allSettled(writes);
 }
 
 /** At the first launch, and once the vault has been deleted. */
@@ -97,7 +108,9 @@ function sweepCache({ services }: App): void {
 function listen(app: App): void {
   const { i18n, plan, services, session, settings, vault } = app;
 
-  session.subscribe(({ phase }, before) => {
+  session.subscribe(({ isDamaged, phase }, before) => {
+    // What was read before the damage showed may have been wrong.
+    if (isDamaged && !before.isDamaged && phase === 'unlocked') vault.reload();
     if (phase === before.phase) return;
     if (phase === 'unlocked') onUnlock(app);
     if (phase === 'locked') onLock(app);

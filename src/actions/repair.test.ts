@@ -7,8 +7,8 @@ import { reopenAndCheck, zeroRootPage } from '../../test/damage';
 import { deviceWithVault, linkTo, syncedPhone, syncInTurn, whileOffline } from '../../test/devices';
 import { editInEditor, linesOf } from '../../test/editing';
 import { pinEntry } from '../../test/entries';
-import { save } from '../../test/history';
-import { openVault, PASSWORD, reopen } from '../../test/stores';
+import { deleted, save } from '../../test/history';
+import { openVault, PASSWORD, reopen, titlesOf } from '../../test/stores';
 import { VaultDamagedError } from '../vault/storage/database';
 
 const safe = pinEntry('Safe', '1111');
@@ -58,6 +58,28 @@ it('counts later edits under a new ID, so that they cannot hide the synced versi
   expect(linesOf(app)).toEqual(['Safe (conflict): 2222', 'Safe: 4444']);
 });
 
+it('leaves a deleted entry in Recently deleted', async () => {
+  const app = await losingEntries(
+    await openVault({ entries: [safe, ...deleted(pinEntry('Old', '1'))] }),
+  );
+
+  await repairVault(app);
+  await app.recentlyDeleted.refresh();
+
+  expect(titlesOf(app)).toEqual(['Safe']);
+  expect(app.recentlyDeleted.getState().deletions).toMatchObject([{ entry: { title: 'Old' } }]);
+});
+
+it('stays linked when the page with the vault ID is lost', async () => {
+  const { phone } = await syncedPhone({ entries: [safe] });
+  await zeroRootPage(phone.phone, 'slots');
+  const app = await reopenAndCheck(phone);
+
+  await repairVault(app);
+
+  expect(app.sync.getState()).toMatchObject({ hasSpace: true, lastResult: 'succeeded' });
+});
+
 it('takes a backup afterwards', async () => {
   const app = await damagedVault();
   await repairVault(app);
@@ -89,6 +111,16 @@ describe('the damaged file', () => {
     await act(app);
 
     expect(await app.phone.databases.list()).toEqual(['vault.db']);
+  });
+
+  it('stays when a change of password fails', async () => {
+    const app = await damagedVault();
+    await repairVault(app);
+    app.phone.faults.fillDisk();
+
+    await expect(changePassword(app, PASSWORD, 'a new master password')).rejects.toThrow('disk');
+
+    expect(await app.phone.databases.list()).toContain(SET_ASIDE);
   });
 
   it('goes when linking changes the key', async () => {

@@ -42,36 +42,39 @@ export async function recordEntryCount({ session, settings, vault }: App): Promi
 /** Copies what is readable into a fresh file, and refills it from kept versions and from sync. */
 export async function repairVault(app: App): Promise<RepairReceipt> {
   const { session, sync, vault } = app;
-  const { database, deviceId, key } = session.vault();
+  await session.vault().database.check();
   const readableIds = new Set((await vault.whenLoaded()).map(({ id }) => id));
   const unreadable = countUnreadable(app);
 
-  const rebuilding = sync.betweenRuns(() =>
-    database.rebuild(async (from, to) => {
-      await writeStoredMeta(to, session.meta());
-      await deviceId.renew(to);
-      await copySealedSlots(from, to, key);
-      await updateSyncState(to, { ...(await readSyncState(from)), cursor: null });
-      return copyReadable(from, to, key);
-    }),
-  );
-  const refilled = await rebuilding.finally(session.noteFiles);
-  key.assertUnlocked();
+  const refilled = await sync.betweenRuns(() => rebuildFile(app)).finally(session.noteFiles);
   vault.reload();
-  const rebuiltIds = new Set((await vault.whenLoaded()).map(({ id }) => id));
-  await recordEntryCount(app);
   await sync.request();
-
   const regained = (await vault.whenLoaded()).filter(({ id }) => !readableIds.has(id));
+  await recordEntryCount(app);
+
   const fromVersions = regained.filter(({ id, revision }) =>
     refilled.some((version) => version.id === id && version.revision === revision),
   );
-  const onlyInSync = regained.filter(({ id }) => !rebuiltIds.has(id));
   return {
     fromVersions,
     fromSync: regained.length - fromVersions.length,
-    missing: Math.max(0, unreadable - refilled.length - onlyInSync.length),
+    missing: Math.max(0, unreadable - regained.length),
   };
+}
+
+function rebuildFile(app: App): Promise<Entry[]> {
+  const { database, deviceId, key } = app.session.vault();
+  const damagedIds = new Set(app.vault.getState().damagedIds);
+  // Where entries went without a trace, bringing back a deleted one is the lesser harm.
+  const areSomeUnknown = countUnreadable(app) > damagedIds.size;
+
+  return database.rebuild(async (from, to) => {
+    await writeStoredMeta(to, app.session.meta());
+    await deviceId.renew(to);
+    await copySealedSlots(from, to, key);
+    await updateSyncState(to, { ...(await readSyncState(from)), cursor: null });
+    return copyReadable(from, to, key, (id) => areSomeUnknown || damagedIds.has(id));
+  });
 }
 
 /** For a file that will not open at all. The app then offers to restore or link. */

@@ -104,6 +104,18 @@ describe('the sweep', () => {
     expect(await keptCiphertexts(app.phone)).toEqual([]);
   });
 
+  it('erases in time on a phone that is rebooted between weekly uses', async () => {
+    const app = await openVault({ entries: deleted(safe) });
+
+    for (let week = 0; week < 6; week += 1) {
+      app.phone.clock.advance(7 * DAY);
+      app.phone.clock.reboot();
+      await app.history.sweep();
+    }
+
+    expect(await keptCiphertexts(app.phone)).toEqual([]);
+  });
+
   it('leaves the vault usable when the disk is full', async () => {
     const app = await vaultWithExpiredEntry();
     app.phone.faults.fillDisk();

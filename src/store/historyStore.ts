@@ -8,6 +8,7 @@ import type { Services } from '../services/services';
 import { eraseDeletions, sweepDeletions } from '../vault/history/deletions';
 import { readHistory, type EntryHistory } from '../vault/history/history';
 import { restoreVersion } from '../vault/history/restore';
+import { timeSurelyPassed } from '../vault/history/timePassed';
 import { eraseKeptVersion, type KeptHeader } from '../vault/storage/keptVersions';
 
 export interface HistoryState {
@@ -67,11 +68,9 @@ export function createHistoryStore(
   async function sweep(): Promise<void> {
     try {
       await vault.whenLoaded();
-      const uptime = clock.uptime();
-      const sweptAt = settings.getState().deletionsSweptAt ?? uptime;
-      await settings.record({ deletionsSweptAt: uptime });
-      // After a reboot, only the time since then is known.
-      const elapsed = uptime < sweptAt ? uptime : uptime - sweptAt;
+      const now = { date: clock.now().toISOString(), uptime: clock.uptime() };
+      const elapsed = timeSurelyPassed(settings.getState().lastSweep ?? now, now);
+      await settings.record({ lastSweep: now });
       await sweepDeletions(session.vault().database, clock.now(), elapsed);
     } catch {
       // The next unlock sweeps again.

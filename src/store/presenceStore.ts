@@ -13,6 +13,8 @@ export interface PresenceState {
   isActive: boolean;
   /** How often the user went to another app, and not just under a prompt or picker of ours. */
   departures: number;
+  /** The master password was typed, and nobody can have enrolled a face or finger since. */
+  isPasswordFresh: boolean;
 }
 
 /** Whether the app is in front, and for how long it has not been. */
@@ -23,6 +25,7 @@ export interface PresenceStore extends ReadableStore<PresenceState> {
   expectSystemUi(): void;
   leave(presence: AppPresence): void;
   comeBack(): void;
+  setPasswordFresh(isFresh: boolean): void;
   /** By the user's auto-lock delay. */
   hasBeenAwayTooLong(): boolean;
 }
@@ -34,6 +37,7 @@ export function createPresenceStore(
   const store = createStore<PresenceState>(() => ({
     isActive: lifecycle.current() === 'active',
     departures: 0,
+    isPasswordFresh: false,
   }));
   let absence: Absence | null = null;
   let systemUiTasks = 0;
@@ -46,7 +50,8 @@ export function createPresenceStore(
     const expectsSystemUi = systemUiTasks > 0 || clock.uptime() < systemUiExpectedUntil;
     const isUnderSystemUi = lifecycle.systemUiCausesBackground && expectsSystemUi;
     systemUiExpectedUntil = 0;
-    if (!isUnderSystemUi) store.setState(({ departures }) => ({ departures: departures + 1 }));
+    if (!isUnderSystemUi)
+      store.setState(({ departures }) => ({ departures: departures + 1, isPasswordFresh: false }));
     absence ??= startAbsence(settings.getState().autoLockSeconds, isUnderSystemUi, clock.uptime());
   }
 
@@ -75,5 +80,13 @@ export function createPresenceStore(
     systemUiExpectedUntil = clock.uptime() + SYSTEM_UI_OPENS_WITHIN_MS;
   }
 
-  return { ...store, withSystemUi, expectSystemUi, leave, comeBack, hasBeenAwayTooLong };
+  return {
+    ...store,
+    withSystemUi,
+    expectSystemUi,
+    leave,
+    comeBack,
+    setPasswordFresh: (isPasswordFresh) => store.setState({ isPasswordFresh }),
+    hasBeenAwayTooLong,
+  };
 }

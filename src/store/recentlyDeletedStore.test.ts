@@ -102,7 +102,7 @@ it('ends up empty when the vault locks while it loads', async () => {
 
 it('says so when the storage cannot be read', async () => {
   const app = await openVault();
-  await app.phone.database.exec('DROP TABLE keptVersions');
+  jest.spyOn(app.session.vault().database, 'read').mockRejectedValue(new Error('disk I/O error'));
 
   await app.recentlyDeleted.refresh();
 

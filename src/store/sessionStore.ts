@@ -76,6 +76,7 @@ export function createSessionStore(
 
   async function openFile(): Promise<Phase> {
     file = await openVaultFile(databases, () => store.setState({ isDamaged: true }));
+    await file.dropOutdatedSetAside().catch(() => undefined);
     await noteFiles();
     const corrections = correctionsFor(settings.getState(), { hasVault: file.meta() !== null });
     if (corrections) await settings.record(corrections);
@@ -93,10 +94,12 @@ export function createSessionStore(
     });
   }
 
-  /** A file that was set aside would still open with the old password, and give the old key. */
+  /** If it fails, the next start does it. */
   async function dropSetAside(): Promise<void> {
-    if (!store.getState().hasSetAside) return;
-    await eraseSetAside(databases).finally(noteFiles);
+    await file
+      .dropOutdatedSetAside()
+      .then(noteFiles)
+      .catch(() => undefined);
   }
 
   async function create(keys: VaultKeys, nextLock: AbortSignal, fill?: Fill): Promise<void> {
@@ -141,7 +144,7 @@ export function createSessionStore(
     lock('user');
     try {
       await file.database.close();
-      await dropSetAside();
+      await eraseSetAside(databases);
       // Or the next start would report the vault as missing.
       await settings.record({ passwordTypedAt: null });
       await databases.remove(VAULT_FILE);
@@ -166,16 +169,16 @@ export function createSessionStore(
       // A link may have replaced the keys while this waited.
       if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
       await file.writeMeta(sql, next);
-      await dropSetAside();
     });
+    await dropSetAside();
   }
 
   async function replaceKeys(transaction: VaultTransaction, next: VaultKeys): Promise<void> {
     const oldKey = transaction.vault.key;
     await file.writeMeta(transaction.sql, next.meta);
     await transaction.reseal(next.key);
-    await dropSetAside();
     transaction.sql.onCommit(() => {
+      void dropSetAside();
       const wasLockedMeanwhile = key !== oldKey;
       key?.zero();
       key = next.key;

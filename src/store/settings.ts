@@ -38,7 +38,8 @@ const vaultSettingsSchema = v.object({
   passwordChange: v.fallback(v.nullable(v.picklist(['changed', 'unchanged'])), null),
   /** The app crashed on an edit that had come back, so the next unlock asks before opening it. */
   editCrashed: offByDefault,
-  deletionsSweptAt: uptimeOrNull,
+  /** When Recently deleted was last swept. */
+  lastSweep: v.fallback(v.nullable(v.object({ date: timeSchema, uptime: v.number() })), null),
   /** It tells how many entries a damaged file has lost. */
   entryCount: count,
   /** Why these are the safe settings and not the user's, until that notice is dismissed. */
@@ -72,11 +73,14 @@ export const SAFE_SETTINGS = { autoLockSeconds: 0, diagnosticsEnabled: false } a
 
 /** What has to change once the start has found out whether there is a vault. Null if nothing. */
 export function correctionsFor(
-  { deviceId, passwordTypedAt, settingsProblem }: Settings,
+  { autoLockSeconds, deviceId, passwordTypedAt, settingsProblem }: Settings,
   { hasVault }: { hasVault: boolean },
 ): Partial<Settings> | null {
   if (settingsProblem === 'unread') return null;
-  if (!hasVault) return { ...DEFAULT_VAULT_SETTINGS, passwordTypedAt };
+  if (!hasVault) {
+    const ofLostVault = passwordTypedAt === null ? {} : { autoLockSeconds, passwordTypedAt };
+    return { ...DEFAULT_VAULT_SETTINGS, ...ofLostVault };
+  }
   // Every start stores a device ID, so settings that have none are not the vault's own.
   if (deviceId !== null) return null;
   return { ...SAFE_SETTINGS, settingsProblem: 'lost' };
@@ -98,9 +102,4 @@ export function parseSettings(json: string): Settings {
 
 export function allowsBiometrics({ biometricEnabled, passwordRequired }: Settings): boolean {
   return biometricEnabled && !passwordRequired;
-}
-
-/** Only once the password was typed, or whoever enrolled the new finger could accept the offer. */
-export function offersBiometricsAgain({ biometricVoided, passwordRequired }: Settings): boolean {
-  return biometricVoided && !passwordRequired;
 }

@@ -31,6 +31,7 @@ export interface Change {
 
 /** The decrypted entries, and the one way to change them. */
 export interface VaultStore extends ReadableStore<VaultState> {
+  /** Takes over from any load that is under way. */
   reload(): void;
   /** Waits for the whole vault. Rejects if it locks first or cannot be read. */
   whenLoaded(): Promise<Entry[]>;
@@ -72,14 +73,18 @@ export function createVaultStore(
     const vault = session.vault();
     editsById.clear();
     store.setState(EMPTY);
-    loading = loadEntries(vault, addBatch);
-    loading.then(
+    const load: Promise<void> = loadEntries(vault, (batch) => {
+      if (load === loading) addBatch(batch);
+    });
+    loading = load;
+    load.then(
       () => {
+        if (load !== loading) return;
         store.setState({ status: 'loaded' });
         return prepareSearch(store.getState().entries, vault.key);
       },
       () => {
-        if (vault.key.isUnlocked()) store.setState({ status: 'failed' });
+        if (load === loading) store.setState({ status: 'failed' });
       },
     );
   }
@@ -97,9 +102,10 @@ export function createVaultStore(
 
   async function whenLoaded(): Promise<Entry[]> {
     const { key } = session.vault();
-    await loading;
+    const load = loading;
+    await load;
     key.assertUnlocked();
-    return store.getState().entries;
+    return load !== loading ? whenLoaded() : store.getState().entries;
   }
 
   async function change<Result>(

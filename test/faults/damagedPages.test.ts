@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { checkVaultFile, countUnreadable, repairVault } from '../../src/actions/repair';
-import { PAGE_BYTES } from '../../src/vault/repair/sqliteRecords';
+import { PAGE_BYTES, recordsOnPage } from '../../src/vault/repair/sqliteRecords';
 import { exportedContents } from '../backups';
 import { reopenAndCheck, withPageZeroed } from '../damage';
 import { makeEntry, manyEntries, roleField } from '../entries';
@@ -84,4 +84,38 @@ it('shows no altered entry when bytes anywhere in the rows are changed', async (
   });
 
   await fc.assert(property, propertyRuns(10));
+});
+
+describe('one changed byte that harms no row', () => {
+  /** Where a leaf of the index by time begins. */
+  function inIndex(file) {
+    const isLeaf = (page) => {
+      const records = recordsOnPage(file, page);
+      return records.length > 20 && records[0].rowId === null && records[0].values.length === 3;
+    };
+    let page = 1;
+    while (!isLeaf(page)) page += 1;
+    return (page - 1) * PAGE_BYTES;
+  }
+
+  it.each([
+    [
+      'the name of a column',
+      (file) => file.indexOf('ciphertext', file.indexOf('TABLE entries')),
+      1,
+    ],
+    ['the version', () => 63, 2],
+    ['the format', () => 47, 8],
+    ["the number of an index page's cells", (file) => inIndex(file) + 4, 16],
+    [
+      'a time in the index',
+      (file) => file.indexOf(letter.updatedAt.slice(0, 5), inIndex(file)) + 2,
+      2,
+    ],
+  ])('hides no entry when it is in %s', async (_, positionIn, bits) => {
+    const file = Buffer.from(sound.file);
+    file[positionIn(file)] ^= bits;
+
+    await expectAllThatIsLeft(file);
+  });
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { launchApp, openLockedApp, phoneWithVault, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
+import { openVault } from '../stores';
 import { tap, type, wait } from '../user';
 
 const entries = [pinEntry('Bike lock', '0742')];
@@ -198,4 +199,15 @@ it('stops showing the password once the app was left', async () => {
   await type('Master password', 'typed in public');
 
   expect(screen.queryByText(/typed in public/)).toBeNull();
+});
+
+it('says that a change of password did not finish, also after a biometric unlock', async () => {
+  jest.useRealTimers();
+  const { phone, session, settings } = await openVault({ withBiometrics: true });
+  await settings.record({ changingPasswordFrom: session.meta().salt });
+
+  await launchApp(phone);
+
+  await screen.findByRole('tab', { name: 'Vault' });
+  expect(screen.getByText(/master password was not changed/)).toBeVisible();
 });

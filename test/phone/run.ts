@@ -1,5 +1,6 @@
 import type { Gate } from './faults';
 import type { Services } from '../../src/services/services';
+import { IN_MEMORY } from '../../src/services/storage';
 import type { Unsubscribe } from '../../src/services/system';
 
 const WRITING_CALLS = [
@@ -67,7 +68,12 @@ export function startRun(device: Services, gate: Gate): Run {
   const databases: Services['databases'] = {
     ...device.databases,
     open: async (name) =>
-      gated('sql', await device.databases.open(name), ['exec', 'run', 'all', 'close']),
+      gated(name === IN_MEMORY ? 'memory' : 'sql', await device.databases.open(name), [
+        'exec',
+        'run',
+        'all',
+        'close',
+      ]),
   };
   const outgoingFiles: Pick<Services['files'], 'write'> = {
     write: async (name, text) =>

@@ -6,6 +6,7 @@ import { unlockWithPassword } from '../../actions/unlock';
 import { BiometricUnlock } from '../../components/biometrics/BiometricUnlock';
 import { useOffersBiometrics } from '../../components/biometrics/useOffersBiometrics';
 import { MasterPasswordField } from '../../components/passwords/MasterPasswordField';
+import { PasswordChangeNotice } from '../../components/passwords/PasswordChangeNotice';
 import { usePasswordInput } from '../../components/passwords/usePasswordInput';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Button } from '../../components/ui/inputs/Button';
@@ -19,15 +20,13 @@ export default function UnlockScreen(): ReactNode {
   const app = useApp();
   const offersBiometrics = useOffersBiometrics();
   const biometricVoided = useSetting('biometricVoided');
-  const passwordChange = useSetting('passwordChange');
+  const passwordRequired = useSetting('passwordRequired');
   const input = usePasswordInput((password) => unlockWithPassword(app, password));
 
   return (
     <UnlockPage>
-      {biometricVoided && <Notice announced message={t('biometrics.voided')} />}
-      {passwordChange && (
-        <Notice announced message={t(`changePassword.outcomes.${passwordChange}`)} />
-      )}
+      {biometricVoided && passwordRequired && <Notice announced message={t('biometrics.voided')} />}
+      <PasswordChangeNotice />
       <MasterPasswordField input={input} />
       <Column gap="sm">
         <Button label={t('unlock.submit')} size="large" {...input.button} />

@@ -6,10 +6,12 @@ import { SetUpReceipt } from '../../components/onboarding/SetUpReceipt';
 import { useApp } from '../../contexts/AppContext';
 
 export default function SetUpScreen(): ReactNode {
-  const hasSensor = useStore(useApp().biometrics, ({ status }) => status === 'ready');
+  const { biometrics, presence } = useApp();
+  const isPasswordFresh = useStore(presence, (state) => state.isPasswordFresh);
+  const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
   const [hasAnswered, setAnswered] = useState(false);
 
-  return hasSensor && !hasAnswered ? (
+  return hasSensor && isPasswordFresh && !hasAnswered ? (
     <BiometricOffer onAnswered={() => setAnswered(true)} />
   ) : (
     <SetUpReceipt />

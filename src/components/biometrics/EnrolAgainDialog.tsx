@@ -5,18 +5,19 @@ import { useStore } from 'zustand';
 import { useEnableBiometrics } from './useEnableBiometrics';
 import { useSensor } from './useSensor';
 import { useApp } from '../../contexts/AppContext';
-import { offersBiometricsAgain } from '../../store/settings';
+import { useSetting } from '../../hooks/useSetting';
 import { Dialog } from '../ui/overlays/Dialog';
 
 /** Offers biometrics again after the keychain's key was voided or removed. */
 export function EnrolAgainDialog({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { biometrics, settings } = useApp();
+  const { biometrics, presence, settings } = useApp();
   const hasSensor = useStore(biometrics, ({ status }) => status === 'ready');
-  const isOffered = useStore(settings, offersBiometricsAgain);
+  const isVoided = useSetting('biometricVoided');
+  const isPasswordFresh = useStore(presence, (state) => state.isPasswordFresh);
   const { icon } = useSensor();
   const enable = useEnableBiometrics();
-  if (!isOffered || !hasSensor) return otherwise;
+  if (!isVoided || !isPasswordFresh || !hasSensor) return otherwise;
 
   return (
     <Dialog

@@ -15,10 +15,10 @@ interface CodeCardProps {
 export function CodeCard({ code, label, children }: CodeCardProps): ReactNode {
   return (
     <Card align="center">
-      <QrCode value={code} label={label} />
       <SecretText size="large" align="center">
         {formatCode(code)}
       </SecretText>
+      <QrCode value={code} label={label} />
       {children}
     </Card>
   );

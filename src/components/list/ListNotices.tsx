@@ -7,6 +7,7 @@ import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
 import { BackupReminder } from '../backup/BackupReminder';
+import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
 import { SettingsNotice } from '../settings/SettingsNotice';
 import { SyncLine } from '../sync/SyncLine';
@@ -25,6 +26,7 @@ export function ListNotices(): ReactNode {
       {hasFailed && <ReadFailure onRetry={vault.reload} />}
       <DamageNotice />
       <SettingsNotice />
+      <PasswordChangeNotice />
       <SyncNotices />
       <BackupReminder />
       <SyncLine />

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { CrashScreen } from './CrashScreen';
 import type { App } from '../../actions/app';
+import { onCrash } from '../../actions/lifecycle';
 import { useApp } from '../../contexts/AppContext';
 import type { Unsubscribe } from '../../services/system';
 
@@ -45,15 +46,7 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
 
   /** Runs once, because later errors only follow from the first. */
   private shutDown(thrown: unknown): void {
-    if (this.editWritten) return;
-    const { diagnostics, editor, session, settings } = this.props.app;
-    // The edit is sealed at once. Locking must not wait for the write: the editor's screen is
-    // about to unmount, and with the vault still open that discards the edit.
-    const editCrashed = editor.getState().isResumed;
-    const written = Promise.all([editor.setAside(), settings.record({ editCrashed })]);
-    this.editWritten = written.catch(() => undefined);
-    session.lock('app');
-    diagnostics.recordCrash(thrown);
+    this.editWritten ??= onCrash(this.props.app, thrown);
   }
 
   private async restart(): Promise<void> {

@@ -23,10 +23,13 @@ export interface DraftStash {
 export function createDraftStash(): DraftStash {
   /** On a full disk, this is what carries the edit across a lock. */
   let inMemory: { draftId: string; sealing: Promise<SealedValue> } | null = null;
+  /** On a full or damaged disk, the discarded draft is still stored. */
+  let isDiscarded = false;
 
   return {
     async put({ database, key }, draft) {
       const sealing = sealValue(key, 'draft', draft);
+      isDiscarded = false;
       inMemory = { draftId: draft.id, sealing };
       await database
         .write(async (sql) => {
@@ -37,6 +40,7 @@ export function createDraftStash(): DraftStash {
     },
 
     async read({ database, key }) {
+      if (isDiscarded) return null;
       const draft = inMemory
         ? await openValue(key, await inMemory.sealing)
         : await database.read((sql) => readSealedSlot(sql, key, 'draft'));
@@ -52,7 +56,8 @@ export function createDraftStash(): DraftStash {
 
     async discard(database) {
       inMemory = null;
-      // At worst the discarded draft is offered once more after the next unlock.
+      isDiscarded = true;
+      // At worst the discarded draft is offered once more after the next start.
       await database.write((sql) => clearSlot(sql, 'draft')).catch(() => undefined);
     },
   };

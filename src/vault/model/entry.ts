@@ -103,3 +103,16 @@ export function shownFields(entry: Entry): Field[] {
     .filter(({ value }) => value !== '')
     .map(shownField);
 }
+
+export function tombstoneOf({ id, createdAt, updatedAt, revision }: Entry): Entry {
+  return {
+    id,
+    title: '',
+    category: 'other',
+    fields: [],
+    createdAt,
+    updatedAt,
+    deleted: true,
+    revision,
+  };
+}

@@ -1,16 +1,21 @@
 import { forEachInSlices } from '../../lib/slices';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
-import type { Entry } from '../model/entry';
+import { tombstoneOf, type Entry } from '../model/entry';
 import { selectSealed, writeEntryRow } from '../storage/entryRows';
 import { writeKeptRow, type KeptRow } from '../storage/keptVersions';
-import { openEntry } from '../storage/sealedEntry';
+import { openEntry, sealEntry } from '../storage/sealedEntry';
 
 /**
  * Copies the entries and kept versions that decrypt. A lost entry's newest kept version takes its
  * place, with its old `edits`, so that a later one from sync replaces it. Gives those entries.
  */
-export async function copyReadable(from: Sql, to: Sql, key: VaultKey): Promise<Entry[]> {
+export async function copyReadable(
+  from: Sql,
+  to: Sql,
+  key: VaultKey,
+  mayHaveBeenLive: (id: string) => boolean,
+): Promise<Entry[]> {
   const copiedIds = new Set<string>();
   await forEachInSlices(await selectSealed(from, 'SELECT * FROM entries'), async (row) => {
     if (!(await openEntry(key, row))) return;
@@ -24,9 +29,18 @@ export async function copyReadable(from: Sql, to: Sql, key: VaultKey): Promise<E
     const version = await openEntry(key, row);
     if (!version) return;
     if (copiedIds.has(row.id)) return writeKeptRow(to, row);
-    await writeEntryRow(to, row);
+
     copiedIds.add(row.id);
-    refilled.push(version.entry);
+    if (mayHaveBeenLive(row.id)) {
+      await writeEntryRow(to, row);
+      refilled.push(version.entry);
+    } else {
+      await writeEntryRow(
+        to,
+        await sealEntry(key, { ...version, entry: tombstoneOf(version.entry) }),
+      );
+      await writeKeptRow(to, row);
+    }
   });
   return refilled;
 }

@@ -1,4 +1,4 @@
-import { connect, inTransaction, type Writing } from './connect';
+import { connect, inTransaction, isCorruption, NotMigratedError, type Writing } from './connect';
 import { concludeRepair, REPAIRED_FILE, setAside, VAULT_FILE } from './fileNames';
 import { createQueue } from '../../lib/queue';
 import type { Databases, Sql, SqlConnection } from '../../services/storage';
@@ -11,7 +11,7 @@ export class VaultDamagedError extends Error {
 
 /**
  * One connection behind a queue, so that no query can land inside another caller's transaction.
- * Once the file proves damaged, reads go to a copy in memory of all that could be salvaged.
+ * While the file is damaged or cannot be migrated, reads go to a copy of its rows in memory.
  */
 export interface Database {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
@@ -31,17 +31,23 @@ export function createDatabase(databases: Databases, onDamage?: () => void): Dat
   let connection: SqlConnection | null = null;
   let isDamaged = false;
   let isChecked = false;
+  let awaitsMigration = false;
 
   async function open(): Promise<SqlConnection> {
     if (isDamaged) return openSalvage(databases);
     await concludeRepair(databases);
-    return connect(databases, VAULT_FILE);
+    return connect(databases, VAULT_FILE).catch((error: unknown) => {
+      if (!(error instanceof NotMigratedError)) throw error;
+      awaitsMigration = true;
+      return openSalvage(databases);
+    });
   }
 
   /** The next read opens whatever then stands for the vault. */
   async function letGo(): Promise<void> {
     await connection?.close();
     connection = null;
+    awaitsMigration = false;
   }
 
   async function noteDamage(): Promise<void> {
@@ -61,25 +67,34 @@ export function createDatabase(databases: Databases, onDamage?: () => void): Dat
     }
   }
 
-  function write<Result>(work: Writing<Result>): Promise<Result> {
+  async function write<Result>(work: Writing<Result>): Promise<Result> {
+    // There may be room for the migration by now.
+    if (awaitsMigration) await letGo();
     return read(async (sql) => {
       if (isDamaged) throw new VaultDamagedError();
+      if (awaitsMigration) throw new NotMigratedError();
       return inTransaction(sql, work);
     });
   }
 
   async function check(): Promise<void> {
     if (isChecked) return;
-    const [row] = await read((sql) => sql.all<{ quick_check: string }>('PRAGMA quick_check(1)'));
-    if (row?.quick_check !== 'ok') await noteDamage();
-    isChecked = true;
+    const [row] = await read((sql) =>
+      sql.all<{ integrity_check: string }>('PRAGMA integrity_check(1)'),
+    );
+    if (row?.integrity_check !== 'ok') await noteDamage();
+    isChecked = !awaitsMigration;
   }
 
   async function rebuild<Result>(fill: (from: Sql, to: Sql) => Promise<Result>): Promise<Result> {
     await concludeRepair(databases);
     try {
       const fresh = await connect(databases, REPAIRED_FILE);
-      const filling = read((from) => inTransaction(fresh, (to) => fill(from, to)));
+      const filling = inTransaction(fresh, async (to) => {
+        // From the pages themselves, since SQLite can misread a file without any error.
+        const from = await openSalvage(databases);
+        return fill(from, to).finally(from.close);
+      });
       const result = await filling.finally(fresh.close);
       await letGo();
       await setAside(databases);
@@ -99,9 +114,4 @@ export function createDatabase(databases: Databases, onDamage?: () => void): Dat
     rebuild: (fill) => enqueue(() => rebuild(fill)),
     close: () => enqueue(async () => connection?.close()),
   };
-}
-
-/** SQLITE_CORRUPT and SQLITE_NOTADB. Their messages are all that expo-sqlite passes on. */
-function isCorruption(error: unknown): boolean {
-  return /image is malformed|malformed database|not a database/.test(String(error));
 }

@@ -33,7 +33,8 @@ export function readNewestRows(
   const older = after ? 'AND (updatedAt, id) < (?, ?)' : '';
   return selectSealed(
     sql,
-    `SELECT * FROM entries WHERE deleted = 0 ${older} ORDER BY updatedAt DESC, id DESC LIMIT ?`,
+    `SELECT ${SEALED_COLUMNS} FROM entries WHERE deleted = 0 ${older}
+     ORDER BY updatedAt DESC, id DESC LIMIT ?`,
     after ? [after.updatedAt, after.id, limit] : [limit],
   );
 }

@@ -8,8 +8,10 @@ const SET_ASIDE = 'damaged-';
 /** Gives the closed vault file, and any journal of it, a name that no earlier one has. */
 export async function setAside(databases: Databases): Promise<void> {
   const earlier = await namesStarting(SET_ASIDE, databases);
+  let number = 1;
+  while (earlier.some((name) => name.startsWith(`${SET_ASIDE}${number}-`))) number += 1;
   for (const name of await namesStarting(VAULT_FILE, databases)) {
-    await databases.rename(name, `${SET_ASIDE}${earlier.length + 1}-${name}`);
+    await databases.rename(name, `${SET_ASIDE}${number}-${name}`);
   }
 }
 

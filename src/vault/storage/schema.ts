@@ -43,6 +43,10 @@ const MIGRATIONS = [
   `
   CREATE TABLE metaCopy (value BLOB NOT NULL, digest BLOB NOT NULL);
 
+  -- Read only by a salvage, so that one bad page cannot take the way to the synced copy.
+  CREATE TABLE spareSlots (name TEXT PRIMARY KEY, value BLOB NOT NULL);
+  INSERT INTO spareSlots SELECT name, value FROM slots WHERE name = 'vaultId';
+
   -- For a deleted entry, the time that has surely passed since, whatever the date says.
   ALTER TABLE keptVersions ADD COLUMN keptMilliseconds INTEGER NOT NULL DEFAULT 0;
 

@@ -6,7 +6,7 @@ import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 
 /** The single values that the database holds beside the entries. */
-type PlainSlot = 'meta' | 'deviceId' | 'syncState';
+type PlainSlot = 'meta' | 'deviceId' | 'syncState' | 'hasNewKeys';
 const SEALED_SLOTS = ['draft', 'vaultId', 'oldVaultIds'] as const;
 type SealedSlot = (typeof SEALED_SLOTS)[number];
 
@@ -50,8 +50,10 @@ export async function readSealedSlot(sql: Sql, key: VaultKey, name: SealedSlot):
   return bytes && openValue(key, { name, bytes });
 }
 
-export function writeSealedSlot(sql: Sql, { name, bytes }: SealedValue): Promise<void> {
-  return writeBytes(sql, name, bytes);
+export async function writeSealedSlot(sql: Sql, { name, bytes }: SealedValue): Promise<void> {
+  await writeBytes(sql, name, bytes);
+  if (name === 'vaultId')
+    await sql.run('INSERT OR REPLACE INTO spareSlots VALUES (?, ?)', [name, bytes]);
 }
 
 /** Copies the sealed slots that open, under a key that may be another. */
@@ -67,8 +69,9 @@ export async function copySealedSlots(
   }
 }
 
-export function clearSlot(sql: Sql, name: PlainSlot | SealedSlot): Promise<void> {
-  return sql.run('DELETE FROM slots WHERE name = ?', [name]);
+export async function clearSlot(sql: Sql, name: PlainSlot | SealedSlot): Promise<void> {
+  await sql.run('DELETE FROM slots WHERE name = ?', [name]);
+  if (name === 'vaultId') await sql.run('DELETE FROM spareSlots WHERE name = ?', [name]);
 }
 
 async function readBytes(sql: Sql, name: string): Promise<Uint8Array | null> {

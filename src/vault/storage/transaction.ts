@@ -11,7 +11,7 @@ import { forgetServerBlob, isRowSynced } from '../../sync/syncRows';
 import { keepAncestor } from '../merge/ancestors';
 import { countEdit } from '../merge/edits';
 import { hasSameContent } from '../model/content';
-import type { Entry } from '../model/entry';
+import { tombstoneOf, type Entry } from '../model/entry';
 
 export interface OpenVault {
   crypto: Crypto;
@@ -84,16 +84,7 @@ export class VaultTransaction {
   async remove(id: string): Promise<void> {
     const entry = (await this.read(id))?.entry;
     if (!entry || entry.deleted) return;
-    await this.save({
-      id,
-      title: '',
-      category: 'other',
-      fields: [],
-      createdAt: entry.createdAt,
-      updatedAt: this.now.toISOString(),
-      deleted: true,
-      revision: entry.revision,
-    });
+    await this.save({ ...tombstoneOf(entry), updatedAt: this.now.toISOString() });
   }
 
   /** Seals all that is stored under another key, and goes on with that one. */

@@ -1,6 +1,9 @@
+import * as v from 'valibot';
+
 import type { SqlTransaction } from './connect';
 import { createDatabase, type Database } from './database';
-import { setAside } from './fileNames';
+import { eraseSetAside, setAside } from './fileNames';
+import { clearSlot, readSlot, writeSlot } from './slots';
 import { readStoredMeta, writeStoredMeta } from './storedMeta';
 import type { VaultMeta } from '../../security/vaultMeta';
 import type { Databases } from '../../services/storage';
@@ -11,6 +14,8 @@ export interface VaultFile {
   /** Null while the file holds no vault. */
   meta(): VaultMeta | null;
   writeMeta(sql: SqlTransaction, meta: VaultMeta): Promise<void>;
+  /** Erases what was set aside before the password or key changed, since the old one opens it. */
+  dropOutdatedSetAside(): Promise<void>;
 }
 
 /** A file that has lost its keys is set aside, so that no new vault is written over it. */
@@ -25,7 +30,7 @@ export async function openVaultFile(
       // On a full disk one copy has to do until the next start.
       await database.write((sql) => writeStoredMeta(sql, meta)).catch(() => undefined);
     }
-    if (meta || (await isUnused(database))) return vaultFileOf(database, meta);
+    if (meta || (await isUnused(database))) return vaultFileOf(databases, database, meta);
   } catch (error) {
     await database.close();
     throw error;
@@ -33,17 +38,27 @@ export async function openVaultFile(
 
   await database.close();
   await setAside(databases);
-  return vaultFileOf(createDatabase(databases, onDamage), null);
+  return vaultFileOf(databases, createDatabase(databases, onDamage), null);
 }
 
-function vaultFileOf(database: Database, stored: VaultMeta | null): VaultFile {
+function vaultFileOf(
+  databases: Databases,
+  database: Database,
+  stored: VaultMeta | null,
+): VaultFile {
   let committed = stored;
   return {
     database,
     meta: () => committed,
-    writeMeta(sql, meta) {
+    async writeMeta(sql, meta) {
       sql.onCommit(() => (committed = meta));
-      return writeStoredMeta(sql, meta);
+      await writeStoredMeta(sql, meta);
+      if (committed) await writeSlot(sql, 'hasNewKeys', true);
+    },
+    async dropOutdatedSetAside() {
+      if (!(await database.read((sql) => readSlot(sql, 'hasNewKeys', v.boolean())))) return;
+      await eraseSetAside(databases);
+      await database.write((sql) => clearSlot(sql, 'hasNewKeys'));
     },
   };
 }
