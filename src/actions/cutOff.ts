@@ -1,7 +1,7 @@
 import type { App } from './app';
 import { renewKeychainKey } from './biometrics';
 import { checkPassword } from './checkPassword';
-import { turnOnSyncIfJustLinked } from './sync';
+import { turnOnSyncInNewSpace } from './sync';
 import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
 import { rescueCodeOf } from '../sync/codes';
 import { addOldVaultId } from '../sync/oldSpaces';
@@ -31,35 +31,39 @@ export async function cutOffOtherDevices(
   const { services, sync } = app;
   if (!(await checkPassword(app, password))) return 'wrongPassword';
   // If this ends before its commit, the app asks again.
-  await sync.note({ suggestsCutOff: true });
+  await sync.note({ suggestedCutOff: newPassword === password ? 'plain' : 'withNewPassword' });
 
-  const rescueCode = await sync.betweenRuns(async () => {
+  const vaultId = newVaultId(services.crypto);
+  const keys = await sync.betweenRuns(async () => {
     const old = await sync.openClient();
     await pullAllThatIsLeft(old);
     const missedIds = await old.read(listMissedIds);
     if (missedIds.length > 0 && !(await mayLeaveBehind?.(missedIds))) return null;
 
-    const keys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
-    return moveToNewSpace(app, keys, old.vaultId);
+    const newKeys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
+    await moveToNewSpace(app, newKeys, { from: old.vaultId, to: vaultId });
+    return newKeys;
   });
 
-  if (rescueCode === null) return 'declined';
+  if (keys === null) return 'declined';
 
-  await turnOnSyncIfJustLinked(app);
+  await turnOnSyncInNewSpace(app);
+  void sync.requestWithNewKeys();
   await renewKeychainKey(app);
-  await sync.requestWithNewKeys();
-  sync.setRescueCode(rescueCode);
+  sync.setRescueCode(rescueCodeOf(keys.key, vaultId));
   return 'done';
 }
 
-/** Commits the new key, the new vault ID and the old one to erase, together. Gives the rescue code. */
-function moveToNewSpace(app: App, keys: VaultKeys, oldVaultId: string): Promise<string> {
-  const vaultId = newVaultId(app.services.crypto);
+/** Commits the new key, the new vault ID and the old one to erase, together. */
+function moveToNewSpace(
+  app: App,
+  keys: VaultKeys,
+  vaultIds: { from: string; to: string },
+): Promise<void> {
   return app.vault.change(async (transaction) => {
     await app.session.replaceKeys(transaction, keys);
-    await enterSpace(transaction, vaultId);
-    await addOldVaultId(transaction, oldVaultId);
-    await updateSyncState(transaction.sql, { isJustLinked: true });
-    return rescueCodeOf(keys.key, vaultId);
+    await enterSpace(transaction, vaultIds.to);
+    await addOldVaultId(transaction, vaultIds.from);
+    await updateSyncState(transaction.sql, { isNewSpace: true });
   });
 }

@@ -4,7 +4,7 @@ import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
 import { cancelReminders, refreshReminders } from './reminders';
 import { checkVaultFile, recordEntryCount } from './repair';
-import { turnOnSyncIfJustLinked } from './sync';
+import { turnOnSyncInNewSpace } from './sync';
 import type { AppPresence } from '../services/system';
 import type { Change } from '../store/vaultStore';
 
@@ -25,7 +25,7 @@ function onUnlock(app: App): void {
   void checkVaultFile(app);
   void app.history.sweep();
   void app.sync.refresh();
-  void turnOnSyncIfJustLinked(app);
+  void turnOnSyncInNewSpace(app);
   void app.sync.request();
   void app.editor.resume();
   app.practice.askIfDue();

@@ -1,7 +1,7 @@
 import type { App } from './app';
 import { voidBiometrics } from './biometrics';
 import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
-import { turnOnSyncIfJustLinked } from './sync';
+import { turnOnSyncInNewSpace } from './sync';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Fill } from '../store/sessionStore';
 import { parseCode } from '../sync/codes';
@@ -56,8 +56,11 @@ export async function link(
       await enterSpace(transaction, vaultId);
       await storePage(transaction, everything);
       const { isRescue } = invitation;
-      const notices = { isRescueCodeKept: isRescue, suggestsCutOff: isRescue };
-      await updateSyncState(transaction.sql, { ...notices, isJustLinked: true });
+      const notices = {
+        isRescueCodeKept: isRescue,
+        suggestedCutOff: isRescue ? 'plain' : null,
+      } as const;
+      await updateSyncState(transaction.sql, { ...notices, isNewSpace: true });
     };
     if (hasVault) await moveUnder(app, keys, fill);
     else await session.create(keys, nextLock, fill);
@@ -67,7 +70,7 @@ export async function link(
   }
 
   app.claim.set(null);
-  await turnOnSyncIfJustLinked(app);
+  await turnOnSyncInNewSpace(app);
   await settings.record({ lastSyncAt: services.clock.now().toISOString() });
   if (hasVault) await voidBiometrics(app);
   await recordRightPassword(app);

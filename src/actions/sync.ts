@@ -22,13 +22,13 @@ export async function turnOnSync({ services, settings, sync, vault }: App): Prom
 }
 
 /** Turns sync on once a link or a cut-off is committed, even if a kill came between. Never rejects. */
-export async function turnOnSyncIfJustLinked({ session, settings, sync }: App): Promise<void> {
+export async function turnOnSyncInNewSpace({ session, settings, sync }: App): Promise<void> {
   await sync.betweenRuns(async () => {
     try {
       const { database } = session.vault();
-      if (!(await database.read(readSyncState)).isJustLinked) return;
+      if (!(await database.read(readSyncState)).isNewSpace) return;
       await settings.update({ syncEnabled: true });
-      await database.write((sql) => updateSyncState(sql, { isJustLinked: false }));
+      await database.write((sql) => updateSyncState(sql, { isNewSpace: false }));
     } catch {
       // The next unlock tries again.
     }

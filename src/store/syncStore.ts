@@ -18,6 +18,7 @@ import { keepRescueRecord } from '../sync/rescueRecord';
 import { EMPTY_REPORT, runSync } from '../sync/run';
 import { SpaceErasedError } from '../sync/space';
 import { UNREAD_STATUS, type RunResult, type SyncStatus } from '../sync/status';
+import { countUnsyncedRows } from '../sync/syncRows';
 import { leaveSpace, updateSyncState } from '../sync/syncState';
 
 /** Runs syncs, one at a time, and holds what the screens say about them. */
@@ -67,13 +68,13 @@ export function createSyncStore(
 
   // Requests that arrive during a run share the one run that follows it.
   function request(): Promise<void> {
+    store.setState({ isRunning: true });
     nextRun ??= enqueue(async () => {
       const extent = nextExtent;
       nextRun = null;
       nextExtent = 'changes';
-      store.setState({ isRunning: true });
       await run(extent);
-      store.setState({ isRunning: false });
+      store.setState({ isRunning: nextRun !== null });
     });
     return nextRun;
   }
@@ -108,9 +109,9 @@ export function createSyncStore(
 
   /** Finishing a cut-off and keeping the rescue record need no plan. */
   async function exchange(client: SyncClient, extent: Extent): Promise<void> {
-    if (plan.getState().isPro || store.getState().isCuttingOff) {
+    const { isCuttingOff } = store.getState();
+    if (plan.getState().isPro || isCuttingOff) {
       const lastReport = await runSync(client, session.meta(), extent);
-      await eraseOldSpaces(client);
       await settings.record({ lastSyncAt: clock.now().toISOString() });
       store.setState(lastReport.hasPulledAll ? { lastReport, isRescuable: null } : { lastReport });
       recordResult('succeeded');
@@ -118,6 +119,9 @@ export function createSyncStore(
     if (store.getState().isRescuable === null) {
       store.setState({ isRescuable: await keepRescueRecord(client, crypto, session.meta()) });
     }
+    // The old space goes only once the new one holds everything, and can be rescued from.
+    if (isCuttingOff && !(await client.read(countUnsyncedRows))?.noRoom)
+      await eraseOldSpaces(client);
   }
 
   function fail(): void {

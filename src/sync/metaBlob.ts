@@ -1,6 +1,6 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
-import type { PushOutcome } from './space';
+import { SyncUnavailableError } from './connection';
 import { noteServerBlob, readServerBlob, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
@@ -29,26 +29,23 @@ export async function receiveMeta(
   return null;
 }
 
-/** Sends the newest VaultMeta that this device knows. Null when the server has no need of it. */
+/** Sends the newest VaultMeta that this device knows, unless the server has it. */
 export async function pushMeta(
   { change, key, read, space }: SyncClient,
   ownMeta: VaultMeta,
-): Promise<PushOutcome | null> {
+): Promise<void> {
   const state = await read(readSyncState);
   const seen = await read((sql) => readServerBlob(sql, VAULT_META_BLOB_ID));
   const meta = newestMeta(ownMeta, state.pulledMeta);
   const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
-  if (serverHasIt || seen?.problem === 'unreadable') return null;
+  if (serverHasIt || seen?.problem === 'unreadable') return;
 
   const blob = await sealMeta(key, meta);
-  const outcome = await space.put(blob, seen?.nonce ?? null);
-  if (outcome === 'stored') {
-    await change(async ({ sql }) => {
-      await noteServerBlob(sql, blob);
-      await updateSyncState(sql, { serverMetaSalt: meta.salt });
-    });
-  }
-  return outcome;
+  if ((await space.put(blob, seen?.nonce ?? null)) !== 'stored') throw new SyncUnavailableError();
+  await change(async ({ sql }) => {
+    await noteServerBlob(sql, blob);
+    await updateSyncState(sql, { serverMetaSalt: meta.salt });
+  });
 }
 
 async function sealMeta(key: VaultKey, meta: VaultMeta): Promise<WireBlob> {

@@ -15,9 +15,13 @@ export async function addOldVaultId({ sql, vault }: VaultTransaction, id: string
   await writeSealedSlot(sql, await sealValue(vault.key, 'oldVaultIds', ids));
 }
 
-export async function eraseOldSpaces({ change, connection, key, read }: SyncClient): Promise<void> {
+export async function eraseOldSpaces(client: SyncClient): Promise<void> {
+  const { change, connection, key, read, vaultId } = client;
   const ids = await read((sql) => readOldVaultIds(sql, key));
   if (ids.length === 0) return;
-  for (const id of ids) await openSpace(connection, id).erase();
+  for (const id of ids) {
+    // This device may have been linked back into one of them.
+    if (id !== vaultId) await openSpace(connection, id).erase();
+  }
   await change(({ sql }) => clearSlot(sql, 'oldVaultIds'));
 }

@@ -9,13 +9,13 @@ import {
   matchesServer,
   noteServerBlob,
 } from './syncRows';
-import { readSyncState, updateSyncState } from './syncState';
+import { readSyncState, updateSyncState, type SyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
 import type { Sql } from '../services/storage';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
-const MAX_FAILED_CHECKS = 3;
+const TRIES_FOR_A_PAGE = 3;
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
 export type Extent = 'changes' | 'all';
@@ -24,40 +24,38 @@ export type Extent = 'changes' | 'all';
 export type OnReceived = (count: number) => void;
 
 /**
- * Each page is stored together with its cursor, so a pull can be cut off anywhere. Tells whether
- * the space has changed. Throws `OutOfStepError` when this device still differs from it afterwards.
+ * Each page is stored together with its cursor, so a pull can be cut off anywhere. Throws
+ * `OutOfStepError` when this device still differs from it afterwards.
  */
-export async function pull(client: SyncClient, extent: Extent): Promise<boolean> {
+export async function pull(client: SyncClient, extent: Extent): Promise<{ hasChanged: boolean }> {
   const state = await client.read(readSyncState);
   let cursor = extent === 'all' ? null : state.cursor;
-  const isPullingAll = cursor === null || state.isPullingAll;
+  const isFromStart = cursor === null;
 
   for (;;) {
     const page = await client.space.readPage(cursor);
-    if (isPullingAll || page.cursor !== cursor) {
+    if (isFromStart || state.isPullingAll || page.cursor !== cursor) {
       await client.change((transaction) => storePage(transaction, page));
     }
     cursor = page.cursor;
     if (!page.hasMore) {
-      await requireInStep(client, page, state.failedChecks);
-      return cursor !== state.cursor;
+      await compareWithServer(client, page.checksum, { ...state, isFromStart });
+      return { hasChanged: cursor !== state.cursor };
     }
   }
 }
 
-async function requireInStep(
+/** A difference that pulling everything did not mend is noted, so that it is not pulled in a loop. */
+async function compareWithServer(
   client: SyncClient,
-  lastPage: Page,
-  failedBefore: number,
+  checksum: string | undefined,
+  before: SyncState & { isFromStart: boolean },
 ): Promise<void> {
-  const isInStep = await client.read((sql) => matchesServer(sql, lastPage.checksum));
-  // A server whose checksum is simply wrong must not have everything pulled again and again.
-  if (!isInStep && failedBefore >= MAX_FAILED_CHECKS) return;
-  const failedChecks = isInStep ? 0 : failedBefore + 1;
-  if (failedChecks !== failedBefore) {
-    await client.change(({ sql }) => updateSyncState(sql, { failedChecks }));
-  }
-  if (!isInStep) throw new OutOfStepError();
+  const isInStep = await client.read((sql) => matchesServer(sql, checksum));
+  const unmatchedChecksum = isInStep ? null : (checksum ?? '');
+  if (unmatchedChecksum === before.unmatchedChecksum) return;
+  if (!isInStep && !before.isFromStart) throw new OutOfStepError();
+  await client.change(({ sql }) => updateSyncState(sql, { unmatchedChecksum }));
 }
 
 /** Takes all that the space still holds, before it is given up. */
@@ -74,11 +72,22 @@ export async function download(space: Space, onReceived?: OnReceived): Promise<P
   const blobs: WireBlob[] = [];
   let cursor: string | null = null;
   for (;;) {
-    const page: Page = await space.readPage(cursor);
+    const page = await readPagePatiently(space, cursor);
     blobs.push(...page.blobs);
     onReceived?.(blobs.filter(({ id, deleted }) => !deleted && id !== VAULT_META_BLOB_ID).length);
     if (!page.hasMore) return { ...page, blobs, isFirst: true };
     cursor = page.cursor;
+  }
+}
+
+/** One lost answer must not throw away all the pages before it. */
+async function readPagePatiently(space: Space, cursor: string | null): Promise<Page> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await space.readPage(cursor);
+    } catch (error) {
+      if (cursor === null || tries === TRIES_FOR_A_PAGE) throw error;
+    }
   }
 }
 

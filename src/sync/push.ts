@@ -1,10 +1,10 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
-import type { Refusal } from './space';
 import {
   markRefused,
   markSynced,
   noteServerBlob,
+  readRowsWithNoRoom,
   readUnsyncedRows,
   type UnsyncedRow,
 } from './syncRows';
@@ -19,28 +19,27 @@ const BYTES_AT_ONCE = 48 * 1024;
 /** Sends each unsynced row that the server has not refused before. Tells how many it stored. */
 export async function pushEntries(client: SyncClient): Promise<number> {
   let stored = 0;
-  let rows = await nextBatch(client, null);
-  while (rows.length > 0) {
+  let afterId = '';
+  for (;;) {
+    const rows = oneBatchOf(
+      await client.read((sql) => readUnsyncedRows(sql, afterId, REQUESTS_AT_ONCE)),
+    );
+    const last = rows.at(-1);
+    if (!last) return stored;
     stored += await send(client, rows);
-    rows = await nextBatch(client, null, rows.at(-1)?.id);
+    afterId = last.id;
   }
-  return stored;
 }
 
 /** Tries the rows that found no room again, for as long as any of them get in. */
 export async function pushWhatFoundNoRoom(client: SyncClient): Promise<void> {
-  let rows = await nextBatch(client, 'noRoom');
-  while (rows.length > 0 && (await send(client, rows)) > 0) {
-    rows = await nextBatch(client, 'noRoom', rows.at(-1)?.id);
+  for (;;) {
+    const rows = oneBatchOf(await client.read((sql) => readRowsWithNoRoom(sql, REQUESTS_AT_ONCE)));
+    if (rows.length === 0 || (await send(client, rows)) === 0) return;
   }
 }
 
-async function nextBatch(
-  { read }: SyncClient,
-  refusal: Refusal | null,
-  afterId = '',
-): Promise<UnsyncedRow[]> {
-  const rows = await read((sql) => readUnsyncedRows(sql, refusal, afterId, REQUESTS_AT_ONCE));
+function oneBatchOf(rows: UnsyncedRow[]): UnsyncedRow[] {
   let bytes = 0;
   return rows.filter(({ ciphertext }, index) => {
     bytes += ciphertext.length;

@@ -5,7 +5,7 @@ import { readSyncState } from './syncState';
 import { hasNewerPassword, newestMeta, type VaultMeta } from '../security/vaultMeta';
 import type { Crypto } from '../services/crypto';
 
-/** Replaces a record that is missing or has an older password. False when the server keeps none. */
+/** Replaces a record that is missing or has an older password. False when no rescue can work. */
 export async function keepRescueRecord(
   client: SyncClient,
   crypto: Crypto,
@@ -18,6 +18,8 @@ export async function keepRescueRecord(
   // An unreadable one is from a later release, and is not written over.
   if (stored === 'unreadable') return true;
   if (typeof stored === 'object' && !hasNewerPassword(meta, stored.meta)) return true;
+  // With a lapsed plan nothing refills an expired space, and a rescue would bring an empty vault.
+  if (typeof stored === 'string' && (await space.readPage(null)).blobs.length === 0) return false;
 
   const sealed = await sealInvitation(crypto, code, await invitationTo({ key, meta }, vaultId));
   return space.putRescue({ id: keysOfCode(code).id, ...sealed });

@@ -52,11 +52,11 @@ async function pullAndPush(
   meta: VaultMeta,
   extent: Extent,
 ): Promise<Pick<RunReport, 'stored' | 'damaged'>> {
-  const hasChanged = await pull(client, extent);
+  const { hasChanged } = await pull(client, extent);
   const damaged = await client.read((sql) => countServerBlobs(sql, 'damaged'));
-  await pushMeta(client, meta);
   const stored = await pushEntries(client);
   // Only a change to the space can have made room in it.
   if (hasChanged || stored > 0) await pushWhatFoundNoRoom(client);
+  await pushMeta(client, meta);
   return { stored, damaged };
 }

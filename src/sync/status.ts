@@ -26,12 +26,12 @@ export const UNREAD_STATUS: SyncStatus = {
 export type SyncHeadline = 'off' | 'paused' | 'syncing' | 'unavailable' | 'incomplete' | 'upToDate';
 
 export function headlineOf(
-  { isRunning, lastResult, unreadable, waiting }: SyncStatus,
+  { isOutOfStep, isRunning, lastResult, unreadable, waiting }: SyncStatus,
   { isOn, isPro }: { isOn: boolean; isPro: boolean },
 ): SyncHeadline {
   if (!isOn) return 'off';
   if (!isPro) return 'paused';
   if (isRunning || lastResult === null) return 'syncing';
   if (lastResult === 'failed') return 'unavailable';
-  return waiting > 0 || unreadable > 0 ? 'incomplete' : 'upToDate';
+  return waiting > 0 || unreadable > 0 || isOutOfStep ? 'incomplete' : 'upToDate';
 }

@@ -75,20 +75,21 @@ export async function countUnsyncedRows(sql: Sql): Promise<UnsyncedCounts | unde
   return counts;
 }
 
-/** The next rows to push, by ID. A row whose blob is unreadable is held back. */
-export function readUnsyncedRows(
-  sql: Sql,
-  refusal: Refusal | null,
-  afterId: string,
-  limit: number,
-): Promise<UnsyncedRow[]> {
-  return selectSealed<UnsyncedRow>(
-    sql,
-    `SELECT entries.*, serverBlobs.nonce AS serverNonce FROM entries LEFT JOIN serverBlobs USING (id)
-     WHERE isSynced = 0 AND refusal IS ? AND id > ? AND problem IS NOT 'unreadable'
-     ORDER BY id LIMIT ?`,
-    [refusal, afterId, limit],
-  );
+/** A row whose blob is unreadable is held back. */
+const ROWS_TO_PUSH = `
+  SELECT entries.*, serverBlobs.nonce AS serverNonce FROM entries LEFT JOIN serverBlobs USING (id)
+  WHERE isSynced = 0 AND problem IS NOT 'unreadable'`;
+
+/** The next rows, by ID, that the server has not refused. */
+export function readUnsyncedRows(sql: Sql, afterId: string, limit: number): Promise<UnsyncedRow[]> {
+  const query = `${ROWS_TO_PUSH} AND refusal IS NULL AND id > ? ORDER BY id LIMIT ?`;
+  return selectSealed(sql, query, [afterId, limit]);
+}
+
+/** Smallest first. */
+export function readRowsWithNoRoom(sql: Sql, limit: number): Promise<UnsyncedRow[]> {
+  const query = `${ROWS_TO_PUSH} AND refusal = 'noRoom' ORDER BY length(ciphertext) LIMIT ?`;
+  return selectSealed(sql, query, [limit]);
 }
 
 export function markRefused(sql: Sql, { id, nonce }: SealedEntry, refusal: Refusal): Promise<void> {

@@ -20,8 +20,8 @@ const syncStateSchema = v.object({
   cursor: v.nullish(v.string(), null),
   /** A pull from the start has begun, and has not reached its last page. */
   isPullingAll: v.optional(v.boolean(), false),
-  /** How many pulls in a row have ended out of step with the server. */
-  failedChecks: v.optional(v.number(), 0),
+  /** The server's checksum, while even a pull of everything has not matched it. */
+  unmatchedChecksum: v.nullish(v.string(), null),
   /** The VaultMeta with the newest password that was ever pulled. */
   pulledMeta: v.nullish(vaultMetaSchema, null),
   /** Tells which VaultMeta the server holds now. */
@@ -30,12 +30,12 @@ const syncStateSchema = v.object({
   copyIds: v.optional(v.array(v.string()), []),
   /** Another device erased the space, and the user has not dismissed that notice. */
   wasUnlinked: v.optional(v.boolean(), false),
-  /** A link is committed, but the setting that turns sync on may not be stored yet. */
-  isJustLinked: v.optional(v.boolean(), false),
+  /** A link or a cut-off is committed, but the setting that turns sync on may not be stored yet. */
+  isNewSpace: v.optional(v.boolean(), false),
   /** The user has said that they kept this space's rescue code. */
   isRescueCodeKept: v.optional(v.boolean(), false),
   /** After a rescue, or a cut-off that did not get to its commit, until the user has answered. */
-  suggestsCutOff: v.optional(v.boolean(), false),
+  suggestedCutOff: v.nullish(v.picklist(['plain', 'withNewPassword']), null),
 });
 
 export type SyncState = v.InferOutput<typeof syncStateSchema>;

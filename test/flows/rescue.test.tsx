@@ -48,6 +48,7 @@ describe('turning sync on in Settings', () => {
   it('says what losing the phone would mean until the code is kept', async () => {
     await turnOn();
     await tap('Back');
+    await openSyncScreen();
     expect(screen.getByText(WHAT_LOSING_MEANS)).toBeVisible();
 
     await tap('Show rescue code');

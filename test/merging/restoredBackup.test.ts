@@ -66,6 +66,18 @@ describe.each(Object.entries(BACKUPS))('a phone restored from a backup of %s', (
     expect(linesOf(tablet)).toEqual(['Safe (conflict): 5555', 'Safe: 8888']);
   });
 
+  it('keeps its newer value beside a later change of title', async () => {
+    const { server, phone, tablet } = await linkedPair([safe]);
+    phone.line.carry = NETWORKS.offline;
+    await editInEditor(phone, safe.id, { pin: '5555' });
+    for (const title of ['Box', 'Strongbox']) await editInEditor(tablet, safe.id, { title });
+
+    await linkTo(tablet, await restoredFrom(await exportedContents(phone), server));
+    await syncInTurn(tablet);
+
+    expect(linesOf(tablet)).toEqual(['Safe (conflict): 5555', 'Strongbox: 1111']);
+  });
+
   it('keeps an edit that was made after restoring', async () => {
     const { server, phone, tablet } = await linkedPair([safe]);
     const restored = await restoredFrom(await exportedContents(phone), server);

@@ -82,7 +82,7 @@ tour('linking', async (user) => {
   await finishLinking(user);
   await user.changeEntry('Bike lock', 'roles.pin', '1111');
   await changeSameEntry(host);
-  await shot('list-paused');
+  await shot('list');
   await openSyncScreen(user);
   await shot('paused');
 

@@ -59,6 +59,7 @@ it('voids the old rescue code and shows one that works, with no plan', async () 
   await phone.plan.refresh();
 
   await cutOffOtherDevices(phone, PASSWORD);
+  await phone.sync.whenIdle();
 
   const next = await newDevice(server);
   expect(await claimCode(next, oldCode)).toBe('unknownRescueCode');
@@ -73,18 +74,22 @@ it('keeps biometrics working', async () => {
   expect(await unlockWithBiometrics(await restart(phone))).toBe(true);
 });
 
-it('erases the old space only after the upload, which resumes after a restart', async () => {
-  const { phone, tablet } = await linkedPair([safe]);
-  phone.line.carry = ({ method }, deliver) => (method === 'PUT' ? NETWORKS.offline() : deliver());
-  await cutOffOtherDevices(phone, PASSWORD);
-  await syncInTurn(tablet);
-  expect(tablet.sync.getState().hasSpace).toBe(true);
+it.each(['/blobs/', '/rescue'])(
+  'erases the old space only after its PUT to %s, which it resumes',
+  async (path) => {
+    const { phone, tablet } = await linkedPair([safe]);
+    phone.line.carry = (request, deliver) =>
+      request.path.startsWith(path) ? NETWORKS.offline() : deliver();
+    await cutOffOtherDevices(phone, PASSWORD);
+    await syncInTurn(phone, tablet);
+    expect(tablet.sync.getState().hasSpace).toBe(true);
 
-  phone.line.carry = NETWORKS.online;
-  await syncInTurn(await reopenDevice(phone), tablet);
+    phone.line.carry = NETWORKS.online;
+    await syncInTurn(await reopenDevice(phone), tablet);
 
-  expect(tablet.sync.getState().hasSpace).toBe(false);
-});
+    expect(tablet.sync.getState().hasSpace).toBe(false);
+  },
+);
 
 it('takes a device back that is added again, with its offline changes and no copy', async () => {
   const bike = pinEntry('Bike', '0042');
@@ -108,6 +113,7 @@ it('never sends a new password to the old space', async () => {
   server.requests.length = 0;
 
   await changePasswordAndCutOff(phone, PASSWORD, NEW_PASSWORD);
+  await phone.sync.whenIdle();
 
   const toOldSpace = server.requests.filter(
     ({ headers }) => headers?.authorization === authorization,

@@ -51,7 +51,7 @@ it('lets a client that follows the documented protocol read the vault', async ()
   const plaintexts = await linkAndPull(server.api, code, { method: 'DELETE', name: 'pairing' });
 
   const edits = { [phone.session.vault().deviceId.current()]: 1 };
-  expect(plaintexts).toEqual([phone.session.meta(), { entry, edits }]);
+  expect(plaintexts).toEqual([{ entry, edits }, phone.session.meta()]);
 });
 
 it('lets that client work out the rescue code, and read the vault with it', async () => {
@@ -63,5 +63,5 @@ it('lets that client work out the rescue code, and read the vault with it', asyn
 
   const plaintexts = await linkAndPull(server.api, code, { method: 'GET', name: 'rescue' });
 
-  expect(plaintexts).toMatchObject([phone.session.meta(), { entry }]);
+  expect(plaintexts).toMatchObject([{ entry }, phone.session.meta()]);
 });

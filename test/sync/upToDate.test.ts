@@ -1,6 +1,7 @@
 import { mergeBackup } from '../../src/actions/importBackup';
 import { link } from '../../src/actions/link';
 import { turnOnSync } from '../../src/actions/sync';
+import { headlineOf } from '../../src/sync/status';
 import { backupOf } from '../backups';
 import {
   blobOf,
@@ -13,10 +14,13 @@ import {
   newDevice,
   reopenDevice,
   requestsDuring,
+  slowNetwork,
   sortedTitles,
   syncedPhone,
   syncInTurn,
+  whileOffline,
 } from '../devices';
+import { editInEditor, linesOf } from '../editing';
 import { makeEntry, makeField, manyEntries, pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { save } from '../history';
@@ -125,6 +129,46 @@ it('heals after a restore without the epoch step, though the space has grown pas
   expect(sortedTitles(tablet)).toEqual(sortedTitles(phone));
 });
 
+it('still heals after many tries at it have failed on the network', async () => {
+  const { server, phone } = await linkedPair();
+  const dump = server.snapshot();
+  await save(phone, safe);
+  await phone.sync.whenIdle();
+  server.restore(dump);
+  phone.line.carry = ({ query }, deliver) => (query?.since ? deliver() : NETWORKS.offline());
+  await passTime(phone, 300);
+  phone.line.carry = NETWORKS.online;
+
+  await passTime(phone, 60);
+
+  expect(blobOf(server, safe.id)).toBeDefined();
+});
+
+it('links over a line that loses every third answer', async () => {
+  const { server, phone } = await syncedPhone({ entries: manyEntries(9) });
+  const tablet = await newDevice(server);
+  const invitation = await invite(phone, tablet);
+  tablet.line.carry = slowNetwork();
+
+  await link(tablet, invitation, PASSWORD);
+
+  expect(await tablet.vault.whenLoaded()).toHaveLength(9);
+});
+
+it('keeps the synced value when an old backup is merged over a lost row', async () => {
+  const { phone } = await linkedPair([safe]);
+  await editInEditor(phone, safe.id, { pin: '7777' });
+  await syncInTurn(phone, phone);
+  await phone.phone.database.run('DELETE FROM entries');
+  phone.line.carry = NETWORKS.offline;
+  const reopened = await reopenDevice(phone);
+
+  await whileOffline([reopened], () => mergeBackup(reopened, backupOf([safe])));
+  await syncInTurn(reopened);
+
+  expect(linesOf(reopened)).toEqual(['Safe (conflict): 4821', 'Safe: 7777']);
+});
+
 it('fetches a row again that this device has lost', async () => {
   const { phone } = await linkedPair([safe]);
   await phone.phone.database.run('DELETE FROM entries');
@@ -141,6 +185,7 @@ it('stops pulling everything from a server whose checksum is always wrong', asyn
   await syncInTurn(phone, phone);
 
   expect(await requestsDuring(server, phone.sync.request)).toEqual(['GET']);
+  expect(headlineOf(phone.sync.getState(), { isOn: true, isPro: true })).toBe('incomplete');
 });
 
 it('answers one 412 among 1,000 entries with a small pull', async () => {

@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { RescueReminder } from '../../components/rescue/RescueReminder';
 import { EraseSyncedSetting } from '../../components/sync/EraseSyncedSetting';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { SyncProblems } from '../../components/sync/SyncProblems';
@@ -33,7 +32,6 @@ export default function SyncScreen(): ReactNode {
     <Screen title={t('sync.title')} onBack={router.back}>
       <SyncSwitch />
       <SyncStatusCard />
-      <RescueReminder />
       <SyncNotices />
       {isOn && <SyncProblems />}
       <Section title={t('sync.devices')}>

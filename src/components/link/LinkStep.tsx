@@ -40,7 +40,8 @@ export function LinkStep({ claim, ownPassword, onLinked, ...place }: LinkStepPro
 
   function fail(error: unknown): void {
     setReceived(0);
-    if (error instanceof SpaceErasedError) showSnackbar(t('linkCode.expired'), 'danger');
+    if (error instanceof SpaceErasedError)
+      showSnackbar(t(claim.isRescue ? 'link.unknownRescueCode' : 'linkCode.expired'), 'danger');
     else showFailure(error);
   }
 

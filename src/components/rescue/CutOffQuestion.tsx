@@ -10,15 +10,19 @@ import { Notice } from '../ui/feedback/Notice';
 export function CutOffQuestion(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useApp();
-  const isAsked = useStore(sync, (status) => status.suggestsCutOff);
-  const decline = useTask(() => sync.note({ suggestsCutOff: false }));
-  if (!isAsked) return null;
+  const suggested = useStore(sync, (status) => status.suggestedCutOff);
+  const decline = useTask(() => sync.note({ suggestedCutOff: null }));
+  if (!suggested) return null;
 
+  const action =
+    suggested === 'plain'
+      ? { label: t('cutOff.submit'), onPress: () => router.navigate('/cut-off') }
+      : { label: t('changePassword.title'), onPress: () => router.navigate('/change-password') };
   return (
     <Notice
       tone="warning"
       message={`${t('cutOff.askTitle')}\n${t('cutOff.afterRescue')}`}
-      action={{ label: t('cutOff.submit'), onPress: () => router.navigate('/cut-off') }}
+      action={action}
       onDismiss={decline.run}
     />
   );

@@ -10,6 +10,7 @@ import { findTwins } from '../../vault/merge/twins';
 import { openCompare } from '../compare/openCompare';
 import { CutOffQuestion } from '../rescue/CutOffQuestion';
 import { CutOffUnfinished } from '../rescue/CutOffUnfinished';
+import { RescueReminder } from '../rescue/RescueReminder';
 import { Notice } from '../ui/feedback/Notice';
 
 export function SyncNotices(): ReactNode {
@@ -24,6 +25,7 @@ export function SyncNotices(): ReactNode {
       {wasUnlinked && (
         <Notice tone="warning" message={t('sync.unlinked')} onDismiss={dismiss.run} />
       )}
+      <RescueReminder />
       <CutOffQuestion />
       <CutOffUnfinished />
       {copyIds.length > 0 && <CopiesNotice ids={new Set(copyIds)} />}

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { SyncSwitch } from './SyncSwitch';
 import { useSyncSummary } from './useSyncSummary';
 import { useServices } from '../../contexts/AppContext';
-import { RescueReminder } from '../rescue/RescueReminder';
 import { SettingCard } from '../ui/layout/SettingCard';
 import { SettingRow } from '../ui/layout/SettingRow';
 
@@ -34,7 +33,6 @@ function SyncRows(): ReactNode {
   return (
     <>
       <SyncSwitch status={headline === 'off' ? undefined : status} />
-      <RescueReminder />
       <SettingRow
         icon={TabletSmartphone}
         hue="violet"

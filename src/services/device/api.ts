@@ -13,9 +13,8 @@ const SLOWEST_BYTES_PER_MS = 8;
  * axios has options for both, but React Native's `Request` loses them on the way.
  */
 async function guardedFetch(
-  uploadBytes: number,
   input: URL | RequestInfo,
-  options?: RequestInit,
+  { uploadBytes = 0, ...options }: RequestInit & { uploadBytes?: number } = {},
 ): Promise<Response> {
   const answering = fetch(input, { ...options, redirect: 'manual', credentials: 'omit' });
   const allowed = TIMEOUT_MS + uploadBytes / SLOWEST_BYTES_PER_MS;
@@ -43,7 +42,8 @@ async function exchange(baseUrl: string, request: ApiRequest): Promise<ApiRespon
     allowAbsoluteUrls: false,
     // The default adapter, XMLHttpRequest, follows every redirect.
     adapter: 'fetch',
-    env: { fetch: (input, options) => guardedFetch(uploadBytes, input, options) },
+    env: { fetch: guardedFetch },
+    fetchOptions: { uploadBytes },
     headers: { 'Cache-Control': 'no-store' },
     validateStatus: () => true,
   });

@@ -1,7 +1,7 @@
 import { changesBetween, type Change } from './changes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
-import type { Entry } from '../model/entry';
+import { hiddenLike, type Entry } from '../model/entry';
 import { readEntryRow } from '../storage/entryRows';
 import { openKeptRow, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
 import { openEntry } from '../storage/sealedEntry';
@@ -38,19 +38,11 @@ function compareInTurn(
   const compared: EarlierVersion[] = [];
   let next = latest;
   for (const version of versions) {
+    // A field that was hidden later on must not show through its older versions.
     const entry = version.entry && next ? hiddenLike(next, version.entry) : version.entry;
     const changes = entry && next ? changesBetween(entry, next) : null;
     compared.push({ ...version, entry, changes });
     next = entry ?? next;
   }
   return compared;
-}
-
-/** A field that was hidden later on must not show through its older versions. */
-function hiddenLike(next: Entry, entry: Entry): Entry {
-  const hiddenIds = next.fields.filter(({ hidden }) => hidden).map(({ id }) => id);
-  const fields = entry.fields.map((field) =>
-    hiddenIds.includes(field.id) ? { ...field, hidden: true } : field,
-  );
-  return { ...entry, fields };
 }

@@ -38,7 +38,7 @@ export function titleBeforeConflict(copy: Entry, original: Entry | null): string
   return copy.title.slice(0, -COPY_SUFFIX.length);
 }
 
-function copyTitleOf({ title }: Entry): string {
+export function copyTitleOf({ title }: Entry): string {
   return shorten(title, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 

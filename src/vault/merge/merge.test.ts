@@ -45,3 +45,17 @@ describe('codes ticked on both sides', () => {
     expect(loser).toBeNull();
   });
 });
+
+it('hides on both sides a field that either hides', () => {
+  const username = roleField('username', 'anna');
+
+  const { winner, loser } = resolve(
+    { fields: [{ ...username, hidden: true }] },
+    { title: 'Theirs', fields: [username] },
+  );
+
+  expect([winner, loser]).toMatchObject([
+    { fields: [{ hidden: true }] },
+    { fields: [{ hidden: true }] },
+  ]);
+});

@@ -1,7 +1,7 @@
 import { hasContentOf, type Ancestor } from './ancestors';
 import { withMarksOf } from './marks';
 import { hasSameContent } from '../model/content';
-import type { Entry } from '../model/entry';
+import { hiddenLike, type Entry } from '../model/entry';
 
 export interface Merged {
   /** It has the marks of both. Merging is no edit, so its revision is just the higher of theirs. */
@@ -18,14 +18,14 @@ export function merge(ours: Entry, theirs: Entry, ancestor: Ancestor | null = nu
   const weEdited = !ancestor || !hasContentOf(ancestor, ours);
   const theyEdited = !ancestor || !hasContentOf(ancestor, theirs);
   const weWin = weEdited && (!theyEdited || beats(ours, theirs));
-  const [winner, loser] = weWin ? [ours, theirs] : [theirs, ours];
-
+  const [won, lost] = weWin ? [ours, theirs] : [theirs, ours];
   const revision = Math.max(ours.revision, theirs.revision);
-  const isConflict = weEdited && theyEdited && !hasSameContent(ours, theirs);
-  return {
-    winner: { ...withMarksOf(loser, winner, ancestor), revision },
-    loser: isConflict && !loser.deleted ? loser : null,
-  };
+  const marked = { ...withMarksOf(lost, won, ancestor), revision };
+  if (!weEdited || !theyEdited) return { winner: marked, loser: null };
+
+  // A value that one side hides must not show in the list through the other.
+  const [winner, loser] = [hiddenLike(lost, marked), hiddenLike(won, lost)];
+  return { winner, loser: loser.deleted || hasSameContent(winner, loser) ? null : loser };
 }
 
 /** The higher revision wins, then the later time. */

@@ -29,8 +29,23 @@ function isAsRestored(edits: Edits): boolean {
 
 function seemsToFollow(next: Entry, previous: Entry): boolean {
   if (next.revision === previous.revision) return looksTheSame(next, previous);
-  const isNoOlder = Date.parse(next.updatedAt) >= Date.parse(previous.updatedAt);
-  return next.revision > previous.revision && isNoOlder;
+  return (
+    next.revision > previous.revision &&
+    !isLater(previous.updatedAt, next.updatedAt) &&
+    !hasLaterValue(previous, next)
+  );
+}
+
+function hasLaterValue(entry: Entry, other: Entry): boolean {
+  return entry.fields.some(({ id, valueChangedAt }) => {
+    // A field that the other lacks was removed there, unless it came after the entry was made.
+    const otherTime = other.fields.find((field) => field.id === id)?.valueChangedAt;
+    return !other.deleted && isLater(valueChangedAt, otherTime ?? other.createdAt);
+  });
+}
+
+function isLater(time: string, other: string): boolean {
+  return Date.parse(time) > Date.parse(other);
 }
 
 function looksTheSame(a: Entry, b: Entry): boolean {

@@ -1,4 +1,4 @@
-import { isConflictCopy } from './conflictCopy';
+import { copyTitleOf, isConflictCopy } from './conflictCopy';
 import type { Entry } from '../model/entry';
 
 /** An entry and a conflict copy of it. */
@@ -9,7 +9,7 @@ export interface Twins {
 
 /** Finds them from either one. Null when the entry has no twin, or the twin was deleted. */
 export function findTwins(entries: readonly Entry[], entry: Entry): Twins | null {
-  const relatives = entries.filter((other) => other.id !== entry.id && areRelated(entry, other));
+  const relatives = relativesOf(entry, entries);
   const [copy] = relatives.filter(isConflictCopy);
   if (!isConflictCopy(entry)) return copy ? { original: entry, copy } : null;
   const original = relatives.find((other) => !isConflictCopy(other));
@@ -17,7 +17,16 @@ export function findTwins(entries: readonly Entry[], entry: Entry): Twins | null
 }
 
 /** A copy has a new ID, but keeps the time of making and its fields' IDs, whichever release made it. */
-function areRelated(a: Entry, b: Entry): boolean {
-  if (a.createdAt !== b.createdAt) return false;
-  return a.fields.some(({ id }) => b.fields.some((field) => field.id === id));
+function relativesOf(entry: Entry, entries: readonly Entry[]): Entry[] {
+  const madeWith = entries.filter(
+    ({ id, createdAt }) => createdAt === entry.createdAt && id !== entry.id,
+  );
+  // An import makes many entries at one time.
+  const withSameFields = madeWith.filter(({ fields }) =>
+    fields.some(({ id }) => entry.fields.some((field) => field.id === id)),
+  );
+  if (withSameFields.length > 0) return withSameFields;
+  return madeWith.filter(
+    (other) => copyTitleOf(other) === entry.title || copyTitleOf(entry) === other.title,
+  );
 }

@@ -116,3 +116,12 @@ export function tombstoneOf({ id, createdAt, updatedAt, revision }: Entry): Entr
     revision,
   };
 }
+
+/** The entry, with every field hidden that another version of it hides. */
+export function hiddenLike(other: Entry, entry: Entry): Entry {
+  const hiddenIds = other.fields.filter(({ hidden }) => hidden).map(({ id }) => id);
+  const fields = entry.fields.map((field) =>
+    hiddenIds.includes(field.id) ? { ...field, hidden: true } : field,
+  );
+  return { ...entry, fields };
+}

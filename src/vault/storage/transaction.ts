@@ -7,7 +7,7 @@ import { resealVault } from './reseal';
 import { openEntry, sealEntry, type EntryVersion, type SealedEntry } from './sealedEntry';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Crypto } from '../../services/crypto';
-import { forgetServerBlob, isRowSynced } from '../../sync/syncRows';
+import { forgetServerBlob, isRowSynced, readServerBlob } from '../../sync/syncRows';
 import { keepAncestor } from '../merge/ancestors';
 import { countEdit } from '../merge/edits';
 import { hasSameContent } from '../model/content';
@@ -72,9 +72,10 @@ export class VaultTransaction {
     const { id } = version.entry;
     const stored = await this.read(id);
     if (stored && (await isRowSynced(sql, id))) await keepAncestor(sql, vault.key, stored);
-    if (!stored && this.damagedIds.has(id)) {
+    const wasLost = !stored && (this.damagedIds.has(id) || (await readServerBlob(sql, id)));
+    if (wasLost) {
       await vault.deviceId.renew(sql);
-      // The synced copy of a damaged row must be pulled again before a push may replace it.
+      // The synced copy of a lost row must be pulled again before a push may replace it.
       await forgetServerBlob(sql, id);
     }
     await this.put({ ...version, edits: countEdit(version.edits, vault.deviceId.current()) });
