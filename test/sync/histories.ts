@@ -132,6 +132,7 @@ const STEPS = {
 
   /** The phone is lost just after it said "Up to date", and a new one is rescued in its place. */
   async loseAndRescue(world, device) {
+    for (const { sync } of world.devices) await sync.whenIdle();
     device.line.carry = NETWORKS.online;
     const lost = await reopenDevice(device);
     world.devices[world.devices.indexOf(device)] = lost;
