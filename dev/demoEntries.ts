@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { type Category, type Entry } from '../src/vault/model/entry';
-import type { Role } from '../src/vault/model/templates';
+import type { Role } from '../src/vault/model/roles';
 
 export const DEMO_PASSWORD = 'demo-password';
 

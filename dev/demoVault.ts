@@ -8,7 +8,8 @@ import { startApp } from '../src/actions/lifecycle';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import type { Entry } from '../src/vault/model/entry';
-import { ROLES, TEMPLATES } from '../src/vault/model/templates';
+import { ROLES } from '../src/vault/model/roles';
+import { TEMPLATES } from '../src/vault/model/templates';
 import { createDatabase } from '../src/vault/storage/database';
 import { VaultTransaction } from '../src/vault/storage/transaction';
 
@@ -47,7 +48,7 @@ async function emptyDatabase({ databases }: Services): Promise<void> {
 function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
   const { title, category, favorite } = demo;
   const time = dayjs(now).subtract(demo.daysOld, 'day').toISOString();
-  const fields = TEMPLATES[category].map((role, order) => ({
+  const fields = TEMPLATES[category].roles.map((role, order) => ({
     id: role,
     label: t(`roles.${role}`),
     value: demo.values[role] ?? '',

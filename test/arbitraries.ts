@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { CATEGORIES, FIELD_KINDS, type Entry } from '../src/vault/model/entry';
-import { ROLES } from '../src/vault/model/templates';
+import { ROLES } from '../src/vault/model/roles';
 
 const AWKWARD_UNITS = [
   'Łódź',

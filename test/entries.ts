@@ -2,7 +2,7 @@ import { nodeCrypto } from './phone/crypto';
 import en from '../src/i18n/locales/en.json';
 import { randomId } from '../src/security/randomId';
 import type { Entry, Field } from '../src/vault/model/entry';
-import { ROLES, type Role } from '../src/vault/model/templates';
+import { ROLES, type Role } from '../src/vault/model/roles';
 
 export function makeField(overrides: Partial<Field> = {}): Field {
   return {

@@ -3,7 +3,7 @@ import type { Labels } from './labels';
 import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
 import { isFilled, type SourceItem, type SourceField } from './sourceItem';
 import type { Category, Field, FieldKind } from '../vault/model/entry';
-import { ROLES, type Role } from '../vault/model/templates';
+import { ROLES, type Role } from '../vault/model/roles';
 import { isFullDate, parseDate } from '../vault/values/dates';
 import { toAsciiDigits } from '../vault/values/digits';
 

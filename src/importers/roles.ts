@@ -1,6 +1,7 @@
 import { isFilled, keys, type SourceField } from './sourceItem';
 import type { Category } from '../vault/model/entry';
-import { TEMPLATES, type Role } from '../vault/model/templates';
+import { type Role } from '../vault/model/roles';
+import { TEMPLATES } from '../vault/model/templates';
 
 const CARD_NUMBERS = keys('cardnumber creditcardnumber debitcardnumber ccnumber ccnum cardno');
 const NETWORK_NAMES = keys('ssid networkname wifiname wifinetwork');
@@ -11,7 +12,7 @@ const DOCUMENT_NUMBERS = keys(`documentnumber passportnumber passportno licensen
 const ISSUING_PLACES = keys('issuingstate issuingcountry placeofissue');
 
 /** What apps and people call each role, as `nameKey`s with the best match first. */
-const ROLE_KEYS: Record<Role, string[]> = {
+const ROLE_KEYS: Partial<Record<Role, string[]>> = {
   cardNumber: [...CARD_NUMBERS, 'number'],
   cardholder: keys('cardholder cardholdername nameoncard ccname holder accountholder name'),
   expiry: keys(`expiry expirydate expiration expirationdate expires expdate exp ccexpiry
@@ -45,8 +46,12 @@ const TELLING_KEYS = new Set([
 
 const ALL_KEYS = new Set(Object.values(ROLE_KEYS).flat());
 
+function keysOf(role: Role): string[] {
+  return ROLE_KEYS[role] ?? [];
+}
+
 export function isRoleKey(key: string, role?: Role): boolean {
-  return role ? ROLE_KEYS[role].includes(key) : ALL_KEYS.has(key);
+  return role ? keysOf(role).includes(key) : ALL_KEYS.has(key);
 }
 
 export function keepsOwnLabel(field: SourceField): boolean {
@@ -58,11 +63,11 @@ export function guessCategory(fields: SourceField[]): Category {
   const has = (wanted: string[]): boolean => fields.some((field) => wanted.includes(field.key));
   if (has(CARD_NUMBERS) || (has(['number']) && has(['cvv', 'cvc', 'securitycode']))) return 'card';
   if (fields.some((field) => isNetworkKey(field.key))) return 'wifi';
-  if (has(ROLE_KEYS.password)) return 'password';
+  if (has(keysOf('password'))) return 'password';
   if (has(DOCUMENT_NUMBERS)) return 'idDocument';
-  if (has(ROLE_KEYS.recoveryCodes)) return 'recoveryCodes';
-  if (has(ROLE_KEYS.pin)) return 'pin';
-  if (has(ROLE_KEYS.username) || has(ROLE_KEYS.website)) return 'password';
+  if (has(keysOf('recoveryCodes'))) return 'recoveryCodes';
+  if (has(keysOf('pin'))) return 'pin';
+  if (has(keysOf('username')) || has(keysOf('website'))) return 'password';
   return fields.length === 0 ? 'note' : 'other';
 }
 
@@ -82,8 +87,8 @@ export function assignRoles(fields: SourceField[], category: Category): Map<Sour
   }
 
   const roles = new Map<SourceField, Role>();
-  for (const role of TEMPLATES[category]) {
-    const key = ROLE_KEYS[role].find((candidate) => firstByKey.has(candidate));
+  for (const role of TEMPLATES[category].roles) {
+    const key = keysOf(role).find((candidate) => firstByKey.has(candidate));
     const field = key && firstByKey.get(key);
     if (field) roles.set(field, role);
   }

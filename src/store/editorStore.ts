@@ -24,7 +24,7 @@ import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
 import { createDraftStash } from '../vault/editing/draftStash';
 import { saveDraft, type SaveOutcome } from '../vault/editing/saveDraft';
 import type { Category, Entry } from '../vault/model/entry';
-import { ROLES, type Role } from '../vault/model/templates';
+import { ROLES, type Role } from '../vault/model/roles';
 
 export interface EditorState {
   draft: Draft | null;

@@ -1,6 +1,6 @@
 import { shownFields, type Entry } from './model/entry';
 import { shorten } from './model/limits';
-import { fieldWithRole } from './model/templates';
+import { fieldWithRole } from './model/roles';
 import { cardBrand } from './values/cards';
 
 const MAX_SUMMARY_LENGTH = 32;

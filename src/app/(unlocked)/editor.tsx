@@ -3,10 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { CategoryChips } from '../../components/editor/CategoryChips';
-import { FieldInputs } from '../../components/editor/FieldInputs';
+import { EntryForm } from '../../components/editor/EntryForm';
 import { SaveBar } from '../../components/editor/SaveBar';
-import { TitleInput } from '../../components/editor/TitleInput';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { Screen } from '../../components/ui/layout/Screen';
 import { DiscardGuard } from '../../components/unsavedEdit/DiscardGuard';
@@ -28,9 +26,7 @@ export default function EditorScreen(): ReactNode {
       footer={<SaveBar />}
     >
       {isResumed && <Notice message={t('editor.restored')} />}
-      <TitleInput />
-      <CategoryChips />
-      <FieldInputs />
+      <EntryForm />
       <DiscardGuard />
       <SetAsideWhileTyping />
     </Screen>

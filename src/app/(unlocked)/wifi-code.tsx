@@ -10,7 +10,7 @@ import { QrCode } from '../../components/ui/text/QrCode';
 import { SecretText } from '../../components/ui/text/SecretText';
 import { Text } from '../../components/ui/text/Text';
 import { useEntry } from '../../hooks/useEntry';
-import { fieldWithRole } from '../../vault/model/templates';
+import { fieldWithRole } from '../../vault/model/roles';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
 
 export default function WifiCodeScreen(): ReactNode {

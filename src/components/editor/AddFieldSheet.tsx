@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { FieldOptionsForm } from './FieldOptionsForm';
 import { useApp } from '../../contexts/AppContext';
 import { missingRoles, type FieldOptions } from '../../vault/editing/draft';
-import type { Role } from '../../vault/model/templates';
+import type { Role } from '../../vault/model/roles';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipRow } from '../ui/inputs/ChipRow';
 import { Section } from '../ui/layout/Section';

@@ -4,10 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { FieldInput } from './FieldInput';
 import { FieldMenu } from './FieldMenu';
 import { FieldOptionsForm } from './FieldOptionsForm';
+import { generatorOfferFor } from './generatorOffer';
 import { GeneratorSheet } from './GeneratorSheet';
-import { ValueInput } from './ValueInput';
 import { useApp } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
 import { IconButton } from '../ui/inputs/IconButton';
@@ -32,8 +33,8 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
 
   return (
     <Column gap="sm">
-      <ValueInput field={field}>
-        {(field.kind === 'password' || field.kind === 'pin') && (
+      <FieldInput field={field}>
+        {generatorOfferFor(field) === 'button' && (
           <IconButton
             icon={Dices}
             tone="muted"
@@ -47,7 +48,7 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
           label={t('editor.options', { label })}
           onPress={() => setSheet('menu')}
         />
-      </ValueInput>
+      </FieldInput>
       {sheet === 'menu' && (
         <FieldMenu
           field={field}
@@ -62,7 +63,7 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
         </Sheet>
       )}
       {sheet === 'generator' && (
-        <GeneratorSheet kind={field.kind} onInsert={(value) => change({ value })} onClose={close} />
+        <GeneratorSheet field={field} onInsert={(value) => change({ value })} onClose={close} />
       )}
     </Column>
   );

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
+import { generatorOfferFor } from './generatorOffer';
 import { useApp } from '../../contexts/AppContext';
 import type { DraftField } from '../../vault/editing/draft';
 import { Dialog } from '../ui/overlays/Dialog';
@@ -60,7 +61,7 @@ export function FieldMenu({
   return (
     <Sheet title={field.label} onClose={onClose}>
       <SheetOption icon={Pencil} label={t('editor.change')} onPress={onChangeOptions} />
-      {field.kind !== 'date' && (
+      {generatorOfferFor(field) !== 'none' && (
         <SheetOption icon={Dices} label={t('editor.generateValue')} onPress={onGenerate} />
       )}
       <SheetOption

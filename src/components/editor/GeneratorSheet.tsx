@@ -7,7 +7,7 @@ import {
   MIN_LENGTH,
   type GeneratorOptions,
 } from '../../passwords/generator';
-import type { FieldKind } from '../../vault/model/entry';
+import type { DraftField } from '../../vault/editing/draft';
 import { Generator } from '../generator/Generator';
 import { Sheet } from '../ui/overlays/Sheet';
 
@@ -20,12 +20,16 @@ const DIGITS_ONLY: GeneratorOptions = {
 };
 
 interface GeneratorSheetProps {
-  kind: FieldKind;
+  field: DraftField;
   onInsert: (value: string) => void;
   onClose: () => void;
 }
 
-export function GeneratorSheet({ kind, onInsert, onClose }: GeneratorSheetProps): ReactNode {
+export function GeneratorSheet({
+  field: { kind },
+  onInsert,
+  onClose,
+}: GeneratorSheetProps): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -3,29 +3,30 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CodesPreview } from './CodesPreview';
 import { keyboardFor } from './keyboardFor';
+import { ValueExtras } from './ValueExtras';
 import { useApp } from '../../contexts/AppContext';
 import { useReveal } from '../../hooks/useReveal';
 import type { DraftField } from '../../vault/editing/draft';
-import { failsCheckDigit } from '../../vault/values/cards';
 import { isProse } from '../../vault/values/fieldText';
 import { MASK } from '../entry/Mask';
 import { RevealButton } from '../ui/inputs/RevealButton';
 import { TextField } from '../ui/inputs/TextField';
 
-interface ValueInputProps {
+export interface ValueInputProps {
   field: DraftField;
+  placeholder?: string;
+  /** It may tell of the value, so it shows only while that does. */
+  hint?: string;
   /** More buttons for the end of the input. */
   children: ReactNode;
 }
 
-export function ValueInput({ field, children }: ValueInputProps): ReactNode {
+export function ValueInput({ field, placeholder, hint, children }: ValueInputProps): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
-  const { id, label, kind, role, value } = field;
+  const { id, label, kind, value } = field;
   const problem = useStore(editor, ({ problems }) => problems?.fields[id]);
-  const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
   const input = useRef<TextInput>(null);
 
   const [isRevealed, setRevealed] = useReveal();
@@ -61,10 +62,8 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
         secureTextEntry={isMasked && !isMultiline}
         mono={!isProse(field)}
         keyboardType={keyboardFor(kind, isMasked)}
-        placeholder={
-          kind === 'date' ? t(isCard ? 'editor.monthFormat' : 'editor.dateFormat') : undefined
-        }
-        hint={role === 'cardNumber' && failsCheckDigit(value) ? t('editor.checkDigit') : undefined}
+        placeholder={placeholder}
+        hint={isMasked ? undefined : hint}
         error={problem && t(`problems.${problem}`)}
         trailing={
           <>
@@ -79,7 +78,7 @@ export function ValueInput({ field, children }: ValueInputProps): ReactNode {
           </>
         }
       />
-      {role === 'recoveryCodes' && !isCovered && <CodesPreview text={value} onPaste={setValue} />}
+      <ValueExtras field={field} isMasked={isMasked} onChangeValue={setValue} />
     </>
   );
 }

@@ -1,28 +1,22 @@
 import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import Star from 'lucide-react-native/icons/star';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeChecklist } from './CodeChecklist';
-import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { EntryField } from './EntryField';
 import { EntryHeading } from './EntryHeading';
 import { FieldCards } from './FieldCards';
-import { FieldView } from './FieldView';
 import { FilledStar } from './FilledStar';
+import { ManageEntry } from './ManageEntry';
 import { useEntryActions } from './useEntryActions';
-import type { Entry, Field } from '../../vault/model/entry';
-import { splitCodes } from '../../vault/values/recoveryCodes';
+import type { Entry } from '../../vault/model/entry';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
 import { ConflictNotice } from '../compare/ConflictNotice';
 import { Button } from '../ui/inputs/Button';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Screen } from '../ui/layout/Screen';
-import { Section } from '../ui/layout/Section';
-import { SettingRow } from '../ui/layout/SettingRow';
 
 interface EntryDetailProps {
   entry: Entry;
@@ -34,13 +28,7 @@ interface EntryDetailProps {
 
 export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailProps): ReactNode {
   const { t } = useTranslation();
-  const [isDeleting, setDeleting] = useState(false);
   const params = { entryId: entry.id };
-
-  function openLargeType(field: Field, isShown: boolean): void {
-    const start = isShown ? 'shown' : 'masked';
-    router.navigate({ pathname: '/large-type', params: { ...params, fieldId: field.id, start } });
-  }
 
   return (
     <Screen title={entry.title} onBack={onBack} actions={<HeaderButtons entry={entry} />}>
@@ -48,13 +36,7 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
       <ConflictNotice entry={entry} />
       <FieldCards
         entry={entry}
-        renderField={(field) =>
-          field.role === 'recoveryCodes' && splitCodes(field.value).length > 0 ? (
-            <CodeChecklist entryId={entry.id} field={field} onLargeType={openLargeType} />
-          ) : (
-            <FieldView field={field} onLargeType={openLargeType} />
-          )
-        }
+        renderField={(field) => <EntryField entryId={entry.id} field={field} />}
       />
       {wifiCodeOf(entry) !== null && (
         <Button
@@ -63,28 +45,8 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
           onPress={() => router.navigate({ pathname: '/wifi-code', params })}
         />
       )}
-      <Section title={t('entry.manage')}>
-        <SettingRow
-          icon={History}
-          hue="slate"
-          title={t('entry.versions')}
-          onPress={() => router.navigate({ pathname: '/versions', params })}
-        />
-        <SettingRow
-          danger
-          icon={Trash2}
-          title={t('entry.delete')}
-          onPress={() => setDeleting(true)}
-        />
-      </Section>
+      <ManageEntry entry={entry} onDeleted={onDeleted} />
       {children}
-      {isDeleting && (
-        <DeleteEntryDialog
-          entry={entry}
-          onCancel={() => setDeleting(false)}
-          onDeleted={onDeleted}
-        />
-      )}
     </Screen>
   );
 }

@@ -7,7 +7,8 @@ import {
   type Field,
   type FieldKind,
 } from '../model/entry';
-import { TEMPLATES, type Role } from '../model/templates';
+import { type Role } from '../model/roles';
+import { TEMPLATES } from '../model/templates';
 import { printedMonth } from '../values/fieldText';
 
 export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'> {
@@ -42,11 +43,11 @@ export function withCategory(
   templateField: (role: Role) => DraftField,
 ): Draft {
   if (category === draft.category && draft.fields.length > 0) return draft;
-  const untouched = TEMPLATES[draft.category].map(templateField);
+  const untouched = TEMPLATES[draft.category].roles.map(templateField);
   const kept = draft.fields.filter(
     (field) => !field.role || !untouched.some((blank) => looksTheSame(field, blank)),
   );
-  const template = TEMPLATES[category].map(
+  const template = TEMPLATES[category].roles.map(
     (role) => kept.find((field) => field.role === role) ?? templateField(role),
   );
   const others = kept.filter((field) => !template.includes(field));
@@ -54,7 +55,7 @@ export function withCategory(
 }
 
 export function missingRoles({ category, fields }: Draft): Role[] {
-  return TEMPLATES[category].filter((role) => !fields.some((field) => field.role === role));
+  return TEMPLATES[category].roles.filter((role) => !fields.some((field) => field.role === role));
 }
 
 export function withField(draft: Draft, field: DraftField): Draft {

@@ -34,6 +34,8 @@ export interface Entry {
   title: string;
   /** Another client may have categories that we lack. Show it through `shownCategory`. */
   category: string;
+  /** A ready-made template within the category. Read it through `templateOf`. */
+  template?: string;
   fields: Field[];
   createdAt: string;
   updatedAt: string;
@@ -87,7 +89,7 @@ export function orderedFields(entry: Entry): Field[] {
   return [...entry.fields].sort((a, b) => a.order - b.order);
 }
 
-export function shownCategory({ category }: Entry): Category {
+export function shownCategory({ category }: Pick<Entry, 'category'>): Category {
   return CATEGORIES.find((known) => known === category) ?? 'other';
 }
 

@@ -3,7 +3,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 import { isFullDate, parseDate } from './dates';
 import { forEachInSlices } from '../../lib/slices';
 import type { Entry } from '../model/entry';
-import { fieldWithRole } from '../model/templates';
+import { fieldWithRole } from '../model/roles';
 
 const WARNING_MONTHS = { card: 1, idDocument: 6 };
 const REMINDER_HOUR = 9;

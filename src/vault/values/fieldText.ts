@@ -14,6 +14,10 @@ export function textToCopy({ kind, role, value }: Field): string {
 
 /** Prose follows its own direction. Everything else is a code, and is read left to right. */
 export function isProse({ kind, hidden, role }: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
-  if (kind === 'multiline') return role !== 'recoveryCodes';
+  if (kind === 'multiline') return role !== 'recoveryCodes' && role !== 'seedPhrase';
   return kind === 'text' && !hidden && role !== 'wifiName';
+}
+
+export function isNote(field: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
+  return field.kind === 'multiline' && field.role !== 'tags' && isProse(field);
 }

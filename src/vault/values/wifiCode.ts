@@ -1,5 +1,5 @@
 import type { Entry } from '../model/entry';
-import { fieldWithRole } from '../model/templates';
+import { fieldWithRole } from '../model/roles';
 
 /** Far more than a real name and password need, and well within what a QR code holds. */
 const MAX_CODE_BYTES = 1000;

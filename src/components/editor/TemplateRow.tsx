@@ -10,7 +10,7 @@ import { Chip } from '../ui/inputs/Chip';
 import { Row } from '../ui/layout/Row';
 import { Section } from '../ui/layout/Section';
 
-export function CategoryChips(): ReactNode {
+export function TemplateRow(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
   const { editor } = useApp();

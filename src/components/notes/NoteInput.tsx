@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ValueInput, type ValueInputProps } from '../editor/ValueInput';
+
+export function NoteInput(props: ValueInputProps): ReactNode {
+  return <ValueInput {...props} />;
+}
