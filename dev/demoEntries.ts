@@ -1,12 +1,14 @@
 import dayjs from 'dayjs';
 
-import { type Category, type Entry } from '../src/vault/model/entry';
+import { papers } from './demoPapers';
+import { type Entry } from '../src/vault/model/entry';
 import type { Role } from '../src/vault/model/roles';
+import type { TemplateName } from '../src/vault/model/templates';
 
 export const DEMO_PASSWORD = 'demo-password';
 
 export interface DemoEntry extends Pick<Entry, 'title' | 'favorite'> {
-  category: Category;
+  template: TemplateName;
   daysOld: number;
   values: Partial<Record<Role, string>>;
   usedCodes?: string[];
@@ -36,7 +38,7 @@ export function demoEntries(now: Date): DemoEntry[] {
   return [
     {
       title: 'Everyday card',
-      category: 'card',
+      template: 'card',
       favorite: true,
       daysOld: 1,
       values: {
@@ -45,44 +47,54 @@ export function demoEntries(now: Date): DemoEntry[] {
         expiry: inMonths(31, 'YYYY-MM'),
         securityCode: '318',
         pin: '4821',
+        bank: 'Harbour Bank',
+        lostPhone: '+44 20 7946 0100',
+        tags: 'Marta',
       },
     },
     {
       title: 'Passport',
-      category: 'idDocument',
+      template: 'passport',
       daysOld: 3,
       values: {
         documentNumber: 'AA4820917',
-        fullName: 'Marta Lindqvist',
-        issuer: 'Sweden',
+        surname: 'Lindqvist',
+        givenNames: 'Marta',
+        birthDate: '1984-06-12',
+        nationality: 'Swedish',
+        tags: 'Marta\nTravel',
         issuedOn: inMonths(-56, 'YYYY-MM-DD'),
         expiry: inMonths(4, 'YYYY-MM-DD'),
       },
     },
     {
       title: 'Home Wi-Fi',
-      category: 'wifi',
+      template: 'wifi',
       favorite: true,
       daysOld: 6,
-      values: { wifiName: 'Birch House', wifiPassword: 'otter-Mango-47-quilt' },
+      values: { wifiName: 'Birch House', wifiPassword: 'otter-Mango-47-quilt', tags: 'House' },
       earlierValues: { wifiPassword: 'birchhouse2019' },
     },
     {
       title: 'Mail recovery codes',
-      category: 'recoveryCodes',
+      template: 'recoveryCodes',
       daysOld: 12,
-      values: { account: 'marta@example.com', recoveryCodes: CODES.join('\n') },
+      values: {
+        account: 'marta@example.com',
+        recoveryCodes: CODES.join('\n'),
+        oneTimeKey: 'JBSWY3DPEHPK3PXP',
+      },
       usedCodes: CODES.slice(0, 3),
     },
     {
       title: 'Bike lock',
-      category: 'pin',
+      template: 'pin',
       daysOld: 20,
       values: { pin: '0742', usedFor: 'The blue city bike' },
     },
     {
       title: 'Summer house',
-      category: 'note',
+      template: 'note',
       daysOld: 45,
       values: {
         note: 'The spare key is in the woodshed, on the beam above the door.\nTurn the water on under the kitchen sink.',
@@ -90,19 +102,19 @@ export function demoEntries(now: Date): DemoEntry[] {
     },
     {
       title: 'Telephone banking',
-      category: 'password',
+      template: 'password',
       daysOld: 90,
       values: { username: 'mlindqvist', password: 'marta1984' },
     },
     {
       title: 'Router admin',
-      category: 'password',
+      template: 'password',
       daysOld: 500,
       values: { username: 'admin', password: 'otter-Mango-47-quilt' },
     },
     {
       title: 'Travel card',
-      category: 'card',
+      template: 'card',
       daysOld: 700,
       values: {
         cardNumber: '378282246310005',
@@ -113,10 +125,11 @@ export function demoEntries(now: Date): DemoEntry[] {
     },
     {
       title: 'Gym locker',
-      category: 'pin',
+      template: 'pin',
       daysOld: 4,
       values: { pin: '5590' },
       isDeleted: true,
     },
+    ...papers(inMonths).map((paper, index) => ({ ...paper, daysOld: 710 + index })),
   ];
 }

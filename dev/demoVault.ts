@@ -8,8 +8,9 @@ import { startApp } from '../src/actions/lifecycle';
 import { randomId } from '../src/security/randomId';
 import type { Services } from '../src/services/services';
 import type { Entry } from '../src/vault/model/entry';
-import { ROLES } from '../src/vault/model/roles';
-import { TEMPLATES } from '../src/vault/model/templates';
+import { isRole, ROLES } from '../src/vault/model/roles';
+import { storedTemplate, TEMPLATES } from '../src/vault/model/templates';
+import { roleLabel } from '../src/vault/model/templateWords';
 import { createDatabase } from '../src/vault/storage/database';
 import { VaultTransaction } from '../src/vault/storage/transaction';
 
@@ -46,11 +47,12 @@ async function emptyDatabase({ databases }: Services): Promise<void> {
 }
 
 function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
-  const { title, category, favorite } = demo;
+  const { title, template, favorite } = demo;
   const time = dayjs(now).subtract(demo.daysOld, 'day').toISOString();
-  const fields = TEMPLATES[category].roles.map((role, order) => ({
+  const roles = new Set([...TEMPLATES[template].roles, ...Object.keys(demo.values).filter(isRole)]);
+  const fields = [...roles].map((role, order) => ({
     id: role,
-    label: t(`roles.${role}`),
+    label: roleLabel(t, template, role),
     value: demo.values[role] ?? '',
     role,
     order,
@@ -61,7 +63,7 @@ function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
   return {
     id,
     title,
-    category,
+    ...storedTemplate(template),
     favorite,
     fields,
     createdAt: time,

@@ -122,26 +122,6 @@ describe('an entry that changed while it was being edited', () => {
   });
 });
 
-it('drops only empty template fields when the category changes', async () => {
-  const app = await startNew('card');
-  type(app, 'cardholder', 'Anna');
-  app.editor.addCustomField({ label: 'Branch', kind: 'text', hidden: false });
-
-  app.editor.setCategory('wifi');
-
-  const labels = draftOf(app).fields.map((field) => field.label);
-  expect(labels).toEqual(['Network name', 'Wi-Fi password', 'Cardholder', 'Branch']);
-});
-
-it('keeps an empty field with a label of its own when the category changes', async () => {
-  const app = await startNew('pin');
-  app.editor.changeField(fieldOf(draftOf(app), 'pin').id, { label: 'SIM PUK' });
-
-  app.editor.setCategory('note');
-
-  expect(draftOf(app).fields.map((field) => field.label)).toEqual(['Note', 'SIM PUK']);
-});
-
 describe('an unsaved edit, after the user has left the app,', () => {
   async function leaveMidEdit(options) {
     const app = await startNew('pin', options);

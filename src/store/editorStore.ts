@@ -8,23 +8,27 @@ import type { VaultStore } from './vaultStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import { randomId } from '../security/randomId';
 import type { Services } from '../services/services';
+import { withTemplate } from '../vault/editing/changeTemplate';
 import {
   draftOf,
   hasUnsavedChanges,
-  withCategory,
-  withField,
   withFieldChanged,
   withFieldMoved,
   withoutField,
+  withTags,
   type Draft,
   type DraftField,
   type FieldOptions,
 } from '../vault/editing/draft';
 import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
 import { createDraftStash } from '../vault/editing/draftStash';
+import { anotherLike, duplicateOf, suggestedTitle } from '../vault/editing/newDraft';
 import { saveDraft, type SaveOutcome } from '../vault/editing/saveDraft';
-import type { Category, Entry } from '../vault/model/entry';
+import type { Entry } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/roles';
+import { storedTemplate, templateOf, TEMPLATES, type TemplateName } from '../vault/model/templates';
+import { roleLabel } from '../vault/model/templateWords';
+import { parseTags, tagsInUse, tagsOf } from '../vault/tags';
 
 export interface EditorState {
   draft: Draft | null;
@@ -33,19 +37,26 @@ export interface EditorState {
   /** True when the draft came back from before a lock. */
   isResumed: boolean;
   isSaved: boolean;
+  /** The field that was added last. Its input takes the focus. */
+  addedId: string | null;
 }
 
 /** The entry being edited. It is set aside, sealed, whenever the user leaves the app. */
 export interface EditorStore extends ReadableStore<EditorState> {
-  startNew(category: Category): void;
+  startNew(template: TemplateName): void;
+  startDuplicate(entry: Entry): void;
+  startAnotherLike(entry: Entry): void;
   startEditing(entry: Entry): void;
   setTitle(title: string): void;
-  setCategory(category: Category): void;
+  setTemplate(template: TemplateName): void;
   addCustomField(options: FieldOptions): void;
-  addTemplateField(role: Role): void;
+  addTemplateFields(roles: Role[]): void;
   changeField(id: string, changes: Partial<DraftField>): void;
   moveField(id: string, step: -1 | 1): void;
   removeField(id: string): void;
+  setTags(tags: string[]): void;
+  typeNewTag(text: string): void;
+  addNewTag(): void;
   /** A failed write rejects, and leaves both the draft and the stored entry as they were. */
   save(): Promise<SaveOutcome | 'invalid'>;
   /** Drops the draft, saved or not. After a lock there is none, and the one set aside stays. */
@@ -63,7 +74,13 @@ interface Dependencies {
   vault: VaultStore;
 }
 
-const CLOSED: EditorState = { draft: null, problems: null, isResumed: false, isSaved: false };
+const CLOSED: EditorState = {
+  draft: null,
+  problems: null,
+  isResumed: false,
+  isSaved: false,
+  addedId: null,
+};
 
 export function createEditorStore(
   { crypto }: Pick<Services, 'crypto'>,
@@ -72,24 +89,60 @@ export function createEditorStore(
   const store = createSecretStore(session, CLOSED);
   const stash = createDraftStash();
 
-  function templateField(role: Role): DraftField {
-    return { id: randomId(crypto), label: t(`roles.${role}`), value: '', role, ...ROLES[role] };
+  const newId = (): string => randomId(crypto);
+  const start = (draft: Draft): void => store.setState({ ...CLOSED, draft });
+
+  function blankField(template: TemplateName, role: Role): DraftField {
+    return { id: newId(), label: roleLabel(t, template, role), value: '', role, ...ROLES[role] };
   }
 
-  function startNew(category: Category): void {
-    const blank: Draft = { id: randomId(crypto), title: '', category, fields: [], base: null };
-    store.setState({ ...CLOSED, draft: withCategory(blank, category, templateField) });
+  function startNew(template: TemplateName): void {
+    const fields = TEMPLATES[template].roles.map((role) => blankField(template, role));
+    start({ id: newId(), title: '', ...storedTemplate(template), fields, base: null });
+  }
+
+  function addFields(fields: DraftField[]): void {
+    edit((draft) => ({ ...draft, fields: [...draft.fields, ...fields] }));
+    store.setState({ addedId: fields[0]?.id ?? null });
+  }
+
+  function addTemplateFields(roles: Role[]): void {
+    const { draft } = store.getState();
+    if (draft) addFields(roles.map((role) => blankField(templateOf(draft), role)));
+  }
+
+  function tagged(draft: Draft, tags: string[]): Draft {
+    return withTags(draft, tags, blankField(templateOf(draft), 'tags'));
+  }
+
+  function withNewTagAdded({ newTag, ...draft }: Draft): Draft {
+    if (!newTag) return draft;
+    return tagged(draft, [
+      ...tagsOf(draft),
+      ...parseTags(newTag, tagsInUse(vault.getState().entries)),
+    ]);
+  }
+
+  /** The draft as it would be saved. */
+  function completed(draft: Draft): Draft {
+    const title = draft.title.trim() === '' ? suggestedTitle(draft, t) : draft.title;
+    return withNewTagAdded({ ...draft, title });
   }
 
   function edit(edited: (draft: Draft) => Draft): void {
     const { draft, problems } = store.getState();
     if (!draft) return;
     const next = edited(draft);
-    store.setState({ draft: next, problems: problems && problemsOf(next) });
+    store.setState({
+      draft: next,
+      problems: problems && problemsOf(completed(next)),
+      addedId: null,
+    });
   }
 
   async function save(): Promise<SaveOutcome | 'invalid'> {
-    const { draft } = store.getState();
+    const typed = store.getState().draft;
+    const draft = typed && completed(typed);
     const problems = draft && problemsOf(draft);
     store.setState({ problems });
     if (!draft || problems) return 'invalid';
@@ -135,15 +188,19 @@ export function createEditorStore(
   return {
     ...store,
     startNew,
-    startEditing: (entry) => store.setState({ ...CLOSED, draft: draftOf(entry) }),
+    startDuplicate: (entry) => start(duplicateOf(entry, t, newId)),
+    startAnotherLike: (entry) => start(anotherLike(entry, newId)),
+    startEditing: (entry) => start(draftOf(entry)),
     setTitle: (title) => edit((draft) => ({ ...draft, title })),
-    setCategory: (category) => edit((draft) => withCategory(draft, category, templateField)),
-    addCustomField: (options) =>
-      edit((draft) => withField(draft, { id: randomId(crypto), value: '', ...options })),
-    addTemplateField: (role) => edit((draft) => withField(draft, templateField(role))),
+    setTemplate: (template) => edit((draft) => withTemplate(draft, template, blankField)),
+    addCustomField: (options) => addFields([{ id: newId(), value: '', ...options }]),
+    addTemplateFields,
     changeField: (id, changes) => edit((draft) => withFieldChanged(draft, id, changes)),
     moveField: (id, step) => edit((draft) => withFieldMoved(draft, id, step)),
     removeField: (id) => edit((draft) => withoutField(draft, id)),
+    setTags: (tags) => edit((draft) => tagged(draft, tags)),
+    typeNewTag: (newTag) => edit((draft) => ({ ...draft, newTag })),
+    addNewTag: () => edit(withNewTagAdded),
     save,
     close,
     setAside,

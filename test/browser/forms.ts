@@ -67,15 +67,15 @@ export const FROM_UNLOCK = {
 
 export const FROM_VAULT = {
   'editor, no title': {
-    open: ({ tap }) => tap('list.add'),
+    open: ({ startEntry }) => startEntry('card'),
     submit: 'common.save',
     field: 'editor.title',
     error: 'problems.titleMissing',
     leave: ['common.back'],
   },
   'editor, bad date': {
-    async open({ tap, type }) {
-      await tap('list.add');
+    async open({ startEntry, type }) {
+      await startEntry('card');
       await type('roles.expiry', '13/31');
       await type('editor.title', 'Debit');
     },
@@ -85,9 +85,9 @@ export const FROM_VAULT = {
     leave: ['common.back', 'editor.discard'],
   },
   'sheet for a new field': {
-    async open({ tap }) {
-      await tap('list.add');
-      await tap('editor.addField');
+    async open({ startEntry, tap }) {
+      await startEntry('card');
+      await tap('editor.ownField');
     },
     submit: 'common.add',
     field: 'editor.label',

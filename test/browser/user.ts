@@ -4,6 +4,7 @@ import { openDemoVault, openPreview, pressDevControl } from './preview';
 import { DEMO_PASSWORD } from '../../dev/demoEntries';
 import { createI18n } from '../../src/i18n/i18n';
 import { matchLanguage } from '../../src/i18n/matchLanguage';
+import { templateLabel } from '../../src/vault/model/templateWords';
 
 /** Drives the preview by string keys, so that one script runs in any language. */
 export function userOf(page: Page, tag = 'en') {
@@ -39,6 +40,11 @@ export function userOf(page: Page, tag = 'en') {
       await user.type('masterPassword.label', password);
       await user.tap('unlock.submit');
       await page.getByRole('tablist', { includeHidden: true }).waitFor({ state: 'attached' });
+    },
+
+    async startEntry(template) {
+      await user.tap('list.add');
+      await user.press(templateLabel(t, template));
     },
 
     /** From a list that has the entry, and back to it. */

@@ -5,10 +5,9 @@ import { userOf } from './user';
 
 const PASSWORD = 'walnut harbour lantern';
 
-async function addEntry({ tap, type, see }, { title, category, role, value }) {
-  await tap('list.add');
+async function addEntry({ startEntry, tap, type, see }, { title, category, role, value }) {
+  await startEntry(category);
   await type('editor.title', title);
-  await tap(`categories.${category}`);
   await type(`roles.${role}`, value);
   await tap('common.save');
   await see('entry.versions');
@@ -46,7 +45,7 @@ test('a secret stored before the app was closed can be copied after unlocking', 
 test('an unsaved edit is back after the app was closed in the background', async ({ page }) => {
   const user = userOf(page);
   await user.openDemo();
-  await user.tap('list.add');
+  await user.startEntry('card');
   await user.type('editor.title', 'Half typed');
 
   await pressDevControl(page, 'Go to the background');

@@ -36,7 +36,7 @@ async function addCard() {
   await tapInTurn('Add entry', 'Card');
   await type('Title', SECRETS.title);
   await type('Expiry date', '2077-08');
-  await tap('Add field');
+  await tap('Your own field');
   await type('Label', SECRETS.label);
   await tap('Add');
   await type(SECRETS.label, SECRETS.value);

@@ -106,6 +106,7 @@ describe('leaving', () => {
   it('does not ask when nothing was typed', async () => {
     await openApp();
     await tap('Add entry');
+    await tap('Passport');
 
     await tap('Back');
 

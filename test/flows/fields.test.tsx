@@ -22,7 +22,7 @@ async function savedLabels() {
 it('adds a custom field', async () => {
   await openEditor();
 
-  await tap('Add field');
+  await tap('Your own field');
   await type('Label', 'Third');
   await tap('Add');
   await type('Third', '3');
@@ -32,7 +32,7 @@ it('adds a custom field', async () => {
 
 it('needs a label for a custom field', async () => {
   await openEditor();
-  await tap('Add field');
+  await tap('Your own field');
 
   await tap('Add');
 
@@ -88,6 +88,20 @@ it('stops hiding a field', async () => {
   await tap('Save');
 
   expect(screen.getByText('value')).toBeVisible();
+});
+
+it('keeps lines apart when their field becomes a one-line kind', async () => {
+  const field = makeField({ label: 'Address', kind: 'multiline', hidden: false, value: '12\n34' });
+  await openEntry(makeEntry({ fields: [field] }));
+  await tap('Edit');
+
+  for (const name of ['Options for Address', 'Change label or kind', 'Text', 'Done'])
+    await tap(name);
+
+  expect(screen.getByLabelText('Address').props).toMatchObject({
+    multiline: true,
+    value: '12\n34',
+  });
 });
 
 it('renders no other input while one is typed in', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { billing as releaseBilling } from '../../src/services/device/billing';
 import { openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
-import { doubleTap, openTab, settle, tap, wait } from '../user';
+import { doubleTap, hold, openTab, settle, tap, wait } from '../user';
 
 const HEADLINE = 'Room for everything.';
 
@@ -24,13 +24,23 @@ it('acceptance check 3: + opens the paywall and no editor at five free entries',
   expect(screen.queryByText('New entry', { includeHiddenElements: true })).toBeNull();
 });
 
-it('returns to the list after a purchase, where + now opens the editor', async () => {
+it('goes on to the editor after a purchase', async () => {
   await openPaywall();
 
   await tap('Subscribe');
-  await tap('Add entry');
 
-  expect(screen.getByText('New entry')).toBeVisible();
+  expect(screen.getByText('What are you adding?')).toBeVisible();
+});
+
+it('goes on with a duplicate that the limit had stopped', async () => {
+  const entries = manyEntries(5);
+  await openApp({ entries });
+  await hold(new RegExp(entries[0].title));
+  await tap('Duplicate');
+
+  await tap('Subscribe');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(`${entries[0].title} (copy)`);
 });
 
 it('says at what price the chosen plan renews', async () => {
@@ -139,7 +149,7 @@ it('stays unlocked through a purchase with auto-lock on "immediately"', async ()
 
   await tap('Subscribe');
 
-  expect(screen.getByText('Entry 3')).toBeVisible();
+  expect(screen.getByText('What are you adding?')).toBeVisible();
 });
 
 it('locks immediately again once a purchase has gone unanswered for two minutes', async () => {
@@ -159,7 +169,7 @@ it('closes after restoring a plan that was bought elsewhere', async () => {
 
   await tap('Restore purchases');
 
-  expect(screen.getByText('Entry 3')).toBeVisible();
+  expect(screen.getByText('What are you adding?')).toBeVisible();
   expect(screen.queryByText('5 / 5')).toBeNull();
 });
 

@@ -40,6 +40,7 @@ it('does not carry a reveal over to the next entry', async () => {
 it('opens a new entry beside the list', async () => {
   await openOnTablet();
   await tap('Add entry');
+  await tap('PIN');
   await type('Title', 'Safe');
 
   await tap('Save');
@@ -50,6 +51,7 @@ it('opens a new entry beside the list', async () => {
 it("keeps the editor's text when the window narrows", async () => {
   await openOnTablet();
   await tap('Add entry');
+  await tap('PIN');
   await type('Title', 'Safe');
 
   resizeTo(NARROW);

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckoutBar } from '../../components/plan/CheckoutBar';
@@ -18,6 +18,7 @@ import { PageBody } from '../../components/ui/layout/PageBody';
 import { Row } from '../../components/ui/layout/Row';
 import { useHasLargeText } from '../../components/ui/text/useHasLargeText';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { useAddEntry, type Addition } from '../../hooks/useAddEntry';
 import { useIsPro } from '../../hooks/useIsPro';
 
 export default function PaywallScreen(): ReactNode {
@@ -31,12 +32,18 @@ export default function PaywallScreen(): ReactNode {
   const hasLargeText = useHasLargeText();
   const plans = <PlanChoice offers={offers} disabled={checkout.pending !== null} />;
 
+  const { adding, entryId } = useLocalSearchParams<Partial<Addition>>();
+  const { goOnAfterBuying } = useAddEntry();
+  const goOn = useEffectEvent(() => {
+    showSnackbar(t('plan.results.succeeded'));
+    if (adding) goOnAfterBuying({ adding, entryId });
+    else router.back();
+  });
+
   // As an effect, so that an answer that comes after the paywall has closed closes nothing else.
   useEffect(() => {
-    if (checkout.result !== 'succeeded') return;
-    showSnackbar(t('plan.results.succeeded'));
-    router.back();
-  }, [checkout.result, showSnackbar, t]);
+    if (checkout.result === 'succeeded') goOn();
+  }, [checkout.result]);
 
   return (
     <Page>

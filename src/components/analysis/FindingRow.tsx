@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PROBLEM_LOOKS } from './problemLooks';
 import { formatDate } from '../../i18n/formatDates';
 import type { Finding, Problem, ReusedFinding } from '../../passwords/analysis';
-import { CATEGORY_LOOKS } from '../entry/categories';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { Badge } from '../ui/feedback/Badge';
 import { ListRow } from '../ui/layout/ListRow';
 
@@ -25,7 +25,7 @@ export function FindingRow({ problem, finding }: FindingRowProps): ReactNode {
 
   return (
     <ListRow
-      {...CATEGORY_LOOKS[finding.category]}
+      {...TEMPLATE_LOOKS[finding.category]}
       title={finding.title}
       subtitle={finding.label}
       badge={<Badge label={reason()} tone={PROBLEM_LOOKS[problem].tone} />}

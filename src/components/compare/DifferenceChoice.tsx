@@ -7,7 +7,9 @@ import { formatDateTime } from '../../i18n/formatDates';
 import type { Difference, Side } from '../../vault/merge/combine';
 import { titleBeforeConflict } from '../../vault/merge/conflictCopy';
 import type { Twins } from '../../vault/merge/twins';
-import { shownCategory, shownField } from '../../vault/model/entry';
+import { shownField } from '../../vault/model/entry';
+import { templateOf } from '../../vault/model/templates';
+import { templateLabel } from '../../vault/model/templateWords';
 import { FieldValue } from '../entry/FieldValue';
 import { Mask } from '../entry/Mask';
 import { RadioCard } from '../ui/inputs/RadioCard';
@@ -43,7 +45,7 @@ export function DifferenceChoice({
   function valueOf(side: Side): ReactNode {
     const { copy, original } = twins;
     if (key === 'category')
-      return <ProseText>{t(`categories.${shownCategory(twins[side])}`)}</ProseText>;
+      return <ProseText>{templateLabel(t, templateOf(twins[side]))}</ProseText>;
     if (key === 'title') {
       return (
         <ProseText>

@@ -1,15 +1,23 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { AddField } from './AddField';
 import { FieldInputs } from './FieldInputs';
+import { InputsContext, type Inputs } from './inputOrder';
+import { TagsInput } from './TagsInput';
 import { TemplateRow } from './TemplateRow';
 import { TitleInput } from './TitleInput';
 
-export function EntryForm(): ReactNode {
+/** `without` is the ID of a field that is edited elsewhere. */
+export function EntryForm({ without }: { without?: string }): ReactNode {
+  const [inputs] = useState<Inputs>(() => new Map());
+
   return (
-    <>
+    <InputsContext value={inputs}>
       <TemplateRow />
       <TitleInput />
-      <FieldInputs />
-    </>
+      <FieldInputs without={without} />
+      <AddField />
+      <TagsInput />
+    </InputsContext>
   );
 }

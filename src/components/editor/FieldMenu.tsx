@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { generatorOfferFor } from './generatorOffer';
 import { useApp } from '../../contexts/AppContext';
-import type { DraftField } from '../../vault/editing/draft';
+import { inputFields, type DraftField } from '../../vault/editing/draft';
 import { Dialog } from '../ui/overlays/Dialog';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
@@ -30,7 +30,8 @@ export function FieldMenu({
 }: FieldMenuProps): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
-  const fields = useStore(editor, ({ draft }) => draft?.fields) ?? [];
+  const draft = useStore(editor, (state) => state.draft);
+  const fields = draft ? inputFields(draft) : [];
   const position = fields.findIndex(({ id }) => id === field.id) + 1;
   const total = fields.length;
   const [isRemoving, setRemoving] = useState(false);

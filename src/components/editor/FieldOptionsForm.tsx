@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../../contexts/ThemeContext';
 import type { FieldOptions } from '../../vault/editing/draft';
 import { labelProblem } from '../../vault/editing/draftProblems';
 import { FIELD_KINDS } from '../../vault/model/entry';
 import { Button } from '../ui/inputs/Button';
 import { Chip } from '../ui/inputs/Chip';
+import { ChipWrap } from '../ui/inputs/ChipWrap';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 import { TextField } from '../ui/inputs/TextField';
 import { Column } from '../ui/layout/Column';
-import { Row } from '../ui/layout/Row';
 import { Section } from '../ui/layout/Section';
 
 interface FieldOptionsFormProps {
@@ -25,7 +24,6 @@ export function FieldOptionsForm({
   onSubmit,
 }: FieldOptionsFormProps): ReactNode {
   const { t } = useTranslation();
-  const { space } = useTheme();
   const [label, setLabel] = useState(initial.label);
   const [kind, setKind] = useState(initial.kind);
   const [hidden, setHidden] = useState(initial.hidden);
@@ -43,10 +41,14 @@ export function FieldOptionsForm({
         label={t('editor.label')}
         value={label}
         onChangeText={setLabel}
+        autoFocus={initial.label === ''}
+        autoCapitalize="sentences"
+        returnKeyType="done"
+        onSubmitEditing={submit}
         error={wasSubmitted && problem ? t(`problems.${problem}`) : null}
       />
       <Section title={t('editor.kind')}>
-        <Row wrap style={{ columnGap: space.sm }}>
+        <ChipWrap>
           {FIELD_KINDS.map((choice) => (
             <Chip
               key={choice}
@@ -55,7 +57,7 @@ export function FieldOptionsForm({
               onPress={() => setKind(choice)}
             />
           ))}
-        </Row>
+        </ChipWrap>
       </Section>
       <SettingSwitch
         title={t('editor.hidden')}

@@ -1,22 +1,38 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useNextKey } from './inputOrder';
 import { useApp } from '../../contexts/AppContext';
+import { suggestedTitle } from '../../vault/editing/newDraft';
 import { TextField } from '../ui/inputs/TextField';
 
-export function TitleInput(): ReactNode {
+export function TitleInput({ onNext }: { onNext?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const title = useStore(editor, ({ draft }) => draft?.title ?? '');
+  const suggestion = useStore(editor, ({ draft }) => (draft ? suggestedTitle(draft, t) : ''));
   const problem = useStore(editor, ({ problems }) => problems?.title);
+  const input = useRef<TextInput>(null);
+  const nextKey = useNextKey();
+
+  useEffect(() => {
+    const { draft, isResumed } = editor.getState();
+    if (!draft?.base && !isResumed) input.current?.focus();
+  }, [editor]);
 
   return (
     <TextField
+      ref={input}
       label={t('editor.title')}
       value={title}
+      placeholder={suggestion}
+      autoCapitalize="sentences"
       onChangeText={editor.setTitle}
       error={problem && t(`problems.${problem}`)}
+      {...nextKey}
+      onSubmitEditing={onNext ?? nextKey.onSubmitEditing}
     />
   );
 }

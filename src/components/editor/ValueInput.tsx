@@ -1,9 +1,10 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
-import { keyboardFor } from './keyboardFor';
+import { useFieldFocus, useNextKey } from './inputOrder';
+import { capitalsFor, keyboardFor } from './keyboardFor';
 import { ValueExtras } from './ValueExtras';
 import { useApp } from '../../contexts/AppContext';
 import { useReveal } from '../../hooks/useReveal';
@@ -31,7 +32,10 @@ export function ValueInput({ field, placeholder, hint, children }: ValueInputPro
 
   const [isRevealed, setRevealed] = useReveal();
   const isMasked = field.hidden && !isRevealed;
-  const isMultiline = kind === 'multiline';
+  // A one-line input would run the lines together, so a value that has had several keeps its room.
+  const [hadLines, setHadLines] = useState(false);
+  if (!hadLines && value.includes('\n')) setHadLines(true);
+  const isMultiline = kind === 'multiline' || hadLines;
   const isCovered = isMasked && isMultiline && value !== '';
 
   // Long text cannot be typed under a mask.
@@ -48,6 +52,8 @@ export function ValueInput({ field, placeholder, hint, children }: ValueInputPro
   useEffect(() => {
     if (isMasked) input.current?.blur();
   }, [input, isMasked]);
+  useFieldFocus(id, input, !isCovered);
+  const nextKey = useNextKey(id);
 
   return (
     <>
@@ -61,7 +67,9 @@ export function ValueInput({ field, placeholder, hint, children }: ValueInputPro
         multiline={isMultiline && !isCovered}
         secureTextEntry={isMasked && !isMultiline}
         mono={!isProse(field)}
-        keyboardType={keyboardFor(kind, isMasked)}
+        keyboardType={keyboardFor(isMultiline ? { ...field, kind: 'multiline' } : field, isMasked)}
+        autoCapitalize={capitalsFor(field)}
+        {...(!isMultiline && nextKey)}
         placeholder={placeholder}
         hint={isMasked ? undefined : hint}
         error={problem && t(`problems.${problem}`)}

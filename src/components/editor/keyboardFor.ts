@@ -1,9 +1,37 @@
-import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { Platform, type KeyboardTypeOptions, type TextInputProps } from 'react-native';
 
-import type { FieldKind } from '../../vault/model/entry';
+import type { DraftField } from '../../vault/editing/draft';
+import { isRole, type Role } from '../../vault/model/roles';
+
+const PHONE_ROLES: Role[] = ['phone', 'lostPhone'];
+
+const CAPITALS: Partial<Record<Role, TextInputProps['autoCapitalize']>> = {
+  cardholder: 'words',
+  fullName: 'words',
+  surname: 'words',
+  givenNames: 'words',
+  issuer: 'words',
+  bank: 'words',
+  nationality: 'words',
+  birthPlace: 'words',
+  country: 'words',
+  usedFor: 'sentences',
+  question: 'sentences',
+  sex: 'sentences',
+  bankCode: 'characters',
+  classes: 'characters',
+};
+
+/** Anything else may be a secret, and gets no capital that the user did not ask for. */
+export function capitalsFor({ role }: DraftField): TextInputProps['autoCapitalize'] {
+  return (isRole(role) && CAPITALS[role]) || 'none';
+}
 
 /** Undefined leaves the choice to the input, which gives a secret a keyboard that alters nothing. */
-export function keyboardFor(kind: FieldKind, isMasked: boolean): KeyboardTypeOptions | undefined {
+export function keyboardFor(
+  { kind, role }: DraftField,
+  isMasked: boolean,
+): KeyboardTypeOptions | undefined {
   const isIos = Platform.OS === 'ios';
   switch (kind) {
     case 'number':
@@ -14,6 +42,7 @@ export function keyboardFor(kind: FieldKind, isMasked: boolean): KeyboardTypeOpt
       if (isIos) return 'numbers-and-punctuation';
       return isMasked ? 'default' : 'phone-pad';
     case 'text':
+      if (PHONE_ROLES.some((phone) => phone === role) && !isMasked) return 'phone-pad';
       // A network's name or a document's number may be in any script.
       return 'default';
     case 'multiline':

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_LOOKS } from './categories';
 import { ExpiryBadge } from './ExpiryBadge';
+import { TEMPLATE_LOOKS } from './templateLooks';
 import { formatDate } from '../../i18n/formatDates';
-import { shownCategory, type Entry } from '../../vault/model/entry';
+import { type Entry } from '../../vault/model/entry';
+import { templateOf } from '../../vault/model/templates';
+import { templateLabel } from '../../vault/model/templateWords';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { IconTile } from '../ui/text/IconTile';
@@ -15,10 +17,10 @@ export function EntryHeading({ entry }: { entry: Entry }): ReactNode {
 
   return (
     <Row gap="md">
-      <IconTile {...CATEGORY_LOOKS[shownCategory(entry)]} size={52} />
+      <IconTile {...TEMPLATE_LOOKS[templateOf(entry)]} size={52} />
       <Column grow gap="xxs">
         <Row wrap gap="sm">
-          <Text variant="subtitle">{t(`categories.${shownCategory(entry)}`)}</Text>
+          <Text variant="subtitle">{templateLabel(t, templateOf(entry))}</Text>
           <ExpiryBadge entry={entry} />
         </Row>
         <Text variant="caption" tone="muted">

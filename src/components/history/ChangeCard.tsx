@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../../vault/history/changes';
+import { templateLabel } from '../../vault/model/templateWords';
 import { FieldView } from '../entry/FieldView';
 import { Badge } from '../ui/feedback/Badge';
 import { Card } from '../ui/layout/Card';
@@ -33,7 +34,7 @@ export function ChangeCard({ change }: { change: Change }): ReactNode {
         return <Detail label={asNew(t('editor.title'))} text={change.title} />;
       case 'category':
         return (
-          <Detail label={asNew(t('editor.category'))} text={t(`categories.${change.category}`)} />
+          <Detail label={asNew(t('editor.category'))} text={templateLabel(t, change.template)} />
         );
       case 'changed':
         return <FieldView field={{ ...change.field, label: asNew(change.field.label) }} />;

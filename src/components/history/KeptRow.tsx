@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
-import { shownCategory } from '../../vault/model/entry';
+import { templateOf } from '../../vault/model/templates';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
-import { CATEGORY_LOOKS } from '../entry/categories';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { Card } from '../ui/layout/Card';
 import { ListRow } from '../ui/layout/ListRow';
 import { Row } from '../ui/layout/Row';
@@ -34,7 +34,7 @@ export function KeptRow({ version, title, subtitle, children }: KeptRowProps): R
     <Card gap="sm" style={styles.card}>
       <View style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}>
         <ListRow
-          {...(entry ? CATEGORY_LOOKS[shownCategory(entry)] : DAMAGED_LOOK)}
+          {...(entry ? TEMPLATE_LOOKS[templateOf(entry)] : DAMAGED_LOOK)}
           title={title}
           subtitle={subtitle}
           trailing={!children && <Icon icon={ChevronRight} mirrored />}

@@ -6,7 +6,7 @@ import type { Ticks } from './useTicks';
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { Category } from '../../vault/model/entry';
 import { summaryOf } from '../../vault/summary';
-import { CATEGORY_LOOKS } from '../entry/categories';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { Checkbox } from '../ui/inputs/Checkbox';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
@@ -71,7 +71,7 @@ function CategoryHeading({ category, ids, ticks }: CategoryHeadingProps): ReactN
           onChange={(isTicked) => ticks.tick(ids, isTicked)}
         />
       </Column>
-      <IconTile {...CATEGORY_LOOKS[category]} size={36} />
+      <IconTile {...TEMPLATE_LOOKS[category]} size={36} />
     </Row>
   );
 }

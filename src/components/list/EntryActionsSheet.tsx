@@ -1,4 +1,6 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
@@ -20,7 +22,7 @@ export function EntryActionsSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
+  const { edit, duplicate, addAnother, toggleFavorite, favoriteLabel } = useEntryActions(entry);
   const [isDeleting, setDeleting] = useState(false);
 
   function closeAnd(action: () => void): void {
@@ -34,6 +36,16 @@ export function EntryActionsSheet({
       <CopyOptions entry={entry} onClose={onClose} />
       <SheetOption icon={Star} label={favoriteLabel} onPress={() => closeAnd(toggleFavorite)} />
       <SheetOption icon={Pencil} label={t('entry.edit')} onPress={() => closeAnd(edit)} />
+      <SheetOption
+        icon={CopyPlus}
+        label={t('entry.duplicate')}
+        onPress={() => closeAnd(duplicate)}
+      />
+      <SheetOption
+        icon={SquarePlus}
+        label={t('entry.addAnother')}
+        onPress={() => closeAnd(addAnother)}
+      />
       <SheetOption
         danger
         icon={Trash2}

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
-import { shownCategory, type Entry } from '../../vault/model/entry';
+import { type Entry } from '../../vault/model/entry';
+import { templateOf } from '../../vault/model/templates';
+import { templateLabel } from '../../vault/model/templateWords';
 import { summaryOf } from '../../vault/summary';
-import { CATEGORY_LOOKS } from '../entry/categories';
 import { ExpiryBadge } from '../entry/ExpiryBadge';
 import { FilledStar } from '../entry/FilledStar';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { ListRow } from '../ui/layout/ListRow';
 import { Icon } from '../ui/text/Icon';
 
@@ -29,7 +31,7 @@ export const EntryRow = memo(function EntryRow({
   const openEntry = useOpenEntry();
   const summary = summaryOf(entry);
   const subtitle = [
-    t(`categories.${shownCategory(entry)}`),
+    templateLabel(t, templateOf(entry)),
     summary && isRtl ? isolated(summary) : summary,
   ]
     .filter(Boolean)
@@ -37,7 +39,7 @@ export const EntryRow = memo(function EntryRow({
 
   return (
     <ListRow
-      {...CATEGORY_LOOKS[shownCategory(entry)]}
+      {...TEMPLATE_LOOKS[templateOf(entry)]}
       title={entry.title}
       subtitle={subtitle}
       badge={<ExpiryBadge entry={entry} />}

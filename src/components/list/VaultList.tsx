@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -10,6 +9,7 @@ import { ListNotices } from './ListNotices';
 import { NoMatches } from './NoMatches';
 import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
+import { useAddEntry } from '../../hooks/useAddEntry';
 import { CATEGORIES } from '../../vault/model/entry';
 import { applyFilter, search, type Filter } from '../../vault/search';
 import { Loading } from '../ui/feedback/Loading';
@@ -22,7 +22,8 @@ import { LockButton } from '../unlock/LockButton';
 export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { editor, vault } = useApp();
+  const { vault } = useApp();
+  const addEntry = useAddEntry().add;
   const { entries, status } = useStore(vault);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -36,9 +37,7 @@ export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   const tally = entries.length > 0 ? t('list.count', { count: entries.length }) : t('app.tagline');
 
   function add(): void {
-    if (!vault.hasRoomFor(1)) return router.navigate('/paywall');
-    editor.startNew(CATEGORIES.find((category) => category === filter) ?? 'card');
-    router.navigate('/editor');
+    addEntry({ adding: CATEGORIES.find((category) => category === filter) ?? 'anything' });
   }
 
   function showAll(): void {

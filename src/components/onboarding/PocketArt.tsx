@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import type { Category } from '../../vault/model/entry';
 import { PocketShapes } from '../brand/PocketShapes';
-import { CATEGORY_LOOKS } from '../entry/categories';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { Column } from '../ui/layout/Column';
 import { Icon } from '../ui/text/Icon';
 
@@ -39,9 +39,9 @@ export function PocketArt({ cards }: { cards: readonly Category[] }): ReactNode 
                 style={[styles.card, { transform: [{ rotate: TILTS[index] ?? '0deg' }] }]}
               >
                 <Icon
-                  icon={CATEGORY_LOOKS[category].icon}
+                  icon={TEMPLATE_LOOKS[category].icon}
                   size={26}
-                  color={hues[CATEGORY_LOOKS[category].hue]}
+                  color={hues[TEMPLATE_LOOKS[category].hue]}
                 />
               </View>
             ))}

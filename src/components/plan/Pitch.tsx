@@ -7,7 +7,7 @@ import { TABLET } from '../../constants/layout';
 import { useServices } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Mark } from '../brand/Mark';
-import { CATEGORY_LOOKS } from '../entry/categories';
+import { TEMPLATE_LOOKS } from '../entry/templateLooks';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { IconTile } from '../ui/text/IconTile';
@@ -35,11 +35,11 @@ export function Pitch({ title, children }: PitchProps): ReactNode {
     <Column gap={isShort ? 'lg' : 'xl'} style={{ flexGrow: 1 }}>
       {height >= MIN_HEIGHT.picture && (
         <Row gap="sm" justify="center">
-          <IconTile {...CATEGORY_LOOKS.wifi} size={36} />
-          <IconTile {...CATEGORY_LOOKS.password} size={48} />
+          <IconTile {...TEMPLATE_LOOKS.wifi} size={36} />
+          <IconTile {...TEMPLATE_LOOKS.password} size={48} />
           <Mark size={68} />
-          <IconTile {...CATEGORY_LOOKS.idDocument} size={48} />
-          <IconTile {...CATEGORY_LOOKS.note} size={36} />
+          <IconTile {...TEMPLATE_LOOKS.idDocument} size={48} />
+          <IconTile {...TEMPLATE_LOOKS.note} size={36} />
         </Row>
       )}
       <Column gap="xs">

@@ -1,12 +1,8 @@
-import { draftOf, type Draft, type DraftField } from './draft';
+import { draftOf, ENTRY_KEYS, FIELD_KEYS, type Draft, type DraftField } from './draft';
 import { withoutStrayTicks } from '../merge/marks';
 import { orderedFields, type Entry, type Field } from '../model/entry';
 import { parseDate } from '../values/dates';
 import { toAsciiDigits } from '../values/digits';
-
-/** What the editor can change. */
-const ENTRY_KEYS = ['title', 'category'] as const;
-const FIELD_KEYS = ['label', 'kind', 'hidden', 'value'] as const;
 
 /** Makes the changes that the user made in a valid draft, and no others, to the stored entry. */
 export function applyDraft(draft: Draft, stored: Entry, now: Date): Entry {

@@ -8,7 +8,8 @@ import {
   type FieldKind,
 } from '../model/entry';
 import { type Role } from '../model/roles';
-import { TEMPLATES } from '../model/templates';
+import { offeredRoles, templateOf } from '../model/templates';
+import { distinctTags, isTagsField } from '../tags';
 import { printedMonth } from '../values/fieldText';
 
 export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'> {
@@ -17,12 +18,19 @@ export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'us
 
 export type FieldOptions = Pick<DraftField, 'label' | 'kind' | 'hidden'>;
 
+/** What the editor can change. */
+export const ENTRY_KEYS = ['title', 'category', 'template'] as const;
+export const FIELD_KEYS = ['label', 'kind', 'hidden', 'value', 'role'] as const;
+
 /** An entry while it is in the editor. Its text is as typed, and may not be valid yet. */
 export interface Draft {
   id: string;
   title: string;
   category: Category;
+  template?: string;
   fields: DraftField[];
+  /** What stands in the input for a new tag. Saving adds it. */
+  newTag?: string;
   /** The entry as it was when editing began. Null for a new one. */
   base: Entry | null;
 }
@@ -33,33 +41,25 @@ export function draftOf(entry: Entry): Draft {
     .map(({ usedCodes, ...field }) =>
       field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
     );
-  return { id: entry.id, title: entry.title, category: shownCategory(entry), fields, base: entry };
+  const { id, title, template } = entry;
+  return { id, title, category: shownCategory(entry), template, fields, base: entry };
 }
 
-/** Brings in the category's template. Only template fields that nothing was typed in make way. */
-export function withCategory(
-  draft: Draft,
-  category: Category,
-  templateField: (role: Role) => DraftField,
-): Draft {
-  if (category === draft.category && draft.fields.length > 0) return draft;
-  const untouched = TEMPLATES[draft.category].roles.map(templateField);
-  const kept = draft.fields.filter(
-    (field) => !field.role || !untouched.some((blank) => looksTheSame(field, blank)),
+/** The fields that have an input of their own, which is all but the tags. */
+export function inputFields({ fields }: Draft): DraftField[] {
+  return fields.filter((field) => !isTagsField(field));
+}
+
+export function missingRoles(draft: Draft): Role[] {
+  return offeredRoles(templateOf(draft)).filter(
+    (role) => !draft.fields.some((field) => field.role === role),
   );
-  const template = TEMPLATES[category].roles.map(
-    (role) => kept.find((field) => field.role === role) ?? templateField(role),
-  );
-  const others = kept.filter((field) => !template.includes(field));
-  return { ...draft, category, fields: [...template, ...others] };
 }
 
-export function missingRoles({ category, fields }: Draft): Role[] {
-  return TEMPLATES[category].roles.filter((role) => !fields.some((field) => field.role === role));
-}
-
-export function withField(draft: Draft, field: DraftField): Draft {
-  return { ...draft, fields: [...draft.fields, field] };
+export function withTags(draft: Draft, tags: string[], blank: DraftField): Draft {
+  const value = distinctTags(tags).join('\n');
+  const field = { ...(draft.fields.find(isTagsField) ?? blank), value };
+  return { ...draft, fields: [...inputFields(draft), ...(value ? [field] : [])] };
 }
 
 export function withoutField(draft: Draft, id: string): Draft {
@@ -72,26 +72,26 @@ export function withFieldChanged(draft: Draft, id: string, changes: Partial<Draf
 }
 
 export function withFieldMoved(draft: Draft, id: string, step: -1 | 1): Draft {
-  const from = draft.fields.findIndex((field) => field.id === id);
-  const fields = [...draft.fields];
+  const fields = inputFields(draft);
+  const from = fields.findIndex((field) => field.id === id);
   fields.splice(Math.max(0, from + step), 0, ...fields.splice(from, 1));
-  return { ...draft, fields };
+  return { ...draft, fields: [...fields, ...draft.fields.filter(isTagsField)] };
 }
 
 /** True when closing the editor would lose something. */
 export function hasUnsavedChanges(draft: Draft): boolean {
+  if (draft.newTag) return true;
   if (!draft.base) {
     return draft.title !== '' || draft.fields.some((field) => field.value !== '' || !field.role);
   }
   const saved = draftOf(draft.base);
   return (
-    draft.title !== saved.title ||
-    draft.category !== saved.category ||
+    ENTRY_KEYS.some((key) => draft[key] !== saved[key]) ||
     draft.fields.length !== saved.fields.length ||
     draft.fields.some((field, index) => !looksTheSame(field, saved.fields[index]))
   );
 }
 
-function looksTheSame(a: DraftField, b: DraftField | undefined): boolean {
-  return a.label === b?.label && a.kind === b.kind && a.value === b.value && a.hidden === b.hidden;
+export function looksTheSame(a: DraftField, b: DraftField | undefined): boolean {
+  return FIELD_KEYS.every((key) => a[key] === b?.[key]);
 }

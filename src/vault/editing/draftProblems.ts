@@ -9,6 +9,7 @@ import {
   MAX_TITLE_LENGTH,
   MAX_VALUE_LENGTH,
 } from '../model/limits';
+import { isTagsField } from '../tags';
 import { isAmbiguousDate, isFullDate, parseDate } from '../values/dates';
 
 export type Problem =
@@ -27,6 +28,7 @@ export interface DraftProblems {
   title?: Problem;
   /** By field ID. */
   fields: Record<string, Problem | undefined>;
+  tags?: Problem;
   entry?: Problem;
 }
 
@@ -37,7 +39,10 @@ export function problemsOf(draft: Draft): DraftProblems | null {
     draft.fields.map((field) => [field.id, valueProblem(field, draft.category)]),
   );
   const entry = sizeProblem(draft);
-  return title || entry || Object.values(fields).some(Boolean) ? { title, fields, entry } : null;
+  const tags = fields[draft.fields.find(isTagsField)?.id ?? ''];
+  return title || entry || Object.values(fields).some(Boolean)
+    ? { title, fields, tags, entry }
+    : null;
 }
 
 export function labelProblem(label: string): Problem | undefined {

@@ -16,7 +16,7 @@ it('reports a new title', () => {
 
 it('reports a new category', () => {
   expect(changesBetween(entry, { ...entry, category: 'pin' })).toEqual([
-    { kind: 'category', category: 'pin' },
+    { kind: 'category', template: 'pin' },
   ]);
 });
 

@@ -1,9 +1,10 @@
-import { shownCategory, shownFields, type Category, type Entry, type Field } from '../model/entry';
+import { shownFields, type Entry, type Field } from '../model/entry';
+import { templateOf, type TemplateName } from '../model/templates';
 
 /** Carries the new title, category or field. A removed field is as it was. */
 export type Change =
   | { kind: 'title'; title: string }
-  | { kind: 'category'; category: Category }
+  | { kind: 'category'; template: TemplateName }
   | { kind: 'changed' | 'added' | 'removed'; field: Field };
 
 /** Screens leave empty fields out, so filling one in adds it and clearing one removes it. */
@@ -11,8 +12,8 @@ export function changesBetween(before: Entry, after: Entry): Change[] {
   const changes: Change[] = [];
   const { title, category } = after;
   if (title !== before.title) changes.push({ kind: 'title', title });
-  if (category !== before.category)
-    changes.push({ kind: 'category', category: shownCategory(after) });
+  if (category !== before.category || templateOf(after) !== templateOf(before))
+    changes.push({ kind: 'category', template: templateOf(after) });
 
   const oldFields = filledFieldsById(before);
   const newFields = filledFieldsById(after);

@@ -24,7 +24,7 @@ export function differencesOf({ original, copy }: Twins): Difference[] {
   if (titleBeforeConflict(copy, original) !== original.title) {
     differences.push({ key: 'title', changedAt: ofEntry, suggested: laterEntry });
   }
-  if (copy.category !== original.category) {
+  if (copy.category !== original.category || copy.template !== original.template) {
     differences.push({ key: 'category', changedAt: ofEntry, suggested: laterEntry });
   }
 
@@ -47,12 +47,14 @@ export function combine(twins: Twins, keysFromCopy: ReadonlySet<string>): Entry 
   const fields = pairFields(twins)
     .flatMap((pair) => pair.fields[keysFromCopy.has(pair.key) ? 'copy' : 'original'] ?? [])
     .map((field, order) => ({ ...field, order }));
+  const { category, template } = keysFromCopy.has('category') ? copy : original;
   const combined = {
     // Carries the keys that this release does not know.
     ...copy,
     ...original,
     title: keysFromCopy.has('title') ? titleBeforeConflict(copy, original) : original.title,
-    category: keysFromCopy.has('category') ? copy.category : original.category,
+    category,
+    template,
     fields,
   };
   return withMarksOf(original, withMarksOf(copy, combined));

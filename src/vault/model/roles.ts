@@ -59,6 +59,10 @@ export const ROLES = {
 
 export type Role = keyof typeof ROLES;
 
+export function isRole(role: string | undefined): role is Role {
+  return role !== undefined && Object.hasOwn(ROLES, role);
+}
+
 /** The entry's first filled-in field with this role. */
 export function fieldWithRole(entry: Entry, role: Role): Field | undefined {
   return entry.fields.find((field) => field.role === role && field.value !== '');

@@ -144,6 +144,20 @@ export const TEMPLATES: Record<TemplateName, Template> = {
   },
 };
 
+/** Those that it starts with, then those that it offers. */
+export function offeredRoles(name: TemplateName): Role[] {
+  const { roles, further = [] } = TEMPLATES[name];
+  return [...new Set<Role>([...roles, ...further, 'note'])];
+}
+
+export function isCategory(name: TemplateName): name is Category {
+  return TEMPLATES[name].category === name;
+}
+
+export function storedTemplate(name: TemplateName): { category: Category; template?: string } {
+  return { category: TEMPLATES[name].category, template: isCategory(name) ? undefined : name };
+}
+
 /** An unknown template shows as its category. So does one whose category an older release changed. */
 export function templateOf(entry: Pick<Entry, 'category' | 'template'>): TemplateName {
   const readyMade = READY_MADE.find((name) => name === entry.template);

@@ -10,12 +10,20 @@ import { Text } from '../text/Text';
 
 interface ChipProps {
   label: string;
+  /** For a screen reader, where the label alone does not say what a tap does. */
+  spokenLabel?: string;
   icon?: IconComponent;
   selected?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, selected, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  spokenLabel = label,
+  icon,
+  selected,
+  onPress,
+}: ChipProps): ReactNode {
   const { colors, type } = useTheme();
   const styles = useStyles();
   const tone = selected ? 'accent' : 'secondary';
@@ -23,7 +31,7 @@ export function Chip({ label, icon, selected, onPress }: ChipProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-selected={selected}
       onPress={() => onPress()}
       style={styles.target}
@@ -39,7 +47,7 @@ export function Chip({ label, icon, selected, onPress }: ChipProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
-  target: { justifyContent: 'center', paddingVertical: space.xs },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     gap: space.xs + space.xxs,
     paddingVertical: space.sm,
