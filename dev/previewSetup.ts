@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { createFakeBilling } from './fakeBilling';
+import { BrowserCalendar } from './preview/BrowserCalendar';
 import { clipboard } from './preview/clipboard';
 import { databases } from './preview/databases';
 import { files, printer } from './preview/files';
@@ -74,6 +75,7 @@ export async function createSetup(): Promise<DevSetup> {
     config: { version, platform: PLATFORM, feedbackAddress, storePage: appStorePage },
     crypto: webCrypto,
     databases,
+    datePicker: { Calendar: BrowserCalendar },
     files,
     haptics: { tick() {} },
     keychain,

@@ -2,6 +2,7 @@ import { createClipboard, type StandInClipboard } from './phone/clipboard';
 import { nodeCrypto } from './phone/crypto';
 import { createDatabase, type TestDatabase } from './phone/database';
 import { createDatabases, type TestDatabases } from './phone/databases';
+import { createDatePicker, type StandInDatePicker } from './phone/datePicker';
 import { createFaults, type Faults } from './phone/faults';
 import { createFiles, type TestFiles } from './phone/files';
 import { createRecorders, type Recorders } from './phone/recorders';
@@ -46,6 +47,7 @@ interface StandIns extends Recorders {
   /** The vault's own file. */
   database: TestDatabase;
   databases: TestDatabases;
+  datePicker: StandInDatePicker;
   files: TestFiles;
   keychain: StandInKeychain;
   lifecycle: StandInLifecycle;
@@ -75,6 +77,7 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
     clock,
     database,
     databases: createDatabases(database),
+    datePicker: createDatePicker(platform),
     files: createFiles(platform, lifecycle),
     lifecycle,
     notifications: createNotifications(lifecycle),

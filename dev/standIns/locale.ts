@@ -6,6 +6,7 @@ export function createLocale(languages: readonly string[], nextDirection: Slot<D
   const direction = nextDirection.get() ?? 'ltr';
   return {
     preferredLanguages: () => [...languages],
+    region: () => languages[0]?.match(/-([A-Z]{2}|\d{3})\b/)?.[1] ?? null,
     direction: () => direction,
     setDirection: nextDirection.set,
   };

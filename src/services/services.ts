@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { Biometrics, Keychain } from './biometrics';
 import type { Clipboard } from './clipboard';
 import type { Crypto } from './crypto';
+import type { DatePicker } from './datePicker';
 import type { Files, Printer } from './files';
 import type { Notifications } from './notifications';
 import type { Scanner } from './scanner';
@@ -21,6 +22,7 @@ export interface Services {
   config: AppConfig;
   crypto: Crypto;
   databases: Databases;
+  datePicker: DatePicker;
   files: Files;
   haptics: Haptics;
   keychain: Keychain;

@@ -37,6 +37,8 @@ export type Direction = 'ltr' | 'rtl';
 export interface Locale {
   /** The user's languages as BCP 47 tags, most wanted first. */
   preferredLanguages(): string[];
+  /** The device's region, such as `GB`. It need not be the region of its language. */
+  region(): string | null;
   /** The direction that this run of the app is laid out in. */
   direction(): Direction;
   /** Takes effect at the next start. */

@@ -4,7 +4,7 @@ import { launchStores, restart } from '../../test/stores';
 const launchIn = (...languages) => launchStores(createPhone({ languages }));
 
 it("starts in the device's language", async () => {
-  expect((await launchIn('de-AT')).i18n.language).toBe('de');
+  expect((await launchIn('de-AT')).i18n.resolvedLanguage).toBe('de');
 });
 
 it("keeps the user's choice over the device's language", async () => {
@@ -12,7 +12,17 @@ it("keeps the user's choice over the device's language", async () => {
 
   await app.language.choose('pl');
 
-  expect((await restart(app)).i18n.language).toBe('pl');
+  expect((await restart(app)).i18n.resolvedLanguage).toBe('pl');
+});
+
+it('follows a change of region while it runs', async () => {
+  const languages = ['en-US'];
+  const app = await launchStores(createPhone({ languages }));
+
+  languages[0] = 'en-GB';
+  await app.language.followDevice();
+
+  expect(app.i18n.language).toBe('en-GB');
 });
 
 it('is laid out right to left after the restart that Arabic asks for', async () => {
@@ -48,5 +58,5 @@ it("follows a change of the device's language on return", async () => {
   languages[0] = 'pl-PL';
   app.phone.lifecycle.comeBack();
 
-  expect(app.i18n.language).toBe('pl');
+  expect(app.i18n.resolvedLanguage).toBe('pl');
 });

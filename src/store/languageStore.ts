@@ -6,6 +6,7 @@ import type { ReadableStore } from './readableStore';
 import type { SettingsStore } from './settingsStore';
 import { directionOf, ENGLISH, type Language } from '../i18n/languages';
 import { matchLanguage } from '../i18n/matchLanguage';
+import { regionalTag } from '../i18n/regions';
 import type { Services } from '../services/services';
 import type { Direction } from '../services/system';
 
@@ -13,7 +14,7 @@ import type { Direction } from '../services/system';
 export interface LanguageStore extends ReadableStore<Language> {
   /** Applies the stored choice. It restarts the app when the layout has to change direction. */
   apply(): Promise<void>;
-  /** Android keeps the app running when the device's language changes. */
+  /** Android keeps the app running when the device's language or region changes. */
   followDevice(): Promise<void>;
   choose(tag: string | null): Promise<void>;
   needsRestartFor(tag: string | null): boolean;
@@ -38,7 +39,8 @@ export function createLanguageStore(
     const language = languageFor(tag);
     i18n.addResourceBundle(language.tag, 'translation', language.strings());
     dayjs.locale(language.relativeTimes());
-    await i18n.changeLanguage(language.tag);
+    // Dates are formatted in `i18n.language`, and i18next finds en-GB's strings under en.
+    await i18n.changeLanguage(regionalTag(language.tag, locale.region()));
     store.setState(language);
 
     const direction = directionOf(language);
@@ -62,7 +64,8 @@ export function createLanguageStore(
   }
 
   async function followDevice(): Promise<void> {
-    if (languageFor(settings.getState().language).tag !== store.getState().tag) await apply();
+    const { tag } = languageFor(settings.getState().language);
+    if (regionalTag(tag, locale.region()) !== i18n.language) await apply();
   }
 
   return { ...store, apply, followDevice, choose, needsRestartFor };

@@ -1,15 +1,74 @@
-import { type ReactNode } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { DateSheet } from './DateSheet';
 import { ValueInput, type ValueInputProps } from './ValueInput';
-import { useApp } from '../../contexts/AppContext';
+import { useApp, useServices } from '../../contexts/AppContext';
+import { formatDate, formatMonth } from '../../i18n/formatDates';
+import { dateStyleOf } from '../../i18n/regions';
+import { isFullDate, parseDate } from '../../vault/values/dates';
+import { joinDateParts, readRegionalDate, writeRegionalDate } from '../../vault/values/typedDates';
+import { IconButton } from '../ui/inputs/IconButton';
 
-export function DateInput(props: ValueInputProps): ReactNode {
-  const { t } = useTranslation();
-  const isCard = useStore(useApp().editor, ({ draft }) => draft?.category === 'card');
+/** Shows a date in the region's order, and gives the draft one that means the same anywhere. */
+export function DateInput({ field, children, ...props }: ValueInputProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { editor } = useApp();
+  const { clock, locale } = useServices();
+  const { id, label, role, value } = field;
+  const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
+  const [style] = useState(() => dateStyleOf(locale.region()));
+  // The text stays as it was typed for as long as the draft holds the value made from it.
+  const [typed, setTyped] = useState<{ text: string; value: string } | null>(null);
+  const [isPicking, setPicking] = useState(false);
+
+  const shownText = typed?.value === value ? typed.text : writeRegionalDate(value, style);
+  const isCardExpiry = isCard && role === 'expiry';
+  const letters = { day: t('dates.day'), month: t('dates.month'), year: t('dates.year') };
+  const pattern = isCardExpiry ? t('editor.monthFormat') : joinDateParts(letters, style);
+  const date = parseDate(value);
+
+  function hint(): string | undefined {
+    if (date === null) return value === '' ? undefined : pattern;
+    return isFullDate(date) ? formatDate(date, i18n.language) : formatMonth(date, i18n.language);
+  }
+
+  function type(text: string): void {
+    const next = readRegionalDate(text, { order: style.order, role, now: clock.now() }) ?? text;
+    setTyped({ text, value: next });
+    editor.changeField(id, { value: next });
+  }
+
+  function pick(day: string): void {
+    setTyped(null);
+    setPicking(false);
+    editor.changeField(id, { value: day });
+  }
 
   return (
-    <ValueInput {...props} placeholder={t(isCard ? 'editor.monthFormat' : 'editor.dateFormat')} />
+    <>
+      <ValueInput
+        {...props}
+        field={{ ...field, value: shownText }}
+        placeholder={pattern}
+        hint={hint()}
+        onChangeValue={type}
+      >
+        {!isCardExpiry && (
+          <IconButton
+            icon={CalendarDays}
+            tone="muted"
+            label={t('dates.pick', { label })}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        {children}
+      </ValueInput>
+      {isPicking && (
+        <DateSheet title={label} date={date} onPick={pick} onClose={() => setPicking(false)} />
+      )}
+    </>
   );
 }

@@ -19,11 +19,18 @@ export interface ValueInputProps {
   placeholder?: string;
   /** It may tell of the value, so it shows only while that does. */
   hint?: string;
+  onChangeValue?: (text: string) => void;
   /** More buttons for the end of the input. */
   children: ReactNode;
 }
 
-export function ValueInput({ field, placeholder, hint, children }: ValueInputProps): ReactNode {
+export function ValueInput({
+  field,
+  placeholder,
+  hint,
+  onChangeValue,
+  children,
+}: ValueInputProps): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const { id, label, kind, value } = field;
@@ -41,7 +48,8 @@ export function ValueInput({ field, placeholder, hint, children }: ValueInputPro
   // Long text cannot be typed under a mask.
   function setValue(text: string): void {
     if (isMultiline) setRevealed(true);
-    editor.changeField(id, { value: text });
+    if (onChangeValue) onChangeValue(text);
+    else editor.changeField(id, { value: text });
   }
 
   // iOS empties a masked input at the first keystroke after it was focused or masked again. So a

@@ -7,6 +7,7 @@ import { clipboard } from './clipboard';
 import { readApiUrl, readAppConfig } from './config';
 import { crypto, provideNativeAes } from './crypto';
 import { databases } from './databases';
+import { datePicker } from './datePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
@@ -38,6 +39,7 @@ export function createDeviceServices(): Services {
     config: readAppConfig(),
     crypto,
     databases,
+    datePicker,
     files,
     haptics,
     keychain,

@@ -10,6 +10,16 @@ it("lists the user's languages in order, with their regions", () => {
   expect(locale.preferredLanguages()).toEqual(['pt-BR', 'en-US']);
 });
 
+it("gives the phone's region rather than its language's", () => {
+  getLocales.mockReturnValue([{ languageTag: 'en-US', regionCode: 'DE' }]);
+  expect(locale.region()).toBe('DE');
+});
+
+it.each([null, '', 'GLOBAL'])('has no region when the phone reports %j', (regionCode) => {
+  getLocales.mockReturnValue([{ languageTag: 'en', regionCode }]);
+  expect(locale.region()).toBeNull();
+});
+
 it.each([
   ['rtl', true],
   ['ltr', false],

@@ -11,6 +11,7 @@ import {
 } from '../model/limits';
 import { isTagsField } from '../tags';
 import { isAmbiguousDate, isFullDate, parseDate } from '../values/dates';
+import { lacksCentury } from '../values/typedDates';
 
 export type Problem =
   | 'titleMissing'
@@ -21,6 +22,7 @@ export type Problem =
   | 'dateInvalid'
   | 'dateAmbiguous'
   | 'monthInvalid'
+  | 'yearTooShort'
   | 'tooManyFields'
   | 'entryTooLarge';
 
@@ -55,17 +57,22 @@ function titleProblem(title: string): Problem | undefined {
   return isLongerThan(title, MAX_TITLE_LENGTH) ? 'titleTooLong' : undefined;
 }
 
-function valueProblem({ kind, value }: DraftField, category: Category): Problem | undefined {
+function valueProblem(field: DraftField, category: Category): Problem | undefined {
+  const { kind, value } = field;
   if (isLongerThan(value, MAX_VALUE_LENGTH)) return 'valueTooLong';
-  return kind === 'date' && value.trim() !== '' ? dateProblem(value, category) : undefined;
+  return kind === 'date' && value.trim() !== '' ? dateProblem(field, category) : undefined;
 }
 
-/** Only a card's date may go without a day. */
-function dateProblem(text: string, category: Category): Problem | undefined {
-  if (isAmbiguousDate(text)) return 'dateAmbiguous';
-  const date = parseDate(text);
-  if (category === 'card') return date ? undefined : 'monthInvalid';
-  return date && isFullDate(date) ? undefined : 'dateInvalid';
+function dateProblem({ role, value }: DraftField, category: Category): Problem | undefined {
+  if (isAmbiguousDate(value)) return 'dateAmbiguous';
+  if (lacksCentury(value)) return 'yearTooShort';
+  const isCard = category === 'card';
+  const date = parseDate(value);
+  if (!date) return isCard && role === 'expiry' ? 'monthInvalid' : 'dateInvalid';
+
+  // A birthday typed as 04/03 lacks its year, and must not pass for April 2003.
+  const needsDay = !isCard && (role === 'birthDate' || role === 'issuedOn');
+  return needsDay && !isFullDate(date) ? 'dateInvalid' : undefined;
 }
 
 function sizeProblem({ title, fields }: Draft): Problem | undefined {

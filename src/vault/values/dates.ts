@@ -56,12 +56,17 @@ export function isFullDate(text: string): boolean {
   return text.length === 'YYYY-MM-DD'.length && parseDate(text) === text;
 }
 
-function readingsOf(text: string): string[] {
-  const plain = toAsciiDigits(text.normalize('NFKC'))
+/** In lower case and ASCII digits, with a space for any separator. */
+export function plainDateText(text: string): string {
+  return toAsciiDigits(text.normalize('NFKC'))
     .replace(DIRECTION_MARKS, '')
     .trim()
     .replace(SEPARATORS, ' ')
     .toLowerCase();
+}
+
+function readingsOf(text: string): string[] {
+  const plain = plainDateText(text);
   const readings = LAYOUTS.flatMap((layout) => {
     const { year, month, day } = layout.exec(plain)?.groups ?? {};
     return year && month ? (realDate(year, month, day) ?? []) : [];
