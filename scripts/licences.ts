@@ -12,13 +12,21 @@ interface Terms {
   copyright: string;
 }
 
+/** It comes inside @zxcvbn-ts/language-common, under terms of its own. */
+const WORD_LIST = {
+  names: 'EFF Long Wordlist (eff.org/dice)',
+  licence: 'CC BY',
+  copyright: 'Copyright (c) 2016 Electronic Frontier Foundation',
+};
+
 /** The app's runtime dependencies, fonts included. Those with the same terms share an item. */
 export function listLicences(): ({ names: string } & Terms)[] {
   const groups = groupBy(Object.keys(dependencies), (name) => JSON.stringify(termsOf(name)));
-  return Array.from(groups, ([terms, names]) => ({
+  const packages = Array.from(groups, ([terms, names]) => ({
     names: names.join(', '),
     ...JSON.parse(terms),
   }));
+  return [...packages, WORD_LIST];
 }
 
 function termsOf(name: string): Terms {

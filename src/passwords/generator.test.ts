@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createCipheriv } from 'node:crypto';
 
 import {
   CHARACTER_CLASSES,
@@ -9,15 +8,10 @@ import {
   MIN_LENGTH,
 } from './generator';
 import { propertyRuns } from '../../test/propertyRuns';
+import { repeatableCrypto } from '../../test/repeatableCrypto';
 
 const NO_CLASS = { upper: false, lower: false, digits: false, symbols: false };
 const PATTERNS = { upper: /[A-Z]/, lower: /[a-z]/, digits: /\d/, symbols: /[^A-Za-z\d]/ };
-
-/** The same well-mixed bytes on every run, so that the counts below cannot fail by chance. */
-function repeatableCrypto() {
-  const stream = createCipheriv('aes-256-ctr', Buffer.alloc(32), Buffer.alloc(16));
-  return { randomBytes: (length) => stream.update(Buffer.alloc(length)) };
-}
 
 function generate(count, options) {
   const crypto = repeatableCrypto();

@@ -1,3 +1,4 @@
+import { randomItems } from './randomItems';
 import type { Crypto } from '../services/crypto';
 
 export const MIN_LENGTH = 8;
@@ -30,21 +31,26 @@ const ALPHABETS: Record<CharacterClass, string> = {
 
 const LOOK_ALIKES = /[0Oo1Il|]/g;
 
+/** The characters that a password draws from one class. */
+export function alphabetOf(name: CharacterClass, { excludeLookAlikes }: GeneratorOptions): string {
+  return excludeLookAlikes ? ALPHABETS[name].replace(LOOK_ALIKES, '') : ALPHABETS[name];
+}
+
 /** Every string that holds all the chosen classes is equally likely. */
 export function generatePassword(crypto: Crypto, options: GeneratorOptions): string {
-  const { length, excludeLookAlikes } = options;
+  const { length } = options;
   if (!Number.isInteger(length) || length < MIN_LENGTH || length > MAX_LENGTH) {
     throw new RangeError(`A password has ${MIN_LENGTH} to ${MAX_LENGTH} characters`);
   }
   const alphabets = CHARACTER_CLASSES.filter((name) => options[name]).map((name) =>
-    excludeLookAlikes ? ALPHABETS[name].replace(LOOK_ALIKES, '') : ALPHABETS[name],
+    alphabetOf(name, options),
   );
   if (alphabets.length === 0) throw new RangeError('A password needs a character class');
 
   // Patching in a missing class would favour some strings, so the whole draw is repeated.
   let characters: string[];
   do {
-    characters = randomCharacters(crypto, alphabets.join(''), length);
+    characters = randomItems(crypto, [...alphabets.join('')], length);
   } while (!usesEveryAlphabet(characters, alphabets));
   return characters.join('');
 }
@@ -53,16 +59,4 @@ function usesEveryAlphabet(characters: string[], alphabets: string[]): boolean {
   return alphabets.every((alphabet) =>
     characters.some((character) => alphabet.includes(character)),
   );
-}
-
-function randomCharacters(crypto: Crypto, pool: string, count: number): string[] {
-  // Bytes from here up would favour the start of the pool.
-  const byteLimit = 256 - (256 % pool.length);
-  const characters: string[] = [];
-  while (characters.length < count) {
-    for (const byte of crypto.randomBytes(count - characters.length)) {
-      if (byte < byteLimit) characters.push(pool.charAt(byte % pool.length));
-    }
-  }
-  return characters;
 }

@@ -167,7 +167,7 @@ it('inserts a generated value', async () => {
 
   await tap('Insert');
 
-  expect(pinInput()).toHaveDisplayValue(/^\d{8}$/);
+  expect(pinInput()).toHaveDisplayValue(/^\d{4}$/);
 });
 
 it('unmasks a stored PIN for editing, so that iOS does not empty it', async () => {

@@ -6,7 +6,7 @@ import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CHARACTER_CLASSES, type GeneratorOptions } from '../../passwords/generator';
+import { alphabetOf, CHARACTER_CLASSES, type GeneratorOptions } from '../../passwords/generator';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 import { Section } from '../ui/layout/Section';
@@ -15,7 +15,7 @@ const LOOKS = {
   upper: { icon: CaseUpper, hue: 'blue', description: 'A–Z' },
   lower: { icon: CaseLower, hue: 'teal', description: 'a–z' },
   digits: { icon: Binary, hue: 'violet', description: '0123456789' },
-  symbols: { icon: AtSign, hue: 'pink', description: '! # $ % & * + ? @' },
+  symbols: { icon: AtSign, hue: 'pink' },
 } as const;
 
 interface CharacterOptionsProps {
@@ -26,6 +26,7 @@ interface CharacterOptionsProps {
 export function CharacterOptions({ options, onChange }: CharacterOptionsProps): ReactNode {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
+  const symbols = [...alphabetOf('symbols', options)].join(' ');
 
   function change(next: GeneratorOptions): void {
     if (CHARACTER_CLASSES.some((name) => next[name])) onChange(next);
@@ -38,6 +39,7 @@ export function CharacterOptions({ options, onChange }: CharacterOptionsProps): 
         <SettingSwitch
           key={name}
           {...LOOKS[name]}
+          description={name === 'symbols' ? symbols : LOOKS[name].description}
           title={t(`generator.${name}`)}
           value={options[name]}
           onChange={(isOn) => change({ ...options, [name]: isOn })}

@@ -3,42 +3,43 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CharacterOptions } from './CharacterOptions';
-import { LengthSlider } from './LengthSlider';
+import { RecipeOptions } from './RecipeOptions';
 import { useServices, useApp } from '../../contexts/AppContext';
 import {
-  DEFAULT_GENERATOR_OPTIONS,
-  generatePassword,
-  type GeneratorOptions,
-} from '../../passwords/generator';
+  defaultRecipe,
+  generateFrom,
+  GENERATOR_MODES,
+  type GeneratorMode,
+  type Recipe,
+} from '../../passwords/recipe';
 import { StrengthMeter } from '../passwords/StrengthMeter';
 import { Button } from '../ui/inputs/Button';
+import { Chip } from '../ui/inputs/Chip';
+import { ChipRow } from '../ui/inputs/ChipRow';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import type { IconComponent } from '../ui/text/Icon';
 import { SecretText } from '../ui/text/SecretText';
+import { Text } from '../ui/text/Text';
 
 interface GeneratorProps {
-  initialOptions?: GeneratorOptions;
+  initialMode?: GeneratorMode;
   /** What the main button does with the value: copy it, or insert it into a field. */
   action: { label: string; icon: IconComponent; onUse(value: string): void };
 }
 
 /** The value lives only in this component, so it goes when the vault locks. */
-export function Generator({
-  initialOptions = DEFAULT_GENERATOR_OPTIONS,
-  action,
-}: GeneratorProps): ReactNode {
+export function Generator({ initialMode = 'characters', action }: GeneratorProps): ReactNode {
   const { t } = useTranslation();
   const { crypto } = useServices();
   const { diagnostics } = useApp();
-  const [options, setOptions] = useState(initialOptions);
-  const [value, setValue] = useState(() => generatePassword(crypto, options));
+  const [recipe, setRecipe] = useState(defaultRecipe(initialMode));
+  const [value, setValue] = useState(() => generateFrom(crypto, recipe));
 
-  function generate(next: GeneratorOptions): void {
-    setOptions(next);
-    setValue(generatePassword(crypto, next));
+  function generate(next: Recipe): void {
+    setRecipe(next);
+    setValue(generateFrom(crypto, next));
   }
 
   function handOver(): void {
@@ -48,16 +49,32 @@ export function Generator({
 
   return (
     <Column gap="lg">
+      <ChipRow>
+        {GENERATOR_MODES.map((mode) => (
+          <Chip
+            key={mode}
+            label={t(`generator.modes.${mode}`)}
+            selected={mode === recipe.mode}
+            onPress={() => generate({ ...recipe, mode })}
+          />
+        ))}
+      </ChipRow>
       <Card gap="lg">
         <SecretText size="large">{value}</SecretText>
-        <StrengthMeter value={value} />
+        {recipe.mode === 'pin' ? (
+          <Text variant="caption" tone="muted">
+            {t('generator.pinNote')}
+          </Text>
+        ) : (
+          <StrengthMeter value={value} />
+        )}
         <Row wrap gap="sm">
           <Button
             label={t('generator.generate')}
             icon={RefreshCw}
             variant="secondary"
             style={styles.button}
-            onPress={() => generate(options)}
+            onPress={() => generate(recipe)}
           />
           <Button
             label={action.label}
@@ -67,11 +84,7 @@ export function Generator({
           />
         </Row>
       </Card>
-      <LengthSlider
-        length={options.length}
-        onChange={(length) => generate({ ...options, length })}
-      />
-      <CharacterOptions options={options} onChange={generate} />
+      <RecipeOptions recipe={recipe} onChange={(changes) => generate({ ...recipe, ...changes })} />
     </Column>
   );
 }

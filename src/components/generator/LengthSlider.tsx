@@ -7,25 +7,27 @@ import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { MAX_LENGTH, MIN_LENGTH } from '../../passwords/generator';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Card } from '../ui/layout/Card';
 import { Row } from '../ui/layout/Row';
 import { Text } from '../ui/text/Text';
 
 interface LengthSliderProps {
+  label: string;
   length: number;
+  min: number;
+  max: number;
   onChange: (length: number) => void;
 }
 
-export function LengthSlider({ length, onChange }: LengthSliderProps): ReactNode {
+export function LengthSlider({ label, length, min, max, onChange }: LengthSliderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <Card gap="xs">
       <Row accessible justify="space-between">
-        <Text variant="subtitle">{t('generator.length')}</Text>
+        <Text variant="subtitle">{label}</Text>
         <Text variant="subtitle" tone="accent">
           {length}
         </Text>
@@ -35,13 +37,13 @@ export function LengthSlider({ length, onChange }: LengthSliderProps): ReactNode
           icon={Minus}
           label={t('generator.shorter')}
           washed
-          disabled={length === MIN_LENGTH}
+          disabled={length === min}
           onPress={() => onChange(length - 1)}
         />
         <Slider
-          accessibilityLabel={t('generator.length')}
-          minimumValue={MIN_LENGTH}
-          maximumValue={MAX_LENGTH}
+          accessibilityLabel={label}
+          minimumValue={min}
+          maximumValue={max}
           step={1}
           value={length}
           onValueChange={onChange}
@@ -54,7 +56,7 @@ export function LengthSlider({ length, onChange }: LengthSliderProps): ReactNode
           icon={Plus}
           label={t('generator.longer')}
           washed
-          disabled={length === MAX_LENGTH}
+          disabled={length === max}
           onPress={() => onChange(length + 1)}
         />
       </Row>

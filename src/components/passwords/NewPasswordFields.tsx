@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { StrengthMeter } from './StrengthMeter';
+import { SuggestedWords } from './SuggestedWords';
 import { TypedPasswordField } from './TypedPasswordField';
 import type { NewPassword } from './useNewPassword';
 import { MIN_PASSWORD_LENGTH } from '../../security/passwordKey';
@@ -44,6 +45,7 @@ export function NewPasswordFields({ label, input, onSubmit }: NewPasswordFieldsP
         onSubmitEditing={() => repeatField.current?.focus()}
       />
       <StrengthMeter value={input.password} />
+      <SuggestedWords input={input} />
       <TypedPasswordField
         ref={repeatField}
         label={t('masterPassword.repeat')}
