@@ -89,6 +89,7 @@ export function startRun(device: Services, gate: Gate): Run {
     config: device.config,
     crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },
     databases: gated('databases', databases, ['open', 'list', 'read', 'rename', 'remove']),
+    datePicker: device.datePicker,
     files: {
       offersSaveToFolder: device.files.offersSaveToFolder,
       ...gated('files', device.files, ['pick', 'sweep']),

@@ -65,10 +65,10 @@ function valueProblem(field: DraftField, category: Category): Problem | undefine
 
 function dateProblem({ role, value }: DraftField, category: Category): Problem | undefined {
   if (isAmbiguousDate(value)) return 'dateAmbiguous';
-  if (lacksCentury(value)) return 'yearTooShort';
   const isCard = category === 'card';
   const date = parseDate(value);
-  if (!date) return isCard && role === 'expiry' ? 'monthInvalid' : 'dateInvalid';
+  if (!date && isCard && role === 'expiry') return 'monthInvalid';
+  if (!date) return lacksCentury(value) ? 'yearTooShort' : 'dateInvalid';
 
   // A birthday typed as 04/03 lacks its year, and must not pass for April 2003.
   const needsDay = !isCard && (role === 'birthDate' || role === 'issuedOn');
