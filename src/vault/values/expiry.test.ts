@@ -63,6 +63,16 @@ it('reminds on the morning of each change, soonest first', async () => {
   ]);
 });
 
+it.each([
+  ['idDocument', '2029-03-01T09:00'],
+  ['other', '2029-08-01T09:00'],
+])('reminds of an %s whose expiry is only a month', async (category, warning) => {
+  expect(await reminderTimes([expiring(category, '2029-08')], NOW)).toEqual([
+    { at: new Date(warning), category, status: 'soon' },
+    { at: new Date('2029-09-01T09:00'), category, status: 'expired' },
+  ]);
+});
+
 it('sets no reminder in the past', async () => {
   expect(await reminderTimes([expiring('card', '2027-01')], NOW)).toMatchObject([
     { status: 'expired' },

@@ -5,7 +5,8 @@ import { forEachInSlices } from '../../lib/slices';
 import type { Entry } from '../model/entry';
 import { fieldWithRole } from '../model/roles';
 
-const WARNING_MONTHS = { card: 1, idDocument: 6 };
+/** Memberships and software licences are in the category Other. */
+const WARNING_MONTHS = { card: 1, idDocument: 6, other: 1 };
 const REMINDER_HOUR = 9;
 /** iOS keeps no more pending notifications than this. */
 const MAX_REMINDERS = 64;
@@ -37,7 +38,7 @@ interface Timeline {
   expired: Dayjs;
 }
 
-/** Null unless the entry is a card or document with a readable expiry date. */
+/** Null unless the entry is of a category that expires, and has a readable expiry date. */
 export function expiryOf(entry: Entry, now: Date): Expiry | null {
   const expiring = asExpiring(entry);
   const timeline = expiring && timelineOf(expiring);
@@ -88,6 +89,10 @@ function timelineOf({ category, dateText }: Expiring): Timeline | null {
 
 function asExpiring(entry: Entry): Expiring | null {
   const { category } = entry;
-  if (entry.deleted || (category !== 'card' && category !== 'idDocument')) return null;
+  if (entry.deleted || !canExpire(category)) return null;
   return { category, dateText: fieldWithRole(entry, 'expiry')?.value ?? '' };
+}
+
+function canExpire(category: string): category is ExpiringCategory {
+  return Object.keys(WARNING_MONTHS).includes(category);
 }
