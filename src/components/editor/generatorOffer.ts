@@ -4,7 +4,7 @@ import type { FieldKind } from '../../vault/model/entry';
 import type { Role } from '../../vault/model/roles';
 
 /** The template fields whose values the user chooses. The others are facts, or someone issues them. */
-const MODE_BY_ROLE: Partial<Record<Role, GeneratorMode | 'byKind'>> = {
+const MODE_BY_ROLE: Record<string, GeneratorMode | 'byKind'> = {
   password: 'byKind',
   wifiPassword: 'byKind',
   secret: 'byKind',
@@ -13,7 +13,7 @@ const MODE_BY_ROLE: Partial<Record<Role, GeneratorMode | 'byKind'>> = {
   doorCode: 'pin',
   answer: 'words',
   passphrase: 'words',
-};
+} satisfies Partial<Record<Role, GeneratorMode | 'byKind'>>;
 
 const MODE_BY_KIND: Partial<Record<FieldKind, GeneratorMode>> = {
   text: 'characters',

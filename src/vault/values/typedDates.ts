@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
 import { isFullDate, parseDate, plainDateText } from './dates';
-import type { Role } from '../model/roles';
 
 const PARTS = {
   dayFirst: ['day', 'month', 'year'],
@@ -20,12 +19,12 @@ export interface DateStyle {
 
 interface Typing {
   order: DateOrder;
-  role: Role | undefined;
+  role: string | undefined;
   now: Date;
 }
 
 /** How many years from today a two-digit year may lie. Any other field could mean either century. */
-const LIKELY_YEARS: Partial<Record<Role, { back: number; ahead: number }>> = {
+const LIKELY_YEARS: Record<string, { back: number; ahead: number }> = {
   birthDate: { back: 100, ahead: 0 },
   issuedOn: { back: 70, ahead: 1 },
   expiry: { back: 30, ahead: 50 },
