@@ -117,7 +117,7 @@ export function createSyncStore(
       recordResult('succeeded');
     }
     if (store.getState().isRescuable === null) {
-      store.setState({ isRescuable: await keepRescueRecord(client, crypto, session.meta()) });
+      store.setState({ isRescuable: await keepRescueRecord(client, session.meta()) });
     }
     // The old space goes only once the new one holds everything, and can be rescued from.
     if (isCuttingOff && !(await client.read(countUnsyncedRows))?.noRoom)

@@ -1,12 +1,11 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
-import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
 import type { BlobProblem } from './syncRows';
 import type { WireBlob } from './wire';
 import { parseJsonBytes } from '../lib/json';
-import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
+import type { Crypto } from '../services/crypto';
 import { editsSchema } from '../vault/merge/edits';
 import { entrySchema } from '../vault/model/entry';
 import {
@@ -15,28 +14,23 @@ import {
   type SealedEntry,
 } from '../vault/storage/sealedEntry';
 
-type WireSealed = Pick<WireBlob, 'nonce' | 'ciphertext'>;
-
 const versionSchema = v.looseObject({
   entry: entrySchema,
   edits: editsSchema,
 });
 
-export function encodeSealed({ nonce, ciphertext }: Sealed): WireSealed {
-  return { nonce: base64.encode(nonce), ciphertext: base64.encode(ciphertext) };
-}
-
-export function decodeSealed({ nonce, ciphertext }: WireSealed): Sealed {
-  return { nonce: base64.decode(nonce), ciphertext: base64.decode(ciphertext) };
-}
-
-export function toBlob(sealed: SealedEntry): WireBlob {
+export function toBlob(crypto: Crypto, sealed: SealedEntry): WireBlob {
   const { id, revision, updatedAt, deleted } = sealed;
-  return { id, revision, updatedAt, deleted, ...encodeSealed(sealed) };
+  const [nonce, ciphertext] = [crypto.toBase64(sealed.nonce), crypto.toBase64(sealed.ciphertext)];
+  return { id, revision, updatedAt, deleted, nonce, ciphertext };
 }
 
-export function fromBlob(blob: WireBlob): SealedEntry {
-  return { ...blob, ...decodeSealed(blob) };
+export function fromBlob(crypto: Crypto, blob: WireBlob): SealedEntry {
+  return {
+    ...blob,
+    nonce: crypto.fromBase64(blob.nonce),
+    ciphertext: crypto.fromBase64(blob.ciphertext),
+  };
 }
 
 export function isSameSealedEntry(a: SealedEntry, b: SealedEntry): boolean {

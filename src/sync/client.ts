@@ -2,6 +2,7 @@ import type { Connection } from './connection';
 import { openSpace, type Space } from './space';
 import { requireVaultId } from './syncState';
 import type { VaultKey } from '../security/vaultKey';
+import type { Crypto } from '../services/crypto';
 import type { Sql } from '../services/storage';
 import { VaultDamagedError } from '../vault/storage/database';
 import { type OpenVault, type VaultTransaction } from '../vault/storage/transaction';
@@ -9,6 +10,7 @@ import { type OpenVault, type VaultTransaction } from '../vault/storage/transact
 /** The two ends of a sync: the vault's space on the server, and the vault on this device. */
 export interface SyncClient {
   connection: Connection;
+  crypto: Crypto;
   key: VaultKey;
   vaultId: string;
   space: Space;
@@ -20,7 +22,7 @@ export interface SyncClient {
 
 /** A client ends with its key, so it cannot carry entries into the space of another vault. */
 export async function openSyncClient(
-  { database, key }: OpenVault,
+  { crypto, database, key }: OpenVault,
   change: SyncClient['change'],
   connection: Connection,
   signal: AbortSignal,
@@ -29,6 +31,7 @@ export async function openSyncClient(
   const vaultId = await database.read((sql) => requireVaultId(sql, key));
   return {
     connection,
+    crypto,
     key,
     vaultId,
     space: openSpace(connection, vaultId, signal),

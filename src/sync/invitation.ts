@@ -1,7 +1,6 @@
 import { base64 } from '@scure/base';
 import * as v from 'valibot';
 
-import { decodeSealed, encodeSealed } from './blobs';
 import { isRescueCode, keysOfCode, newLinkCode, parseCode } from './codes';
 import { isRefusal, requireStored, SyncUnavailableError } from './connection';
 import { pairingStateSchema, rescueRecordSchema, vaultIdSchema, type WirePairing } from './wire';
@@ -46,7 +45,8 @@ export async function sealInvitation(
   invitation: Invitation,
 ): Promise<WirePairing> {
   const { key, associatedData } = keysOfCode(code);
-  return encodeSealed(await encrypt(crypto, key, toJsonBytes(invitation), associatedData));
+  const { nonce, ciphertext } = await encrypt(crypto, key, toJsonBytes(invitation), associatedData);
+  return { nonce: base64.encode(nonce), ciphertext: base64.encode(ciphertext) };
 }
 
 /** Leaves the invitation on the server, and gives the link code that fetches it. */
@@ -78,7 +78,9 @@ export async function claimInvitation(api: Api, text: string): Promise<Claim | C
   if (!v.is(rescueRecordSchema, response.body)) throw new SyncUnavailableError();
 
   const { key, associatedData } = keysOfCode(code);
-  const plaintext = await decrypt(key, decodeSealed(response.body), associatedData);
+  const { nonce, ciphertext } = response.body;
+  const sealed = { nonce: base64.decode(nonce), ciphertext: base64.decode(ciphertext) };
+  const plaintext = await decrypt(key, sealed, associatedData);
   if (!plaintext && isRescue) return 'unknownRescueCode';
   if (!plaintext) throw new SyncUnavailableError();
   const invitation = parseJsonBytes(invitationSchema, plaintext);

@@ -8,6 +8,7 @@ import { parseJsonBytes, toJsonBytes } from '../lib/json';
 import type { Sealed } from '../security/aes';
 import type { VaultKey } from '../security/vaultKey';
 import { newestMeta, vaultMetaSchema, type VaultMeta } from '../security/vaultMeta';
+import type { Crypto } from '../services/crypto';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 const ASSOCIATED_DATA = 'meta|1';
@@ -31,7 +32,7 @@ export async function receiveMeta(
 
 /** Sends the newest VaultMeta that this device knows, unless the server has it. */
 export async function pushMeta(
-  { change, key, read, space }: SyncClient,
+  { change, crypto, key, read, space }: SyncClient,
   ownMeta: VaultMeta,
 ): Promise<void> {
   const state = await read(readSyncState);
@@ -40,7 +41,7 @@ export async function pushMeta(
   const serverHasIt = seen !== null && !seen.problem && state.serverMetaSalt === meta.salt;
   if (serverHasIt || seen?.problem === 'unreadable') return;
 
-  const blob = await sealMeta(key, meta);
+  const blob = await sealMeta(crypto, key, meta);
   if ((await space.put(blob, seen?.nonce ?? null)) !== 'stored') throw new SyncUnavailableError();
   await change(async ({ sql }) => {
     await noteServerBlob(sql, blob);
@@ -48,8 +49,8 @@ export async function pushMeta(
   });
 }
 
-async function sealMeta(key: VaultKey, meta: VaultMeta): Promise<WireBlob> {
-  return toBlob({
+async function sealMeta(crypto: Crypto, key: VaultKey, meta: VaultMeta): Promise<WireBlob> {
+  return toBlob(crypto, {
     id: VAULT_META_BLOB_ID,
     revision: meta.passwordChanges,
     updatedAt: meta.passwordChangedAt,

@@ -99,10 +99,11 @@ export async function storePage(transaction: VaultTransaction, page: Page): Prom
 }
 
 async function receive(transaction: VaultTransaction, blob: WireBlob): Promise<void> {
+  const sealed = fromBlob(transaction.vault.crypto, blob);
   const problem =
     blob.id === VAULT_META_BLOB_ID
-      ? await receiveMeta(transaction, fromBlob(blob))
-      : await receiveEntry(transaction, fromBlob(blob));
+      ? await receiveMeta(transaction, sealed)
+      : await receiveEntry(transaction, sealed);
   await noteServerBlob(transaction.sql, { id: blob.id, nonce: blob.nonce, problem });
 }
 

@@ -8,6 +8,7 @@ import {
   readUnsyncedRows,
   type UnsyncedRow,
 } from './syncRows';
+import type { WireBlob } from './wire';
 import { keepAncestor } from '../vault/merge/ancestors';
 import { openEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
@@ -47,35 +48,41 @@ function oneBatchOf(rows: UnsyncedRow[]): UnsyncedRow[] {
   });
 }
 
+interface Outgoing {
+  row: UnsyncedRow;
+  blob: WireBlob;
+}
+
 /** Leaves out damaged rows. Other devices may build on the rest even if no answer reaches us. */
 async function prepareToSend(
   { sql, vault }: VaultTransaction,
   rows: UnsyncedRow[],
-): Promise<UnsyncedRow[]> {
-  const sound: UnsyncedRow[] = [];
+): Promise<Outgoing[]> {
+  const sound: Outgoing[] = [];
   for (const row of rows) {
     const version = await openEntry(vault.key, row);
     if (!version) continue;
     await keepAncestor(sql, vault.key, version);
-    sound.push(row);
+    sound.push({ row, blob: toBlob(vault.crypto, row) });
   }
   return sound;
 }
 
 async function send({ change, space }: SyncClient, batch: UnsyncedRow[]): Promise<number> {
-  const rows = await change((transaction) => prepareToSend(transaction, batch));
-  const requests = rows.map(async (row) => ({
+  const outgoing = await change((transaction) => prepareToSend(transaction, batch));
+  const requests = outgoing.map(async ({ row, blob }) => ({
     row,
-    outcome: await space.put(toBlob(row), row.serverNonce),
+    blob,
+    outcome: await space.put(blob, row.serverNonce),
   }));
   // No request outlives its run. If one fails, the next pull shows which of the others arrived.
   await Promise.allSettled(requests);
   const answers = await Promise.all(requests);
 
   await change(async ({ sql }) => {
-    for (const { row, outcome } of answers) {
+    for (const { row, blob, outcome } of answers) {
       if (outcome === 'stored') {
-        await noteServerBlob(sql, toBlob(row));
+        await noteServerBlob(sql, blob);
         await markSynced(sql, row);
       } else {
         await markRefused(sql, row, outcome);

@@ -30,7 +30,7 @@ export async function receiveEntry(
     return theirs;
   }
 
-  const ours = await transaction.read(sealed.id);
+  const ours = await transaction.open(sealed.id, row);
   if (!ours || supersedes(theirs, ours)) {
     await transaction.put(theirs, sealed);
     await markSynced(sql, sealed);

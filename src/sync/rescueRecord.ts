@@ -3,15 +3,10 @@ import { keysOfCode, rescueCodeOf } from './codes';
 import { claimInvitation, invitationTo, sealInvitation } from './invitation';
 import { readSyncState } from './syncState';
 import { hasNewerPassword, newestMeta, type VaultMeta } from '../security/vaultMeta';
-import type { Crypto } from '../services/crypto';
 
 /** Replaces a record that is missing or has an older password. False when no rescue can work. */
-export async function keepRescueRecord(
-  client: SyncClient,
-  crypto: Crypto,
-  ownMeta: VaultMeta,
-): Promise<boolean> {
-  const { connection, key, space, vaultId } = client;
+export async function keepRescueRecord(client: SyncClient, ownMeta: VaultMeta): Promise<boolean> {
+  const { connection, crypto, key, space, vaultId } = client;
   const meta = newestMeta(ownMeta, (await client.read(readSyncState)).pulledMeta);
   const code = rescueCodeOf(key, vaultId);
   const stored = await claimInvitation(connection, code);

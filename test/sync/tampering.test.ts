@@ -15,6 +15,7 @@ import {
   whileOffline,
 } from '../devices';
 import { pinEntry } from '../entries';
+import { quickCrypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
 
 const safe = pinEntry('Safe', '4821');
@@ -100,7 +101,7 @@ it('does not ask for an old password whose VaultMeta is replayed', async () => {
 it("stores a pulled entry with the server's own bytes", async () => {
   const { server, tablet } = await linkedPair([safe]);
 
-  expect(toBlob(await readEntryRow(tablet.phone.database, safe.id))).toEqual(
+  expect(toBlob(quickCrypto, await readEntryRow(tablet.phone.database, safe.id))).toEqual(
     blobOf(server, safe.id),
   );
 });
@@ -115,7 +116,7 @@ describe.each([
     const sealed = await phone.session
       .vault()
       .key.seal(toJsonBytes(version), associatedDataOf(safe));
-    const blob = toBlob({ ...safe, ...sealed });
+    const blob = toBlob(quickCrypto, { ...safe, ...sealed });
     server.overwriteBlob(blob);
     await syncInTurn(phone);
     return { server, phone, blob };

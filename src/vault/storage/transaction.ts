@@ -36,13 +36,16 @@ export class VaultTransaction {
 
   /** The stored version, which may be a tombstone. Null when there is none or it is damaged. */
   async read(id: string): Promise<EntryVersion | null> {
-    if (!this.opened.has(id)) {
-      const row = await readEntryRow(this.sql, id);
-      const version = row && (await openEntry(this.vault.key, row));
-      if (row && !version) this.damagedIds.add(id);
-      this.opened.set(id, version);
-    }
-    return this.opened.get(id) ?? null;
+    if (this.opened.has(id)) return this.opened.get(id) ?? null;
+    return this.open(id, await readEntryRow(this.sql, id));
+  }
+
+  /** Like `read`, for a caller that has just read the row. */
+  async open(id: string, row: SealedEntry | null): Promise<EntryVersion | null> {
+    const version = row && (await openEntry(this.vault.key, row));
+    if (row && !version) this.damagedIds.add(id);
+    this.opened.set(id, version);
+    return version;
   }
 
   /** Stores a version just as it is, and keeps the content that it replaces, even if damaged. */
