@@ -1,9 +1,12 @@
 import { applyDraft, overwritesUnseenChange } from './applyDraft';
 import type { Draft } from './draft';
+import { ancestorOf } from '../merge/ancestors';
 import { addCopy, conflictCopy } from '../merge/conflictCopy';
+import { hasSameMarks, withMarksOf } from '../merge/marks';
 import { merge } from '../merge/merge';
 import { hasSameContent } from '../model/content';
 import type { Entry } from '../model/entry';
+import { withEmptyBoxes } from '../notes/checkboxes';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** `conflict` means that the same field was changed elsewhere meanwhile, and a copy was made. */
@@ -18,9 +21,15 @@ export async function saveDraft(transaction: VaultTransaction, draft: Draft): Pr
     return 'saved';
   }
 
-  const edited = applyDraft(draft, stored, now);
-  if (hasSameContent(edited, stored)) return 'saved';
-  if (!draft.base || !overwritesUnseenChange(draft.base, stored, edited)) {
+  // A note's ticks are in its text, so both the editor and sync may have changed them.
+  const base = draft.base ?? stored;
+  const edited = withMarksOf(stored, applyDraft(draft, stored, now), ancestorOf(base));
+  if (hasSameContent(edited, stored)) {
+    const marked = withMarksOf(edited, stored, ancestorOf(stored));
+    if (!hasSameMarks(marked, stored)) await transaction.save(marked);
+    return 'saved';
+  }
+  if (!overwritesUnseenChange(unticked(base), unticked(stored), unticked(edited))) {
     await transaction.save(edited);
     return 'saved';
   }
@@ -29,6 +38,10 @@ export async function saveDraft(transaction: VaultTransaction, draft: Draft): Pr
   await transaction.save(winner);
   if (loser) await addCopy(transaction, conflictCopy(vault.key, loser));
   return 'conflict';
+}
+
+function unticked(entry: Entry): Entry {
+  return { ...entry, fields: entry.fields.map(withEmptyBoxes) };
 }
 
 function emptyEntry({ id, title, category }: Draft, now: Date): Entry {

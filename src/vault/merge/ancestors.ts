@@ -8,7 +8,8 @@ import { joinSealed, splitSealed } from '../../security/aes';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 import { contentOf } from '../model/content';
-import type { Entry } from '../model/entry';
+import type { Entry, Field } from '../model/entry';
+import { tickedKeysOf } from '../notes/checkboxes';
 import type { EntryVersion } from '../storage/sealedEntry';
 
 /**
@@ -26,18 +27,23 @@ export function ancestorOf(entry: Entry): Ancestor {
   return {
     contentDigest: contentDigestOf(entry),
     favorite: entry.favorite ?? false,
-    tickDigests: entry.fields.flatMap(({ id, usedCodes = [] }) =>
-      usedCodes.map((code) => digestOf([id, code])),
+    tickDigests: entry.fields.flatMap((field) =>
+      ticksOf(field).map((tick) => digestOf([field.id, tick])),
     ),
   };
+}
+
+/** A field's used codes, and the keys of its ticked boxes. */
+export function ticksOf(field: Field): string[] {
+  return [...(field.usedCodes ?? []), ...tickedKeysOf(field)];
 }
 
 export function hasContentOf({ contentDigest }: Ancestor, entry: Entry): boolean {
   return contentDigestOf(entry) === contentDigest;
 }
 
-export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, code: string): boolean {
-  return tickDigests.includes(digestOf([fieldId, code]));
+export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, tick: string): boolean {
+  return tickDigests.includes(digestOf([fieldId, tick]));
 }
 
 export async function keepAncestor(

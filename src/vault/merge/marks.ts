@@ -1,15 +1,16 @@
-import { hadTick, type Ancestor } from './ancestors';
+import { hadTick, ticksOf, type Ancestor } from './ancestors';
 import { orderedFields, type Entry, type Field } from '../model/entry';
+import { boxesOf, withTicks } from '../notes/checkboxes';
 
 /**
- * Brings another version's marks, which are its star and its ticked codes, into this one. Where
+ * Brings another version's marks, which are its star and its ticks, into this one. Where
  * the two differ, the side that changed the mark is right. With no ancestor, the mark is kept.
  */
 export function withMarksOf(other: Entry, entry: Entry, ancestor: Ancestor | null = null): Entry {
   if (entry.deleted || other.deleted) return entry;
   const fields = entry.fields.map((field) => {
     const twin = other.fields.find(({ id }) => id === field.id);
-    return twin ? withTicksOf(twin, field, ancestor) : field;
+    return twin ? withBoxesOf(twin, withUsedCodesOf(twin, field, ancestor), ancestor) : field;
   });
   if (isStarred(entry) === isStarred(other)) return { ...entry, fields };
   return { ...entry, fields, favorite: !ancestor?.favorite };
@@ -25,7 +26,15 @@ export function withoutStrayTicks(field: Field): Field {
   return { ...field, usedCodes: field.usedCodes.filter((code) => field.value.includes(code)) };
 }
 
-function withTicksOf(twin: Field, field: Field, ancestor: Ancestor | null): Field {
+function withBoxesOf(twin: Field, field: Field, ancestor: Ancestor | null): Field {
+  const inTwin = new Map(boxesOf(twin).map(({ key, isTicked }) => [key, isTicked]));
+  return withTicks(field, ({ key, isTicked }) => {
+    if (!inTwin.has(key) || inTwin.get(key) === isTicked) return isTicked;
+    return !ancestor || !hadTick(ancestor, field.id, key);
+  });
+}
+
+function withUsedCodesOf(twin: Field, field: Field, ancestor: Ancestor | null): Field {
   const ticked = new Set([...(field.usedCodes ?? []), ...(twin.usedCodes ?? [])]);
   if (ticked.size === 0) return field;
 
@@ -47,5 +56,5 @@ function isStarred({ favorite = false }: Entry): boolean {
 }
 
 function ticksAsText(entry: Entry): string {
-  return JSON.stringify(orderedFields(entry).map(({ usedCodes = [] }) => [...usedCodes].sort()));
+  return JSON.stringify(orderedFields(entry).map((field) => ticksOf(field).sort()));
 }

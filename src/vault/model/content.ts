@@ -1,4 +1,5 @@
 import { orderedFields, type Entry, type Field } from './entry';
+import { withEmptyBoxes } from '../notes/checkboxes';
 
 /**
  * An entry's content as text that can be compared: everything but its IDs, revision, times and
@@ -19,7 +20,9 @@ export function hasSameFieldContent(a: Field, b: Field): boolean {
   return JSON.stringify(contentOfField(a)) === JSON.stringify(contentOfField(b));
 }
 
-function contentOfField({ id, order, valueChangedAt, usedCodes, ...content }: Field): unknown[] {
+/** A note's ticks are marks, although they are written in its text. */
+function contentOfField(field: Field): unknown[] {
+  const { id, order, valueChangedAt, usedCodes, ...content } = withEmptyBoxes(field);
   const { label, kind, value, hidden, role, ...others } = content;
   return [label, kind, value, hidden, role, ...sortedPairs(others)];
 }
