@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
+import { TickBox } from './TickBox';
 import { Touchable } from './Touchable';
-import { ICON_SIZE } from '../../../constants/layout';
-import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { makeStyles } from '../../../contexts/ThemeContext';
 import { Field } from '../forms/Field';
 import { Column } from '../layout/Column';
-import { Icon } from '../text/Icon';
 import { SecretText } from '../text/SecretText';
 import { Text } from '../text/Text';
 
@@ -30,7 +28,6 @@ export function Checkbox({
   disabled,
   error,
 }: CheckboxProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
 
   return (
@@ -44,13 +41,7 @@ export function Checkbox({
         onPress={() => onChange(!checked)}
         style={styles.row}
       >
-        <Column
-          align="center"
-          justify="center"
-          style={[styles.box, checked && styles.checked, !!error && styles.invalid]}
-        >
-          {checked && <Icon icon={Check} size={ICON_SIZE.small} color={colors.onPrimary} />}
-        </Column>
+        <TickBox checked={checked} invalid={!!error} />
         <Column style={styles.words}>
           {secret ? (
             <SecretText tone={checked ? 'muted' : 'default'}>{label}</SecretText>
@@ -68,17 +59,7 @@ export function Checkbox({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-  box: {
-    width: 24,
-    height: 24,
-    borderRadius: radius.chip,
-    borderWidth: 2,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.surface,
-  },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
-  invalid: { borderColor: colors.danger },
   words: { flexShrink: 1 },
 }));

@@ -15,6 +15,8 @@ export interface InputBoxProps extends TextInputProps {
   invalid?: boolean;
   /** A faint border, for a box that its icon already marks as an input. */
   quiet?: boolean;
+  /** For long text: no box, the whole page to tap, and a height that grows with the text. */
+  fillsPage?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -47,6 +49,8 @@ export function InputBox({
   mono,
   invalid,
   quiet,
+  fillsPage,
+  selection,
   leading,
   trailing,
   keyboardType,
@@ -80,6 +84,7 @@ export function InputBox({
         isFocused && styles.focused,
         invalid && styles.invalid,
         props.editable === false && styles.disabled,
+        fillsPage && styles.page,
       ]}
     >
       {leading}
@@ -95,6 +100,10 @@ export function InputBox({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         value={justTyped ?? value}
+        // A selection counts its places in `value`, so it waits for that.
+        selection={justTyped === null ? selection : undefined}
+        // The page scrolls instead, and keeps the caret above the keyboard.
+        scrollEnabled={fillsPage ? false : undefined}
         onChangeText={(text) => {
           form?.edited();
           setJustTyped(text);
@@ -116,6 +125,7 @@ export function InputBox({
           styles.input,
           mono ? [type.secret, LEFT_TO_RIGHT] : type.input,
           props.multiline && styles.multiline,
+          fillsPage && styles.pageInput,
           noteDirection && styles[noteDirection],
           style,
         ]}
@@ -126,7 +136,7 @@ export function InputBox({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, isRtl }) => ({
+const useStyles = makeStyles(({ colors, space, radius, type, isRtl }) => ({
   box: {
     paddingEnd: space.xxs,
     borderRadius: radius.control,
@@ -148,6 +158,8 @@ const useStyles = makeStyles(({ colors, space, radius, isRtl }) => ({
     textAlign: isRtl ? 'right' : 'left',
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  page: { flexGrow: 1, alignItems: 'stretch', paddingEnd: 0, borderWidth: 0, boxShadow: 'none' },
+  pageInput: { padding: 0, lineHeight: type.heading.lineHeight },
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
 }));

@@ -24,10 +24,12 @@ export interface PageBodyProps {
   footer?: ReactNode;
   /** Turn it off for a list, which scrolls by itself and brings its own gutter. */
   scroll?: boolean;
+  /** A plain ground, for a page that is one long text. */
+  paper?: boolean;
   children?: ReactNode;
 }
 
-export function PageBody({ footer, scroll = true, children }: PageBodyProps): ReactNode {
+export function PageBody({ footer, scroll = true, paper, children }: PageBodyProps): ReactNode {
   const { space } = useTheme();
   const styles = useStyles();
   const homeBar = useSafeAreaInsets().bottom;
@@ -48,7 +50,11 @@ export function PageBody({ footer, scroll = true, children }: PageBodyProps): Re
   return (
     <FormContext value={form}>
       <Column grow style={isSideways && styles.sideBySide}>
-        <Column grow onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}>
+        <Column
+          grow
+          style={paper && styles.paper}
+          onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+        >
           {scroll ? (
             <PageScroll
               {...scrollView}
@@ -90,6 +96,7 @@ export function PageBody({ footer, scroll = true, children }: PageBodyProps): Re
 
 const useStyles = makeStyles(({ colors, space }) => ({
   sideBySide: { flexDirection: 'row' },
+  paper: { backgroundColor: colors.surface },
   readable: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH.content },
   // At large text sizes a footer scrolls, and leaves the page half of the room.
   below: { maxHeight: '50%', backgroundColor: colors.page },
