@@ -53,10 +53,11 @@ tour('entry', async ({ t, openDemo, openEntry, tap, type, see, shot }) => {
   await tap('common.show', labelled('note'));
   await shot('note');
   await tap('entry.edit');
-  await tap('common.show', labelled('note'));
+  await shot('note-editor');
   await type('roles.note', 'المفتاح الاحتياطي في مخزن الحطب، على العارضة فوق الباب.');
   await tap('common.save');
-  await see('entry.manage');
-  await tap('common.show', labelled('note'));
+  await tap('editor.options', labelled('note'));
+  await shot('note-options');
+  await tap('common.close');
   await shot('note-in-arabic');
 });

@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
+import { RevealedNotes } from '../../components/notes/RevealedNotes';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
 import { ResumeEdit } from '../../components/unsavedEdit/ResumeEdit';
@@ -14,7 +15,7 @@ export default function UnlockedLayout(): ReactNode {
   const isNew = useStore(session, (state) => state.isNew);
 
   return (
-    <>
+    <RevealedNotes>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isNew}>
           <Stack.Screen name="set-up" />
@@ -26,6 +27,6 @@ export default function UnlockedLayout(): ReactNode {
       <ResumeEdit />
       {/* One question at a time, the most pressing first. */}
       <PasswordChangedElsewhere otherwise={<EnrolAgainDialog otherwise={<PasswordPractice />} />} />
-    </>
+    </RevealedNotes>
   );
 }

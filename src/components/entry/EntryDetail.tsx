@@ -11,9 +11,11 @@ import { FieldCards } from './FieldCards';
 import { FilledStar } from './FilledStar';
 import { ManageEntry } from './ManageEntry';
 import { useEntryActions } from './useEntryActions';
-import type { Entry } from '../../vault/model/entry';
+import { shownFields, type Entry } from '../../vault/model/entry';
+import { mainNoteOf } from '../../vault/notes/mainNote';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
 import { ConflictNotice } from '../compare/ConflictNotice';
+import { NoteEntry } from '../notes/NoteEntry';
 import { Button } from '../ui/inputs/Button';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Screen } from '../ui/layout/Screen';
@@ -29,6 +31,15 @@ interface EntryDetailProps {
 export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailProps): ReactNode {
   const { t } = useTranslation();
   const params = { entryId: entry.id };
+  const note = mainNoteOf(entry.category, shownFields(entry));
+
+  if (note) {
+    return (
+      <NoteEntry entry={entry} note={note} onBack={onBack} onDeleted={onDeleted}>
+        {children}
+      </NoteEntry>
+    );
+  }
 
   return (
     <Screen title={entry.title} onBack={onBack} actions={<HeaderButtons entry={entry} />}>

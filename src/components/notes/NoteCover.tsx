@@ -1,0 +1,27 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../ui/feedback/EmptyState';
+
+interface NoteCoverProps {
+  label: string;
+  onReveal: () => void;
+  onCopy?: () => void;
+}
+
+/** Takes a hidden note's place on its page. */
+export function NoteCover({ label, onReveal, onCopy }: NoteCoverProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon={EyeOff}
+      title={t('notes.hidden')}
+      action={{ icon: Eye, label: t('common.show', { label }), onPress: onReveal }}
+      otherAction={onCopy && { icon: Copy, label: t('common.copy', { label }), onPress: onCopy }}
+    />
+  );
+}
