@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openEntry, stayAway, unlock } from '../app';
+import { openApp, openEntry, stayAway, unlock } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { tap, type } from '../user';
 
@@ -12,7 +12,7 @@ const safe = makeEntry({
   fields: [roleField('pin', '4821'), note],
 });
 
-const input = () => screen.getByLabelText('Note');
+const input = () => screen.getAllByLabelText('Note').find(({ props }) => props.multiline);
 
 async function edit(entry = away) {
   const phone = await openEntry(entry, { settings: { autoLockSeconds: 0 } });
@@ -25,6 +25,19 @@ function putCaretAt(position: number) {
   const selection = { start: position, end: position };
   fireEvent(input(), 'selectionChange', { nativeEvent: { selection } });
 }
+
+it('shows a new note as it was written, once it is saved', async () => {
+  await openApp({ entries: [away] });
+  const noteFilter = screen.getByLabelText('Note');
+  fireEvent.press(noteFilter);
+  await tap('Add entry');
+
+  await type('Title', 'Letter');
+  await type('Note', '# Dear Anna');
+  await tap('Save');
+
+  expect(screen.getByRole('heading', { name: 'Dear Anna' })).toBeVisible();
+});
 
 it('keeps a revealed note revealed, into the editor and out again', async () => {
   await edit();

@@ -94,6 +94,7 @@ function WritingPage({
           ref={input}
           multiline
           fillsPage
+          autoFocus={!withTitleInput && note.value === ''}
           aria-label={label}
           placeholder={t('notes.placeholder')}
           {...formatting.inputProps}
