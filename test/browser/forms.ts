@@ -84,6 +84,13 @@ export const FROM_VAULT = {
     error: 'problems.monthInvalid',
     leave: ['common.back', 'editor.discard'],
   },
+  'note, no title': {
+    open: ({ startEntry }) => startEntry('note'),
+    submit: 'common.save',
+    field: 'editor.title',
+    error: 'problems.titleMissing',
+    leave: ['common.back'],
+  },
   'sheet for a new field': {
     async open({ startEntry, tap }) {
       await startEntry('card');

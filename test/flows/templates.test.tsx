@@ -80,12 +80,12 @@ describe('the focus', () => {
     expect(focusedLabel()).toBe('PUK');
   });
 
-  it('goes to a field that was just added', async () => {
+  it.each(['Carrier', 'Note'])('goes to a field that was just added: %s', async (label) => {
     await start('SIM card');
 
-    await tap('Add field: Carrier');
+    await tap(`Add field: ${label}`);
 
-    expect(focusedLabel()).toBe('Carrier');
+    expect(focusedLabel()).toBe(label);
   });
 });
 

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { userOf } from '../browser/user';
 
-const LANGUAGES = ['en', 'ar', 'de', 'el'];
+const LOCALES = { en: 'en-GB', ar: 'ar-AE', de: 'de-DE', el: 'el-GR' };
 const THEMES = ['light', 'dark'] as const;
 
 /** The tour goes on at the last size. */
@@ -37,9 +37,9 @@ async function drawEveryWay(page, language, name) {
 
 /** Walks through a feature once a language. `shot` draws the screen at every size, in each theme. */
 export function tour(feature, walk) {
-  for (const language of LANGUAGES) {
+  for (const [language, locale] of Object.entries(LOCALES)) {
     test.describe(() => {
-      test.use({ locale: language });
+      test.use({ locale });
       test(`${feature} @${language}`, ({ page, browser }) => {
         const shot = (name) => drawEveryWay(page, language, `${feature}-${name}`);
         return walk({ ...userOf(page, language), browser, language, shot });

@@ -7,14 +7,14 @@ import { TagsInput } from './TagsInput';
 import { TemplateRow } from './TemplateRow';
 import { TitleInput } from './TitleInput';
 
-/** `without` is the ID of a field that is edited elsewhere. */
+/** `without` is the ID of a field that has a page of its own, before this one. */
 export function EntryForm({ without }: { without?: string }): ReactNode {
   const [inputs] = useState<Inputs>(() => new Map());
 
   return (
     <InputsContext value={inputs}>
       <TemplateRow />
-      <TitleInput />
+      <TitleInput isFirst={!without} />
       <FieldInputs without={without} />
       <AddField />
       <TagsInput />

@@ -8,7 +8,13 @@ import { useApp } from '../../contexts/AppContext';
 import { suggestedTitle } from '../../vault/editing/newDraft';
 import { TextField } from '../ui/inputs/TextField';
 
-export function TitleInput({ onNext }: { onNext?: () => void }): ReactNode {
+interface TitleInputProps {
+  /** On a new entry, the first input takes the focus. */
+  isFirst?: boolean;
+  onNext?: () => void;
+}
+
+export function TitleInput({ isFirst = true, onNext }: TitleInputProps): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const title = useStore(editor, ({ draft }) => draft?.title ?? '');
@@ -19,8 +25,8 @@ export function TitleInput({ onNext }: { onNext?: () => void }): ReactNode {
 
   useEffect(() => {
     const { draft, isResumed } = editor.getState();
-    if (!draft?.base && !isResumed) input.current?.focus();
-  }, [editor]);
+    if (isFirst && !draft?.base && !isResumed) input.current?.focus();
+  }, [editor, isFirst]);
 
   return (
     <TextField

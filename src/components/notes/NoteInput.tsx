@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { NoteCount } from './NoteCount';
 import { useDraftNote } from './useDraftNote';
 import { useLineFormatting } from './useLineFormatting';
+import { useFieldFocus } from '../editor/inputOrder';
 import type { ValueInputProps } from '../editor/ValueInput';
 import { MASK } from '../entry/Mask';
 import { IconButton } from '../ui/inputs/IconButton';
@@ -20,12 +22,15 @@ export function NoteInput({ field, children }: ValueInputProps): ReactNode {
   const { id: fieldId, label, value } = field;
   const { isRevealed, setRevealed, isCovered, setText, error } = useDraftNote(field);
   const { inputProps } = useLineFormatting(value, setText);
+  const input = useRef<TextInput>(null);
+  useFieldFocus(fieldId, input, !isCovered);
   // Side by side, the buttons would take half of the text's width.
   const Buttons = isCovered ? Row : Column;
 
   return (
     <>
       <TextField
+        ref={input}
         label={label}
         {...inputProps}
         {...(isCovered && { value: MASK, selection: undefined })}
