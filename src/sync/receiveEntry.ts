@@ -1,12 +1,17 @@
 import { isSameSealedEntry, openPulledEntry } from './blobs';
 import { markSynced, markUnsynced, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
-import type { Sql } from '../services/storage';
 import { findAncestor, keepAncestor } from '../vault/merge/ancestors';
-import { addCopy, conflictCopy, isConflictCopy } from '../vault/merge/conflictCopy';
+import {
+  addCopy,
+  conflictCopy,
+  isConflictCopy,
+  removeRepeatsOf,
+} from '../vault/merge/conflictCopy';
 import { joinEdits } from '../vault/merge/edits';
 import { merge } from '../vault/merge/merge';
 import { supersedes } from '../vault/merge/supersedes';
+import type { Entry } from '../vault/model/entry';
 import { readEntryRow } from '../vault/storage/entryRows';
 import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
@@ -34,7 +39,7 @@ export async function receiveEntry(
   if (!ours || supersedes(theirs, ours)) {
     await transaction.put(theirs, sealed);
     await markSynced(sql, sealed);
-    if (!row && isConflictCopy(theirs.entry)) await noteCopy(sql, sealed.id);
+    if (!row && isConflictCopy(theirs.entry)) await noteNewCopy(transaction, theirs.entry);
   } else if (supersedes(ours, theirs)) {
     await markUnsynced(sql, sealed.id);
     await keepAncestor(sql, vault.key, theirs);
@@ -57,10 +62,12 @@ async function storeMerged(
   await transaction.putCounted({ ...ours, ...theirs, entry: winner, edits });
 
   const copy = loser && conflictCopy(vault.key, loser);
-  if (copy && (await addCopy(transaction, copy))) await noteCopy(sql, copy.id);
+  if (copy && (await addCopy(transaction, copy))) await noteNewCopy(transaction, copy);
 }
 
-async function noteCopy(sql: Sql, id: string): Promise<void> {
+async function noteNewCopy(transaction: VaultTransaction, copy: Entry): Promise<void> {
+  const { sql } = transaction;
   const { copyIds } = await readSyncState(sql);
-  await updateSyncState(sql, { copyIds: [...copyIds, id] });
+  await updateSyncState(sql, { copyIds: [...copyIds, copy.id] });
+  await removeRepeatsOf(transaction, copy);
 }

@@ -3,13 +3,15 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { hasSameMarks, withMarksOf } from './marks';
 import { toJsonBytes } from '../../lib/json';
 import { KEY_BYTES } from '../../security/aes';
 import { idFrom } from '../../security/randomId';
 import type { VaultKey } from '../../security/vaultKey';
-import { contentOf } from '../model/content';
+import { contentOf, hasSameContent } from '../model/content';
 import type { Entry } from '../model/entry';
 import { MAX_TITLE_LENGTH, shorten } from '../model/limits';
+import { listLiveIdsAt } from '../storage/entryRows';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** Part of the sync protocol, so it is the same in every language. */
@@ -26,6 +28,30 @@ export async function addCopy(transaction: VaultTransaction, copy: Entry): Promi
   // It counts as nobody's edit, so any change to it replaces the same copy on other devices.
   await transaction.put({ entry: copy, edits: {} });
   return true;
+}
+
+/**
+ * Before and after a change of the vault key, the same loser gets different IDs. Of such copies,
+ * every device keeps the one with the lowest ID.
+ */
+export async function removeRepeatsOf(transaction: VaultTransaction, copy: Entry): Promise<void> {
+  const alike: Entry[] = [];
+  for (const id of await listLiveIdsAt(transaction.sql, copy.updatedAt)) {
+    const entry = (await transaction.read(id))?.entry;
+    if (entry && isRepeatOf(copy, entry)) alike.push(entry);
+  }
+  const [kept, ...repeats] = alike;
+  if (!kept) return;
+
+  const marked = repeats.reduce((entry, repeat) => withMarksOf(repeat, entry), kept);
+  if (!hasSameMarks(marked, kept)) await transaction.save(marked);
+  for (const { id } of repeats) await transaction.remove(id);
+}
+
+function isRepeatOf(copy: Entry, entry: Entry): boolean {
+  return (
+    entry.title === copy.title && entry.createdAt === copy.createdAt && hasSameContent(entry, copy)
+  );
 }
 
 export function isConflictCopy({ title }: Entry): boolean {

@@ -24,6 +24,11 @@ export async function readEntryRow(sql: Sql, id: string): Promise<SealedEntry | 
   return row ?? null;
 }
 
+export async function listLiveIdsAt(sql: Sql, updatedAt: string): Promise<string[]> {
+  const query = 'SELECT id FROM entries WHERE deleted = 0 AND updatedAt = ? ORDER BY id';
+  return (await sql.all<{ id: string }>(query, [updatedAt])).map(({ id }) => id);
+}
+
 /** A page of live entries, newest first, that goes on from the row `after`. */
 export function readNewestRows(
   sql: Sql,
