@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@noble',
   '@scure',
   'crypto-es',
+  'otpauth',
   'saxen',
 ];
 

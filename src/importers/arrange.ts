@@ -1,6 +1,6 @@
 import { completeTemplate } from './completeTemplate';
 import type { Labels } from './labels';
-import { assignRoles, guessCategory, keepsOwnLabel } from './roles';
+import { assignRoles, guessCategory, keepsOwnLabel, wifiOptionOf } from './roles';
 import { isFilled, type SourceItem, type SourceField } from './sourceItem';
 import type { Category, Field, FieldKind } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/roles';
@@ -25,7 +25,9 @@ export function arrange(
   const fields: FieldContent[] = [];
   roles.forEach((role, field) => fields.push(templateField(field, role, labels)));
   for (const field of filled) {
-    if (!roles.has(field)) fields.push(customField(field, labels));
+    if (roles.has(field)) continue;
+    const option = category === 'wifi' && wifiOptionOf(field);
+    fields.push(option ? templateField(field, option, labels) : customField(field, labels));
   }
   if (item.note && isFilled(item.note)) {
     const note = { ...ROLES.note, label: labels.note, value: item.note };
@@ -70,11 +72,11 @@ function templateField(field: SourceField, role: Role, labels: Labels): FieldCon
 
 /** Nothing says what a field outside the template holds, so it arrives hidden. */
 function customField(field: SourceField, labels: Labels): FieldContent {
-  const name = ONE_TIME_CODE_KEY.test(field.key)
-    ? labels.oneTimeCode
-    : field.label.trim() || labels.untitled;
+  const isNamedAsKey = ONE_TIME_CODE_KEY.test(field.key);
+  const name = isNamedAsKey ? labels.oneTimeCode : field.label.trim() || labels.untitled;
   const label = field.section ? `${field.section}: ${name}` : name;
-  return { label, hidden: true, ...typedValue(customKind(field), field.value) };
+  const content = { label, hidden: true, ...typedValue(customKind(field), field.value) };
+  return isNamedAsKey || field.isOneTimeKey ? { ...content, role: 'oneTimeKey' } : content;
 }
 
 function customKind(field: SourceField): FieldKind {

@@ -1,5 +1,8 @@
 import type { ImportedEntry } from './toEntries';
-import { orderedFields, type Entry } from '../vault/model/entry';
+import { orderedFields, type Entry, type Field } from '../vault/model/entry';
+
+/** Version 1 imported the same fields without these roles. */
+const LATER_ROLES = ['oneTimeKey', 'wifiSecurity', 'wifiHidden'];
 
 /**
  * The entries that the vault does not hold yet. Each entry of the vault answers for one entry of
@@ -32,7 +35,14 @@ export function newEntries(entries: readonly ImportedEntry[], existing: readonly
 /** Leaves out the labels, which are written in the language of the day of the import. */
 function valuesOf(entry: Entry): string {
   const fields = orderedFields(entry).filter((field) => field.value !== '');
-  return JSON.stringify([entry.category, fields.map((field) => [field.role, field.value])]);
+  return JSON.stringify([
+    entry.category,
+    fields.map((field) => [comparedRole(field), field.value]),
+  ]);
+}
+
+function comparedRole({ role }: Field): string | undefined {
+  return role && LATER_ROLES.includes(role) ? undefined : role;
 }
 
 function titled(values: string, entry: Entry): string {

@@ -2,6 +2,7 @@ import { isFilled, keys, type SourceField } from './sourceItem';
 import type { Category } from '../vault/model/entry';
 import { type Role } from '../vault/model/roles';
 import { TEMPLATES } from '../vault/model/templates';
+import { wifiChoiceOf, type WifiOption } from '../vault/values/wifiOptions';
 
 const CARD_NUMBERS = keys('cardnumber creditcardnumber debitcardnumber ccnumber ccnum cardno');
 const NETWORK_NAMES = keys('ssid networkname wifiname wifinetwork');
@@ -36,6 +37,13 @@ const ROLE_KEYS: Partial<Record<Role, string[]>> = {
   website: keys('website url loginuri webaddress'),
   secret: keys('secret'),
 };
+
+/** Such a name may also stand over a secret, so it gives the role only to one of its choices. */
+const WIFI_OPTION_KEYS: [WifiOption, string[]][] = [
+  // The last is Dashlane's spelling.
+  ['wifiSecurity', keys('security securitytype wirelesssecurity encryption encriptiontype')],
+  ['wifiHidden', keys('hidden hiddennetwork')],
+];
 
 /** These say more than their role's label does, so the field keeps the source's label. */
 const TELLING_KEYS = new Set([
@@ -93,6 +101,11 @@ export function assignRoles(fields: SourceField[], category: Category): Map<Sour
     if (field) roles.set(field, role);
   }
   return roles;
+}
+
+export function wifiOptionOf({ key, value }: SourceField): WifiOption | undefined {
+  const [role] = WIFI_OPTION_KEYS.find(([, names]) => names.includes(key)) ?? [];
+  return wifiChoiceOf({ role, value }) ? role : undefined;
 }
 
 export function isNetworkKey(key: string): boolean {

@@ -25,6 +25,7 @@ export interface SourceField {
   /** The heading that the field stood under. */
   section?: string;
   isDate?: boolean;
+  isOneTimeKey?: boolean;
   /** The source masked the value, so it stays hidden whatever its role. */
   isConcealed?: boolean;
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EntryGone } from '../../components/entry/EntryGone';
-import { LargeType } from '../../components/handOver/LargeType';
+import { LargeValue } from '../../components/handOver/LargeValue';
 import { useEntry } from '../../hooks/useEntry';
 import { shownField } from '../../vault/model/entry';
 
@@ -12,5 +12,5 @@ export default function LargeTypeScreen(): ReactNode {
   const { entryId, fieldId, start } = useLocalSearchParams<LargeTypeParams>();
   const field = useEntry(entryId)?.fields.find(({ id }) => id === fieldId);
   if (!field) return <EntryGone />;
-  return <LargeType field={shownField(field)} startsShown={start === 'shown'} />;
+  return <LargeValue field={shownField(field)} startsShown={start === 'shown'} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryGone } from '../../components/entry/EntryGone';
 import { LockOnClose } from '../../components/handOver/LockOnClose';
+import { Notice } from '../../components/ui/feedback/Notice';
 import { Column } from '../../components/ui/layout/Column';
 import { Screen } from '../../components/ui/layout/Screen';
 import { QrCode } from '../../components/ui/text/QrCode';
@@ -11,7 +12,7 @@ import { SecretText } from '../../components/ui/text/SecretText';
 import { Text } from '../../components/ui/text/Text';
 import { useEntry } from '../../hooks/useEntry';
 import { fieldWithRole } from '../../vault/model/roles';
-import { wifiCodeOf } from '../../vault/values/wifiCode';
+import { passwordInWifiCode, wifiCodeOf } from '../../vault/values/wifiCode';
 
 export default function WifiCodeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,9 @@ export default function WifiCodeScreen(): ReactNode {
   const networkName = fieldWithRole(entry, 'wifiName')?.value ?? '';
   return (
     <Screen title={t('wifi.title')} onBack={router.back} footer={<LockOnClose />}>
+      {passwordInWifiCode(entry) === undefined && (
+        <Notice tone="warning" message={t('wifi.noPassword')} />
+      )}
       <Column grow gap="lg" align="center" justify="center">
         <SecretText size="large" align="center">
           {networkName}

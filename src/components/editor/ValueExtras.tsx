@@ -1,10 +1,15 @@
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodesPreview } from './CodesPreview';
+import { KeyScanner } from './KeyScanner';
+import { PasteButton } from './PasteButton';
+import { useIsTypedUnderMask } from './useIsTypedUnderMask';
 import type { DraftField } from '../../vault/editing/draft';
-import { failsCheckDigit } from '../../vault/values/cards';
-import { Text } from '../ui/text/Text';
+import { seedWords } from '../../vault/values/seedPhrase';
+import { Card } from '../ui/layout/Card';
+import { OneTimeCode } from '../values/OneTimeCode';
+import { SeedWords } from '../values/SeedWords';
+import { ValueHint } from '../values/ValueHint';
 
 interface ValueExtrasProps {
   field: DraftField;
@@ -14,16 +19,31 @@ interface ValueExtrasProps {
 
 /** What stands under an input whose value the app understands. */
 export function ValueExtras({ field, isMasked, onChangeValue }: ValueExtrasProps): ReactNode {
-  const { t } = useTranslation();
   const { role, value } = field;
+  const isTypedUnderMask = useIsTypedUnderMask(value, isMasked);
 
-  if (role === 'cardNumber' && failsCheckDigit(value))
+  if (value === '') {
+    const isMostlyPasted =
+      role === 'recoveryCodes' || role === 'seedPhrase' || role === 'oneTimeKey';
     return (
-      <Text variant="caption" tone="muted">
-        {t('editor.checkDigit')}
-      </Text>
+      <>
+        {role === 'oneTimeKey' && <KeyScanner onScan={onChangeValue} />}
+        {isMostlyPasted && <PasteButton onPaste={onChangeValue} />}
+      </>
     );
-  if (role === 'recoveryCodes' && (!isMasked || value === ''))
-    return <CodesPreview text={value} onPaste={onChangeValue} />;
-  return null;
+  }
+  if (isMasked && !isTypedUnderMask) return null;
+
+  return (
+    <>
+      <ValueHint field={field} />
+      {role === 'oneTimeKey' && (
+        <Card>
+          <OneTimeCode keyText={value} hidden={isMasked} />
+        </Card>
+      )}
+      {role === 'seedPhrase' && !isMasked && <SeedWords words={seedWords(value)} />}
+      {role === 'recoveryCodes' && !isMasked && <CodesPreview field={field} />}
+    </>
+  );
 }

@@ -3,9 +3,12 @@ import { type ReactNode } from 'react';
 
 import { CodeChecklist } from './CodeChecklist';
 import { FieldView } from './FieldView';
+import { OneTimeKeyField } from './OneTimeKeyField';
 import type { Field } from '../../vault/model/entry';
 import { isNote } from '../../vault/values/fieldText';
-import { splitCodes } from '../../vault/values/recoveryCodes';
+import { isOneTimeKey } from '../../vault/values/oneTimeKey';
+import { hasCodes } from '../../vault/values/recoveryCodes';
+import { isSeedPhrase } from '../../vault/values/seedPhrase';
 import { NoteField } from '../notes/NoteField';
 
 /** A field of a live entry, in the form that suits its value. */
@@ -16,8 +19,9 @@ export function EntryField({ entryId, field }: { entryId: string; field: Field }
   }
 
   const props = { field, onLargeType: openLargeType };
-  if (field.role === 'recoveryCodes' && splitCodes(field.value).length > 0)
-    return <CodeChecklist entryId={entryId} {...props} />;
+  if (isSeedPhrase(field)) return <FieldView {...props} />;
+  if (hasCodes(field)) return <CodeChecklist entryId={entryId} {...props} />;
+  if (isOneTimeKey(field)) return <OneTimeKeyField entryId={entryId} {...props} />;
   if (isNote(field)) return <NoteField entryId={entryId} {...props} />;
   return <FieldView {...props} />;
 }

@@ -6,15 +6,26 @@ import type { Field } from '../../vault/model/entry';
 import { groupCardNumber } from '../../vault/values/cards';
 import { isFullDate } from '../../vault/values/dates';
 import { isProse, textToCopy } from '../../vault/values/fieldText';
+import { groupIban, ibanOf } from '../../vault/values/iban';
+import { isSeedPhrase, seedWords } from '../../vault/values/seedPhrase';
+import { wifiChoiceOf } from '../../vault/values/wifiOptions';
 import { ProseText } from '../ui/text/ProseText';
 import { SecretText } from '../ui/text/SecretText';
+import { SeedWords } from '../values/SeedWords';
 
 export function FieldValue({ field }: { field: Field }): ReactNode {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { kind, role, value } = field;
 
   if (kind === 'date' && isFullDate(value))
     return <ProseText>{formatDate(value, i18n.language)}</ProseText>;
+
+  const iban = ibanOf(field);
+  if (iban) return <SecretText>{groupIban(iban)}</SecretText>;
+  const choice = wifiChoiceOf(field);
+  // An imported "WPA3" says more than the name of its choice does.
+  if (choice && choice !== 'WPA') return <ProseText>{t(`wifi.choices.${choice}`)}</ProseText>;
+  if (isSeedPhrase(field)) return <SeedWords words={seedWords(value)} />;
   if (isProse(field)) return <ProseText isNote={kind === 'multiline'}>{value}</ProseText>;
   return (
     <SecretText>{role === 'cardNumber' ? groupCardNumber(value) : textToCopy(field)}</SecretText>

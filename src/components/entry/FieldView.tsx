@@ -10,11 +10,15 @@ import { useCopy } from '../../hooks/useCopy';
 import { useReveal } from '../../hooks/useReveal';
 import type { Field } from '../../vault/model/entry';
 import { isProse, textToCopy } from '../../vault/values/fieldText';
+import { ibanOf } from '../../vault/values/iban';
+import { isSeedPhrase } from '../../vault/values/seedPhrase';
+import { wifiChoiceOf } from '../../vault/values/wifiOptions';
 import { IconButton } from '../ui/inputs/IconButton';
 import { RevealButton } from '../ui/inputs/RevealButton';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { Text } from '../ui/text/Text';
+import { ValueHint } from '../values/ValueHint';
 
 /** A value any longer gets the card's whole width, under the buttons. */
 const MAX_LENGTH_BESIDE_BUTTONS = 15;
@@ -36,8 +40,8 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
   const [isRevealed, setRevealed] = useReveal();
   const { label } = field;
   const isShown = isRevealed || !field.hidden;
-  const isBelow =
-    !!children || (!isShortProse(field) && field.value.length > MAX_LENGTH_BESIDE_BUTTONS);
+  const isBelow = !!children || needsWholeWidth(field);
+  const isChoice = wifiChoiceOf(field) !== undefined;
 
   return (
     <Column gap="xs">
@@ -57,7 +61,7 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
               onPress={() => setRevealed(!isRevealed)}
             />
           )}
-          {onLargeType && (
+          {onLargeType && !isChoice && (
             <IconButton
               icon={Maximize2}
               tone="muted"
@@ -65,21 +69,26 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
               onPress={() => onLargeType(field, isShown)}
             />
           )}
-          <IconButton
-            icon={Copy}
-            tone="accent"
-            label={t('common.copy', { label })}
-            onPress={() => copy(textToCopy(field))}
-          />
+          {!isChoice && (
+            <IconButton
+              icon={Copy}
+              tone="accent"
+              label={t('common.copy', { label })}
+              onPress={() => copy(textToCopy(field))}
+            />
+          )}
         </Row>
       </Row>
       {summary}
       {isShown && isBelow && (children ?? <FieldValue field={field} />)}
+      {isShown && <ValueHint field={field} />}
     </Column>
   );
 }
 
-/** A name wraps well at its spaces, where a code or a note does not. */
-function isShortProse(field: Field): boolean {
-  return field.kind === 'text' && isProse(field);
+function needsWholeWidth(field: Field): boolean {
+  if (ibanOf(field) || isSeedPhrase(field)) return true;
+  // A name wraps well at its spaces, where a code or a note does not.
+  const isShortProse = field.kind === 'text' && isProse(field);
+  return !isShortProse && field.value.length > MAX_LENGTH_BESIDE_BUTTONS;
 }

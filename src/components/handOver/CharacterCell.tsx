@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CellProps } from './PositionGrid';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Character, CharacterKind } from '../../vault/values/characters';
 import { Touchable } from '../ui/inputs/Touchable';
@@ -20,11 +21,8 @@ const TONES: Record<CharacterKind, TextTone> = {
 const MASKED = '•';
 const VISIBLE_SPACE = '␣';
 
-interface CharacterCellProps {
+interface CharacterCellProps extends CellProps {
   character: Character;
-  width: number;
-  isShown: boolean;
-  onPress: () => void;
 }
 
 export function CharacterCell({

@@ -105,6 +105,7 @@ function toFields(field: Node, type: string): SourceField[] {
     if (valueType === 'file') return [];
     if (valueType === 'date') return [{ key, label, value: dayOf(value), isDate: true }];
     if (valueType === 'monthYear') return [{ key, label, value: text(value || ''), isDate: true }];
+    if (valueType === 'totp') return [{ key, label, value: text(value), isOneTimeKey: true }];
     if (valueType === 'email' && isNode(value)) {
       return [{ key, label, value: text(value.email_address) }];
     }

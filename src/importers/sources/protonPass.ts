@@ -78,6 +78,7 @@ function extraFields(fields: unknown, section?: string): SourceField[] {
       ...sourceField(text(fieldName), value),
       section,
       isDate: type === 'timestamp',
+      isOneTimeKey: type === 'totp',
       isConcealed: type === 'hidden' || type === 'totp',
     })),
   );

@@ -1,6 +1,7 @@
 import { draftOf, ENTRY_KEYS, FIELD_KEYS, type Draft, type DraftField } from './draft';
 import { withoutStrayTicks } from '../merge/marks';
 import { orderedFields, type Entry, type Field } from '../model/entry';
+import { withoutStrayLines } from '../values/codeSplits';
 import { parseDate } from '../values/dates';
 import { toAsciiDigits } from '../values/digits';
 
@@ -54,7 +55,7 @@ function toStoredField(
 ): Field {
   const value = normalisedValue(field);
   const valueChangedAt = before?.value === value ? before.valueChangedAt : time;
-  return withoutStrayTicks({ ...field, value, valueChangedAt, order: 0 });
+  return withoutStrayLines(withoutStrayTicks({ ...field, value, valueChangedAt, order: 0 }));
 }
 
 function normalisedValue({ kind, value }: Pick<Field, 'kind' | 'value'>): string {

@@ -20,7 +20,15 @@ export type FieldOptions = Pick<DraftField, 'label' | 'kind' | 'hidden'>;
 
 /** What the editor can change. */
 export const ENTRY_KEYS = ['title', 'category', 'template'] as const;
-export const FIELD_KEYS = ['label', 'kind', 'hidden', 'value', 'role'] as const;
+export const FIELD_KEYS = [
+  'label',
+  'kind',
+  'hidden',
+  'value',
+  'role',
+  'codeSplit',
+  'leftOutLines',
+] as const;
 
 /** An entry while it is in the editor. Its text is as typed, and may not be valid yet. */
 export interface Draft {

@@ -23,7 +23,7 @@ export function hasSameMarks(a: Entry, b: Entry): boolean {
 /** Drops each tick whose code is no longer in the field, so that the old code does not linger. */
 export function withoutStrayTicks(field: Field): Field {
   if (!field.usedCodes) return field;
-  return { ...field, usedCodes: field.usedCodes.filter((code) => field.value.includes(code)) };
+  return { ...field, usedCodes: field.usedCodes.filter((code) => holds(field.value, code)) };
 }
 
 function withBoxesOf(twin: Field, field: Field, ancestor: Ancestor | null): Field {
@@ -48,7 +48,12 @@ function withUsedCodesOf(twin: Field, field: Field, ancestor: Ancestor | null): 
 }
 
 function holdsUnticked({ value, usedCodes = [] }: Field, code: string): boolean {
-  return value.includes(code) && !usedCodes.includes(code);
+  return holds(value, code) && !usedCodes.includes(code);
+}
+
+/** Part by part, since a key that was typed over several lines is joined with spaces. */
+function holds(value: string, code: string): boolean {
+  return code.split(' ').every((part) => value.includes(part));
 }
 
 function isStarred({ favorite = false }: Entry): boolean {

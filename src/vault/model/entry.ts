@@ -27,6 +27,10 @@ export interface Field {
   /** What a template field means, whatever its label. Other clients may have roles that we lack. */
   role?: string;
   usedCodes?: string[];
+  /** How the user had recovery codes split. Read the codes through `codesOf`. */
+  codeSplit?: string;
+  /** The lines of the value that the user said are no recovery codes, one a line. */
+  leftOutLines?: string;
 }
 
 export interface Entry {
@@ -60,6 +64,8 @@ const fieldSchema = v.looseObject({
   valueChangedAt: timeSchema,
   role: v.optional(v.string()),
   usedCodes: v.optional(v.array(v.string())),
+  codeSplit: v.optional(v.string()),
+  leftOutLines: v.optional(v.string()),
 });
 
 /**

@@ -18,9 +18,10 @@ export function groupCardNumber(number: string): string {
   return groups.join(' ').trim();
 }
 
-/** As payment forms take it. What is not a card number is left as it is. */
+/** As forms take it, however short a store card's number is. Words are left as they are. */
 export function bareCardNumber(number: string): string {
-  return digitsOf(number) ?? number;
+  const digits = withoutGaps(number);
+  return /^\d+$/.test(digits) ? digits : number;
 }
 
 /** False while a number is unfinished, and for a store or gift card, which may have no check digit. */
@@ -33,6 +34,10 @@ export function failsCheckDigit(number: string): boolean {
 
 /** Null unless the text is 12 to 19 digits, perhaps with spaces or dashes. */
 function digitsOf(number: string): string | null {
-  const digits = toAsciiDigits(number).replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+  const digits = withoutGaps(number);
   return /^\d{12,19}$/.test(digits) ? digits : null;
+}
+
+function withoutGaps(number: string): string {
+  return toAsciiDigits(number).replace(/[\s\p{Pd}\p{Cf}]/gu, '');
 }

@@ -1,4 +1,6 @@
 import { bareCardNumber } from './cards';
+import { ibanOf } from './iban';
+import { isSeedPhrase, seedWords } from './seedPhrase';
 import type { Field } from '../model/entry';
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
@@ -7,7 +9,11 @@ export function printedMonth(date: string): string {
 }
 
 /** A value in the form that other apps take it. */
-export function textToCopy({ kind, role, value }: Field): string {
+export function textToCopy(field: Field): string {
+  const { kind, role, value } = field;
+  const iban = ibanOf(field);
+  if (iban) return iban;
+  if (isSeedPhrase(field)) return seedWords(value).join(' ');
   if (role === 'cardNumber') return bareCardNumber(value);
   return kind === 'date' ? printedMonth(value) : value;
 }

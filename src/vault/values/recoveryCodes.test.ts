@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { remainingCodes, splitCodes, withCodeUsed } from './recoveryCodes';
+import { splitCodes } from './guessCodes';
+import { remainingCodes, withCodeUsed } from './recoveryCodes';
 import { anyText } from '../../../test/arbitraries';
 import { makeField } from '../../../test/entries';
 import { propertyRuns } from '../../../test/propertyRuns';

@@ -1,13 +1,13 @@
 import jsQR from 'jsqr';
 
 import { wifiCodeOf } from './wifiCode';
-import { makeEntry, roleField } from '../../../test/entries';
+import { makeEntry, makeField, roleField } from '../../../test/entries';
 import { qrModules } from '../../lib/qrModules';
 
 const PIXELS_PER_MODULE = 4;
 
-function network(name, password) {
-  const fields = [roleField('wifiName', name), roleField('wifiPassword', password)];
+function network(name, password, ...others) {
+  const fields = [roleField('wifiName', name), roleField('wifiPassword', password), ...others];
   return makeEntry({ category: 'wifi', fields });
 }
 
@@ -27,6 +27,30 @@ it('names the network and its password', () => {
 
 it('marks a network without a password as open', () => {
   expect(wifiCodeOf(network('Guest', ''))).toBe('WIFI:T:nopass;S:Guest;;');
+});
+
+it.each([
+  ['WEP', 'WIFI:T:WEP;S:Home;P:0a1b2c3d4e;;'],
+  ['wpa2p', 'WIFI:T:WPA;S:Home;P:0a1b2c3d4e;;'],
+  ['ask Tom', 'WIFI:T:WPA;S:Home;P:0a1b2c3d4e;;'],
+  ['none', 'WIFI:T:nopass;S:Home;;'],
+])('follows the security type %j', (type, code) => {
+  expect(wifiCodeOf(network('Home', '0a1b2c3d4e', roleField('wifiSecurity', type)))).toBe(code);
+});
+
+it.each([
+  ['true', 'WIFI:T:WPA;S:Home;P:pw;H:true;;'],
+  ['false', 'WIFI:T:WPA;S:Home;P:pw;;'],
+])('follows "hidden network: %s"', (hidden, code) => {
+  expect(wifiCodeOf(network('Home', 'pw', roleField('wifiHidden', hidden)))).toBe(code);
+});
+
+it('reads the options that were imported with no role', () => {
+  const imported = [
+    makeField({ label: 'Security', value: 'WEP' }),
+    makeField({ label: 'Hidden', value: 'true' }),
+  ];
+  expect(wifiCodeOf(network('Home', 'pw', ...imported))).toBe('WIFI:T:WEP;S:Home;P:pw;H:true;;');
 });
 
 it('escapes the characters that the format uses', () => {

@@ -1,0 +1,23 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { Button } from '../ui/inputs/Button';
+
+export function PasteButton({ onPaste }: { onPaste: (text: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const paste = useTask(async () => onPaste(await clipboard.paste()));
+
+  return (
+    <Button
+      label={t('common.paste')}
+      icon={ClipboardPaste}
+      variant="text"
+      size="small"
+      onPress={paste.run}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldView, type FieldViewProps } from './FieldView';
+import { useEntry } from '../../hooks/useEntry';
+import { setUpCodeOf } from '../../vault/values/oneTimeKey';
+import { Button } from '../ui/inputs/Button';
+import { Column } from '../ui/layout/Column';
+import { Divider } from '../ui/layout/Divider';
+import { OneTimeCode } from '../values/OneTimeCode';
+
+interface OneTimeKeyFieldProps extends Pick<FieldViewProps, 'field' | 'onLargeType'> {
+  entryId: string;
+}
+
+/** The current code, over the key that it comes from. */
+export function OneTimeKeyField({ entryId, field, onLargeType }: OneTimeKeyFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const entry = useEntry(entryId);
+  const params = { entryId, fieldId: field.id };
+
+  return (
+    <Column gap="md">
+      <OneTimeCode keyText={field.value} hidden={field.hidden} />
+      <Divider />
+      <FieldView field={field} onLargeType={onLargeType} />
+      {entry && setUpCodeOf(entry, field) !== null && (
+        <Button
+          label={t('oneTime.setUp')}
+          icon={QrCodeIcon}
+          variant="secondary"
+          onPress={() => router.navigate({ pathname: '/one-time-key', params })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/AppContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useCopy } from '../../hooks/useCopy';
+import { useNow } from '../../hooks/useNow';
+import { useReveal } from '../../hooks/useReveal';
+import { codeAt, readOneTimeKey, type OneTimeKey } from '../../vault/values/oneTimeKey';
+import { Mask } from '../entry/Mask';
+import { Meter } from '../ui/feedback/Meter';
+import { Notice } from '../ui/feedback/Notice';
+import { IconButton } from '../ui/inputs/IconButton';
+import { RevealButton } from '../ui/inputs/RevealButton';
+import { Column } from '../ui/layout/Column';
+import { Row } from '../ui/layout/Row';
+import { SecretText } from '../ui/text/SecretText';
+import { Text } from '../ui/text/Text';
+
+const LAST_SECONDS = 5;
+
+interface OneTimeCodeProps {
+  keyText: string;
+  /** The code has its own eye, so that reading it out does not show the key. */
+  hidden: boolean;
+}
+
+/** A key's current code and its countdown, or why there is none. */
+export function OneTimeCode({ keyText, hidden }: OneTimeCodeProps): ReactNode {
+  const { t } = useTranslation();
+  const key = readOneTimeKey(keyText);
+  if (typeof key === 'string') return <Notice tone="warning" message={t(`oneTime.${key}`)} />;
+  return <RunningCode oneTimeKey={key} hidden={hidden} />;
+}
+
+function RunningCode({
+  oneTimeKey,
+  hidden,
+}: {
+  oneTimeKey: OneTimeKey;
+  hidden: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { clock } = useServices();
+  const copy = useCopy();
+  const [isRevealed, setRevealed] = useReveal();
+  const { code, secondsLeft } = codeAt(oneTimeKey, useNow(1));
+  const label = t('oneTime.code');
+  const countdown = t('oneTime.countdown', { seconds: secondsLeft });
+  const tone = secondsLeft <= LAST_SECONDS ? 'warning' : 'accent';
+
+  return (
+    <Column gap="sm">
+      <Row gap="xs">
+        <Column grow gap="xxs">
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+          {hidden && !isRevealed ? (
+            <Mask />
+          ) : (
+            <SecretText size="large">{inHalves(code)}</SecretText>
+          )}
+        </Column>
+        <Row style={{ marginEnd: -space.sm }}>
+          {hidden && (
+            <RevealButton
+              label={label}
+              isRevealed={isRevealed}
+              onPress={() => setRevealed(!isRevealed)}
+            />
+          )}
+          <IconButton
+            icon={Copy}
+            tone="accent"
+            label={t('oneTime.copy')}
+            onPress={() => copy(codeAt(oneTimeKey, clock.now()).code)}
+          />
+        </Row>
+      </Row>
+      <Meter
+        aria-hidden
+        label={countdown}
+        segments={[{ fraction: secondsLeft / oneTimeKey.period, tone }]}
+      />
+      <Text variant="caption" tone="muted">
+        {countdown}
+      </Text>
+    </Column>
+  );
+}
+
+function inHalves(code: string): string {
+  const middle = Math.ceil(code.length / 2);
+  return `${code.slice(0, middle)} ${code.slice(middle)}`;
+}

@@ -1,0 +1,60 @@
+import { newEntries } from './newEntries';
+import { fieldLabelled, read, readEntry, templateOf } from '../../test/importing';
+import { wifiCodeOf } from '../vault/values/wifiCode';
+
+function protonFile(type, content, extraFields = []) {
+  const data = { type, metadata: { name: 'It' }, content, extraFields };
+  return JSON.stringify({
+    version: '1.40.0',
+    vaults: { v: { name: 'Home', items: [{ state: 1, data }] } },
+  });
+}
+
+const WEP_NETWORK = protonFile('wifi', { ssid: 'Attic', password: '0a1b2c3d4e', security: 4 });
+const LOGIN = 'Title,Username,Password,OTPAuth\nIt,mira,pw,JBSWY3DP';
+
+it("gives Proton Pass's WEP network a WEP code", async () => {
+  expect(wifiCodeOf(await readEntry(WEP_NETWORK, 'It'))).toBe('WIFI:T:WEP;S:Attic;P:0a1b2c3d4e;;');
+});
+
+it("gives a network's options their roles", async () => {
+  const entry = await readEntry(
+    'ssid,passphrase,name,note,hidden,encription_type\nAttic,pw,It,,true,wep',
+    'It',
+  );
+
+  expect(templateOf(entry)).toMatchObject({ wifiHidden: 'true', wifiSecurity: 'wep' });
+});
+
+it('keeps anything else under "Security" hidden', async () => {
+  const entry = await readEntry('Title,SSID,Password,Security\nIt,Attic,pw,wpa-key-0483', 'It');
+
+  expect(fieldLabelled(entry, 'Security')).toMatchObject({ value: 'wpa-key-0483', hidden: true });
+});
+
+it.each([
+  ['its column', LOGIN],
+  [
+    'its type',
+    protonFile('login', { password: 'pw' }, [
+      { fieldName: 'Second', type: 'totp', data: { totpUri: 'JBSWY3DP' } },
+    ]),
+  ],
+])('knows a one-time code key by %s', async (_name, file) => {
+  expect(templateOf(await readEntry(file, 'It'))).toMatchObject({ oneTimeKey: 'JBSWY3DP' });
+});
+
+it.each([
+  ['oneTimeKey', LOGIN],
+  ['wifiSecurity', WEP_NETWORK],
+])('does not add again what was once imported without the role %s', async (role, file) => {
+  const { entries } = await read(file);
+  const stored = entries.map((entry) => ({
+    ...entry,
+    fields: entry.fields.map((field) =>
+      field.role === role ? { ...field, role: undefined } : field,
+    ),
+  }));
+
+  expect(newEntries(entries, stored)).toEqual([]);
+});

@@ -1,0 +1,95 @@
+import { TOTP, URI } from 'otpauth/slim';
+
+import { fitsQrCode } from '../../lib/qrModules';
+import type { Entry, Field } from '../model/entry';
+import { fieldWithRole } from '../model/roles';
+
+export type OneTimeKey = TOTP;
+
+/** `unsupported` is a real key whose codes follow other rules than RFC 6238's. */
+export type KeyRefusal = 'unsupported' | 'unreadable';
+
+/**
+ * Version 1 imported a key with no role, under its own label in each language or under 1Password's.
+ * These describe stored entries, so they must not follow changes to the language files.
+ */
+const VERSION_1_LABELS = [
+  'One-time code key',
+  'Schlüssel für Einmalcodes',
+  'Clave de códigos de un solo uso',
+  'Clé des codes à usage unique',
+  'Chiave per codici monouso',
+  'Klucz kodów jednorazowych',
+  'Chave de códigos de uso único',
+  'Κλειδί κωδικών μίας χρήσης',
+  'Ключ одноразових кодів',
+  'مفتاح الرمز لمرة واحدة',
+  'ワンタイムコードのキー',
+  'one-time password',
+  'Totp',
+];
+
+const KEY_ADDRESS = /^\s*(?:otpauth|steam):\/\/.*\s*$/i;
+/** The library ignores `encoder`, and would give digits where Steam wants letters. */
+const OTHER_KIND = /^(?:steam|otpauth-migration):|^otpauth:\/\/(?!totp)|[?&]encoder=[^&]/i;
+const BARE_KEY = /^[a-z2-7]{8,}=*$/i;
+const SECRET_IN_ADDRESS = /^otpauth:.*[?&]secret=[a-z2-7]{8,}=*(?:&|$)/i;
+const NAMELESS_ADDRESS = /^otpauth:\/\/totp\/?\?/i;
+
+export function isOneTimeKey({
+  label,
+  role,
+  value,
+}: Pick<Field, 'label' | 'role' | 'value'>): boolean {
+  if (role !== undefined) return role === 'oneTimeKey';
+  return KEY_ADDRESS.test(value) || VERSION_1_LABELS.some((name) => label.endsWith(name));
+}
+
+/** Takes an `otpauth://` address, or the bare key that sites print beside its QR code. */
+export function readOneTimeKey(text: string): OneTimeKey | KeyRefusal {
+  const secret = text.replace(/[\s\p{Cf}-]/gu, '');
+  if (BARE_KEY.test(secret)) return new TOTP({ secret });
+
+  // The library insists on a name, which some exports leave out.
+  const address = text.trim().replace(NAMELESS_ADDRESS, `otpauth://totp/${TOTP.defaults.label}?`);
+  if (OTHER_KIND.test(address)) return 'unsupported';
+  try {
+    const key = URI.parse(address);
+    return key instanceof TOTP ? key : 'unsupported';
+  } catch {
+    return SECRET_IN_ADDRESS.test(address) ? 'unsupported' : 'unreadable';
+  }
+}
+
+/** Null unless the field holds a key whose codes can be worked out. */
+export function oneTimeKeyOf(field: Pick<Field, 'label' | 'role' | 'value'>): OneTimeKey | null {
+  if (!isOneTimeKey(field)) return null;
+  const key = readOneTimeKey(field.value);
+  return typeof key === 'string' ? null : key;
+}
+
+export function codeAt(key: OneTimeKey, now: Date): { code: string; secondsLeft: number } {
+  const timestamp = now.getTime();
+  return {
+    code: key.generate({ timestamp }),
+    secondsLeft: Math.ceil(key.remaining({ timestamp }) / 1000),
+  };
+}
+
+/** The text of a QR code that sets up an authenticator. A nameless key is named after its entry. */
+export function setUpCodeOf(entry: Entry, field: Field): string | null {
+  const key = oneTimeKeyOf(field);
+  if (!key) return null;
+  if (key.label === TOTP.defaults.label) {
+    const account = fieldWithRole(entry, 'username') ?? fieldWithRole(entry, 'account');
+    key.issuer ||= asName(entry.title);
+    key.label = asName(account && !account.hidden ? account.value : entry.title);
+  }
+  const address = key.toString();
+  return fitsQrCode(address) ? address : null;
+}
+
+/** A colon parts the issuer from the account, and half a surrogate pair cannot be encoded. */
+function asName(text: string): string {
+  return text.replace(/[:\ud800-\udfff]/gu, '');
+}
