@@ -1,5 +1,6 @@
 import { newEntries } from './newEntries';
 import { fieldLabelled, read, readEntry, templateOf } from '../../test/importing';
+import { oneTimeKeyOf } from '../vault/values/oneTimeKey';
 import { wifiCodeOf } from '../vault/values/wifiCode';
 
 function protonFile(type, content, extraFields = []) {
@@ -57,4 +58,37 @@ it.each([
   }));
 
   expect(newEntries(entries, stored)).toEqual([]);
+});
+
+describe('a key from KeePass', () => {
+  async function keyFrom(values) {
+    const strings = Object.entries({ Title: 'It', ...values }).map(
+      ([key, value]) => `<String><Key>${key}</Key><Value>${value}</Value></String>`,
+    );
+    const file = `<KeePassFile><Root><Group><Entry>${strings.join('')}</Entry></Group></Root></KeePassFile>`;
+    const entry = await readEntry(file, 'It');
+    return oneTimeKeyOf(entry, entry.fields[0]);
+  }
+
+  it.each([
+    [{ 'TimeOtp-Secret-Base32': 'JBSWY3DP' }, { period: 30, digits: 6, algorithm: 'SHA1' }],
+    [
+      {
+        'TimeOtp-Secret-Base32': 'JBSWY3DP',
+        'TimeOtp-Length': 8,
+        'TimeOtp-Algorithm': 'HMAC-SHA-256',
+      },
+      { digits: 8, algorithm: 'SHA256' },
+    ],
+    [
+      { 'TOTP Seed': 'JBSW Y3DP', 'TOTP Settings': '60;7' },
+      { period: 60, digits: 7 },
+    ],
+  ])('follows the settings beside it in %j', async (values, settings) => {
+    expect(await keyFrom(values)).toMatchObject(settings);
+  });
+
+  it('gives no code when they say that it is for Steam', async () => {
+    expect(await keyFrom({ 'TOTP Seed': 'JBSWY3DP', 'TOTP Settings': '30;S' })).toBeNull();
+  });
 });

@@ -74,7 +74,7 @@ describe('a seed phrase', () => {
 
     await tap('Show Seed phrase');
 
-    expect(screen.getByText(/word list: no. 2\./)).toBeVisible();
+    expect(screen.getByText(/word list: no\.\s2\./)).toBeVisible();
   });
 
   it('shows one word at a time in large type', async () => {

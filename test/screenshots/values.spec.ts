@@ -3,6 +3,7 @@ import { tour } from './tour';
 import { writeBackup } from '../../src/backup/backupFile';
 import type { Role } from '../../src/vault/model/roles';
 import { BACKUP_PASSWORD, backupOf } from '../backups';
+import { openPreview } from '../browser/preview';
 import { makeEntry, roleField } from '../entries';
 import { nodeCrypto } from '../phone/crypto';
 
@@ -74,8 +75,8 @@ tour('values', async (user) => {
   await tap('codes.splits.twoGroups');
   await tap('codes.leaveOut', { number: 1 });
   await shot('codes');
-  await tap('common.back');
-  await tap('editor.discard');
+  await tap('common.save');
+  await user.see('codes.copyNext');
   await tap('common.back');
 
   await openEntry('A login');

@@ -5,9 +5,10 @@ import { KeyScanner } from './KeyScanner';
 import { PasteButton } from './PasteButton';
 import { useIsTypedUnderMask } from './useIsTypedUnderMask';
 import type { DraftField } from '../../vault/editing/draft';
+import { readOneTimeKey } from '../../vault/values/oneTimeKey';
 import { seedWords } from '../../vault/values/seedPhrase';
 import { Card } from '../ui/layout/Card';
-import { OneTimeCode } from '../values/OneTimeCode';
+import { OneTimeCode, type OneTimeCodeProps } from '../values/OneTimeCode';
 import { SeedWords } from '../values/SeedWords';
 import { ValueHint } from '../values/ValueHint';
 
@@ -37,13 +38,15 @@ export function ValueExtras({ field, isMasked, onChangeValue }: ValueExtrasProps
   return (
     <>
       <ValueHint field={field} />
-      {role === 'oneTimeKey' && (
-        <Card>
-          <OneTimeCode keyText={value} hidden={isMasked} />
-        </Card>
-      )}
+      {role === 'oneTimeKey' && <KeyPreview keyText={value} hidden={isMasked} />}
       {role === 'seedPhrase' && !isMasked && <SeedWords words={seedWords(value)} />}
       {role === 'recoveryCodes' && !isMasked && <CodesPreview field={field} />}
     </>
   );
+}
+
+/** A site asks for the first code at once. A refusal brings its own frame, so it gets no card. */
+function KeyPreview(props: OneTimeCodeProps): ReactNode {
+  const code = <OneTimeCode {...props} />;
+  return typeof readOneTimeKey(props.keyText) === 'string' ? code : <Card>{code}</Card>;
 }

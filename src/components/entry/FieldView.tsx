@@ -81,7 +81,8 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
       </Row>
       {summary}
       {isShown && isBelow && (children ?? <FieldValue field={field} />)}
-      {isShown && <ValueHint field={field} />}
+      {/* A card's hint speaks of saving, so only the editor gives it. */}
+      {isShown && field.role !== 'cardNumber' && <ValueHint field={field} />}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldView, type FieldViewProps } from './FieldView';
 import { useEntry } from '../../hooks/useEntry';
+import { keyWithSettings } from '../../vault/values/keePassKey';
 import { setUpCodeOf } from '../../vault/values/oneTimeKey';
 import { Button } from '../ui/inputs/Button';
 import { Column } from '../ui/layout/Column';
@@ -20,13 +21,14 @@ export function OneTimeKeyField({ entryId, field, onLargeType }: OneTimeKeyField
   const { t } = useTranslation();
   const entry = useEntry(entryId);
   const params = { entryId, fieldId: field.id };
+  if (!entry) return null;
 
   return (
     <Column gap="md">
-      <OneTimeCode keyText={field.value} hidden={field.hidden} />
+      <OneTimeCode keyText={keyWithSettings(entry, field)} hidden={field.hidden} />
       <Divider />
       <FieldView field={field} onLargeType={onLargeType} />
-      {entry && setUpCodeOf(entry, field) !== null && (
+      {setUpCodeOf(entry, field) !== null && (
         <Button
           label={t('oneTime.setUp')}
           icon={QrCodeIcon}

@@ -14,6 +14,7 @@ import { SheetOption } from '../ui/overlays/SheetOption';
 const MAX_OPTIONS = 3;
 
 interface OptionProps {
+  entry: Entry;
   field: Field;
   onClose: () => void;
 }
@@ -23,17 +24,16 @@ export function CopyOptions({ entry, onClose }: { entry: Entry; onClose: () => v
   const secrets = shownFields(entry).filter(({ hidden }) => hidden);
 
   return secrets.slice(0, MAX_OPTIONS).map((field) => {
-    if (hasCodes(field))
-      return <NextCodeOption key={field.id} entryId={entry.id} field={field} onClose={onClose} />;
-    return <ValueOption key={field.id} field={field} onClose={onClose} />;
+    const Option = hasCodes(field) ? NextCodeOption : ValueOption;
+    return <Option key={field.id} entry={entry} field={field} onClose={onClose} />;
   });
 }
 
-function ValueOption({ field, onClose }: OptionProps): ReactNode {
+function ValueOption({ entry, field, onClose }: OptionProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const copy = useCopy();
-  const key = oneTimeKeyOf(field);
+  const key = oneTimeKeyOf(entry, field);
 
   return (
     <SheetOption
@@ -47,9 +47,9 @@ function ValueOption({ field, onClose }: OptionProps): ReactNode {
   );
 }
 
-function NextCodeOption({ entryId, field, onClose }: OptionProps & { entryId: string }): ReactNode {
+function NextCodeOption({ entry, field, onClose }: OptionProps): ReactNode {
   const { t } = useTranslation();
-  const { remaining, tally, copyNext } = useRecoveryCodes(entryId, field);
+  const { remaining, tally, copyNext } = useRecoveryCodes(entry.id, field);
 
   return (
     <SheetOption

@@ -20,7 +20,7 @@ import { Text } from '../ui/text/Text';
 
 const LAST_SECONDS = 5;
 
-interface OneTimeCodeProps {
+export interface OneTimeCodeProps {
   keyText: string;
   /** The code has its own eye, so that reading it out does not show the key. */
   hidden: boolean;

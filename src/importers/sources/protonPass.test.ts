@@ -27,6 +27,7 @@ describe('a Proton Pass export', () => {
       category: 'wifi',
       wifiName: 'Attic',
       wifiPassword: 'for guests',
+      wifiSecurity: 'WPA2',
     });
   });
 

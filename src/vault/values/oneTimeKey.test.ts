@@ -8,7 +8,7 @@ const SECRETS = { SHA1: secretOf(20), SHA256: secretOf(32), SHA512: secretOf(64)
 const ADDRESS = `otpauth://totp/Mail:ada?secret=${SECRETS.SHA1}`;
 
 const at = (text, seconds) =>
-  codeAt(oneTimeKeyOf(roleField('oneTimeKey', text)), new Date(seconds * 1000));
+  codeAt(oneTimeKeyOf(makeEntry(), roleField('oneTimeKey', text)), new Date(seconds * 1000));
 
 describe.each([
   [59, { SHA1: '94287082', SHA256: '46119246', SHA512: '90693936' }],

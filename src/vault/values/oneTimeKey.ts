@@ -1,5 +1,6 @@
 import { TOTP, URI } from 'otpauth/slim';
 
+import { KEEPASS_KEY_LABELS, keyWithSettings } from './keePassKey';
 import { fitsQrCode } from '../../lib/qrModules';
 import type { Entry, Field } from '../model/entry';
 import { fieldWithRole } from '../model/roles';
@@ -29,7 +30,7 @@ const VERSION_1_LABELS = [
   'Totp',
 ];
 
-const KEY_ADDRESS = /^\s*(?:otpauth|steam):\/\/.*\s*$/i;
+const KEY_ADDRESS = /^(?:otpauth|steam):\/\/.*$/i;
 /** The library ignores `encoder`, and would give digits where Steam wants letters. */
 const OTHER_KIND = /^(?:steam|otpauth-migration):|^otpauth:\/\/(?!totp)|[?&]encoder=[^&]/i;
 const BARE_KEY = /^[a-z2-7]{8,}=*$/i;
@@ -42,7 +43,8 @@ export function isOneTimeKey({
   value,
 }: Pick<Field, 'label' | 'role' | 'value'>): boolean {
   if (role !== undefined) return role === 'oneTimeKey';
-  return KEY_ADDRESS.test(value) || VERSION_1_LABELS.some((name) => label.endsWith(name));
+  if (KEY_ADDRESS.test(value.trim()) || KEEPASS_KEY_LABELS.includes(label)) return true;
+  return VERSION_1_LABELS.some((name) => label.endsWith(name));
 }
 
 /** Takes an `otpauth://` address, or the bare key that sites print beside its QR code. */
@@ -62,9 +64,9 @@ export function readOneTimeKey(text: string): OneTimeKey | KeyRefusal {
 }
 
 /** Null unless the field holds a key whose codes can be worked out. */
-export function oneTimeKeyOf(field: Pick<Field, 'label' | 'role' | 'value'>): OneTimeKey | null {
+export function oneTimeKeyOf(entry: Entry, field: Field): OneTimeKey | null {
   if (!isOneTimeKey(field)) return null;
-  const key = readOneTimeKey(field.value);
+  const key = readOneTimeKey(keyWithSettings(entry, field));
   return typeof key === 'string' ? null : key;
 }
 
@@ -78,7 +80,7 @@ export function codeAt(key: OneTimeKey, now: Date): { code: string; secondsLeft:
 
 /** The text of a QR code that sets up an authenticator. A nameless key is named after its entry. */
 export function setUpCodeOf(entry: Entry, field: Field): string | null {
-  const key = oneTimeKeyOf(field);
+  const key = oneTimeKeyOf(entry, field);
   if (!key) return null;
   if (key.label === TOTP.defaults.label) {
     const account = fieldWithRole(entry, 'username') ?? fieldWithRole(entry, 'account');
