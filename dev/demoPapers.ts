@@ -7,6 +7,7 @@ export function papers(
   const dayIn = (months: number): string => inMonths(months, 'YYYY-MM-DD');
 
   return [
+    { title: 'Wheel nut key', template: 'other', values: { secret: 'MG-40417', tags: 'Jonas' } },
     {
       title: 'Savings',
       template: 'bankAccount',

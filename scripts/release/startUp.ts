@@ -8,10 +8,13 @@ const UNLOCK_SCREEN = 'src/app/(locked)/unlock.tsx';
 
 /** Large parts of the bundle that unlocking does not need. */
 const DEFERRED = [
+  /^node_modules\/@scure\/bip39\//,
   /^node_modules\/@zxcvbn-ts\//,
   /^node_modules\/axios\//,
   /^node_modules\/card-validator\//,
   /^node_modules\/fflate\//,
+  /^node_modules\/ibantools\//,
+  /^node_modules\/otpauth\//,
   /^node_modules\/papaparse\//,
   /^node_modules\/saxen\//,
   /^src\/components\/about\/licences\.json$/,

@@ -1,7 +1,7 @@
 import { toBlob } from './blobs';
 import type { SyncClient } from './client';
 import { SyncUnavailableError } from './connection';
-import { noteServerBlob, readServerBlob, type BlobProblem } from './syncRows';
+import { noteServerBlobs, readServerBlob, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { parseJsonBytes, toJsonBytes } from '../lib/json';
@@ -44,7 +44,7 @@ export async function pushMeta(
   const blob = await sealMeta(crypto, key, meta);
   if ((await space.put(blob, seen?.nonce ?? null)) !== 'stored') throw new SyncUnavailableError();
   await change(async ({ sql }) => {
-    await noteServerBlob(sql, blob);
+    await noteServerBlobs(sql, [blob]);
     await updateSyncState(sql, { serverMetaSalt: meta.salt });
   });
 }

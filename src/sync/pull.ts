@@ -7,7 +7,8 @@ import {
   forgetServerBlobs,
   markUnsyncedWhatServerLacks,
   matchesServer,
-  noteServerBlob,
+  noteServerBlobs,
+  type ServerBlob,
 } from './syncRows';
 import { readSyncState, updateSyncState, type SyncState } from './syncState';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
@@ -93,18 +94,20 @@ async function readPagePatiently(space: Space, cursor: string | null): Promise<P
 
 export async function storePage(transaction: VaultTransaction, page: Page): Promise<void> {
   if (page.isFirst) await startPullingAll(transaction.sql);
-  await forEachInSlices(page.blobs, (blob) => receive(transaction, blob));
+  const seen: ServerBlob[] = [];
+  await forEachInSlices(page.blobs, async (blob) => seen.push(await receive(transaction, blob)));
+  await noteServerBlobs(transaction.sql, seen);
   await updateSyncState(transaction.sql, { cursor: page.cursor });
   if (!page.hasMore) await finishPulling(transaction.sql);
 }
 
-async function receive(transaction: VaultTransaction, blob: WireBlob): Promise<void> {
+async function receive(transaction: VaultTransaction, blob: WireBlob): Promise<ServerBlob> {
   const sealed = fromBlob(transaction.vault.crypto, blob);
   const problem =
     blob.id === VAULT_META_BLOB_ID
       ? await receiveMeta(transaction, sealed)
       : await receiveEntry(transaction, sealed);
-  await noteServerBlob(transaction.sql, { id: blob.id, nonce: blob.nonce, problem });
+  return { id: blob.id, nonce: blob.nonce, problem };
 }
 
 async function startPullingAll(sql: Sql): Promise<void> {

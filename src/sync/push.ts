@@ -3,7 +3,7 @@ import type { SyncClient } from './client';
 import {
   markRefused,
   markSynced,
-  noteServerBlob,
+  noteServerBlobs,
   readRowsWithNoRoom,
   readUnsyncedRows,
   type UnsyncedRow,
@@ -82,7 +82,7 @@ async function send({ change, space }: SyncClient, batch: UnsyncedRow[]): Promis
   await change(async ({ sql }) => {
     for (const { row, blob, outcome } of answers) {
       if (outcome === 'stored') {
-        await noteServerBlob(sql, blob);
+        await noteServerBlobs(sql, [blob]);
         await markSynced(sql, row);
       } else {
         await markRefused(sql, row, outcome);

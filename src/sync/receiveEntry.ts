@@ -1,7 +1,7 @@
 import { isSameSealedEntry, openPulledEntry } from './blobs';
 import { markSynced, markUnsynced, type BlobProblem } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
-import { findAncestor, keepAncestor } from '../vault/merge/ancestors';
+import { findAncestor, forgetAncestors, keepAncestor } from '../vault/merge/ancestors';
 import {
   addCopy,
   conflictCopy,
@@ -38,7 +38,7 @@ export async function receiveEntry(
   const ours = await transaction.open(sealed.id, row);
   if (!ours || supersedes(theirs, ours)) {
     await transaction.put(theirs, sealed);
-    await markSynced(sql, sealed);
+    if (row) await forgetAncestors(sql, sealed.id);
     if (!row && isConflictCopy(theirs.entry)) await noteNewCopy(transaction, theirs.entry);
   } else if (supersedes(ours, theirs)) {
     await markUnsynced(sql, sealed.id);

@@ -23,9 +23,12 @@ export async function readServerBlob(sql: Sql, id: string): Promise<ServerBlob |
   return row ?? null;
 }
 
-export function noteServerBlob(sql: Sql, { id, nonce, problem = null }: ServerBlob): Promise<void> {
-  const statement = 'INSERT OR REPLACE INTO serverBlobs (id, nonce, problem) VALUES (?, ?, ?)';
-  return sql.run(statement, [id, nonce, problem]);
+export function noteServerBlobs(sql: Sql, blobs: ServerBlob[]): Promise<void> {
+  return sql.run(
+    `INSERT OR REPLACE INTO serverBlobs (id, nonce, problem)
+     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [JSON.stringify(blobs.map(({ id, nonce, problem }) => [id, nonce, problem]))],
+  );
 }
 
 export function forgetServerBlob(sql: Sql, id: string): Promise<void> {

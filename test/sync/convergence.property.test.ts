@@ -16,6 +16,15 @@ const DISASTERS = {
   addDevicesAgain: 1,
 };
 
+const CONFLICT_ACROSS_A_CUT_OFF = [
+  { name: 'edit', device: 0, number: 0 },
+  { name: 'edit', device: 0, number: 0 },
+  { name: 'edit', device: 1, number: 13 },
+  { name: 'add', device: 0, number: 0 },
+  { name: 'cutOff', device: 0, number: 0 },
+  { name: 'star', device: 0, number: 40 },
+];
+
 it('brings three devices to the same entries and loses no value unseen', async () => {
   const changes = { add: 1, edit: 9, remove: 2, star: 2 };
   const imports = { exportBackup: 1, mergeBackup: 1, replaceWithBackup: 1 };
@@ -49,7 +58,7 @@ it('makes no copy twice', async () => {
     expect(lines).toEqual([...new Set(lines)]);
   });
 
-  await fc.assert(property, propertyRuns(15));
+  await fc.assert(property, { ...propertyRuns(15), examples: [[CONFLICT_ACROSS_A_CUT_OFF]] });
 });
 
 it('makes no copy while one device edits and the others only star', async () => {

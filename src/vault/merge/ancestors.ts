@@ -60,6 +60,10 @@ export async function keepAncestor(
 }
 
 /** The version that had just the edits which both of these have. Null when it was not kept. */
+export function forgetAncestors(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM ancestors WHERE id = ?', [id]);
+}
+
 export async function findAncestor(
   sql: Sql,
   key: VaultKey,

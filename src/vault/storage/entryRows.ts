@@ -44,9 +44,13 @@ export function readNewestRows(
   );
 }
 
-export function writeEntryRow(sql: Sql, sealed: SealedEntry): Promise<void> {
+export function writeEntryRow(
+  sql: Sql,
+  sealed: SealedEntry,
+  { isSynced = false } = {},
+): Promise<void> {
   return sql.run(
-    `INSERT OR REPLACE INTO entries (${SEALED_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
-    sealedValues(sealed),
+    `INSERT OR REPLACE INTO entries (${SEALED_COLUMNS}, isSynced) VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [...sealedValues(sealed), Number(isSynced)],
   );
 }

@@ -48,15 +48,19 @@ export class VaultTransaction {
     return version;
   }
 
-  /** Stores a version just as it is, and keeps the content that it replaces, even if damaged. */
-  async put(version: EntryVersion, alreadySealed?: SealedEntry): Promise<void> {
+  /**
+   * Stores a version just as it is, and keeps the content that it replaces, even if damaged. One
+   * that comes with its blob from the server counts as synced.
+   */
+  async put(version: EntryVersion, fromServer?: SealedEntry): Promise<void> {
     const { entry } = version;
     const replaced = (await this.read(entry.id))?.entry;
     const losesContent = replaced
       ? !replaced.deleted && !hasSameContent(replaced, entry)
       : this.damagedIds.has(entry.id);
     if (losesContent) await keepStoredVersion(this.sql, entry.id, this.now);
-    await writeEntryRow(this.sql, alreadySealed ?? (await sealEntry(this.vault.key, version)));
+    if (fromServer) await writeEntryRow(this.sql, fromServer, { isSynced: true });
+    else await writeEntryRow(this.sql, await sealEntry(this.vault.key, version));
     this.opened.set(entry.id, version);
     this.written.set(entry.id, version);
   }

@@ -2,6 +2,17 @@ import { bareCardNumber } from './cards';
 import { ibanOf } from './iban';
 import { isSeedPhrase, seedWords } from './seedPhrase';
 import type { Field } from '../model/entry';
+import type { Role } from '../model/roles';
+
+const VISIBLE_CODES: Role[] = [
+  'wifiName',
+  'phone',
+  'lostPhone',
+  'bankCode',
+  'walletAddress',
+  'orderNumber',
+  'version',
+];
 
 /** A card's `YYYY-MM` as it is printed on the card. Any other text is left as it is. */
 export function printedMonth(date: string): string {
@@ -21,7 +32,7 @@ export function textToCopy(field: Field): string {
 /** Prose follows its own direction. Everything else is a code, and is read left to right. */
 export function isProse({ kind, hidden, role }: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
   if (kind === 'multiline') return role !== 'recoveryCodes' && role !== 'seedPhrase';
-  return kind === 'text' && !hidden && role !== 'wifiName';
+  return kind === 'text' && !hidden && !VISIBLE_CODES.some((code) => code === role);
 }
 
 export function isNote(field: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
