@@ -97,7 +97,16 @@ export function demoEntries(now: Date): DemoEntry[] {
       template: 'note',
       daysOld: 45,
       values: {
-        note: 'The spare key is in the woodshed, on the beam above the door.\nTurn the water on under the kitchen sink.',
+        note: [
+          '# Arriving',
+          'The spare key is in the woodshed, on the beam above the door.',
+          '1. Turn the water on under the kitchen sink',
+          '2. The alarm is 58*21#, then OK',
+          '',
+          '# Leaving',
+          '- [x] Empty the fridge',
+          '- [ ] Drain the pipes',
+        ].join('\n'),
       },
     },
     {

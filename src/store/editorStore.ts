@@ -108,7 +108,12 @@ export function createEditorStore(
 
   function addTemplateFields(roles: Role[]): void {
     const { draft } = store.getState();
-    if (draft) addFields(roles.map((role) => blankField(templateOf(draft), role)));
+    if (!draft) return;
+    // Nobody adds "Hidden network" to say no.
+    const valueOf = (role: Role): string => (role === 'wifiHidden' ? 'true' : '');
+    addFields(
+      roles.map((role) => ({ ...blankField(templateOf(draft), role), value: valueOf(role) })),
+    );
   }
 
   function tagged(draft: Draft, tags: string[]): Draft {
@@ -125,7 +130,8 @@ export function createEditorStore(
 
   /** The draft as it would be saved. */
   function completed(draft: Draft): Draft {
-    const title = draft.title.trim() === '' ? suggestedTitle(draft, t) : draft.title;
+    const isEmpty = draft.fields.every(({ value }) => value === '');
+    const title = draft.title.trim() === '' && !isEmpty ? suggestedTitle(draft, t) : draft.title;
     return withNewTagAdded({ ...draft, title });
   }
 

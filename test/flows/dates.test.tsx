@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { launchApp, openEntry, stayAway, unlock } from '../app';
-import { makeEntry, roleField } from '../entries';
+import { makeEntry, makeField, roleField } from '../entries';
 import { tap, type } from '../user';
 
 async function editDate(value, { languages = ['en-GB'], role = 'expiry' } = {}) {
@@ -101,4 +101,21 @@ it('changes nothing when the calendar is closed', async () => {
   await tap('Close');
 
   expect(screen.getByDisplayValue('08/69')).toBeOnTheScreen();
+});
+
+it("reads text in the region's order when its field becomes a date", async () => {
+  const field = makeField({ label: 'Renewal', value: '04/03/2028', hidden: false });
+  await openEntry(makeEntry({ fields: [field] }), { languages: ['en-GB'] });
+  await tap('Edit');
+
+  for (const name of ['Options for Renewal', 'Change label or kind', 'Date', 'Done'])
+    await tap(name);
+
+  expect(screen.getByText('4 March 2028')).toBeOnTheScreen();
+});
+
+it('names a saved month in words, since 03/12 could be a day', async () => {
+  await openEntry(makeEntry({ fields: [roleField('expiry', '2012-03')] }));
+
+  expect(screen.getByText('March 2012')).toBeOnTheScreen();
 });

@@ -107,6 +107,14 @@ it('gives capitals to a name, and none to a secret', async () => {
   expect(capitals).toEqual(['words', 'none']);
 });
 
+it('marks a network as hidden with the one tap that adds that field', async () => {
+  await start('Wi-Fi');
+
+  await tap('Add field: Hidden network');
+
+  expect(screen.getByRole('button', { name: 'Yes' })).toBeSelected();
+});
+
 it('adds a question together with its answer', async () => {
   await start('Security questions');
 
@@ -129,6 +137,16 @@ describe('a duplicate', () => {
     await tap('Back');
 
     expect(screen.getAllByText('Passport · Reed')).toHaveLength(2);
+  });
+
+  it('gets its own name in a suggested title', async () => {
+    await openEntry({ ...passport, title: 'Passport, Reed' });
+    await tap('Duplicate');
+    await type('Surname', 'Stone');
+
+    await tap('Save');
+
+    expect(screen.getByRole('heading', { name: 'Passport, Stone' })).toBeVisible();
   });
 
   it('does not offer a spent recovery code again', async () => {

@@ -10,10 +10,12 @@ import {
   codeLinesOf,
   codesOf,
   leftOutLinesToggling,
+  settledAs,
   splitChoicesOf,
   type CodeLine,
 } from '../../vault/values/codeSplits';
 import { Chip } from '../ui/inputs/Chip';
+import { ChipWrap } from '../ui/inputs/ChipWrap';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
@@ -24,7 +26,6 @@ import { Text } from '../ui/text/Text';
 /** Shows how a block of recovery codes is split, and lets the user settle it otherwise. */
 export function CodesPreview({ field }: { field: DraftField }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { editor } = useApp();
   const count = codesOf(field).length;
   const choices = splitChoicesOf(field);
@@ -37,16 +38,16 @@ export function CodesPreview({ field }: { field: DraftField }): ReactNode {
     <Card gap="xs">
       <Text variant="subtitle">{count === 0 ? t('codes.none') : t('codes.split', { count })}</Text>
       {choices.length > 1 && (
-        <Row wrap style={styles.choices}>
+        <ChipWrap>
           {choices.map(({ split, isCurrent }) => (
             <Chip
               key={split ?? 'guess'}
               label={t(`codes.splits.${split ?? 'guess'}`)}
               selected={isCurrent}
-              onPress={() => editor.changeField(field.id, { codeSplit: split })}
+              onPress={() => editor.changeField(field.id, settledAs(field, split))}
             />
           ))}
-        </Row>
+        </ChipWrap>
       )}
       <Column>
         {codeLinesOf(field).map((line) => (
@@ -88,7 +89,6 @@ function LineRow({ line, onToggle }: { line: CodeLine; onToggle: () => void }): 
 }
 
 const useStyles = makeStyles(({ colors, isRtl, radius, space, washes }) => ({
-  choices: { columnGap: space.sm },
   line: { borderTopWidth: 1, borderColor: colors.divider },
   // The codes of a line stay in the order that they were typed in.
   codes: {

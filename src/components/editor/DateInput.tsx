@@ -5,29 +5,28 @@ import { useStore } from 'zustand';
 
 import { DateSheet } from './DateSheet';
 import { ValueInput, type ValueInputProps } from './ValueInput';
-import { useApp, useServices } from '../../contexts/AppContext';
+import { useApp } from '../../contexts/AppContext';
+import { useRegionalDates } from '../../hooks/useRegionalDates';
 import { formatDate, formatMonth } from '../../i18n/formatDates';
-import { dateStyleOf } from '../../i18n/regions';
 import { isFullDate, parseDate } from '../../vault/values/dates';
-import { joinDateParts, readRegionalDate, writeRegionalDate } from '../../vault/values/typedDates';
+import { joinDateParts } from '../../vault/values/typedDates';
 import { IconButton } from '../ui/inputs/IconButton';
 
 /** Shows a date in the region's order, and gives the draft one that means the same anywhere. */
 export function DateInput({ field, children, ...props }: ValueInputProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { editor } = useApp();
-  const { clock, locale } = useServices();
+  const dates = useRegionalDates();
   const { id, label, role, value } = field;
   const isCard = useStore(editor, ({ draft }) => draft?.category === 'card');
-  const [style] = useState(() => dateStyleOf(locale.region()));
   // The text stays as it was typed for as long as the draft holds the value made from it.
   const [typed, setTyped] = useState<{ text: string; value: string } | null>(null);
   const [isPicking, setPicking] = useState(false);
 
-  const shownText = typed?.value === value ? typed.text : writeRegionalDate(value, style);
+  const shownText = typed?.value === value ? typed.text : dates.write(value);
   const isCardExpiry = isCard && role === 'expiry';
   const letters = { day: t('dates.day'), month: t('dates.month'), year: t('dates.year') };
-  const pattern = isCardExpiry ? t('editor.monthFormat') : joinDateParts(letters, style);
+  const pattern = isCardExpiry ? t('editor.monthFormat') : joinDateParts(letters, dates.style);
   const date = parseDate(value);
 
   function hint(): string | undefined {
@@ -36,7 +35,7 @@ export function DateInput({ field, children, ...props }: ValueInputProps): React
   }
 
   function type(text: string): void {
-    const next = readRegionalDate(text, { order: style.order, role, now: clock.now() }) ?? text;
+    const next = dates.read(text, role);
     setTyped({ text, value: next });
     editor.changeField(id, { value: next });
   }

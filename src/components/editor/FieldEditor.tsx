@@ -10,7 +10,8 @@ import { FieldOptionsForm } from './FieldOptionsForm';
 import { generatorOfferFor } from './generatorOffer';
 import { GeneratorSheet } from './GeneratorSheet';
 import { useApp } from '../../contexts/AppContext';
-import type { DraftField } from '../../vault/editing/draft';
+import { useRegionalDates } from '../../hooks/useRegionalDates';
+import { type DraftField, type FieldOptions } from '../../vault/editing/draft';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Column } from '../ui/layout/Column';
 import { Sheet } from '../ui/overlays/Sheet';
@@ -20,15 +21,20 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const field = useStore(editor, ({ draft }) => draft?.fields.find((it) => it.id === id));
+  const dates = useRegionalDates();
   const [sheet, setSheet] = useState<'menu' | 'options' | 'generator' | null>(null);
   if (!field) return null;
 
-  const { label } = field;
+  const { label, role, value } = field;
   const close = (): void => setSheet(null);
 
   function change(changes: Partial<DraftField>): void {
     editor.changeField(id, changes);
     close();
+  }
+
+  function changeOptions(options: FieldOptions): void {
+    change({ ...options, value: options.kind === 'date' ? dates.read(value, role) : value });
   }
 
   return (
@@ -59,7 +65,11 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
       )}
       {sheet === 'options' && (
         <Sheet title={t('editor.change')} onClose={close}>
-          <FieldOptionsForm initial={field} submitLabel={t('common.done')} onSubmit={change} />
+          <FieldOptionsForm
+            initial={field}
+            submitLabel={t('common.done')}
+            onSubmit={changeOptions}
+          />
         </Sheet>
       )}
       {sheet === 'generator' && (

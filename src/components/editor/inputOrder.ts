@@ -45,11 +45,12 @@ export function useNextKey(id?: string): TextInputProps {
     else Keyboard.dismiss();
   }
 
-  // iOS's number pads have no return key, so React Native puts a button with this label above them.
-  if (isLast) return { returnKeyType: 'done', inputAccessoryViewButtonLabel: t('common.done') };
+  // iOS's number pads have no return key. React Native puts one above them, and never relabels it.
+  const numberPad = { inputAccessoryViewButtonLabel: t('editor.next') };
+  if (isLast) return { ...numberPad, returnKeyType: 'done' };
   return {
+    ...numberPad,
     returnKeyType: 'next',
-    inputAccessoryViewButtonLabel: t('editor.next'),
     submitBehavior: 'submit',
     onSubmitEditing: focusNext,
   };

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate } from '../../i18n/formatDates';
+import { formatDate, formatMonth } from '../../i18n/formatDates';
 import type { Field } from '../../vault/model/entry';
 import { groupCardNumber } from '../../vault/values/cards';
-import { isFullDate } from '../../vault/values/dates';
-import { isProse, textToCopy } from '../../vault/values/fieldText';
+import { isFullDate, parseDate } from '../../vault/values/dates';
+import { isProse, printedMonth, textToCopy } from '../../vault/values/fieldText';
 import { groupIban, ibanOf } from '../../vault/values/iban';
 import { isSeedPhrase, seedWords } from '../../vault/values/seedPhrase';
 import { wifiChoiceOf } from '../../vault/values/wifiOptions';
 import { ProseText } from '../ui/text/ProseText';
 import { SecretText } from '../ui/text/SecretText';
+import { Text } from '../ui/text/Text';
 import { SeedWords } from '../values/SeedWords';
 
 export function FieldValue({ field }: { field: Field }): ReactNode {
@@ -19,6 +20,17 @@ export function FieldValue({ field }: { field: Field }): ReactNode {
 
   if (kind === 'date' && isFullDate(value))
     return <ProseText>{formatDate(value, i18n.language)}</ProseText>;
+  // Alone, 03/12 could be read as a day.
+  if (kind === 'date' && parseDate(value) === value) {
+    return (
+      <>
+        <SecretText>{printedMonth(value)}</SecretText>
+        <Text variant="caption" tone="muted">
+          {formatMonth(value, i18n.language)}
+        </Text>
+      </>
+    );
+  }
 
   const iban = ibanOf(field);
   if (iban) return <SecretText>{groupIban(iban)}</SecretText>;

@@ -11,37 +11,40 @@ import { useEntryActions } from './useEntryActions';
 import type { Entry } from '../../vault/model/entry';
 import { Section } from '../ui/layout/Section';
 import { SettingRow } from '../ui/layout/SettingRow';
+import { SheetOption } from '../ui/overlays/SheetOption';
 
-export function ManageEntry({
-  entry,
-  onDeleted,
-}: {
+interface ManageEntryProps {
   entry: Entry;
+  /** Draws a sheet's options, in place of a section of the page. */
+  inSheet?: boolean;
   onDeleted?: () => void;
-}): ReactNode {
+}
+
+export function ManageEntry({ entry, inSheet, onDeleted }: ManageEntryProps): ReactNode {
   const { t } = useTranslation();
   const [isDeleting, setDeleting] = useState(false);
   const { duplicate, addAnother } = useEntryActions(entry);
-  const params = { entryId: entry.id };
+  const openVersions = (): void =>
+    router.navigate({ pathname: '/versions', params: { entryId: entry.id } });
+
+  const actions = [
+    { icon: SquarePlus, label: t('entry.addAnother'), onPress: addAnother },
+    { icon: CopyPlus, label: t('entry.duplicate'), onPress: duplicate },
+    { icon: History, label: t('entry.versions'), onPress: openVersions },
+    { icon: Trash2, label: t('entry.delete'), onPress: () => setDeleting(true), danger: true },
+  ];
 
   return (
     <>
-      <Section title={t('entry.manage')}>
-        <SettingRow icon={SquarePlus} title={t('entry.addAnother')} onPress={addAnother} />
-        <SettingRow icon={CopyPlus} title={t('entry.duplicate')} onPress={duplicate} />
-        <SettingRow
-          icon={History}
-          hue="slate"
-          title={t('entry.versions')}
-          onPress={() => router.navigate({ pathname: '/versions', params })}
-        />
-        <SettingRow
-          danger
-          icon={Trash2}
-          title={t('entry.delete')}
-          onPress={() => setDeleting(true)}
-        />
-      </Section>
+      {inSheet ? (
+        actions.map((action) => <SheetOption key={action.label} {...action} />)
+      ) : (
+        <Section title={t('entry.manage')}>
+          {actions.map(({ label, ...action }) => (
+            <SettingRow key={label} title={label} {...action} />
+          ))}
+        </Section>
+      )}
       {isDeleting && (
         <DeleteEntryDialog
           entry={entry}

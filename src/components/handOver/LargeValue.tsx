@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { LargeType } from './LargeType';
 import { LargeWords } from './LargeWords';
-import { useServices } from '../../contexts/AppContext';
-import { dateStyleOf } from '../../i18n/regions';
+import { useRegionalDates } from '../../hooks/useRegionalDates';
 import type { Field } from '../../vault/model/entry';
 import { textToCopy } from '../../vault/values/fieldText';
 import { hasCodes, remainingCodes } from '../../vault/values/recoveryCodes';
 import { isSeedPhrase, seedWords } from '../../vault/values/seedPhrase';
-import { writeRegionalDate } from '../../vault/values/typedDates';
 
 interface LargeValueProps {
   field: Field;
@@ -19,7 +17,7 @@ interface LargeValueProps {
 /** Picks what of a field goes in large type: its words, its next code or its characters. */
 export function LargeValue({ field, startsShown }: LargeValueProps): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useServices();
+  const dates = useRegionalDates();
   // Chosen once, or a tick from another device would show a second code to whoever is looking.
   const [nextCode] = useState(() => (hasCodes(field) ? remainingCodes(field)[0] : undefined));
 
@@ -29,9 +27,6 @@ export function LargeValue({ field, startsShown }: LargeValueProps): ReactNode {
     );
   if (nextCode)
     return <LargeType title={t('codes.next')} text={nextCode} startsShown={startsShown} />;
-  const text =
-    field.kind === 'date'
-      ? writeRegionalDate(field.value, dateStyleOf(locale.region()))
-      : textToCopy(field);
+  const text = field.kind === 'date' ? dates.write(field.value) : textToCopy(field);
   return <LargeType title={field.label} text={text} startsShown={startsShown} />;
 }

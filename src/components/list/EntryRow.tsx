@@ -29,7 +29,8 @@ export const EntryRow = memo(function EntryRow({
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
   const openEntry = useOpenEntry();
-  const summary = summaryOf(entry);
+  const words = summaryOf(entry) ?? '';
+  const summary = entry.title.endsWith(` ${words}`) ? '' : words;
   const subtitle = [
     templateLabel(t, templateOf(entry)),
     summary && isRtl ? isolated(summary) : summary,

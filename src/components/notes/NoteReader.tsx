@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { NoteCover } from './NoteCover';
 import { NoteText } from './NoteText';
@@ -19,6 +21,9 @@ import { Column } from '../ui/layout/Column';
 import { Screen } from '../ui/layout/Screen';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
+
+/** Any narrower, and a third button would break the title's words. */
+const MIN_WIDTH_FOR_EYE = 360;
 
 interface NoteReaderProps {
   entry: Entry;
@@ -46,7 +51,14 @@ export function NoteReader({
   const [isSheetOpen, setSheetOpen] = useState(false);
   const { label } = note;
   const isShown = isRevealed || !note.hidden;
+  const canHide = note.hidden && isRevealed;
+  const hasRoomForEye = useWindowDimensions().width >= MIN_WIDTH_FOR_EYE;
   useOnLeave(() => setSheetOpen(false));
+
+  function hide(): void {
+    setSheetOpen(false);
+    setRevealed(false);
+  }
 
   function copyNote(): void {
     setSheetOpen(false);
@@ -60,9 +72,7 @@ export function NoteReader({
 
   const actions = (
     <>
-      {note.hidden && isRevealed && (
-        <RevealButton label={label} isRevealed onPress={() => setRevealed(false)} />
-      )}
+      {canHide && hasRoomForEye && <RevealButton label={label} isRevealed onPress={hide} />}
       <IconButton icon={Pencil} label={t('entry.edit')} onPress={onEdit} />
       <IconButton
         icon={EllipsisVertical}
@@ -85,6 +95,9 @@ export function NoteReader({
       {children}
       {isSheetOpen && (
         <Sheet title={entry.title} onClose={() => setSheetOpen(false)}>
+          {canHide && !hasRoomForEye && (
+            <SheetOption icon={EyeOff} label={t('common.hide', { label })} onPress={hide} />
+          )}
           <SheetOption icon={Copy} label={t('common.copy', { label })} onPress={copyNote} />
           <SheetOption
             icon={ALargeSmall}

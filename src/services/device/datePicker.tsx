@@ -23,6 +23,7 @@ function Calendar({ day, onChange, accentColor, language, isDark }: CalendarProp
       maximumDate={noonOf('2199-12-31')}
       onValueChange={(_event, date) => onChange(dayjs(date).format('YYYY-MM-DD'))}
       accentColor={accentColor}
+      // Only iOS takes it. Android's calendar is in the phone's language.
       locale={language}
       themeVariant={isDark ? 'dark' : 'light'}
     />

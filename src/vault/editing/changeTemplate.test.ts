@@ -123,3 +123,23 @@ it('keeps an unknown template while its category stays', async () => {
 
   expect(saved.template).toBe('visa');
 });
+
+it('carries a value past a wrong choice on the way', async () => {
+  const app = await start('password', { password: 'otter' });
+  app.editor.setTemplate('pin');
+
+  app.editor.setTemplate('wifi');
+
+  expect(fieldOf(app, 'wifiPassword').value).toBe('otter');
+});
+
+it('prefers a hand-made "IBAN" to a secret that could be anything', async () => {
+  const handMade = [roleField('secret', 'otter'), makeField({ label: 'IBAN', value: 'GB29' })];
+
+  const { fields } = await savedAs(
+    'bankAccount',
+    makeEntry({ category: 'other', fields: handMade }),
+  );
+
+  expect(fields.find(({ role }) => role === 'accountNumber').value).toBe('GB29');
+});

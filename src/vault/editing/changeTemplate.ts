@@ -9,6 +9,7 @@ import {
   TEMPLATES,
   type TemplateName,
 } from '../model/templates';
+import { codesOf } from '../values/codeSplits';
 
 /** Makes the empty field with which a template starts a role. */
 export type BlankField = (name: TemplateName, role: Role) => DraftField;
@@ -76,28 +77,39 @@ function assignRoles(
 
   for (const role of offeredRoles(to)) {
     for (const field of fields) if (field.role === role) assigned.set(field, role);
-    const label = fold(blankField(to, role).label);
-    const namesake = fields.find((field) => !field.role && fold(field.label.trim()) === label);
-    if (namesake && isFree(role)) assigned.set(namesake, role);
+    const blank = blankField(to, role);
+    const handMade = fields.find((field) => !assigned.has(field) && standsFor(blank, field));
+    if (handMade && isFree(role)) assigned.set(handMade, role);
   }
 
-  const movable = new Set(
-    TEMPLATES[from].roles.filter((role) => !TEMPLATES[to].roles.includes(role)),
-  );
+  const isPlaced = (field: DraftField): boolean =>
+    TEMPLATES[to].roles.some((role) => role === assigned.get(field));
+  const filled = fields.filter((field) => field.value !== '' && !isSideNote(field, from));
   for (const role of TEMPLATES[to].roles) {
     for (const match of MATCHING_ROLES[role] ?? []) {
-      const field = fields.find((candidate) => candidate.role === match && candidate.value !== '');
-      if (!field || !movable.has(match) || !isFree(role)) continue;
-      movable.delete(match);
-      assigned.set(field, role);
+      const field = filled.find((candidate) => candidate.role === match && !isPlaced(candidate));
+      if (field && isFree(role)) assigned.set(field, role);
     }
   }
   return assigned;
 }
 
+/** True for a hand-made field with the same label, or with an abbreviation from it, such as "IBAN". */
+function standsFor(blank: DraftField, field: DraftField): boolean {
+  if (field.role) return false;
+  const label = field.label.trim();
+  const abbreviations: string[] = blank.label.match(/\b[A-Z]{3,}\b/g) ?? [];
+  return fold(label) === fold(blank.label) || abbreviations.includes(label.toUpperCase());
+}
+
+function isSideNote(field: DraftField, from: TemplateName): boolean {
+  return field.role === 'note' && from !== 'note' && codesOf(field).length < 2;
+}
+
 function carried(field: DraftField, blank: DraftField, hasOwnLabel: boolean): DraftField {
   const label = hasOwnLabel ? field.label : blank.label;
-  if (field.role === blank.role) return { ...field, label };
+  // A card's PIN is not the bank's "Telephone PIN".
+  if (field.role === blank.role) return field.role === 'pin' ? field : { ...field, label };
   const kind = suits(blank.kind, field) ? blank.kind : field.kind;
   return { ...field, label, kind, role: blank.role, hidden: field.hidden || blank.hidden };
 }

@@ -14,7 +14,9 @@ export function duplicateOf(entry: Entry, t: TFunction, newId: () => string): Dr
     const usedCodes = entry.fields.find(({ id }) => id === field.id)?.usedCodes;
     return { ...field, id: newId(), usedCodes };
   });
-  const title = shorten(t('entry.copyTitle', { title: entry.title }), MAX_TITLE_LENGTH);
+  const copyTitle = shorten(t('entry.copyTitle', { title: entry.title }), MAX_TITLE_LENGTH);
+  // A suggested title follows the name, which is about to change.
+  const title = entry.title === suggestedTitle(draft, t) ? '' : copyTitle;
   return { ...draft, id: newId(), title, fields, base: null };
 }
 
@@ -34,9 +36,8 @@ export function anotherLike(entry: Entry, newId: () => string): Draft {
   return { ...draft, id: newId(), title: '', fields, base: null };
 }
 
-/** Such as "Passport, Tom Reed". Empty until something has been typed. */
+/** Such as "Passport, Tom Reed". */
 export function suggestedTitle(draft: Draft, t: TFunction): string {
-  if (draft.fields.every(({ value }) => value === '')) return '';
   const template = templateLabel(t, templateOf(draft));
   const name = nameIn(templateOf(draft), draft.fields);
   return name

@@ -33,5 +33,6 @@ function filledFieldsById(entry: Entry): Map<string, Field> {
 }
 
 function differ(a: Field, b: Field): boolean {
-  return a.value !== b.value || a.label !== b.label || a.kind !== b.kind;
+  const shownKeys = ['value', 'label', 'kind', 'codeSplit', 'leftOutLines'] as const;
+  return shownKeys.some((key) => a[key] !== b[key]);
 }

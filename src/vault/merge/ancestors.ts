@@ -59,11 +59,11 @@ export async function keepAncestor(
   return sql.run(statement, [entry.id, textOf(edits), joinSealed(sealed)]);
 }
 
-/** The version that had just the edits which both of these have. Null when it was not kept. */
 export function forgetAncestors(sql: Sql, id: string): Promise<void> {
   return sql.run('DELETE FROM ancestors WHERE id = ?', [id]);
 }
 
+/** The version that had just the edits which both of these have. Null when it was not kept. */
 export async function findAncestor(
   sql: Sql,
   key: VaultKey,

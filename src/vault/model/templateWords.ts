@@ -19,8 +19,8 @@ export function nameIn(
   fields: Pick<Field, 'role' | 'hidden' | 'value'>[],
 ): string {
   const { namedBy = [] } = TEMPLATES[name];
-  const parts = namedBy.map(
-    (role) => fields.find((field) => field.role === role && !field.hidden)?.value,
-  );
-  return parts.join(' ').replace(/\s+/g, ' ').trim();
+  const valueOf = (role: Role): string =>
+    fields.find((field) => field.role === role && !field.hidden)?.value ?? '';
+  const text = namedBy.map(valueOf).join(' ').trim() || valueOf('fullName');
+  return text.replace(/\s+/g, ' ').trim();
 }

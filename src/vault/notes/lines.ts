@@ -34,12 +34,17 @@ export function joinLines(lines: Line[]): string {
   return lines.map(({ indent, marker, text }) => indent + marker + text).join('\n');
 }
 
-/** The lines as the reader draws them. A heading needs a letter, since `# 4821` may be a code. */
+/** The lines as the reader draws them. */
 export function shownLines(note: string): Line[] {
   return note.split(/\r?\n/).map((source) => {
     const line = parseLine(source);
-    return line.kind === 'heading' && !LETTER.test(line.text) ? plainLine(source) : line;
+    return isCodeAfterHash(line) ? plainLine(source) : line;
   });
+}
+
+/** A heading needs a letter, since `# 4821` may be a code. */
+export function isCodeAfterHash({ kind, text }: Line): boolean {
+  return kind === 'heading' && !LETTER.test(text);
 }
 
 function plainLine(text: string): Line {

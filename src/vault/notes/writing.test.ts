@@ -24,6 +24,9 @@ describe('the toolbar', () => {
     ['takes a kind off again', '- [x] Milk|', 'checkbox', 'Milk|'],
     ['keeps a caret from inside the marker on its line', 'a\n-| b', 'bullet', 'a\n|b'],
     ['swaps one kind for another', '- Milk|', 'checkbox', '- [ ] Milk|'],
+    ['swaps the numbers of a list', '|1. a\n2. b|', 'bullet', '- a\n- b|'],
+    ['keeps a number that is in no list', '3. Mai|', 'checkbox', '- [ ] 3. Mai|'],
+    ['keeps the hash of a code', '# 4821|', 'bullet', '- # 4821|'],
     ['goes on from the number above', '4) a\nb|', 'numbered', '4) a\n5) b|'],
     ['numbers a selection, but not its gaps', '|a\n\nb\n|c', 'numbered', '1. a\n\n2. b|\nc'],
   ])('%s', (_, before, kind, after) => {

@@ -1,5 +1,12 @@
 import { EMPTY_BOX } from './checkboxes';
-import { joinLines, parseLine, parseLines, type Line, type LineKind } from './lines';
+import {
+  isCodeAfterHash,
+  joinLines,
+  parseLine,
+  parseLines,
+  type Line,
+  type LineKind,
+} from './lines';
 
 export interface Selection {
   start: number;
@@ -24,7 +31,9 @@ export function withKindToggled(writing: Writing, kind: LineKind): Writing {
   // A selection that ends with a line break does not reach into the next line.
   const to = lineEnd(text, Math.max(selection.start, selection.end - 1));
   const newKind = kindAt(writing) === kind ? 'plain' : kind;
-  const selected = parseLines(text.slice(from, to));
+  const parsed = parseLines(text.slice(from, to));
+  const selected =
+    newKind === 'plain' ? parsed : withOwnMarkersAsText(parsed, lineBefore(text, from));
 
   const lines: Line[] = [];
   let previous = lineBefore(text, from);
@@ -65,6 +74,18 @@ export function afterReturn({ text, selection }: Writing, typed: string): Writin
 
 export function caretAt(position: number): Selection {
   return { start: position, end: position };
+}
+
+/** The start of "3. Mai" or "# 4821" is the user's own, so another marker must not replace it. */
+function withOwnMarkersAsText(lines: Line[], before: Line | null): Line[] {
+  return lines.map((line, index) => {
+    const above = [before, ...lines.slice(0, index)].findLast(
+      (other) => other?.kind === 'numbered',
+    );
+    const isOwnNumber = line.kind === 'numbered' && line.marker !== nextNumber(above ?? null);
+    const isOwn = line.text !== '' && (isOwnNumber || isCodeAfterHash(line));
+    return isOwn ? { ...line, kind: 'plain', marker: '', text: line.marker + line.text } : line;
+  });
 }
 
 function withKind(line: Line, kind: LineKind, previous: Line | null): Line {

@@ -1,4 +1,10 @@
-import { codeLinesOf, codesOf, leftOutLinesToggling, splitChoicesOf } from './codeSplits';
+import {
+  codeLinesOf,
+  codesOf,
+  leftOutLinesToggling,
+  settledAs,
+  splitChoicesOf,
+} from './codeSplits';
 import { remainingCodes, withCodeUsed } from './recoveryCodes';
 import { makeField } from '../../../test/entries';
 import { withoutStrayTicks } from '../merge/marks';
@@ -41,6 +47,12 @@ it('offers the way back to its guess', () => {
   });
 });
 
+it('keeps the sentences around the codes out of a chosen split', () => {
+  const block = { value: `Backup codes for Tom\n${TWO_COLUMNS}Use each code once` };
+
+  expect(codesOf({ ...block, ...settledAs(block, 'twoGroups') })).toEqual(EIGHT);
+});
+
 describe('leaving a line out', () => {
   const KEY = '104522-387013-660418-029954-517286-443091-271865-598730';
 
@@ -73,6 +85,12 @@ describe('a tick', () => {
 
   it('on a line can then be taken off one of its codes', () => {
     expect(withCodeUsed(field, '3451 7891', false).usedCodes).toEqual(['3450 7890']);
+  });
+
+  it('on a code still covers its line once that is joined', () => {
+    const joined = { ...field, codeSplit: 'line', usedCodes: ['3450 7890'] };
+
+    expect(remainingCodes(joined)).not.toContain('3450 7890 3451 7891');
   });
 
   it('on a key over two lines is not dropped as a stray', () => {

@@ -24,6 +24,7 @@ const GROUPS_IN_CODE = { group: 1, twoGroups: 2, threeGroups: 3 };
 /** Longer groups are codes by themselves, so joining them is not offered. */
 const MAX_JOINED_GROUP_LENGTH = 6;
 
+const DIGIT = /\p{Nd}/u;
 const GROUP = /[^\s,;|"\p{Cf}]+/gu;
 const LIST_MARK = /^[#(]?\p{Nd}{1,2}[.):]$|^[^\p{L}\p{Nd}]+$/u;
 
@@ -49,9 +50,22 @@ export function codeLinesOf(block: CodeBlock): CodeLine[] {
   return lines.filter((line) => line.isLeftOut || line.codes.length > 0);
 }
 
+/** The first choice of a split leaves out the lines without a digit that the guess passed over. */
+export function settledAs(block: CodeBlock, codeSplit: CodeSplit): Omit<CodeBlock, 'value'> {
+  const guessed = splitOf(block) ? [] : codesOf(block);
+  const isSentence = (line: string): boolean =>
+    !DIGIT.test(line) && !guessed.some((code) => line.includes(code));
+  const sentences = DIGIT.test(guessed.join()) ? linesOf(keptText(block)).filter(isSentence) : [];
+  return {
+    codeSplit,
+    leftOutLines: [...linesOf(block.leftOutLines), ...sentences].join('\n') || undefined,
+  };
+}
+
 /** One split for each different result. The app's guess is among them only if none matches it. */
 export function splitChoicesOf(block: CodeBlock): { split: CodeSplit; isCurrent: boolean }[] {
-  const resultOf = (codeSplit: CodeSplit): string => codesOf({ ...block, codeSplit }).join('\n');
+  const resultOf = (split: CodeSplit): string =>
+    codesOf({ ...block, ...settledAs(block, split) }).join('\n');
   const current = resultOf(splitOf(block));
   const splitByResult = new Map<string, CodeSplit>();
 

@@ -53,3 +53,7 @@ it('never alters a password', () => {
   const value = IBAN.toLowerCase();
   expect(textToCopy(makeField({ kind: 'password', value }))).toBe(value);
 });
+
+it('does not run a word after the IBAN into it', () => {
+  expect(textToCopy(roleField('accountNumber', `${IBAN} savings`))).toBe(`${IBAN} savings`);
+});

@@ -37,7 +37,10 @@ export function ibanDoubt(text: string): IbanDoubt | null {
 function bareIban(text: string): string | null {
   const unspaced = toAsciiDigits(text).replace(/[\s\p{Cf}]/gu, '');
   const iban = electronicFormatIBAN(unspaced.replace(/^IBAN:?/i, '')) ?? '';
-  return IBAN_SHAPE.test(iban) && lengthInCountryOf(iban) ? iban : null;
+  const length = lengthInCountryOf(iban);
+  if (!length || !IBAN_SHAPE.test(iban)) return null;
+  const isFollowedByWords = /[A-Z]/.test(iban.slice(length));
+  return isFollowedByWords ? null : iban;
 }
 
 function lengthInCountryOf(iban: string): number | undefined {

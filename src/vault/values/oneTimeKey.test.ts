@@ -28,6 +28,10 @@ it.each([
   ['bare', SECRETS.SHA1],
   ['in small letters and groups', 'gezd gnbv gy3t qojq gezd gnbv gy3t qojq\n'],
   ['in an address with no name', `otpauth://totp/?secret=${SECRETS.SHA1}`],
+  [
+    'beside names that are not encoded',
+    `otpauth://totp/100% A?issuer=AT&T&secret=${SECRETS.SHA1}&`,
+  ],
 ])('reads a key %s', (_name, text) => {
   expect(at(text, 59).code).toBe('287082');
 });
@@ -46,12 +50,16 @@ it.each([
   expect(readOneTimeKey(text)).toBe('unsupported');
 });
 
-it.each(['', '234567', 'JBSWY3DP0189', 'https://example.com', 'otpauth://totp/a?issuer=b'])(
-  'finds no key in %j',
-  (text) => {
-    expect(readOneTimeKey(text)).toBe('unreadable');
-  },
-);
+it.each([
+  '',
+  'Secret key JBSWY3DPEHPK3PXP',
+  '234567',
+  'JBSWY3DP0189',
+  'https://example.com',
+  'otpauth://totp/a?issuer=b',
+])('finds no key in %j', (text) => {
+  expect(readOneTimeKey(text)).toBe('unreadable');
+});
 
 describe('a field with no role', () => {
   it.each([
@@ -60,6 +68,10 @@ describe('a field with no role', () => {
     ['Second factor', ADDRESS],
   ])('is a key when it was imported as %j', (label, value) => {
     expect(isOneTimeKey(makeField({ label, value }))).toBe(true);
+  });
+
+  it('is no key just because its label ends like that of one', () => {
+    expect(isOneTimeKey(makeField({ label: 'Bank one-time password' }))).toBe(false);
   });
 
   it('is no key just because its letters would do for one', () => {

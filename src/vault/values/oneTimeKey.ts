@@ -35,6 +35,7 @@ const KEY_ADDRESS = /^(?:otpauth|steam):\/\/.*$/i;
 const OTHER_KIND = /^(?:steam|otpauth-migration):|^otpauth:\/\/(?!totp)|[?&]encoder=[^&]/i;
 const BARE_KEY = /^[a-z2-7]{8,}=*$/i;
 const SECRET_IN_ADDRESS = /^otpauth:.*[?&]secret=[a-z2-7]{8,}=*(?:&|$)/i;
+const SETTING = /^(?:secret|algorithm|digits|period)=/i;
 const NAMELESS_ADDRESS = /^otpauth:\/\/totp\/?\?/i;
 
 export function isOneTimeKey({
@@ -44,23 +45,43 @@ export function isOneTimeKey({
 }: Pick<Field, 'label' | 'role' | 'value'>): boolean {
   if (role !== undefined) return role === 'oneTimeKey';
   if (KEY_ADDRESS.test(value.trim()) || KEEPASS_KEY_LABELS.includes(label)) return true;
-  return VERSION_1_LABELS.some((name) => label.endsWith(name));
+  return VERSION_1_LABELS.some((name) => label === name || label.endsWith(`: ${name}`));
 }
 
 /** Takes an `otpauth://` address, or the bare key that sites print beside its QR code. */
 export function readOneTimeKey(text: string): OneTimeKey | KeyRefusal {
-  const secret = text.replace(/[\s\p{Cf}-]/gu, '');
-  if (BARE_KEY.test(secret)) return new TOTP({ secret });
+  const groups = text.replace(/\p{Cf}/gu, '').match(/[^\s-]+/g) ?? [];
+  const secret = groups.join('');
+  if (BARE_KEY.test(secret)) return areEven(groups) ? new TOTP({ secret }) : 'unreadable';
 
   // The library insists on a name, which some exports leave out.
   const address = text.trim().replace(NAMELESS_ADDRESS, `otpauth://totp/${TOTP.defaults.label}?`);
   if (OTHER_KIND.test(address)) return 'unsupported';
+  const key = parseAddress(address) ?? parseAddress(withoutNames(address));
+  return key ?? (SECRET_IN_ADDRESS.test(address) ? 'unsupported' : 'unreadable');
+}
+
+/** A key is printed in groups of one length. Words around it would give wrong codes. */
+function areEven(groups: string[]): boolean {
+  const [first = 0, ...others] = groups.map((group) => group.length);
+  const last = others.pop() ?? 0;
+  return last <= first && others.every((length) => length === first);
+}
+
+function parseAddress(address: string): OneTimeKey | null {
   try {
     const key = URI.parse(address);
-    return key instanceof TOTP ? key : 'unsupported';
+    return key instanceof TOTP ? key : null;
   } catch {
-    return SECRET_IN_ADDRESS.test(address) ? 'unsupported' : 'unreadable';
+    return null;
   }
+}
+
+/** The library refuses a name that was not encoded, such as "AT&T". No code depends on one. */
+function withoutNames(address: string): string {
+  if (!KEY_ADDRESS.test(address)) return address;
+  const settings = address.split(/[?&]/).filter((part) => SETTING.test(part));
+  return `otpauth://totp/${TOTP.defaults.label}?${settings.join('&').replaceAll('%20', '')}`;
 }
 
 /** Null unless the field holds a key whose codes can be worked out. */

@@ -14,12 +14,12 @@ export function hasCodes(field: Field): boolean {
 
 export function remainingCodes(field: Field): string[] {
   const codes = codesOf(field);
-  const used = new Set(ticksOn(codes, field));
-  return codes.filter((code) => !used.has(code));
+  const ticks = ticksOn(codes, field);
+  return codes.filter((code) => !ticks.some((tick) => isTickOf(code, tick)));
 }
 
 export function withCodeUsed(field: Field, code: string, used: boolean): Field {
-  const others = ticksOn(codesOf(field), field).filter((other) => other !== code);
+  const others = ticksOn(codesOf(field), field).filter((tick) => !isTickOf(code, tick));
   return { ...field, usedCodes: used ? [...others, code] : others };
 }
 
@@ -31,6 +31,11 @@ function ticksOn(codes: string[], { usedCodes = [] }: Field): string[] {
     return within.length > 0 ? within : tick;
   });
   return [...new Set(ticks)];
+}
+
+/** A tick made while the text was split more finely counts for the code around it. */
+function isTickOf(code: string, tick: string): boolean {
+  return code.includes(tick) && spaced(code).includes(spaced(tick));
 }
 
 function spaced(code: string): string {

@@ -1,3 +1,4 @@
+import { textToCopy } from './fieldText';
 import { hasCodes } from './recoveryCodes';
 import { isSeedPhrase, seedDoubt, seedWords } from './seedPhrase';
 import { makeField, roleField } from '../../../test/entries';
@@ -15,6 +16,7 @@ describe.each([
   ['numbered with no space', numbered('.').join(' ')],
   ['with each number on its own line', numbered('\n').join('\n')],
   ['in two numbered columns', inColumns(numbered(') ')).join('\n')],
+  ['in two columns, with a full stop', `${inColumns(numbered('. ')).join('\n')}.`],
 ])('a phrase %s', (_name, text) => {
   it('gives its words in order', () => {
     expect(seedWords(text)).toEqual(WORDS);
@@ -54,4 +56,10 @@ it('takes no other words for a phrase', () => {
 
 it('makes no checklist of a phrase that was kept as recovery codes', () => {
   expect(hasCodes(roleField('recoveryCodes', `${'abandon\n'.repeat(11)}about`))).toBe(false);
+});
+
+it('copies two columns under a heading as typed, with their numbers', () => {
+  const text = `Recovery phrase\n${inColumns(numbered('. ')).join('\n')}`;
+
+  expect(textToCopy(roleField('seedPhrase', text))).toBe(text);
 });

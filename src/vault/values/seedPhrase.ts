@@ -15,7 +15,7 @@ const LISTED_WORDS = new Set(wordlist);
 /** Where a phrase is kept in an entry that has no field for one. */
 const GENERAL_ROLES = [undefined, 'secret', 'recoveryCodes'];
 
-const NUMBERED_WORD = /[#(]?(\d{1,2})[.):-]?\s*([\p{L}\p{M}]+)[,;]?/gu;
+const NUMBERED_WORD = /[#(]?(\d{1,2})[.):-]?\s*([\p{L}\p{M}]+)[,;.]?/gu;
 const LIST_NUMBER = /^[#(]?\d{1,2}[.):]$/;
 
 /** Without the role, only a phrase that passes its checksum counts. */
@@ -24,7 +24,7 @@ export function isSeedPhrase({
   role,
   value,
 }: Pick<Field, 'kind' | 'role' | 'value'>): boolean {
-  if (role === 'seedPhrase') return true;
+  if (role === 'seedPhrase') return !hasUnclearNumbers(value);
   if (kind === 'password' || !GENERAL_ROLES.includes(role)) return false;
   return validateMnemonic(seedWords(value).join(' '), wordlist);
 }
@@ -50,6 +50,11 @@ export function seedDoubt(text: string): SeedDoubt | null {
   if (positions.length > 0) return { kind: 'unlisted', positions };
   if (!hasUsualLength) return { kind: 'length', length };
   return validateMnemonic(words.join(' '), wordlist) ? null : { kind: 'checksum' };
+}
+
+/** A grid would number such a list anew, perhaps in another order, so it shows as it was typed. */
+function hasUnclearNumbers(text: string): boolean {
+  return !numberedWords(text) && text.split(/\s+/).some((word) => LIST_NUMBER.test(word));
 }
 
 /** Goes by the numbers, since a list in two columns is pasted as 1, 7, 2, 8 and so on. */

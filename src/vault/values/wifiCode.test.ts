@@ -81,3 +81,9 @@ it.each(['Home', 'Łódź Καφέ', 'شبكة البيت', '我的网络 📶']
     );
   },
 );
+
+it('has the password of an entry that version 1 changed to Wi-Fi', () => {
+  const fields = [roleField('wifiName', 'Attic'), roleField('password', 'otter')];
+
+  expect(wifiCodeOf(makeEntry({ category: 'wifi', fields }))).toBe('WIFI:T:WPA;S:Attic;P:otter;;');
+});

@@ -19,7 +19,10 @@ export function wifiCodeOf(entry: Entry): string | null {
 }
 
 export function passwordInWifiCode(entry: Entry): string | undefined {
-  return securityOf(entry) === 'none' ? undefined : fieldWithRole(entry, 'wifiPassword')?.value;
+  if (securityOf(entry) === 'none') return undefined;
+  // Version 1 left the role as it was when a Password entry was changed to Wi-Fi.
+  const carriedOver = entry.category === 'wifi' ? fieldWithRole(entry, 'password') : undefined;
+  return (fieldWithRole(entry, 'wifiPassword') ?? carriedOver)?.value;
 }
 
 /** Version 1 imported the type with no role, under whatever name its source gave it. */
