@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldValue } from './FieldValue';
-import { Mask } from './Mask';
-import { useTheme } from '../../contexts/ThemeContext';
+import { ValueRow } from './ValueRow';
 import { useCopy } from '../../hooks/useCopy';
 import { useReveal } from '../../hooks/useReveal';
 import type { Field } from '../../vault/model/entry';
@@ -14,10 +13,7 @@ import { ibanOf } from '../../vault/values/iban';
 import { isSeedPhrase } from '../../vault/values/seedPhrase';
 import { wifiChoiceOf } from '../../vault/values/wifiOptions';
 import { IconButton } from '../ui/inputs/IconButton';
-import { RevealButton } from '../ui/inputs/RevealButton';
 import { Column } from '../ui/layout/Column';
-import { Row } from '../ui/layout/Row';
-import { Text } from '../ui/text/Text';
 import { ValueHint } from '../values/ValueHint';
 
 /** A value any longer gets the card's whole width, under the buttons. */
@@ -35,7 +31,6 @@ export interface FieldViewProps {
 /** A stored field with its buttons. A hidden value is not rendered at all until it is revealed. */
 export function FieldView({ field, onLargeType, summary, children }: FieldViewProps): ReactNode {
   const { t } = useTranslation();
-  const { space } = useTheme();
   const copy = useCopy();
   const [isRevealed, setRevealed] = useReveal();
   const { label } = field;
@@ -43,42 +38,39 @@ export function FieldView({ field, onLargeType, summary, children }: FieldViewPr
   const isBelow = !!children || needsWholeWidth(field);
   const isChoice = wifiChoiceOf(field) !== undefined;
 
+  const buttons = (
+    <>
+      {' '}
+      {onLargeType && !isChoice && (
+        <IconButton
+          icon={Maximize2}
+          tone="muted"
+          label={t('largeType.open', { label })}
+          onPress={() => onLargeType(field, isShown)}
+        />
+      )}
+      {!isChoice && (
+        <IconButton
+          icon={Copy}
+          tone="accent"
+          label={t('common.copy', { label })}
+          onPress={() => copy(textToCopy(field))}
+        />
+      )}
+    </>
+  );
+
   return (
     <Column gap="xs">
-      <Row gap="xs">
-        <Column grow gap="xxs">
-          <Text variant="label" tone="muted">
-            {label}
-          </Text>
-          {!isShown && <Mask />}
-          {isShown && !isBelow && <FieldValue field={field} />}
-        </Column>
-        <Row style={{ marginEnd: -space.sm }}>
-          {field.hidden && (
-            <RevealButton
-              label={label}
-              isRevealed={isRevealed}
-              onPress={() => setRevealed(!isRevealed)}
-            />
-          )}
-          {onLargeType && !isChoice && (
-            <IconButton
-              icon={Maximize2}
-              tone="muted"
-              label={t('largeType.open', { label })}
-              onPress={() => onLargeType(field, isShown)}
-            />
-          )}
-          {!isChoice && (
-            <IconButton
-              icon={Copy}
-              tone="accent"
-              label={t('common.copy', { label })}
-              onPress={() => copy(textToCopy(field))}
-            />
-          )}
-        </Row>
-      </Row>
+      <ValueRow
+        label={label}
+        hidden={field.hidden}
+        isRevealed={isRevealed}
+        onReveal={setRevealed}
+        buttons={buttons}
+      >
+        {!isBelow && <FieldValue field={field} />}
+      </ValueRow>
       {summary}
       {isShown && isBelow && (children ?? <FieldValue field={field} />)}
       {/* A card's hint speaks of saving, so only the editor gives it. */}

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PositionCell } from './PositionCell';
 import type { CellProps } from './PositionGrid';
-import { useTheme } from '../../contexts/ThemeContext';
 import type { Character, CharacterKind } from '../../vault/values/characters';
-import { Touchable } from '../ui/inputs/Touchable';
-import { Card } from '../ui/layout/Card';
 import { SecretText } from '../ui/text/SecretText';
 import { Text, type TextTone } from '../ui/text/Text';
 
@@ -32,43 +30,33 @@ export function CharacterCell({
   onPress,
 }: CharacterCellProps): ReactNode {
   const { t } = useTranslation();
-  const { space } = useTheme();
   const { position, text } = character;
   const kind = t(`largeType.kinds.${character.kind}`);
   const glyph = character.kind === 'space' ? VISIBLE_SPACE : text;
   const tone = isShown ? TONES[character.kind] : 'muted';
 
   return (
-    <Touchable
-      aria-label={
+    <PositionCell
+      position={position}
+      spokenLabel={
         isShown
           ? t('largeType.character', { position, kind, character: text })
           : t('largeType.position', { position })
       }
-      aria-selected={isShown}
+      width={width}
+      isShown={isShown}
       onPress={onPress}
-      style={{ width, flexShrink: 1, padding: space.xs }}
     >
-      <Card
-        grow
-        gap="xxs"
-        align="center"
-        style={{ paddingVertical: space.xs, paddingHorizontal: 0 }}
+      <SecretText
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize: width * 0.55, lineHeight: width * 0.7 }}
       >
-        <Text variant="label" tone="muted">
-          {position}
-        </Text>
-        <SecretText
-          tone={tone}
-          allowFontScaling={false}
-          style={{ fontSize: width * 0.55, lineHeight: width * 0.7 }}
-        >
-          {isShown ? glyph : MASKED}
-        </SecretText>
-        <Text variant="caption" tone={tone} align="center">
-          {isShown ? kind : ' '}
-        </Text>
-      </Card>
-    </Touchable>
+        {isShown ? glyph : MASKED}
+      </SecretText>
+      <Text variant="caption" tone={tone} align="center">
+        {isShown ? kind : ' '}
+      </Text>
+    </PositionCell>
   );
 }

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PositionCell } from './PositionCell';
 import { PositionGrid, type CellProps } from './PositionGrid';
-import { useTheme } from '../../contexts/ThemeContext';
 import { MASK } from '../entry/Mask';
-import { Touchable } from '../ui/inputs/Touchable';
-import { Card } from '../ui/layout/Card';
 import { SecretText } from '../ui/text/SecretText';
-import { Text } from '../ui/text/Text';
 
 const MIN_CELL_WIDTH = 140;
 /** The room that a letter of the monospaced face gets, as a share of the font size. */
@@ -42,35 +39,25 @@ interface WordCellProps extends CellProps {
 
 function WordCell({ word, position, width, isShown, onPress }: WordCellProps): ReactNode {
   const { t } = useTranslation();
-  const { space } = useTheme();
   const text = isShown ? word : MASK;
   const fontSize = width / (MASK.length * LETTER_ROOM);
 
   return (
-    <Touchable
-      aria-label={isShown ? t('seed.shownWord', { position, word }) : t('seed.word', { position })}
-      aria-selected={isShown}
+    <PositionCell
+      position={position}
+      spokenLabel={isShown ? t('seed.shownWord', { position, word }) : t('seed.word', { position })}
+      width={width}
+      isShown={isShown}
       onPress={onPress}
-      style={{ width, flexShrink: 1, padding: space.xs }}
     >
-      <Card
-        grow
-        gap="xxs"
+      <SecretText
+        tone={isShown ? 'default' : 'muted'}
         align="center"
-        style={{ paddingVertical: space.xs, paddingHorizontal: 0 }}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.4 }}
       >
-        <Text variant="label" tone="muted">
-          {position}
-        </Text>
-        <SecretText
-          tone={isShown ? 'default' : 'muted'}
-          align="center"
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.4 }}
-        >
-          {text}
-        </SecretText>
-      </Card>
-    </Touchable>
+        {text}
+      </SecretText>
+    </PositionCell>
   );
 }

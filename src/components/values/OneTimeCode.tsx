@@ -3,18 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useNow } from '../../hooks/useNow';
 import { useReveal } from '../../hooks/useReveal';
 import { codeAt, readOneTimeKey, type OneTimeKey } from '../../vault/values/oneTimeKey';
-import { Mask } from '../entry/Mask';
+import { ValueRow } from '../entry/ValueRow';
 import { Meter } from '../ui/feedback/Meter';
 import { Notice } from '../ui/feedback/Notice';
 import { IconButton } from '../ui/inputs/IconButton';
-import { RevealButton } from '../ui/inputs/RevealButton';
 import { Column } from '../ui/layout/Column';
-import { Row } from '../ui/layout/Row';
 import { SecretText } from '../ui/text/SecretText';
 import { Text } from '../ui/text/Text';
 
@@ -42,7 +39,6 @@ function RunningCode({
   hidden: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { space } = useTheme();
   const { clock } = useServices();
   const copy = useCopy();
   const [isRevealed, setRevealed] = useReveal();
@@ -51,35 +47,26 @@ function RunningCode({
   const countdown = t('oneTime.countdown', { seconds: secondsLeft });
   const tone = secondsLeft <= LAST_SECONDS ? 'warning' : 'accent';
 
+  const buttons = (
+    <IconButton
+      icon={Copy}
+      tone="accent"
+      label={t('oneTime.copy')}
+      onPress={() => copy(codeAt(oneTimeKey, clock.now()).code)}
+    />
+  );
+
   return (
     <Column gap="sm">
-      <Row gap="xs">
-        <Column grow gap="xxs">
-          <Text variant="label" tone="muted">
-            {label}
-          </Text>
-          {hidden && !isRevealed ? (
-            <Mask />
-          ) : (
-            <SecretText size="large">{inHalves(code)}</SecretText>
-          )}
-        </Column>
-        <Row style={{ marginEnd: -space.sm }}>
-          {hidden && (
-            <RevealButton
-              label={label}
-              isRevealed={isRevealed}
-              onPress={() => setRevealed(!isRevealed)}
-            />
-          )}
-          <IconButton
-            icon={Copy}
-            tone="accent"
-            label={t('oneTime.copy')}
-            onPress={() => copy(codeAt(oneTimeKey, clock.now()).code)}
-          />
-        </Row>
-      </Row>
+      <ValueRow
+        label={label}
+        hidden={hidden}
+        isRevealed={isRevealed}
+        onReveal={setRevealed}
+        buttons={buttons}
+      >
+        <SecretText size="large">{inHalves(code)}</SecretText>
+      </ValueRow>
       <Meter
         aria-hidden
         label={countdown}
