@@ -33,7 +33,7 @@ export function NoteEntry({ entry, note, onBack, onDeleted, children }: NoteEntr
         label={favoriteLabel}
         onPress={toggleFavorite}
       />
-      <ManageEntry entry={entry} onDeleted={onDeleted} />
+      <ManageEntry inSheet entry={entry} onDeleted={onDeleted} />
     </>
   );
 
