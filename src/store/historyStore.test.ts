@@ -60,6 +60,7 @@ describe('erasing', () => {
 describe('the sweep', () => {
   async function vaultWithExpiredEntry() {
     const app = await openVault({ entries: [...deleted(safe), pinEntry('Bike', '3333')] });
+    await app.history.sweep();
     app.phone.clock.advance(31 * DAY);
     return restart(app);
   }

@@ -134,9 +134,10 @@ it('offers to erase a damaged version, but not to restore it', async () => {
 
 it('reads the versions again on "Retry" after a storage failure', async () => {
   const phone = await openEntry(safe, { entries: [safe, changedSafe] });
-  await phone.database.exec('ALTER TABLE keptVersions RENAME TO unreadable');
+  phone.faults.duringCall(1, () => {
+    throw new Error('disk I/O error');
+  });
   await tap('Earlier versions');
-  await phone.database.exec('ALTER TABLE unreadable RENAME TO keptVersions');
 
   await tap('Retry');
 
