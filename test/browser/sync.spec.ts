@@ -74,8 +74,10 @@ test('losing the only phone loses nothing, and the lost one can be cut off', asy
   await next.tap('common.back');
   await next.tap('cutOff.submit');
   await next.type('masterPassword.label', DEMO_PASSWORD);
+  const erased = page.waitForResponse((response) => response.request().method() === 'DELETE');
   await next.tap('cutOff.submit');
   expect(await keepRescueCode(next)).not.toBe(code);
+  await erased;
 
   await openPreview(lost.page);
   await lost.unlock();

@@ -11,15 +11,17 @@ export async function turnOnSync(user) {
   await openSyncScreen(user);
   await user.press(user.t('sync.toggle'), 'switch');
   await user.tap('sync.firstNo');
-  return keepRescueCode(user);
+  const code = await keepRescueCode(user);
+  await user.see('rescue.doneTitle');
+  await user.tap('common.done');
+  return code;
 }
 
+/** Ends on the receipt. */
 export async function keepRescueCode(user) {
   await user.see('rescue.keepTitle');
   const code = await shownCode(user);
   await user.tap('rescue.kept');
-  await user.see('rescue.doneTitle');
-  await user.tap('common.done');
   return code;
 }
 

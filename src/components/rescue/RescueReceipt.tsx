@@ -15,13 +15,14 @@ export function RescueReceipt({ steps }: { steps: number }): ReactNode {
   const { t } = useTranslation();
   const isRescuable = useStore(useApp().sync, (status) => status.isRescuable);
   const { headline } = useSyncSummary();
+  const isSafe = isRescuable && headline === 'upToDate';
 
   return (
     <StepScreen
       step={steps}
       steps={steps}
-      title={t(isRescuable && headline === 'upToDate' ? 'rescue.doneTitle' : 'rescue.title')}
-      message={t('rescue.doneMessage')}
+      title={t(isSafe ? 'rescue.doneTitle' : 'rescue.title')}
+      message={t(isSafe ? 'rescue.doneMessage' : 'rescue.sheet.intro')}
       footer={<Button label={t('common.done')} size="large" onPress={router.back} />}
     >
       <ReceiptRow label={t('sync.title')} value={t(`sync.status.${headline}`)} />
