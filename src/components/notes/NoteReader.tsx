@@ -6,7 +6,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { NoteCover } from './NoteCover';
 import { NoteText } from './NoteText';
@@ -19,11 +18,9 @@ import { IconButton } from '../ui/inputs/IconButton';
 import { RevealButton } from '../ui/inputs/RevealButton';
 import { Column } from '../ui/layout/Column';
 import { Screen } from '../ui/layout/Screen';
+import { useIsNarrow } from '../ui/layout/useIsNarrow';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
-
-/** Any narrower, and a third button would break the title's words. */
-const MIN_WIDTH_FOR_EYE = 360;
 
 interface NoteReaderProps {
   entry: Entry;
@@ -52,7 +49,7 @@ export function NoteReader({
   const { label } = note;
   const isShown = isRevealed || !note.hidden;
   const canHide = note.hidden && isRevealed;
-  const hasRoomForEye = useWindowDimensions().width >= MIN_WIDTH_FOR_EYE;
+  const hasRoomForEye = !useIsNarrow();
   useOnLeave(() => setSheetOpen(false));
 
   function hide(): void {
