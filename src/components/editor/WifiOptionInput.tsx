@@ -6,6 +6,7 @@ import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { isWifiOption, WIFI_CHOICES, wifiChoiceOf } from '../../vault/values/wifiOptions';
 import { Chip } from '../ui/inputs/Chip';
+import { ChipWrap } from '../ui/inputs/ChipWrap';
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { Text } from '../ui/text/Text';
@@ -29,7 +30,7 @@ export function WifiOptionInput(props: ValueInputProps): ReactNode {
         {label}
       </Text>
       <Row align="flex-start" style={{ paddingEnd: space.xxs }}>
-        <Row grow wrap role="group" aria-label={label} style={{ columnGap: space.sm }}>
+        <ChipWrap grow role="group" aria-label={label}>
           {WIFI_CHOICES[role].map((choice) => (
             <Chip
               key={choice}
@@ -38,7 +39,7 @@ export function WifiOptionInput(props: ValueInputProps): ReactNode {
               onPress={() => choice !== chosen && editor.changeField(id, { value: choice })}
             />
           ))}
-        </Row>
+        </ChipWrap>
         {props.children}
       </Row>
     </Column>
