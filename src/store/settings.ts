@@ -47,6 +47,8 @@ const vaultSettingsSchema = v.object({
   syncEnabled: offByDefault,
   lastSyncAt: timeOrNull,
   remindersEnabled: offByDefault,
+  remindersOffered: offByDefault,
+  showsLastFour: offByDefault,
   lastExportAt: timeOrNull,
   changesSinceExport: count,
   /** When the wait for a backup began: the first change after one, or a dismissed reminder. */

@@ -1,4 +1,4 @@
-import { applyFilter, search } from './search';
+import { search } from './search';
 import { makeEntry, makeField } from '../../test/entries';
 
 const finds = (query, overrides) => search([makeEntry(overrides)], query).length === 1;
@@ -40,10 +40,4 @@ it('never finds a hidden value', () => {
 
 it('passes over the label of an empty field', () => {
   expect(finds('puk', withField({ label: 'PUK', value: '' }))).toBe(false);
-});
-
-it('filters by category', () => {
-  const [card, note] = [makeEntry({ category: 'card' }), makeEntry({ category: 'note' })];
-
-  expect(applyFilter([card, note], 'note')).toEqual([note]);
 });

@@ -1,9 +1,7 @@
 import { fold } from './fold';
-import { shownCategory, shownFields, type Category, type Entry } from './model/entry';
+import { shownFields, type Entry } from './model/entry';
 import { forEachInSlices, pause } from '../lib/slices';
 import type { VaultKey } from '../security/vaultKey';
-
-export type Filter = 'all' | 'favorites' | Category;
 
 /** Weak, so that an entry's text goes when the entry does, as on lock. */
 const searchTexts = new WeakMap<Entry, string>();
@@ -35,10 +33,4 @@ export function search(entries: Entry[], query: string): Entry[] {
     found = found.filter((entry) => searchTextOf(entry).includes(word));
   }
   return found;
-}
-
-export function applyFilter(entries: Entry[], filter: Filter): Entry[] {
-  if (filter === 'all') return entries;
-  if (filter === 'favorites') return entries.filter((entry) => entry.favorite);
-  return entries.filter((entry) => shownCategory(entry) === filter);
 }

@@ -1,6 +1,7 @@
 import { changePassword } from '../../src/actions/changePassword';
 import { mergeBackup } from '../../src/actions/importBackup';
-import { applyFilter, search } from '../../src/vault/search';
+import { applyFilter } from '../../src/vault/list/filters';
+import { search } from '../../src/vault/search';
 import { exportedContents } from '../backups';
 import {
   linkedPair,

@@ -6,7 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteEntryDialog } from './DeleteEntryDialog';
+import { DeleteEntriesDialog } from './DeleteEntriesDialog';
 import { useEntryActions } from './useEntryActions';
 import type { Entry } from '../../vault/model/entry';
 import { Section } from '../ui/layout/Section';
@@ -46,8 +46,8 @@ export function ManageEntry({ entry, inSheet, onDeleted }: ManageEntryProps): Re
         </Section>
       )}
       {isDeleting && (
-        <DeleteEntryDialog
-          entry={entry}
+        <DeleteEntriesDialog
+          entries={[entry]}
           onCancel={() => setDeleting(false)}
           onDeleted={onDeleted}
         />

@@ -12,8 +12,9 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Ticket from 'lucide-react-native/icons/ticket';
 
-import type { Hue } from '../../constants/colors';
-import type { TemplateName } from '../../vault/model/templates';
+import { HUES, type Hue } from '../../constants/colors';
+import type { Entry } from '../../vault/model/entry';
+import { templateOf, type TemplateName } from '../../vault/model/templates';
 import type { IconComponent } from '../ui/text/Icon';
 
 function feather(name: keyof typeof Feather.glyphMap): IconComponent {
@@ -22,7 +23,12 @@ function feather(name: keyof typeof Feather.glyphMap): IconComponent {
   };
 }
 
-export const TEMPLATE_LOOKS: Record<TemplateName, { icon: IconComponent; hue: Hue }> = {
+interface Looks {
+  icon: IconComponent;
+  hue: Hue;
+}
+
+export const TEMPLATE_LOOKS: Record<TemplateName, Looks> = {
   card: { icon: feather('credit-card'), hue: 'blue' },
   pin: { icon: feather('hash'), hue: 'violet' },
   wifi: { icon: feather('wifi'), hue: 'teal' },
@@ -45,3 +51,13 @@ export const TEMPLATE_LOOKS: Record<TemplateName, { icon: IconComponent; hue: Hu
   membership: { icon: Ticket, hue: 'slate' },
   softwareLicence: { icon: AppWindow, hue: 'slate' },
 };
+
+/** The template's icon and hue. A card has the colour that the user picked, if this release knows it. */
+export function looksOf(entry: Pick<Entry, 'category' | 'template' | 'color'>): Looks {
+  const { icon, hue } = TEMPLATE_LOOKS[templateOf(entry)];
+  return { icon, hue: entry.category === 'card' && isHue(entry.color) ? entry.color : hue };
+}
+
+function isHue(name: string | undefined): name is Hue {
+  return name !== undefined && Object.hasOwn(HUES, name);
+}

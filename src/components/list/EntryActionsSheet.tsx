@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CopyOptions } from './CopyOptions';
 import { type Entry } from '../../vault/model/entry';
-import { DeleteEntryDialog } from '../entry/DeleteEntryDialog';
+import { DeleteEntriesDialog } from '../entry/DeleteEntriesDialog';
 import { useEntryActions } from '../entry/useEntryActions';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
@@ -30,7 +30,8 @@ export function EntryActionsSheet({
     action();
   }
 
-  if (isDeleting) return <DeleteEntryDialog entry={entry} onCancel={onClose} onDeleted={onClose} />;
+  if (isDeleting)
+    return <DeleteEntriesDialog entries={[entry]} onCancel={onClose} onDeleted={onClose} />;
   return (
     <Sheet title={entry.title} onClose={onClose}>
       <CopyOptions entry={entry} onClose={onClose} />

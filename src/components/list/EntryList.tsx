@@ -18,6 +18,7 @@ interface EntryListProps {
   /** The list goes back to its top whenever this changes. */
   scrollResetKey: string;
   header: ReactNode;
+  footer: ReactNode;
   empty: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function EntryList({
   selectedId,
   scrollResetKey,
   header,
+  footer,
   empty,
 }: EntryListProps): ReactNode {
   const { space } = useTheme();
@@ -50,6 +52,7 @@ export function EntryList({
           <EntryRow entry={item} isSelected={item.id === selectedId} onHold={setHeldId} />
         )}
         ListHeaderComponent={<>{header}</>}
+        ListFooterComponent={<>{footer}</>}
         ListEmptyComponent={<>{empty}</>}
         // An entry that was just saved belongs in view at the top, not scrolled out above it.
         maintainVisibleContentPosition={{ disabled: true }}

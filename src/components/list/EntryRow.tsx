@@ -6,12 +6,10 @@ import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { type Entry } from '../../vault/model/entry';
-import { templateOf } from '../../vault/model/templates';
-import { templateLabel } from '../../vault/model/templateWords';
-import { summaryOf } from '../../vault/summary';
 import { ExpiryBadge } from '../entry/ExpiryBadge';
 import { FilledStar } from '../entry/FilledStar';
-import { TEMPLATE_LOOKS } from '../entry/templateLooks';
+import { looksOf } from '../entry/templateLooks';
+import { useRowSubtitle } from '../search/useRowSubtitle';
 import { ListRow } from '../ui/layout/ListRow';
 import { Icon } from '../ui/text/Icon';
 
@@ -27,20 +25,13 @@ export const EntryRow = memo(function EntryRow({
   onHold,
 }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, isRtl } = useTheme();
+  const { colors } = useTheme();
   const openEntry = useOpenEntry();
-  const words = summaryOf(entry) ?? '';
-  const summary = entry.title.endsWith(` ${words}`) ? '' : words;
-  const subtitle = [
-    templateLabel(t, templateOf(entry)),
-    summary && isRtl ? isolated(summary) : summary,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = useRowSubtitle(entry);
 
   return (
     <ListRow
-      {...TEMPLATE_LOOKS[templateOf(entry)]}
+      {...looksOf(entry)}
       title={entry.title}
       subtitle={subtitle}
       badge={<ExpiryBadge entry={entry} />}
@@ -59,8 +50,3 @@ export const EntryRow = memo(function EntryRow({
     />
   );
 });
-
-/** Keeps a text in its own order, and apart from Latin words in the line around it. */
-function isolated(text: string): string {
-  return `\u2068${text}\u2069`;
-}

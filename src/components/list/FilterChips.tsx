@@ -2,8 +2,8 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Filter } from '../../vault/list/filters';
 import { CATEGORIES } from '../../vault/model/entry';
-import type { Filter } from '../../vault/search';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipRow } from '../ui/inputs/ChipRow';
 import type { IconComponent } from '../ui/text/Icon';

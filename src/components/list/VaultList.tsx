@@ -10,8 +10,9 @@ import { NoMatches } from './NoMatches';
 import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useAddEntry } from '../../hooks/useAddEntry';
+import { applyFilter, type Filter } from '../../vault/list/filters';
 import { CATEGORIES } from '../../vault/model/entry';
-import { applyFilter, search, type Filter } from '../../vault/search';
+import { useSearch } from '../search/useSearch';
 import { Loading } from '../ui/feedback/Loading';
 import { AddButton } from '../ui/inputs/AddButton';
 import { SearchField } from '../ui/inputs/SearchField';
@@ -28,10 +29,8 @@ export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
 
-  const found = useMemo(
-    () => search(applyFilter(entries, filter), query),
-    [entries, filter, query],
-  );
+  const filtered = useMemo(() => applyFilter(entries, filter), [entries, filter]);
+  const { found, footer } = useSearch(filtered, query);
   const isLoading = status === 'opening' || status === 'loading';
   const isNarrowed = query !== '' || filter !== 'all';
   const tally = entries.length > 0 ? t('list.count', { count: entries.length }) : t('app.tagline');
@@ -72,6 +71,7 @@ export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
         selectedId={selectedId}
         scrollResetKey={`${filter} ${query}`}
         header={!isNarrowed && <ListNotices />}
+        footer={footer}
         empty={whenEmpty()}
       />
       <AddButton label={t('list.add')} onPress={add} />

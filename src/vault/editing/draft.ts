@@ -19,7 +19,7 @@ export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'us
 export type FieldOptions = Pick<DraftField, 'label' | 'kind' | 'hidden'>;
 
 /** What the editor can change. */
-export const ENTRY_KEYS = ['title', 'category', 'template'] as const;
+export const ENTRY_KEYS = ['title', 'category', 'template', 'color'] as const;
 export const FIELD_KEYS = [
   'label',
   'kind',
@@ -36,6 +36,7 @@ export interface Draft {
   title: string;
   category: Category;
   template?: string;
+  color?: string;
   fields: DraftField[];
   /** What stands in the input for a new tag. Saving adds it. */
   newTag?: string;
@@ -49,8 +50,8 @@ export function draftOf(entry: Entry): Draft {
     .map(({ usedCodes, ...field }) =>
       field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
     );
-  const { id, title, template } = entry;
-  return { id, title, category: shownCategory(entry), template, fields, base: entry };
+  const { id, title, template, color } = entry;
+  return { id, title, category: shownCategory(entry), template, color, fields, base: entry };
 }
 
 /** The fields that have an input of their own, which is all but the tags. */

@@ -40,6 +40,8 @@ export interface Entry {
   category: string;
   /** A ready-made template within the category. Read it through `templateOf`. */
   template?: string;
+  /** A card's colour, by its name in the palette. Show it through `looksOf`. */
+  color?: string;
   fields: Field[];
   createdAt: string;
   updatedAt: string;

@@ -10,25 +10,25 @@ import { KEPT_DAYS_AFTER_DELETE } from '../../vault/storage/keptVersions';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Dialog } from '../ui/overlays/Dialog';
 
-interface DeleteEntryDialogProps {
-  entry: Entry;
+interface DeleteEntriesDialogProps {
+  entries: Entry[];
   onCancel: () => void;
   onDeleted?: () => void;
 }
 
 /** Asks twice. */
-export function DeleteEntryDialog({
-  entry,
+export function DeleteEntriesDialog({
+  entries,
   onCancel,
   onDeleted,
-}: DeleteEntryDialogProps): ReactNode {
+}: DeleteEntriesDialogProps): ReactNode {
   const { t } = useTranslation();
   const { vault } = useApp();
   const showSnackbar = useSnackbar();
   const [hasConfirmedOnce, setConfirmedOnce] = useState(false);
 
   const remove = useTask(async () => {
-    await vault.remove(entry.id);
+    for (const { id } of entries) await vault.remove(id);
     showSnackbar(t('entry.deleted'));
     onDeleted?.();
   });
@@ -51,7 +51,7 @@ export function DeleteEntryDialog({
       key="first"
       icon={Trash2}
       tone="danger"
-      title={t('entry.deleteTitle', { title: entry.title })}
+      title={t('entry.deleteTitle', { title: entries[0]?.title })}
       message={t('entry.deleteMessage', { days: KEPT_DAYS_AFTER_DELETE })}
       confirmLabel={t('common.delete')}
       onConfirm={() => setConfirmedOnce(true)}
