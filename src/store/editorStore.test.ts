@@ -64,6 +64,15 @@ describe('saving', () => {
     expect(savedEntry(app)).toMatchObject({ folder: 'Home', fields: [{ colour: 'red' }] });
   });
 
+  it('stores the colour that was picked', async () => {
+    const app = await startNew('card');
+    app.editor.setColor('teal');
+
+    await app.editor.save();
+
+    expect(savedEntry(await reopen(app)).color).toBe('teal');
+  });
+
   it('makes one entry of two saves at once', async () => {
     const app = await startNew('note');
 

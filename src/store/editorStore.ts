@@ -8,6 +8,7 @@ import type { VaultStore } from './vaultStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import { randomId } from '../security/randomId';
 import type { Services } from '../services/services';
+import { addedField, blankFieldMaker } from '../vault/editing/blankFields';
 import { withTemplate } from '../vault/editing/changeTemplate';
 import {
   draftOf,
@@ -15,20 +16,24 @@ import {
   withFieldChanged,
   withFieldMoved,
   withoutField,
-  withTags,
   type Draft,
   type DraftField,
   type FieldOptions,
 } from '../vault/editing/draft';
 import { problemsOf, type DraftProblems } from '../vault/editing/draftProblems';
 import { createDraftStash } from '../vault/editing/draftStash';
-import { anotherLike, duplicateOf, suggestedTitle } from '../vault/editing/newDraft';
+import { withNewTagAdded, withTags } from '../vault/editing/draftTags';
+import {
+  anotherLike,
+  blankDraft,
+  duplicateOf,
+  withTitleSuggested,
+} from '../vault/editing/newDraft';
 import { saveDraft, type SaveOutcome } from '../vault/editing/saveDraft';
+import type { CardColor } from '../vault/model/cardColors';
 import type { Entry } from '../vault/model/entry';
-import { ROLES, type Role } from '../vault/model/roles';
-import { storedTemplate, templateOf, TEMPLATES, type TemplateName } from '../vault/model/templates';
-import { roleLabel } from '../vault/model/templateWords';
-import { parseTags, tagsInUse, tagsOf } from '../vault/tags';
+import type { Role } from '../vault/model/roles';
+import { templateOf, type TemplateName } from '../vault/model/templates';
 
 export interface EditorState {
   draft: Draft | null;
@@ -49,6 +54,7 @@ export interface EditorStore extends ReadableStore<EditorState> {
   startEditing(entry: Entry): void;
   setTitle(title: string): void;
   setTemplate(template: TemplateName): void;
+  setColor(color: CardColor): void;
   addCustomField(options: FieldOptions): void;
   addTemplateFields(roles: Role[]): void;
   changeField(id: string, changes: Partial<DraftField>): void;
@@ -91,15 +97,7 @@ export function createEditorStore(
 
   const newId = (): string => randomId(crypto);
   const start = (draft: Draft): void => store.setState({ ...CLOSED, draft });
-
-  function blankField(template: TemplateName, role: Role): DraftField {
-    return { id: newId(), label: roleLabel(t, template, role), value: '', role, ...ROLES[role] };
-  }
-
-  function startNew(template: TemplateName): void {
-    const fields = TEMPLATES[template].roles.map((role) => blankField(template, role));
-    start({ id: newId(), title: '', ...storedTemplate(template), fields, base: null });
-  }
+  const blankField = blankFieldMaker(t, newId);
 
   function addFields(fields: DraftField[]): void {
     edit((draft) => ({ ...draft, fields: [...draft.fields, ...fields] }));
@@ -108,31 +106,16 @@ export function createEditorStore(
 
   function addTemplateFields(roles: Role[]): void {
     const { draft } = store.getState();
-    if (!draft) return;
-    // Nobody adds "Hidden network" to say no.
-    const valueOf = (role: Role): string => (role === 'wifiHidden' ? 'true' : '');
-    addFields(
-      roles.map((role) => ({ ...blankField(templateOf(draft), role), value: valueOf(role) })),
-    );
+    if (draft) addFields(roles.map((role) => addedField(templateOf(draft), role, blankField)));
   }
 
-  function tagged(draft: Draft, tags: string[]): Draft {
-    return withTags(draft, tags, blankField(templateOf(draft), 'tags'));
-  }
-
-  function withNewTagAdded({ newTag, ...draft }: Draft): Draft {
-    if (!newTag) return draft;
-    return tagged(draft, [
-      ...tagsOf(draft),
-      ...parseTags(newTag, tagsInUse(vault.getState().entries)),
-    ]);
+  function tagged(draft: Draft): Draft {
+    return withNewTagAdded(draft, vault.getState().entries, blankField);
   }
 
   /** The draft as it would be saved. */
   function completed(draft: Draft): Draft {
-    const isEmpty = draft.fields.every(({ value }) => value === '');
-    const title = draft.title.trim() === '' && !isEmpty ? suggestedTitle(draft, t) : draft.title;
-    return withNewTagAdded({ ...draft, title });
+    return tagged(withTitleSuggested(draft, t));
   }
 
   function edit(edited: (draft: Draft) => Draft): void {
@@ -193,20 +176,21 @@ export function createEditorStore(
 
   return {
     ...store,
-    startNew,
+    startNew: (template) => start(blankDraft(newId(), template, blankField)),
     startDuplicate: (entry) => start(duplicateOf(entry, t, newId)),
     startAnotherLike: (entry) => start(anotherLike(entry, newId)),
     startEditing: (entry) => start(draftOf(entry)),
     setTitle: (title) => edit((draft) => ({ ...draft, title })),
     setTemplate: (template) => edit((draft) => withTemplate(draft, template, blankField)),
+    setColor: (color) => edit((draft) => ({ ...draft, color })),
     addCustomField: (options) => addFields([{ id: newId(), value: '', ...options }]),
     addTemplateFields,
     changeField: (id, changes) => edit((draft) => withFieldChanged(draft, id, changes)),
     moveField: (id, step) => edit((draft) => withFieldMoved(draft, id, step)),
     removeField: (id) => edit((draft) => withoutField(draft, id)),
-    setTags: (tags) => edit((draft) => tagged(draft, tags)),
+    setTags: (tags) => edit((draft) => withTags(draft, tags, blankField)),
     typeNewTag: (newTag) => edit((draft) => ({ ...draft, newTag })),
-    addNewTag: () => edit(withNewTagAdded),
+    addNewTag: () => edit(tagged),
     save,
     close,
     setAside,

@@ -12,7 +12,8 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Ticket from 'lucide-react-native/icons/ticket';
 
-import { HUES, type Hue } from '../../constants/colors';
+import type { Hue } from '../../constants/colors';
+import { cardColorOf } from '../../vault/model/cardColors';
 import type { Entry } from '../../vault/model/entry';
 import { templateOf, type TemplateName } from '../../vault/model/templates';
 import type { IconComponent } from '../ui/text/Icon';
@@ -55,9 +56,5 @@ export const TEMPLATE_LOOKS: Record<TemplateName, Looks> = {
 /** The template's icon and hue. A card has the colour that the user picked, if this release knows it. */
 export function looksOf(entry: Pick<Entry, 'category' | 'template' | 'color'>): Looks {
   const { icon, hue } = TEMPLATE_LOOKS[templateOf(entry)];
-  return { icon, hue: entry.category === 'card' && isHue(entry.color) ? entry.color : hue };
-}
-
-function isHue(name: string | undefined): name is Hue {
-  return name !== undefined && Object.hasOwn(HUES, name);
+  return { icon, hue: entry.category === 'card' ? cardColorOf(entry) : hue };
 }

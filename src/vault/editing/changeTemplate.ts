@@ -1,3 +1,4 @@
+import type { BlankField } from './blankFields';
 import { looksTheSame, type Draft, type DraftField } from './draft';
 import { fold } from '../fold';
 import type { FieldKind } from '../model/entry';
@@ -10,9 +11,6 @@ import {
   type TemplateName,
 } from '../model/templates';
 import { codesOf } from '../values/codeSplits';
-
-/** Makes the empty field with which a template starts a role. */
-export type BlankField = (name: TemplateName, role: Role) => DraftField;
 
 /** The roles whose value means the same under this one, with the best match first. */
 const MATCHING_ROLES: Partial<Record<Role, Role[]>> = {

@@ -9,7 +9,7 @@ import {
 } from '../model/entry';
 import { type Role } from '../model/roles';
 import { offeredRoles, templateOf } from '../model/templates';
-import { distinctTags, isTagsField } from '../tags';
+import { isTagsField } from '../tags';
 import { printedMonth } from '../values/fieldText';
 
 export interface DraftField extends Omit<Field, 'order' | 'valueChangedAt' | 'usedCodes'> {
@@ -63,12 +63,6 @@ export function missingRoles(draft: Draft): Role[] {
   return offeredRoles(templateOf(draft)).filter(
     (role) => !draft.fields.some((field) => field.role === role),
   );
-}
-
-export function withTags(draft: Draft, tags: string[], blank: DraftField): Draft {
-  const value = distinctTags(tags).join('\n');
-  const field = { ...(draft.fields.find(isTagsField) ?? blank), value };
-  return { ...draft, fields: [...inputFields(draft), ...(value ? [field] : [])] };
 }
 
 export function withoutField(draft: Draft, id: string): Draft {

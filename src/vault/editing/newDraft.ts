@@ -1,10 +1,16 @@
 import type { TFunction } from 'i18next';
 
+import type { BlankField } from './blankFields';
 import { draftOf, type Draft } from './draft';
 import type { Entry } from '../model/entry';
 import { MAX_TITLE_LENGTH, shorten } from '../model/limits';
-import { templateOf } from '../model/templates';
+import { storedTemplate, templateOf, TEMPLATES, type TemplateName } from '../model/templates';
 import { nameIn, templateLabel } from '../model/templateWords';
+
+export function blankDraft(id: string, name: TemplateName, blankField: BlankField): Draft {
+  const fields = TEMPLATES[name].roles.map((role) => blankField(name, role));
+  return { id, title: '', ...storedTemplate(name), fields, base: null };
+}
 
 /** A new entry with the same values. Its fields get new IDs, or it would pass for a conflict copy. */
 export function duplicateOf(entry: Entry, t: TFunction, newId: () => string): Draft {
@@ -43,4 +49,11 @@ export function suggestedTitle(draft: Draft, t: TFunction): string {
   return name
     ? shorten(t('editor.suggestedTitle', { template, name }), MAX_TITLE_LENGTH)
     : template;
+}
+
+/** Fills in a missing title, unless there is nothing to name. */
+export function withTitleSuggested(draft: Draft, t: TFunction): Draft {
+  const isEmpty = draft.fields.every(({ value }) => value === '');
+  if (isEmpty || draft.title.trim() !== '') return draft;
+  return { ...draft, title: suggestedTitle(draft, t) };
 }
