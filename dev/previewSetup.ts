@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { createFakeBilling } from './fakeBilling';
 import { BrowserCalendar } from './preview/BrowserCalendar';
 import { clipboard } from './preview/clipboard';
-import { databases } from './preview/databases';
+import { databases, fileDatabases } from './preview/databases';
 import { files, printer } from './preview/files';
 import {
   createRuntime,
@@ -76,6 +76,7 @@ export async function createSetup(): Promise<DevSetup> {
     crypto: webCrypto,
     databases,
     datePicker: { Calendar: BrowserCalendar },
+    fileDatabases,
     files,
     haptics: { tick() {} },
     keychain,

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
-import { BackupError, MAX_FILE_BYTES, openBackup, parseBackup } from '../src/backup/backupFile';
+import { BackupError, MAX_IMPORT_BYTES, openBackup, parseBackup } from '../src/backup/backupFile';
 import { createI18n } from '../src/i18n/i18n';
 import { ImportError } from '../src/importers/importError';
 import { readImport, type ImportResult } from '../src/importers/readImport';
@@ -10,7 +10,7 @@ import { nodeCrypto as crypto } from '../test/phone/crypto';
 const { t } = createI18n();
 
 async function readAnyFile(path: string): Promise<Omit<ImportResult, 'source'>> {
-  if ((await stat(path)).size > MAX_FILE_BYTES) throw new ImportError('tooLarge');
+  if ((await stat(path)).size > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
   const bytes = await readFile(path);
   const options = { crypto, now: new Date(), t };
   try {

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 
 const USAGE = 'Usage: node decrypt-backup.mjs FILE, with the password on standard input';
 const INVALID = 'Not a valid backup file';
-const MAX_FILE_BYTES = 64 * 1024 * 1024;
+const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
 const MAX_ITERATIONS = 10_000_000;
 const TAG_BYTES = 16;
 
@@ -17,7 +17,7 @@ function fail(message) {
 
 function readFile(path) {
   try {
-    if (statSync(path).size > MAX_FILE_BYTES) fail('The file is larger than 64 MiB');
+    if (statSync(path).size > MAX_IMPORT_BYTES) fail('The file is larger than 64 MiB');
     return readFileSync(path);
   } catch (error) {
     fail(`Cannot read ${path} (${error.code})`);

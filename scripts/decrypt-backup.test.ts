@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { MAX_FILE_BYTES, writeBackup } from '../src/backup/backupFile';
+import { MAX_IMPORT_BYTES, writeBackup } from '../src/backup/backupFile';
 import { pinEntry } from '../test/entries';
 import { nodeCrypto } from '../test/phone/crypto';
 
@@ -65,7 +65,7 @@ it('refuses too many iterations', () => {
 });
 
 it('refuses a file over 64 MiB', () => {
-  truncateSync(path, MAX_FILE_BYTES + 1);
+  truncateSync(path, MAX_IMPORT_BYTES + 1);
   expect(run(PASSWORD)).toMatchObject(failure('The file is larger than 64 MiB'));
 });
 

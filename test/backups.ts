@@ -10,6 +10,7 @@ import {
   writeBackup,
   type BackupContents,
 } from '../src/backup/backupFile';
+import { readAll } from '../src/lib/byteSource';
 import type { Entry } from '../src/vault/model/entry';
 
 export const BACKUP_PASSWORD = 'copper meadow violin';
@@ -48,7 +49,7 @@ export async function exportedContents(app: Running) {
   if (!backup) throw new Error('The export was refused.');
   return openBackup(
     app.services.crypto,
-    parseBackup(nodeCrypto, await backup.file.read()),
+    parseBackup(nodeCrypto, await readAll(backup.file)),
     BACKUP_PASSWORD,
   );
 }

@@ -21,7 +21,7 @@ describe('leaving the foreground', () => {
   it('stays in the background when the user leaves from a picker', async () => {
     const phone = createPhone({ platform: 'android' });
     phone.lifecycle.duringNextSystemUi(phone.lifecycle.leave);
-    await phone.services.files.pick(100);
+    await phone.services.files.pick();
     expect(phone.lifecycle.current()).toBe('background');
   });
 });

@@ -25,6 +25,7 @@ import type { Crypto } from '../src/services/crypto';
 import type { Services } from '../src/services/services';
 import type { AppConfig } from '../src/services/support';
 import type { Direction } from '../src/services/system';
+import { VAULT_FILE } from '../src/vault/storage/fileNames';
 
 /** Each of Jest's phone presets sets this. */
 const PRESET = process.env.EXPO_OS === 'android' ? 'android' : 'ios';
@@ -48,6 +49,7 @@ interface StandIns extends Recorders {
   database: TestDatabase;
   databases: TestDatabases;
   datePicker: StandInDatePicker;
+  fileDatabases: TestDatabases;
   files: TestFiles;
   keychain: StandInKeychain;
   lifecycle: StandInLifecycle;
@@ -76,8 +78,9 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
     clipboard: createClipboard(clock),
     clock,
     database,
-    databases: createDatabases(database),
+    databases: createDatabases({ [VAULT_FILE]: database }),
     datePicker: createDatePicker(platform),
+    fileDatabases: createDatabases(),
     files: createFiles(platform, lifecycle),
     lifecycle,
     notifications: createNotifications(lifecycle),
@@ -113,6 +116,8 @@ export function createPhone(options: PhoneOptions = {}): Phone {
     kill() {
       run.end();
       standIns.databases.dropConnections();
+      standIns.fileDatabases.dropConnections();
+      standIns.files.beingRead.clear();
       run = launch();
       phone.services = run.services;
     },

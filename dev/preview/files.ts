@@ -1,4 +1,4 @@
-import type { Files, Printer } from '../../src/services/files';
+import { UNKNOWN_TYPE, type Files, type PickedFile, type Printer } from '../../src/services/files';
 
 function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -18,19 +18,32 @@ function download(file: File): void {
   URL.revokeObjectURL(link.href);
 }
 
+function inMemory(file: () => File): Omit<PickedFile, 'name' | 'type'> {
+  return {
+    size: () => file().size,
+    async read(offset, length) {
+      const piece = file().slice(offset, offset + length);
+      return new Uint8Array(await piece.arrayBuffer());
+    },
+    async discard() {},
+  };
+}
+
 /** A download stands for the share sheet. Files stay in memory, so there is nothing to sweep. */
 export const files: Files = {
   offersSaveToFolder: false,
-  async pick(maxBytes) {
+  async pick() {
     const file = await chooseFile();
-    if (!file) return { status: 'cancelled' };
-    if (file.size > maxBytes) return { status: 'tooLarge' };
-    return { status: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    if (!file) return null;
+    return { ...inMemory(() => file), name: file.name, type: file.type || UNKNOWN_TYPE };
   },
-  async write(name, text) {
-    const file = new File([text], name, { type: 'application/octet-stream' });
+  async create(name, type) {
+    let file = new File([], name, { type });
     return {
-      read: async () => new Uint8Array(await file.arrayBuffer()),
+      ...inMemory(() => file),
+      async append(bytes) {
+        file = new File([file, bytes.slice()], name, { type });
+      },
       share: async () => download(file),
       async saveToFolder() {
         download(file);

@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { createBiometricStore, type BiometricStore } from '../store/biometricStore';
 import { createClaimStore, type ClaimStore } from '../store/claimStore';
 import { createEditorStore, type EditorStore } from '../store/editorStore';
+import { createFilesStore, type FilesStore } from '../store/filesStore';
 import { createHistoryStore, type HistoryStore } from '../store/historyStore';
 import { createLanguageStore, type LanguageStore } from '../store/languageStore';
 import { createOpenedBackupStore, type OpenedBackupStore } from '../store/openedBackupStore';
@@ -35,6 +36,7 @@ export interface App {
   biometrics: BiometricStore;
   claim: ClaimStore;
   editor: EditorStore;
+  files: FilesStore;
   history: HistoryStore;
   language: LanguageStore;
   openedBackup: OpenedBackupStore;
@@ -60,6 +62,8 @@ export function createApp(services: Services): App {
   const plan = createPlanStore(services, { diagnostics, presence, settings });
   const vault = createVaultStore(services, { diagnostics, plan, session });
   const history = createHistoryStore(services, { session, settings, vault });
+  const editor = createEditorStore(services, { diagnostics, presence, session, t, vault });
+  const files = createFilesStore(services, { editor, session, vault });
 
   return {
     services,
@@ -71,7 +75,8 @@ export function createApp(services: Services): App {
 
     biometrics: createBiometricStore(services),
     claim: createClaimStore(),
-    editor: createEditorStore(services, { diagnostics, presence, session, t, vault }),
+    editor,
+    files,
     history,
     language: createLanguageStore(services, { i18n, settings }),
     openedBackup: createOpenedBackupStore(),

@@ -21,8 +21,12 @@ export function eraseForgottenVault(app: App): Promise<void> {
   return erase(app);
 }
 
-async function erase({ services, session }: App): Promise<void> {
+async function erase({ files, services, session }: App): Promise<void> {
   // At worst the system clears it within the minute.
   await services.clipboard.clear().catch(() => undefined);
   await session.erase();
+  // Their keys went with the vault, so any file that stays is noise, which the next vault sweeps up.
+  await files
+    .betweenSweeps(async () => files.stored.erase(await files.stored.listIds()))
+    .catch(() => undefined);
 }

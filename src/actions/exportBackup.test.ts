@@ -1,11 +1,13 @@
-import { exportBackup } from './exportBackup';
+import { exportBackup, shareBackup } from './exportBackup';
 import { mergeBackup, openBackupToImport, pickBackup } from './importBackup';
 import { unlockWithPassword } from './unlock';
 import { BACKUP_PASSWORD, damage, markedEntry } from '../../test/backups';
 import { pinEntry } from '../../test/entries';
+import { untilQuiet } from '../../test/faults/drivers';
 import { nodeCrypto, quickCrypto } from '../../test/phone/crypto';
 import { openVault, PASSWORD, reopen, restart } from '../../test/stores';
 import { BackupError, openBackup, parseBackup } from '../backup/backupFile';
+import { readAll } from '../lib/byteSource';
 import { VaultLockedError } from '../security/vaultKey';
 
 const bike = pinEntry('Bike lock', '0042');
@@ -16,7 +18,7 @@ function exportFrom(app, onProgress) {
 
 async function entriesIn({ file }) {
   return (
-    await openBackup(quickCrypto, parseBackup(nodeCrypto, await file.read()), BACKUP_PASSWORD)
+    await openBackup(quickCrypto, parseBackup(nodeCrypto, await readAll(file)), BACKUP_PASSWORD)
   ).entries;
 }
 
@@ -24,7 +26,7 @@ it('carries favourites, roles and used codes into another vault', async () => {
   const marked = markedEntry();
   const backup = await exportFrom(await openVault({ entries: [marked] }));
   const app = await openVault();
-  app.phone.files.queuePick(backup.name, await backup.file.read());
+  app.phone.files.queuePick(backup.name, await readAll(backup.file));
 
   await mergeBackup(app, await openBackupToImport(app, await pickBackup(app), BACKUP_PASSWORD));
 
@@ -62,9 +64,14 @@ it('counts the damaged entries that it leaves out', async () => {
 
 it('does not offer a file that was cut short on disk', async () => {
   const app = await openVault({ entries: [bike] });
-  jest.spyOn(app.phone.files.cache, 'get').mockReturnValue('{"format":"vault-backup"');
+  const release = app.phone.faults.hold('file.read');
+  const exporting = exportFrom(app);
+  await untilQuiet(app);
 
-  await expect(exportFrom(app)).rejects.toThrow(BackupError);
+  for (const file of app.phone.files.cache) file.bytes = file.bytes.subarray(0, 30);
+  release();
+
+  await expect(exporting).rejects.toThrow(BackupError);
 });
 
 it('writes no file once the vault has locked', async () => {
@@ -86,9 +93,19 @@ it('reports its progress to the end', async () => {
 });
 
 describe('the file in the cache', () => {
-  it('outlives a lock, because the receiving app may still be reading it', async () => {
+  it('goes at a lock', async () => {
     const app = await openVault();
     await exportFrom(app);
+
+    app.session.lock('app');
+    await untilQuiet(app);
+
+    expect(app.phone.files.cache.size).toBe(0);
+  });
+
+  it('outlives a lock while the receiving app may still be reading it', async () => {
+    const app = await openVault({ platform: 'android' });
+    await shareBackup(app, await exportFrom(app));
 
     app.session.lock('app');
     await unlockWithPassword(app, PASSWORD);

@@ -1,8 +1,11 @@
+import { utf8ToBytes } from '@noble/ciphers/utils.js';
+
 import type { App } from './app';
 import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { countUnreadable } from './repair';
 import { backupFileName, openBackup, parseBackup, writeBackup } from '../backup/backupFile';
+import { readAll } from '../lib/byteSource';
 import type { OnProgress } from '../lib/slices';
 import type { OutgoingFile } from '../services/files';
 
@@ -36,9 +39,10 @@ export async function exportBackup(
   const text = await writeBackup(crypto, { entries, exportedAt, edits }, password);
   key.assertUnlocked();
   const name = backupFileName(clock.now());
-  const file = await files.write(name, text);
+  const file = await files.create(name, 'application/json');
+  await file.append(utf8ToBytes(text));
 
-  const written = parseBackup(crypto, await file.read());
+  const written = parseBackup(crypto, await readAll(file));
   const readBack = await openBackup(crypto, written, password, onProgress);
   if (readBack.exportedAt !== exportedAt) throw new Error('An older backup was read back');
   app.diagnostics.record({ name: 'export' });

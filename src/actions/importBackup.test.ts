@@ -6,7 +6,7 @@ import { editInEditor } from '../../test/editing';
 import { manyEntries, pinEntry } from '../../test/entries';
 import { propertyRuns } from '../../test/propertyRuns';
 import { openVault, reopen, titlesOf } from '../../test/stores';
-import { BackupError, MAX_FILE_BYTES } from '../backup/backupFile';
+import { BackupError, MAX_IMPORT_BYTES } from '../backup/backupFile';
 import { VaultLockedError } from '../security/vaultKey';
 import { PlanLimitError } from '../vault/plan';
 
@@ -45,7 +45,7 @@ describe('picking', () => {
 
   it('refuses a file past the size limit', async () => {
     const app = await openVault();
-    app.phone.files.queuePick('film.mov', new Uint8Array(MAX_FILE_BYTES + 1));
+    app.phone.files.queuePick('film.mov', new Uint8Array(MAX_IMPORT_BYTES + 1));
 
     await expect(pickBackup(app)).rejects.toThrow(new BackupError('tooLarge'));
   });

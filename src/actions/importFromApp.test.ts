@@ -2,7 +2,7 @@ import { importFromApp, pickAppExport, previewImport, VaultTooLargeError } from 
 import { makeEntry, manyEntries } from '../../test/entries';
 import { bytesOf } from '../../test/importing';
 import { openVault, reopen, titlesOf } from '../../test/stores';
-import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { MAX_IMPORT_BYTES } from '../backup/backupFile';
 import { ImportError } from '../importers/importError';
 import { PlanLimitError } from '../vault/plan';
 
@@ -68,13 +68,13 @@ it('adds none when a write fails midway', async () => {
 });
 
 it('refuses what would make the vault too large to export', async () => {
-  const entries = [makeEntry({ title: 'x'.repeat((MAX_FILE_BYTES * 3) / 4) })];
+  const entries = [makeEntry({ title: 'x'.repeat((MAX_IMPORT_BYTES * 3) / 4) })];
   await expect(add(await openVault(), { entries }, entries)).rejects.toThrow(VaultTooLargeError);
 });
 
 it('refuses a file past the size limit', async () => {
   const app = await openVault();
-  app.phone.files.queuePick('film.mov', new Uint8Array(MAX_FILE_BYTES + 1));
+  app.phone.files.queuePick('film.mov', new Uint8Array(MAX_IMPORT_BYTES + 1));
 
   await expect(pickAppExport(app)).rejects.toThrow(new ImportError('tooLarge'));
 });

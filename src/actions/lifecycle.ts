@@ -23,7 +23,7 @@ export async function startApp(app: App): Promise<void> {
 function onUnlock(app: App): void {
   app.vault.reload();
   void checkVaultFile(app);
-  void app.history.sweep();
+  void app.history.sweep().then(app.files.sweep);
   void app.sync.refresh();
   void turnOnSyncInNewSpace(app);
   void app.sync.request();
@@ -35,6 +35,7 @@ function onUnlock(app: App): void {
 /** By now the key is zeroed, and every secret store has emptied itself. */
 function onLock(app: App): void {
   app.sync.stop();
+  sweepCache(app);
 }
 
 function onLeaving(app: App, presence: AppPresence): void {
@@ -100,13 +101,13 @@ function onReconnect(app: App): void {
   void app.sync.request();
 }
 
-/** Clears exported and picked files. A sweep that fails is made up for at the next launch. */
+/** Clears exported and picked files. A sweep that fails is made up for by the next one. */
 function sweepCache({ services }: App): void {
   services.files.sweep().catch(() => undefined);
 }
 
 function listen(app: App): void {
-  const { i18n, plan, services, session, settings, vault } = app;
+  const { editor, files, history, i18n, plan, services, session, settings, vault } = app;
 
   session.subscribe(({ isDamaged, phase }, before) => {
     // What was read before the damage showed may have been wrong.
@@ -125,6 +126,10 @@ function listen(app: App): void {
   });
   services.network.onReconnect(() => onReconnect(app));
   vault.onChange((change) => onEntriesChanged(app, change));
+  history.subscribe(() => void files.sweep());
+  editor.subscribe(({ draft }, before) => {
+    if (before.draft && !draft) void files.sweep();
+  });
   plan.subscribe(({ isPro }, before) => {
     if (isPro && !before.isPro) void app.sync.request();
   });

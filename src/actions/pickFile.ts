@@ -1,5 +1,6 @@
 import type { App } from './app';
-import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { MAX_IMPORT_BYTES } from '../backup/backupFile';
+import { readAll } from '../lib/byteSource';
 import { pause } from '../lib/slices';
 
 export interface NamedBytes {
@@ -12,10 +13,14 @@ export async function pickFile(
   { presence, services }: App,
   tooLarge: Error,
 ): Promise<NamedBytes | null> {
-  const picked = await presence.withSystemUi(() => services.files.pick(MAX_FILE_BYTES));
-  if (picked.status === 'cancelled') return null;
-  if (picked.status === 'tooLarge') throw tooLarge;
-  // Parsing is one long call, so the app first gets to draw itself again after the picker.
-  await pause();
-  return picked;
+  const picked = await presence.withSystemUi(() => services.files.pick());
+  if (!picked) return null;
+  try {
+    if (picked.size() > MAX_IMPORT_BYTES) throw tooLarge;
+    // Parsing is one long call, so the app first gets to draw itself again after the picker.
+    await pause();
+    return { name: picked.name, bytes: await readAll(picked) };
+  } finally {
+    await picked.discard();
+  }
 }

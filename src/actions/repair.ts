@@ -41,14 +41,18 @@ export async function recordEntryCount({ session, settings, vault }: App): Promi
 
 /** Copies what is readable into a fresh file, and refills it from kept versions and from sync. */
 export async function repairVault(app: App): Promise<RepairReceipt> {
-  const { session, sync, vault } = app;
+  const { files, session, sync, vault } = app;
   await session.vault().database.check();
   const readableIds = new Set((await vault.whenLoaded()).map(({ id }) => id));
   const unreadable = countUnreadable(app);
 
-  const refilled = await sync.betweenRuns(() => rebuildFile(app)).finally(session.noteFiles);
-  vault.reload();
-  await sync.request();
+  // The files of a lost entry must still be there when sync brings that entry back.
+  const refilled = await files.betweenSweeps(async () => {
+    const entries = await sync.betweenRuns(() => rebuildFile(app)).finally(session.noteFiles);
+    vault.reload();
+    await sync.request();
+    return entries;
+  });
   const regained = (await vault.whenLoaded()).filter(({ id }) => !readableIds.has(id));
   await recordEntryCount(app);
 

@@ -4,7 +4,7 @@ import { inspect } from 'node:util';
 import {
   BackupError,
   fitsInBackup,
-  MAX_FILE_BYTES,
+  MAX_IMPORT_BYTES,
   openBackup,
   parseBackup,
   writeBackup,
@@ -176,7 +176,7 @@ describe('bad input', () => {
 
 describe('limits', () => {
   const entryOf = (bytes) => makeEntry({ title: 'ż'.repeat(bytes / 2) });
-  const ROOM = (MAX_FILE_BYTES * 3) / 4;
+  const ROOM = (MAX_IMPORT_BYTES * 3) / 4;
 
   it('takes 10,000,000 iterations', async () => {
     expect(parseBackup(nodeCrypto, await fileWith({ iterations: 10_000_000 })).iterations).toBe(
@@ -190,11 +190,11 @@ describe('limits', () => {
   });
 
   it('takes a file of exactly 64 MiB', async () => {
-    expect(await read((await write()).padEnd(MAX_FILE_BYTES))).toEqual(CONTENTS);
+    expect(await read((await write()).padEnd(MAX_IMPORT_BYTES))).toEqual(CONTENTS);
   });
 
   it('refuses one byte more', () => {
-    expect(() => parseBackup(nodeCrypto, new Uint8Array(MAX_FILE_BYTES + 1))).toThrow(
+    expect(() => parseBackup(nodeCrypto, new Uint8Array(MAX_IMPORT_BYTES + 1))).toThrow(
       new BackupError('tooLarge'),
     );
   });

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { toJsonBytes } from '../lib/json';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
-import { decrypt, encrypt, NONCE_BYTES, type Sealed } from '../security/aes';
+import { decrypt, encrypt, NONCE_BYTES, TAG_BYTES, type Sealed } from '../security/aes';
 import {
   freshKdfParameters,
   KDF,
@@ -17,17 +17,16 @@ import { editsSchema, type Edits } from '../vault/merge/edits';
 import { entrySchema, hasUniqueIds, timeSchema, type Entry } from '../vault/model/entry';
 import { jsonByteLength } from '../vault/model/limits';
 
-export const MAX_FILE_BYTES = 64 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
 
 /** Base64 writes three bytes as four, and a kibibyte covers all that surrounds the contents. */
-const MAX_CONTENTS_BYTES = ((MAX_FILE_BYTES - 1024) * 3) / 4;
+const MAX_CONTENTS_BYTES = ((MAX_IMPORT_BYTES - 1024) * 3) / 4;
 
 /** In bytes. An entry's ID and the counts of three devices fit. */
 const ROOM_FOR_EDITS = 128;
 
 const FORMAT = 'vault-backup';
 const VERSION = 1;
-const TAG_BYTES = 16;
 
 export type BackupErrorReason = 'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations';
 
@@ -107,7 +106,7 @@ export async function writeBackup(
 
 /** Checks all that can be checked without the password. */
 export function parseBackup(crypto: Crypto, bytes: Uint8Array): BackupFile {
-  if (bytes.length > MAX_FILE_BYTES) throw new BackupError('tooLarge');
+  if (bytes.length > MAX_IMPORT_BYTES) throw new BackupError('tooLarge');
   const json = checked(fileSchema, decodeJson(bytes));
   if (json.iterations > MAX_ITERATIONS) throw new BackupError('tooManyIterations');
 

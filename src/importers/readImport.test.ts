@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 
 import { bitwardenCsv, bitwardenJson, keePassXml } from '../../bench/app/importFiles';
 import { fixture, read, refusalOf, zipOf } from '../../test/importing';
-import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { MAX_IMPORT_BYTES } from '../backup/backupFile';
 import { contentOf } from '../vault/model/content';
 
 const UNPACKED_SIZE_AT = 24;
@@ -64,7 +64,7 @@ describe('readImport', () => {
 });
 
 describe('the limits of a file', () => {
-  const tooMuch = new Uint8Array(MAX_FILE_BYTES + 1);
+  const tooMuch = new Uint8Array(MAX_IMPORT_BYTES + 1);
 
   it('refuses a file over 64 MiB', async () => {
     expect(await refusalOf(tooMuch)).toBe('tooLarge');

@@ -5,7 +5,7 @@ import { translateLabels } from './labels';
 import { recognize } from './recognize';
 import { checkItemCount, type Skipped, type Source } from './sourceItem';
 import { toEntries, type Conversion, type ImportedEntry } from './toEntries';
-import { MAX_FILE_BYTES } from '../backup/backupFile';
+import { MAX_IMPORT_BYTES } from '../backup/backupFile';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
 import type { Crypto } from '../services/crypto';
 import { MAX_TITLE_LENGTH, shorten } from '../vault/model/limits';
@@ -31,7 +31,7 @@ const LEAST_FIELD_BYTES = 100;
 /** Reads another app's export, or throws an `ImportError`. */
 export async function readImport(bytes: Uint8Array, options: ImportOptions): Promise<ImportResult> {
   const { crypto, now, t, password, onProgress } = options;
-  if (bytes.length > MAX_FILE_BYTES) throw new ImportError('tooLarge');
+  if (bytes.length > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
   const { source, items, skipped: outside = [] } = await recognize(bytes, crypto, password);
   checkItemCount(items.length);
   const skipped = outside.map((skip) => ({
@@ -59,6 +59,6 @@ function createSizeCheck(): Conversion['checkSize'] {
   return (fields) => {
     for (const field of fields)
       bytes += field.label.length + field.value.length + LEAST_FIELD_BYTES;
-    if (bytes > MAX_FILE_BYTES) throw new ImportError('tooLarge');
+    if (bytes > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
   };
 }

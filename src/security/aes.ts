@@ -5,12 +5,13 @@ import type { Crypto } from '../services/crypto';
 
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;
+export const TAG_BYTES = 16;
 
 const encoder = new TextEncoder();
 
 export interface Sealed {
   nonce: Uint8Array;
-  /** Ends with the 16-byte tag. */
+  /** Ends with the tag. */
   ciphertext: Uint8Array;
 }
 

@@ -23,6 +23,8 @@ export interface Services {
   crypto: Crypto;
   databases: Databases;
   datePicker: DatePicker;
+  /** A second folder, with one database for each photo or file. */
+  fileDatabases: Databases;
   files: Files;
   haptics: Haptics;
   keychain: Keychain;

@@ -52,6 +52,7 @@ export interface EditorStore extends ReadableStore<EditorState> {
   startDuplicate(entry: Entry): void;
   startAnotherLike(entry: Entry): void;
   startEditing(entry: Entry): void;
+  edit(edited: (draft: Draft) => Draft): void;
   setTitle(title: string): void;
   setTemplate(template: TemplateName): void;
   setColor(color: CardColor): void;
@@ -70,6 +71,8 @@ export interface EditorStore extends ReadableStore<EditorState> {
   setAside(): Promise<void>;
   /** Brings back the draft that was set aside, if there is one. */
   resume(): Promise<void>;
+  /** The open draft, and the one that was set aside. */
+  unsavedDrafts(): Promise<Draft[]>;
 }
 
 interface Dependencies {
@@ -174,12 +177,18 @@ export function createEditorStore(
     store.setState({ draft, isResumed: true });
   }
 
+  async function unsavedDrafts(): Promise<Draft[]> {
+    const stashed = await stash.read(session.vault());
+    return [store.getState().draft, stashed].filter((draft) => draft !== null);
+  }
+
   return {
     ...store,
     startNew: (template) => start(blankDraft(newId(), template, blankField)),
     startDuplicate: (entry) => start(duplicateOf(entry, t, newId)),
     startAnotherLike: (entry) => start(anotherLike(entry, newId)),
     startEditing: (entry) => start(draftOf(entry)),
+    edit,
     setTitle: (title) => edit((draft) => ({ ...draft, title })),
     setTemplate: (template) => edit((draft) => withTemplate(draft, template, blankField)),
     setColor: (color) => edit((draft) => ({ ...draft, color })),
@@ -195,5 +204,6 @@ export function createEditorStore(
     close,
     setAside,
     resume,
+    unsavedDrafts,
   };
 }

@@ -92,7 +92,8 @@ const SLOW_CALLS = [
   ...['sql.exec', 'sql.run', 'sql.all', 'sql.close', 'databases.open', 'databases.remove'],
   ...['databases.list', 'databases.read', 'databases.rename', 'clipboard.clear'],
   ...['keychain.read', 'keychain.write', 'keychain.remove', 'preferences.set'],
-  ...['files.pick', 'files.write', 'file.read', 'crypto.pbkdf2', 'api.send'],
+  ...['files.pick', 'files.create', 'files.sweep', 'file.append', 'file.read', 'file.discard'],
+  ...['crypto.pbkdf2', 'api.send'],
 ];
 
 function holdNewCalls(faults: Faults) {

@@ -97,7 +97,7 @@ async function goThroughSettings() {
 }
 
 async function pickSharedBackup({ files }) {
-  files.queuePick('backup.json', files.shared[0].text);
+  files.queuePick('backup.json', files.shared[0].bytes);
   await openBackupFile(SECRETS.backupPassword);
 }
 

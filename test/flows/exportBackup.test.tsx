@@ -46,7 +46,8 @@ describe('exporting', () => {
     const phone = await openApp({ entries: [bike], withBiometrics: true });
     await chooseSeparatePassword();
     await tap('Confirm with biometrics instead');
-    phone.files.queuePick(...phone.files.cache.entries().next().value);
+    const [{ name, bytes }] = phone.files.cache;
+    phone.files.queuePick(name, bytes);
     await tap('Back');
 
     await tap('Import backup');

@@ -25,8 +25,8 @@ async function shareAndQueue(phone) {
   await tap('Share or save');
   await tap('Yes, it’s saved');
   await tap('Done');
-  const [{ name, text }] = phone.files.shared;
-  phone.files.queuePick(name, text);
+  const [{ name, bytes }] = phone.files.shared;
+  phone.files.queuePick(name, bytes);
 }
 
 async function deleteVault() {
@@ -88,7 +88,7 @@ it('exports and imports on Android with auto-lock on "immediately"', async () =>
   await tap('Save to folder');
   await tap('Share or save');
   await tap('Done');
-  phone.files.queuePick('backup.json', phone.files.saved[0].text);
+  phone.files.queuePick('backup.json', phone.files.saved[0].bytes);
   await tap('Import backup');
   await openBackupFile(PASSWORD);
   await tap('Merge');

@@ -30,7 +30,7 @@ async function installWatchedApp(settings = {}) {
   const readPlaces = () => ({
     database: Buffer.from(phone.database.bytes()).toString('latin1'),
     settings: phone.preferences.values,
-    cache: phone.files.cache,
+    cache: [...phone.files.cache].map(({ name, bytes }) => name + bytes.toString('latin1')),
     routes: routeStates,
     notifications: scheduling.mock.calls.flat(2),
     printer: phone.printer.printed,
@@ -95,7 +95,7 @@ it('finds a secret in each place where one is left on purpose', async () => {
     const text = SECRETS.value;
     await database.run("INSERT INTO slots VALUES ('leak', ?)", [text]);
     await services.preferences.set('leak', text);
-    await services.files.write('leak', text);
+    await (await services.files.create('leak', 'text/plain')).append(Buffer.from(text));
     await services.notifications.replaceAll([{ body: text }]);
     await services.api.send({ method: 'POST', path: '/diagnostics', body: { text } });
     await act(() => services.printer.print(text));

@@ -1,14 +1,14 @@
 import { createDatabase, type TestDatabase } from './database';
 import { IN_MEMORY, type Databases } from '../../src/services/storage';
-import { VAULT_FILE } from '../../src/vault/storage/fileNames';
 
 export interface TestDatabases extends Databases {
+  fileNamed(name: string): TestDatabase;
   dropConnections(): void;
 }
 
-/** A folder in which `vault` is the vault's own file. */
-export function createDatabases(vault: TestDatabase): TestDatabases {
-  const files = new Map([[VAULT_FILE, vault]]);
+/** A folder, and the files in it that a test wants to hold from the start. */
+export function createDatabases(known: Record<string, TestDatabase> = {}): TestDatabases {
+  const files = new Map(Object.entries(known));
 
   function fileNamed(name: string): TestDatabase {
     const file = files.get(name) ?? createDatabase();
@@ -27,6 +27,7 @@ export function createDatabases(vault: TestDatabase): TestDatabases {
       fileNamed(newName).replaceWith(bytes);
     },
     remove: (name) => fileNamed(name).remove(),
+    fileNamed,
     dropConnections: () => files.forEach((file) => file.dropConnection()),
   };
 }

@@ -1,73 +1,91 @@
-import { utf8ToBytes } from '@noble/ciphers/utils.js';
-
 import type { StandInLifecycle } from '../../dev/standIns/lifecycle';
-import type { Files, OutgoingFile } from '../../src/services/files';
+import type { ByteSource } from '../../src/lib/byteSource';
+import type { Files } from '../../src/services/files';
 import type { AppConfig } from '../../src/services/support';
 
-export interface TextFile {
+export interface TestFile {
   name: string;
-  text: string;
+  type: string;
+  bytes: Buffer;
 }
 
 export interface TestFiles extends Files {
-  /** The text of each file in the app's cache, by name. */
-  cache: Map<string, string>;
-  shared: TextFile[];
-  saved: TextFile[];
+  /** The picker's copies and the outgoing files. */
+  cache: Set<TestFile>;
+  /** Those that another app may still be reading. They stay in the cache. */
+  beingRead: Set<TestFile>;
+  shared: TestFile[];
+  saved: TestFile[];
   cancelFolderPicker: boolean;
   /** The file that the user picks next. With none queued, the user cancels. */
-  queuePick(name: string, contents: string | Uint8Array): void;
+  queuePick(name: string, contents: string | Uint8Array, type?: string): void;
 }
 
 export function createFiles(
   platform: AppConfig['platform'],
   lifecycle: StandInLifecycle,
 ): TestFiles {
-  const picks: { name: string; bytes: Uint8Array }[] = [];
+  const picks: TestFile[] = [];
 
-  function cached(name: string): TextFile {
-    const text = files.cache.get(name);
-    if (text === undefined) throw new Error('The file is no longer in the cache.');
-    return { name, text };
+  function cached(file: TestFile): TestFile {
+    if (!files.cache.has(file)) throw new Error('The file is no longer in the cache.');
+    return file;
   }
 
-  function outgoingFile(name: string): OutgoingFile {
+  function remove(file: TestFile): void {
+    if (!files.beingRead.has(file)) files.cache.delete(file);
+  }
+
+  function putInCache(file: TestFile): ByteSource & { discard(): Promise<void> } {
+    files.cache.add(file);
     return {
-      read: async () => utf8ToBytes(cached(name).text),
-      async share() {
-        await lifecycle.showSheet();
-        files.shared.push(cached(name));
-      },
-      async saveToFolder() {
-        await lifecycle.showSheet();
-        if (files.cancelFolderPicker) return false;
-        files.saved.push(cached(name));
-        return true;
-      },
+      size: () => cached(file).bytes.length,
+      read: async (offset, length) =>
+        new Uint8Array(cached(file).bytes.subarray(offset, offset + length)),
+      discard: async () => remove(file),
     };
   }
 
   const files: TestFiles = {
     offersSaveToFolder: platform === 'android',
-    cache: new Map(),
+    cache: new Set(),
+    beingRead: new Set(),
     shared: [],
     saved: [],
     cancelFolderPicker: false,
-    queuePick(name, contents) {
-      const bytes = typeof contents === 'string' ? utf8ToBytes(contents) : new Uint8Array(contents);
-      picks.push({ name, bytes });
+    queuePick(name, contents, type = 'application/octet-stream') {
+      picks.push({ name, type, bytes: Buffer.from(contents) });
     },
-    async pick(maxBytes) {
+
+    async pick() {
       await lifecycle.showSheet();
       const file = picks.shift();
-      if (!file) return { status: 'cancelled' };
-      return file.bytes.length > maxBytes ? { status: 'tooLarge' } : { status: 'picked', ...file };
+      return file ? { name: file.name, type: file.type, ...putInCache(file) } : null;
     },
-    async write(name, text) {
-      files.cache.set(name, text);
-      return outgoingFile(name);
+
+    async create(name, type) {
+      const file: TestFile = { name, type, bytes: Buffer.alloc(0) };
+      return {
+        ...putInCache(file),
+        async append(bytes) {
+          file.bytes = Buffer.concat([cached(file).bytes, bytes]);
+        },
+        async share() {
+          files.beingRead.add(file);
+          await lifecycle.showSheet();
+          files.shared.push({ ...cached(file) });
+          if (platform === 'ios') files.beingRead.delete(file);
+        },
+        async saveToFolder() {
+          await lifecycle.showSheet();
+          if (files.cancelFolderPicker) return false;
+          files.saved.push({ ...cached(file) });
+          return true;
+        },
+      };
     },
-    sweep: async () => files.cache.clear(),
+
+    sweep: async () => files.cache.forEach(remove),
   };
   return files;
 }

@@ -1,12 +1,13 @@
 import type { Gate } from './faults';
 import type { Services } from '../../src/services/services';
-import { IN_MEMORY } from '../../src/services/storage';
+import { IN_MEMORY, type Databases } from '../../src/services/storage';
 import type { Unsubscribe } from '../../src/services/system';
 
 const WRITING_CALLS = [
   'databases.remove',
   'databases.rename',
-  'files.write',
+  'file.append',
+  'files.create',
   'keychain.remove',
   'keychain.write',
   'preferences.set',
@@ -65,19 +66,30 @@ export function startRun(device: Services, gate: Gate): Run {
       });
   }
 
-  const databases: Services['databases'] = {
-    ...device.databases,
-    open: async (name) =>
-      gated(name === IN_MEMORY ? 'memory' : 'sql', await device.databases.open(name), [
+  function gatedFolder(folder: Databases): Databases {
+    const open: Databases['open'] = async (name) =>
+      gated(name === IN_MEMORY ? 'memory' : 'sql', await folder.open(name), [
         'exec',
         'run',
         'all',
         'close',
-      ]),
-  };
-  const outgoingFiles: Pick<Services['files'], 'write'> = {
-    write: async (name, text) =>
-      gated('file', await device.files.write(name, text), ['read', 'share', 'saveToFolder']),
+      ]);
+    return gated('databases', { ...folder, open }, ['open', 'list', 'read', 'rename', 'remove']);
+  }
+
+  const files: Services['files'] = {
+    ...device.files,
+    async pick() {
+      const file = await device.files.pick();
+      return file && { ...file, ...gated('file', file, ['read', 'discard']) };
+    },
+    async create(name, type) {
+      const file = await device.files.create(name, type);
+      return {
+        ...file,
+        ...gated('file', file, ['append', 'read', 'share', 'saveToFolder', 'discard']),
+      };
+    },
   };
 
   const services: Services = {
@@ -88,12 +100,12 @@ export function startRun(device: Services, gate: Gate): Run {
     clock: device.clock,
     config: device.config,
     crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },
-    databases: gated('databases', databases, ['open', 'list', 'read', 'rename', 'remove']),
+    databases: gatedFolder(device.databases),
     datePicker: device.datePicker,
+    fileDatabases: gatedFolder(device.fileDatabases),
     files: {
-      offersSaveToFolder: device.files.offersSaveToFolder,
-      ...gated('files', device.files, ['pick', 'sweep']),
-      ...gated('files', outgoingFiles, ['write']),
+      offersSaveToFolder: files.offersSaveToFolder,
+      ...gated('files', files, ['pick', 'create', 'sweep']),
     },
     haptics: device.haptics,
     keychain: gated('keychain', device.keychain, ['write', 'read', 'remove']),

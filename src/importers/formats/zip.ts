@@ -1,7 +1,7 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { Inflate, strToU8, unzipSync, type UnzipFileInfo } from 'fflate';
 
-import { MAX_FILE_BYTES } from '../../backup/backupFile';
+import { MAX_IMPORT_BYTES } from '../../backup/backupFile';
 import { forEachInSlices } from '../../lib/slices';
 import { ImportError, orDamaged } from '../importError';
 
@@ -28,7 +28,7 @@ export function listZip(zip: Uint8Array): ZipFile[] {
 
 export async function unpack(zip: Uint8Array, files: ZipFile[]): Promise<Uint8Array[]> {
   const size = files.reduce((sum, file) => sum + file.originalSize, 0);
-  if (size > MAX_FILE_BYTES) throw new ImportError('tooLarge');
+  if (size > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
 
   const contents: Uint8Array[] = [];
   for (const file of files) {

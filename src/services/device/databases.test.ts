@@ -15,7 +15,11 @@ function openOn(database) {
 
 it('opens vault.db on a connection of its own', async () => {
   await openOn({});
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith('vault.db', { useNewConnection: true });
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith(
+    'vault.db',
+    { useNewConnection: true },
+    '/files/SQLite',
+  );
 });
 
 it('binds bytes as one parameter', async () => {

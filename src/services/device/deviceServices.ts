@@ -6,7 +6,7 @@ import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { readApiUrl, readAppConfig } from './config';
 import { crypto, provideNativeAes } from './crypto';
-import { databases } from './databases';
+import { databases, fileDatabases } from './databases';
 import { datePicker } from './datePicker';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -40,6 +40,7 @@ export function createDeviceServices(): Services {
     crypto,
     databases,
     datePicker,
+    fileDatabases,
     files,
     haptics,
     keychain,

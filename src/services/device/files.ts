@@ -1,33 +1,57 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { Files, OutgoingFile, PickedFile } from '../files';
+import type { ByteSource } from '../../lib/byteSource';
+import { pause } from '../../lib/slices';
+import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
 import { hasErrorCode } from './errorCode';
 
 const OUTGOING_FOLDER = 'Outgoing';
-/** Where expo-document-picker puts its copies on Android. */
-const PICKER_FOLDER = 'DocumentPicker';
-/** Backups are the only files that the app writes. */
-const MIME_TYPE = 'application/json';
+/** Where Expo's pickers, camera and manipulator put their copies. */
+const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera'];
+/** Android's receivers read a shared file after the sheet has closed, and never say when they have. */
+const ANDROID_READING_MILLISECONDS = 10 * 60 * 1000;
 
-async function pick(maxBytes: number): Promise<PickedFile> {
+/** By the name of an outgoing file's folder: resolves when no other app can be reading it. */
+const beingRead = new Map<string, Promise<unknown>>();
+
+function remove(item: Directory | File): void {
+  const reading = beingRead.get(item.name);
+  // If that fails, the next sweep does it.
+  if (reading) reading.then(() => remove(item)).catch(() => undefined);
+  else if (item.exists) item.delete();
+}
+
+function sourceOf(file: File): ByteSource {
+  return {
+    size: () => file.size,
+    async read(offset, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+async function pick(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({
     type: '*/*',
     // iOS has made a copy already. Without one, Android would give us the original to delete.
     copyToCacheDirectory: Platform.OS === 'android',
   });
   const asset = assets?.[0];
-  if (!asset) return { status: 'cancelled' };
+  if (!asset) return null;
 
   const copy = new File(asset.uri);
-  try {
-    if (copy.size > maxBytes) return { status: 'tooLarge' };
-    return { status: 'picked', name: asset.name, bytes: await copy.bytes() };
-  } finally {
-    copy.delete();
-  }
+  const { name, mimeType: type = UNKNOWN_TYPE } = asset;
+  return { ...sourceOf(copy), name, type, discard: async () => remove(copy) };
 }
 
 async function pickFolder(): Promise<Directory | null> {
@@ -39,12 +63,12 @@ async function pickFolder(): Promise<Directory | null> {
   }
 }
 
-async function saveToFolder(file: File): Promise<boolean> {
+async function saveToFolder(file: File, type: string): Promise<boolean> {
   const folder = await pickFolder();
   if (!folder) return false;
 
   // Android numbers the new file when its name is taken, so no older backup is overwritten.
-  const saved = folder.createFile(file.name, MIME_TYPE);
+  const saved = folder.createFile(file.name, type);
   try {
     saved.write(await file.bytes());
     return true;
@@ -55,30 +79,46 @@ async function saveToFolder(file: File): Promise<boolean> {
   }
 }
 
-async function write(name: string, text: string): Promise<OutgoingFile> {
-  const file = new File(Paths.cache, OUTGOING_FOLDER, name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+function share(file: File, type: string): Promise<void> {
+  const { name } = file.parentDirectory;
+  const sharing = shareAsync(file.uri, { mimeType: type });
+  const reading = Promise.allSettled([sharing])
+    .then(() => (Platform.OS === 'android' ? pause(ANDROID_READING_MILLISECONDS) : undefined))
+    .then(() => {
+      // It may have been shared again meanwhile.
+      if (beingRead.get(name) === reading) beingRead.delete(name);
+    });
+  beingRead.set(name, reading);
+  return sharing;
+}
+
+async function create(name: string, type: string): Promise<OutgoingFile> {
+  // A folder of its own keeps it apart from an earlier file of the same name.
+  const folder = new Directory(Paths.cache, OUTGOING_FOLDER, randomUUID());
+  const file = new File(folder, name);
+  file.create({ intermediates: true });
   return {
-    read: () => file.bytes(),
-    // The file stays until the next sweep: Android's receivers read it after the sheet closes.
-    share: () => shareAsync(file.uri, { mimeType: MIME_TYPE }),
-    saveToFolder: () => saveToFolder(file),
+    ...sourceOf(file),
+    append: async (bytes) => file.write(bytes, { append: true }),
+    share: () => share(file, type),
+    saveToFolder: () => saveToFolder(file, type),
+    discard: async () => remove(folder),
   };
 }
 
+function itemsIn(folder: Directory): (Directory | File)[] {
+  return folder.exists ? folder.list() : [];
+}
+
 async function sweep(): Promise<void> {
-  for (const name of [PICKER_FOLDER, OUTGOING_FOLDER]) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
-  if (Platform.OS === 'ios') {
-    // iOS puts the picker's copies in tmp/<bundle identifier>-Inbox.
-    const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-    for (const item of temporary.exists ? temporary.list() : []) {
-      if (item.name.endsWith('-Inbox')) item.delete();
-    }
+  for (const name of LIBRARY_FOLDERS) remove(new Directory(Paths.cache, name));
+  for (const item of itemsIn(new Directory(Paths.cache, OUTGOING_FOLDER))) remove(item);
+  if (Platform.OS !== 'ios') return;
+
+  // iOS puts the picker's copies in tmp/<bundle identifier>-Inbox.
+  for (const item of itemsIn(new Directory(Paths.document.parentDirectory, 'tmp'))) {
+    if (item.name.endsWith('-Inbox')) remove(item);
   }
 }
 
-export const files: Files = { offersSaveToFolder: Platform.OS === 'android', pick, write, sweep };
+export const files: Files = { offersSaveToFolder: Platform.OS === 'android', pick, create, sweep };

@@ -7,6 +7,7 @@ import {
   type Field,
   type FieldKind,
 } from '../model/entry';
+import { isFileField } from '../model/fileRef';
 import { type Role } from '../model/roles';
 import { offeredRoles, templateOf } from '../model/templates';
 import { isTagsField } from '../tags';
@@ -54,9 +55,13 @@ export function draftOf(entry: Entry): Draft {
   return { id, title, category: shownCategory(entry), template, color, fields, base: entry };
 }
 
-/** The fields that have an input of their own, which is all but the tags. */
+/** The fields that have an input of their own, which is all but the tags and the files. */
 export function inputFields({ fields }: Draft): DraftField[] {
-  return fields.filter((field) => !isTagsField(field));
+  return fields.filter(hasInput);
+}
+
+function hasInput(field: DraftField): boolean {
+  return !isTagsField(field) && !isFileField(field);
 }
 
 export function missingRoles(draft: Draft): Role[] {
@@ -78,7 +83,7 @@ export function withFieldMoved(draft: Draft, id: string, step: -1 | 1): Draft {
   const fields = inputFields(draft);
   const from = fields.findIndex((field) => field.id === id);
   fields.splice(Math.max(0, from + step), 0, ...fields.splice(from, 1));
-  return { ...draft, fields: [...fields, ...draft.fields.filter(isTagsField)] };
+  return { ...draft, fields: [...fields, ...draft.fields.filter((field) => !hasInput(field))] };
 }
 
 /** True when closing the editor would lose something. */

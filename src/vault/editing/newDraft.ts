@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { BlankField } from './blankFields';
-import { draftOf, type Draft } from './draft';
+import { draftOf, inputFields, type Draft } from './draft';
 import type { Entry } from '../model/entry';
 import { MAX_TITLE_LENGTH, shorten } from '../model/limits';
 import { storedTemplate, templateOf, TEMPLATES, type TemplateName } from '../model/templates';
@@ -29,7 +29,7 @@ export function duplicateOf(entry: Entry, t: TFunction, newId: () => string): Dr
 /** A new entry with the same fields, all empty. */
 export function anotherLike(entry: Entry, newId: () => string): Draft {
   const draft = draftOf(entry);
-  const fields = draft.fields
+  const fields = inputFields(draft)
     .filter(({ role }) => role !== 'tags')
     .map(({ label, kind, hidden, role }) => ({
       id: newId(),

@@ -1,4 +1,4 @@
-import { shownFields, type Entry, type Field } from '../model/entry';
+import { fileFields, shownFields, type Entry, type Field } from '../model/entry';
 import { templateOf, type TemplateName } from '../model/templates';
 
 /** Carries the new title, category or field. A removed field is as it was. */
@@ -29,7 +29,7 @@ export function changesBetween(before: Entry, after: Entry): Change[] {
 }
 
 function filledFieldsById(entry: Entry): Map<string, Field> {
-  return new Map(shownFields(entry).map((field) => [field.id, field]));
+  return new Map([...shownFields(entry), ...fileFields(entry)].map((field) => [field.id, field]));
 }
 
 function differ(a: Field, b: Field): boolean {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { isFileField, type FileRef } from './fileRef';
+
 export const CATEGORIES = [
   'card',
   'pin',
@@ -31,7 +33,11 @@ export interface Field {
   codeSplit?: string;
   /** The lines of the value that the user said are no recovery codes, one a line. */
   leftOutLines?: string;
+  /** Makes the field a file. It is unchecked, so read it through `isFileField`. */
+  file?: unknown;
 }
+
+export type FileField = Field & { file: FileRef };
 
 export interface Entry {
   id: string;
@@ -107,11 +113,18 @@ export function shownField(field: Field): Field & { kind: FieldKind } {
   return kind ? { ...field, kind } : { ...field, kind: 'text', hidden: true };
 }
 
-/** The fields that are filled in, in order and as they are shown. */
+/** The fields that are filled in, in order and as they are shown. Files are not among them. */
 export function shownFields(entry: Entry): Field[] {
-  return orderedFields(entry)
-    .filter(({ value }) => value !== '')
-    .map(shownField);
+  return orderedFields(entry).filter(holdsText).map(shownField);
+}
+
+/** A file's value only repeats its ID, unless someone typed over it in an older release. */
+function holdsText(field: Field): boolean {
+  return field.value !== '' && !(isFileField(field) && field.value === field.file.id);
+}
+
+export function fileFields(entry: Entry): FileField[] {
+  return orderedFields(entry).filter(isFileField);
 }
 
 export function tombstoneOf({ id, createdAt, updatedAt, revision }: Entry): Entry {

@@ -9,6 +9,10 @@ export const MAX_FIELDS = 100;
 /** The server takes 256 KiB. The rest is room for ticked codes, edit counts and the tag. */
 export const MAX_ENTRY_BYTES = 240 * 1024;
 
+export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+export const MAX_FILES_PER_ENTRY = 20;
+export const MAX_FILE_BYTES_PER_VAULT = 500 * 1024 * 1024;
+
 export const FREE_PLAN_ENTRIES = 5;
 
 /** Lengths count code points, so that an emoji is one character and is never cut in half. */

@@ -1,0 +1,126 @@
+import { addFile, editFiles, replaceFile } from './editFiles';
+import { entryIn } from '../../test/editing';
+import { makeEntry, makeField, pinEntry } from '../../test/entries';
+import { attach, makeContent, onEntry, opensAs, storedFileIds } from '../../test/files';
+import { openVault, reopen } from '../../test/stores';
+import { withFileMoved } from '../vault/editing/draftFiles';
+import { fileFields, shownFields } from '../vault/model/entry';
+import { MAX_FILE_BYTES } from '../vault/model/limits';
+
+const safe = pinEntry('Safe', '4821');
+const small = (name) => makeContent(name, 10);
+const labelsIn = (app) => fileFields(entryIn(app, safe.id)).map(({ label }) => label);
+
+/** An entry that names this many files of the largest size. */
+function entryWithFiles(count) {
+  const fields = Array.from({ length: count }, () => makeField()).map((field) => ({
+    ...field,
+    file: { id: field.id, key: `${'A'.repeat(43)}=`, name: '', type: '', bytes: MAX_FILE_BYTES },
+  }));
+  return makeEntry({ fields });
+}
+
+it('keeps a file byte for byte across a restart', async () => {
+  const app = await openVault({ entries: [safe] });
+  const content = makeContent();
+
+  const { file } = await attach(app, safe, content);
+
+  expect(await opensAs(await reopen(app), file, content)).toBe(true);
+});
+
+it('stores a file as a hidden text field that repeats its ID', async () => {
+  const field = await attach(await openVault({ entries: [safe] }), safe, small('front.jpg'));
+
+  expect(field).toMatchObject({
+    label: 'front.jpg',
+    kind: 'text',
+    role: 'file',
+    hidden: true,
+    file: { id: field.value, name: 'front.jpg', type: 'image/jpeg', bytes: 10 },
+  });
+});
+
+it('does not show a file among the text fields', async () => {
+  const app = await openVault({ entries: [safe] });
+
+  await attach(app, safe);
+
+  expect(shownFields(entryIn(app, safe.id))).toEqual(safe.fields);
+});
+
+it('shows both the file and the text that an older release typed over its ID', async () => {
+  const field = await attach(await openVault({ entries: [safe] }), safe);
+
+  const entry = makeEntry({ fields: [{ ...field, value: 'typed by mistake' }] });
+
+  expect([fileFields(entry).length, shownFields(entry).length]).toEqual([1, 1]);
+});
+
+it('takes a file with a path for an ID as an ordinary field', async () => {
+  const field = await attach(await openVault({ entries: [safe] }), safe);
+
+  const entry = makeEntry({ fields: [{ ...field, file: { ...field.file, id: '../vault' } }] });
+
+  expect(fileFields(entry)).toEqual([]);
+});
+
+it('moves a file past its neighbour', async () => {
+  const app = await openVault({ entries: [safe] });
+  await attach(app, safe, small('Front'));
+  const back = await attach(app, safe, small('Back'));
+
+  await editFiles(app, onEntry(safe), (draft) => withFileMoved(draft, back.id, -1));
+
+  expect(labelsIn(app)).toEqual(['Back', 'Front']);
+});
+
+it('puts new content in the place of the old, under its label', async () => {
+  const app = await openVault({ entries: [safe] });
+  const front = await attach(app, safe, small('Front'));
+  await attach(app, safe, small('Back'));
+  const rotated = small('rotated.jpg');
+
+  await replaceFile(app, onEntry(safe), front, rotated);
+
+  expect(labelsIn(app)).toEqual(['Front', 'Back']);
+  expect(await opensAs(app, fileFields(entryIn(app, safe.id))[0].file, rotated)).toBe(true);
+});
+
+it('keeps its files when the editor changes the tags, the template and the order', async () => {
+  const app = await openVault({ entries: [safe] });
+  await attach(app, safe, small('Front'));
+
+  app.editor.startEditing(entryIn(app, safe.id));
+  app.editor.setTags(['House']);
+  app.editor.setTemplate('doorCode');
+  app.editor.moveField(safe.fields[0].id, 1);
+  await app.editor.save();
+
+  expect(labelsIn(app)).toEqual(['Front']);
+});
+
+it('starts another entry like it without the files', async () => {
+  const app = await openVault({ entries: [safe] });
+  await attach(app, safe, small('Front'));
+
+  app.editor.startAnotherLike(entryIn(app, safe.id));
+
+  expect(app.editor.getState().draft.fields.map(({ role }) => role)).toEqual(['pin']);
+});
+
+describe('past a limit', () => {
+  it.each([
+    ['fileTooLarge', [safe], MAX_FILE_BYTES + 1],
+    ['tooManyFiles', [entryWithFiles(20)], 1],
+    ['vaultFull', [safe, entryWithFiles(20)], 1],
+    ['tooManyFields', [makeEntry({ fields: Array.from({ length: 100 }, () => makeField()) })], 1],
+  ])('refuses with %s and stores nothing', async (limit, entries, size) => {
+    const app = await openVault({ entries });
+
+    const adding = addFile(app, onEntry(entries[0]), makeContent('scan.pdf', size));
+
+    await expect(adding).rejects.toMatchObject({ limit });
+    expect(await storedFileIds(app.phone)).toEqual([]);
+  });
+});

@@ -1,0 +1,78 @@
+import type { App } from './app';
+import { randomId } from '../security/randomId';
+import { draftOf, withoutField, type Draft, type DraftField } from '../vault/editing/draft';
+import { fileField } from '../vault/editing/draftFiles';
+import { saveDraft } from '../vault/editing/saveDraft';
+import { requireRoomForFile } from '../vault/files/room';
+import type { FileContent } from '../vault/files/storedFiles';
+
+/** The draft in the editor, or a stored entry, on which each change is saved at once. */
+export interface FileOwner {
+  entryId: string;
+  isDraft: boolean;
+}
+
+/** Renames, moves or removes a file. */
+export async function editFiles(
+  app: App,
+  owner: FileOwner,
+  edited: (draft: Draft) => Draft,
+): Promise<void> {
+  if (owner.isDraft) {
+    const next = edited(draftFor(app, owner));
+    app.editor.edit(() => next);
+  } else {
+    await app.vault.change((transaction) => saveDraft(transaction, edited(draftFor(app, owner))));
+  }
+}
+
+/** Throws `FileLimitError`. Asking before a file is read makes the refusal quick. */
+export function requireRoom(app: App, owner: FileOwner, bytes: number): void {
+  requireRoomForFile(bytes, draftFor(app, owner), app.vault.getState().entries);
+}
+
+/** Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
+export async function addFile(
+  app: App,
+  owner: FileOwner,
+  content: FileContent,
+  label = content.name,
+): Promise<void> {
+  await app.files.betweenSweeps(async () => {
+    await app.vault.whenLoaded();
+    requireRoom(app, owner, content.bytes.length);
+    const added = await storeAsField(app, content, label);
+    await editFiles(app, owner, (draft) => ({ ...draft, fields: [...draft.fields, added] }));
+  });
+}
+
+/** Puts new content, such as a rotated photo, in a file's place and under its label. */
+export async function replaceFile(
+  app: App,
+  owner: FileOwner,
+  { id, label }: Pick<DraftField, 'id' | 'label'>,
+  content: FileContent,
+): Promise<void> {
+  await app.files.betweenSweeps(async () => {
+    const entries = await app.vault.whenLoaded();
+    requireRoomForFile(content.bytes.length, withoutField(draftFor(app, owner), id), entries);
+    const added = await storeAsField(app, content, label);
+    await editFiles(app, owner, (draft) => ({
+      ...draft,
+      fields: draft.fields.map((field) => (field.id === id ? added : field)),
+    }));
+  });
+}
+
+async function storeAsField(app: App, content: FileContent, label: string): Promise<DraftField> {
+  return fileField(randomId(app.services.crypto), label, await app.files.stored.add(content));
+}
+
+function draftFor({ editor, session, vault }: App, { entryId, isDraft }: FileOwner): Draft {
+  session.vault().key.assertUnlocked();
+  const { draft } = editor.getState();
+  const entry = vault.getState().entries.find(({ id }) => id === entryId);
+  if (isDraft && draft?.id === entryId) return draft;
+  if (!isDraft && entry) return draftOf(entry);
+  throw new Error('The entry is gone');
+}

@@ -1,0 +1,101 @@
+import type { EditorStore } from './editorStore';
+import type { ReadableStore } from './readableStore';
+import { createSecretStore } from './secretStore';
+import type { SessionStore } from './sessionStore';
+import type { VaultStore } from './vaultStore';
+import { createQueue, type Queue } from '../lib/queue';
+import type { Services } from '../services/services';
+import { createFileFolder } from '../vault/files/fileFolder';
+import { findKeptFiles, type KeptFile } from '../vault/files/keptFiles';
+import { createStoredFiles, type StoredFiles } from '../vault/files/storedFiles';
+import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
+
+export interface FilesState {
+  /** By file ID. It goes up whenever parts arrive, so that a screen that lacked them looks again. */
+  arrivals: Record<string, number | undefined>;
+  /** The files that only Earlier versions and Recently deleted still need. */
+  kept: KeptFile[];
+}
+
+/** The photos and files on this device. */
+export interface FilesStore extends ReadableStore<FilesState> {
+  stored: StoredFiles;
+  /** Null when the file is missing or damaged. Rejects if the vault locks first. */
+  open(file: FileRef): Promise<Uint8Array | null>;
+  /** Erases the files that no entry, kept version or unsaved edit names. Never rejects. */
+  sweep(): Promise<void>;
+  /** Runs a job that stores files before an entry names them, and sweeps up what it leaves. */
+  betweenSweeps: Queue;
+}
+
+interface Dependencies {
+  editor: EditorStore;
+  session: SessionStore;
+  vault: VaultStore;
+}
+
+export function createFilesStore(
+  { crypto, fileDatabases }: Pick<Services, 'crypto' | 'fileDatabases'>,
+  { editor, session, vault }: Dependencies,
+): FilesStore {
+  const store = createSecretStore<FilesState>(session, { arrivals: {}, kept: [] });
+  const stored = createStoredFiles(createFileFolder(fileDatabases), crypto, countArrival);
+  const enqueue = createQueue();
+  let nextSweep: Promise<void> | null = null;
+
+  function countArrival({ id }: FileRef): void {
+    store.setState(({ arrivals }) => ({
+      arrivals: { ...arrivals, [id]: (arrivals[id] ?? 0) + 1 },
+    }));
+  }
+
+  async function open(file: FileRef): Promise<Uint8Array | null> {
+    const { key } = session.vault();
+    const bytes = await stored.open(file);
+    key.assertUnlocked();
+    return bytes;
+  }
+
+  // Requests that arrive during a sweep share the one that follows it.
+  function sweep(): Promise<void> {
+    nextSweep ??= enqueue(() => {
+      nextSweep = null;
+      // The next change or unlock sweeps again.
+      return eraseUnnamed().catch(() => undefined);
+    });
+    return nextSweep;
+  }
+
+  async function eraseUnnamed(): Promise<void> {
+    const opened = session.vault();
+    const entries = await vault.whenLoaded();
+    const ids = await stored.listIds();
+    if (ids.length === 0) return;
+
+    const named = filesNamedBy([...entries, ...(await editor.unsavedDrafts())]);
+    const candidates = without(named, ids);
+    const kept = await findKeptFiles(opened, candidates, store.getState().kept);
+    store.setState({ kept });
+    const unnamed = without(kept, candidates);
+    if (unnamed.length === 0) return;
+
+    // An entry that cannot be read may name any file, and may yet be healed.
+    await opened.database.check();
+    if (opened.database.isDamaged() || vault.getState().damagedIds.length > 0) return;
+    // A change meanwhile may have moved a file to where this sweep had already looked.
+    if (vault.getState().entries === entries) await stored.erase(unnamed);
+  }
+
+  return {
+    ...store,
+    stored,
+    open,
+    sweep,
+    betweenSweeps: (job) => enqueue(job).finally(() => void sweep()),
+  };
+}
+
+function without(files: { id: string }[], ids: string[]): string[] {
+  const taken = new Set(files.map(({ id }) => id));
+  return ids.filter((id) => !taken.has(id));
+}

@@ -1,0 +1,176 @@
+import { concatBytes } from '@noble/ciphers/utils.js';
+
+import type { FileFolder } from './fileFolder';
+import { openPiece, PART_BYTES, partIndexes, sealPiece, type Piece } from './parts';
+import { forEachInSlices } from '../../lib/slices';
+import { KEY_BYTES } from '../../security/aes';
+import { randomId } from '../../security/randomId';
+import type { Crypto } from '../../services/crypto';
+import type { Sql } from '../../services/storage';
+import type { FileRef } from '../model/fileRef';
+import { isCorruption } from '../storage/connect';
+
+export interface FileContent {
+  name: string;
+  type: string;
+  bytes: Uint8Array;
+}
+
+/** Gives a sealed part from a backup or the server. Null when it is not there. */
+export type PartSource = (index: number) => Promise<Uint8Array | null>;
+
+/** The sealed files on this device. A part is checked whenever it is stored or read. */
+export interface StoredFiles {
+  /** Seals the content under a new ID and key. All of it is stored, or none. */
+  add(content: FileContent): Promise<FileRef>;
+  /** The plain bytes. Null when any part is missing or damaged. */
+  open(file: FileRef): Promise<Uint8Array | null>;
+  /** Still sealed, for a backup or the server. Null when it is missing or damaged. */
+  readPart(file: FileRef, index: number): Promise<Uint8Array | null>;
+  /** Quick, because it decrypts nothing unless a read of this file has failed. */
+  lackingParts(file: FileRef): Promise<number[]>;
+  /** Decrypts every part, and gives those that are missing or damaged. */
+  checkParts(file: FileRef): Promise<number[]>;
+  /** Stores the sound ones of these parts, in one transaction. False unless all were. */
+  storeParts(file: FileRef, indexes: number[], source: PartSource): Promise<boolean>;
+  openThumbnail(file: FileRef): Promise<Uint8Array | null>;
+  storeThumbnail(file: FileRef, picture: Uint8Array): Promise<void>;
+  listIds(): Promise<string[]>;
+  erase(ids: string[]): Promise<void>;
+}
+
+export function createStoredFiles(
+  folder: FileFolder,
+  crypto: Crypto,
+  onPartsStored: (file: FileRef) => void,
+): StoredFiles {
+  /** What was last found out about each file. */
+  const findings = new Map<string, 'whole' | 'suspect'>();
+
+  async function add({ name, type, bytes }: FileContent): Promise<FileRef> {
+    const key = crypto.toBase64(crypto.randomBytes(KEY_BYTES));
+    const file = { id: randomId(crypto), key, name, type, bytes: bytes.length };
+    await folder.write(file.id, (sql) =>
+      forEachInSlices(partIndexes(file), async (index) => {
+        const part = bytes.slice(index * PART_BYTES, (index + 1) * PART_BYTES);
+        await writePiece(sql, index, await sealPiece(crypto, file, index, part));
+      }),
+    );
+    return file;
+  }
+
+  async function openStored(sql: Sql, file: FileRef, piece: Piece): Promise<Uint8Array | null> {
+    const sealed = await readPiece(sql, piece);
+    return sealed && openPiece(crypto, file, piece, sealed);
+  }
+
+  async function open(file: FileRef): Promise<Uint8Array | null> {
+    const bytes = await folder.read(file.id, async (sql) => {
+      const parts: (Uint8Array | null)[] = [];
+      await forEachInSlices(partIndexes(file), async (index) => {
+        if (parts.at(-1) !== null) parts.push(await openStored(sql, file, index));
+      });
+      return parts.every((part) => part !== null) ? concatBytes(...parts) : null;
+    });
+    if (!bytes) findings.set(file.id, 'suspect');
+    return bytes;
+  }
+
+  async function readPart(file: FileRef, index: number): Promise<Uint8Array | null> {
+    const sealed = await folder.read(file.id, (sql) => readPiece(sql, index));
+    if (sealed && (await openPiece(crypto, file, index, sealed))) return sealed;
+    findings.set(file.id, 'suspect');
+    return null;
+  }
+
+  async function lackingParts(file: FileRef): Promise<number[]> {
+    const finding = findings.get(file.id);
+    if (finding) return finding === 'whole' ? [] : checkParts(file);
+    const rows = await folder.read(file.id, (sql) =>
+      sql.all<{ piece: Piece }>('SELECT piece FROM pieces'),
+    );
+    return allBut(file, rows?.map(({ piece }) => piece) ?? []);
+  }
+
+  async function checkParts(file: FileRef): Promise<number[]> {
+    const sound = await folder.read(file.id, async (sql) => {
+      const indexes: number[] = [];
+      await forEachInSlices(partIndexes(file), async (index) => {
+        if (await openStored(sql, file, index)) indexes.push(index);
+      });
+      return indexes;
+    });
+    const lacking = allBut(file, sound ?? []);
+    if (lacking.length > 0) findings.set(file.id, 'suspect');
+    return lacking;
+  }
+
+  function allBut(file: FileRef, held: Piece[]): number[] {
+    const lacking = partIndexes(file).filter((index) => !held.includes(index));
+    if (lacking.length === 0) findings.set(file.id, 'whole');
+    return lacking;
+  }
+
+  async function storeParts(
+    file: FileRef,
+    indexes: number[],
+    source: PartSource,
+  ): Promise<boolean> {
+    async function storeSoundOnes(sql: Sql): Promise<boolean> {
+      let areAllSound = true;
+      await forEachInSlices(indexes, async (index) => {
+        const sealed = await source(index);
+        if (sealed && (await openPiece(crypto, file, index, sealed))) {
+          await writePiece(sql, index, sealed);
+        } else {
+          areAllSound = false;
+        }
+      });
+      return areAllSound;
+    }
+
+    const areAllSound = await folder
+      .write(file.id, storeSoundOnes)
+      .catch(async (error: unknown) => {
+        if (!isCorruption(error)) throw error;
+        // SQLite cannot mend a damaged database, so the file starts over.
+        await erase([file.id]);
+        return folder.write(file.id, storeSoundOnes);
+      });
+    onPartsStored(file);
+    return areAllSound;
+  }
+
+  async function storeThumbnail(file: FileRef, picture: Uint8Array): Promise<void> {
+    const sealed = await sealPiece(crypto, file, 'thumbnail', picture);
+    await folder.write(file.id, (sql) => writePiece(sql, 'thumbnail', sealed));
+  }
+
+  function erase(ids: string[]): Promise<void> {
+    return folder.erase(ids).finally(() => ids.forEach((id) => findings.delete(id)));
+  }
+
+  return {
+    add,
+    open,
+    readPart,
+    lackingParts,
+    checkParts,
+    storeParts,
+    openThumbnail: (file) => folder.read(file.id, (sql) => openStored(sql, file, 'thumbnail')),
+    storeThumbnail,
+    listIds: folder.listIds,
+    erase,
+  };
+}
+
+async function readPiece(sql: Sql, piece: Piece): Promise<Uint8Array | null> {
+  // Damage can change a value's type.
+  const query = 'SELECT CAST(sealed AS BLOB) AS sealed FROM pieces WHERE piece = ?';
+  const [row] = await sql.all<{ sealed: Uint8Array | null }>(query, [piece]);
+  return row?.sealed ?? null;
+}
+
+function writePiece(sql: Sql, piece: Piece, sealed: Uint8Array): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO pieces VALUES (?, ?)', [piece, sealed]);
+}
