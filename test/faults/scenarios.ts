@@ -1,6 +1,7 @@
 import { acceptBiometricsOffer } from '../../src/actions/biometrics';
 import { changePassword, changePasswordAndCutOff } from '../../src/actions/changePassword';
 import { createVault } from '../../src/actions/createVault';
+import { addFile, replaceFile } from '../../src/actions/editFiles';
 import { exportBackup } from '../../src/actions/exportBackup';
 import {
   mergeBackup,
@@ -27,6 +28,7 @@ import {
 } from '../devices';
 import { manyEntries, pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
+import { attach, makeContent, onEntry } from '../files';
 import { deleted, save, withValue } from '../history';
 import { bytesOf } from '../importing';
 import { openVault, PASSWORD, reopen, restart, type Running } from '../stores';
@@ -109,6 +111,16 @@ function inLockedVault(action, options): Scenario {
   };
 }
 
+const photo = makeContent(`${MARK} front.jpg`, 140_000);
+
+function withPhoto(action): Scenario {
+  return async () => {
+    const app = await openVault({ entries: [bike] });
+    const field = await attach(app, bike, photo);
+    return { app, act: () => action(app, field) };
+  };
+}
+
 /** Actions that change the vault. */
 export const CHANGES: Record<string, Scenario> = {
   async 'creating a vault'() {
@@ -129,6 +141,25 @@ export const CHANGES: Record<string, Scenario> = {
     app.editor.setTitle(`${MARK} edit`);
     app.editor.changeField(bike.fields[0].id, { value: '0042' });
     return { app, act: app.editor.save };
+  },
+
+  'adding a file': inVault((app) => addFile(app, onEntry(bike), photo)),
+  'rotating a photo': withPhoto((app, field) =>
+    replaceFile(app, onEntry(bike), field, { ...photo, bytes: photo.bytes.slice(1) }),
+  ),
+
+  async 'saving an edit that adds a file'() {
+    const app = await openVault({ entries: [bike] });
+    app.editor.startEditing(bike);
+    await addFile(app, { entryId: bike.id, isDraft: true }, photo);
+    return { app, act: app.editor.save };
+  },
+
+  async 'erasing a deleted entry that has a file'() {
+    const { app, act: remove } = await withPhoto(({ vault }) => vault.remove(bike.id))();
+    await remove();
+    const { deletion } = await app.history.read(bike.id);
+    return { app, act: () => app.history.eraseDeleted([deletion]) };
   },
 
   'deleting an entry': inVault(({ vault }) => vault.remove(bike.id)),
@@ -189,6 +220,7 @@ export const READS: Record<string, Scenario> = {
   ),
   exporting: inVault((app) => exportBackup(app, { password: PASSWORD }, BACKUP_PASSWORD)),
   'reading earlier versions': inVault(({ history }) => history.read(bike.id), [bike, changedBike]),
+  'opening a file': withPhoto(async ({ files }, { file }) => (await files.open(file)) && MARK),
   'listing deleted entries': inVault((app) => app.recentlyDeleted.refresh(), deleted(bike)),
 
   async 'opening a backup'() {

@@ -1,10 +1,14 @@
+import { createHash } from 'node:crypto';
+
 import { untilIdle } from './drivers';
 import { OTHER_PASSWORD, type Scenario } from './scenarios';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
 import { contentOf } from '../../src/vault/model/content';
+import { filesNamedBy, isFileField } from '../../src/vault/model/fileRef';
 import { selectSealed } from '../../src/vault/storage/entryRows';
 import { openEntry } from '../../src/vault/storage/sealedEntry';
 import { NETWORKS } from '../devices';
+import { storedFileIds } from '../files';
 import { PASSWORD, restart, type Running } from '../stores';
 
 /** Tries both passwords, and gives those that are right. */
@@ -28,12 +32,14 @@ export async function stateOf(app) {
   expect(passwords).toHaveLength(1);
   const entries = await app.vault.whenLoaded();
   await untilIdle(app);
+  const kept = await keptVersionsOf(app);
   return {
     passwords,
     opensWithBiometrics,
-    entries: entries.map(contentOf).sort(),
+    entries: (await Promise.all(entries.map((entry) => contentWithFiles(app, entry)))).sort(),
     damagedIds: app.vault.getState().damagedIds,
-    keptTitles: await keptTitlesOf(app),
+    keptTitles: kept.map(({ title }) => title).sort(),
+    strayFiles: await strayFilesOf(app, [...entries, ...kept]),
     isLinked: app.sync.getState().hasSpace,
   };
 }
@@ -53,8 +59,26 @@ export async function wholeStatesOf(scenario: Scenario) {
   return [before, after];
 }
 
-async function keptTitlesOf({ phone, session }: Running) {
+async function keptVersionsOf({ phone, session }: Running) {
   const rows = await selectSealed(phone.database, 'SELECT * FROM keptVersions');
   const versions = await Promise.all(rows.map((row) => openEntry(session.vault().key, row)));
-  return versions.map(({ entry }) => entry.title).sort();
+  return versions.map(({ entry }) => entry);
+}
+
+/** A file's ID and key are random, so it is told by what it opens to. */
+async function contentWithFiles({ files }: Running, entry) {
+  async function opened(field) {
+    if (!isFileField(field)) return field;
+    const bytes = await files.open(field.file);
+    const value = bytes ? createHash('sha256').update(bytes).digest('hex') : 'absent';
+    return { ...field, value, file: undefined };
+  }
+  return contentOf({ ...entry, fields: await Promise.all(entry.fields.map(opened)) });
+}
+
+/** The files that are on disk although nothing names them. */
+async function strayFilesOf({ editor, files, phone }: Running, versions) {
+  await files.sweep();
+  const named = filesNamedBy([...versions, ...(await editor.unsavedDrafts())]);
+  return (await storedFileIds(phone)).filter((id) => !named.some((file) => file.id === id));
 }
