@@ -29,6 +29,12 @@ it.each([
   expect(expiryOf(expiring('idDocument', '2027-08-15'), new Date(time)).status).toBe(status);
 });
 
+it('begins a warning on the last day of a month that is too short for its day', () => {
+  const passport = expiring('idDocument', '2027-08-30');
+
+  expect(expiryOf(passport, new Date('2027-02-28T00:00')).status).toBe('soon');
+});
+
 it('reads a date that was stored as typed', async () => {
   expect(expiryOf(expiring('card', '08/26'), NOW)).toEqual({ status: 'expired', date: '2026-08' });
 });
@@ -104,4 +110,36 @@ it('holds a card good through its month, even when its date names a day', () => 
   const card = expiring('card', '2027-08-01');
 
   expect(expiryOf(card, new Date(2027, 7, 31)).status).toBe('soon');
+});
+
+describe('the warning for a document that ends on 15 August 2030', () => {
+  function document(template, issuedOn) {
+    const fields = [roleField('issuedOn', issuedOn), roleField('expiry', '2030-08-15')];
+    return makeEntry({ category: 'idDocument', template, fields });
+  }
+
+  it.each([
+    ['2030-02-16', 'a ten-year passport', document('passport', '2020-08-16')],
+    ['2030-02-16', 'a five-year passport', document('passport', '2025-08-16')],
+    ['2030-02-16', 'a passport with no date of issue', document('passport', '')],
+    ['2030-02-16', 'a passport issued after it ends', document('passport', '2040-08-16')],
+    ['2030-06-16', 'a two-year permit', document(undefined, '2028-08-16')],
+    ['2030-07-16', 'a one-year permit', document(undefined, '2029-08-16')],
+    ['2030-07-16', 'a three-month visa', document(undefined, '2030-05-16')],
+    ['2030-07-16', 'an insurance card', document('insurance', '')],
+  ])('begins on %s for %s', (day, _name, entry) => {
+    const midnight = new Date(`${day}T00:00`);
+
+    expect(expiryOf(entry, new Date(midnight.getTime() - 1)).status).toBe('valid');
+    expect(expiryOf(entry, midnight).status).toBe('soon');
+  });
+
+  it('sets the day of its first reminder', async () => {
+    const times = await reminderTimes([document('passport', ''), document('insurance', '')], NOW);
+
+    expect(times.filter(({ status }) => status === 'soon').map(({ at }) => at)).toEqual([
+      new Date('2030-02-16T09:00'),
+      new Date('2030-07-16T09:00'),
+    ]);
+  });
 });

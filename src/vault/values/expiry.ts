@@ -1,17 +1,22 @@
-import dayjs, { type Dayjs } from 'dayjs';
-
-import { isFullDate, parseDate } from './dates';
+import { parseDate } from './dates';
 import { forEachInSlices } from '../../lib/slices';
 import type { Entry } from '../model/entry';
-import { fieldWithRole } from '../model/roles';
+import { fieldWithRole, type Role } from '../model/roles';
+import { templateOf, type TemplateName } from '../model/templates';
 
 /** Memberships and software licences are in the category Other. */
-const WARNING_MONTHS = { card: 1, idDocument: 6, other: 1 };
+const EXPIRING_CATEGORIES = ['card', 'idDocument', 'other'] as const;
+
+/** These take long to renew, and many borders want six months left on a passport. */
+const SLOW_TO_RENEW: TemplateName[] = ['passport', 'idCard', 'drivingLicence', 'idDocument'];
+const WARNING_MONTHS = { shortest: 1, longest: 6 };
+const WARNING_SHARE_OF_LIFE = 0.1;
+
 const REMINDER_HOUR = 9;
 /** iOS keeps no more pending notifications than this. */
 const MAX_REMINDERS = 64;
 
-export type ExpiringCategory = keyof typeof WARNING_MONTHS;
+export type ExpiringCategory = (typeof EXPIRING_CATEGORIES)[number];
 export type ExpiryStatus = 'valid' | 'soon' | 'expired';
 
 export interface Expiry {
@@ -26,37 +31,38 @@ export interface ReminderTime {
   status: 'soon' | 'expired';
 }
 
-interface Expiring {
+interface Timeline {
   category: ExpiringCategory;
-  dateText: string;
+  date: string;
+  /** The local midnight at which each status begins, in milliseconds. */
+  soon: number;
+  expired: number;
 }
 
-interface Timeline {
-  date: string;
-  /** The local midnight at which each status begins. */
-  soon: Dayjs;
-  expired: Dayjs;
-}
+/** Weak, so that an entry's dates go when the entry does, as on an edit or a lock. */
+const timelines = new WeakMap<Entry, Timeline | null>();
 
 /** Null unless the entry is of a category that expires, and has a readable expiry date. */
 export function expiryOf(entry: Entry, now: Date): Expiry | null {
-  const expiring = asExpiring(entry);
-  const timeline = expiring && timelineOf(expiring);
+  const timeline = timelineOf(entry);
   if (!timeline) return null;
   const { date, soon, expired } = timeline;
-  if (soon.isAfter(now)) return { status: 'valid', date };
-  return { status: expired.isAfter(now) ? 'soon' : 'expired', date };
+  if (now.getTime() < soon) return { status: 'valid', date };
+  return { status: now.getTime() < expired ? 'soon' : 'expired', date };
 }
 
 /** The coming mornings on which a status changes, soonest first. */
 export async function reminderTimes(entries: readonly Entry[], now: Date): Promise<ReminderTime[]> {
-  // This runs after every change, so a date that many cards share is worked out once.
-  const expiring = entries.map(asExpiring).filter((item) => item !== null);
-  const byDate = new Map(expiring.map((item) => [`${item.category} ${item.dateText}`, item]));
+  // This runs after every change, so the reminders that many cards share are worked out once.
+  const distinct = new Map<string, Timeline>();
+  await forEachInSlices(entries, (entry) => {
+    const timeline = timelineOf(entry);
+    if (timeline) distinct.set(`${timeline.category} ${timeline.date} ${timeline.soon}`, timeline);
+  });
 
   const coming = new Map<string, ReminderTime>();
-  await forEachInSlices([...byDate.values()], (item) => {
-    for (const time of remindersOf(item)) if (time.at > now) coming.set(sortKeyOf(time), time);
+  await forEachInSlices([...distinct.values()], (timeline) => {
+    for (const time of remindersOf(timeline)) if (time.at > now) coming.set(sortKeyOf(time), time);
   });
   const soonest = [...coming.keys()].sort().slice(0, MAX_REMINDERS);
   return soonest.flatMap((key) => coming.get(key) ?? []);
@@ -67,32 +73,65 @@ function sortKeyOf({ at, category, status }: ReminderTime): string {
   return `${at.toISOString()} ${category} ${status}`;
 }
 
-function remindersOf(expiring: Expiring): ReminderTime[] {
-  const timeline = timelineOf(expiring);
-  if (!timeline) return [];
-  return (['soon', 'expired'] as const).map((status) => ({
-    at: timeline[status].hour(REMINDER_HOUR).toDate(),
-    category: expiring.category,
-    status,
-  }));
+function remindersOf(timeline: Timeline): ReminderTime[] {
+  return (['soon', 'expired'] as const).map((status) => {
+    const at = new Date(timeline[status]);
+    at.setHours(REMINDER_HOUR);
+    return { at, category: timeline.category, status };
+  });
 }
 
-function timelineOf({ category, dateText }: Expiring): Timeline | null {
-  const date = parseDate(dateText);
+function timelineOf(entry: Entry): Timeline | null {
+  if (!timelines.has(entry)) timelines.set(entry, readTimeline(entry));
+  return timelines.get(entry) ?? null;
+}
+
+function readTimeline(entry: Entry): Timeline | null {
+  const category = EXPIRING_CATEGORIES.find((expiring) => expiring === entry.category);
+  if (!category || entry.deleted) return null;
+  const date = dateIn(entry, 'expiry');
   if (date === null) return null;
 
-  const unit = category === 'card' || !isFullDate(date) ? 'month' : 'day';
-  // Unlike `new Date`, dayjs reads a bare date as local time.
-  const expired = dayjs(date).startOf(unit).add(1, unit);
-  return { date, soon: expired.subtract(WARNING_MONTHS[category], 'month'), expired };
+  const { year, month, day } = partsOf(date);
+  // A card is good through its month, even when its date names a day.
+  const expired =
+    category === 'card' || day === undefined
+      ? new Date(year, month + 1, 1)
+      : new Date(year, month, day + 1);
+  const soon = monthsBefore(expired, warningMonthsOf(entry, date));
+  return { category, date, soon: soon.getTime(), expired: expired.getTime() };
 }
 
-function asExpiring(entry: Entry): Expiring | null {
-  const { category } = entry;
-  if (entry.deleted || !canExpire(category)) return null;
-  return { category, dateText: fieldWithRole(entry, 'expiry')?.value ?? '' };
+/** What is renewed every year must not be "expiring" for half of it. */
+function warningMonthsOf(entry: Entry, expiry: string): number {
+  const { shortest, longest } = WARNING_MONTHS;
+  if (!SLOW_TO_RENEW.includes(templateOf(entry))) return shortest;
+  const issuedOn = dateIn(entry, 'issuedOn');
+  if (issuedOn === null || issuedOn >= expiry) return longest;
+
+  const months = Math.round(monthsBetween(issuedOn, expiry) * WARNING_SHARE_OF_LIFE);
+  return Math.min(Math.max(months, shortest), longest);
 }
 
-function canExpire(category: string): category is ExpiringCategory {
-  return Object.keys(WARNING_MONTHS).includes(category);
+function dateIn(entry: Entry, role: Role): string | null {
+  const field = fieldWithRole(entry, role);
+  return field ? parseDate(field.value) : null;
+}
+
+/** dayjs does the same, but too slowly for every entry of a large vault. */
+function monthsBefore(day: Date, months: number): Date {
+  const [year, month] = [day.getFullYear(), day.getMonth() - months];
+  const daysInMonth = new Date(year, month + 1, 0).getDate();
+  return new Date(year, month, Math.min(day.getDate(), daysInMonth));
+}
+
+function monthsBetween(start: string, end: string): number {
+  const [from, to] = [partsOf(start), partsOf(end)];
+  return (to.year - from.year) * 12 + to.month - from.month;
+}
+
+/** The month counts from 0, as `Date` takes it. */
+function partsOf(date: string): { year: number; month: number; day?: number } {
+  const [year = 0, month = 0, day] = date.split('-').map(Number);
+  return { year, month: month - 1, day };
 }
