@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { splitCodes } from './guessCodes';
-import { remainingCodes, withCodeUsed } from './recoveryCodes';
+import { codeSupplyOf, remainingCodes, withCodeUsed } from './recoveryCodes';
 import { anyText } from '../../../test/arbitraries';
 import { makeField } from '../../../test/entries';
 import { propertyRuns } from '../../../test/propertyRuns';
@@ -199,4 +199,18 @@ describe('ticking', () => {
 
 it('does not take the dash that a code begins with for a bullet', () => {
   expect(splitCodes('-Ab3dE9fGh\nZt5Rw8uVbQ')).not.toContain('Ab3dE9fGh');
+});
+
+it.each([
+  [3, 10, 'enough'],
+  [2, 10, 'runningOut'],
+  [1, 2, 'runningOut'],
+  [0, 10, 'allUsed'],
+  [2, 2, 'enough'],
+  [1, 1, 'enough'],
+])('rates %i codes left of %i as %s', (remaining, total, status) => {
+  const codes = Array.from({ length: total }, (_, index) => `4829105${index}`);
+  const field = makeField({ value: codes.join('\n'), usedCodes: codes.slice(remaining) });
+
+  expect(codeSupplyOf(field)).toEqual({ status, remaining, total });
 });

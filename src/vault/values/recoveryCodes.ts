@@ -2,6 +2,14 @@ import { codesOf } from './codeSplits';
 import { isSeedPhrase } from './seedPhrase';
 import type { Field } from '../model/entry';
 
+const FEW_CODES = 2;
+
+export interface CodeSupply {
+  status: 'enough' | 'runningOut' | 'allUsed';
+  remaining: number;
+  total: number;
+}
+
 /** True when a checklist of the codes would not show all of the text. */
 export function holdsMoreThan(codes: string[], text: string): boolean {
   return codes.join('').replace(/\s/g, '') !== text.replace(/\s/g, '');
@@ -16,6 +24,14 @@ export function remainingCodes(field: Field): string[] {
   const codes = codesOf(field);
   const ticks = ticksOn(codes, field);
   return codes.filter((code) => !ticks.some((tick) => isTickOf(code, tick)));
+}
+
+/** Codes run out only by being used. A single key, or an untouched pair, is all that there ever was. */
+export function codeSupplyOf(field: Field): CodeSupply {
+  const total = codesOf(field).length;
+  const remaining = remainingCodes(field).length;
+  if (remaining === total || remaining > FEW_CODES) return { status: 'enough', remaining, total };
+  return { status: remaining === 0 ? 'allUsed' : 'runningOut', remaining, total };
 }
 
 export function withCodeUsed(field: Field, code: string, used: boolean): Field {
