@@ -1,6 +1,26 @@
 import type { App } from './app';
 import { pause } from '../lib/slices';
-import { reminderTimes } from '../vault/values/expiry';
+import type { Unsubscribe } from '../services/system';
+import { expiryOf, reminderTimes } from '../vault/values/expiry';
+
+/**
+ * Calls back when the editor saves an entry that has yet to expire, which is the time to offer
+ * reminders. It does so once for a vault, and never for a user who has found their switch.
+ */
+export function onFirstExpirySaved(app: App, offer: (entryId: string) => void): Unsubscribe {
+  const { editor, services, settings, vault } = app;
+  return vault.subscribe(({ entries }) => {
+    const { draft, isSaved } = editor.getState();
+    const { remindersEnabled, remindersOffered } = settings.getState();
+    if (!isSaved || remindersEnabled || remindersOffered) return;
+
+    const saved = entries.find(({ id }) => id === draft?.id);
+    const expiry = saved && expiryOf(saved, services.clock.now());
+    if (!expiry || expiry.status === 'expired') return;
+    void settings.record({ remindersOffered: true });
+    offer(saved.id);
+  });
+}
 
 /** Asks for permission. False when it is refused. */
 export async function enableReminders(app: App): Promise<boolean> {
@@ -9,7 +29,7 @@ export async function enableReminders(app: App): Promise<boolean> {
     services.notifications.requestPermission(t('reminders.title')),
   );
   if (!isAllowed) return false;
-  await settings.update({ remindersEnabled: true });
+  await settings.update({ remindersEnabled: true, remindersOffered: true });
   void refreshReminders(app);
   return true;
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
 import { RevealedNotes } from '../../components/notes/RevealedNotes';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
+import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
 import { ResumeEdit } from '../../components/unsavedEdit/ResumeEdit';
 import { useApp } from '../../contexts/AppContext';
@@ -24,6 +25,7 @@ export default function UnlockedLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
       </Stack>
+      <ReminderOffer />
       <ResumeEdit />
       {/* One question at a time, the most pressing first. */}
       <PasswordChangedElsewhere otherwise={<EnrolAgainDialog otherwise={<PasswordPractice />} />} />

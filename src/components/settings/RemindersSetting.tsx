@@ -1,15 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { disableReminders, enableReminders } from '../../actions/reminders';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
+import { NotificationsOffDialog } from '../reminders/NotificationsOffDialog';
 import { SettingSwitch } from '../ui/inputs/SettingSwitch';
-import { Dialog } from '../ui/overlays/Dialog';
 
 export function RemindersSetting(): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +18,6 @@ export function RemindersSetting(): ReactNode {
   const toggle = useTask(async (turnsOn: boolean) => {
     if (turnsOn) setRefused(!(await enableReminders(app)));
     else await disableReminders(app);
-  });
-  const openSettings = useTask(async () => {
-    setRefused(false);
-    await Linking.openSettings();
   });
 
   return (
@@ -36,17 +30,7 @@ export function RemindersSetting(): ReactNode {
         value={isEnabled}
         onChange={toggle.run}
       />
-      {isRefused && (
-        <Dialog
-          icon={BellOff}
-          tone="warning"
-          title={t('reminders.refusedTitle')}
-          message={t('reminders.refusedMessage')}
-          confirmLabel={t('reminders.openSettings')}
-          onConfirm={openSettings.run}
-          onCancel={() => setRefused(false)}
-        />
-      )}
+      {isRefused && <NotificationsOffDialog onClose={() => setRefused(false)} />}
     </>
   );
 }
