@@ -10,6 +10,7 @@ const SCREENS = inSrc(['app', 'components', 'contexts', 'hooks']);
 const ACTIONS = inSrc(['actions']);
 const STORES = inSrc(['store']);
 const RULES = inSrc([
+  'analysis',
   'backup',
   'diagnostics',
   'importers',

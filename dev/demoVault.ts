@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
+import { DEMO_FINDINGS } from './demoFindings';
 import { createApp } from '../src/actions/app';
 import { createVault } from '../src/actions/createVault';
 import { startApp } from '../src/actions/lifecycle';
@@ -22,7 +23,7 @@ export async function loadDemoVault(services: Services): Promise<void> {
 
   const now = services.clock.now();
   await createVault(app, DEMO_PASSWORD, async ({ sql, vault }) => {
-    for (const demo of demoEntries(now)) {
+    for (const demo of [...demoEntries(now), ...DEMO_FINDINGS]) {
       const id = randomId(services.crypto);
       const changedAt = dayjs(now).subtract(demo.daysOld, 'day').toDate();
       const transaction = new VaultTransaction(sql, vault, changedAt);

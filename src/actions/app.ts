@@ -3,6 +3,7 @@ import type { i18n as I18n, TFunction } from 'i18next';
 import { createDiagnostics, type Diagnostics } from '../diagnostics/diagnostics';
 import { createI18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
+import { createAnalysisStore, type AnalysisStore } from '../store/analysisStore';
 import { createBiometricStore, type BiometricStore } from '../store/biometricStore';
 import { createClaimStore, type ClaimStore } from '../store/claimStore';
 import { createEditorStore, type EditorStore } from '../store/editorStore';
@@ -33,6 +34,7 @@ export interface App {
   reminderSchedule: ReminderSchedule;
   t: TFunction;
 
+  analysis: AnalysisStore;
   biometrics: BiometricStore;
   claim: ClaimStore;
   editor: EditorStore;
@@ -73,6 +75,7 @@ export function createApp(services: Services): App {
     reminderSchedule: createReminderSchedule(services.notifications),
     t,
 
+    analysis: createAnalysisStore(services, { session, vault }),
     biometrics: createBiometricStore(services),
     claim: createClaimStore(),
     editor,

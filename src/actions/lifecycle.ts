@@ -92,6 +92,7 @@ function onEntriesChanged(app: App, { written, origin }: Change): void {
   void countUnsavedChanges(app, written.length);
   void recordEntryCount(app);
   app.history.countChange();
+  if (written.some(({ deleted }) => deleted)) void app.analysis.prune();
   if (origin === 'user') void app.sync.request();
   void refreshReminders(app);
 }

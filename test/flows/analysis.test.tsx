@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openApp, openLockedApp, unlock } from '../app';
-import { makeEntry, makeField, manyEntries, pinEntry } from '../entries';
+import { openApp, openLockedApp, stayAway, unlock } from '../app';
+import { makeEntry, makeField, manyEntries, pinEntry, roleField } from '../entries';
+import { codesEntry, passport } from '../findings';
 import { openTab, tap, type } from '../user';
 
 const STRONG = 'v7#Kq2!mZx9$Lp4&';
@@ -12,15 +13,21 @@ function login(title, password, field = {}) {
 }
 
 async function openAnalysis(entries, { isPro = true } = {}) {
-  await openApp({ entries, isPro });
+  const phone = await openApp({ entries, isPro });
   await openTab('Security');
+  return phone;
 }
 
 async function changePassword(title, password) {
-  await tap(new RegExp(title));
+  await tap(new RegExp(`^${title}`));
   await tap('Edit');
   await type('Secret', password);
   await tap('Save');
+}
+
+async function dismiss(title) {
+  await tap(`Options for ${title}`);
+  await tap('Dismiss');
 }
 
 /** FlashList recycles its rows, so their order in the tree is not their order on screen. */
@@ -62,10 +69,17 @@ it('lists the findings as soon as the plan is bought', async () => {
   expect(listedTitles()).toEqual(['Bank']);
 });
 
-it('has nothing to check in a vault without password fields', async () => {
-  await openAnalysis([pinEntry('Bank', '1234')]);
+it('has nothing to check in a vault of plain text', async () => {
+  await openAnalysis([makeEntry({ fields: [makeField()] })]);
 
-  expect(screen.getByText('No passwords to check')).toBeVisible();
+  expect(screen.getByText('Nothing to check yet')).toBeVisible();
+});
+
+it('tells the free plan that its count leaves PINs out', async () => {
+  await openAnalysis([pinEntry('Bank', '1234')], { isPro: false });
+
+  expect(screen.getByText('0')).toBeVisible();
+  expect(screen.getByText(/doesn’t check PINs/)).toBeVisible();
 });
 
 it('says why a password is weak without showing it', async () => {
@@ -99,7 +113,7 @@ it('narrows the list to one problem', async () => {
 it('draws only a screenful of a long list', async () => {
   await openAnalysis(Array.from({ length: 500 }, () => login('Bank', 'kwzq')));
 
-  expect(await screen.findByLabelText('Weak: 500')).toBeVisible();
+  expect(await screen.findByText('500 passwords')).toBeVisible();
   expect(listedTitles().length).toBeLessThan(50);
 });
 
@@ -114,7 +128,7 @@ it('shows no totals while part of the vault is still to be read', async () => {
   await openTab('Security');
 
   expect(screen.getByRole('progressbar')).toBeVisible();
-  expect(screen.queryByText(/Weak passwords|No passwords/)).toBeNull();
+  expect(screen.queryByText(/Weak passwords|Nothing to check/)).toBeNull();
 });
 
 it('runs no analysis for a save while its tab is out of view', async () => {
@@ -123,5 +137,144 @@ it('runs no analysis for a save while its tab is out of view', async () => {
 
   await changePassword('Bank', STRONG);
 
-  expect(screen.getByLabelText('Weak: 1', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('1 password', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+describe('a PIN that a thief would try', () => {
+  const entries = [
+    makeEntry({ title: 'Bank', category: 'card', fields: [roleField('pin', '2708')] }),
+    makeEntry({ fields: [roleField('birthDate', '1984-08-27')] }),
+  ];
+
+  async function showWhy() {
+    await tap('Options for Bank');
+    await tap('Show why');
+  }
+
+  it('is listed with what to do', async () => {
+    await openAnalysis(entries);
+
+    expect(screen.getByRole('heading', { name: 'PINs a thief would try' })).toBeVisible();
+    expect(screen.getByText(/^Change the PIN where it is used/)).toBeVisible();
+  });
+
+  it('gives an onlooker neither its digits nor where they come from', async () => {
+    await openAnalysis(entries);
+
+    await tap('Options for Bank');
+
+    expect(screen.getByText('Easy to guess')).toBeVisible();
+    expect(screen.queryByText(/2708|birth/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('gives its exact reason when asked', async () => {
+    await openAnalysis(entries);
+
+    await showWhy();
+
+    expect(screen.getByText('It is made from a date of birth in this vault.')).toBeVisible();
+  });
+
+  it('hides that reason again on leaving the app', async () => {
+    const phone = await openAnalysis(entries);
+    await showWhy();
+
+    await stayAway(phone, 5);
+
+    expect(screen.getByRole('button', { name: 'Show why' })).toBeVisible();
+  });
+
+  it('leaves the list once it is changed in its entry', async () => {
+    await openAnalysis(entries);
+
+    await tap(/^Bank/);
+    await tap('Edit');
+    await type('PIN', '4821');
+    await tap('Save');
+    await tap('Back');
+
+    expect(screen.getByText('All clear')).toBeVisible();
+  });
+});
+
+it.each([
+  ['Expired May 2, 2020', passport('Passport', '2020-05-02')],
+  ['Expired May 2020', passport('Passport', '2020-05')],
+  ['2 of 8 left', codesEntry('Mail', { remaining: 2, total: 8 })],
+  ['All used', codesEntry('Mail', { remaining: 0, total: 8 })],
+])('says %j of what is running out', async (words, entry) => {
+  await openAnalysis([entry]);
+
+  expect(screen.getByRole('heading', { name: 'Running out' })).toBeVisible();
+  expect(screen.getByText(words)).toBeVisible();
+});
+
+it('does not show an expiry date that is hidden', async () => {
+  await openAnalysis([passport('Passport', '2020-05-02', { hidden: true })]);
+
+  expect(screen.getByText('Expired')).toBeVisible();
+  expect(screen.queryByText(/2020/)).toBeNull();
+});
+
+describe('dismissing', () => {
+  const entries = [pinEntry('Bank', '1234'), pinEntry('Mail', '0000')];
+
+  it('takes a finding out of the list and the totals', async () => {
+    await openAnalysis(entries);
+
+    await dismiss('Bank');
+
+    expect(listedTitles()).toEqual(['Mail']);
+    expect(screen.getByText('1 PIN')).toBeVisible();
+  });
+
+  it('moves it under Dismissed', async () => {
+    await openAnalysis(entries);
+    await dismiss('Bank');
+
+    await tap('Dismissed');
+
+    expect(listedTitles()).toEqual(['Bank']);
+  });
+
+  it('can be undone from there', async () => {
+    await openAnalysis(entries);
+    await dismiss('Bank');
+    await tap('Dismissed');
+
+    await tap('Options for Bank');
+    await tap('Bring back');
+
+    expect(listedTitles().sort()).toEqual(['Bank', 'Mail']);
+  });
+
+  it('does not make the vault all clear', async () => {
+    await openAnalysis([pinEntry('Bank', '1234')]);
+
+    await dismiss('Bank');
+
+    expect(screen.getByText('Only what you have dismissed is left.')).toBeVisible();
+  });
+
+  it('says so when it cannot be stored, and keeps the finding', async () => {
+    const phone = await openAnalysis(entries);
+    phone.faults.fillDisk();
+
+    await dismiss('Bank');
+    await tap('Close');
+
+    expect(screen.getByText(/^Couldn’t save/)).toBeVisible();
+    expect(listedTitles().sort()).toEqual(['Bank', 'Mail']);
+  });
+
+  it('does not lower the count of the free plan', async () => {
+    const phone = await openAnalysis([login('Bank', 'kwzq')]);
+    await dismiss('Bank');
+
+    phone.billing.lapse();
+    await stayAway(phone, 5);
+
+    expect(screen.getByText('Weak passwords')).toBeVisible();
+    expect(screen.getByText('1')).toBeVisible();
+  });
 });

@@ -1,111 +1,126 @@
 import { FlashList } from '@shopify/flash-list';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FindingFilters, type Filter } from './FindingFilters';
 import { FindingRow } from './FindingRow';
+import { FindingSheet } from './FindingSheet';
+import { adviceFor } from './findingWords';
 import { Totals } from './Totals';
+import type { SplitFindings } from '../../analysis/dismissals';
+import { fieldKeyOf, problemsIn, type Finding, type Problem } from '../../analysis/findings';
+import { sortFindings, type FindingOrder } from '../../analysis/sortFindings';
 import { MAX_WIDTH } from '../../constants/layout';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
-import {
-  keyOf,
-  problemsIn,
-  sortFindings,
-  type Analysis,
-  type Finding,
-  type FindingOrder,
-  type Problem,
-} from '../../passwords/analysis';
-import { Chip } from '../ui/inputs/Chip';
-import { ChipRow } from '../ui/inputs/ChipRow';
+import { EmptyState } from '../ui/feedback/EmptyState';
 import { Column } from '../ui/layout/Column';
 import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
 import { Text } from '../ui/text/Text';
 
-/** Without a finding, it is the heading above those of its problem. */
-interface Item {
+/** In the list, it is the heading above its findings. */
+interface Section {
   problem: Problem;
-  finding?: Finding;
+  findings: Finding[];
 }
 
-interface FindingListProps {
-  analysis: Analysis;
+type Item = Section | Finding;
+
+interface FindingListProps extends SplitFindings {
   order: FindingOrder;
 }
 
-export function FindingList({ analysis, order }: FindingListProps): ReactNode {
+export function FindingList({ open, dismissed, order }: FindingListProps): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
   const styles = useStyles();
   const clearance = useTabBarClearance();
-  const [chosen, setChosen] = useState<Problem>();
-  const problems = problemsIn(analysis);
-  // Once the chosen problem is fixed everywhere, the others come back into view.
-  const filter = chosen && analysis[chosen].length > 0 ? chosen : undefined;
-  const items = useMemo(() => itemsOf(analysis, order, filter), [analysis, order, filter]);
+  const [filter, setFilter] = useState<Filter>();
+  const [inSheet, setInSheet] = useState<Finding>();
 
-  const header = (
-    <Column gap="sm">
-      <Totals analysis={analysis} />
-      {problems.length > 1 && (
-        <ChipRow>
-          <Chip label={t('list.all')} selected={!filter} onPress={() => setChosen(undefined)} />
-          {problems.map((problem) => (
-            <Chip
-              key={problem}
-              label={t(`analysis.problems.${problem}`)}
-              selected={problem === filter}
-              onPress={() => setChosen(problem)}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </Column>
+  const filters: Filter[] = problemsIn(open);
+  // At the end of the row, this chip would be out of sight on a phone.
+  if (dismissed.length > 0) filters.unshift('dismissed');
+  // Once a filter has nothing left, the other findings come back into view.
+  if (filter && !filters.includes(filter)) setFilter(undefined);
+
+  const items = useMemo(
+    () => itemsOf(findingsFor(filter, { open, dismissed }), order),
+    [open, dismissed, filter, order],
   );
 
   return (
     <Column grow style={styles.readable}>
       <FlashList
         data={items}
-        keyExtractor={({ problem, finding }) =>
-          finding ? `${problem} ${keyOf(finding)}` : problem
-        }
-        getItemType={typeOf}
-        renderItem={({ item: { problem, finding } }) =>
-          finding ? (
-            <FindingRow problem={problem} finding={finding} />
+        keyExtractor={keyOf}
+        getItemType={(item) => (isSection(item) ? 'heading' : 'finding')}
+        renderItem={({ item }) =>
+          isSection(item) ? (
+            <Heading {...item} />
           ) : (
-            <Heading problem={problem} />
+            <FindingRow finding={item} onOptions={setInSheet} />
           )
         }
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <Column gap="sm">
+            {open.length > 0 && <Totals findings={open} />}
+            <FindingFilters filters={filters} chosen={filter} onChoose={setFilter} />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={BellOff}
+            title={t('analysis.allDismissedTitle')}
+            message={t('analysis.allDismissedMessage')}
+          />
+        }
         // Sorting would otherwise scroll after the row that was in view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: space.lg, paddingBottom: clearance }}
       />
+      {inSheet && (
+        <FindingSheet
+          finding={inSheet}
+          isDismissed={filter === 'dismissed'}
+          onClose={() => setInSheet(undefined)}
+        />
+      )}
     </Column>
   );
 }
 
-function itemsOf(analysis: Analysis, order: FindingOrder, filter?: Problem): Item[] {
-  return (filter ? [filter] : problemsIn(analysis)).flatMap((problem) => [
-    { problem },
-    ...sortFindings(analysis[problem], order).map((finding) => ({ problem, finding })),
-  ]);
+function findingsFor(filter: Filter | undefined, { open, dismissed }: SplitFindings): Finding[] {
+  if (filter === 'dismissed') return dismissed;
+  return filter ? open.filter(({ problem }) => problem === filter) : open;
 }
 
-function typeOf({ finding }: Item): string {
-  return finding ? 'finding' : 'heading';
+function itemsOf(shown: Finding[], order: FindingOrder): Item[] {
+  return problemsIn(shown).flatMap((problem) => {
+    const findings = shown.filter((finding) => finding.problem === problem);
+    return [{ problem, findings }, ...sortFindings(findings, order)];
+  });
 }
 
-function Heading({ problem }: { problem: Problem }): ReactNode {
+function isSection(item: Item): item is Section {
+  return 'findings' in item;
+}
+
+function keyOf(item: Item): string {
+  return isSection(item) ? item.problem : `${item.problem} ${fieldKeyOf(item.subject)}`;
+}
+
+function Heading({ problem, findings }: Section): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <Column style={styles.heading}>
-      <Text variant="heading">{t(`analysis.problems.${problem}`)}</Text>
+      <Text variant="heading">
+        {t(problem === 'pins' ? 'analysis.pinsHeading' : `analysis.problems.${problem}`)}
+      </Text>
       <Text variant="caption" tone="muted">
-        {t(`analysis.advice.${problem}`)}
+        {adviceFor(findings, t)}
       </Text>
     </Column>
   );

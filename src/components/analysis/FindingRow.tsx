@@ -1,35 +1,48 @@
-import { router } from 'expo-router';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PROBLEM_LOOKS } from './problemLooks';
-import { formatDate } from '../../i18n/formatDates';
-import type { Finding, Problem, ReusedFinding } from '../../passwords/analysis';
-import { TEMPLATE_LOOKS } from '../entry/templateLooks';
+import { badgeFor } from './findingWords';
+import type { Finding } from '../../analysis/findings';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { looksOf } from '../entry/templateLooks';
 import { Badge } from '../ui/feedback/Badge';
+import { IconButton } from '../ui/inputs/IconButton';
+import { Column } from '../ui/layout/Column';
 import { ListRow } from '../ui/layout/ListRow';
+import { Row } from '../ui/layout/Row';
 
 interface FindingRowProps {
-  problem: Problem;
-  finding: Finding | ReusedFinding;
+  finding: Finding;
+  onOptions: (finding: Finding) => void;
 }
 
-export function FindingRow({ problem, finding }: FindingRowProps): ReactNode {
+export function FindingRow({ finding, onOptions }: FindingRowProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const { space } = useTheme();
+  const openEntry = useOpenEntry();
+  const { subject } = finding;
 
-  function reason(): string {
-    if ('group' in finding) return t('analysis.group', { group: finding.group });
-    if (problem === 'weak') return t(finding.isCommon ? 'analysis.common' : 'analysis.simple');
-    return t('entry.changed', { date: formatDate(finding.valueChangedAt, i18n.language) });
-  }
-
+  // The button stands beside the row, since VoiceOver cannot reach one inside another.
   return (
-    <ListRow
-      {...TEMPLATE_LOOKS[finding.category]}
-      title={finding.title}
-      subtitle={finding.label}
-      badge={<Badge label={reason()} tone={PROBLEM_LOOKS[problem].tone} />}
-      onPress={() => router.navigate(`/entry/${finding.entryId}`)}
-    />
+    <Row gap="sm" style={{ marginEnd: -space.sm }}>
+      <Column grow>
+        <ListRow
+          {...looksOf(subject)}
+          title={subject.title}
+          // The badge of an expiry already says which field it is about.
+          subtitle={'date' in finding ? undefined : subject.label}
+          badge={<Badge {...badgeFor(finding, t, i18n.language)} />}
+          onPress={() => openEntry(subject.entryId)}
+        />
+      </Column>
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('analysis.options', { title: subject.title })}
+        tone="muted"
+        onPress={() => onOptions(finding)}
+      />
+    </Row>
   );
 }

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Totals } from './Totals';
 import { WeakCount } from './WeakCount';
+import type { Analysis } from '../../analysis/analyse';
 import { useApp } from '../../contexts/AppContext';
-import type { Analysis } from '../../passwords/analysis';
 import { ReadFailure } from '../list/ReadFailure';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { Loading } from '../ui/feedback/Loading';
@@ -25,25 +24,25 @@ export function Overview({ analysis, isPro }: OverviewProps): ReactNode {
 
   if (hasFailed) return <ReadFailure onRetry={vault.reload} />;
   if (!analysis) return <Loading />;
-  if (analysis.checked === 0) {
+  if (!analysis.hasChecked) {
     return (
       <EmptyState
         icon={KeyRound}
         title={t('analysis.emptyTitle')}
-        message={t('analysis.emptyMessage')}
+        message={t(isPro ? 'analysis.emptyMessage' : 'analysis.freeScope')}
       />
     );
   }
-  if (!isPro) return <WeakCount count={analysis.weak.length} />;
+  if (!isPro) {
+    const weak = analysis.findings.filter(({ problem }) => problem === 'weak');
+    return <WeakCount count={weak.length} />;
+  }
 
   return (
-    <>
-      <Totals analysis={analysis} />
-      <EmptyState
-        icon={ShieldCheck}
-        title={t('analysis.clearTitle')}
-        message={t('analysis.clearMessage')}
-      />
-    </>
+    <EmptyState
+      icon={ShieldCheck}
+      title={t('analysis.clearTitle')}
+      message={t('analysis.clearMessage')}
+    />
   );
 }

@@ -2,7 +2,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FINDING_ORDERS, type FindingOrder } from '../../passwords/analysis';
+import { FINDING_ORDERS, type FindingOrder } from '../../analysis/sortFindings';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';

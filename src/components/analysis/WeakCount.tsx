@@ -8,6 +8,7 @@ import { Button } from '../ui/inputs/Button';
 import { Card } from '../ui/layout/Card';
 import { Section } from '../ui/layout/Section';
 import { SummaryCard } from '../ui/layout/SummaryCard';
+import { Text } from '../ui/text/Text';
 
 /** All that the free plan shows of the analysis. */
 export function WeakCount({ count }: { count: number }): ReactNode {
@@ -15,7 +16,11 @@ export function WeakCount({ count }: { count: number }): ReactNode {
 
   return (
     <>
-      <SummaryCard icon={ShieldAlert} label={t('analysis.weakCount')} figure={String(count)} />
+      <SummaryCard icon={ShieldAlert} label={t('analysis.weakCount')} figure={String(count)}>
+        <Text variant="caption" tone="muted">
+          {t('analysis.freeScope')}
+        </Text>
+      </SummaryCard>
       <Section title={t('plan.pro')}>
         <Card gap="lg">
           <Benefit name="analysis" />

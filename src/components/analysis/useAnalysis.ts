@@ -1,28 +1,22 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
-import { useServices, useApp } from '../../contexts/AppContext';
-import { analyse, type Analysis } from '../../passwords/analysis';
-import type { VaultState } from '../../store/vaultStore';
+import type { Analysis } from '../../analysis/analyse';
+import { splitByDismissal, type SplitFindings } from '../../analysis/dismissals';
+import { useApp } from '../../contexts/AppContext';
 
 /**
- * Null until the whole vault has loaded. It follows the vault only while its screen is in view,
- * so that saving an entry never waits for an analysis.
+ * Null until the whole vault has been analysed. It follows the vault only while its screen is in
+ * view, so that saving an entry never waits for an analysis.
  */
-export function useAnalysis(): Analysis | null {
-  const { clock } = useServices();
-  const { vault } = useApp();
-  const [analysis, setAnalysis] = useState<Analysis | null>(null);
+export function useAnalysis(): (Analysis & SplitFindings) | null {
+  const store = useApp().analysis;
+  const { analysis, dismissals } = useStore(store);
+  useFocusEffect(store.watch);
 
-  useFocusEffect(
-    useCallback(() => {
-      function update({ entries, status }: VaultState): void {
-        setAnalysis(status === 'loaded' ? analyse(entries, clock.now()) : null);
-      }
-      update(vault.getState());
-      return vault.subscribe(update);
-    }, [clock, vault]),
+  return useMemo(
+    () => analysis && { ...analysis, ...splitByDismissal(analysis.findings, dismissals) },
+    [analysis, dismissals],
   );
-
-  return analysis;
 }

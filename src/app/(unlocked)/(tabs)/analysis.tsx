@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FindingOrder } from '../../../analysis/sortFindings';
 import { FindingList } from '../../../components/analysis/FindingList';
 import { Overview } from '../../../components/analysis/Overview';
 import { SortButton } from '../../../components/analysis/SortButton';
@@ -8,14 +9,13 @@ import { useAnalysis } from '../../../components/analysis/useAnalysis';
 import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
 import { useIsPro } from '../../../hooks/useIsPro';
-import { problemsIn, type FindingOrder } from '../../../passwords/analysis';
 
 export default function AnalysisScreen(): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const analysis = useAnalysis();
   const [order, setOrder] = useState<FindingOrder>('weakest');
-  const hasList = isPro && analysis !== null && problemsIn(analysis).length > 0;
+  const hasList = isPro && analysis !== null && analysis.findings.length > 0;
 
   return (
     <TabScreen
@@ -30,7 +30,7 @@ export default function AnalysisScreen(): ReactNode {
       scroll={!hasList}
     >
       {hasList ? (
-        <FindingList analysis={analysis} order={order} />
+        <FindingList open={analysis.open} dismissed={analysis.dismissed} order={order} />
       ) : (
         <Overview analysis={analysis} isPro={isPro} />
       )}

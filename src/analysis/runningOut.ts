@@ -1,0 +1,29 @@
+import { subjectOf, type Finding } from './findings';
+import { shownField, type Entry } from '../vault/model/entry';
+import { fieldWithRole } from '../vault/model/roles';
+import { expiryOf } from '../vault/values/expiry';
+import { codeSupplyOf, hasCodes } from '../vault/values/recoveryCodes';
+
+export function canRunOut(entry: Entry, now: Date): boolean {
+  return expiryOf(entry, now) !== null || fieldWithRole(entry, 'recoveryCodes') !== undefined;
+}
+
+export function expiryFinding(entry: Entry, now: Date): Finding | null {
+  const expiry = expiryOf(entry, now);
+  const field = fieldWithRole(entry, 'expiry');
+  if (!expiry || !field || expiry.status === 'valid') return null;
+  const reason = expiry.status === 'expired' ? 'expired' : 'expiresSoon';
+  const date = shownField(field).hidden ? null : expiry.date;
+  return { problem: 'runningOut', reason, subject: subjectOf(entry, field), date };
+}
+
+export function codeFindings(entry: Entry): Finding[] {
+  // Splitting a block into codes is slow, and one without a tick cannot be running out.
+  const ticked = entry.fields.filter((field) => field.usedCodes?.length && hasCodes(field));
+  return ticked.flatMap((field) => {
+    const { status, remaining, total } = codeSupplyOf(field);
+    if (status === 'enough') return [];
+    const reason = status === 'allUsed' ? 'noCodes' : 'fewCodes';
+    return { problem: 'runningOut', reason, subject: subjectOf(entry, field), remaining, total };
+  });
+}
