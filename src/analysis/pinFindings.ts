@@ -7,8 +7,8 @@ import type { Entry, Field } from '../vault/model/entry';
 import { fieldWithRole, type Role } from '../vault/model/roles';
 import { bareCardNumber } from '../vault/values/cards';
 
-const CHOSEN_ROLES: Role[] = ['pin', 'pin2', 'doorCode'];
-const ISSUED_ROLES: Role[] = ['securityCode', 'puk', 'puk2'];
+const CHOSEN_ROLES: Field['role'][] = ['pin', 'pin2', 'doorCode'] satisfies Role[];
+const ISSUED_ROLES: Field['role'][] = ['securityCode', 'puk', 'puk2'] satisfies Role[];
 
 export interface Pin {
   subject: Subject;
@@ -34,12 +34,9 @@ export function pinsIn(entry: Entry): Pin[] {
 
 function holdsChosenPin({ kind, role, label }: Field): boolean {
   // A password field is checked as a password, whatever it is called.
-  if (kind === 'password' || ISSUED_ROLES.some((issued) => issued === role)) return false;
+  if (kind === 'password' || ISSUED_ROLES.includes(role)) return false;
   const isFreeForm = role === undefined || role === 'secret';
-  const isPin =
-    kind === 'pin' ||
-    CHOSEN_ROLES.some((chosen) => chosen === role) ||
-    (isFreeForm && namesPin(label));
+  const isPin = kind === 'pin' || CHOSEN_ROLES.includes(role) || (isFreeForm && namesPin(label));
   return isPin && !namesIssuedCode(label);
 }
 

@@ -10,8 +10,10 @@ export function canRunOut(entry: Entry, now: Date): boolean {
 
 export function expiryFinding(entry: Entry, now: Date): Finding | null {
   const expiry = expiryOf(entry, now);
+  if (!expiry || expiry.status === 'valid') return null;
   const field = fieldWithRole(entry, 'expiry');
-  if (!expiry || !field || expiry.status === 'valid') return null;
+  if (!field) return null;
+
   const reason = expiry.status === 'expired' ? 'expired' : 'expiresSoon';
   const date = shownField(field).hidden ? null : expiry.date;
   return { problem: 'runningOut', reason, subject: subjectOf(entry, field), date };
