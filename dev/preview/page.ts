@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Network } from '../../src/services/api';
 import type { Mail, Review } from '../../src/services/support';
-import type { Runtime, Unsubscribe } from '../../src/services/system';
+import type { Links, Runtime, Unsubscribe } from '../../src/services/system';
 import type { StandInLifecycle } from '../standIns/lifecycle';
 
 function listen<Type extends keyof WindowEventMap>(
@@ -75,6 +75,11 @@ export function createRuntime(): Runtime {
 
 export const network: Network = {
   onReconnect: (listener) => listen('online', () => listener()),
+};
+
+/** The demo's numbers and addresses are invented, so the preview names them and goes nowhere. */
+export const links: Links = {
+  open: async (url) => window.alert(`A phone opens ${url} here.`),
 };
 
 export const mail: Mail = {

@@ -9,7 +9,16 @@ import type { Notifications } from './notifications';
 import type { Scanner } from './scanner';
 import type { Databases, Preferences } from './storage';
 import type { AppConfig, Mail, Review } from './support';
-import type { Clock, Haptics, Lifecycle, Locale, Runtime, ScreenGuard, Timers } from './system';
+import type {
+  Clock,
+  Haptics,
+  Lifecycle,
+  Links,
+  Locale,
+  Runtime,
+  ScreenGuard,
+  Timers,
+} from './system';
 
 /** Everything the app needs from outside. An entry point builds one and hands it to the root. */
 export interface Services {
@@ -29,6 +38,7 @@ export interface Services {
   haptics: Haptics;
   keychain: Keychain;
   lifecycle: Lifecycle;
+  links: Links;
   locale: Locale;
   mail: Mail;
   network: Network;

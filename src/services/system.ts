@@ -50,3 +50,8 @@ export interface Runtime {
   /** Hears the errors that nothing caught. */
   onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
 }
+
+export interface Links {
+  /** Hands an address to the dialler or the browser. Rejects when no app takes it. */
+  open(url: string): Promise<void>;
+}

@@ -4,11 +4,12 @@ import type { Network } from '../../src/services/api';
 import type { Printer } from '../../src/services/files';
 import type { Preferences } from '../../src/services/storage';
 import type { Mail, MailDraft, Review } from '../../src/services/support';
-import type { Haptics, Runtime, ScreenGuard } from '../../src/services/system';
+import type { Haptics, Links, Runtime, ScreenGuard } from '../../src/services/system';
 
 /** The services that do little more than remember what the app asked of them. */
 export interface Recorders {
   haptics: Haptics & { ticks: number };
+  links: Links & { hasApp: boolean; opened: string[] };
   mail: Mail & { hasAccount: boolean; drafts: MailDraft[] };
   network: Network & { reconnect(): void };
   preferences: Preferences & { values: Map<string, string> };
@@ -27,6 +28,14 @@ export function createRecorders(lifecycle: StandInLifecycle): Recorders {
       ticks: 0,
       tick() {
         recorders.haptics.ticks += 1;
+      },
+    },
+    links: {
+      hasApp: true,
+      opened: [],
+      async open(url) {
+        if (!recorders.links.hasApp) throw new Error('No app took the address');
+        recorders.links.opened.push(url);
       },
     },
     mail: {

@@ -110,6 +110,7 @@ export function startRun(device: Services, gate: Gate): Run {
     haptics: device.haptics,
     keychain: gated('keychain', device.keychain, ['write', 'read', 'remove']),
     lifecycle: { ...device.lifecycle, onChange: untilTheEnd(device.lifecycle.onChange) },
+    links: gated('links', device.links, ['open']),
     locale: device.locale,
     mail: gated('mail', device.mail, ['compose']),
     network: { onReconnect: untilTheEnd<void>(device.network.onReconnect) },

@@ -1,9 +1,7 @@
 import { Platform, type KeyboardTypeOptions, type TextInputProps } from 'react-native';
 
 import type { DraftField } from '../../vault/editing/draft';
-import { isRole, type Role } from '../../vault/model/roles';
-
-const PHONE_ROLES: Role[] = ['phone', 'lostPhone'];
+import { isPhoneRole, isRole, type Role } from '../../vault/model/roles';
 
 const CAPITALS: Partial<Record<Role, TextInputProps['autoCapitalize']>> = {
   cardholder: 'words',
@@ -42,7 +40,7 @@ export function keyboardFor(
       if (isIos) return 'numbers-and-punctuation';
       return isMasked ? 'default' : 'phone-pad';
     case 'text':
-      if (PHONE_ROLES.some((phone) => phone === role) && !isMasked) return 'phone-pad';
+      if (isPhoneRole(role) && !isMasked) return 'phone-pad';
       // A network's name or a document's number may be in any script.
       return 'default';
     case 'multiline':

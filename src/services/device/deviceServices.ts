@@ -12,6 +12,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
+import { links } from './links';
 import { locale } from './locale';
 import { mail } from './mail';
 import { createNetwork } from './network';
@@ -45,6 +46,7 @@ export function createDeviceServices(): Services {
     haptics,
     keychain,
     lifecycle,
+    links,
     locale,
     mail,
     network: createNetwork(),

@@ -63,6 +63,10 @@ export function isRole(role: string | undefined): role is Role {
   return role !== undefined && Object.hasOwn(ROLES, role);
 }
 
+export function isPhoneRole(role: string | undefined): boolean {
+  return role === 'phone' || role === 'lostPhone';
+}
+
 /** The entry's first filled-in field with this role. */
 export function fieldWithRole(entry: Entry, role: Role): Field | undefined {
   return entry.fields.find((field) => field.role === role && field.value !== '');
