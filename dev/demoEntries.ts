@@ -7,7 +7,7 @@ import type { TemplateName } from '../src/vault/model/templates';
 
 export const DEMO_PASSWORD = 'demo-password';
 
-export interface DemoEntry extends Pick<Entry, 'title' | 'favorite'> {
+export interface DemoEntry extends Pick<Entry, 'title' | 'favorite' | 'color'> {
   template: TemplateName;
   daysOld: number;
   values: Partial<Record<Role, string>>;
@@ -39,6 +39,7 @@ export function demoEntries(now: Date): DemoEntry[] {
     {
       title: 'Everyday card',
       template: 'card',
+      color: 'teal',
       favorite: true,
       daysOld: 1,
       values: {
@@ -124,6 +125,7 @@ export function demoEntries(now: Date): DemoEntry[] {
     {
       title: 'Travel card',
       template: 'card',
+      color: 'violet',
       daysOld: 700,
       values: {
         cardNumber: '378282246310005',

@@ -48,7 +48,7 @@ async function emptyDatabase({ databases }: Services): Promise<void> {
 }
 
 function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
-  const { title, template, favorite } = demo;
+  const { title, template, favorite, color } = demo;
   const time = dayjs(now).subtract(demo.daysOld, 'day').toISOString();
   const roles = new Set([...TEMPLATES[template].roles, ...Object.keys(demo.values).filter(isRole)]);
   const fields = [...roles].map((role, order) => ({
@@ -66,6 +66,7 @@ function toEntry(id: string, demo: DemoEntry, now: Date, t: TFunction): Entry {
     title,
     ...storedTemplate(template),
     favorite,
+    color,
     fields,
     createdAt: time,
     updatedAt: time,

@@ -75,6 +75,20 @@ export const HUES = {
 
 export type Hue = keyof typeof HUES;
 
+/** Each hue as the fill of a card's face, deep enough for small white text in every theme. */
+export const CARD_FACES: Record<Hue, string> = {
+  blue: '#1E48B8',
+  red: '#B4233A',
+  green: '#0B7250',
+  amber: '#B45309',
+  violet: '#5B3CC0',
+  slate: '#475569',
+  teal: '#0B7285',
+  pink: '#B02A7B',
+};
+
+export const ON_CARD_FACE = '#FFFFFF';
+
 const WASH_STRENGTH = 0.12;
 
 function channel(hex: string, index: number): number {

@@ -1,3 +1,4 @@
+import { CARD_FACES, HUES, ON_CARD_FACE, washOver } from './colors';
 import { createTheme } from './theme';
 
 const PHONE = { palette: 'light', face: 'archivo', isRtl: false, isTablet: false, isWide: false };
@@ -24,6 +25,10 @@ it('measures black on white as 21 to 1', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
 });
 
+it.each(Object.keys(HUES))('keeps small text readable on a %s card', (hue) => {
+  expect(contrast(ON_CARD_FACE, CARD_FACES[hue])).toBeGreaterThanOrEqual(AA_TEXT);
+});
+
 describe.each(['light', 'dark', 'black'])('the %s theme', (palette) => {
   const { colors, washes } = createTheme({ ...PHONE, palette });
   const tooFaintOn = (ground, inks) =>
@@ -35,6 +40,10 @@ describe.each(['light', 'dark', 'black'])('the %s theme', (palette) => {
 
   it.each(TONES)('keeps text, links and its own tone readable on the %s wash', (tone) => {
     expect(tooFaintOn(washes[tone], ['text', 'secondary', 'muted', 'accent', tone])).toEqual([]);
+  });
+
+  it("keeps the text of a document's face readable", () => {
+    expect(tooFaintOn(washOver(HUES.green, colors.page), ['text', 'secondary'])).toEqual([]);
   });
 
   it('keeps the labels of filled buttons readable', () => {

@@ -97,6 +97,28 @@ describe('saving', () => {
   });
 });
 
+describe.each(['gold', 7, null, { red: 255 }])("another client's colour %p", (color) => {
+  const card = makeEntry({ category: 'card', color, fields: [roleField('pin', '1')] });
+
+  it('outlasts an edit', async () => {
+    const app = await startEditing(card);
+    type(app, 'pin', '2');
+
+    await app.editor.save();
+
+    expect(savedEntry(app).color).toEqual(color);
+  });
+
+  it('gives way to a picked one, with no conflict copy', async () => {
+    const app = await startEditing(card);
+    app.editor.setColor('red');
+
+    await app.editor.save();
+
+    expect(app.vault.getState().entries).toMatchObject([{ color: 'red' }]);
+  });
+});
+
 describe('an entry that changed while it was being edited', () => {
   it('keeps both versions', async () => {
     const app = await startEditing({ ...bike, updatedAt: LONG_AGO });

@@ -20,6 +20,8 @@ export function userOf(page: Page, tag = 'en') {
     tap: (key, values = {}) => user.press(t(key, values)),
     row: (title) => page.getByRole('button', { name: title }),
     openEntry: (title) => user.row(title).first().click(),
+    /** A field's row is named by its label, and then its value. */
+    tapField: (key) => user.press(new RegExp(`^${t(key)}( |$)`)),
     openTab: (key) => user.press(t(key), 'tab'),
     type: (key, text) => page.getByRole('textbox', { name: t(key), exact: true }).fill(text),
     see: (key, values = {}) =>

@@ -10,7 +10,7 @@ async function addEntry({ startEntry, tap, type, see }, { title, category, role,
   await type('editor.title', title);
   await type(`roles.${role}`, value);
   await tap('common.save');
-  await see('entry.versions');
+  await see('entry.changed', { date: '' });
   await tap('common.back');
 }
 

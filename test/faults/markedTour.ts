@@ -59,12 +59,12 @@ async function search() {
 async function handOver() {
   await type('Search entries', '');
   await tapInTurn(new RegExp(SECRETS.title), `Copy ${SECRETS.label}`);
-  await tapInTurn(`Show ${SECRETS.label} in large type`, 'Back');
+  await tapInTurn(SECRETS.label, 'Show in large type', 'Back');
 }
 
 async function deleteAndRestore() {
-  await tapInTurn('Earlier versions', /^Changed: /, 'Back', 'Back');
-  await tapInTurn('Delete entry', 'Delete', 'Yes, delete');
+  await tapInTurn('More options', 'Earlier versions', /^Changed: /, 'Back', 'Back');
+  await tapInTurn('More options', 'Delete entry', 'Delete', 'Yes, delete');
   await openSetting('Recently deleted');
   await tapInTurn(SECRETS.title, 'Restore entry', 'Back');
 }

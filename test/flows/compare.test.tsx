@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { openApp } from '../app';
 import { linkedPair, whileOffline } from '../devices';
 import { editInEditor } from '../editing';
 import { makeEntry, roleField } from '../entries';
@@ -39,6 +40,16 @@ it.each(['Visa', 'Visa (conflict)'])('combines from %s, and shows the one entry'
   expect(screen.getByText(/2222/)).toBeVisible();
   expect(screen.getByText(/08\/31/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
+});
+
+it('offers the colours of a card by name', async () => {
+  const copy = { ...card, id: makeEntry().id, title: 'Visa (conflict)', color: 'red' };
+  await openApp({ entries: [card, copy] });
+  await tap('Visa (conflict)');
+
+  await tap('Compare');
+
+  expect(screen.getByRole('radio', { name: 'Red' })).toBeChecked();
 });
 
 it('keeps both, without the suffix or the notice', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseInMenu } from './entrySteps';
 import { openApp, openEntry, stayAway } from '../app';
 import { makeField, manyEntries, pinEntry } from '../entries';
 import { damageKeptVersion, withValue } from '../history';
@@ -11,7 +12,7 @@ const changedSafe = withValue(safe, '2222');
 async function openVersion(entries = [safe, changedSafe]) {
   const phone = await openApp({ entries });
   await tap('Safe');
-  await tap('Earlier versions');
+  await chooseInMenu('Earlier versions');
   await tap(/^Changed: /);
   return phone;
 }
@@ -19,7 +20,7 @@ async function openVersion(entries = [safe, changedSafe]) {
 it('says so when an entry has no earlier versions', async () => {
   await openEntry(safe);
 
-  await tap('Earlier versions');
+  await chooseInMenu('Earlier versions');
 
   expect(screen.getByText('No earlier versions')).toBeVisible();
 });
@@ -30,7 +31,7 @@ it('lists the version that an edit replaced, by what changed', async () => {
   await type('Title', 'Hotel safe');
   await tap('Save');
 
-  await tap('Earlier versions');
+  await chooseInMenu('Earlier versions');
 
   expect(screen.getByText('Changed: Title')).toBeVisible();
 });
@@ -125,7 +126,7 @@ it('offers to erase a damaged version, but not to restore it', async () => {
   const phone = await openEntry(safe, { entries: [safe, changedSafe] });
   await damageKeptVersion(phone, 1);
 
-  await tap('Earlier versions');
+  await chooseInMenu('Earlier versions');
   await tap('Damaged version');
 
   expect(screen.getByRole('button', { name: 'Erase this version' })).toBeVisible();
@@ -137,7 +138,7 @@ it('reads the versions again on "Retry" after a storage failure', async () => {
   phone.faults.duringCall(1, () => {
     throw new Error('disk I/O error');
   });
-  await tap('Earlier versions');
+  await chooseInMenu('Earlier versions');
 
   await tap('Retry');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseInMenu } from './entrySteps';
 import { openEntry, stayAway } from '../app';
 import { makeEntry, makeField, pinEntry, roleField } from '../entries';
-import { tap, wait } from '../user';
+import { tap, type, wait } from '../user';
 
 const bike = pinEntry('Bike lock', '0742');
 const rendered = () =>
@@ -34,6 +35,69 @@ it('ticks when a value is copied', async () => {
   await tap('Copy PIN');
 
   expect(phone.haptics.ticks).toBe(1);
+});
+
+describe('a field that was copied', () => {
+  const TICK = 'PIN copied. Copy again';
+  const tick = () => screen.queryByRole('button', { name: TICK });
+
+  async function copyPin() {
+    const phone = await openEntry(bike);
+    await tap('Copy PIN');
+    return phone;
+  }
+
+  it('keeps its tick through a visit to another app', async () => {
+    await stayAway(await copyPin(), 5);
+
+    expect(tick()).toBeVisible();
+  });
+
+  it('can be copied again', async () => {
+    const phone = await copyPin();
+    await wait(60);
+
+    await tap(TICK);
+
+    expect(phone.clipboard.text()).toBe('0742');
+  });
+
+  it('loses its tick when the entry is left', async () => {
+    await copyPin();
+
+    await tap('Back');
+    await tap(bike.title);
+
+    expect(tick()).toBeNull();
+  });
+
+  it('loses its tick when its value changes', async () => {
+    await openEntry({ ...bike, category: 'other' });
+    await tap('Copy PIN');
+
+    await tap('Edit');
+    await type('PIN', '9911');
+    await tap('Save');
+
+    expect(screen.getByRole('button', { name: 'Copy PIN' })).toBeVisible();
+  });
+});
+
+it('shows no tick when the clipboard refuses a value', async () => {
+  const phone = await openEntry(bike);
+  jest.spyOn(phone.clipboard, 'copy').mockRejectedValue(new Error('Refused'));
+
+  await tap('Copy PIN');
+
+  expect(screen.getByRole('button', { name: 'Copy PIN' })).toBeVisible();
+});
+
+it('has every one of 100 fields, without any scrolling', async () => {
+  const fields = Array.from({ length: 100 }, (_, index) => makeField({ label: `Box ${index}` }));
+
+  await openEntry(makeEntry({ fields }));
+
+  expect(screen.getAllByText(/^Box /)).toHaveLength(100);
 });
 
 describe('a hidden value', () => {
@@ -100,7 +164,7 @@ describe('a card number', () => {
 describe('deleting', () => {
   it('acceptance check 5: keeps the entry when the dialog is cancelled', async () => {
     await openEntry(bike);
-    await tap('Delete entry');
+    await chooseInMenu('Delete entry');
 
     await tap('Cancel');
     await tap('Back');
@@ -110,7 +174,7 @@ describe('deleting', () => {
 
   it('keeps the entry when the second question is cancelled', async () => {
     await openEntry(bike);
-    await tap('Delete entry');
+    await chooseInMenu('Delete entry');
     await tap('Delete');
 
     await tap('Cancel');
@@ -120,7 +184,7 @@ describe('deleting', () => {
 
   it('removes the entry after two confirmations', async () => {
     await openEntry(bike);
-    await tap('Delete entry');
+    await chooseInMenu('Delete entry');
 
     await tap('Delete');
     await tap('Yes, delete');
@@ -132,7 +196,7 @@ describe('deleting', () => {
     const title = '{{title}} $t(app.name) <b> $&';
     await openEntry(makeEntry({ title }));
 
-    await tap('Delete entry');
+    await chooseInMenu('Delete entry');
 
     expect(screen.getByText(`Delete “${title}”?`)).toBeVisible();
   });

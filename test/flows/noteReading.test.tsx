@@ -40,7 +40,7 @@ it('shows the further fields of a Note entry', async () => {
 it('deletes a Note entry from its options', async () => {
   await openEntry(away);
 
-  for (const name of ['Options for Note', 'Delete entry', 'Delete', 'Yes, delete']) {
+  for (const name of ['More options', 'Delete entry', 'Delete', 'Yes, delete']) {
     await wait(1);
     await tap(name);
   }
@@ -52,6 +52,7 @@ it('deletes a Note entry from its options', async () => {
 it('opens a note among other fields to the whole screen, still revealed', async () => {
   await openRevealed(safe);
 
+  await tap('Note');
   await tap('Open Note on the whole screen');
 
   expect(screen.getByRole('heading', { name: 'The house' })).toBeVisible();
@@ -115,7 +116,7 @@ describe('a hidden note', () => {
   it('hides under another screen', async () => {
     await openRevealed();
 
-    await tap('Options for Note');
+    await tap('More options');
     await tap('Earlier versions');
 
     expect(screen.getByRole('heading', { name: 'Earlier versions' })).toBeVisible();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseInMenu } from './entrySteps';
 import { openApp, openEntry } from '../app';
 import { manyEntries, pinEntry } from '../entries';
 import { damageKeptVersion, DAY, deleted, withValue } from '../history';
@@ -22,7 +23,7 @@ async function openListOf(entries) {
 
 it('lists an entry that was just deleted under "Today"', async () => {
   await openEntry(safe);
-  await tap('Delete entry');
+  await chooseInMenu('Delete entry');
   await tap('Delete');
   await tap('Yes, delete');
 

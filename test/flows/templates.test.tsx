@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { chooseInMenu } from './entrySteps';
 import { openApp, openEntry } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { tap, type } from '../user';
@@ -126,7 +127,7 @@ it('adds a question together with its answer', async () => {
 describe('a duplicate', () => {
   async function saveDuplicateOf(entry) {
     await openEntry(entry);
-    await tap('Duplicate');
+    await chooseInMenu('Duplicate');
     await tap('Save');
   }
 
@@ -141,7 +142,7 @@ describe('a duplicate', () => {
 
   it('gets its own name in a suggested title', async () => {
     await openEntry({ ...passport, title: 'Passport, Reed' });
-    await tap('Duplicate');
+    await chooseInMenu('Duplicate');
     await type('Surname', 'Stone');
 
     await tap('Save');
@@ -161,7 +162,7 @@ describe('a duplicate', () => {
 it('adds another with the same fields and none of their values', async () => {
   await openEntry(passport);
 
-  await tap('Add another like this');
+  await chooseInMenu('Add another like this');
 
   expect(['Title', 'Surname', 'Visa'].map((label) => input(label).props.value)).toEqual([
     '',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { openLargeType } from './entrySteps';
 import { openApp, openEntry, stayAway } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { hold, tap, type } from '../user';
@@ -79,7 +80,7 @@ describe('a seed phrase', () => {
 
   it('shows one word at a time in large type', async () => {
     await openEntry(wallet);
-    await tap('Show Seed phrase in large type');
+    await openLargeType('Seed phrase');
 
     await tap('Word 3');
 
@@ -135,7 +136,7 @@ describe('recovery codes', () => {
 
   it('put only the next code in large type', async () => {
     await openEntry(mail);
-    await tap('Show Recovery codes in large type');
+    await openLargeType('Recovery codes');
 
     await tap('Show all');
 

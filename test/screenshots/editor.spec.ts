@@ -51,6 +51,6 @@ tour('templates', async ({ page, t, openDemo, startEntry, press, tap, type, shot
   await shot('change');
   await tap('common.close');
   await tap('common.save');
-  await page.getByRole('button', { name: t('entry.duplicate') }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: t('entry.menu') }).waitFor();
   await shot('saved');
 });

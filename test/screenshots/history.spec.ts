@@ -8,6 +8,7 @@ tour('history', async ({ page, t, openDemo, press, tap, type, shot }) => {
   await type('roles.wifiName', '');
   await type('roles.wifiPassword', 'heron-Lilac-82-plume');
   await tap('common.save');
+  await tap('entry.menu');
   await tap('entry.versions');
   await shot('versions');
 
@@ -21,9 +22,11 @@ tour('history', async ({ page, t, openDemo, press, tap, type, shot }) => {
 tour('recently-deleted', async ({ page, openDemo, openTab, press, tap, shot }) => {
   await openDemo();
   await press(/Mail recovery codes/);
+  await tap('entry.menu');
   await tap('entry.versions');
   await shot('no-versions');
   await tap('common.back');
+  await tap('entry.menu');
   await tap('entry.delete');
   await tap('common.delete');
   await tap('entry.deleteAgain');

@@ -57,7 +57,8 @@ tour('values', async (user) => {
   await openEntry('A wallet');
   await reveal('roles.seedPhrase');
   await shot('seed');
-  await tap('largeType.open', { label: t('roles.seedPhrase') });
+  await user.tapField('roles.seedPhrase');
+  await tap('largeType.open');
   await shot('seed-large');
   await backToList();
 

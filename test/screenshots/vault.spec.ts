@@ -19,15 +19,13 @@ tour('vault', async ({ page, openDemo, openEntry, row, tap, shot }) => {
   await shot('beside-the-list');
 });
 
-tour('entry', async ({ t, openDemo, openEntry, tap, type, see, shot }) => {
+tour('entry', async ({ t, openDemo, openEntry, tap, tapField, type, shot }) => {
   const labelled = (role) => ({ label: t(`roles.${role}`) });
   await openDemo();
 
   await openEntry('Everyday card');
-  await tap('common.show', labelled('cardNumber'));
-  await tap('common.copy', labelled('cardNumber'));
-  await shot('card');
-  await tap('largeType.open', labelled('pin'));
+  await tapField('roles.pin');
+  await tap('largeType.open');
   await tap('largeType.position', { position: 2 });
   await shot('chosen-position');
   await tap('common.back');
@@ -37,7 +35,8 @@ tour('entry', async ({ t, openDemo, openEntry, tap, type, see, shot }) => {
   await tap('wifi.open');
   await shot('wifi-code');
   await tap('common.back');
-  await tap('largeType.open', labelled('wifiPassword'));
+  await tapField('roles.wifiPassword');
+  await tap('largeType.open');
   await tap('largeType.showAll');
   await shot('large-type');
   await tap('common.back');
@@ -56,7 +55,7 @@ tour('entry', async ({ t, openDemo, openEntry, tap, type, see, shot }) => {
   await shot('note-editor');
   await type('roles.note', 'المفتاح الاحتياطي في مخزن الحطب، على العارضة فوق الباب.');
   await tap('common.save');
-  await tap('editor.options', labelled('note'));
+  await tap('entry.menu');
   await shot('note-options');
   await tap('common.close');
   await shot('note-in-arabic');

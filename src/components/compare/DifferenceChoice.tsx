@@ -7,6 +7,7 @@ import { formatDateTime } from '../../i18n/formatDates';
 import type { Difference, Side } from '../../vault/merge/combine';
 import { titleBeforeConflict } from '../../vault/merge/conflictCopy';
 import type { Twins } from '../../vault/merge/twins';
+import { cardColorOf } from '../../vault/model/cardColors';
 import { shownField } from '../../vault/model/entry';
 import { templateOf } from '../../vault/model/templates';
 import { templateLabel } from '../../vault/model/templateWords';
@@ -18,6 +19,7 @@ import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
 import { ProseText } from '../ui/text/ProseText';
 import { Text } from '../ui/text/Text';
+import { ColorValue } from '../values/ColorValue';
 
 const SIDES = ['original', 'copy'] as const;
 
@@ -39,13 +41,15 @@ export function DifferenceChoice({
   const [isRevealed, setRevealed] = useReveal();
   const { changedAt, fields, key } = difference;
   const both = SIDES.flatMap((side) => fields?.[side] ?? []).map(shownField);
-  const label = both[0]?.label ?? t(key === 'title' ? 'editor.title' : 'editor.category');
+  const label =
+    both[0]?.label ?? t(`editor.${key === 'title' || key === 'color' ? key : 'category'}`);
   const isHidden = both.some(({ hidden }) => hidden);
 
   function valueOf(side: Side): ReactNode {
     const { copy, original } = twins;
     if (key === 'category')
       return <ProseText>{templateLabel(t, templateOf(twins[side]))}</ProseText>;
+    if (key === 'color') return <ColorValue color={cardColorOf(twins[side])} />;
     if (key === 'title') {
       return (
         <ProseText>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { AddField } from './AddField';
+import { ColorPicker } from './ColorPicker';
 import { FieldInputs } from './FieldInputs';
 import { InputsContext, type Inputs } from './inputOrder';
 import { TagsInput } from './TagsInput';
@@ -15,6 +16,7 @@ export function EntryForm({ without }: { without?: string }): ReactNode {
     <InputsContext value={inputs}>
       <TemplateRow />
       <TitleInput isFirst={!without} />
+      <ColorPicker />
       <FieldInputs without={without} />
       <AddField />
       <TagsInput />

@@ -3,27 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldValue } from './FieldValue';
-import { FieldView, type FieldViewProps } from './FieldView';
+import { FieldView } from './FieldView';
 import { useRecoveryCodes } from './useRecoveryCodes';
 import { useTheme } from '../../contexts/ThemeContext';
+import type { Field } from '../../vault/model/entry';
 import { holdsMoreThan } from '../../vault/values/recoveryCodes';
 import { Meter } from '../ui/feedback/Meter';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 import { Checkbox } from '../ui/inputs/Checkbox';
 import { Column } from '../ui/layout/Column';
-import { Divider } from '../ui/layout/Divider';
 import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/text/Text';
 
 const FEW_CODES = 2;
 
-interface CodeChecklistProps extends Pick<FieldViewProps, 'field' | 'onLargeType'> {
-  entryId: string;
-}
-
 /** Recovery codes, to be used up one at a time. */
-export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProps): ReactNode {
+export function CodeChecklist({ entryId, field }: { entryId: string; field: Field }): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
   const { codes, remaining, tally, setUsed, copyNext } = useRecoveryCodes(entryId, field);
@@ -31,8 +27,7 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
   const isRunningOut = remaining.length <= FEW_CODES;
 
   const summary = (
-    <Column gap="md" style={{ paddingVertical: space.xs }}>
-      <Divider />
+    <Column gap="md" style={{ paddingVertical: space.sm }}>
       <Text variant="subtitle">{tally}</Text>
       <Meter
         aria-hidden
@@ -47,7 +42,7 @@ export function CodeChecklist({ entryId, field, onLargeType }: CodeChecklistProp
   );
 
   return (
-    <FieldView field={field} summary={summary} onLargeType={hasNext ? onLargeType : undefined}>
+    <FieldView field={field} summary={summary} entryId={hasNext ? entryId : undefined}>
       <Column>
         {codes.map((code) => (
           <Checkbox

@@ -5,12 +5,11 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryField } from './EntryField';
-import { EntryHeading } from './EntryHeading';
-import { FieldCards } from './FieldCards';
+import { EntryContents } from './EntryContents';
 import { FilledStar } from './FilledStar';
-import { ManageEntry } from './ManageEntry';
+import { HeaderMenu } from './HeaderMenu';
 import { useEntryActions } from './useEntryActions';
+import { useEntryMenu } from './useEntryMenu';
 import { shownFields, type Entry } from '../../vault/model/entry';
 import { mainNoteOf } from '../../vault/notes/mainNote';
 import { wifiCodeOf } from '../../vault/values/wifiCode';
@@ -19,6 +18,7 @@ import { NoteEntry } from '../notes/NoteEntry';
 import { Button } from '../ui/inputs/Button';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Screen } from '../ui/layout/Screen';
+import { useIsNarrow } from '../ui/layout/useIsNarrow';
 
 interface EntryDetailProps {
   entry: Entry;
@@ -42,40 +42,49 @@ export function EntryDetail({ entry, onBack, onDeleted, children }: EntryDetailP
   }
 
   return (
-    <Screen title={entry.title} onBack={onBack} actions={<HeaderButtons entry={entry} />}>
-      <EntryHeading entry={entry} />
+    <Screen
+      title={entry.title}
+      onBack={onBack}
+      actions={<HeaderButtons entry={entry} onDeleted={onDeleted} />}
+    >
       <ConflictNotice entry={entry} />
-      <FieldCards
-        entry={entry}
-        renderField={(field) => <EntryField entryId={entry.id} field={field} />}
-      />
-      {wifiCodeOf(entry) !== null && (
-        <Button
-          label={t('wifi.open')}
-          icon={QrCodeIcon}
-          onPress={() => router.navigate({ pathname: '/wifi-code', params })}
-        />
-      )}
-      <ManageEntry entry={entry} onDeleted={onDeleted} />
+      <EntryContents entry={entry}>
+        {wifiCodeOf(entry) !== null && (
+          <Button
+            label={t('wifi.open')}
+            icon={QrCodeIcon}
+            onPress={() => router.navigate({ pathname: '/wifi-code', params })}
+          />
+        )}
+      </EntryContents>
       {children}
     </Screen>
   );
 }
 
-/** Apart from the fields, so that starting and ending a save does not draw them all again. */
-function HeaderButtons({ entry }: { entry: Entry }): ReactNode {
+function HeaderButtons({
+  entry,
+  onDeleted,
+}: Pick<EntryDetailProps, 'entry' | 'onDeleted'>): ReactNode {
   const { t } = useTranslation();
   const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
+  const menu = useEntryMenu(entry, onDeleted);
+  // The menu has the star too.
+  const hasRoomForStar = !useIsNarrow();
 
   return (
     <>
-      <IconButton
-        icon={entry.favorite ? FilledStar : Star}
-        tone={entry.favorite ? 'warning' : 'secondary'}
-        label={favoriteLabel}
-        onPress={toggleFavorite}
-      />
+      {hasRoomForStar && (
+        <IconButton
+          icon={entry.favorite ? FilledStar : Star}
+          tone={entry.favorite ? 'warning' : 'secondary'}
+          label={favoriteLabel}
+          onPress={toggleFavorite}
+        />
+      )}
       <IconButton icon={Pencil} label={t('entry.edit')} onPress={edit} />
+      <HeaderMenu title={entry.title} actions={menu.actions} />
+      {menu.dialog}
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { CodeChecklist } from './CodeChecklist';
 import { FieldView } from './FieldView';
@@ -11,17 +10,27 @@ import { hasCodes } from '../../vault/values/recoveryCodes';
 import { isSeedPhrase } from '../../vault/values/seedPhrase';
 import { NoteField } from '../notes/NoteField';
 
-/** A field of a live entry, in the form that suits its value. */
-export function EntryField({ entryId, field }: { entryId: string; field: Field }): ReactNode {
-  function openLargeType({ id: fieldId }: Field, isShown: boolean): void {
-    const start = isShown ? 'shown' : 'masked';
-    router.navigate({ pathname: '/large-type', params: { entryId, fieldId, start } });
-  }
-
-  const props = { field, onLargeType: openLargeType };
-  if (isSeedPhrase(field)) return <FieldView {...props} />;
-  if (hasCodes(field)) return <CodeChecklist entryId={entryId} {...props} />;
-  if (isOneTimeKey(field)) return <OneTimeKeyField entryId={entryId} {...props} />;
-  if (isNote(field)) return <NoteField entryId={entryId} {...props} />;
-  return <FieldView {...props} />;
+interface EntryFieldProps {
+  entryId: string;
+  field: Field;
+  isLarge: boolean;
+  /** A kept version's field cannot be ticked, and has no screens of its own. */
+  isKept?: boolean;
 }
+
+function SuitedField({ entryId, field, isLarge, isKept }: EntryFieldProps): ReactNode {
+  if (isKept) return <FieldView field={field} isLarge={isLarge} />;
+
+  const props = { entryId, field };
+  if (isSeedPhrase(field)) return <FieldView {...props} />;
+  if (hasCodes(field)) return <CodeChecklist {...props} />;
+  if (isOneTimeKey(field)) return <OneTimeKeyField {...props} />;
+  if (isNote(field)) return <NoteField {...props} />;
+  return <FieldView {...props} isLarge={isLarge} />;
+}
+
+/**
+ * A field in the form that suits its value. Every save gives all fields new objects, so they are
+ * compared by value, and only those that changed are drawn again.
+ */
+export const EntryField = memo(SuitedField, (a, b) => JSON.stringify(a) === JSON.stringify(b));

@@ -1,41 +1,62 @@
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { EntryField } from './EntryField';
+import { useInBatches } from './useInBatches';
+import { makeStyles } from '../../contexts/ThemeContext';
 import { shownFields, type Entry, type Field } from '../../vault/model/entry';
-import { isTagsField, tagsOf } from '../../vault/tags';
-import { Badge } from '../ui/feedback/Badge';
+import { isTagsField } from '../../vault/tags';
+import { mainCodeOf } from '../../vault/values/faces';
 import { Notice } from '../ui/feedback/Notice';
 import { Card } from '../ui/layout/Card';
-import { Column } from '../ui/layout/Column';
-import { Row } from '../ui/layout/Row';
+import { useIsNarrow } from '../ui/layout/useIsNarrow';
 
-interface FieldCardsProps {
-  entry: Entry;
-  renderField: (field: Field) => ReactNode;
-}
+const FIELDS_PER_SCREEN = 12;
 
-/** One card for each field that is filled in, and then the tags. */
-export function FieldCards({ entry, renderField }: FieldCardsProps): ReactNode {
+/** The fields that are filled in. A PIN or code has a card of its own, and the rest share one. */
+export function FieldCards({ entry, isKept }: { entry: Entry; isKept?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const filled = shownFields(entry);
-  const tags = tagsOf({ fields: filled });
+  const mainCode = mainCodeOf(entry.category, filled);
+  const others = filled.filter((field) => field !== mainCode && !isTagsField(field));
+  const drawn = useInBatches(others, FIELDS_PER_SCREEN);
   if (filled.length === 0) return <Notice message={t('entry.noValues')} />;
 
-  return (
-    <Column gap="sm">
-      {filled
-        .filter((field) => !isTagsField(field))
-        .map((field) => (
-          <Card key={field.id}>{renderField(field)}</Card>
+  function cardOf(fields: Field[]): ReactNode {
+    return (
+      <Card style={styles.card}>
+        {fields.map((field, index) => (
+          <View
+            key={field.id}
+            style={[styles.row, isNarrow && styles.narrow, index > 0 && styles.ruled]}
+          >
+            <EntryField
+              entryId={entry.id}
+              field={field}
+              isLarge={field === mainCode}
+              isKept={isKept}
+            />
+          </View>
         ))}
-      {tags.length > 0 && (
-        <Row wrap gap="sm" role="list" aria-label={t('roles.tags')}>
-          {tags.map((tag) => (
-            <Badge key={tag} icon={Tag} tone="accent" label={tag} />
-          ))}
-        </Row>
-      )}
-    </Column>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      {mainCode && cardOf([mainCode])}
+      {drawn.length > 0 && cardOf(drawn)}
+    </>
   );
 }
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  card: { gap: 0, paddingVertical: space.xs, paddingHorizontal: 0 },
+  row: { paddingVertical: space.sm, paddingHorizontal: space.lg },
+  // This lets a card number fit on one line.
+  narrow: { paddingHorizontal: space.md },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider },
+}));

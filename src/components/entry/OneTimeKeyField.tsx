@@ -3,8 +3,10 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldView, type FieldViewProps } from './FieldView';
+import { FieldView } from './FieldView';
+import { UnderRow } from './UnderRow';
 import { useEntry } from '../../hooks/useEntry';
+import type { Field } from '../../vault/model/entry';
 import { keyWithSettings } from '../../vault/values/keePassKey';
 import { setUpCodeOf } from '../../vault/values/oneTimeKey';
 import { Button } from '../ui/inputs/Button';
@@ -12,29 +14,27 @@ import { Column } from '../ui/layout/Column';
 import { Divider } from '../ui/layout/Divider';
 import { OneTimeCode } from '../values/OneTimeCode';
 
-interface OneTimeKeyFieldProps extends Pick<FieldViewProps, 'field' | 'onLargeType'> {
-  entryId: string;
-}
-
 /** The current code, over the key that it comes from. */
-export function OneTimeKeyField({ entryId, field, onLargeType }: OneTimeKeyFieldProps): ReactNode {
+export function OneTimeKeyField({ entryId, field }: { entryId: string; field: Field }): ReactNode {
   const { t } = useTranslation();
   const entry = useEntry(entryId);
   const params = { entryId, fieldId: field.id };
   if (!entry) return null;
 
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <OneTimeCode keyText={keyWithSettings(entry, field)} hidden={field.hidden} />
       <Divider />
-      <FieldView field={field} onLargeType={onLargeType} />
+      <FieldView entryId={entryId} field={field} />
       {setUpCodeOf(entry, field) !== null && (
-        <Button
-          label={t('oneTime.setUp')}
-          icon={QrCodeIcon}
-          variant="secondary"
-          onPress={() => router.navigate({ pathname: '/one-time-key', params })}
-        />
+        <UnderRow>
+          <Button
+            label={t('oneTime.setUp')}
+            icon={QrCodeIcon}
+            variant="secondary"
+            onPress={() => router.navigate({ pathname: '/one-time-key', params })}
+          />
+        </UnderRow>
       )}
     </Column>
   );

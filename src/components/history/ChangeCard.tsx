@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import type { Change } from '../../vault/history/changes';
 import { templateLabel } from '../../vault/model/templateWords';
 import { FieldView } from '../entry/FieldView';
+import { RevealedFields } from '../entry/RevealedFields';
 import { Badge } from '../ui/feedback/Badge';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
 import { ProseText } from '../ui/text/ProseText';
 import { Text } from '../ui/text/Text';
+import { ColorValue } from '../values/ColorValue';
 
 const BADGES = {
   changed: { icon: Pencil, tone: 'accent' },
@@ -31,10 +33,22 @@ export function ChangeCard({ change }: { change: Change }): ReactNode {
   function outcome(): ReactNode {
     switch (change.kind) {
       case 'title':
-        return <Detail label={asNew(t('editor.title'))} text={change.title} />;
+        return (
+          <Detail label={asNew(t('editor.title'))}>
+            <ProseText>{change.title}</ProseText>
+          </Detail>
+        );
       case 'category':
         return (
-          <Detail label={asNew(t('editor.category'))} text={templateLabel(t, change.template)} />
+          <Detail label={asNew(t('editor.category'))}>
+            <ProseText>{templateLabel(t, change.template)}</ProseText>
+          </Detail>
+        );
+      case 'color':
+        return (
+          <Detail label={asNew(t('editor.color'))}>
+            <ColorValue color={change.color} />
+          </Detail>
         );
       case 'changed':
         return <FieldView field={{ ...change.field, label: asNew(change.field.label) }} />;
@@ -48,18 +62,18 @@ export function ChangeCard({ change }: { change: Change }): ReactNode {
   return (
     <Card gap="sm">
       <Badge {...BADGES[badge]} label={t(`history.${badge}`)} />
-      {outcome()}
+      <RevealedFields>{outcome()}</RevealedFields>
     </Card>
   );
 }
 
-function Detail({ label, text }: { label: string; text: string }): ReactNode {
+function Detail({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="xxs">
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <ProseText>{text}</ProseText>
+      {children}
     </Column>
   );
 }

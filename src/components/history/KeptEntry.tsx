@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '../../vault/model/entry';
-import { EntryHeading } from '../entry/EntryHeading';
-import { FieldCards } from '../entry/FieldCards';
-import { FieldView } from '../entry/FieldView';
+import { EntryContents } from '../entry/EntryContents';
 import { EmptyState } from '../ui/feedback/EmptyState';
 
 /** A kept version's values, to reveal and copy. `entry` is null when it is damaged. */
@@ -22,10 +20,5 @@ export function KeptEntry({ entry }: { entry: Entry | null }): ReactNode {
     );
   }
 
-  return (
-    <>
-      <EntryHeading entry={entry} />
-      <FieldCards entry={entry} renderField={(field) => <FieldView field={field} />} />
-    </>
-  );
+  return <EntryContents isKept entry={entry} />;
 }

@@ -1,19 +1,19 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../entry/ActionSheet';
 import { EmptyState } from '../ui/feedback/EmptyState';
 
 interface NoteCoverProps {
   label: string;
   onReveal: () => void;
-  onCopy?: () => void;
+  copy?: Action;
 }
 
 /** Takes a hidden note's place on its page. */
-export function NoteCover({ label, onReveal, onCopy }: NoteCoverProps): ReactNode {
+export function NoteCover({ label, onReveal, copy }: NoteCoverProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -21,7 +21,7 @@ export function NoteCover({ label, onReveal, onCopy }: NoteCoverProps): ReactNod
       icon={EyeOff}
       title={t('notes.hidden')}
       action={{ icon: Eye, label: t('common.show', { label }), onPress: onReveal }}
-      otherAction={onCopy && { icon: Copy, label: t('common.copy', { label }), onPress: onCopy }}
+      otherAction={copy}
     />
   );
 }

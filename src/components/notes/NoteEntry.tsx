@@ -1,16 +1,16 @@
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { NoteReader } from './NoteReader';
 import { shownFields, type Entry, type Field } from '../../vault/model/entry';
-import { EntryField } from '../entry/EntryField';
-import { EntryHeading } from '../entry/EntryHeading';
+import { EntryEnd } from '../entry/EntryEnd';
 import { FieldCards } from '../entry/FieldCards';
-import { FilledStar } from '../entry/FilledStar';
-import { ManageEntry } from '../entry/ManageEntry';
+import { RevealedFields } from '../entry/RevealedFields';
 import { useEntryActions } from '../entry/useEntryActions';
+import { useEntryMenu } from '../entry/useEntryMenu';
+import { Column } from '../ui/layout/Column';
 import { Divider } from '../ui/layout/Divider';
-import { SheetOption } from '../ui/overlays/SheetOption';
+import { Text } from '../ui/text/Text';
 
 interface NoteEntryProps {
   entry: Entry;
@@ -23,31 +23,27 @@ interface NoteEntryProps {
 
 /** An entry of the Note category. Its note is the page, and whatever else it holds follows. */
 export function NoteEntry({ entry, note, onBack, onDeleted, children }: NoteEntryProps): ReactNode {
-  const { edit, toggleFavorite, favoriteLabel } = useEntryActions(entry);
+  const { t } = useTranslation();
+  const { edit } = useEntryActions(entry);
+  const menu = useEntryMenu(entry, onDeleted);
   const rest = { ...entry, fields: entry.fields.filter(({ id }) => id !== note.id) };
 
-  const options = (
-    <>
-      <SheetOption
-        icon={entry.favorite ? FilledStar : Star}
-        label={favoriteLabel}
-        onPress={toggleFavorite}
-      />
-      <ManageEntry inSheet entry={entry} onDeleted={onDeleted} />
-    </>
-  );
-
   return (
-    <NoteReader entry={entry} note={note} onBack={onBack} onEdit={edit} options={options}>
+    <NoteReader entry={entry} note={note} onBack={onBack} onEdit={edit} moreActions={menu.actions}>
       {shownFields(rest).length > 0 && (
-        <FieldCards
-          entry={rest}
-          renderField={(field) => <EntryField entryId={entry.id} field={field} />}
-        />
+        <RevealedFields>
+          <FieldCards entry={rest} />
+        </RevealedFields>
       )}
       <Divider />
-      <EntryHeading entry={entry} />
+      <Column gap="sm">
+        <Text variant="overline" tone="muted" align="center">
+          {t('categories.note')}
+        </Text>
+        <EntryEnd entry={entry} />
+      </Column>
       {children}
+      {menu.dialog}
     </NoteReader>
   );
 }

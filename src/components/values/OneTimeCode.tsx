@@ -1,5 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/AppContext';
@@ -10,7 +11,6 @@ import { codeAt, readOneTimeKey, type OneTimeKey } from '../../vault/values/oneT
 import { ValueRow } from '../entry/ValueRow';
 import { Meter } from '../ui/feedback/Meter';
 import { Notice } from '../ui/feedback/Notice';
-import { IconButton } from '../ui/inputs/IconButton';
 import { Column } from '../ui/layout/Column';
 import { SecretText } from '../ui/text/SecretText';
 import { Text } from '../ui/text/Text';
@@ -42,19 +42,22 @@ function RunningCode({
   const { clock } = useServices();
   const copy = useCopy();
   const [isRevealed, setRevealed] = useReveal();
+  const [copiedCode, setCopiedCode] = useState<string>();
   const { code, secondsLeft } = codeAt(oneTimeKey, useNow(1));
   const label = t('oneTime.code');
   const countdown = t('oneTime.countdown', { seconds: secondsLeft });
   const tone = secondsLeft <= LAST_SECONDS ? 'warning' : 'accent';
 
-  const buttons = (
-    <IconButton
-      icon={Copy}
-      tone="accent"
-      label={t('oneTime.copy')}
-      onPress={() => copy(codeAt(oneTimeKey, clock.now()).code)}
-    />
-  );
+  async function copyCode(): Promise<void> {
+    const current = codeAt(oneTimeKey, clock.now()).code;
+    if (await copy(current)) setCopiedCode(current);
+  }
+
+  // The tick goes with the code that it was for.
+  const copyButton =
+    copiedCode === code
+      ? { icon: Check, label: t('entry.copyAgain', { label }) }
+      : { icon: Copy, label: t('oneTime.copy') };
 
   return (
     <Column gap="sm">
@@ -63,7 +66,7 @@ function RunningCode({
         hidden={hidden}
         isRevealed={isRevealed}
         onReveal={setRevealed}
-        buttons={buttons}
+        copy={{ ...copyButton, onPress: copyCode }}
       >
         <SecretText size="large">{inHalves(code)}</SecretText>
       </ValueRow>

@@ -82,7 +82,12 @@ function overwrites<Item>(
   edited: Item | undefined,
   keys: readonly (keyof Item)[],
 ): boolean {
-  return keys.some((key) => stored[key] !== base?.[key] && edited?.[key] !== stored[key]);
+  return keys.some((key) => differ(stored[key], base?.[key]) && differ(edited?.[key], stored[key]));
+}
+
+/** By value, since another client may have stored a colour as an object. */
+function differ(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) !== JSON.stringify(b);
 }
 
 /** Fields that the model lacks come last. */

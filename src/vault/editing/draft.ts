@@ -1,3 +1,4 @@
+import { knownColor, type CardColor } from '../model/cardColors';
 import {
   orderedFields,
   shownCategory,
@@ -37,7 +38,8 @@ export interface Draft {
   title: string;
   category: Category;
   template?: string;
-  color?: string;
+  /** An unknown colour is left out, so it stays as stored until the user picks another. */
+  color?: CardColor;
   fields: DraftField[];
   /** What stands in the input for a new tag. Saving adds it. */
   newTag?: string;
@@ -51,7 +53,8 @@ export function draftOf(entry: Entry): Draft {
     .map(({ usedCodes, ...field }) =>
       field.kind === 'date' ? { ...field, value: printedMonth(field.value) } : field,
     );
-  const { id, title, template, color } = entry;
+  const { id, title, template } = entry;
+  const color = knownColor(entry.color);
   return { id, title, category: shownCategory(entry), template, color, fields, base: entry };
 }
 

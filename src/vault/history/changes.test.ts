@@ -50,3 +50,17 @@ it('reports nothing for a star, a tick or a move', () => {
 
   expect(changesBetween(entry, marked)).toEqual([]);
 });
+
+describe("a card's colour", () => {
+  const card = { ...entry, category: 'card' };
+
+  it('is reported when it is new', () => {
+    expect(changesBetween(card, { ...card, color: 'red' })).toEqual([
+      { kind: 'color', color: 'red' },
+    ]);
+  });
+
+  it.each(['blue', 'gold'])('is not reported when %s looks the same as none', (color) => {
+    expect(changesBetween(card, { ...card, color })).toEqual([]);
+  });
+});

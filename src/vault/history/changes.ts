@@ -1,10 +1,12 @@
 import { fileFields, shownFields, type Entry, type Field } from '../model/entry';
+import { cardColorOf, differInColor, type CardColor } from '../model/cardColors';
 import { templateOf, type TemplateName } from '../model/templates';
 
-/** Carries the new title, category or field. A removed field is as it was. */
+/** Carries the new title, category, colour or field. A removed field is as it was. */
 export type Change =
   | { kind: 'title'; title: string }
   | { kind: 'category'; template: TemplateName }
+  | { kind: 'color'; color: CardColor }
   | { kind: 'changed' | 'added' | 'removed'; field: Field };
 
 /** Screens leave empty fields out, so filling one in adds it and clearing one removes it. */
@@ -14,6 +16,7 @@ export function changesBetween(before: Entry, after: Entry): Change[] {
   if (title !== before.title) changes.push({ kind: 'title', title });
   if (category !== before.category || templateOf(after) !== templateOf(before))
     changes.push({ kind: 'category', template: templateOf(after) });
+  if (differInColor(before, after)) changes.push({ kind: 'color', color: cardColorOf(after) });
 
   const oldFields = filledFieldsById(before);
   const newFields = filledFieldsById(after);

@@ -1,6 +1,7 @@
 import { titleBeforeConflict } from './conflictCopy';
 import { withMarksOf } from './marks';
 import type { Twins } from './twins';
+import { differInColor } from '../model/cardColors';
 import { hasSameFieldContent } from '../model/content';
 import { orderedFields, type Entry, type Field } from '../model/entry';
 
@@ -8,12 +9,12 @@ export type Side = keyof Twins;
 
 /** One thing in which the twins differ. */
 export interface Difference {
-  /** `title`, `category`, or `field` and a field's ID. */
+  /** `title`, `category`, `color`, or `field` and a field's ID. */
   key: string;
   /** Only for a field. One side may lack it. */
   fields?: Partial<Record<Side, Field>>;
   changedAt: Record<Side, string>;
-  /** The later change. A field that only one side has is kept. */
+  /** The later change. A field or colour that only one side has is kept. */
   suggested: Side;
 }
 
@@ -26,6 +27,10 @@ export function differencesOf({ original, copy }: Twins): Difference[] {
   }
   if (copy.category !== original.category || copy.template !== original.template) {
     differences.push({ key: 'category', changedAt: ofEntry, suggested: laterEntry });
+  }
+  if (differInColor(original, copy)) {
+    const suggested = onlySideWith({ original: original.color, copy: copy.color }) ?? laterEntry;
+    differences.push({ key: 'color', changedAt: ofEntry, suggested });
   }
 
   for (const { key, fields } of pairFields({ original, copy })) {
@@ -48,6 +53,7 @@ export function combine(twins: Twins, keysFromCopy: ReadonlySet<string>): Entry 
     .flatMap((pair) => pair.fields[keysFromCopy.has(pair.key) ? 'copy' : 'original'] ?? [])
     .map((field, order) => ({ ...field, order }));
   const { category, template } = keysFromCopy.has('category') ? copy : original;
+  const { color } = keysFromCopy.has('color') ? copy : original;
   const combined = {
     // Carries the keys that this release does not know.
     ...copy,
@@ -55,6 +61,7 @@ export function combine(twins: Twins, keysFromCopy: ReadonlySet<string>): Entry 
     title: keysFromCopy.has('title') ? titleBeforeConflict(copy, original) : original.title,
     category,
     template,
+    ...(differInColor(original, copy) && { color }),
     fields,
   };
   return withMarksOf(original, withMarksOf(copy, combined));
@@ -76,7 +83,7 @@ function pairFields({ original, copy }: Twins): Required<Pick<Difference, 'key' 
   }));
 }
 
-function onlySideWith({ original, copy }: Partial<Record<Side, Field>>): Side | null {
+function onlySideWith({ original, copy }: Partial<Record<Side, unknown>>): Side | null {
   if (original && copy) return null;
   return original ? 'original' : 'copy';
 }

@@ -1,3 +1,5 @@
+import type { Entry } from './entry';
+
 /** These names are stored, so none may be renamed. */
 export const CARD_COLORS = [
   'blue',
@@ -18,4 +20,10 @@ export function knownColor(stored: unknown): CardColor | undefined {
 
 export function cardColorOf({ color }: { color?: unknown }): CardColor {
   return knownColor(color) ?? 'blue';
+}
+
+/** True when the user could see the difference. Only a card shows its colour. */
+export function differInColor(a: Entry, b: Entry): boolean {
+  const hasFace = a.category === 'card' || b.category === 'card';
+  return hasFace && cardColorOf(a) !== cardColorOf(b);
 }
