@@ -27,6 +27,7 @@ export function PositionCell({
     <Touchable
       aria-label={spokenLabel}
       aria-selected={isShown}
+      disabled={!onPress}
       onPress={onPress}
       style={{ width, flexShrink: 1, padding: space.xs }}
     >

@@ -20,7 +20,8 @@ const MAX_GRID_WIDTH = 480;
 export interface CellProps {
   width: number;
   isShown: boolean;
-  onPress: () => void;
+  /** Missing for a cell that must stay masked. */
+  onPress?: () => void;
 }
 
 interface PositionGridProps<Item> {
@@ -49,8 +50,12 @@ export function PositionGrid<Item extends { position: number }>({
   const everyPosition = items.map(({ position }) => position);
   const [shown, setShown] = useState(new Set(startsShown ? everyPosition : []));
   useOnLeave(() => setShown(new Set()));
+  // Whoever is handed the phone can see again what was shown then, and no more.
+  const [shownAtHandOver, setShownAtHandOver] = useState<Set<number> | null>(null);
 
-  const isAllShown = shown.size >= items.length;
+  const showable = shownAtHandOver ?? new Set(everyPosition);
+  const isAllShown = shown.size >= showable.size;
+  const showLabel = t(shownAtHandOver ? 'handOver.showAgain' : 'largeType.showAll');
   // The window's shorter side, so that turning the phone moves no character.
   const gridWidth = Math.min(width, height, MAX_GRID_WIDTH) - 2 * space.md;
   const columnsThatFit = Math.max(1, Math.floor(gridWidth / (minCellWidth * fontScale)));
@@ -70,11 +75,15 @@ export function PositionGrid<Item extends { position: number }>({
       footer={
         <>
           <Button
-            label={t(isAllShown ? 'largeType.hideAll' : 'largeType.showAll')}
+            label={isAllShown ? t('largeType.hideAll') : showLabel}
             icon={isAllShown ? EyeOff : Eye}
-            onPress={() => setShown(new Set(isAllShown ? [] : everyPosition))}
+            disabled={showable.size === 0}
+            onPress={() => setShown(isAllShown ? new Set() : showable)}
           />
-          <LockOnClose />
+          <LockOnClose
+            description={t('handOver.staysHidden')}
+            onTurnOn={() => setShownAtHandOver(shown)}
+          />
         </>
       }
     >
@@ -83,7 +92,7 @@ export function PositionGrid<Item extends { position: number }>({
         contentContainerStyle={{ padding: space.md }}
         ListHeaderComponent={
           <Text tone="muted" align="center" style={{ padding: space.sm }}>
-            {hint}
+            {shownAtHandOver ? t('handOver.hint') : hint}
           </Text>
         }
         renderItem={({ item: row }) => (
@@ -92,8 +101,8 @@ export function PositionGrid<Item extends { position: number }>({
               <Fragment key={item.position}>
                 {renderCell(item, {
                   width: gridWidth / columns,
-                  isShown: shown.has(item.position),
-                  onPress: () => toggle(item.position),
+                  isShown: shown.has(item.position) && showable.has(item.position),
+                  onPress: showable.has(item.position) ? () => toggle(item.position) : undefined,
                 })}
               </Fragment>
             ))}
