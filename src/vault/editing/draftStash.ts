@@ -1,14 +1,8 @@
 import type { Draft } from './draft';
 import type { SqlTransaction } from '../storage/connect';
 import type { Database } from '../storage/database';
-import {
-  clearSlot,
-  openValue,
-  readSealedSlot,
-  sealValue,
-  writeSealedSlot,
-  type SealedValue,
-} from '../storage/slots';
+import { clearSlot } from '../storage/slots';
+import { createStash } from '../storage/stash';
 import type { OpenVault } from '../storage/transaction';
 
 /** Where an unsaved edit waits, sealed, while the app is locked or not running. */
@@ -21,44 +15,24 @@ export interface DraftStash {
 }
 
 export function createDraftStash(): DraftStash {
-  /** On a full disk, this is what carries the edit across a lock. */
-  let inMemory: { draftId: string; sealing: Promise<SealedValue> } | null = null;
-  /** On a full or damaged disk, the discarded draft is still stored. */
-  let isDiscarded = false;
+  const stash = createStash('draft');
+  let stashedId: string | null = null;
 
   return {
-    async put({ database, key }, draft) {
-      const sealing = sealValue(key, 'draft', draft);
-      isDiscarded = false;
-      inMemory = { draftId: draft.id, sealing };
-      await database
-        .write(async (sql) => {
-          // The draft's save may have been ahead of this in the queue.
-          if (inMemory?.sealing === sealing) await writeSealedSlot(sql, await sealing);
-        })
-        .catch(() => undefined);
+    put(vault, draft) {
+      stashedId = draft.id;
+      return stash.put(vault, draft);
     },
 
-    async read({ database, key }) {
-      if (isDiscarded) return null;
-      const draft = inMemory
-        ? await openValue(key, await inMemory.sealing)
-        : await database.read((sql) => readSealedSlot(sql, key, 'draft'));
-      return draft as Draft | null;
-    },
+    read: (vault) => stash.read(vault) as Promise<Draft | null>,
 
     clear(sql, saved) {
       sql.onCommit(() => {
-        if (inMemory?.draftId === saved.id) inMemory = null;
+        if (stashedId === saved.id) stash.noteCleared();
       });
       return clearSlot(sql, 'draft');
     },
 
-    async discard(database) {
-      inMemory = null;
-      isDiscarded = true;
-      // At worst the discarded draft is offered once more after the next start.
-      await database.write((sql) => clearSlot(sql, 'draft')).catch(() => undefined);
-    },
+    discard: stash.discard,
   };
 }
