@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Touchable } from './Touchable';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
-import { useTabBarClearance } from '../layout/useTabBarClearance';
+import { useIsSideways } from '../layout/useIsSideways';
+import { useTabBarClearance, useTabBarLift } from '../layout/useTabBarClearance';
 import { Icon } from '../text/Icon';
 
 export const ADD_BUTTON_SIZE = 56;
@@ -13,11 +14,14 @@ interface AddButtonProps {
   onPress: () => void;
 }
 
-/** Floats at the trailing edge of its parent, above the tab bar. */
+/** Floats at the trailing edge of its parent, above the tab bar or, where height is scarce, beside it. */
 export function AddButton({ label, onPress }: AddButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isWide } = useTheme();
   const styles = useStyles();
-  const bottom = useTabBarClearance();
+  const besideTabBar = useTabBarLift();
+  const aboveTabBar = useTabBarClearance();
+  // On a wide screen the parent is a side pane, whose edge runs under the tab bar.
+  const bottom = useIsSideways() && !isWide ? besideTabBar : aboveTabBar;
 
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>

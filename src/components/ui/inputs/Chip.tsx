@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import type { View } from 'react-native';
 
+import { ShowChipContext } from './ChipRow';
 import { Touchable } from './Touchable';
 import { ICON_SIZE } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
@@ -12,6 +14,8 @@ interface ChipProps {
   label: string;
   /** For a screen reader, where the label alone does not say what a tap does. */
   spokenLabel?: string;
+  /** Follows the label, such as a count. */
+  detail?: string;
   icon?: IconComponent;
   selected?: boolean;
   onPress: () => void;
@@ -20,6 +24,7 @@ interface ChipProps {
 export function Chip({
   label,
   spokenLabel = label,
+  detail,
   icon,
   selected,
   onPress,
@@ -28,10 +33,18 @@ export function Chip({
   const styles = useStyles();
   const tone = selected ? 'accent' : 'secondary';
   const shownIcon = selected ? Check : icon;
+  const view = useRef<View>(null);
+  const showChip = use(ShowChipContext);
+
+  useEffect(() => {
+    if (selected && view.current) showChip?.(view.current);
+  }, [selected, showChip]);
 
   return (
     <Touchable
+      ref={view}
       aria-label={spokenLabel}
+      aria-valuetext={detail}
       aria-selected={selected}
       onPress={() => onPress()}
       style={styles.target}
@@ -41,6 +54,11 @@ export function Chip({
         <Text variant="label" tone={tone} style={selected && type.boldLabel}>
           {label}
         </Text>
+        {!!detail && (
+          <Text variant="caption" tone={selected ? 'accent' : 'muted'} style={styles.detail}>
+            {detail}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );
@@ -57,5 +75,6 @@ const useStyles = makeStyles(({ colors, washes, space, radius }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.quiet,
   },
+  detail: { flexShrink: 0 },
   selected: { borderColor: colors.accent, backgroundColor: washes.accent },
 }));

@@ -1,26 +1,46 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
+import { SPACE } from '../../../constants/layout';
 import { makeStyles } from '../../../contexts/ThemeContext';
+
+/** Scrolls a row to one of its chips, if that is out of sight. */
+export const ShowChipContext = createContext<((chip: View) => void) | null>(null);
+
+/** A chip that shows less of its width than this is out of sight. */
+const SLIVER = SPACE.lg;
 
 /** Place it inside the gutter: the chips start there, and scroll out to the edges of the screen. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const frame = useRef<View>(null);
+  const scrollView = useRef<ScrollView>(null);
+
+  const showChip = useCallback((chip: View) => {
+    frame.current?.measureInWindow((frameX, _y, frameWidth) => {
+      chip.measure((xInRow, _y, width, _height, x) => {
+        const isInSight = x + width > frameX + SLIVER && x < frameX + frameWidth - SLIVER;
+        if (!isInSight) scrollView.current?.scrollTo({ x: xInRow - (frameWidth - width) / 2 });
+      });
+    });
+  }, []);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        <ShowChipContext value={showChip}>{children}</ShowChipContext>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  frame: { marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 }));

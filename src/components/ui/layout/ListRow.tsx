@@ -4,6 +4,7 @@ import { Column } from './Column';
 import { Row } from './Row';
 import type { Hue } from '../../../constants/colors';
 import { makeStyles } from '../../../contexts/ThemeContext';
+import { TickBox } from '../inputs/TickBox';
 import { Touchable } from '../inputs/Touchable';
 import type { IconComponent } from '../text/Icon';
 import { IconTile } from '../text/IconTile';
@@ -18,6 +19,8 @@ interface ListRowProps {
   badge?: ReactNode;
   trailing?: ReactNode;
   selected?: boolean;
+  /** Given while rows are being selected, which makes this one a checkbox. */
+  checked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Names the long press in a screen reader's list of actions. */
@@ -32,13 +35,16 @@ export function ListRow({
   badge,
   trailing,
   selected,
+  checked,
   onPress,
   onLongPress,
   longPressLabel,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isCheckbox = checked !== undefined;
   const content = (
     <>
+      {isCheckbox && <TickBox checked={checked} />}
       <IconTile icon={icon} hue={hue} />
       <Row grow wrap gap="xs">
         <Column style={styles.words}>
@@ -57,6 +63,8 @@ export function ListRow({
 
   return (
     <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={checked}
       aria-selected={selected}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: longPressLabel }]}
       onAccessibilityAction={({ nativeEvent }) => {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { Row } from './Row';
-import { TAB_BAR_HEIGHT, useTabBarLift } from './useTabBarClearance';
+import { Capsule } from './Capsule';
 import { ICON_SIZE, RADIUS } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { Touchable } from '../inputs/Touchable';
@@ -21,7 +20,6 @@ export function TabBar({ tabs }: { tabs: readonly Tab[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const bottom = useTabBarLift();
 
   /** React Native gives VoiceOver nothing for the tab role, so there it is put into words. */
   function roleInWords(index: number): string | undefined {
@@ -30,41 +28,29 @@ export function TabBar({ tabs }: { tabs: readonly Tab[] }): ReactNode {
   }
 
   return (
-    <View style={[styles.dock, { bottom }]}>
-      <Row role="tablist" gap="md" style={styles.capsule}>
-        {tabs.map(({ key, label, icon, selected, onPress }, index) => (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={label}
-            aria-selected={selected}
-            aria-valuetext={roleInWords(index)}
-            onPress={() => onPress()}
-            style={[styles.tab, selected && styles.selected]}
-          >
-            <Icon
-              icon={icon}
-              size={ICON_SIZE.large}
-              color={selected ? colors.onPrimary : colors.muted}
-            />
-          </Touchable>
-        ))}
-      </Row>
-    </View>
+    <Capsule role="tablist">
+      {tabs.map(({ key, label, icon, selected, onPress }, index) => (
+        <Touchable
+          key={key}
+          role="tab"
+          aria-label={label}
+          aria-selected={selected}
+          aria-valuetext={roleInWords(index)}
+          onPress={() => onPress()}
+          style={[styles.tab, selected && styles.selected]}
+        >
+          <Icon
+            icon={icon}
+            size={ICON_SIZE.large}
+            color={selected ? colors.onPrimary : colors.muted}
+          />
+        </Touchable>
+      ))}
+    </Capsule>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadows }) => ({
-  dock: { position: 'absolute', start: 0, end: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  capsule: {
-    height: TAB_BAR_HEIGHT,
-    paddingHorizontal: space.md,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
+const useStyles = makeStyles(({ colors }) => ({
   tab: { width: 48, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
   selected: { backgroundColor: colors.primary },
 }));

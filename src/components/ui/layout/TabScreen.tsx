@@ -12,6 +12,8 @@ import { makeStyles } from '../../../contexts/ThemeContext';
 import { Text } from '../text/Text';
 
 interface TabScreenProps {
+  /** A button before the title, which is then set smaller, as on an inner screen. */
+  leading?: ReactNode;
   title: string;
   subtitle?: string;
   actions?: ReactNode;
@@ -21,6 +23,7 @@ interface TabScreenProps {
 }
 
 export function TabScreen({
+  leading,
   title,
   subtitle,
   actions,
@@ -34,8 +37,13 @@ export function TabScreen({
   return (
     <Page>
       <Header gap="sm" style={[styles.header, !isSideways && styles.roomy]}>
-        <Column grow>
-          <Text variant="title" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+        {leading}
+        <Column grow style={!!leading && styles.afterButton}>
+          <Text
+            variant={leading ? 'heading' : 'title'}
+            style={styles.title}
+            maxFontSizeMultiplier={BAR_GROWTH_LIMIT}
+          >
             {title}
           </Text>
           {!!subtitle && !isSideways && (
@@ -55,8 +63,11 @@ export function TabScreen({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, type }) => ({
   // An icon button has room around its icon, so less padding puts the icon on the gutter.
   header: { paddingStart: space.lg, paddingEnd: space.sm },
+  afterButton: { paddingStart: space.xs },
+  // The same for both sizes, so that the page does not jump when the title changes.
+  title: { lineHeight: type.title.lineHeight },
   roomy: { paddingVertical: space.md },
 }));
