@@ -11,6 +11,7 @@ import { createFilesStore, type FilesStore } from '../store/filesStore';
 import { createHistoryStore, type HistoryStore } from '../store/historyStore';
 import { createLanguageStore, type LanguageStore } from '../store/languageStore';
 import { createOpenedBackupStore, type OpenedBackupStore } from '../store/openedBackupStore';
+import { createPlaceStore, type PlaceStore } from '../store/placeStore';
 import { createPlanStore, type PlanStore } from '../store/planStore';
 import { createPracticeStore, type PracticeStore } from '../store/practiceStore';
 import { createPresenceStore, type PresenceStore } from '../store/presenceStore';
@@ -42,6 +43,7 @@ export interface App {
   history: HistoryStore;
   language: LanguageStore;
   openedBackup: OpenedBackupStore;
+  place: PlaceStore;
   plan: PlanStore;
   practice: PracticeStore;
   presence: PresenceStore;
@@ -83,6 +85,7 @@ export function createApp(services: Services): App {
     history,
     language: createLanguageStore(services, { i18n, settings }),
     openedBackup: createOpenedBackupStore(),
+    place: createPlaceStore(services, { session, vault }),
     plan,
     practice: createPracticeStore(services, { settings }),
     presence,

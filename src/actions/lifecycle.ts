@@ -21,6 +21,8 @@ export async function startApp(app: App): Promise<void> {
 }
 
 function onUnlock(app: App): void {
+  // This comes first, so that the list is narrowed by the time that it has rows.
+  void app.place.resume();
   app.vault.reload();
   void checkVaultFile(app);
   void app.history.sweep().then(app.files.sweep);
@@ -36,11 +38,15 @@ function onUnlock(app: App): void {
 function onLock(app: App): void {
   app.sync.stop();
   sweepCache(app);
+  if (app.session.getState().lockedBy === 'user') void app.place.discard();
 }
 
 function onLeaving(app: App, presence: AppPresence): void {
-  // This comes before the auto-lock, because it needs the key.
-  if (app.presence.getState().isActive) void app.editor.setAside();
+  // These come before the auto-lock, because they need the key.
+  if (app.presence.getState().isActive) {
+    void app.editor.setAside();
+    void app.place.setAside();
+  }
   app.presence.leave(presence);
   autoLock(app);
 }
@@ -50,6 +56,7 @@ function onReturn(app: App): void {
   // Timers stop in the background, so the time away is checked here, before the cover comes off.
   autoLock(app);
   app.presence.comeBack();
+  void app.place.comeBack();
   void app.plan.refresh();
   void app.biometrics.refreshSupport();
   void app.sync.request();

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AUTO_LOCK_DELAYS } from '../security/autoLock';
+import { LIST_ORDERS } from '../vault/list/sorter';
 import { timeSchema } from '../vault/model/entry';
 
 export const THEMES = ['system', 'light', 'dark', 'black'] as const;
@@ -59,6 +60,7 @@ const settingsSchema = v.object({
   ...vaultSettingsSchema.entries,
   theme: v.fallback(v.picklist(THEMES), 'system'),
   language: textOrNull,
+  listOrder: v.fallback(v.picklist(LIST_ORDERS), 'changed'),
   /** The direction that the app last restarted for, so that it never restarts in a loop. */
   restartedForDirection: textOrNull,
   diagnosticsEnabled: v.fallback(v.boolean(), true),

@@ -102,6 +102,25 @@ export const FROM_VAULT = {
     leave: ['common.close', 'common.back'],
     hasFooter: false,
   },
+  'dialog that renames a tag': {
+    async open({ page, startEntry, tap, type }) {
+      const tag = 'House';
+      await startEntry('pin');
+      await type('editor.title', 'Garage');
+      await type('tags.new', tag);
+      await tap('common.save');
+      await page.getByRole('heading', { name: 'Garage' }).first().waitFor();
+      await tap('common.back');
+      await tap('tags.spoken', { tag });
+      await tap('tags.renameTitle', { tag });
+      await type('tags.name', '');
+    },
+    submit: 'tags.rename',
+    field: 'tags.name',
+    error: 'tags.nameMissing',
+    leave: ['common.cancel'],
+    hasFooter: false,
+  },
 };
 
 export const FROM_SETTINGS = {

@@ -11,6 +11,7 @@ import {
 } from '../../src/actions/importBackup';
 import { importFromApp, previewImport } from '../../src/actions/importFromApp';
 import { link } from '../../src/actions/link';
+import { tagEntries } from '../../src/actions/organise';
 import { repairVault } from '../../src/actions/repair';
 import { openBackupToRestore, restoreBackup } from '../../src/actions/restoreBackup';
 import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
@@ -165,6 +166,9 @@ export const CHANGES: Record<string, Scenario> = {
   'deleting an entry': inVault(({ vault }) => vault.remove(bike.id)),
   'changing the password': inVault((app) => changePassword(app, PASSWORD, OTHER_PASSWORD)),
   'enabling biometrics': inVault((app) => acceptBiometricsOffer(app)),
+  'tagging several entries': inVault((app) =>
+    tagEntries(app, [bike, safe], { added: [`${MARK} tag`], removed: [] }),
+  ),
   'merging a backup': inVault((app) => mergeBackup(app, backupOf([changedBike, shed]))),
   'replacing with a backup': inVault((app) =>
     replaceWithBackup(app, backupOf([changedBike, shed])),

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { inspect } from 'node:util';
 import { Platform } from 'react-native';
 
-import { launchApp } from '../app';
+import { launchApp, stayAway, unlock } from '../app';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { findSecrets } from '../faults/findSecrets';
 import { BAD_DAY, createVault, DAILY_USE, SECRETS, syncAndOfferLink } from '../faults/markedTour';
 import { createPhone } from '../phone';
 import { quickCrypto } from '../phone/crypto';
+import { tap, type } from '../user';
 
 const IN_FULL = { depth: null, maxArrayLength: null, maxStringLength: null };
 
@@ -79,6 +80,29 @@ it('leaves no secret anywhere while every feature is used', async () => {
 
   expect(leaks).toEqual([]);
   expectEveryOutletUsed(app.readPlaces());
+});
+
+it('keeps the search, the tag and the open entry only sealed while it is locked', async () => {
+  const app = await installWatchedApp();
+  const [title, tag] = [`${SECRETS.title} ${SECRETS.search}`, SECRETS.label];
+  async function addTaggedEntry() {
+    for (const name of ['Add entry', 'PIN']) await tap(name);
+    await type('Title', title);
+    await type('New tag', tag);
+    for (const name of ['Save', 'Back']) await tap(name);
+  }
+  async function findItAndLeave(phone) {
+    await tap(`Tag: ${tag}`);
+    await type('Search entries', SECRETS.search);
+    await tap(new RegExp(title));
+    await stayAway(phone, 120);
+  }
+
+  const leaks = await leaksOn([createVault, addTaggedEntry, findItAndLeave], app);
+  await unlock(SECRETS.masterPassword);
+
+  expect(leaks).toEqual([]);
+  expect(screen.getByText(`Continue with ${title}`)).toBeVisible();
 });
 
 it('makes no request at all with sync and diagnostics off', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { openApp } from '../app';
+import { openApp, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { tap, type } from '../user';
 
@@ -14,8 +14,9 @@ function resizeTo(width) {
 }
 
 async function openOnTablet() {
-  await openApp({ entries });
+  const phone = await openApp({ entries });
   resizeTo(WIDE);
+  return phone;
 }
 
 it('shows the open entry beside the list', async () => {
@@ -66,4 +67,16 @@ it('keeps the search text when the window narrows', async () => {
   resizeTo(NARROW);
 
   expect(screen.getByLabelText('Search entries')).toHaveDisplayValue('bike');
+});
+
+it('continues beside the list with the entry that was open there before an auto-lock', async () => {
+  const phone = await openOnTablet();
+  await tap(/Bike lock/);
+  await stayAway(phone, 120);
+  await unlock();
+
+  await tap('Continue with Bike lock');
+
+  expect(screen.getByRole('heading', { name: 'Bike lock' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Bike lock/ })).toBeSelected();
 });

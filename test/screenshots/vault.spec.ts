@@ -1,4 +1,5 @@
 import { tour } from './tour';
+import { pressDevControl } from '../browser/preview';
 
 tour('vault', async ({ page, openDemo, openEntry, row, tap, shot }) => {
   await openDemo();
@@ -17,6 +18,42 @@ tour('vault', async ({ page, openDemo, openEntry, row, tap, shot }) => {
   await page.setViewportSize({ width: 1080, height: 810 });
   await openEntry('Passport');
   await shot('beside-the-list');
+});
+
+tour('organise', async ({ page, t, openDemo, press, tap, type, shot }) => {
+  const tick = (name) => page.getByRole('checkbox', { name }).first().click();
+  await openDemo();
+
+  await tap('common.sort');
+  await shot('sort');
+  await press(t('list.orders.expiry'), 'radio');
+  await shot('by-expiry');
+
+  await tap('selection.start');
+  await tick('Passport');
+  await tick('Everyday card');
+  await shot('selection');
+  await tap('roles.tags');
+  await shot('tags');
+  await type('tags.new', 'Lisbon');
+  await tap('common.save');
+
+  await tap('tags.spoken', { tag: 'Marta' });
+  await tap('categories.idDocument');
+  await shot('filtered');
+  await tap('tags.renameTitle', { tag: 'Marta' });
+  await type('tags.name', 'jonas');
+  await shot('rename');
+});
+
+tour('place', async ({ page, openDemo, openEntry, unlock, tap, shot }) => {
+  await openDemo();
+  await tap('tags.spoken', { tag: 'Travel' });
+  await openEntry('Passport');
+
+  await pressDevControl(page, 'Come back after 2 minutes');
+  await unlock();
+  await shot('continue');
 });
 
 tour('entry', async ({ t, openDemo, openEntry, tap, tapField, type, shot }) => {

@@ -1,4 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Star from 'lucide-react-native/icons/star';
@@ -13,14 +14,14 @@ import { useEntryActions } from '../entry/useEntryActions';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
 
-/** What a long press on a row offers. */
-export function EntryActionsSheet({
-  entry,
-  onClose,
-}: {
+interface EntryActionsSheetProps {
   entry: Entry;
+  onSelect: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+/** What a long press on a row offers. */
+export function EntryActionsSheet({ entry, onSelect, onClose }: EntryActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { edit, duplicate, addAnother, toggleFavorite, favoriteLabel } = useEntryActions(entry);
   const [isDeleting, setDeleting] = useState(false);
@@ -46,6 +47,11 @@ export function EntryActionsSheet({
         icon={SquarePlus}
         label={t('entry.addAnother')}
         onPress={() => closeAnd(addAnother)}
+      />
+      <SheetOption
+        icon={ListChecks}
+        label={t('selection.startHere')}
+        onPress={() => closeAnd(onSelect)}
       />
       <SheetOption
         danger

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { EntryActionsSheet } from './EntryActionsSheet';
 import { EntryRow } from './EntryRow';
+import type { Selection } from './useSelection';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useEntry } from '../../hooks/useEntry';
@@ -14,7 +15,9 @@ import { useTabBarClearance } from '../ui/layout/useTabBarClearance';
 
 interface EntryListProps {
   entries: Entry[];
-  selectedId?: string;
+  /** The entry that is open beside the list. */
+  openId?: string;
+  selection: Selection;
   /** The list goes back to its top whenever this changes. */
   scrollResetKey: string;
   header: ReactNode;
@@ -24,7 +27,8 @@ interface EntryListProps {
 
 export function EntryList({
   entries,
-  selectedId,
+  openId,
+  selection,
   scrollResetKey,
   header,
   footer,
@@ -49,7 +53,13 @@ export function EntryList({
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (
-          <EntryRow entry={item} isSelected={item.id === selectedId} onHold={setHeldId} />
+          <EntryRow
+            entry={item}
+            isOpen={item.id === openId}
+            isTicked={selection.tickedIds?.has(item.id)}
+            onToggle={selection.toggle}
+            onHold={setHeldId}
+          />
         )}
         ListHeaderComponent={<>{header}</>}
         ListFooterComponent={<>{footer}</>}
@@ -66,7 +76,13 @@ export function EntryList({
           paddingBottom: clearance,
         }}
       />
-      {held && <EntryActionsSheet entry={held} onClose={() => setHeldId(undefined)} />}
+      {held && (
+        <EntryActionsSheet
+          entry={held}
+          onSelect={() => selection.start(held.id)}
+          onClose={() => setHeldId(undefined)}
+        />
+      )}
     </>
   );
 }

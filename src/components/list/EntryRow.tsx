@@ -15,19 +15,25 @@ import { Icon } from '../ui/text/Icon';
 
 interface EntryRowProps {
   entry: Entry;
-  isSelected: boolean;
+  isOpen: boolean;
+  /** Given while entries are being selected. */
+  isTicked?: boolean;
+  onToggle: (id: string) => void;
   onHold: (id: string) => void;
 }
 
 export const EntryRow = memo(function EntryRow({
   entry,
-  isSelected,
+  isOpen,
+  isTicked,
+  onToggle,
   onHold,
 }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openEntry = useOpenEntry();
   const subtitle = useRowSubtitle(entry);
+  const isSelecting = isTicked !== undefined;
 
   return (
     <ListRow
@@ -43,9 +49,10 @@ export const EntryRow = memo(function EntryRow({
           </View>
         )
       }
-      selected={isSelected}
-      onPress={() => openEntry(entry.id)}
-      onLongPress={() => onHold(entry.id)}
+      selected={isOpen && !isSelecting}
+      checked={isTicked}
+      onPress={() => (isSelecting ? onToggle(entry.id) : openEntry(entry.id))}
+      onLongPress={isSelecting ? undefined : () => onHold(entry.id)}
       longPressLabel={t('list.actions')}
     />
   );

@@ -1,36 +1,76 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import Tag from 'lucide-react-native/icons/tag';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Filter } from '../../vault/list/filters';
-import { CATEGORIES } from '../../vault/model/entry';
+import { shortTag } from './shortTag';
+import type { Choice, Filter, FilterChoices, Group } from '../../vault/list/filters';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipRow } from '../ui/inputs/ChipRow';
-import type { IconComponent } from '../ui/text/Icon';
+import { Column } from '../ui/layout/Column';
+import { useIsSideways } from '../ui/layout/useIsSideways';
+
+/** An import can bring hundreds of tags, and drawing them all would hold up the list. */
+const TAGS_AT_A_TIME = 20;
 
 interface FilterChipsProps {
-  filter: Filter;
-  onChange: (filter: Filter) => void;
+  choices: FilterChoices;
+  onChange: (changes: Partial<Filter>) => void;
 }
 
-export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
+export const FilterChips = memo(function FilterChips({
+  choices: { groups, unusedGroups, tags },
+  onChange,
+}: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
-  const chips: { value: Filter; label: string; icon?: IconComponent }[] = [
-    { value: 'all', label: t('list.all') },
-    { value: 'favorites', label: t('list.favorites'), icon: Star },
-    ...CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) })),
-  ];
+  const isSideways = useIsSideways();
+  const [tagLimit, setTagLimit] = useState(TAGS_AT_A_TIME);
+
+  const groupChip = ({ name, count, isChosen }: Choice<Group>): ReactNode => (
+    <Chip
+      key={name}
+      icon={name === 'favorites' ? Star : undefined}
+      label={t(name === 'all' || name === 'favorites' ? `list.${name}` : `categories.${name}`)}
+      detail={t('common.number', { number: count })}
+      selected={isChosen}
+      onPress={() => onChange({ group: isChosen ? 'all' : name })}
+    />
+  );
+
+  const tagChip = ({ name, count, isChosen }: Choice): ReactNode => (
+    <Chip
+      key={name}
+      icon={Tag}
+      label={shortTag(name)}
+      spokenLabel={t('tags.spoken', { tag: name })}
+      detail={t('common.number', { number: count })}
+      selected={isChosen}
+      onPress={() => onChange({ tag: isChosen ? null : name })}
+    />
+  );
+
+  const tagChips = (
+    <>
+      {tags.filter(({ isChosen }, index) => isChosen || index < tagLimit).map(tagChip)}
+      {tags.length > tagLimit && (
+        <Chip
+          icon={Ellipsis}
+          label={t('tags.more')}
+          onPress={() => setTagLimit(tagLimit + TAGS_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
 
   return (
-    <ChipRow>
-      {chips.map(({ value, ...chip }) => (
-        <Chip
-          key={value}
-          {...chip}
-          selected={value === filter}
-          onPress={() => onChange(value === filter ? 'all' : value)}
-        />
-      ))}
-    </ChipRow>
+    <Column>
+      <ChipRow>
+        {groups.map(groupChip)}
+        {isSideways && tagChips}
+        {unusedGroups.map(groupChip)}
+      </ChipRow>
+      {!isSideways && tags.length > 0 && <ChipRow>{tagChips}</ChipRow>}
+    </Column>
   );
-}
+});

@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../ui/feedback/EmptyState';
 
-export function NoMatches({ onShowAll }: { onShowAll: () => void }): ReactNode {
+interface NoMatchesProps {
+  /** What search looks at, unless given. */
+  message?: string;
+  onShowAll: () => void;
+}
+
+export function NoMatches({ message, onShowAll }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       icon={SearchX}
       title={t('list.noMatchTitle')}
-      message={t('list.noMatchMessage')}
+      message={message ?? t('list.noMatchMessage')}
       action={{ label: t('list.showAll'), onPress: onShowAll }}
     />
   );

@@ -1,84 +1,140 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { ContinueRow } from './ContinueRow';
 import { EmptyVault } from './EmptyVault';
 import { EntryList } from './EntryList';
 import { FilterChips } from './FilterChips';
 import { ListNotices } from './ListNotices';
 import { NoMatches } from './NoMatches';
+import { RenameTagButton } from './RenameTagButton';
+import { SelectAll } from './SelectAll';
+import { SelectionBar } from './SelectionBar';
+import { useIsShort } from './useIsShort';
+import { useSelection } from './useSelection';
+import { useShownEntries } from './useShownEntries';
 import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useAddEntry } from '../../hooks/useAddEntry';
-import { applyFilter, type Filter } from '../../vault/list/filters';
+import { isNarrowed } from '../../vault/list/place';
+import { LIST_ORDERS } from '../../vault/list/sorter';
 import { CATEGORIES } from '../../vault/model/entry';
-import { useSearch } from '../search/useSearch';
 import { Loading } from '../ui/feedback/Loading';
 import { AddButton } from '../ui/inputs/AddButton';
+import { IconButton } from '../ui/inputs/IconButton';
 import { SearchField } from '../ui/inputs/SearchField';
+import { SortButton } from '../ui/inputs/SortButton';
 import { Column } from '../ui/layout/Column';
 import { TabScreen } from '../ui/layout/TabScreen';
 import { LockButton } from '../unlock/LockButton';
 
-export function VaultList({ selectedId }: { selectedId?: string }): ReactNode {
+export function VaultList({ openId }: { openId?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { vault } = useApp();
+  // In a short window, the search and the chips scroll away with the list.
+  const pinsControls = !useIsShort();
+  const { place, vault } = useApp();
   const addEntry = useAddEntry().add;
   const { entries, status } = useStore(vault);
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>('all');
+  const query = useStore(place, (state) => state.query);
+  const filter = useStore(place, (state) => state.filter);
+  const { shown, searchFooter, choices, order, chooseOrder } = useShownEntries({ query, filter });
+  const selection = useSelection(shown);
 
-  const filtered = useMemo(() => applyFilter(entries, filter), [entries, filter]);
-  const { found, footer } = useSearch(filtered, query);
   const isLoading = status === 'opening' || status === 'loading';
-  const isNarrowed = query !== '' || filter !== 'all';
-  const tally = entries.length > 0 ? t('list.count', { count: entries.length }) : t('app.tagline');
+  const isSelecting = selection.tickedIds !== null;
+  const showsAll = !isNarrowed({ query, filter });
 
   function add(): void {
-    addEntry({ adding: CATEGORIES.find((category) => category === filter) ?? 'anything' });
+    addEntry({ adding: CATEGORIES.find((category) => category === filter.group) ?? 'anything' });
   }
 
-  function showAll(): void {
-    setQuery('');
-    setFilter('all');
+  function tally(): string {
+    const count = entries.length;
+    if (isLoading) return t('common.loading');
+    if (count === 0) return t('app.tagline');
+    return showsAll ? t('list.count', { count }) : t('list.shown', { shown: shown.length, count });
   }
 
   function whenEmpty(): ReactNode {
     if (isLoading) return <Loading />;
     if (status === 'failed') return null;
-    return entries.length === 0 ? <EmptyVault onAdd={add} /> : <NoMatches onShowAll={showAll} />;
+    if (entries.length === 0) return <EmptyVault onAdd={add} />;
+    const message = query === '' ? t('list.emptyFilter') : undefined;
+    return <NoMatches message={message} onShowAll={place.showAll} />;
   }
 
+  const usualHeader = {
+    title: t('tabs.vault'),
+    actions: (
+      <>
+        {entries.length > 0 && (
+          <>
+            <IconButton icon={ListChecks} label={t('selection.start')} onPress={selection.start} />
+            <SortButton
+              orders={LIST_ORDERS}
+              chosen={order}
+              labelOf={(choice) => t(`list.orders.${choice}`)}
+              onChoose={chooseOrder}
+            />
+          </>
+        )}
+        <LockButton />
+      </>
+    ),
+  };
+
+  const selectionHeader = {
+    leading: <IconButton icon={X} label={t('selection.stop')} washed onPress={selection.stop} />,
+    title: t('selection.count', { number: selection.entries.length }),
+    actions: <SelectAll isTicked={selection.hasAll} onToggle={selection.toggleAll} />,
+  };
+
+  const controls = (
+    <Column gap="xs" style={pinsControls ? styles.pinned : styles.scrolling}>
+      <SearchField
+        label={t('list.search')}
+        clearLabel={t('list.clearSearch')}
+        value={query}
+        onChangeText={place.setQuery}
+      />
+      {/* Loading reorders the chips. Mounted anew, they scroll to the chosen ones. */}
+      <FilterChips key={status} choices={choices} onChange={place.changeFilter} />
+    </Column>
+  );
+
   return (
-    <TabScreen
-      title={t('tabs.vault')}
-      subtitle={isLoading ? t('common.loading') : tally}
-      actions={<LockButton />}
-      scroll={false}
-    >
-      <Column gap="xs" style={styles.controls}>
-        <SearchField
-          label={t('list.search')}
-          clearLabel={t('list.clearSearch')}
-          value={query}
-          onChangeText={setQuery}
-        />
-        <FilterChips filter={filter} onChange={setFilter} />
-      </Column>
+    <TabScreen {...(isSelecting ? selectionHeader : usualHeader)} subtitle={tally()} scroll={false}>
+      {pinsControls && controls}
       <EntryList
-        entries={found}
-        selectedId={selectedId}
-        scrollResetKey={`${filter} ${query}`}
-        header={!isNarrowed && <ListNotices />}
-        footer={footer}
+        entries={shown}
+        openId={openId}
+        selection={selection}
+        scrollResetKey={JSON.stringify([query, filter, order])}
+        header={
+          <>
+            {!pinsControls && controls}
+            <ContinueRow />
+            {filter.tag !== null && <RenameTagButton tag={filter.tag} />}
+            {(showsAll || status === 'failed') && <ListNotices />}
+          </>
+        }
+        footer={searchFooter}
         empty={whenEmpty()}
       />
-      <AddButton label={t('list.add')} onPress={add} />
+      {isSelecting ? (
+        <SelectionBar entries={selection.entries} onDone={selection.stop} />
+      ) : (
+        <AddButton label={t('list.add')} onPress={add} />
+      )}
     </TabScreen>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  controls: { paddingHorizontal: space.lg, paddingTop: space.md },
+  pinned: { paddingHorizontal: space.lg, paddingTop: space.md },
+  scrolling: { paddingTop: space.xs },
 }));

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '../../../components/ui/layout/TabBar';
+import { HIDDEN_TAB_BAR } from '../../../hooks/useHiddenTabBar';
 
 const TABS = [
   { route: 'index', label: 'tabs.vault', icon: Wallet },
@@ -25,13 +26,16 @@ export default function TabsLayout(): ReactNode {
   );
 }
 
-function RouterTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function RouterTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const current = state.routes[state.index];
+  if (current && descriptors[current.key]?.options.tabBarStyle === HIDDEN_TAB_BAR) return null;
+
   const tabs = TABS.map(({ route, label, icon }) => ({
     key: route,
     label: t(label),
     icon,
-    selected: state.routes[state.index]?.name === route,
+    selected: current?.name === route,
     onPress: () => navigation.navigate(route),
   }));
   return <TabBar tabs={tabs} />;

@@ -6,6 +6,7 @@ import { VaultList } from '../../../components/list/VaultList';
 import { Column } from '../../../components/ui/layout/Column';
 import { Row } from '../../../components/ui/layout/Row';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { useKeepPlace } from '../../../hooks/useKeepPlace';
 
 const LIST_WIDTH = 400;
 
@@ -13,12 +14,14 @@ export default function VaultScreen(): ReactNode {
   const { isWide } = useTheme();
   const styles = useStyles();
   const { entryId } = useLocalSearchParams<{ entryId?: string }>();
+  const openId = isWide ? entryId : undefined;
+  useKeepPlace(openId);
 
-  // The list keeps its place in the tree at every width, so rotating loses no search text.
+  // The list keeps its place in the tree at every width, so rotating loses no selection.
   return (
     <Row grow align="stretch">
       <Column grow={!isWide} style={isWide && styles.sideList}>
-        <VaultList selectedId={isWide ? entryId : undefined} />
+        <VaultList openId={openId} />
       </Column>
       {isWide && <EntryPane entryId={entryId} />}
     </Row>
