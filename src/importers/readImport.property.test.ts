@@ -3,7 +3,9 @@ import Papa from 'papaparse';
 
 import { ImportError } from './importError';
 import { bytesOf, fitsTheVault, fixture, read, zipOf } from '../../test/importing';
+import { applyEdit, withBitFlipped } from '../../test/mutations';
 import { propertyRuns } from '../../test/propertyRuns';
+import { contentOf } from '../vault/model/content';
 
 const JSON_FILES = ['bitwarden', 'bitwardenProtected', 'enpass', 'onePassword', 'protonPass'].map(
   (name) => fixture(`${name}.json`),
@@ -28,13 +30,6 @@ const oddValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   fc.constantFrom('__proto__', 'constructor', ' ', 1e300, -1, 'x'.repeat(10_001), { toString: 1 }),
 );
-
-/** An edit that removes no given length overwrites, which leaves a ZIP's offsets right. */
-function applyEdit(bytes, { position, insertion, removed }) {
-  const at = position % (bytes.length + 1);
-  const rest = bytes.subarray(at + (removed ?? insertion.length));
-  return Buffer.concat([bytes.subarray(0, at), insertion, rest]);
-}
 
 function placesIn(parent) {
   if (typeof parent !== 'object' || parent === null) return [];
@@ -65,6 +60,21 @@ describe('readImport', () => {
     const property = fc.asyncProperty(fc.constantFrom(...FILES), edits, (file, changes) =>
       isReadOrRefused(changes.reduce(applyEdit, bytesOf(file))),
     );
+    await fc.assert(property, propertyRuns(500));
+  });
+
+  it('imports no altered value, whichever bit of a 1PUX is changed', async () => {
+    const zip = zipOf({ 'export.data': fixture('onePassword.json') });
+    const outcomeOf = (file) =>
+      read(file).then(
+        ({ entries }) => entries.map(contentOf),
+        (error) => error.name,
+      );
+    const outcomes = [await outcomeOf(zip), 'ImportError'];
+
+    const property = fc.asyncProperty(position, async (bit) => {
+      expect(outcomes).toContainEqual(await outcomeOf(withBitFlipped(zip, bit % (zip.length * 8))));
+    });
     await fc.assert(property, propertyRuns(500));
   });
 

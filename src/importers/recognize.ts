@@ -2,7 +2,7 @@ import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { readCsv } from './csv/readCsv';
 import { decodeText, parseJson, type Node } from './formats/tree';
-import { listZip, unpack, type ZipFile } from './formats/zip';
+import { filesIn, unpack } from './formats/zip';
 import { ImportError } from './importError';
 import { checkItemCount, isFilled, type Export } from './sourceItem';
 import { readBitwarden } from './sources/bitwarden';
@@ -12,6 +12,7 @@ import { readKeePass } from './sources/keePass';
 import { readOnePassword } from './sources/onePassword';
 import { readProtonPass } from './sources/protonPass';
 import { pause } from '../lib/slices';
+import type { ZipEntry } from '../lib/zip/format';
 import type { Crypto } from '../services/crypto';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -21,7 +22,6 @@ const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
 /** At the top or one folder down. Anything deeper is an attachment. */
 const JSON_IN_ZIP = /^(?:[^/]+\/)?(?:export\.data|data\.json)$/;
 const WORKBOOK_PART = /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
-const ZIP_CLUTTER = /\/$|^__MACOSX\/|\.DS_Store$/;
 const MAX_TABLES_IN_ZIP = 20;
 
 /** Finds the source by the file's content. */
@@ -63,8 +63,8 @@ function someHas(list: unknown, key: string): boolean {
 }
 
 async function recognizeZip(bytes: Uint8Array): Promise<Export> {
-  const files = listZip(bytes).filter((file) => !ZIP_CLUTTER.test(file.name));
-  const named = (pattern: RegExp): ZipFile[] => files.filter((file) => pattern.test(file.name));
+  const files = await filesIn(bytes);
+  const named = (pattern: RegExp): ZipEntry[] => files.filter((file) => pattern.test(file.name));
 
   const [json] = await unpack(bytes, named(JSON_IN_ZIP).slice(0, 1));
   if (json) return recognizeJson(parseJson(decodeText(json)));
@@ -79,7 +79,7 @@ async function recognizeZip(bytes: Uint8Array): Promise<Export> {
   return readTables(await unpack(bytes, tables), others);
 }
 
-function readTables(tables: Uint8Array[], otherFiles: ZipFile[]): Export {
+function readTables(tables: Uint8Array[], otherFiles: ZipEntry[]): Export {
   const all: Required<Export> = {
     source: 'CSV',
     items: [],

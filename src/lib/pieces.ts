@@ -1,0 +1,15 @@
+import type { ByteSource } from './byteSource';
+import { forEachInSlices } from './slices';
+
+/** Goes through all of a source in order, without holding it or freezing the screen. */
+export function forEachPiece(
+  source: ByteSource,
+  pieceBytes: number,
+  work: (piece: Uint8Array, offset: number) => unknown,
+): Promise<void> {
+  const count = Math.ceil(source.size() / pieceBytes);
+  const offsets = Array.from({ length: count }, (_, index) => index * pieceBytes);
+  return forEachInSlices(offsets, async (offset) =>
+    work(await source.read(offset, pieceBytes), offset),
+  );
+}
