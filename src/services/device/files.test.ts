@@ -12,6 +12,7 @@ jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
+const LARGE = 'abcde'.repeat(1_000_000);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
@@ -120,6 +121,34 @@ describe('an outgoing file', () => {
     const backup = await writeBackup();
     expect(await backup.saveToFolder()).toBe(true);
     expect(await new File(folder, 'backup.json').text()).toBe('{}');
+  });
+
+  it('is saved a piece at a time when it is large', async () => {
+    const folder = userPicksAFolder('Large');
+    const backup = await writeBackup(LARGE);
+    const write = jest.spyOn(File.prototype, 'write');
+    await backup.saveToFolder();
+    expect(write).toHaveBeenCalledTimes(2);
+    expect((await new File(folder, 'backup.json').text()) === LARGE).toBe(true);
+  });
+
+  it('leaves nothing in a folder that overwrites when it should append', async () => {
+    const folder = userPicksAFolder('Cloud');
+    const backup = await writeBackup(LARGE);
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementation(function (piece) {
+      write.call(this, piece);
+    });
+    await expect(backup.saveToFolder()).rejects.toThrow('incomplete');
+    expect(folder.list()).toEqual([]);
+  });
+
+  it('is not saved as an empty file after a sweep', async () => {
+    const folder = userPicksAFolder('Late');
+    const backup = await writeBackup();
+    await files.sweep();
+    await expect(backup.saveToFolder()).rejects.toThrow('swept');
+    expect(folder.list()).toEqual([]);
   });
 
   it('leaves nothing in a folder that has no room for it', async () => {
