@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { App } from './app';
+import type { LackingFile } from '../backup/carriedFiles';
 import type { Settings } from '../store/settings';
 
 const REMINDER_DAYS = 14;
@@ -29,12 +30,15 @@ export function takeCheckpoint({ services, settings }: App): Checkpoint {
   return { exportedAt: services.clock.now().toISOString(), changesIncluded };
 }
 
-/** That export is now kept somewhere. Changes made after its checkpoint still count. */
-export async function recordBackupSaved({ settings }: App, checkpoint: Checkpoint): Promise<void> {
-  const { exportedAt, changesIncluded } = checkpoint;
+/** That export is now kept somewhere. Later changes still count, as does each file that it lacks. */
+export async function recordBackupSaved(
+  { settings }: App,
+  { exportedAt, changesIncluded, lackingFiles }: Checkpoint & { lackingFiles: LackingFile[] },
+): Promise<void> {
   // One file may be saved to several places, but its changes are taken off only once.
   if (settings.getState().lastExportAt === exportedAt) return;
-  const changesSinceExport = settings.getState().changesSinceExport - changesIncluded;
+  const changesSinceExport =
+    settings.getState().changesSinceExport - changesIncluded + lackingFiles.length;
   const backupAwaitedSince = changesSinceExport > 0 ? exportedAt : null;
   await settings.record({ lastExportAt: exportedAt, changesSinceExport, backupAwaitedSince });
 }

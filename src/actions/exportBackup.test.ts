@@ -2,6 +2,7 @@ import { exportBackup, shareBackup } from './exportBackup';
 import { mergeBackup, openBackupToImport, pickBackup } from './importBackup';
 import { unlockWithPassword } from './unlock';
 import { BACKUP_PASSWORD, damage, markedEntry } from '../../test/backups';
+import { exportFrom } from '../../test/backupZips';
 import { pinEntry } from '../../test/entries';
 import { untilQuiet } from '../../test/faults/drivers';
 import { nodeCrypto, quickCrypto } from '../../test/phone/crypto';
@@ -11,10 +12,6 @@ import { readAll } from '../lib/byteSource';
 import { VaultLockedError } from '../security/vaultKey';
 
 const bike = pinEntry('Bike lock', '0042');
-
-function exportFrom(app, onProgress) {
-  return exportBackup(app, { password: PASSWORD }, BACKUP_PASSWORD, onProgress);
-}
 
 async function entriesIn({ file }) {
   return (

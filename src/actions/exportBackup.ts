@@ -4,18 +4,38 @@ import type { App } from './app';
 import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { countUnreadable } from './repair';
-import { backupFileName, openBackup, parseBackup, writeBackup } from '../backup/backupFile';
-import { readAll } from '../lib/byteSource';
+import { untilLock } from './untilLock';
+import { backupFileName, writeBackup, type BackupContents } from '../backup/backupFile';
+import { writeBackupZip } from '../backup/backupZip';
+import { countParts, decryptCarried, tryEachFile, type LackingFile } from '../backup/carriedFiles';
+import { openWithFiles, readBackup, type OpenedBackup } from '../backup/readBackup';
+import { twoStages } from '../lib/progress';
 import type { OnProgress } from '../lib/slices';
+import { listZip } from '../lib/zip/listZip';
+import { createZipWriter } from '../lib/zip/zipWriter';
 import type { OutgoingFile } from '../services/files';
+
+/** How many times longer it takes to write a part than to read it back. */
+const WRITING_TO_CHECKING = 5;
 
 /** A backup in the app's cache, which has been read back but is not kept anywhere yet. */
 export interface ExportedBackup extends Checkpoint {
   file: OutgoingFile;
   name: string;
+  /** In bytes. */
+  size: number;
   entryCount: number;
   /** Entries that could not be read, and so are not in the file. */
   damagedCount: number;
+  /** Files that are damaged or have not arrived, and so are not in it either. */
+  lackingFiles: LackingFile[];
+}
+
+/** What is to be written, and what it takes to read that back. */
+interface Job extends BackupContents {
+  file: OutgoingFile;
+  json: Uint8Array;
+  password: string;
 }
 
 /** An unlocked vault is not enough to export. Null when the owner is not confirmed. */
@@ -36,18 +56,60 @@ export async function exportBackup(
   const checkpoint = takeCheckpoint(app);
   const { exportedAt } = checkpoint;
 
-  const text = await writeBackup(crypto, { entries, exportedAt, edits }, password);
+  const json = utf8ToBytes(await writeBackup(crypto, { entries, exportedAt, edits }, password));
   key.assertUnlocked();
-  const name = backupFileName(clock.now());
-  const file = await files.create(name, 'application/json');
-  await file.append(utf8ToBytes(text));
+  const nextLock = app.session.nextLock();
+  const format = countParts(entries) > 0 ? 'zip' : 'json';
+  const write = format === 'zip' ? writeZip : writeJson;
+  const name = backupFileName(clock.now(), format);
+  const file = await files.create(name, `application/${format}`);
+  try {
+    const lackingFiles = await untilLock(nextLock, onProgress, (report) =>
+      write(app, { file, json, entries, exportedAt, password }, report),
+    );
+    app.diagnostics.record({ name: 'export' });
+    const counts = { size: file.size(), entryCount: entries.length, damagedCount };
+    return { ...checkpoint, ...counts, file, name, lackingFiles };
+  } catch (error) {
+    // If this fails too, the next lock or start does it.
+    await file.discard().catch(() => undefined);
+    throw error;
+  }
+}
 
-  const written = parseBackup(crypto, await readAll(file));
-  const readBack = await openBackup(crypto, written, password, onProgress);
-  if (readBack.exportedAt !== exportedAt) throw new Error('An older backup was read back');
-  app.diagnostics.record({ name: 'export' });
-  const entryCount = readBack.entries.length;
-  return { ...checkpoint, file, name, entryCount, damagedCount };
+async function writeJson(app: App, job: Job, onProgress: OnProgress): Promise<LackingFile[]> {
+  await job.file.append(job.json);
+  await readBack(app, job, onProgress);
+  return [];
+}
+
+async function writeZip(app: App, job: Job, onProgress: OnProgress): Promise<LackingFile[]> {
+  const { clock, crypto } = app.services;
+  const parts = countParts(job.entries);
+  const [onWriting, onChecking] = twoStages(onProgress, WRITING_TO_CHECKING * parts, parts);
+  const zip = createZipWriter(job.file.append, clock.now());
+  const leftOut = await writeBackupZip(zip, job, app.files.stored, onWriting);
+
+  // The app can do without the directory, but other programs cannot.
+  await listZip(job.file);
+  const { entries, files } = await readBack(app, job);
+  const unreadable = await tryEachFile(
+    entries,
+    (file, onPart) => decryptCarried(crypto, files, file, (plain) => plain.fill(0), onPart),
+    onChecking,
+  );
+  if (unreadable.length > leftOut.length) throw new Error('A file was not read back');
+  return leftOut;
+}
+
+async function readBack(
+  { services: { crypto } }: App,
+  { file, exportedAt, password }: Job,
+  onProgress?: OnProgress,
+): Promise<OpenedBackup> {
+  const opened = await openWithFiles(crypto, await readBackup(crypto, file), password, onProgress);
+  if (opened.exportedAt !== exportedAt) throw new Error('An older backup was read back');
+  return opened;
 }
 
 /** A cancelled share looks like a finished one, so this does not count as saving. */

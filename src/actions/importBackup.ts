@@ -1,13 +1,7 @@
 import type { App } from './app';
 import { recordSameAsBackup } from './backupHealth';
-import { pickFile } from './pickFile';
-import {
-  BackupError,
-  openBackup,
-  parseBackup,
-  type BackupContents,
-  type BackupFile,
-} from '../backup/backupFile';
+import { untilLock } from './untilLock';
+import { countParts } from '../backup/carriedFiles';
 import { compareWithBackup, type Comparison } from '../backup/compare';
 import {
   applyPlan,
@@ -16,29 +10,49 @@ import {
   planReplace,
   type ImportPlan,
 } from '../backup/importPlan';
+import { openWithFiles, readBackup, type Backup, type OpenedBackup } from '../backup/readBackup';
+import { restoreFiles, type RestoredFiles } from '../backup/restoreFiles';
+import { twoStages } from '../lib/progress';
 import { pause, type OnProgress } from '../lib/slices';
+import { filesNamedBy } from '../vault/model/fileRef';
 
-export interface PickedBackup extends BackupFile {
+export interface PickedBackup extends Backup {
   name: string;
+  /** Deletes the picker's copy, which a ZIP's files are read from. Never rejects. */
+  discard(): Promise<void>;
 }
 
+export interface ImportOutcome extends ImportPlan, RestoredFiles {}
+
 /** Null when the user cancels. A bad file throws a `BackupError`. */
-export async function pickBackup(app: App): Promise<PickedBackup | null> {
-  const picked = await pickFile(app, new BackupError('tooLarge'));
-  return picked && { ...parseBackup(app.services.crypto, picked.bytes), name: picked.name };
+export async function pickBackup({ presence, services }: App): Promise<PickedBackup | null> {
+  const picked = await presence.withSystemUi(() => services.files.pick());
+  if (!picked) return null;
+  // If it fails, the next lock or start does it.
+  const discard = (): Promise<void> => picked.discard().catch(() => undefined);
+  try {
+    // Parsing is one long call, so the app first gets to draw itself again after the picker.
+    await pause();
+    const backup = await readBackup(services.crypto, picked);
+    if (!backup.files) await discard();
+    return { ...backup, name: picked.name, discard };
+  } catch (error) {
+    await discard();
+    throw error;
+  }
 }
 
 /** A wrong password throws a `BackupError`. */
 export async function openBackupToImport(
   { services, session, vault }: App,
-  file: BackupFile,
+  backup: Backup,
   password: string,
   onProgress?: OnProgress,
-): Promise<BackupContents> {
+): Promise<OpenedBackup> {
   const { key } = session.vault();
   // The preview that follows counts against the whole vault.
   await vault.whenLoaded();
-  const contents = await openBackup(services.crypto, file, password, onProgress);
+  const contents = await openWithFiles(services.crypto, backup, password, onProgress);
   key.assertUnlocked();
   return contents;
 }
@@ -46,9 +60,9 @@ export async function openBackupToImport(
 /** Throws `PlanLimitError` when the free plan has no room for the new entries. */
 export async function mergeBackup(
   app: App,
-  contents: BackupContents,
+  contents: OpenedBackup,
   onProgress?: OnProgress,
-): Promise<ImportPlan> {
+): Promise<ImportOutcome> {
   const wasEmpty = (await app.vault.whenLoaded()).length === 0;
   const plan = await apply(
     app,
@@ -62,30 +76,46 @@ export async function mergeBackup(
 
 export async function replaceWithBackup(
   app: App,
-  contents: BackupContents,
+  contents: OpenedBackup,
   onProgress?: OnProgress,
-): Promise<ImportPlan> {
+): Promise<ImportOutcome> {
   const plan = await apply(app, contents, planReplace, onProgress);
   if (countChanges(plan) > 0) await recordSameAsBackup(app, contents.exportedAt);
   return plan;
 }
 
-/** Compares inside the transaction, because sync may have changed the vault since the preview. */
+/** Files come first, so that no entry is ever without them. If the rest fails, they are swept up. */
 async function apply(
-  { diagnostics, vault }: App,
-  { entries }: BackupContents,
+  { diagnostics, files, session, vault }: App,
+  backup: OpenedBackup,
   makePlan: (comparison: Comparison) => ImportPlan | Promise<ImportPlan>,
   onProgress?: OnProgress,
-): Promise<ImportPlan> {
+): Promise<ImportOutcome> {
+  const nextLock = session.nextLock();
+  const parts = countParts(backup.entries);
+  const [onFiles, onEntries] = twoStages(onProgress, parts, backup.entries.length);
+  const planNow = async (): Promise<ImportPlan> =>
+    makePlan(compareWithBackup(vault.getState().entries, backup.entries));
+
   await pause();
-  await vault.whenLoaded();
-  const applied = await vault.change(async (transaction) => {
-    const plan = await makePlan(compareWithBackup(vault.getState().entries, entries));
-    await applyPlan(transaction, plan, onProgress);
-    return plan;
+  const inVault = filesNamedBy(await vault.whenLoaded());
+  // The free plan's refusal should come before the wait for the files.
+  if (parts > 0) await planNow();
+
+  const outcome = await files.betweenSweeps(async () => {
+    const restored = await untilLock(nextLock, onFiles, (report) =>
+      restoreFiles(backup, { stored: files.stored, inVault }, report),
+    );
+    await vault.whenLoaded();
+    return vault.change(async (transaction) => {
+      // Sync may have changed the vault since the preview.
+      const plan = await planNow();
+      await applyPlan(transaction, plan, onEntries);
+      return { ...plan, ...restored };
+    });
   });
   diagnostics.record({ name: 'import' });
-  return applied;
+  return outcome;
 }
 
 async function planWithinLimit(

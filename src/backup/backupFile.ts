@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { toJsonBytes } from '../lib/json';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
+import type { ZipErrorReason } from '../lib/zip/format';
 import { decrypt, encrypt, NONCE_BYTES, TAG_BYTES, type Sealed } from '../security/aes';
 import {
   freshKdfParameters,
@@ -25,10 +26,14 @@ const MAX_CONTENTS_BYTES = ((MAX_IMPORT_BYTES - 1024) * 3) / 4;
 /** In bytes. An entry's ID and the counts of three devices fit. */
 const ROOM_FOR_EDITS = 128;
 
+/** A vault with photos or files is exported as a ZIP. */
+export const BACKUP_FORMATS = ['json', 'zip'] as const;
+
 const FORMAT = 'vault-backup';
 const VERSION = 1;
 
-export type BackupErrorReason = 'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations';
+export type BackupErrorReason =
+  'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations' | ZipErrorReason;
 
 /** Stands in for the parsers' own errors, which quote what they were reading. */
 export class BackupError extends Error {
@@ -68,8 +73,8 @@ const contentsSchema = v.object({
 });
 
 /** Other apps and services see this name, so it says nothing about the vault or its owner. */
-export function backupFileName(now: Date): string {
-  return `innerpocket-${dayjs(now).format('YYYY-MM-DD')}.json`;
+export function backupFileName(now: Date, format: (typeof BACKUP_FORMATS)[number]): string {
+  return `innerpocket-${dayjs(now).format('YYYY-MM-DD')}.${format}`;
 }
 
 export async function fitsInBackup(entries: readonly Entry[]): Promise<boolean> {

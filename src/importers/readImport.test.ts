@@ -46,6 +46,7 @@ describe('readImport', () => {
     ['a ZIP with PGP inside', 'pgp', zipOf({ 'Proton Pass/data.pgp': 'x' })],
     ['a PGP message', 'pgp', '-----BEGIN PGP MESSAGE-----'],
     ['a backup', 'ownBackup', '{"format":"vault-backup","version":1}'],
+    ['a backup with files', 'ownBackup', zipOf({ 'backup.json': '{}', 'files/a': 'x' })],
     ['a letter', 'unknownFile', 'Dear Ines,\nthe key is, as ever, under the mat.\nMira'],
     ['other JSON', 'unknownFile', '[{"name":"Gym","password":"x"}]'],
     ['a web page', 'unknownFile', '<!DOCTYPE html><html></html>'],

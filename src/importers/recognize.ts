@@ -11,6 +11,7 @@ import { readEnpass } from './sources/enpass';
 import { readKeePass } from './sources/keePass';
 import { readOnePassword } from './sources/onePassword';
 import { readProtonPass } from './sources/protonPass';
+import { findBackupJson } from '../backup/backupZip';
 import { pause } from '../lib/slices';
 import type { ZipEntry } from '../lib/zip/format';
 import type { Crypto } from '../services/crypto';
@@ -73,6 +74,7 @@ async function recognizeZip(bytes: Uint8Array): Promise<Export> {
 
   // Dashlane packs one CSV file for each type of item.
   const tables = named(/\.csv$/i);
+  if (tables.length === 0 && findBackupJson(files)) throw new ImportError('ownBackup');
   if (tables.length === 0 || tables.length > MAX_TABLES_IN_ZIP)
     throw new ImportError('unknownFile');
   const others = files.filter((file) => !tables.includes(file));

@@ -1,24 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './readableStore';
-import type { BackupContents } from '../backup/backupFile';
+import type { OpenedBackup } from '../backup/readBackup';
 
 export interface OpenedBackupState {
-  contents: BackupContents | null;
+  contents: OpenedBackup | null;
 }
 
 /** A decrypted backup that is about to become a new vault. The auto-lock closes it. */
 export interface OpenedBackupStore extends ReadableStore<OpenedBackupState> {
   /** A backup that opens only after `close` is thrown away. */
-  hold(opening: Promise<BackupContents>): Promise<void>;
+  hold(opening: Promise<OpenedBackup>): Promise<void>;
   close(): void;
 }
 
 export function createOpenedBackupStore(): OpenedBackupStore {
   const store = createStore<OpenedBackupState>(() => ({ contents: null }));
-  let awaited: Promise<BackupContents> | null = null;
+  let awaited: Promise<OpenedBackup> | null = null;
 
-  async function hold(opening: Promise<BackupContents>): Promise<void> {
+  async function hold(opening: Promise<OpenedBackup>): Promise<void> {
     awaited = opening;
     const contents = await opening;
     if (awaited === opening) store.setState({ contents });

@@ -23,3 +23,12 @@ export async function openBackupFile(password = BACKUP_PASSWORD) {
   await type('Backup password', password);
   await tap('Open file');
 }
+
+/** From the preview of a restore on. */
+export async function createRestoredVault() {
+  await tap('Continue');
+  await type('Master password', 'a new master password');
+  await type('Confirm password', 'a new master password');
+  await tap(/I understand/, 'checkbox');
+  await tap('Create vault');
+}

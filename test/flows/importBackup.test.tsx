@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { exportWithMasterPassword, openBackupFile, openSetting } from './backupSteps';
+import {
+  createRestoredVault,
+  exportWithMasterPassword,
+  openBackupFile,
+  openSetting,
+} from './backupSteps';
 import { launchApp, openApp, phoneWithVault, stayAway, unlock } from '../app';
 import { queueBackup } from '../backups';
 import { makeEntry, makeField, manyEntries, pinEntry } from '../entries';
@@ -38,11 +43,7 @@ async function deleteVault() {
 async function restoreFromWelcome() {
   await tap('Restore from backup');
   await openBackupFile(PASSWORD);
-  await tap('Continue');
-  await type('Master password', 'a new master password');
-  await type('Confirm password', 'a new master password');
-  await tap(/I understand/, 'checkbox');
-  await tap('Create vault');
+  await createRestoredVault();
   await tap('Not now');
   await tap('Open vault');
 }

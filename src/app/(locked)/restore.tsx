@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { PickedBackup } from '../../actions/importBackup';
 import { openBackupToRestore } from '../../actions/restoreBackup';
 import { OpenBackupSteps } from '../../components/backup/OpenBackupSteps';
 import { RestoreSteps } from '../../components/backup/RestoreSteps';
+import { usePickedBackup } from '../../components/backup/usePickedBackup';
 import { ONBOARDING_STEPS } from '../../components/onboarding/OnboardingStep';
 import { useApp } from '../../contexts/AppContext';
 
@@ -13,7 +13,7 @@ export default function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const { contents } = useStore(app.openedBackup);
-  const [file, setFile] = useState<PickedBackup | null>(null);
+  const [file, setFile] = usePickedBackup();
 
   useEffect(() => app.openedBackup.close, [app]);
 

@@ -8,10 +8,16 @@ import { SummaryCard } from '../ui/layout/SummaryCard';
 interface BackupSummaryProps {
   count: number;
   exportedAt: string;
+  size?: string;
   children?: ReactNode;
 }
 
-export function BackupSummary({ count, exportedAt, children }: BackupSummaryProps): ReactNode {
+export function BackupSummary({
+  count,
+  exportedAt,
+  size,
+  children,
+}: BackupSummaryProps): ReactNode {
   const { t, i18n } = useTranslation();
 
   return (
@@ -19,6 +25,7 @@ export function BackupSummary({ count, exportedAt, children }: BackupSummaryProp
       icon={Archive}
       label={t('backup.summary', { date: formatDateTime(exportedAt, i18n.language) })}
       figure={t('list.count', { count })}
+      pill={size}
     >
       {children}
     </SummaryCard>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { BackupSummary } from './BackupSummary';
+import { FilesInBackup } from './FilesInBackup';
 import { ReplaceDialog } from './ReplaceDialog';
-import { mergeBackup } from '../../actions/importBackup';
-import type { BackupContents } from '../../backup/backupFile';
+import { mergeBackup, replaceWithBackup, type ImportOutcome } from '../../actions/importBackup';
 import { compareWithBackup } from '../../backup/compare';
-import type { ImportPlan } from '../../backup/importPlan';
+import type { OpenedBackup } from '../../backup/readBackup';
 import { useApp } from '../../contexts/AppContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useCancellableProgress } from '../../hooks/useCancellableProgress';
 import { useTask } from '../../hooks/useTask';
 import { CountRow } from '../import/CountRow';
 import { StepScreen } from '../steps/StepScreen';
@@ -19,9 +19,9 @@ import { Column } from '../ui/layout/Column';
 interface MergeOrReplaceStepProps {
   step: number;
   steps: number;
-  contents: BackupContents;
+  contents: OpenedBackup;
   onBack: () => void;
-  onImported: (plan: ImportPlan) => void;
+  onImported: (outcome: ImportOutcome) => void;
 }
 
 export function MergeOrReplaceStep({
@@ -37,18 +37,29 @@ export function MergeOrReplaceStep({
     [entries, contents],
   );
   const [isAsking, setAsking] = useState(false);
-  const { bar, track } = useProgress(t('import.saving'));
+  const { bar, track } = useCancellableProgress(t('importBackup.saving'));
   const merge = useTask(() =>
-    track((onProgress) => mergeBackup(app, contents, onProgress)).then(onImported),
+    track((onProgress) => mergeBackup(app, contents, onProgress).then(onImported)),
   );
+  const replace = useTask(() => {
+    setAsking(false);
+    return track((onProgress) => replaceWithBackup(app, contents, onProgress).then(onImported));
+  });
 
   const footer = (
     <>
       {bar}
-      <Button label={t('importBackup.merge')} size="large" busy={merge.busy} onPress={merge.run} />
+      <Button
+        label={t('importBackup.merge')}
+        size="large"
+        busy={merge.busy}
+        disabled={replace.busy}
+        onPress={merge.run}
+      />
       <Button
         label={t('importBackup.replace')}
         variant="secondary"
+        busy={replace.busy}
         disabled={merge.busy}
         onPress={() => setAsking(true)}
       />
@@ -66,13 +77,13 @@ export function MergeOrReplaceStep({
           <CountRow label={t('importBackup.new')} count={comparison.onlyInBackup.length} />
           <CountRow label={t('importBackup.same')} count={comparison.same.length} />
           <CountRow label={t('importBackup.different')} count={comparison.different.length} />
+          <FilesInBackup backup={contents} />
         </Column>
       </BackupSummary>
       {isAsking && (
         <ReplaceDialog
-          contents={contents}
           comparison={comparison}
-          onReplaced={onImported}
+          onConfirm={replace.run}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pickBackup, type PickedBackup } from '../../actions/importBackup';
-import { backupFileName } from '../../backup/backupFile';
+import { BACKUP_FORMATS, backupFileName } from '../../backup/backupFile';
 import { useServices, useApp } from '../../contexts/AppContext';
 import type { OnProgress } from '../../lib/slices';
 import { FileName } from '../import/FileName';
@@ -39,7 +39,9 @@ export function OpenBackupSteps({
         onPick={() => pickBackup(app).then(onFile)}
       >
         <Section title={t('importBackup.hint')}>
-          <FileName name={backupFileName(clock.now())} />
+          {BACKUP_FORMATS.map((format) => (
+            <FileName key={format} name={backupFileName(clock.now(), format)} />
+          ))}
         </Section>
       </PickFileStep>
     );

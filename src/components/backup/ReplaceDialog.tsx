@@ -3,35 +3,19 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportCounts } from './ImportCounts';
-import { replaceWithBackup } from '../../actions/importBackup';
-import type { BackupContents } from '../../backup/backupFile';
 import type { Comparison } from '../../backup/compare';
-import { planReplace, type ImportPlan } from '../../backup/importPlan';
-import { useApp } from '../../contexts/AppContext';
-import { useProgress } from '../../hooks/useProgress';
-import { useTask } from '../../hooks/useTask';
+import { planReplace } from '../../backup/importPlan';
 import { Dialog } from '../ui/overlays/Dialog';
 
 interface ReplaceDialogProps {
-  contents: BackupContents;
   comparison: Comparison;
-  onReplaced: (plan: ImportPlan) => void;
+  onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ReplaceDialog({
-  contents,
-  comparison,
-  onReplaced,
-  onCancel,
-}: ReplaceDialogProps): ReactNode {
+export function ReplaceDialog({ comparison, onConfirm, onCancel }: ReplaceDialogProps): ReactNode {
   const { t } = useTranslation();
-  const app = useApp();
   const plan = useMemo(() => planReplace(comparison), [comparison]);
-  const { bar, track } = useProgress(t('import.saving'));
-  const replace = useTask(() =>
-    track((onProgress) => replaceWithBackup(app, contents, onProgress)).then(onReplaced),
-  );
 
   return (
     <Dialog
@@ -40,12 +24,10 @@ export function ReplaceDialog({
       title={t('importBackup.replaceTitle')}
       message={t('importBackup.replaceMessage')}
       confirmLabel={t('importBackup.confirmReplace')}
-      busy={replace.busy}
-      onConfirm={replace.run}
+      onConfirm={onConfirm}
       onCancel={onCancel}
     >
       <ImportCounts plan={plan} />
-      {bar}
     </Dialog>
   );
 }

@@ -2,31 +2,23 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
+import { FilesInBackup } from './FilesInBackup';
+import { useLackingFilesQuestion } from './useLackingFilesQuestion';
 import { restoreBackup } from '../../actions/restoreBackup';
-import type { BackupContents } from '../../backup/backupFile';
+import type { OpenedBackup } from '../../backup/readBackup';
 import { useApp } from '../../contexts/AppContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useCancellableProgress } from '../../hooks/useCancellableProgress';
 import { OnboardingStep } from '../onboarding/OnboardingStep';
 import { SetPasswordStep } from '../onboarding/SetPasswordStep';
 import { Button } from '../ui/inputs/Button';
 
 /** From an opened backup to a new vault: the preview, then the master password. */
-export function RestoreSteps({ contents }: { contents: BackupContents }): ReactNode {
+export function RestoreSteps({ contents }: { contents: OpenedBackup }): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
-  const { bar, track } = useProgress(t('import.saving'));
   const [isAccepted, setAccepted] = useState(false);
 
-  if (isAccepted) {
-    return (
-      <SetPasswordStep
-        onBack={() => setAccepted(false)}
-        onCreate={(password) => track((onProgress) => restoreBackup(app, password, onProgress))}
-        progress={bar}
-      />
-    );
-  }
-
+  if (isAccepted) return <CreateStep onBack={() => setAccepted(false)} />;
   return (
     <OnboardingStep
       step={3}
@@ -37,7 +29,28 @@ export function RestoreSteps({ contents }: { contents: BackupContents }): ReactN
         <Button label={t('common.continue')} size="large" onPress={() => setAccepted(true)} />
       }
     >
-      <BackupSummary count={contents.entries.length} exportedAt={contents.exportedAt} />
+      <BackupSummary count={contents.entries.length} exportedAt={contents.exportedAt}>
+        <FilesInBackup backup={contents} />
+      </BackupSummary>
     </OnboardingStep>
+  );
+}
+
+/** Going back from here cancels a restore that is under way. */
+function CreateStep({ onBack }: { onBack: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const app = useApp();
+  const { bar, track } = useCancellableProgress(t('importBackup.saving'));
+  const { dialog, ask } = useLackingFilesQuestion();
+
+  async function restore(password: string): Promise<void> {
+    await track((onProgress) => restoreBackup(app, password, onProgress, ask));
+  }
+
+  return (
+    <>
+      <SetPasswordStep onBack={onBack} onCreate={restore} progress={!dialog && bar} />
+      {dialog}
+    </>
   );
 }

@@ -7,10 +7,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSummary } from './BackupSummary';
 import { DamagedNotice } from './DamagedNotice';
+import { LackingFiles } from './LackingFiles';
 import { recordBackupSaved } from '../../actions/backupHealth';
 import { saveBackupToFolder, shareBackup, type ExportedBackup } from '../../actions/exportBackup';
 import { useServices, useApp } from '../../contexts/AppContext';
+import { useStayWhile } from '../../hooks/useStayWhile';
 import { useTask } from '../../hooks/useTask';
+import { formatBytes } from '../../i18n/formatBytes';
 import { FileName } from '../import/FileName';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
@@ -20,7 +23,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 
 /** Offers the ways to get a written backup out of the app. */
 export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { offersSaveToFolder } = useServices().files;
   const app = useApp();
   const showSnackbar = useSnackbar();
@@ -39,6 +42,8 @@ export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
   const saveToFolder = useTask(async () => {
     if (await saveBackupToFolder(app, backup)) setSaved(true);
   }, sayNotSaved);
+
+  useStayWhile(saveToFolder.busy);
 
   function confirmSaved(): void {
     void recordBackupSaved(app, backup);
@@ -69,10 +74,15 @@ export function SaveBackup({ backup }: { backup: ExportedBackup }): ReactNode {
   );
   return (
     <Screen title={t('exportBackup.title')} onBack={router.back} footer={footer}>
-      <BackupSummary count={backup.entryCount} exportedAt={backup.exportedAt}>
+      <BackupSummary
+        count={backup.entryCount}
+        exportedAt={backup.exportedAt}
+        size={formatBytes(backup.size, i18n)}
+      >
         <FileName name={backup.name} />
       </BackupSummary>
       <DamagedNotice count={backup.damagedCount} />
+      <LackingFiles files={backup.lackingFiles} message={t('exportBackup.lackingFiles')} />
       {isSaved ? (
         <Notice announced tone="success" message={t('exportBackup.saved')} />
       ) : (

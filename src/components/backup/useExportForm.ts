@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { OwnerProof } from '../../actions/confirmOwner';
 import { exportBackup, type ExportedBackup } from '../../actions/exportBackup';
 import { BackupError } from '../../backup/backupFile';
 import { useApp } from '../../contexts/AppContext';
-import { useProgress } from '../../hooks/useProgress';
+import { useCancellableProgress } from '../../hooks/useCancellableProgress';
 import { useTask } from '../../hooks/useTask';
+import { ZipError } from '../../lib/zip/format';
 import { SensorLockedOutError } from '../../services/biometrics';
 import { useNewPassword, type NewPassword } from '../passwords/useNewPassword';
 import { usePasswordInput, type PasswordInput } from '../passwords/usePasswordInput';
@@ -30,32 +32,33 @@ export function useExportForm(
 ): ExportFormState {
   const { t } = useTranslation();
   const app = useApp();
-  const { bar, track } = useProgress(t('exportBackup.working'));
+  const { bar, track } = useCancellableProgress(t('exportBackup.working'));
   const [isSeparate, setSeparate] = useState(startsSeparate);
   const [problem, setProblem] = useState<string | null>(null);
   const separate = useNewPassword();
 
   function explain(error: unknown): void {
-    const isTooLarge = error instanceof BackupError && error.reason === 'tooLarge';
+    const isTooLarge =
+      (error instanceof BackupError || error instanceof ZipError) && error.reason === 'tooLarge';
     if (error instanceof SensorLockedOutError) setProblem(t('biometrics.lockedOut'));
     else setProblem(t(isTooLarge ? 'exportBackup.tooLarge' : 'exportBackup.failed'));
   }
 
-  const master = usePasswordInput(async (typed) => {
-    const password = isSeparate ? separate.password : typed;
-    const backup = await track((report) =>
-      exportBackup(app, { password: typed }, password, report),
-    );
-    if (backup) onExported(backup);
+  /** False when the owner is not confirmed. */
+  async function exportAs(proof: OwnerProof, password: string): Promise<boolean> {
+    const backup = await track((onProgress) => exportBackup(app, proof, password, onProgress));
+    if (backup && backup !== 'stopped') onExported(backup);
     return backup !== null;
-  }, explain);
+  }
+
+  const master = usePasswordInput(
+    (typed) => exportAs({ password: typed }, isSeparate ? separate.password : typed),
+    explain,
+  );
 
   const biometric = useTask(async () => {
-    const backup = await track((report) =>
-      exportBackup(app, 'biometrics', separate.password, report),
-    );
-    if (backup) onExported(backup);
-    else setProblem(t('exportBackup.notConfirmed'));
+    if (!(await exportAs('biometrics', separate.password)))
+      setProblem(t('exportBackup.notConfirmed'));
   }, explain);
 
   const busy = master.button.busy || biometric.busy;
