@@ -1,33 +1,85 @@
-import { readFile, stat } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { parseArgs } from 'node:util';
 
-import { BackupError, MAX_IMPORT_BYTES, openBackup, parseBackup } from '../src/backup/backupFile';
+import { diskSource } from './diskSource';
+import { BackupError, MAX_IMPORT_BYTES } from '../src/backup/backupFile';
+import { findBackupJson } from '../src/backup/backupZip';
+import { decryptCarried } from '../src/backup/carriedFiles';
+import { openWithFiles, readBackup, type OpenedBackup } from '../src/backup/readBackup';
 import { createI18n } from '../src/i18n/i18n';
 import { ImportError } from '../src/importers/importError';
 import { readImport, type ImportResult } from '../src/importers/readImport';
+import { sourceOf, type ByteSource } from '../src/lib/byteSource';
+import { isZip, listZip, salvageZip } from '../src/lib/zip/listZip';
+import { filesNamedBy, isFileField } from '../src/vault/model/fileRef';
 import { nodeCrypto as crypto } from '../test/phone/crypto';
+
+const USAGE = 'Usage: npm run -s read-import -- FILE [--files DIR]';
 
 const { t } = createI18n();
 
-async function readAnyFile(path: string): Promise<Omit<ImportResult, 'source'>> {
-  if ((await stat(path)).size > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
-  const bytes = await readFile(path);
-  const options = { crypto, now: new Date(), t };
+type Printed = Omit<ImportResult, 'source'>;
+
+async function readAnyFile(path: string, folder?: string): Promise<Printed> {
+  // Only a backup's ZIP may be past the limit, and that is read a piece at a time.
+  const onDisk = diskSource(path);
+  const bytes = onDisk.size() > MAX_IMPORT_BYTES ? null : await readFile(path);
+  const source = bytes ? sourceOf(bytes) : onDisk;
   try {
-    return await readImport(bytes, options);
+    if (!bytes) throw new ImportError('tooLarge');
+    return await readExport(bytes);
   } catch (error) {
-    const reason = error instanceof ImportError && error.reason;
-    if (reason === 'needsPassword') {
-      return readImport(bytes, { ...options, password: await readPassword() });
-    }
-    if (reason !== 'ownBackup') throw error;
-    const { entries } = await openBackup(
-      crypto,
-      parseBackup(crypto, bytes),
-      (await readPassword()) ?? '',
-    );
-    return { entries, skipped: [] };
+    if (!hasReason(error, 'ownBackup') && !(await isBackupZip(source))) throw error;
   }
+
+  const sealed = await readBackup(crypto, source);
+  const backup = await openWithFiles(crypto, sealed, (await readPassword()) ?? '');
+  if (folder !== undefined) await writeFiles(backup, folder);
+  return { entries: backup.entries, skipped: [] };
+}
+
+async function readExport(bytes: Uint8Array): Promise<Printed> {
+  const options = { crypto, now: new Date(), t };
+  return readImport(bytes, options).catch(async (error: unknown) => {
+    if (!hasReason(error, 'needsPassword')) throw error;
+    return readImport(bytes, { ...options, password: await readPassword() });
+  });
+}
+
+function hasReason(error: unknown, reason: ImportError['reason']): boolean {
+  return error instanceof ImportError && error.reason === reason;
+}
+
+/** The importers do not know one that is large or cut off for a backup. */
+async function isBackupZip(source: ByteSource): Promise<boolean> {
+  if (!(await isZip(source))) return false;
+  const entries = await listZip(source)
+    .catch(() => salvageZip(source))
+    .catch(() => []);
+  return findBackupJson(entries) !== undefined;
+}
+
+/** Each goes under its ID, which `isFileField` has checked, and never under its own name. */
+async function writeFiles({ entries, files }: OpenedBackup, folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const { id, fields } of entries) {
+    if (fields.some((field) => field.file !== undefined && !isFileField(field))) {
+      complain(`Malformed file in entry ${id}`);
+    }
+  }
+  for (const file of filesNamedBy(entries)) {
+    const parts: Uint8Array[] = [];
+    const isWhole = await decryptCarried(crypto, files, file, (part) => parts.push(part));
+    if (isWhole) await writeFile(join(folder, file.id), parts, { mode: 0o600 });
+    else complain(`Damaged or missing file ${file.id}`);
+  }
+}
+
+function complain(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
 }
 
 /** The first line of standard input. With no output stream, a terminal shows nothing of it. */
@@ -47,13 +99,12 @@ function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-async function main(path?: string): Promise<void> {
-  if (!path) throw new Error('Usage: npm run -s read-import -- FILE');
-  const { entries, skipped } = await readAnyFile(path);
+async function main(): Promise<void> {
+  const options = { files: { type: 'string' } } as const;
+  const { positionals, values } = parseArgs({ options, allowPositionals: true });
+  if (!positionals[0]) throw new Error(USAGE);
+  const { entries, skipped } = await readAnyFile(positionals[0], values.files);
   console.log(JSON.stringify({ entries, skipped }, null, 2));
 }
 
-main(process.argv[2]).catch((error: unknown) => {
-  console.error(messageOf(error));
-  process.exitCode = 1;
-});
+main().catch((error: unknown) => complain(messageOf(error)));

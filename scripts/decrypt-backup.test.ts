@@ -74,6 +74,10 @@ it('names a file that is missing', () => {
   expect(run(PASSWORD)).toMatchObject(failure(`Cannot read ${path} (ENOENT)`));
 });
 
+it('says to unzip a ZIP first', () => {
+  expect(run(PASSWORD, ['innerpocket-2027-01-07.zip']).stderr).toMatch(/^Unzip the backup first/);
+});
+
 it('says how to call it when given no file', () => {
   expect(run('', [])).toMatchObject({ status: 1, stderr: expect.stringMatching(/^Usage: .*\n$/) });
 });
