@@ -72,8 +72,10 @@ export function createFilesStore(
     const ids = await stored.listIds();
     if (ids.length === 0) return;
 
-    const named = filesNamedBy([...entries, ...(await editor.unsavedDrafts())]);
-    const candidates = without(named, ids);
+    // Usually the entries name every file, and then a sweep need not read the database.
+    const others = without(filesNamedBy(entries), ids);
+    const drafts = others.length > 0 ? await editor.unsavedDrafts() : [];
+    const candidates = without(filesNamedBy(drafts), others);
     const kept = await findKeptFiles(opened, candidates, store.getState().kept);
     store.setState({ kept });
     const unnamed = without(kept, candidates);
