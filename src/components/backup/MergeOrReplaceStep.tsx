@@ -2,8 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { BackupSummary } from './BackupSummary';
-import { FilesInBackup } from './FilesInBackup';
+import { BackupPreview } from './BackupPreview';
 import { ReplaceDialog } from './ReplaceDialog';
 import { mergeBackup, replaceWithBackup, type ImportOutcome } from '../../actions/importBackup';
 import { compareWithBackup } from '../../backup/compare';
@@ -14,7 +13,6 @@ import { useTask } from '../../hooks/useTask';
 import { CountRow } from '../import/CountRow';
 import { StepScreen } from '../steps/StepScreen';
 import { Button } from '../ui/inputs/Button';
-import { Column } from '../ui/layout/Column';
 
 interface MergeOrReplaceStepProps {
   step: number;
@@ -72,14 +70,11 @@ export function MergeOrReplaceStep({
       message={t('importBackup.previewMessage')}
       footer={footer}
     >
-      <BackupSummary count={contents.entries.length} exportedAt={contents.exportedAt}>
-        <Column gap="lg">
-          <CountRow label={t('importBackup.new')} count={comparison.onlyInBackup.length} />
-          <CountRow label={t('importBackup.same')} count={comparison.same.length} />
-          <CountRow label={t('importBackup.different')} count={comparison.different.length} />
-          <FilesInBackup backup={contents} />
-        </Column>
-      </BackupSummary>
+      <BackupPreview backup={contents}>
+        <CountRow label={t('importBackup.new')} count={comparison.onlyInBackup.length} />
+        <CountRow label={t('importBackup.same')} count={comparison.same.length} />
+        <CountRow label={t('importBackup.different')} count={comparison.different.length} />
+      </BackupPreview>
       {isAsking && (
         <ReplaceDialog
           comparison={comparison}

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupSummary } from './BackupSummary';
-import { FilesInBackup } from './FilesInBackup';
+import { BackupPreview } from './BackupPreview';
 import { useLackingFilesQuestion } from './useLackingFilesQuestion';
 import { restoreBackup } from '../../actions/restoreBackup';
 import type { OpenedBackup } from '../../backup/readBackup';
@@ -29,9 +28,7 @@ export function RestoreSteps({ contents }: { contents: OpenedBackup }): ReactNod
         <Button label={t('common.continue')} size="large" onPress={() => setAccepted(true)} />
       }
     >
-      <BackupSummary count={contents.entries.length} exportedAt={contents.exportedAt}>
-        <FilesInBackup backup={contents} />
-      </BackupSummary>
+      <BackupPreview backup={contents} />
     </OnboardingStep>
   );
 }
