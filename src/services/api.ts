@@ -1,13 +1,15 @@
 import type { Unsubscribe } from './system';
 
+export const BYTES_TYPE = 'application/octet-stream';
+
 export interface ApiRequest {
   method: 'GET' | 'PUT' | 'POST' | 'DELETE';
   /** Starts with a slash. */
   path: string;
   query?: Record<string, string>;
   headers?: Record<string, string>;
-  /** Sent as JSON. */
-  body?: object;
+  /** Bytes are sent as `BYTES_TYPE`, and anything else as JSON. */
+  body?: Uint8Array | object;
   signal?: AbortSignal;
 }
 
@@ -15,7 +17,7 @@ export interface ApiResponse {
   status: number;
   /** Names are in lower case. */
   headers: Record<string, string | undefined>;
-  /** Parsed JSON, or the text of a body that is not JSON. */
+  /** The bytes of a `BYTES_TYPE` body. Of any other, parsed JSON or else its text. */
   body: unknown;
 }
 

@@ -6,6 +6,7 @@ import { runInThisContext } from 'node:vm';
 
 import { createApi } from './api';
 import { pause } from '../../lib/slices';
+import { BYTES_TYPE } from '../api';
 
 // The presets leave `fetch` without its native half, so Node's own stands in for it.
 const nodeFetch = runInThisContext('fetch');
@@ -45,6 +46,22 @@ it('sends the method, headers and JSON body to the path under the address', asyn
       body: '{"revision":1}',
     },
   ]);
+});
+
+it('sends only the bytes of a view, and labels them as bytes', async () => {
+  const { api, received } = await serve();
+  const body = new TextEncoder().encode('before part after').subarray(7, 11);
+  await api.send({ method: 'PUT', path: '/files/a/0', body });
+  expect(received).toMatchObject([{ headers: { 'content-type': BYTES_TYPE }, body: 'part' }]);
+});
+
+it('returns bytes that are no text unchanged', async () => {
+  const bytes = [0, 0xff, 0xc3, 0x28];
+  const { api } = await serve((response) =>
+    response.setHeader('Content-Type', BYTES_TYPE).end(Buffer.from(bytes)),
+  );
+  const { body } = await api.send({ method: 'GET', path: '/files/a/0' });
+  expect([...body]).toEqual(bytes);
 });
 
 it('names no content type when there is no body', async () => {
@@ -95,7 +112,7 @@ describe('on a slow line', () => {
     const pieces = ['[1,', '2,', '3]'].map((piece) => Buffer.from(piece));
     const read = () =>
       pause(gapSeconds * 1000).then(() => ({ done: pieces.length === 0, value: pieces.shift() }));
-    const answer = { status: 200, headers: {}, body: { getReader: () => ({ read }) } };
+    const answer = { status: 200, headers: new Headers(), body: { getReader: () => ({ read }) } };
     fetch.mockImplementation(() => pause(waitSeconds * 1000).then(() => answer));
     const outcome = api.send(request).then(
       ({ body }) => body,
@@ -120,6 +137,11 @@ describe('on a slow line', () => {
   it('gives the largest entry the time to upload at 30 kB/s', async () => {
     const put = { method: 'PUT', path: '/blobs/a', body: { ciphertext: 'A'.repeat(350_000) } };
     expect(await outcomeOf(put, { waitSeconds: 13 })).toEqual([1, 2, 3]);
+  });
+
+  it('gives a part the time to upload while an entry takes most of that line', async () => {
+    const put = { method: 'PUT', path: '/files/a/0', body: new Uint8Array(131_100) };
+    expect(await outcomeOf(put, { waitSeconds: 20 })).toEqual([1, 2, 3]);
   });
 });
 
