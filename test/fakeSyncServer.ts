@@ -1,4 +1,5 @@
-import type { FastifyInstance } from 'fastify';
+import { isBytes } from '@noble/ciphers/utils.js';
+import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -14,7 +15,7 @@ import { dayOf } from '../server/src/day';
 import { spaceKeyOf } from '../server/src/keys';
 import type { SpaceKey } from '../server/src/store';
 import type { Report } from '../src/diagnostics/report';
-import type { Api, ApiRequest, ApiResponse } from '../src/services/api';
+import { BYTES_TYPE, type Api, type ApiRequest, type ApiResponse } from '../src/services/api';
 import type { WireBlob } from '../src/sync/wire';
 
 /** Where a method takes a vault ID, it can be left out while only one space holds blobs. */
@@ -32,6 +33,8 @@ export interface FakeSyncServer {
   blobs(vaultId?: string): WireBlob[];
   /** Stores a blob as the newest change, past every rule, as a dishonest server could. */
   overwriteBlob(blob: WireBlob, vaultId?: string): void;
+  /** The stored parts themselves, by file ID and index, for a test to look at or to spoil. */
+  files(vaultId?: string): Map<string, Map<number, Buffer>>;
   /** Removes every space that is not erased, as if nobody had used it for the idle period. */
   expireSpaces(): Promise<void>;
   /** The diagnostics that the server accepted. */
@@ -88,6 +91,11 @@ export function createFakeSyncServer(
       const visit = { space: key, day: dayOf(clock.now()), admitNewSpace() {} };
       appendChange(findOrMakeSpace(tables, visit), { ...blob });
     },
+    files(vaultId) {
+      const key = findSpaceKey(vaultId);
+      const space = key && tables.spaces.get(key);
+      return space ? space.files : new Map();
+    },
     expireSpaces: () => store.removeSpacesUnusedSince('9999-12-31'),
     reports: () => tables.reports.map(({ report }) => report),
   };
@@ -95,14 +103,24 @@ export function createFakeSyncServer(
 
 /** Sends one request to an app without a socket. */
 export async function inject(app: FastifyInstance, request: ApiRequest): Promise<ApiResponse> {
-  const { method, path, query, headers, body, signal } = request;
+  const { method, path, query, signal } = request;
   if (signal?.aborted) throw new Error('The request was cancelled.');
-  const response = await app.inject({ method, path, query, headers, body });
+  const response = await app.inject({ method, path, query, ...payloadOf(request) });
   return {
     status: response.statusCode,
     headers: Object.fromEntries(
       Object.entries(response.headers).map(([name, value]) => [name, String(value)]),
     ),
-    body: response.body === '' ? '' : response.json(),
+    body: bodyOf(response),
   };
+}
+
+function payloadOf({ headers, body }: ApiRequest): Pick<ApiRequest, 'headers' | 'body'> {
+  if (!isBytes(body)) return { headers, body };
+  return { headers: { 'content-type': BYTES_TYPE, ...headers }, body: Buffer.from(body) };
+}
+
+function bodyOf(response: LightMyRequestResponse): unknown {
+  if (response.headers['content-type'] === BYTES_TYPE) return new Uint8Array(response.rawPayload);
+  return response.body === '' ? '' : response.json();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Day } from '../server/src/day';
+import { type FileUsage, hasRoomForPart } from '../server/src/fileQuota';
 import { judgePut, type SpaceState } from '../server/src/putRules';
 import { NO_USAGE } from '../server/src/quota';
 import type { Change, PageRequest, RescueKey, SpaceKey, Store, Visit } from '../server/src/store';
@@ -14,13 +15,15 @@ import {
   type WireRescueRecord,
 } from '../src/sync/wire';
 
-interface MemorySpace extends SpaceState {
+interface MemorySpace extends SpaceState, FileUsage {
   usedOn: Day;
   startPosition: number;
   counter: number;
   checksum: string;
   /** By blob ID, oldest change first. */
   changes: Map<string, Change>;
+  /** By file ID, and then by index. */
+  files: Map<string, Map<number, Buffer>>;
   rescue?: { key: RescueKey; record: WireRescueRecord };
 }
 
@@ -47,12 +50,15 @@ export function emptyTables(): MemoryTables {
 export function copyTables({ spaces, pairings, reports, ...rest }: MemoryTables): MemoryTables {
   return {
     ...rest,
-    spaces: new Map(
-      Array.from(spaces, ([key, space]) => [key, { ...space, changes: new Map(space.changes) }]),
-    ),
+    spaces: new Map(Array.from(spaces, ([key, space]) => [key, copySpace(space)])),
     pairings: new Map(pairings),
     reports: [...reports],
   };
+}
+
+function copySpace(space: MemorySpace): MemorySpace {
+  const files = new Map(Array.from(space.files, ([id, parts]) => [id, new Map(parts)]));
+  return { ...space, changes: new Map(space.changes), files };
 }
 
 /** Notes the use of the space, if there is one. */
@@ -97,6 +103,40 @@ export function createMemoryStore(tables: MemoryTables): Store {
         appendChange(space, request.blob);
       }
       return verdict.outcome;
+    },
+
+    async putPart(visit, { id, index }, sealed) {
+      const space = findOrMakeSpace(tables, visit);
+      if (space.erased) return 'erased';
+      const parts = space.files.get(id) ?? new Map<number, Buffer>();
+      const stored = parts.get(index);
+      if (!hasRoomForPart(space, stored?.length, sealed.length)) return 'full';
+      space.files.set(id, parts.set(index, sealed));
+      space.partCount += stored ? 0 : 1;
+      space.partBytes += sealed.length - (stored?.length ?? 0);
+      return 'written';
+    },
+
+    async readPart({ space: key, day }, { id, index }) {
+      const space = findSpace(tables, key, day);
+      if (space?.erased) return 'erased';
+      return space?.files.get(id)?.get(index) ?? null;
+    },
+
+    async listFiles({ space: key, day }) {
+      const { erased, files } = findSpace(tables, key, day) ?? emptySpace(tables, day);
+      if (erased) return 'erased';
+      return Array.from(files, ([id, parts]) => ({ id, parts: parts.size, bytes: bytesIn(parts) }));
+    },
+
+    async deleteFile({ space: key, day }, id) {
+      const space = findSpace(tables, key, day) ?? emptySpace(tables, day);
+      if (space.erased) return 'erased';
+      const parts = space.files.get(id) ?? new Map<number, Buffer>();
+      space.files.delete(id);
+      space.partCount -= parts.size;
+      space.partBytes -= bytesIn(parts);
+      return 'deleted';
     },
 
     async eraseSpace(visit) {
@@ -158,8 +198,15 @@ function emptySpace({ startPosition }: MemoryTables, usedOn: Day): MemorySpace {
     counter: startPosition,
     checksum: checksumOf([]),
     ...NO_USAGE,
+    partCount: 0,
+    partBytes: 0,
     changes: new Map(),
+    files: new Map(),
   };
+}
+
+function bytesIn(parts: Map<number, Buffer>): number {
+  return [...parts.values()].reduce((sum, { length }) => sum + length, 0);
 }
 
 function ownerOfRescue({ spaces }: MemoryTables, key: RescueKey): SpaceKey | undefined {

@@ -8,6 +8,7 @@ import { limitRate } from './rateLimit';
 import { Refusal } from './refusal';
 import { blobRoutes } from './routes/blobs';
 import { diagnosticsRoutes } from './routes/diagnostics';
+import { fileRoutes } from './routes/files';
 import { healthRoutes } from './routes/health';
 import { pairingRoutes } from './routes/pairings';
 import { getRescueRoute, putRescueRoute } from './routes/rescues';
@@ -60,6 +61,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.register(async (scope) => {
     requireVaultId(scope, clock, options.newSpacesPerDay);
     scope.register(blobRoutes, { store });
+    scope.register(fileRoutes, { store });
     scope.register(putRescueRoute, { store });
   });
   app.register(getRescueRoute, { store, clock });

@@ -25,7 +25,7 @@ function toRefusal(error: Error & { statusCode?: number }): Refusal {
   }
   if (statusCode === 413) return new Refusal(413, 'The body is too large.');
   if (statusCode < 500) {
-    return new Refusal(400, 'The path must be well formed, and a body must be application/json.');
+    return new Refusal(400, 'The path must be well formed, and a body of the type that it takes.');
   }
   return new Refusal(500, 'The server failed.');
 }

@@ -1,7 +1,7 @@
 import type { Day } from './day';
 import type { PutOutcome, PutRequest } from './putRules';
 import type { Report } from '../../src/diagnostics/report';
-import type { WireBlob, WirePairing, WireRescueRecord } from '../../src/sync/wire';
+import type { WireBlob, WireFile, WirePairing, WireRescueRecord } from '../../src/sync/wire';
 
 /** The SHA-256 of a vault ID, in hex. A store never sees the ID itself. */
 export type SpaceKey = string;
@@ -11,6 +11,14 @@ export type RescueKey = string;
 
 /** `taken` means that another space has the key. */
 export type RescueOutcome = 'written' | 'erased' | 'taken';
+
+export type PartOutcome = 'written' | 'erased' | 'full';
+
+/** A file's ID, and the index of one of its parts. */
+export interface PartPlace {
+  id: string;
+  index: number;
+}
 
 /** One request's use of a space. */
 export interface Visit {
@@ -50,6 +58,11 @@ export interface Store {
   readPage(visit: Visit, request: PageRequest): Promise<SpacePage>;
   /** Applies `judgePut` and its write as one step, with no other write to the space between. */
   putBlob(visit: Visit, request: PutRequest): Promise<PutOutcome>;
+  /** Applies `hasRoomForPart` and its write as one step. It replaces any part in that place. */
+  putPart(visit: Visit, place: PartPlace, sealed: Buffer): Promise<PartOutcome>;
+  readPart(visit: Visit, place: PartPlace): Promise<Buffer | null | 'erased'>;
+  listFiles(visit: Visit): Promise<WireFile[] | 'erased'>;
+  deleteFile(visit: Visit, id: string): Promise<'deleted' | 'erased'>;
   /** False when the space was erased already. */
   eraseSpace(visit: Visit): Promise<boolean>;
   /** Erased spaces stay. When very many are due, some may be left for the next call. */

@@ -11,9 +11,13 @@ export function limitUploads(
   clock: Pick<Clock, 'now'>,
   mibPerDay: number,
 ): void {
-  const budget = createDailyBudget(mibPerDay * 1024 * 1024, OVER_BUDGET, clock);
+  const limit = mibPerDay * 1024 * 1024;
+  // Files are counted apart, so that a day of them cannot keep an entry out.
+  const forFiles = createDailyBudget(limit, OVER_BUDGET, clock);
+  const forTheRest = createDailyBudget(limit, OVER_BUDGET, clock);
   app.addHook('preHandler', async (request) => {
-    if (request.body !== undefined) budget.spend(request.ip, bodyBytes(request));
+    if (Buffer.isBuffer(request.body)) forFiles.spend(request.ip, request.body.length);
+    else if (request.body !== undefined) forTheRest.spend(request.ip, bodyBytes(request));
   });
 }
 

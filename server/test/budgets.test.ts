@@ -4,6 +4,7 @@ import { appOn, newMemoryStore } from './apps';
 import {
   bearer,
   newBlob,
+  newFileId,
   newPairingId,
   newRescue,
   newSealed,
@@ -97,4 +98,27 @@ it('counts an upload that does not state its length', async () => {
   });
 
   expect((await sendFrom(app, ANA)).statusCode).toBe(429);
+});
+
+describe('a day of files that has spent the budget of uploads', () => {
+  const putPart = {
+    method: 'PUT',
+    url: `/files/${newFileId()}/0`,
+    headers: { 'content-type': 'application/octet-stream' },
+    body: Buffer.alloc(1024),
+  };
+  let app;
+
+  beforeEach(async () => {
+    app = appWith({ uploadMibPerDay: 1 / 1024 });
+    expect((await sendFrom(app, ANA, putPart)).statusCode).toBe(204);
+  });
+
+  it('stops the next part', async () => {
+    expect((await sendFrom(app, ANA, putPart)).statusCode).toBe(429);
+  });
+
+  it('does not stop a blob', async () => {
+    expect((await sendFrom(app, ANA, putBlob)).statusCode).toBe(204);
+  });
 });

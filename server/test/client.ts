@@ -30,6 +30,10 @@ export function vaultOn(api, id = newVaultId()) {
       for (const blob of blobs) expect((await put(blob)).status).toBe(204);
     },
     firstPage: async () => (await pull()).body,
+    putPart: (file, index, body) => send({ method: 'PUT', path: `/files/${file}/${index}`, body }),
+    getPart: (file, index) => send({ method: 'GET', path: `/files/${file}/${index}` }),
+    listFiles: () => send({ method: 'GET', path: '/files' }),
+    deleteFile: (file) => send({ method: 'DELETE', path: `/files/${file}` }),
     putRescue: (body) => send({ method: 'PUT', path: '/rescue', body }),
     erase: () => send({ method: 'DELETE', path: '/blobs' }),
   };

@@ -1,4 +1,11 @@
-import { newMemoryStore } from './apps';
 import { describeContract } from './contract';
+import { createMemoryStore, emptyTables } from '../../test/memorySyncStore';
+import { spaceKeyOf } from '../src/keys';
 
-describeContract(newMemoryStore());
+const tables = emptyTables();
+
+describeContract(createMemoryStore(tables), {
+  async setFileUsage(vaultId, usage) {
+    Object.assign(tables.spaces.get(spaceKeyOf(vaultId)), usage);
+  },
+});

@@ -1,12 +1,15 @@
 import { appOn, newMemoryStore } from './apps';
-import { newBlob } from './samples';
+import { newBlob, newFileId } from './samples';
 
 const origin = 'https://client.example';
 
-it('lets a page on another origin send a conditional PUT', async () => {
+it.each([
+  ['a blob', `/blobs/${newBlob().id}`],
+  ['a part', `/files/${newFileId()}/0`],
+])('lets a page on another origin PUT %s, with its headers', async (_, url) => {
   const response = await appOn(newMemoryStore()).inject({
     method: 'OPTIONS',
-    url: `/blobs/${newBlob().id}`,
+    url,
     headers: {
       origin,
       'access-control-request-method': 'PUT',

@@ -18,6 +18,12 @@ const PRIVATE = [
 ];
 
 const putBlob = { method: 'PUT', url: `/blobs/${blob.id}`, body: blob };
+const putPart = {
+  method: 'PUT',
+  url: `/files/${blob.id}/0`,
+  headers: { 'content-type': 'application/octet-stream' },
+  body: Buffer.from(blob.ciphertext),
+};
 
 const talkativeStore = {
   async putBlob(space, request) {
@@ -28,7 +34,7 @@ const talkativeStore = {
 async function send(request, store = newMemoryStore()) {
   const lines = [];
   const app = appOn(store, { logger: { stream: { write: (line) => lines.push(line) } } });
-  const headers = { ...bearer(vaultId), 'content-type': 'application/json' };
+  const headers = { ...bearer(vaultId), 'content-type': 'application/json', ...request.headers };
   const response = await app.inject({ ...request, headers, remoteAddress });
   return { response, lines };
 }
@@ -45,6 +51,8 @@ it("logs a request's method, route and status", async () => {
 
 it.each([
   ['a blob', putBlob],
+  ['a part', putPart],
+  ['an unknown part', { method: 'GET', url: putPart.url }],
   ['a pairing', { method: 'PUT', url: `/pairings/${pairingId}`, body: pairing }],
   ['an unknown pairing', { method: 'DELETE', url: `/pairings/${pairingId}` }],
   ['a rescue record', { method: 'PUT', url: '/rescue', body: rescue }],

@@ -1,6 +1,6 @@
 import { statusesOf, times, vaultOn } from './client';
 import { startPgBouncer } from './pgBouncer';
-import { newBlob } from './samples';
+import { newBlob, newFileId, newPart } from './samples';
 import { startServerProcess } from './serverProcess';
 import { createThrowawaySchema } from './throwawaySchema';
 import { createApi } from '../../src/services/device/api';
@@ -52,6 +52,15 @@ describeWithPgBouncer('behind PgBouncer in transaction mode', () => {
     await vault.put(blob);
 
     expect(await vault.firstPage()).toEqual([blob]);
+  });
+
+  it('a part is stored and comes back', async () => {
+    const vault = vaultOn(await start());
+    const [id, part] = [newFileId(), newPart()];
+
+    await vault.putPart(id, 0, part);
+
+    expect((await vault.getPart(id, 0)).body).toEqual(part);
   });
 
   it('more processes than the pool has connections start at once on an empty database', async () => {

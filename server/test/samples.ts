@@ -19,8 +19,13 @@ export const newRescue = (changes: Partial<WireRescue> = {}): WireRescue => ({
   ...changes,
 });
 
+const newId = () => randomBytes(16).toString('base64url').slice(0, 21);
+
+export const newFileId = newId;
+export const newPart = (bytes = 48) => new Uint8Array(randomBytes(bytes));
+
 export const newBlob = (changes: Partial<WireBlob> = {}): WireBlob => ({
-  id: randomBytes(16).toString('base64url').slice(0, 21),
+  id: newId(),
   revision: 1,
   updatedAt: '2026-03-01T09:30:00.000Z',
   deleted: false,

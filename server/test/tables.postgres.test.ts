@@ -1,8 +1,9 @@
 import { appOn } from './apps';
 import { apiOf, cursorOf, sendReport, statusesOf, times, vaultOn } from './client';
-import { edited, newBlob, newRescue, newSealed, usageReport } from './samples';
+import { edited, newBlob, newFileId, newPart, newRescue, newSealed, usageReport } from './samples';
 import { openTestDatabase } from './testDatabase';
 import { MAX_SPACE_BLOBS } from '../../src/sync/wire';
+import { PARTS_A_BATCH } from '../src/postgres/partBatches';
 import { removeExpired } from '../src/postgres/removeExpired';
 import { createPostgresStore } from '../src/postgres/store';
 
@@ -13,7 +14,9 @@ const database = openTestDatabase();
 const store = createPostgresStore(database);
 const api = apiOf(appOn(store, { clock: { now: () => NOW } }));
 
-beforeEach(() => database.query('TRUNCATE spaces, blobs, rescues, pairings, diagnostics'));
+beforeEach(() =>
+  database.query('TRUNCATE spaces, blobs, file_parts, rescues, pairings, diagnostics'),
+);
 
 it('files a space under the SHA-256 of its vault ID', async () => {
   const vault = vaultOn(api);
@@ -138,8 +141,80 @@ it('writes nothing for a pull from a space that was already used today', async (
   expect(await readRowVersion()).toEqual(before);
 });
 
-it('makes no space for a pull', async () => {
-  await vaultOn(api).pull();
+it.each([
+  ['a pull', (vault) => vault.pull()],
+  ['a listing', (vault) => vault.listFiles()],
+  ['deleting a file', (vault) => vault.deleteFile(newFileId())],
+])('makes no space for %s', async (_, call) => {
+  await call(vaultOn(api));
 
   expect(await database.query('SELECT key FROM spaces')).toEqual([]);
+});
+
+it('tallies just what is stored after PUTs and DELETEs of one file have raced', async () => {
+  const [vault, id] = [vaultOn(api), newFileId()];
+  const call = (turn) =>
+    turn % 5 === 2 ? vault.deleteFile(id) : vault.putPart(id, turn % 3, newPart(40 + turn));
+
+  const responses = await Promise.all(times(60, call));
+
+  expect(new Set(statusesOf(responses))).toEqual(new Set([204]));
+  expect(await database.query('SELECT part_count::bigint, part_bytes::bigint FROM spaces')).toEqual(
+    await database.query(
+      `SELECT count(*) AS part_count, coalesce(sum(octet_length(sealed)), 0) AS part_bytes
+       FROM file_parts`,
+    ),
+  );
+});
+
+it('keeps no part of an erased space, even one written at that moment', async () => {
+  const vault = vaultOn(api);
+  const write = () => vault.putPart(newFileId(), 0, newPart());
+  await write();
+
+  await Promise.all([...times(8, write), vault.erase(), ...times(8, write)]);
+
+  expect(await database.query('SELECT file FROM file_parts')).toEqual([]);
+});
+
+describe('more parts than one statement deletes', () => {
+  const id = newFileId();
+  let vault;
+
+  beforeEach(async () => {
+    vault = vaultOn(api);
+    await vault.putPart(id, 0, newPart());
+    await database.query(
+      'INSERT INTO file_parts SELECT space, file, generate_series(1, $1), sealed FROM file_parts',
+      [3 * PARTS_A_BATCH],
+    );
+  });
+
+  it('all go with their file', async () => {
+    await vault.deleteFile(id);
+
+    expect(await database.query('SELECT index FROM file_parts')).toEqual([]);
+  });
+
+  it('all go at the clean-up after their space is erased', async () => {
+    await vault.erase();
+
+    await removeExpired(database, NOW, IDLE_DAYS);
+
+    expect(await database.query('SELECT index FROM file_parts')).toEqual([]);
+  });
+
+  it('all go with an idle space', async () => {
+    await database.query("UPDATE spaces SET used_on = '2020-01-01'");
+
+    await removeExpired(database, NOW, IDLE_DAYS);
+
+    expect(await database.query('SELECT index FROM file_parts')).toEqual([]);
+  });
+
+  it('all stay at a clean-up while their space is in use', async () => {
+    await removeExpired(database, NOW, IDLE_DAYS);
+
+    expect((await vault.listFiles()).body).toMatchObject([{ parts: 3 * PARTS_A_BATCH + 1 }]);
+  });
 });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { timeSchema } from '../vault/model/entry';
+import { fileIdSchema } from '../vault/model/fileRef';
 
 /** Sizes count the bytes of ciphertext, tag included, and not its base64. */
 export const MAX_BLOB_BYTES = 256 * 1024;
@@ -10,6 +11,14 @@ export const MAX_RESCUE_BYTES = MAX_PAIRING_BYTES;
 /** Tombstones count toward neither. */
 export const MAX_SPACE_BYTES = 64 * 1024 * 1024;
 export const MAX_SPACE_BLOBS = 50_000;
+
+/** A sealed part of a file is a nonce, up to 128 KiB of ciphertext, and a tag. */
+export const MIN_PART_BYTES = 28;
+export const MAX_PART_BYTES = 131_100;
+
+export const MAX_SPACE_FILE_BYTES = 512 * 1024 * 1024;
+/** Tiny parts would otherwise make millions of rows. */
+export const MAX_SPACE_PARTS = 100_000;
 
 /** 1 MiB once it is base64. */
 export const MAX_PAGE_BYTES = 768 * 1024;
@@ -41,6 +50,8 @@ export const vaultIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
 export const pairingIdSchema = vaultIdSchema;
 export const rescueIdSchema = vaultIdSchema;
 
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
 const NONCE_BYTES = 12;
 const nonceSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{16}$/));
 
@@ -67,7 +78,7 @@ export type WireRescue = v.InferOutput<typeof rescueSchema>;
 
 export const blobSchema = v.strictObject({
   id: blobIdSchema,
-  revision: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+  revision: countSchema,
   /** Part of the associated data, so it travels and is stored as text, never as a date. */
   updatedAt: timeSchema,
   deleted: v.boolean(),
@@ -78,6 +89,12 @@ export type WireBlob = v.InferOutput<typeof blobSchema>;
 
 /** The body of `GET /blobs`. A reader passes over keys that a later server may add. */
 export const blobPageSchema = v.array(v.object(blobSchema.entries));
+
+/** The body of `GET /files`. It counts what is stored, which may be only some of a file. */
+export const fileListSchema = v.array(
+  v.object({ id: fileIdSchema, parts: countSchema, bytes: countSchema }),
+);
+export type WireFile = v.InferOutput<typeof fileListSchema>[number];
 
 /** The size that the limits count. */
 export function ciphertextBytes({ ciphertext }: { ciphertext: string }): number {

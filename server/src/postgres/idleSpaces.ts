@@ -1,4 +1,5 @@
 import type { Database, Query } from './database';
+import { deleteBatchOfParts } from './partBatches';
 import type { Day } from '../day';
 
 /** Keeps a run short, so that a backlog does not pile runs up. */
@@ -23,6 +24,8 @@ export async function removeSpacesUnusedSince(database: Database, day: Day): Pro
 async function removeOne(query: Query, day: Day): Promise<boolean> {
   const [space] = await query<{ key: Buffer }>(LOCK_IDLE_SPACE, [day]);
   if (!space) return false;
+  // A space with many parts takes several turns.
+  if (!(await deleteBatchOfParts(query, space.key))) return true;
   await query('DELETE FROM blobs WHERE space = $1', [space.key]);
   await query(REMOVE_SPACE, [space.key]);
   return true;

@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { deletePartsOfErasedSpaces } from './files';
 import { removeSpacesUnusedSince } from './idleSpaces';
 import { daysBefore } from '../day';
 
@@ -7,7 +8,10 @@ const DIAGNOSTICS_DAYS = 90;
 /** A whole day of reports expires at once, which one statement might not finish in time. */
 const BATCH_ROWS = 5000;
 
-/** Removes expired pairings, old diagnostics and idle spaces. Processes may run it at once. */
+/**
+ * Removes expired pairings, old diagnostics, erased spaces' files and idle spaces. Processes may
+ * run it at once.
+ */
 export async function removeExpired(
   database: Database,
   now: Date,
@@ -27,5 +31,6 @@ export async function removeExpired(
     );
   } while (removed.length === BATCH_ROWS);
 
+  await deletePartsOfErasedSpaces(database);
   await removeSpacesUnusedSince(database, daysBefore(now, idleSpaceDays));
 }

@@ -1,13 +1,16 @@
 import type { Database, Query } from './database';
+import { deleteBatchOfParts } from './partBatches';
 import type { Day } from '../day';
+import type { FileUsage } from '../fileQuota';
 import type { SpaceState } from '../putRules';
 import type { Visit } from '../store';
 
-type LockedSpace = SpaceState & { isFirstUseToday: boolean };
+type LockedSpace = SpaceState & FileUsage & { isFirstUseToday: boolean };
 
 const LOCK_SPACE = `
   SELECT erased, blob_count AS "blobCount", byte_count AS "byteCount",
          tombstone_count AS "tombstoneCount", tombstone_bytes AS "tombstoneBytes",
+         part_count AS "partCount", part_bytes AS "partBytes",
          used_on < $2 AS "isFirstUseToday"
   FROM spaces WHERE key = $1 FOR UPDATE`;
 
@@ -25,7 +28,7 @@ const MARK_ERASED = `
   WHERE key = $1`;
 
 /** Makes the space if need be, notes its use, and locks its row until the commit. */
-export async function lockSpace(query: Query, visit: Visit): Promise<SpaceState> {
+export async function lockSpace(query: Query, visit: Visit): Promise<SpaceState & FileUsage> {
   const key = Buffer.from(visit.space, 'hex');
   let [space] = await query<LockedSpace>(LOCK_SPACE, [key, visit.day]);
   if (!space) {
@@ -52,6 +55,8 @@ export function eraseSpace(database: Database, visit: Visit): Promise<boolean> {
     if (erased) return false;
     await query(MARK_ERASED, [key]);
     await query('DELETE FROM blobs WHERE space = $1', [key]);
+    // Nobody can read the rest, which `deletePartsOfErasedSpaces` takes.
+    await deleteBatchOfParts(query, key);
     return true;
   });
 }

@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { deleteFile, listFiles, putPart, readPart } from './files';
 import { removeSpacesUnusedSince } from './idleSpaces';
 import { putBlob } from './putBlob';
 import { readPage } from './readPage';
@@ -11,6 +12,10 @@ export function createPostgresStore(database: Database): Store {
   return {
     readPage: (visit, request) => readPage(database, visit, request),
     putBlob: (visit, request) => putBlob(database, visit, request),
+    putPart: (visit, place, sealed) => putPart(database, visit, place, sealed),
+    readPart: (visit, place) => readPart(database, visit, place),
+    listFiles: (visit) => listFiles(database, visit),
+    deleteFile: (visit, id) => deleteFile(database, visit, id),
     eraseSpace: (visit) => eraseSpace(database, visit),
     removeSpacesUnusedSince: (day) => removeSpacesUnusedSince(database, day),
     putRescue: (visit, key, record) => putRescue(database, visit, key, record),

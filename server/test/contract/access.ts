@@ -17,6 +17,10 @@ export function describeAccess(store) {
       ['PUT', '/blobs/V1StGXR8_Z5jdHi6B-myT'],
       ['DELETE', '/blobs'],
       ['PUT', '/rescue'],
+      ['GET', '/files'],
+      ['GET', '/files/V1StGXR8_Z5jdHi6B-myT/0'],
+      ['PUT', '/files/V1StGXR8_Z5jdHi6B-myT/0'],
+      ['DELETE', '/files/V1StGXR8_Z5jdHi6B-myT'],
     ])('is needed for %s %s', async (method, path) => {
       expect((await api.send({ method, path })).status).toBe(401);
     });

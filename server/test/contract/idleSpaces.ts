@@ -1,6 +1,6 @@
 import { appOn } from '../apps';
 import { apiOf, checksumIn, cursorOf, fetchRescue, times, vaultOn } from '../client';
-import { newBlob, newRescue } from '../samples';
+import { newBlob, newFileId, newPart, newRescue } from '../samples';
 
 /** Long ago, so that the spaces of other tests are never due. */
 const [MADE_ON, NEXT_DAY] = ['2001-03-01', '2001-03-02'];
@@ -13,12 +13,14 @@ export function describeIdleSpaces(store) {
     let rescue;
     const api = apiOf(appOn(store, { clock: { now: () => new Date(today) } }));
     const blob = newBlob();
+    const fileId = newFileId();
 
     beforeEach(async () => {
       today = MADE_ON;
       vault = vaultOn(api);
       const before = cursorOf(await vault.pull());
       await vault.putAll([blob]);
+      await vault.putPart(fileId, 0, newPart());
       rescue = newRescue();
       await vault.putRescue(rescue);
       cursors = { before, after: cursorOf(await vault.pull()) };
@@ -34,6 +36,8 @@ export function describeIdleSpaces(store) {
     it.each([
       ['a pull that finds no change', () => vault.pull(cursors.after)],
       ['a PUT', () => vault.put(newBlob())],
+      ['a part is sent', () => vault.putPart(fileId, 1, newPart())],
+      ['a part is fetched', () => vault.getPart(fileId, 0)],
       ['its rescue record is sent', () => vault.putRescue(rescue)],
       ['its rescue record is fetched', () => fetchRescue(api, rescue.id)],
     ])('stays after %s', async (_, use) => {
@@ -68,6 +72,10 @@ export function describeIdleSpaces(store) {
 
       it('is empty', async () => {
         expect(await vault.firstPage()).toEqual([]);
+      });
+
+      it('has no files', async () => {
+        expect((await vault.listFiles()).body).toEqual([]);
       });
 
       it('has no rescue record', async () => {

@@ -2,6 +2,7 @@ import { describeAccess } from './access';
 import { describeBadInput } from './badInput';
 import { describeChecksum } from './checksum';
 import { describeDiagnostics } from './diagnostics';
+import { describeFiles } from './files';
 import { describeIdleSpaces } from './idleSpaces';
 import { describeNewSpaces } from './newSpaces';
 import { describePageSize } from './pageSize';
@@ -10,13 +11,14 @@ import { describePulling } from './pulling';
 import { describePutting } from './putting';
 import { describeRescues } from './rescues';
 
-/** What the API must do, whichever store is behind it. */
-export function describeContract(store) {
+/** What the API must do, whichever store is behind it. `setFileUsage` spares really filling a space. */
+export function describeContract(store, { setFileUsage }) {
   describeAccess(store);
   describePutting(store);
   describePulling(store);
   describePageSize(store);
   describeChecksum(store);
+  describeFiles(store, setFileUsage);
   describePairings(store);
   describeRescues(store);
   describeDiagnostics(store);

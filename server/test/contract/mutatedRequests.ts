@@ -72,6 +72,7 @@ const request = (method, prefix, rest, { headers = {}, body = fc.constant(undefi
     body,
   });
 
+const FILE_ID = 'F'.repeat(21);
 const PAIRING_ID = 'P'.repeat(43);
 const RESCUE_ID = 'R'.repeat(43);
 const sealed = { nonce: 'N'.repeat(16), ciphertext: 'C'.repeat(64) };
@@ -102,6 +103,17 @@ export const MUTATED_REQUESTS = {
   'DELETE /blobs': request('DELETE', '/blobs', '', {
     headers: { authorization: bearerNear('E') },
     body: rarely('{}'),
+  }),
+  'GET /files': request('GET', '/files', '', { headers: { authorization: bearerNear('V') } }),
+  'PUT /files/:id/:index': request('PUT', '/files/', `${FILE_ID}/0`, {
+    headers: { authorization: bearerNear('V'), 'content-type': near('application/octet-stream') },
+    body: near(sealed.ciphertext),
+  }),
+  'GET /files/:id/:index': request('GET', '/files/', `${FILE_ID}/0`, {
+    headers: { authorization: bearerNear('V') },
+  }),
+  'DELETE /files/:id': request('DELETE', '/files/', FILE_ID, {
+    headers: { authorization: bearerNear('V') },
   }),
   'PUT /pairings/:id': request('PUT', '/pairings/', PAIRING_ID, { body: bodyNear(sealed) }),
   'DELETE /pairings/:id': request('DELETE', '/pairings/', PAIRING_ID, { body: rarely('{}') }),
