@@ -92,7 +92,15 @@ export function createApp(services: Services): App {
     recentlyDeleted: createRecentlyDeletedStore({ history, session }),
     session,
     settings,
-    sync: createSyncStore(services, { connection, diagnostics, plan, session, settings, vault }),
+    sync: createSyncStore(services, {
+      connection,
+      diagnostics,
+      files,
+      plan,
+      session,
+      settings,
+      vault,
+    }),
     vault,
   };
 }

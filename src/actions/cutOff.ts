@@ -5,23 +5,30 @@ import { turnOnSyncInNewSpace } from './sync';
 import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
 import { rescueCodeOf } from '../sync/codes';
 import { addOldVaultId } from '../sync/oldSpaces';
-import { pullAllThatIsLeft } from '../sync/pull';
 import { newVaultId } from '../sync/space';
 import { listMissedIds } from '../sync/syncRows';
 import { enterSpace, updateSyncState } from '../sync/syncState';
+import type { FileRef } from '../vault/model/fileRef';
+
+/** What a cut-off cannot take along. */
+export interface LeftBehind {
+  /** The entries of the old space that this device cannot read. */
+  entryIds: string[];
+  /** The files of which neither this device nor the old space has a sound copy. */
+  files: FileRef[];
+}
 
 export interface CutOffOptions {
   /** Changes the password in the same step, so that the old space never hears of the new one. */
   newPassword?: string;
-  /** Asked when the old space holds entries that this device cannot read, and so cannot take along. */
-  mayLeaveBehind?: (ids: string[]) => Promise<boolean>;
+  mayLeaveBehind?: (what: LeftBehind) => Promise<boolean>;
 }
 
 export type CutOffOutcome = 'done' | 'declined' | 'wrongPassword';
 
 /**
  * Moves the vault to a new key and a new space, and shows its rescue code. The sync that follows
- * uploads and then erases the old space, however often it has to try.
+ * uploads entries and files and then erases the old space, however often it has to try.
  */
 export async function cutOffOtherDevices(
   app: App,
@@ -34,11 +41,10 @@ export async function cutOffOtherDevices(
   await sync.note({ suggestedCutOff: newPassword === password ? 'plain' : 'withNewPassword' });
 
   const vaultId = newVaultId(services.crypto);
-  const keys = await sync.betweenRuns(async () => {
-    const old = await sync.openClient();
-    await pullAllThatIsLeft(old);
-    const missedIds = await old.read(listMissedIds);
-    if (missedIds.length > 0 && !(await mayLeaveBehind?.(missedIds))) return null;
+  const keys = await sync.afterTakingAll(async (old, files) => {
+    const entryIds = await old.read(listMissedIds);
+    const hasEverything = entryIds.length === 0 && files.length === 0;
+    if (!hasEverything && !(await mayLeaveBehind?.({ entryIds, files }))) return null;
 
     const newKeys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
     await moveToNewSpace(app, newKeys, { from: old.vaultId, to: vaultId });

@@ -11,7 +11,7 @@ export interface LinkOffer {
 
 /** Makes the one-time code with which another device links to this vault. */
 export async function offerLink({ connection, services, session, sync }: App): Promise<LinkOffer> {
-  // The other device's first pull must find the whole vault.
+  // The other device's first pull must find every entry. Files can follow.
   await sync.request();
   if (sync.getState().lastResult === 'failed') throw new SyncUnavailableError();
 

@@ -1,5 +1,6 @@
 import type { App } from './app';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
+import type { SyncClient } from '../sync/client';
 import { rescueCodeOf } from '../sync/codes';
 import { eraseOldSpaces } from '../sync/oldSpaces';
 import { pullAllThatIsLeft } from '../sync/pull';
@@ -41,14 +42,26 @@ export async function turnOffSync({ settings, sync }: App): Promise<void> {
 }
 
 /** False when the owner is not confirmed. It needs no plan. */
-export async function eraseSyncedCopy(app: App, proof: OwnerProof): Promise<boolean> {
+export async function eraseSyncedCopy(
+  app: App,
+  proof: OwnerProof,
+  { downloadsFiles = true } = {},
+): Promise<boolean> {
+  const { sync } = app;
   if (!(await confirmOwner(app, proof))) return false;
-  await app.sync.betweenRuns(async () => {
-    const client = await app.sync.openClient();
-    await pullAllThatIsLeft(client);
+
+  async function erase(client: SyncClient): Promise<void> {
     await eraseOldSpaces(client);
     await client.space.erase();
-    await app.sync.unlink({ wasUnlinked: false });
-  });
+    await sync.unlink({ wasUnlinked: false });
+  }
+
+  async function pullAndErase(): Promise<void> {
+    const client = await sync.openClient();
+    await pullAllThatIsLeft(client);
+    await erase(client);
+  }
+
+  await (downloadsFiles ? sync.afterTakingAll(erase) : sync.betweenRuns(pullAndErase));
   return true;
 }

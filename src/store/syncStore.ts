@@ -1,3 +1,5 @@
+import type { FilesStore } from './filesStore';
+import { createFileSync } from './fileSync';
 import type { PlanStore } from './planStore';
 import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
@@ -11,30 +13,39 @@ import type { Unsubscribe } from '../services/system';
 import { openSyncClient, type SyncClient } from '../sync/client';
 import type { Connection } from '../sync/connection';
 import { delayBeforeNextRun } from '../sync/nextRun';
-import { eraseOldSpaces } from '../sync/oldSpaces';
+import { finishCutOff } from '../sync/oldSpaces';
 import { readOverview, type SyncNotices } from '../sync/overview';
-import type { Extent } from '../sync/pull';
+import { pullAllThatIsLeft, type Extent } from '../sync/pull';
 import { keepRescueRecord } from '../sync/rescueRecord';
 import { EMPTY_REPORT, runSync } from '../sync/run';
 import { SpaceErasedError } from '../sync/space';
 import { UNREAD_STATUS, type RunResult, type SyncStatus } from '../sync/status';
-import { countUnsyncedRows } from '../sync/syncRows';
 import { leaveSpace, updateSyncState } from '../sync/syncState';
+import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
+
+type LeavingJob<Result> = (client: SyncClient, missingFiles: FileRef[]) => Promise<Result>;
 
 /** Runs syncs, one at a time, and holds what the screens say about them. */
 export interface SyncStore extends ReadableStore<SyncStatus> {
-  /** Syncs after the run under way, and from then on by itself until `stop`. Never rejects. */
+  /**
+   * Syncs after the run under way, and from then on by itself until `stop`. It resolves with the
+   * entries, and the files follow. Never rejects.
+   */
   request(): Promise<void>;
-  /** The same, but it compares every entry with the server's. */
+  /** The same, but it compares every entry and every file with the server's. */
   syncNow(): Promise<void>;
   /** The same, for when the password or the space has changed, and so the rescue record must. */
   requestWithNewKeys(): Promise<void>;
-  /** Waits for the runs that were requested so far. */
+  /** Waits for the runs that were requested so far, and for their files. */
   whenIdle(): Promise<void>;
   /** Runs a job that no sync may overlap. */
   betweenRuns: Queue;
   /** Throws `SpaceErasedError` when this device has no space. */
   openClient(): Promise<SyncClient>;
+  /** Takes every entry and file that the space holds, and then runs a job that gives it up. */
+  afterTakingAll<Result>(job: LeavingJob<Result>): Promise<Result>;
+  /** Makes that reject with `DownloadCancelledError`, if it is downloading. */
+  cancelDownload(): void;
   /** Cancels the requests of every client that was opened so far, and the next run. */
   stop(): void;
   /** Forgets the space and turns sync off. */
@@ -48,6 +59,7 @@ export interface SyncStore extends ReadableStore<SyncStatus> {
 interface Dependencies {
   connection: Connection;
   diagnostics: Diagnostics;
+  files: FilesStore;
   plan: PlanStore;
   session: SessionStore;
   settings: SettingsStore;
@@ -55,11 +67,15 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  { clock, crypto, timers }: Pick<Services, 'clock' | 'crypto' | 'timers'>,
-  { connection, diagnostics, plan, session, settings, vault }: Dependencies,
+  { api, clock, crypto, timers }: Pick<Services, 'api' | 'clock' | 'crypto' | 'timers'>,
+  { connection, diagnostics, files, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
   const store = createSecretStore(session, UNREAD_STATUS);
   const enqueue = createQueue();
+  const fileSync = createFileSync(
+    { api, clock },
+    { afterRound, betweenRuns: enqueue, files, session, status: store, vault },
+  );
   let nextRun: Promise<void> | null = null;
   let nextExtent: Extent = 'changes';
   let nextStop = new AbortController();
@@ -85,6 +101,8 @@ export function createSyncStore(
   }
 
   function requestWithNewKeys(): Promise<void> {
+    fileSync.stop();
+    fileSync.doubtSpace();
     void refresh();
     // A run under way may be looking at the old record, so this waits its turn.
     return enqueue(async () => {
@@ -97,7 +115,7 @@ export function createSyncStore(
     if (session.getState().phase !== 'unlocked' || !settings.getState().syncEnabled) return;
     const { signal } = nextStop;
     try {
-      await exchange(await openClient(), extent);
+      await exchange(await openClient(), extent, signal);
       failures = 0;
     } catch (error) {
       if (error instanceof SpaceErasedError) await unlink({ wasUnlinked: true }).catch(fail);
@@ -107,11 +125,14 @@ export function createSyncStore(
     if (!signal.aborted) planNextRun();
   }
 
-  /** Finishing a cut-off and keeping the rescue record need no plan. */
-  async function exchange(client: SyncClient, extent: Extent): Promise<void> {
+  /** Finishing a cut-off, keeping the rescue record and downloading files need no plan. */
+  async function exchange(client: SyncClient, extent: Extent, signal: AbortSignal): Promise<void> {
     const { isCuttingOff } = store.getState();
-    if (plan.getState().isPro || isCuttingOff) {
+    const maySend = plan.getState().isPro || isCuttingOff;
+    if (maySend) {
       const lastReport = await runSync(client, session.meta(), extent);
+      if (lastReport.hasPulledAll) fileSync.doubtSpace();
+      if (extent === 'all') fileSync.checkEveryFile();
       await settings.record({ lastSyncAt: clock.now().toISOString() });
       store.setState(lastReport.hasPulledAll ? { lastReport, isRescuable: null } : { lastReport });
       recordResult('succeeded');
@@ -119,9 +140,14 @@ export function createSyncStore(
     if (store.getState().isRescuable === null) {
       store.setState({ isRescuable: await keepRescueRecord(client, session.meta()) });
     }
-    // The old space goes only once the new one holds everything, and can be rescued from.
-    if (isCuttingOff && !(await client.read(countUnsyncedRows))?.noRoom)
-      await eraseOldSpaces(client);
+    // Where there are files, the round that sends the last of them does it.
+    if (isCuttingOff && !fileSync.hasFiles()) await finishCutOff(client);
+    if (!signal.aborted) fileSync.request(client, maySend);
+  }
+
+  function afterRound(): Promise<void> {
+    if (fileSync.failures() > 0) planNextRun();
+    return refresh();
   }
 
   function fail(): void {
@@ -137,7 +163,8 @@ export function createSyncStore(
 
   /** That run does not show as "Syncing…", which would flicker all day. */
   function planNextRun(): void {
-    const delay = Math.max(delayBeforeNextRun(failures), connection.millisecondsToWait());
+    const backOff = delayBeforeNextRun(Math.max(failures, fileSync.failures()));
+    const delay = Math.max(backOff, connection.millisecondsToWait());
     cancelTimer?.();
     cancelTimer = timers.after(delay, () => void enqueue(() => run('changes')));
   }
@@ -150,14 +177,32 @@ export function createSyncStore(
     return openSyncClient(opened, (work) => vault.change(work, 'sync'), connection, signal);
   }
 
+  function afterTakingAll<Result>(job: LeavingJob<Result>): Promise<Result> {
+    return fileSync.betweenRounds(async () => {
+      // Damage that nobody has noticed yet can still be mended from this space.
+      for (const file of filesNamedBy(await vault.whenLoaded()))
+        await files.stored.checkParts(file);
+      // The long download comes first, while entries go on syncing.
+      await fileSync.downloadAll(await openClient());
+      return enqueue(async () => {
+        const client = await openClient();
+        await pullAllThatIsLeft(client);
+        return job(client, await fileSync.downloadAll(client));
+      });
+    });
+  }
+
   function stop(): void {
     cancelTimer?.();
+    fileSync.stop();
     nextStop.abort();
     nextStop = new AbortController();
   }
 
   async function unlink(notice: Pick<SyncNotices, 'wasUnlinked'>): Promise<void> {
+    fileSync.stop();
     await vault.change(({ sql }) => leaveSpace(sql, notice));
+    fileSync.doubtSpace();
     await refresh();
     // Sync goes off last, so that the next run finishes an unlinking that was cut short.
     await settings.record({ syncEnabled: false, lastSyncAt: null });
@@ -185,9 +230,11 @@ export function createSyncStore(
     request,
     syncNow,
     requestWithNewKeys,
-    whenIdle: () => enqueue(() => Promise.resolve()),
+    whenIdle: () => enqueue(() => Promise.resolve()).then(fileSync.whenIdle),
     betweenRuns: enqueue,
     openClient,
+    afterTakingAll,
+    cancelDownload: fileSync.stop,
     stop,
     unlink,
     refresh,

@@ -1,5 +1,6 @@
 import type { SyncClient } from './client';
 import { openSpace } from './space';
+import { countUnsyncedRows } from './syncRows';
 import type { VaultKey } from '../security/vaultKey';
 import type { Sql } from '../services/storage';
 import { clearSlot, readSealedSlot, sealValue, writeSealedSlot } from '../vault/storage/slots';
@@ -13,6 +14,12 @@ export async function readOldVaultIds(sql: Sql, key: VaultKey): Promise<string[]
 export async function addOldVaultId({ sql, vault }: VaultTransaction, id: string): Promise<void> {
   const ids = [...(await readOldVaultIds(sql, vault.key)), id];
   await writeSealedSlot(sql, await sealValue(vault.key, 'oldVaultIds', ids));
+}
+
+/** Call it once the new space holds the files, and can be rescued from. */
+export async function finishCutOff(client: SyncClient): Promise<void> {
+  const holdsEveryEntry = !(await client.read(countUnsyncedRows))?.noRoom;
+  if (holdsEveryEntry) await eraseOldSpaces(client);
 }
 
 export async function eraseOldSpaces(client: SyncClient): Promise<void> {

@@ -16,6 +16,7 @@ export interface SyncOverview extends SyncNotices, UnsyncedCounts {
   /** A cut-off has not yet erased the space that it left. */
   isCuttingOff: boolean;
   isOutOfStep: boolean;
+  mayHoldFiles: boolean;
   unreadable: number;
   /** Set while a password that was changed on another device has not been typed here. */
   newerMeta: VaultMeta | null;
@@ -32,6 +33,7 @@ export const NO_SPACE: SyncOverview = {
   hasSpace: false,
   isCuttingOff: false,
   isOutOfStep: false,
+  mayHoldFiles: false,
   unreadable: 0,
   newerMeta: null,
 };
@@ -47,6 +49,7 @@ export async function readOverview(sql: Sql, { key, meta }: VaultKeys): Promise<
     hasSpace: true,
     isCuttingOff: (await readOldVaultIds(sql, key)).length > 0,
     isOutOfStep: state.unmatchedChecksum !== null,
+    mayHoldFiles: state.mayHoldFiles,
     unreadable: await countServerBlobs(sql, 'unreadable'),
     newerMeta: pulledMeta && hasNewerPassword(pulledMeta, meta) ? pulledMeta : null,
   };

@@ -57,11 +57,21 @@ export function newVaultId(crypto: Crypto): string {
   return base64urlnopad.encode(crypto.randomBytes(VAULT_ID_BYTES));
 }
 
+/** Sends the request with the vault's bearer. Throws `SpaceErasedError` at a 410. */
+export async function sendToSpace(
+  send: Connection['send'],
+  vaultId: string,
+  request: ApiRequest,
+): Promise<ApiResponse> {
+  const headers = { ...request.headers, [HEADERS.authorization]: `Bearer ${vaultId}` };
+  const response = await send({ ...request, headers });
+  if (isRefusal(response, 410)) throw new SpaceErasedError();
+  return response;
+}
+
 export function openSpace(connection: Connection, vaultId: string, signal?: AbortSignal): Space {
   async function send(request: ApiRequest, by = connection.send): Promise<ApiResponse> {
-    const headers = { ...request.headers, [HEADERS.authorization]: `Bearer ${vaultId}` };
-    const response = await by({ ...request, headers, signal });
-    if (isRefusal(response, 410)) throw new SpaceErasedError();
+    const response = await sendToSpace(by, vaultId, { ...request, signal });
     if (isRefusal(response, 409)) throw new OutOfStepError();
     if (isRefusal(response, 412)) throw new StalePushError();
     return response;

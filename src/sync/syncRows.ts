@@ -78,6 +78,11 @@ export async function countUnsyncedRows(sql: Sql): Promise<UnsyncedCounts | unde
   return counts;
 }
 
+export async function listUnsyncedIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>('SELECT id FROM entries WHERE isSynced = 0');
+  return rows.map(({ id }) => id);
+}
+
 /** A row whose blob is unreadable is held back. */
 const ROWS_TO_PUSH = `
   SELECT entries.*, serverBlobs.nonce AS serverNonce FROM entries LEFT JOIN serverBlobs USING (id)

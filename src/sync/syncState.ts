@@ -26,6 +26,10 @@ const syncStateSchema = v.object({
   pulledMeta: v.nullish(vaultMetaSchema, null),
   /** Tells which VaultMeta the server holds now. */
   serverMetaSalt: v.nullish(v.string(), null),
+  /** The named files that the space was last seen to hold whole. */
+  sentFileIds: v.optional(v.array(v.string()), []),
+  /** So that the last file is still deleted from the space, when no entry names any. */
+  mayHoldFiles: v.optional(v.boolean(), false),
   /** Conflict copies whose notice the user has not dismissed. */
   copyIds: v.optional(v.array(v.string()), []),
   /** Another device erased the space, and the user has not dismissed that notice. */

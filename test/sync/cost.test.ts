@@ -1,4 +1,12 @@
-import { edit, linkedPair, syncedPhone, syncInTurn } from '../devices';
+import {
+  detach,
+  fileRequestsDuring,
+  pairWithPhoto,
+  passport,
+  syncFully,
+  syncNowFully,
+} from './files';
+import { edit, linkedPair, reopenDevice, syncedPhone, syncInTurn } from '../devices';
 import { manyEntries } from '../entries';
 
 /** What one edit and its sync take, on a phone that has just pushed its whole vault. */
@@ -61,4 +69,37 @@ it('receives one edit in one request', async () => {
   await tablet.sync.whenIdle();
 
   expect(server.requests).toHaveLength(1);
+});
+
+it('never asks about files in a vault that has none', async () => {
+  const { server, phone } = await syncedPhone({ entries: [passport] });
+
+  const requests = await fileRequestsDuring(server, () => reopenDevice(phone).then(syncNowFully));
+
+  expect(requests).toEqual([]);
+});
+
+it('stops asking about files once the last one is gone', async () => {
+  const { server, phone, field } = await pairWithPhoto();
+  await detach(phone, passport, field);
+  await phone.sync.whenIdle();
+
+  expect(await fileRequestsDuring(server, () => reopenDevice(phone))).toEqual([]);
+});
+
+it('asks nothing about synced files for an edit or a poll', async () => {
+  const { server, phone } = await pairWithPhoto();
+
+  const requests = await fileRequestsDuring(server, async () => {
+    await edit(phone, passport.id, { title: 'Edited' });
+    await syncFully(phone);
+  });
+
+  expect(requests).toEqual([]);
+});
+
+it('lists synced files once at an unlock', async () => {
+  const { server, phone } = await pairWithPhoto();
+
+  expect(await fileRequestsDuring(server, () => reopenDevice(phone))).toEqual(['GET /files']);
 });

@@ -130,5 +130,5 @@ it('names an entry that it cannot take along, and stops when the user says no', 
   const mayLeaveBehind = jest.fn(async () => false);
 
   expect(await cutOffOtherDevices(phone, PASSWORD, { mayLeaveBehind })).toBe('declined');
-  expect(mayLeaveBehind).toHaveBeenCalledWith([safe.id]);
+  expect(mayLeaveBehind).toHaveBeenCalledWith({ entryIds: [safe.id], files: [] });
 });

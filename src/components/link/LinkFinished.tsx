@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useApp } from '../../contexts/AppContext';
 import { ReceiptRow } from '../steps/ReceiptRow';
 import { StepScreen } from '../steps/StepScreen';
+import { FileProgress } from '../sync/FileProgress';
 import { Button } from '../ui/inputs/Button';
 
 export function LinkFinished({ steps }: { steps: number }): ReactNode {
@@ -22,6 +23,7 @@ export function LinkFinished({ steps }: { steps: number }): ReactNode {
     >
       <ReceiptRow label={t('tabs.vault')} value={t('list.count', { count })} />
       <ReceiptRow label={t('receipt.storage')} value={t('link.receiptStorage')} />
+      <FileProgress />
     </StepScreen>
   );
 }

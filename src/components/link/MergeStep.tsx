@@ -7,6 +7,7 @@ import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { WaitingFilesWarning } from '../sync/WaitingFilesWarning';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 
@@ -33,6 +34,7 @@ export function MergeStep({ onConfirmed, ...place }: MergeStepProps): ReactNode 
       footer={<Button label={t('common.continue')} size="large" {...input.button} />}
     >
       <Notice tone="warning" message={t('link.mergeWarning')} />
+      <WaitingFilesWarning />
       <SetAsideNotice />
       <MasterPasswordField input={input} />
     </StepScreen>

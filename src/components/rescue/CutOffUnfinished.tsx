@@ -8,8 +8,11 @@ import { Notice } from '../ui/feedback/Notice';
 
 export function CutOffUnfinished(): ReactNode {
   const { t } = useTranslation();
-  const isCuttingOff = useStore(useApp().sync, (status) => status.isCuttingOff);
+  const { sync } = useApp();
+  const isCuttingOff = useStore(sync, (status) => status.isCuttingOff);
+  const awaitsFiles = useStore(sync, (status) => status.files.unsentIds.length > 0);
   const { headline } = useSyncSummary();
-  const isUnfinished = isCuttingOff && (headline === 'unavailable' || headline === 'incomplete');
+  const isUnfinished =
+    isCuttingOff && (awaitsFiles || headline === 'unavailable' || headline === 'incomplete');
   return isUnfinished && <Notice tone="warning" message={t('cutOff.unfinished')} />;
 }

@@ -3,49 +3,60 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import type { LeftBehind } from '../../actions/cutOff';
 import { useApp } from '../../contexts/AppContext';
+import { fileFields } from '../../vault/model/entry';
+import { LastDownloadSheet } from '../sync/LastDownloadSheet';
 import { Notice } from '../ui/feedback/Notice';
 import { Dialog } from '../ui/overlays/Dialog';
 
-interface Asked {
-  ids: string[];
+interface Asked extends LeftBehind {
   answer(mayLeave: boolean): void;
 }
 
 interface LeaveBehindQuestion {
-  ask(ids: string[]): Promise<boolean>;
+  ask(what: LeftBehind): Promise<boolean>;
   dialog: ReactNode;
 }
 
-/** Names the entries that a cut-off could not take along, and asks whether to go on. */
+/** Shows a cut-off's download, names what it could not take along, and asks whether to go on. */
 export function useLeaveBehindQuestion(): LeaveBehindQuestion {
   const [asked, setAsked] = useState<Asked | null>(null);
   // A lock takes the screen away, which counts as a no.
   useEffect(() => () => asked?.answer(false), [asked]);
 
   return {
-    ask: (ids) =>
-      new Promise<boolean>((answer) => setAsked({ ids, answer })).finally(() => setAsked(null)),
-    dialog: asked && <LeaveBehindDialog {...asked} />,
+    ask: (what) =>
+      new Promise<boolean>((answer) => setAsked({ ...what, answer })).finally(() => setAsked(null)),
+    dialog: asked ? <LeaveBehindDialog {...asked} /> : <LastDownloadSheet />,
   };
 }
 
-function LeaveBehindDialog({ ids, answer }: Asked): ReactNode {
+function LeaveBehindDialog({ entryIds, files, answer }: Asked): ReactNode {
   const { t } = useTranslation();
   const entries = useStore(useApp().vault, (state) => state.entries);
-  const titles = entries.filter(({ id }) => ids.includes(id)).map(({ title }) => `\n${title}`);
+  const titles = entries.filter(({ id }) => entryIds.includes(id)).map(({ title }) => `\n${title}`);
+  const fileIds = new Set(files.map(({ id }) => id));
+  const names = entries.flatMap((entry) =>
+    fileFields(entry)
+      .filter(({ file }) => fileIds.has(file.id))
+      .map(({ label }) => `\n${entry.title}: ${label}`),
+  );
 
   return (
     <Dialog
       icon={TriangleAlert}
       tone="danger"
       title={t('cutOff.missingTitle')}
-      message={t('cutOff.missing', { count: ids.length })}
+      message={entryIds.length > 0 ? t('cutOff.missing', { count: entryIds.length }) : undefined}
       confirmLabel={t('common.continue')}
       onConfirm={() => answer(true)}
       onCancel={() => answer(false)}
     >
       {titles.length > 0 && <Notice message={t('cutOff.olderHere', { titles: titles.join('') })} />}
+      {names.length > 0 && (
+        <Notice tone="warning" message={t('cutOff.missingFiles', { names: names.join('') })} />
+      )}
     </Dialog>
   );
 }

@@ -2,7 +2,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LastDownloadSheet } from './LastDownloadSheet';
 import { useSyncFailure } from './useSyncFailure';
+import { WaitingFilesWarning } from './WaitingFilesWarning';
 import type { OwnerProof } from '../../actions/confirmOwner';
 import { eraseSyncedCopy } from '../../actions/sync';
 import { useApp } from '../../contexts/AppContext';
@@ -40,24 +42,28 @@ export function EraseSyncedDialog({ onClose }: { onClose: () => void }): ReactNo
   );
 
   return (
-    <MasterPasswordDialog
-      icon={CloudOff}
-      tone="danger"
-      title={t('eraseSynced.title')}
-      message={t('eraseSynced.message')}
-      confirmLabel={t('eraseSynced.confirm')}
-      onCancel={onClose}
-      input={input}
-    >
-      {offersBiometrics && (
-        <Button
-          label={t('exportBackup.withBiometrics')}
-          variant="text"
-          size="small"
-          busy={withBiometrics.busy}
-          onPress={withBiometrics.run}
-        />
-      )}
-    </MasterPasswordDialog>
+    <>
+      <MasterPasswordDialog
+        icon={CloudOff}
+        tone="danger"
+        title={t('eraseSynced.title')}
+        message={t('eraseSynced.message')}
+        confirmLabel={t('eraseSynced.confirm')}
+        onCancel={onClose}
+        input={input}
+      >
+        <WaitingFilesWarning />
+        {offersBiometrics && (
+          <Button
+            label={t('exportBackup.withBiometrics')}
+            variant="text"
+            size="small"
+            busy={withBiometrics.busy}
+            onPress={withBiometrics.run}
+          />
+        )}
+      </MasterPasswordDialog>
+      <LastDownloadSheet />
+    </>
   );
 }

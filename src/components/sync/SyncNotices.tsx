@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useWaitingFiles } from './useWaitingFiles';
 import { useApp } from '../../contexts/AppContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useTask } from '../../hooks/useTask';
@@ -18,12 +19,17 @@ export function SyncNotices(): ReactNode {
   const { sync } = useApp();
   const copyIds = useStore(sync, (status) => status.copyIds);
   const wasUnlinked = useStore(sync, (status) => status.wasUnlinked);
+  const waitingFiles = useWaitingFiles();
   const dismiss = useTask(() => sync.note({ wasUnlinked: false }));
 
   return (
     <>
       {wasUnlinked && (
-        <Notice tone="warning" message={t('sync.unlinked')} onDismiss={dismiss.run} />
+        <Notice
+          tone="warning"
+          message={[t('sync.unlinked'), ...waitingFiles].join('\n')}
+          onDismiss={dismiss.run}
+        />
       )}
       <RescueReminder />
       <CutOffQuestion />

@@ -8,7 +8,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { FileProgress } from './FileProgress';
 import { useSyncSummary } from './useSyncSummary';
+import { useWaitingFiles } from './useWaitingFiles';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Badge } from '../ui/feedback/Badge';
@@ -34,6 +36,9 @@ export function SyncStatusCard(): ReactNode {
   const { sync } = useApp();
   const { headline, lastSync } = useSyncSummary();
   const waiting = useStore(sync, (status) => status.waiting);
+  const waitingFiles = useWaitingFiles();
+  // Files can take an hour, and the button must work meanwhile.
+  const isBusy = useStore(sync, (status) => status.isRunning || status.lastResult === null);
   useAnnouncement(headline === 'unavailable' ? t('sync.status.unavailable') : null);
   if (headline === 'off') return null;
 
@@ -49,6 +54,10 @@ export function SyncStatusCard(): ReactNode {
         </Column>
       </Row>
       {waiting > 0 && <Badge tone="warning" label={t('sync.waiting', { count: waiting })} />}
+      {waitingFiles.map((line) => (
+        <Badge key={line} tone="warning" label={line} />
+      ))}
+      <FileProgress />
       {headline === 'unavailable' && <Text tone="secondary">{t('sync.unavailableMessage')}</Text>}
       {headline === 'paused' ? (
         <>
@@ -56,12 +65,7 @@ export function SyncStatusCard(): ReactNode {
           <Button label={t('list.upgrade')} onPress={() => router.navigate('/paywall')} />
         </>
       ) : (
-        <Button
-          label={t('sync.now')}
-
-          busy={headline === 'syncing'}
-          onPress={sync.syncNow}
-        />
+        <Button label={t('sync.now')} busy={isBusy} onPress={sync.syncNow} />
       )}
     </Card>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApp } from '../../contexts/AppContext';
 import { SyncUnavailableError } from '../../sync/connection';
+import { DownloadCancelledError } from '../../sync/takeAllFiles';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 
 /** Shows a task's failure: as "Sync unavailable" when the server is the cause, else as `otherwise`. */
@@ -11,6 +12,7 @@ export function useSyncFailure(otherwise: string): (error: unknown) => void {
   const { session } = useApp();
 
   return (error) => {
+    if (error instanceof DownloadCancelledError) return;
     if (!(error instanceof SyncUnavailableError)) showSnackbar(otherwise, 'danger');
     // Locking cancels requests, which is no fault of the connection.
     else if (session.getState().phase !== 'locked') showSnackbar(t('sync.failed'), 'danger');

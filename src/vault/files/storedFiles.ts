@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 
 import type { FileFolder } from './fileFolder';
-import { openPiece, PART_BYTES, partIndexes, sealPiece, type Piece } from './parts';
+import { openPiece, PART_BYTES, partCount, partIndexes, sealPiece, type Piece } from './parts';
 import { forEachInSlices } from '../../lib/slices';
 import { KEY_BYTES } from '../../security/aes';
 import { randomId } from '../../security/randomId';
@@ -66,6 +66,8 @@ export function createStoredFiles(
 
   async function open(file: FileRef): Promise<Uint8Array | null> {
     const bytes = await folder.read(file.id, async (sql) => {
+      // A screen tries again at each part that arrives, and the last one arrives last.
+      if (!(await readPiece(sql, partCount(file) - 1))) return null;
       const parts: (Uint8Array | null)[] = [];
       await forEachInSlices(partIndexes(file), async (index) => {
         if (parts.at(-1) !== null) parts.push(await openStored(sql, file, index));

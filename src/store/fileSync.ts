@@ -1,0 +1,197 @@
+import { createFileTally, type TallyDependencies } from './fileTally';
+import { createQueue, type Queue } from '../lib/queue';
+import type { Services } from '../services/services';
+import type { SyncClient } from '../sync/client';
+import { createConnection, SyncUnavailableError } from '../sync/connection';
+import { namedFiles, type FileClient } from '../sync/fileClient';
+import { runFileRound, type RoundReport } from '../sync/fileRound';
+import { openFileSpace, type FileSpace } from '../sync/fileSpace';
+import { findMissing } from '../sync/fileStatus';
+import { finishCutOff } from '../sync/oldSpaces';
+import { DownloadCancelledError, takeAllFiles } from '../sync/takeAllFiles';
+import type { Entry } from '../vault/model/entry';
+import type { FileRef } from '../vault/model/fileRef';
+
+/** No pull shows that the server has lost a file, so even an idle vault asks now and then. */
+const RELIST_MS = 10 * 60 * 1000;
+
+const FAILED: RoundReport = { problems: ['failed'], isSettled: false, hasSentAll: false };
+
+/** Moves files in rounds, beside the runs that sync entries, so that no run waits for a file. */
+export interface FileSync {
+  /** Follows a run with a round, if there may be anything to do. */
+  request(client: SyncClient, maySend: boolean): void;
+  /** The space may not hold what it was last seen to, or may be another. */
+  doubtSpace(): void;
+  /** Has the next rounds decrypt every file, here and on the server. */
+  checkEveryFile(): void;
+  /** Ends the round or the download under way, and drops the round that was requested. */
+  stop(): void;
+  /** Ends the round under way, and runs a job before the next. The job may wait for a run. */
+  betweenRounds: Queue;
+  /** For such a job. Gives the files that stay missing. A `stop` is a `DownloadCancelledError`. */
+  downloadAll(client: SyncClient): Promise<FileRef[]>;
+  /** How many rounds have failed since a part last moved. */
+  failures(): number;
+  hasFiles(): boolean;
+  whenIdle(): Promise<void>;
+}
+
+interface Dependencies extends TallyDependencies {
+  betweenRuns: Queue;
+  afterRound(): Promise<void>;
+}
+
+export function createFileSync(
+  { api, clock }: Pick<Services, 'api' | 'clock'>,
+  dependencies: Dependencies,
+): FileSync {
+  const { afterRound, betweenRuns, files, session, status, vault } = dependencies;
+  // Its own, so that a wait that the server asks of files does not hold entries back.
+  const connection = createConnection(api, clock);
+  const tally = createFileTally(dependencies, markOutdated);
+  const enqueue = createQueue();
+  const idsToCheck = new Set<string>();
+  let requested: { client: SyncClient; maySend: boolean } | null = null;
+  let round = new AbortController();
+  let download = new AbortController();
+  /** The files or their space have changed since the last round began. */
+  let isOutdated = false;
+  let relistAt = 0;
+  let failures = 0;
+
+  function markOutdated(): void {
+    isOutdated = true;
+    tally.update({ isRoundDue: hasFiles(), problems: [], strandedIds: [] });
+    void tally.recount();
+  }
+
+  function hasFiles(): boolean {
+    return tally.named().length > 0;
+  }
+
+  function request(client: SyncClient, maySend: boolean): void {
+    // A long round starts over, so that a new photo does not wait for its end.
+    if (isOutdated) round.abort();
+    requested = { client, maySend };
+    void enqueue(runRequestedRounds);
+  }
+
+  async function runRequestedRounds(): Promise<void> {
+    while (requested) {
+      const { client, maySend } = requested;
+      requested = null;
+      round = new AbortController();
+      if (isOutdated) relistAt = 0;
+      isOutdated = false;
+
+      await tally.recount();
+      if (hasWork(maySend)) await runRound(client, maySend, round.signal);
+      else failures = 0;
+      if (round.signal.aborted) continue;
+      // The round's own pull may have brought more files, and then no run follows.
+      if (isOutdated) requested ??= { client, maySend };
+      else tally.update({ isRoundDue: false });
+    }
+  }
+
+  function hasWork(maySend: boolean): boolean {
+    const state = status.getState();
+    if (state.files.missingIds.length > 0) return true;
+    if (!maySend || !(hasFiles() || state.mayHoldFiles)) return false;
+    return state.isCuttingOff || clock.uptime() >= relistAt;
+  }
+
+  async function runRound(
+    client: SyncClient,
+    maySend: boolean,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const report = await exchange(withFiles(client, signal), maySend).catch(() => FAILED);
+    relistAt = report.isSettled ? clock.uptime() + RELIST_MS : 0;
+    await tally.recount();
+
+    const problems = signal.aborted ? [] : report.problems;
+    const hasTriedAll = report !== FAILED && !problems.includes('diskFull') && !isOutdated;
+    const strandedIds = hasTriedAll ? status.getState().files.missingIds : [];
+    tally.update({ progress: null, problems, strandedIds });
+    failures = problems.includes('failed') ? failures + 1 : 0;
+    await afterRound();
+  }
+
+  async function exchange(client: FileClient, maySend: boolean): Promise<RoundReport> {
+    const report = await runFileRound(client, {
+      maySend,
+      idsToCheck,
+      onProgress(done, total) {
+        failures = 0;
+        tally.update({ progress: { done, total }, problems: [] });
+      },
+      onTransferEnded({ file, kind }, isWhole) {
+        if (kind === 'check') idsToCheck.delete(file.id);
+        if (isWhole) tally.markMoved(file);
+      },
+    });
+    if (isOutdated) return report;
+    idsToCheck.clear();
+    if (report.hasSentAll && status.getState().isCuttingOff) {
+      await betweenRuns(() => finishCutOff(client));
+    }
+    return report;
+  }
+
+  async function downloadAll(syncClient: SyncClient): Promise<FileRef[]> {
+    download = new AbortController();
+    const client = withFiles(syncClient, download.signal);
+    try {
+      await takeAllFiles(client, (done, total) => tally.update({ lastDownload: { done, total } }));
+    } catch (error) {
+      if (!download.signal.aborted) throw error;
+    } finally {
+      tally.update({ lastDownload: null });
+      await tally.recount();
+    }
+    if (download.signal.aborted) throw new DownloadCancelledError();
+    return findMissing(files.stored, namedFiles(client));
+  }
+
+  function withFiles(client: SyncClient, signal: AbortSignal): FileClient {
+    const fileSpaceOf = (vaultId: string): FileSpace => openFileSpace(connection, vaultId, signal);
+    const fileSpace = fileSpaceOf(client.vaultId);
+    const { stored } = files;
+    return { ...client, betweenRuns, entries, fileSpace, fileSpaceOf, isEveryRowReadable, stored };
+  }
+
+  /** Half a vault would make the other half's files look unnamed. */
+  function entries(): Entry[] {
+    if (vault.getState().status !== 'loaded') throw new SyncUnavailableError();
+    return vault.getState().entries;
+  }
+
+  async function isEveryRowReadable(): Promise<boolean> {
+    const { database } = session.vault();
+    await database.check();
+    return !database.isDamaged() && vault.getState().damagedIds.length === 0;
+  }
+
+  function stop(): void {
+    requested = null;
+    round.abort();
+    download.abort();
+  }
+
+  return {
+    request,
+    doubtSpace: markOutdated,
+    checkEveryFile: () => tally.named().forEach(({ id }) => idsToCheck.add(id)),
+    stop,
+    betweenRounds(job) {
+      stop();
+      return enqueue(job);
+    },
+    downloadAll,
+    failures: () => failures,
+    hasFiles,
+    whenIdle: () => enqueue(tally.recount),
+  };
+}

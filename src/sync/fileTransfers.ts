@@ -1,0 +1,106 @@
+import type { FileClient } from './fileClient';
+import type { WireFile } from './wire';
+import type { OnProgress } from '../lib/slices';
+import { openPiece, partCount, partIndexes, sealedSize } from '../vault/files/parts';
+import type { FileRef } from '../vault/model/fileRef';
+
+export class FileNotSavedError extends Error {
+  override name = 'FileNotSavedError';
+}
+
+/** The work on one file. It goes a part at a time, so that a slow line has room for entries too. */
+export interface Transfer {
+  kind: 'download' | 'upload' | 'check';
+  file: FileRef;
+  /** How often `run` calls `onPart`, at most. */
+  parts: number;
+  /** False when a part was missing or damaged at its source. */
+  run(onPart: () => void): Promise<boolean>;
+}
+
+/** Sending a file again would not take surplus parts away, so a file with some counts as whole. */
+export function isWholeIn(listed: WireFile | undefined, file: FileRef): boolean {
+  if (!listed || listed.parts < partCount(file)) return false;
+  return listed.parts > partCount(file) || listed.bytes === sealedSize(file);
+}
+
+/** Gives the `onPart` that reports on all these transfers together. */
+export function partCounter(transfers: Transfer[], onProgress: OnProgress): () => void {
+  const total = transfers.reduce((sum, { parts }) => sum + parts, 0);
+  let done = 0;
+  return () => onProgress((done += 1), total);
+}
+
+export function download(client: FileClient, file: FileRef, lacking: number[]): Transfer {
+  async function run(onPart: () => void): Promise<boolean> {
+    for (const index of lacking) {
+      if (!(await fetchPart(client, file, index))) return false;
+      onPart();
+    }
+    return true;
+  }
+  return { kind: 'download', file, parts: lacking.length, run };
+}
+
+/**
+ * A listing counts parts and does not say which. They go up in order, so the gap most likely starts
+ * after that many, but each is asked for before it is sent.
+ */
+export function upload(client: FileClient, file: FileRef, listedParts: number): Transfer {
+  const indexes = partIndexes(file);
+  const parts = indexes.length - listedParts;
+
+  async function run(onPart: () => void): Promise<boolean> {
+    let gapsFound = 0;
+    let areAllThere = true;
+    for (const index of [...indexes.slice(listedParts), ...indexes.slice(0, listedParts)]) {
+      if (listedParts > 0 && (await client.fileSpace.getPart(file.id, index))) continue;
+      if (!(await sendPart(client, file, index))) areAllThere = false;
+      onPart();
+      gapsFound += 1;
+      if (gapsFound === parts) break;
+    }
+    return areAllThere;
+  }
+  return { kind: 'upload', file, parts, run };
+}
+
+/** Decrypts every part on both sides, and mends each side from the other. */
+export function check(client: FileClient, file: FileRef): Transfer {
+  async function mend(index: number): Promise<boolean> {
+    const ours = await client.stored.readPart(file, index);
+    if (!ours) return fetchPart(client, file, index);
+    const theirs = await client.fileSpace.getPart(file.id, index);
+    const isSound = theirs && (await openPiece(client.crypto, file, index, theirs));
+    if (!isSound) await client.fileSpace.putPart(file.id, index, ours);
+    return true;
+  }
+
+  async function run(onPart: () => void): Promise<boolean> {
+    let areAllSound = true;
+    for (const index of partIndexes(file)) {
+      if (!(await mend(index))) areAllSound = false;
+      onPart();
+    }
+    return areAllSound;
+  }
+  return { kind: 'check', file, parts: partCount(file), run };
+}
+
+async function fetchPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
+  const sealed = await client.fileSpace.getPart(file.id, index);
+  if (!sealed) return false;
+  // The vault may have been deleted meanwhile.
+  client.key.assertUnlocked();
+  try {
+    return await client.stored.storeParts(file, [index], async () => sealed);
+  } catch {
+    throw new FileNotSavedError();
+  }
+}
+
+async function sendPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
+  const sealed = await client.stored.readPart(file, index);
+  if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
+  return sealed !== null;
+}

@@ -1,0 +1,103 @@
+import {
+  detach,
+  except,
+  pairWithPhoto,
+  passport,
+  photo,
+  refusing,
+  syncFully,
+  syncWithoutFiles,
+} from './files';
+import { newBlob } from '../../server/test/samples';
+import { damage } from '../backups';
+import { NETWORKS, reopenDevice, whileOffline } from '../devices';
+import { editInEditor } from '../editing';
+import { attach, opensAs } from '../files';
+
+it.each([
+  ['it is removed', ({ phone, field }) => detach(phone, passport, field)],
+  ['its entry is deleted', ({ phone }) => phone.vault.remove(passport.id)],
+])('deletes a file from the server once %s', async (_, remove) => {
+  const pair = await pairWithPhoto();
+
+  await remove(pair);
+  await pair.phone.sync.whenIdle();
+
+  expect(pair.server.files().size).toBe(0);
+});
+
+it('deletes the last file, though a restart came between', async () => {
+  const { server, phone, field } = await pairWithPhoto();
+  await whileOffline([phone], () => detach(phone, passport, field));
+
+  await reopenDevice(phone);
+
+  expect(server.files().size).toBe(0);
+});
+
+it("keeps a file that came between this device's pull and its listing", async () => {
+  const { server, phone, tablet } = await pairWithPhoto();
+  tablet.line.carry = except(/GET \/files$/, async (_, deliver) => {
+    tablet.line.carry = NETWORKS.online;
+    await attach(phone, passport);
+    await phone.sync.whenIdle();
+    return deliver();
+  });
+
+  await syncFully(tablet);
+
+  expect(server.files().size).toBe(2);
+});
+
+it("keeps a file that the server's version of its entry still names", async () => {
+  const { server, phone, field } = await pairWithPhoto();
+  phone.line.carry = except(/PUT \/blobs/, refusing(507));
+
+  await detach(phone, passport, field);
+  await phone.sync.whenIdle();
+
+  expect(server.files().size).toBe(1);
+});
+
+it('keeps a file while any blob is unreadable', async () => {
+  const { server, phone, field } = await pairWithPhoto();
+  server.overwriteBlob(newBlob());
+
+  await detach(phone, passport, field);
+  await phone.sync.whenIdle();
+
+  expect(server.files().size).toBe(1);
+});
+
+it('keeps a file while any row is unreadable', async () => {
+  const { server, phone } = await pairWithPhoto();
+  await syncFully(phone);
+  await damage(phone.phone, passport);
+
+  const reopened = await reopenDevice(phone);
+
+  expect(reopened.vault.getState().damagedIds).toEqual([passport.id]);
+  expect(server.files().size).toBe(1);
+});
+
+it('sends a deleted file again when its entry is restored', async () => {
+  const { phone, tablet, file } = await pairWithPhoto();
+  await phone.vault.remove(passport.id);
+  await syncFully(phone, tablet);
+
+  await phone.history.restore((await phone.history.read(passport.id)).deletion);
+  await syncFully(phone, tablet);
+
+  expect(await opensAs(tablet, file, photo)).toBe(true);
+});
+
+it('sends a deleted file again when a conflict keeps the version that names it', async () => {
+  const { phone, tablet, field, file } = await pairWithPhoto();
+  await syncWithoutFiles(tablet);
+  await whileOffline([tablet], () => editInEditor(tablet, passport.id, { pin: '1111' }));
+  await detach(phone, passport, field);
+
+  await syncFully(phone, tablet, phone, tablet);
+
+  expect(await opensAs(tablet, file, photo)).toBe(true);
+});
