@@ -10,7 +10,7 @@ export async function eraseVault(
 ): Promise<boolean> {
   // The synced copy goes first, because erasing it takes the vault.
   const isOwner = await (withSyncedCopy
-    ? eraseSyncedCopy(app, { password })
+    ? eraseSyncedCopy(app, { password }, { downloadsFiles: false })
     : checkPassword(app, password));
   if (isOwner) await erase(app);
   return isOwner;

@@ -9,6 +9,7 @@ import { MasterPasswordDialog } from '../passwords/MasterPasswordDialog';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { useSyncFailure } from '../sync/useSyncFailure';
+import { WaitingFilesWarning } from '../sync/WaitingFilesWarning';
 import { Checkbox } from '../ui/inputs/Checkbox';
 
 export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): ReactNode {
@@ -34,6 +35,7 @@ export function DeleteVaultDialog({ onCancel }: { onCancel: () => void }): React
       input={input}
     >
       <SetAsideNotice />
+      {hasSyncedCopy && <WaitingFilesWarning />}
       {hasSyncedCopy && (
         <Checkbox
           label={t('eraseSynced.also')}
