@@ -33,7 +33,6 @@ export interface FileSync {
   downloadAll(client: SyncClient): Promise<FileRef[]>;
   /** How many rounds have failed since a part last moved. */
   failures(): number;
-  hasFiles(): boolean;
   whenIdle(): Promise<void>;
 }
 
@@ -191,7 +190,6 @@ export function createFileSync(
     },
     downloadAll,
     failures: () => failures,
-    hasFiles,
     whenIdle: () => enqueue(tally.recount),
   };
 }

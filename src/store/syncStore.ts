@@ -141,7 +141,8 @@ export function createSyncStore(
       store.setState({ isRescuable: await keepRescueRecord(client, session.meta()) });
     }
     // Where there are files, the round that sends the last of them does it.
-    if (isCuttingOff && !fileSync.hasFiles()) await finishCutOff(client);
+    if (isCuttingOff && filesNamedBy(await vault.whenLoaded()).length === 0)
+      await finishCutOff(client);
     if (!signal.aborted) fileSync.request(client, maySend);
   }
 
