@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { histories, play, valueOf } from './histories';
+import { fileNamesIn, histories, play, valueOf } from './histories';
 import { propertyRuns } from '../propertyRuns';
 
 /** A long search, asked for with PROPERTY_RUNS, outlasts the usual limit. */
@@ -39,6 +39,23 @@ it('brings three devices to the same entries and loses no value unseen', async (
   });
 
   await fc.assert(property, propertyRuns(40));
+});
+
+it('brings every file to every device and to the server, and loses none unseen', async () => {
+  const changes = { addFile: 7, removeFile: 3, restoreVersion: 3, edit: 4, remove: 1, add: 1 };
+  const steps = { ...changes, ...MISHAPS, ...DISASTERS, sync: 3, syncWithFiles: 2 };
+
+  const property = fc.asyncProperty(histories(steps), async (history) => {
+    const { vaults, brokenFiles, owed } = await play(history);
+
+    expect(vaults).toEqual([vaults[0], vaults[0], vaults[0]]);
+    expect([...vaults[0].map(valueOf), ...fileNamesIn(vaults[0])]).toEqual(
+      expect.arrayContaining(owed),
+    );
+    expect(brokenFiles).toEqual([]);
+  });
+
+  await fc.assert(property, propertyRuns(25));
 });
 
 it('makes no copy twice', async () => {

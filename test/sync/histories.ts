@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
+import { detach, except, headlineOn, syncFully } from './files';
 import { cutOffOtherDevices } from '../../src/actions/cutOff';
 import { mergeBackup, replaceWithBackup } from '../../src/actions/importBackup';
+import { PART_BYTES } from '../../src/vault/files/parts';
+import { restoreVersion } from '../../src/vault/history/restore';
+import { fileFields } from '../../src/vault/model/entry';
+import { filesNamedBy } from '../../src/vault/model/fileRef';
+import { selectSealed } from '../../src/vault/storage/entryRows';
+import { openEntry } from '../../src/vault/storage/sealedEntry';
 import {
   duringNext,
   linkTo,
@@ -12,19 +19,21 @@ import {
   rescueCodeOn,
   slowNetwork,
   syncedPhone,
-  syncInTurn,
 } from '../devices';
 import { editInEditor } from '../editing';
 import { pinEntry } from '../entries';
+import { attach, makeContent, opensAs } from '../files';
 import { PASSWORD, reopen } from '../stores';
 
 const DAY = 24 * 60 * 60 * 1000;
 const MAX_ROUNDS_TO_CONVERGE = 3;
+const UNTIL_FILES_ARE_LISTED = 10 * 60 * 1000;
 
 export const valueOf = (entry) => entry.fields[0].value;
 export const entriesOf = (device) => device.vault.getState().entries;
+export const fileNamesIn = (entries) => filesNamedBy(entries).map(({ name }) => name);
 
-/** Three linked devices, and a ledger of the values that must not be lost. */
+/** Three linked devices, and a ledger of the values and the names of files that must not be lost. */
 async function createWorld() {
   const entries = [pinEntry('First', 'value 1'), pinEntry('Second', 'value 2')];
   const { server, phone } = await syncedPhone({ entries });
@@ -37,6 +46,8 @@ async function createWorld() {
     server,
     devices,
     owed,
+    /** By name, each file that must open wherever an entry names it. */
+    contents: new Map(),
     dump: server.snapshot(),
     backup: { entries, exportedAt: entries[0].createdAt },
     newValue() {
@@ -47,11 +58,15 @@ async function createWorld() {
   };
 }
 
-/** Writes over an entry. Only the value that this device shows at that moment is given up. */
+function giveUp(world, entry) {
+  for (const value of [valueOf(entry), ...fileNamesIn([entry])]) world.owed.delete(value);
+}
+
+/** Writes over an entry. Only what this device shows at that moment is given up. */
 function overwrite(world, device, id, write) {
   return device.vault.change(async (transaction) => {
     const seen = (await transaction.read(id))?.entry;
-    if (seen && !seen.deleted) world.owed.delete(valueOf(seen));
+    if (seen && !seen.deleted) giveUp(world, seen);
     await write(transaction);
   });
 }
@@ -95,6 +110,37 @@ const STEPS = {
       await device.vault.mark(entry.id, (stored) => ({ ...stored, favorite: !stored.favorite }));
   },
 
+  /** A sync may take the entry away first. */
+  async addFile(world, device, number) {
+    const entry = pickEntry(entriesOf(device), number);
+    if (!entry) return;
+    const content = makeContent(world.newValue(), number % 2 === 0 ? number : PART_BYTES + number);
+    world.contents.set(content.name, content);
+    await attach(device, entry, content).catch(() => world.owed.delete(content.name));
+  },
+
+  async removeFile(world, device, number) {
+    const entry = pickEntry(
+      entriesOf(device).filter((each) => fileFields(each).length > 0),
+      number,
+    );
+    if (!entry) return;
+    const [field] = fileFields(entry);
+    world.owed.delete(field.file.name);
+    await Promise.allSettled([detach(device, entry, field)]);
+  },
+
+  /** An earlier version, or a deleted entry. */
+  async restoreVersion(world, device, number) {
+    const { database } = device.session.vault();
+    const kept = await database.read((sql) => sql.all('SELECT id, number FROM keptVersions'));
+    const version = kept[number % kept.length];
+    if (!version) return;
+    await overwrite(world, device, version.id, (transaction) =>
+      restoreVersion(transaction, version, () => {}),
+    );
+  },
+
   exportBackup(world, device) {
     world.backup.entries = entriesOf(device);
   },
@@ -104,13 +150,15 @@ const STEPS = {
   // Progress is told inside the transaction, while the list still shows what is being replaced.
   replaceWithBackup: (world, device) =>
     replaceWithBackup(device, world.backup, () => {
-      for (const seen of entriesOf(device)) world.owed.delete(valueOf(seen));
+      for (const seen of entriesOf(device)) giveUp(world, seen);
     }),
 
   sync: (_world, device) => device.sync.request(),
 
+  syncWithFiles: (_world, device) => syncFully(device),
+
   changeNetwork(_world, device, number) {
-    const networks = [...Object.values(NETWORKS), slowNetwork()];
+    const networks = [...Object.values(NETWORKS), slowNetwork(), except(/\/files\/.*\/1/)];
     device.line.carry = networks[number % networks.length];
   },
 
@@ -118,7 +166,7 @@ const STEPS = {
 
   async restartMidSync(world, device, number) {
     const killed = new Promise((resolve) => device.phone.faults.duringCall(number + 1, resolve));
-    await Promise.race([killed, device.sync.request()]);
+    await Promise.race([killed, syncFully(device)]);
     world.devices[world.devices.indexOf(device)] = { ...(await reopen(device)), line: device.line };
   },
 
@@ -136,10 +184,10 @@ const STEPS = {
     device.line.carry = NETWORKS.online;
     const lost = await reopenDevice(device);
     world.devices[world.devices.indexOf(device)] = lost;
-    const { isRescuable, lastResult, waiting } = lost.sync.getState();
-    if (!isRescuable || lastResult !== 'succeeded' || waiting > 0) return;
+    if (!lost.sync.getState().isRescuable || headlineOn(lost) !== 'upToDate') return;
 
     const code = await rescueCodeOn(lost);
+    await forgetFilesKeptOnlyBy(world, lost);
     lost.phone.kill();
     world.devices[world.devices.indexOf(lost)] = await rescue(await newDevice(world.server), code);
   },
@@ -152,10 +200,33 @@ const STEPS = {
   addDevicesAgain: (world) => linkAllToOne(world),
 };
 
+/** Sync carries no earlier versions, so a file that only they name can go with its last device. */
+async function forgetFilesKeptOnlyBy({ contents, devices }, lost) {
+  const { database, key } = lost.session.vault();
+  const rows = await database.read((sql) => selectSealed(sql, 'SELECT * FROM keptVersions'));
+  const kept = await Promise.all(rows.map(async (row) => (await openEntry(key, row)).entry));
+  const others = devices.filter((device) => device !== lost);
+  for (const file of filesNamedBy(kept)) {
+    const lacking = await Promise.all(others.map(({ files }) => files.stored.lackingParts(file)));
+    const isLive = fileNamesIn(entriesOf(lost)).includes(file.name);
+    if (!isLive && lacking.every((parts) => parts.length > 0)) contents.delete(file.name);
+  }
+}
+
+/** The names of the files that should open on this device, and do not. */
+async function brokenFilesOn(device, contents) {
+  const broken = [];
+  for (const file of filesNamedBy(entriesOf(device))) {
+    const content = contents.get(file.name);
+    if (content && !(await opensAs(device, file, content))) broken.push(file.name);
+  }
+  return broken;
+}
+
 /** Brings every device into one space, where a cut-off has parted them. */
 async function linkAllToOne({ devices }) {
   for (const { line } of devices) line.carry = NETWORKS.online;
-  await syncInTurn(...devices, ...devices);
+  await syncFully(...devices, ...devices);
   const host = devices.find(({ sync }) => sync.getState().hasSpace);
   const keyOf = ({ session }) => session.meta().verifierTag;
   for (const device of devices) {
@@ -182,12 +253,18 @@ export async function play(history) {
     await STEPS[name](world, world.devices[device], number);
 
   await linkAllToOne(world);
-  for (let round = 0; round < MAX_ROUNDS_TO_CONVERGE; round += 1)
-    await syncInTurn(...world.devices);
+  for (const { phone } of world.devices) phone.clock.advance(UNTIL_FILES_ARE_LISTED);
+  for (let round = 0; round < MAX_ROUNDS_TO_CONVERGE; round += 1) await syncFully(...world.devices);
 
   const vaults = world.devices.map(entriesOf);
   const waiting = world.devices.map(({ sync }) => sync.getState().waiting);
+  // A new device shows what the server holds.
+  if (world.contents.size > 0)
+    world.devices.push(await linkTo(world.devices[0], await newDevice(world.server)));
+  const brokenFiles = await Promise.all(
+    world.devices.map((device) => brokenFilesOn(device, world.contents)),
+  );
   for (const { phone } of world.devices) phone.kill();
   await world.server.app.close();
-  return { vaults, waiting, owed: [...world.owed] };
+  return { vaults, waiting, brokenFiles: brokenFiles.flat(), owed: [...world.owed] };
 }
