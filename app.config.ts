@@ -15,8 +15,12 @@ const languages = readdirSync(LOCALES_FOLDER)
 
 function iosPermissionTexts(language: string): Record<string, string> {
   const file = join(LOCALES_FOLDER, `${language}.json`);
-  const { faceId, camera } = JSON.parse(readFileSync(file, 'utf8')).permissions;
-  return { NSFaceIDUsageDescription: faceId, NSCameraUsageDescription: camera };
+  const { faceId, camera, photos } = JSON.parse(readFileSync(file, 'utf8')).permissions;
+  return {
+    NSFaceIDUsageDescription: faceId,
+    NSCameraUsageDescription: camera,
+    NSPhotoLibraryUsageDescription: photos,
+  };
 }
 
 /** Reminders are local, but expo-notifications always asks for the push entitlement. */
@@ -81,6 +85,7 @@ const config: ExpoConfig = {
     // Built for iOS 27, an app without the scene life cycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: languages }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
     ['expo-router', { sitemap: false }],

@@ -14,6 +14,8 @@ import {
   network,
   review,
 } from './preview/page';
+import { pictures } from './preview/pictures';
+import { SpecimenViewfinder } from './preview/SpecimenViewfinder';
 import { TypedViewfinder } from './preview/TypedViewfinder';
 import { webCrypto } from './preview/webCrypto';
 import { createDevApi, type DevSetup } from './setup';
@@ -60,6 +62,7 @@ export async function createSetup(): Promise<DevSetup> {
     await storedSlot('keychain'),
   );
   const billing = createFakeBilling({ clock, purchase: await storedSlot('purchase') });
+  const cameraPermission = createPermission(lifecycle);
   const locale = createLocale(navigator.languages, await storedSlot('direction'));
   const { feedbackAddress, appStorePage } = Constants.expoConfig?.extra ?? {};
 
@@ -71,6 +74,7 @@ export async function createSetup(): Promise<DevSetup> {
     api: createDevApi(location.hostname),
     billing,
     biometrics,
+    camera: { requestPermission: cameraPermission.request, Viewfinder: SpecimenViewfinder },
     clipboard,
     clock,
     config: { version, platform: PLATFORM, feedbackAddress, storePage: appStorePage },
@@ -87,14 +91,12 @@ export async function createSetup(): Promise<DevSetup> {
     mail,
     network,
     notifications: createNotifications(lifecycle),
+    pictures,
     preferences,
     printer,
     review,
     runtime: createRuntime(),
-    scanner: {
-      requestPermission: createPermission(lifecycle).request,
-      Viewfinder: TypedViewfinder,
-    },
+    scanner: { requestPermission: cameraPermission.request, Viewfinder: TypedViewfinder },
     screenGuard: { async protect() {} },
     timers,
   };

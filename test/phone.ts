@@ -5,6 +5,12 @@ import { createDatabases, type TestDatabases } from './phone/databases';
 import { createDatePicker, type StandInDatePicker } from './phone/datePicker';
 import { createFaults, type Faults } from './phone/faults';
 import { createFiles, type TestFiles } from './phone/files';
+import {
+  createCamera,
+  createPictures,
+  type StandInCamera,
+  type TestPictures,
+} from './phone/pictures';
 import { createRecorders, type Recorders } from './phone/recorders';
 import { type Run, startRun } from './phone/run';
 import { createScanner, type StandInScanner } from './phone/scanner';
@@ -43,6 +49,7 @@ export interface PhoneOptions {
 interface StandIns extends Recorders {
   billing: FakeBilling;
   biometrics: StandInBiometrics;
+  camera: StandInCamera;
   clipboard: StandInClipboard;
   clock: StandInClock;
   /** The vault's own file. */
@@ -54,6 +61,7 @@ interface StandIns extends Recorders {
   keychain: StandInKeychain;
   lifecycle: StandInLifecycle;
   notifications: StandInNotifications;
+  pictures: TestPictures;
   scanner: StandInScanner;
   timers: TestTimers;
 }
@@ -71,20 +79,24 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
   const clock = createClock();
   const lifecycle = createLifecycle(platform, clock);
   const database = createDatabase();
+  const files = createFiles(platform, lifecycle);
+  const scanner = createScanner(lifecycle);
   return {
     ...createBiometrics(platform, lifecycle),
     ...createRecorders(lifecycle),
     billing: createFakeBilling({ clock, showPrompt: lifecycle.showPrompt }),
+    camera: createCamera(scanner.permission),
     clipboard: createClipboard(clock),
     clock,
     database,
     databases: createDatabases({ [VAULT_FILE]: database }),
     datePicker: createDatePicker(platform),
     fileDatabases: createDatabases(),
-    files: createFiles(platform, lifecycle),
+    files,
     lifecycle,
     notifications: createNotifications(lifecycle),
-    scanner: createScanner(lifecycle),
+    pictures: createPictures(lifecycle, files),
+    scanner,
     timers: createTimers(clock),
   };
 }

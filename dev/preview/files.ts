@@ -1,11 +1,13 @@
 import { UNKNOWN_TYPE, type Files, type PickedFile, type Printer } from '../../src/services/files';
 
-function chooseFile(): Promise<File | undefined> {
+export function chooseFiles({ accept = '', multiple = false } = {}): Promise<File[]> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
+    input.accept = accept;
+    input.multiple = multiple;
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
     input.click();
   });
 }
@@ -33,7 +35,7 @@ function inMemory(file: () => File): Omit<PickedFile, 'name' | 'type'> {
 export const files: Files = {
   offersSaveToFolder: false,
   async pick() {
-    const file = await chooseFile();
+    const [file] = await chooseFiles();
     if (!file) return null;
     return { ...inMemory(() => file), name: file.name, type: file.type || UNKNOWN_TYPE };
   },

@@ -19,6 +19,13 @@ it("refuses a library's default Face ID text", () => {
   expect(problems).toEqual(["NSFaceIDUsageDescription is not the app's own text."]);
 });
 
+it("refuses the picker's default text for the photo library", () => {
+  const problems = problemsAfter(({ infoPlist }) => {
+    infoPlist.NSPhotoLibraryUsageDescription = 'Allow $(PRODUCT_NAME) to access your photos';
+  });
+  expect(problems).toEqual(["NSPhotoLibraryUsageDescription is not the app's own text."]);
+});
+
 it('refuses a translation that would break the strings file', () => {
   const problems = problemsAfter(({ locales }) => {
     locales.en.ios.NSCameraUsageDescription = 'Scan a "code"';
@@ -38,6 +45,14 @@ it('refuses a build without the scene life cycle', () => {
 it('refuses a manifest that blocks no permission', () => {
   const problems = problemsAfter(({ manifest }) => delete manifest['uses-permission']);
   expect(problems).toContain('Android does not block RECORD_AUDIO.');
+});
+
+it('refuses a manifest that blocks the camera', () => {
+  const problems = problemsAfter(({ manifest }) => {
+    const $ = { 'android:name': 'android.permission.CAMERA', 'tools:node': 'remove' };
+    manifest['uses-permission'].push({ $ });
+  });
+  expect(problems).toEqual(['Android blocks CAMERA.']);
 });
 
 it("refuses a manifest that leaves Android's backup on", () => {

@@ -7,6 +7,7 @@ import english from '../../src/i18n/locales/en.json';
 const PERMISSION_TEXTS = {
   NSFaceIDUsageDescription: english.permissions.faceId,
   NSCameraUsageDescription: english.permissions.camera,
+  NSPhotoLibraryUsageDescription: english.permissions.photos,
 };
 
 const UNWANTED_PERMISSIONS = [
@@ -78,6 +79,8 @@ export function checkAndroidConfig({ manifest }: NativeConfig): string[] {
   for (const name of UNWANTED_PERMISSIONS) {
     if (!isBlocked(name)) problems.push(`Android does not block ${name}.`);
   }
+  // The picker's plugin blocks it for the whole app when given `cameraPermission: false`.
+  if (isBlocked('CAMERA')) problems.push('Android blocks CAMERA.');
   // From Android 14 on, expo-screen-capture needs this one as soon as the app starts.
   if (isBlocked('DETECT_SCREEN_CAPTURE')) problems.push('Android blocks DETECT_SCREEN_CAPTURE.');
   if (manifest.application?.[0]?.$['android:allowBackup'] !== 'false') {

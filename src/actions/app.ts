@@ -24,6 +24,7 @@ import { createSettingsStore, type SettingsStore } from '../store/settingsStore'
 import { createSyncStore, type SyncStore } from '../store/syncStore';
 import { createVaultStore, type VaultStore } from '../store/vaultStore';
 import { createConnection, type Connection } from '../sync/connection';
+import { createThumbnails, type Thumbnails } from '../vault/files/thumbnails';
 import { createReminderSchedule, type ReminderSchedule } from '../vault/reminderSchedule';
 
 /** What every action is handed: the stores, and the means to reach the phone and the server. */
@@ -34,6 +35,7 @@ export interface App {
   i18n: I18n;
   reminderSchedule: ReminderSchedule;
   t: TFunction;
+  thumbnails: Thumbnails;
 
   analysis: AnalysisStore;
   biometrics: BiometricStore;
@@ -76,6 +78,7 @@ export function createApp(services: Services): App {
     i18n,
     reminderSchedule: createReminderSchedule(services.notifications),
     t,
+    thumbnails: createThumbnails(files.stored, services.pictures),
 
     analysis: createAnalysisStore(services, { session, vault }),
     biometrics: createBiometricStore(services),

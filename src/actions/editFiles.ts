@@ -3,13 +3,19 @@ import { randomId } from '../security/randomId';
 import { draftOf, withoutField, type Draft, type DraftField } from '../vault/editing/draft';
 import { fileField } from '../vault/editing/draftFiles';
 import { saveDraft } from '../vault/editing/saveDraft';
-import { requireRoomForFile } from '../vault/files/room';
+import { placesForFiles, requireRoomForFiles } from '../vault/files/room';
 import type { FileContent } from '../vault/files/storedFiles';
+import { isFileField } from '../vault/model/fileRef';
 
 /** The draft in the editor, or a stored entry, on which each change is saved at once. */
 export interface FileOwner {
   entryId: string;
   isDraft: boolean;
+}
+
+export interface NewFile {
+  content: FileContent;
+  label: string;
 }
 
 /** Renames, moves or removes a file. */
@@ -28,21 +34,36 @@ export async function editFiles(
 
 /** Throws `FileLimitError`. Asking before a file is read makes the refusal quick. */
 export function requireRoom(app: App, owner: FileOwner, bytes: number): void {
-  requireRoomForFile(bytes, draftFor(app, owner), app.vault.getState().entries);
+  requireRoomForFiles([bytes], draftFor(app, owner), app.vault.getState().entries);
 }
 
-/** Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
-export async function addFile(
+export function placesLeft(app: App, owner: FileOwner): number {
+  return placesForFiles(draftFor(app, owner));
+}
+
+export function fileLabels(app: App, owner: FileOwner): string[] {
+  const files = draftFor(app, owner).fields.filter(isFileField);
+  return files.map(({ label }) => label);
+}
+
+export function addFile(
   app: App,
   owner: FileOwner,
   content: FileContent,
   label = content.name,
 ): Promise<void> {
+  return addFiles(app, owner, [{ content, label }]);
+}
+
+/** Adds them in one change. Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
+export async function addFiles(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
   await app.files.betweenSweeps(async () => {
-    await app.vault.whenLoaded();
-    requireRoom(app, owner, content.bytes.length);
-    const added = await storeAsField(app, content, label);
-    await editFiles(app, owner, (draft) => ({ ...draft, fields: [...draft.fields, added] }));
+    const entries = await app.vault.whenLoaded();
+    const sizes = files.map(({ content }) => content.bytes.length);
+    requireRoomForFiles(sizes, draftFor(app, owner), entries);
+    const added: DraftField[] = [];
+    for (const { content, label } of files) added.push(await storeAsField(app, content, label));
+    await editFiles(app, owner, (draft) => ({ ...draft, fields: [...draft.fields, ...added] }));
   });
 }
 
@@ -55,7 +76,7 @@ export async function replaceFile(
 ): Promise<void> {
   await app.files.betweenSweeps(async () => {
     const entries = await app.vault.whenLoaded();
-    requireRoomForFile(content.bytes.length, withoutField(draftFor(app, owner), id), entries);
+    requireRoomForFiles([content.bytes.length], withoutField(draftFor(app, owner), id), entries);
     const added = await storeAsField(app, content, label);
     await editFiles(app, owner, (draft) => ({
       ...draft,

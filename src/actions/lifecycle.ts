@@ -109,9 +109,10 @@ function onReconnect(app: App): void {
   void app.sync.request();
 }
 
-/** Clears exported and picked files. A sweep that fails is made up for by the next one. */
+/** Clears exported and picked files, and shown pictures. The next sweep makes up for a failure. */
 function sweepCache({ services }: App): void {
   services.files.sweep().catch(() => undefined);
+  services.pictures.forgetShown().catch(() => undefined);
 }
 
 function listen(app: App): void {

@@ -6,6 +6,7 @@ import type { Crypto } from './crypto';
 import type { DatePicker } from './datePicker';
 import type { Files, Printer } from './files';
 import type { Notifications } from './notifications';
+import type { Camera, Pictures } from './pictures';
 import type { Scanner } from './scanner';
 import type { Databases, Preferences } from './storage';
 import type { AppConfig, Mail, Review } from './support';
@@ -26,6 +27,7 @@ export interface Services {
   api: Api | null;
   billing: Billing;
   biometrics: Biometrics;
+  camera: Camera;
   clipboard: Clipboard;
   clock: Clock;
   config: AppConfig;
@@ -43,6 +45,7 @@ export interface Services {
   mail: Mail;
   network: Network;
   notifications: Notifications;
+  pictures: Pictures;
   preferences: Preferences;
   printer: Printer;
   review: Review;

@@ -10,6 +10,8 @@ const WRITING_CALLS = [
   'files.create',
   'keychain.remove',
   'keychain.write',
+  'photo.redraw',
+  'pictures.redraw',
   'preferences.set',
 ];
 const WRITING_SQL =
@@ -92,10 +94,21 @@ export function startRun(device: Services, gate: Gate): Run {
     },
   };
 
+  const pictures: Services['pictures'] = {
+    ...device.pictures,
+    async pick(limit) {
+      const picked = await device.pictures.pick(limit);
+      if (!picked) return null;
+      const photos = picked.photos.map((one) => ({ ...one, ...gated('photo', one, ['redraw']) }));
+      return { ...picked, photos };
+    },
+  };
+
   const services: Services = {
     api: device.api && gated('api', device.api, ['send']),
     billing: gated('billing', device.billing, ['getPlans', 'buy', 'restore', 'currentEntitlement']),
     biometrics: gated('biometrics', device.biometrics, ['support']),
+    camera: { ...device.camera, ...gated('camera', device.camera, ['requestPermission']) },
     clipboard: gated('clipboard', device.clipboard, ['copy', 'paste', 'clear']),
     clock: device.clock,
     config: device.config,
@@ -118,6 +131,7 @@ export function startRun(device: Services, gate: Gate): Run {
       'requestPermission',
       'replaceAll',
     ]),
+    pictures: gated('pictures', pictures, ['pick', 'redraw', 'forgetShown']),
     preferences: gated('preferences', device.preferences, ['get', 'set']),
     printer: gated('printer', device.printer, ['print']),
     review: gated('review', device.review, ['request']),

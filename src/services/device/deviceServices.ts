@@ -3,6 +3,7 @@ import type { Clock } from '../system';
 import { createApi } from './api';
 import { billing } from './billing';
 import { biometrics } from './biometrics';
+import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { readApiUrl, readAppConfig } from './config';
 import { crypto, provideNativeAes } from './crypto';
@@ -17,6 +18,7 @@ import { locale } from './locale';
 import { mail } from './mail';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { pictures } from './pictures';
 import { preferences } from './preferences';
 import { printer } from './printer';
 import { review } from './review';
@@ -35,6 +37,7 @@ export function createDeviceServices(): Services {
     api: apiUrl ? createApi(apiUrl) : null,
     billing,
     biometrics,
+    camera,
     clipboard,
     clock,
     config: readAppConfig(),
@@ -51,6 +54,7 @@ export function createDeviceServices(): Services {
     mail,
     network: createNetwork(),
     notifications: createNotifications(clock),
+    pictures,
     preferences,
     printer,
     review,

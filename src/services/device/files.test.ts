@@ -63,6 +63,19 @@ describe('picking', () => {
     expect([picked.name, ...(await readAll(picked))]).toEqual(['export.csv', ...BYTES]);
   });
 
+  it('gives a type to a file whose type Android cannot tell', async () => {
+    const { uri } = userPicksAFile().copy;
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: 'key', uri, mimeType: null }] });
+    expect((await files.pick()).type).toBe('application/octet-stream');
+  });
+
+  it('deletes what the picker had copied before it failed', async () => {
+    const { copy } = userPicksAFile();
+    getDocumentAsync.mockRejectedValue(new Error('No space left on device'));
+    await expect(files.pick()).rejects.toThrow('No space');
+    expect(copy.exists).toBe(false);
+  });
+
   it('reads a piece from the middle', async () => {
     userPicksAFile();
     const picked = await files.pick();

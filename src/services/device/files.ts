@@ -9,10 +9,9 @@ import { forEachPiece } from '../../lib/pieces';
 import { pause } from '../../lib/slices';
 import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
 import { hasErrorCode } from './errorCode';
+import { LIBRARY_FOLDERS, removeLibraryFolder } from './libraryFolders';
 
 const OUTGOING_FOLDER = 'Outgoing';
-/** Where Expo's pickers, camera and manipulator put their copies. */
-const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera'];
 /** Android's receivers read a shared file after the sheet has closed, and never say when they have. */
 const ANDROID_READING_MILLISECONDS = 10 * 60 * 1000;
 const COPY_PIECE_BYTES = 4 * 1024 * 1024;
@@ -47,13 +46,18 @@ async function pick(): Promise<PickedFile | null> {
     type: '*/*',
     // iOS has made a copy already. Without one, Android would give us the original to delete.
     copyToCacheDirectory: Platform.OS === 'android',
+  }).catch((error: unknown) => {
+    // On a full disk, it leaves as much as it could copy.
+    removeLibraryFolder('DocumentPicker');
+    throw error;
   });
   const asset = assets?.[0];
   if (!asset) return null;
 
   const copy = new File(asset.uri);
-  const { name, mimeType: type = UNKNOWN_TYPE } = asset;
-  return { ...sourceOf(copy), name, type, discard: async () => remove(copy) };
+  // Whatever its types say, Android gives null when it cannot tell.
+  const type = asset.mimeType ?? UNKNOWN_TYPE;
+  return { ...sourceOf(copy), name: asset.name, type, discard: async () => remove(copy) };
 }
 
 async function pickFolder(): Promise<Directory | null> {
@@ -127,7 +131,7 @@ function itemsIn(folder: Directory): (Directory | File)[] {
 }
 
 async function sweep(): Promise<void> {
-  for (const name of LIBRARY_FOLDERS) remove(new Directory(Paths.cache, name));
+  for (const name of LIBRARY_FOLDERS) removeLibraryFolder(name);
   for (const item of itemsIn(new Directory(Paths.cache, OUTGOING_FOLDER))) remove(item);
   if (Platform.OS !== 'ios') return;
 

@@ -18,15 +18,24 @@ export class FileLimitError extends Error {
   }
 }
 
-/** Throws `FileLimitError` unless the draft and the vault have room for one more file of this size. */
-export function requireRoomForFile(bytes: number, draft: Draft, entries: readonly Entry[]): void {
-  if (bytes > MAX_FILE_BYTES) throw new FileLimitError('fileTooLarge');
-  if (draft.fields.filter(isFileField).length >= MAX_FILES_PER_ENTRY) {
-    throw new FileLimitError('tooManyFiles');
-  }
-  if (draft.fields.length >= MAX_FIELDS) throw new FileLimitError('tooManyFields');
+/** How many more files the draft may have, whatever their size. */
+export function placesForFiles({ fields }: Draft): number {
+  const files = fields.filter(isFileField);
+  return Math.min(MAX_FILES_PER_ENTRY - files.length, MAX_FIELDS - fields.length);
+}
+
+/** Throws `FileLimitError` unless the draft and the vault have room for more files of these sizes. */
+export function requireRoomForFiles(
+  sizes: number[],
+  draft: Draft,
+  entries: readonly Entry[],
+): void {
+  if (sizes.some((bytes) => bytes > MAX_FILE_BYTES)) throw new FileLimitError('fileTooLarge');
+  if (draft.fields.length + sizes.length > MAX_FIELDS) throw new FileLimitError('tooManyFields');
+  if (sizes.length > placesForFiles(draft)) throw new FileLimitError('tooManyFiles');
 
   const others = entries.filter(({ id }) => id !== draft.id);
   const used = totalBytes(filesNamedBy([...others, draft]));
-  if (used + bytes > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
+  const needed = sizes.reduce((sum, bytes) => sum + bytes, 0);
+  if (used + needed > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
 }

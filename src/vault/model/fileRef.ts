@@ -51,6 +51,6 @@ export function filesNamedBy(entries: readonly WithFields[]): FileRef[] {
   return [...byId.values()];
 }
 
-export function totalBytes(files: readonly FileRef[]): number {
+export function totalBytes(files: readonly Pick<FileRef, 'bytes'>[]): number {
   return files.reduce((sum, { bytes }) => sum + bytes, 0);
 }
