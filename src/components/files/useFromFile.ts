@@ -11,12 +11,13 @@ type Load = (app: App, file: FileRef) => Promise<Uint8Array | null>;
 export type Loaded = Uint8Array | 'loading' | 'absent' | 'failed';
 
 /** Decrypts something of a file for as long as the screen shows, and again when parts of it arrive. */
-export function useFromFile(file: FileRef, load: Load): Loaded {
+export function useFromFile(file: FileRef, load: Load, { isPaused = false } = {}): Loaded {
   const app = useApp();
   const arrivals = useStore(app.files, (state) => state.arrivals[file.id]);
   const [result, setResult] = useState<{ id: string; loaded: Loaded }>();
 
   useEffect(() => {
+    if (isPaused) return;
     let isWanted = true;
     const show = (loaded: Loaded): void => {
       if (isWanted) setResult({ id: file.id, loaded });
@@ -28,7 +29,7 @@ export function useFromFile(file: FileRef, load: Load): Loaded {
     return () => {
       isWanted = false;
     };
-  }, [app, arrivals, file, load]);
+  }, [app, arrivals, file, isPaused, load]);
 
   return result?.id === file.id ? result.loaded : 'loading';
 }

@@ -20,19 +20,25 @@ import { Row } from '../layout/Row';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** While its work runs, the sheet can't be closed. */
+  busy?: boolean;
   children: ReactNode;
 }
 
 /** Shows for as long as it is mounted, so it goes with its screen when the vault locks. */
 export function Sheet(props: SheetProps): ReactNode {
+  function close(): void {
+    if (!props.busy) props.onClose();
+  }
+
   return (
-    <Overlay onDismiss={props.onClose}>
-      <Panel {...props} />
+    <Overlay onDismiss={close}>
+      <Panel {...props} onClose={close} />
     </Overlay>
   );
 }
 
-function Panel({ title, onClose, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, busy, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -56,6 +62,7 @@ function Panel({ title, onClose, children }: SheetProps): ReactNode {
                 tone="muted"
                 washed
                 round
+                disabled={busy}
                 onPress={onClose}
               />
             </Row>
