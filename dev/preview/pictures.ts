@@ -1,4 +1,5 @@
 import { chooseFiles } from './files';
+import { webCrypto } from './webCrypto';
 import {
   JPEG_QUALITY,
   UnreadablePictureError,
@@ -11,16 +12,16 @@ import {
 
 export function paintCanvas(
   { width, height }: Size,
-  paint: (context: OffscreenCanvasRenderingContext2D) => void,
-): OffscreenCanvas {
-  const canvas = new OffscreenCanvas(width, height);
+  paint: (context: CanvasRenderingContext2D) => void,
+): HTMLCanvasElement {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no canvas of this size.');
   paint(context);
   return canvas;
 }
 
-function withStep(source: OffscreenCanvas, step: PictureStep): OffscreenCanvas {
+function withStep(source: HTMLCanvasElement, step: PictureStep): HTMLCanvasElement {
   if ('crop' in step) {
     const { originX, originY } = step.crop;
     return paintCanvas(step.crop, (context) => context.drawImage(source, -originX, -originY));
@@ -46,8 +47,9 @@ export async function redraw(
   const upright = paintCanvas(bitmap, (context) => context.drawImage(bitmap, 0, 0));
   bitmap.close();
   const result = stepsFor(upright).reduce(withStep, upright);
-  const encoded = await result.convertToBlob({ type, quality: JPEG_QUALITY });
-  return new Uint8Array(await encoded.arrayBuffer());
+  // Chromium's `toBlob` waits for idle time, which can take seconds.
+  const url = result.toDataURL(type, JPEG_QUALITY);
+  return webCrypto.fromBase64(url.slice(url.indexOf(',') + 1));
 }
 
 /** The browser's file dialog stands for the photo library. */

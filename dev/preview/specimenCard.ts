@@ -2,13 +2,13 @@ import { paintCanvas } from './pictures';
 import type { Size } from '../../src/services/pictures';
 import { outlineOf } from '../../src/vault/files/redrawings';
 
-type Context = OffscreenCanvasRenderingContext2D;
+type Context = CanvasRenderingContext2D;
 
 /** In tenths of a millimetre. */
 const CARD = { width: 856, height: 540 };
 
 /** A made-up identity card on a table, just inside the camera's frame. */
-export function drawSpecimenCard(photo: Size, side: 'front' | 'back'): OffscreenCanvas {
+export function drawSpecimenCard(photo: Size, side: 'front' | 'back'): HTMLCanvasElement {
   const scale = (0.95 * outlineOf('card', photo).width) / CARD.width;
   return paintCanvas(photo, (context) => {
     box(context, '#7A5C43', [0, 0, photo.width, photo.height]);

@@ -100,6 +100,17 @@ it('keeps its files when the editor changes the tags, the template and the order
   expect(labelsIn(app)).toEqual(['Front']);
 });
 
+it('keeps a file that reaches the unsaved edit after the user has left the app', async () => {
+  const app = await openVault({ entries: [safe], settings: { autoLockSeconds: 60 } });
+  app.editor.startEditing(entryIn(app, safe.id));
+  app.phone.lifecycle.leave();
+
+  await addFile(app, { entryId: safe.id, isDraft: true }, small('Front'));
+
+  const [draft] = await (await reopen(app)).editor.unsavedDrafts();
+  expect(draft.fields.at(-1).label).toBe('Front');
+});
+
 it('starts another entry like it without the files', async () => {
   const app = await openVault({ entries: [safe] });
   await attach(app, safe, small('Front'));

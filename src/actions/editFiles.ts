@@ -27,6 +27,8 @@ export async function editFiles(
   if (owner.isDraft) {
     const next = edited(draftFor(app, owner));
     app.editor.edit(() => next);
+    // A file can land after the user has left the app, which is when the edit was last set aside.
+    await app.editor.setAside();
   } else {
     await app.vault.change((transaction) => saveDraft(transaction, edited(draftFor(app, owner))));
   }

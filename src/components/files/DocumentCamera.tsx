@@ -9,6 +9,7 @@ import { useFileTask } from './useFileTask';
 import { useOwned } from './useOwned';
 import { addShot } from '../../actions/bringFiles';
 import { placesLeft, type FileOwner } from '../../actions/editFiles';
+import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 import { useApp, useServices } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { Shutter } from '../../services/pictures';
@@ -49,8 +50,6 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
   const [hasAdded, setHasAdded] = useState(false);
   const subject = nextSubject(t, frame, labels);
   const label = labelFor(t, subject, labels);
-  const hint = t(`camera.hints.${shot ? 'check' : subject}`);
-  useAnnouncement(hint);
 
   async function shoot(): Promise<void> {
     setShot(await shutter.current?.shoot(framedPhoto(frame, window)));
@@ -100,7 +99,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
   return (
     <Overlay onDismiss={onClose}>
       <Screen
-        title={label}
+        title={t('files.fromCamera')}
         scroll={false}
         actions={
           <Button
@@ -113,15 +112,8 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
         footer={checking ?? aiming}
       >
         <Column grow gap="md" style={styles.page}>
-          {status === 'failed' ? (
-            <Notice tone="danger" message={t('camera.failed')} />
-          ) : (
-            notice || (
-              <Text tone="secondary" align="center">
-                {hint}
-              </Text>
-            )
-          )}
+          {status === 'failed' && <Notice tone="danger" message={t('camera.failed')} />}
+          {notice || <Caption label={label} hint={t(`camera.hints.${shot ? 'check' : subject}`)} />}
           <Column grow>
             <FramedView frame={frame}>
               <camera.Viewfinder ref={shutter} onReady={onReady} onFailure={onFailure} />
@@ -142,6 +134,22 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
         </Column>
       </Screen>
     </Overlay>
+  );
+}
+
+/** It grows little at large text sizes, to leave the picture its room. */
+function Caption({ label, hint }: { label: string; hint: string }): ReactNode {
+  useAnnouncement(hint);
+
+  return (
+    <Column>
+      <Text variant="subtitle" align="center" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+        {label}
+      </Text>
+      <Text tone="secondary" align="center" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+        {hint}
+      </Text>
+    </Column>
   );
 }
 
