@@ -6,9 +6,11 @@ import { ICON_SIZE } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { type Entry } from '../../vault/model/entry';
+import { isFileField } from '../../vault/model/fileRef';
 import { ExpiryBadge } from '../entry/ExpiryBadge';
 import { FilledStar } from '../entry/FilledStar';
 import { looksOf } from '../entry/templateLooks';
+import { Paperclip } from '../files/Paperclip';
 import { useRowSubtitle } from '../search/useRowSubtitle';
 import { ListRow } from '../ui/layout/ListRow';
 import { Icon } from '../ui/text/Icon';
@@ -42,12 +44,15 @@ export const EntryRow = memo(function EntryRow({
       subtitle={subtitle}
       badge={<ExpiryBadge entry={entry} />}
       trailing={
-        entry.favorite && (
-          // A view that only has a label would be flattened away, and the row's name lose it.
-          <View collapsable={false} role="img" aria-label={t('entry.favorite')}>
-            <Icon icon={FilledStar} size={ICON_SIZE.small} color={colors.warning} />
-          </View>
-        )
+        <>
+          {entry.fields.some(isFileField) && <Paperclip />}
+          {entry.favorite && (
+            // A view that only has a label would be flattened away, and the row's name lose it.
+            <View collapsable={false} role="img" aria-label={t('entry.favorite')}>
+              <Icon icon={FilledStar} size={ICON_SIZE.small} color={colors.warning} />
+            </View>
+          )}
+        </>
       }
       selected={isOpen && !isSelecting}
       checked={isTicked}
