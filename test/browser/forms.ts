@@ -5,6 +5,7 @@
 //   error    what that control then says
 //   leave    the buttons that lead back to that screen
 // `hasFooter: false` marks a form whose button scrolls with the rest.
+import { pickWith } from './photos';
 import { writeBackup } from '../../src/backup/backupFile';
 import { BACKUP_PASSWORD, backupOf } from '../backups';
 import { nodeCrypto } from '../phone/crypto';
@@ -119,6 +120,23 @@ export const FROM_VAULT = {
     field: 'tags.name',
     error: 'tags.nameMissing',
     leave: ['common.cancel'],
+    hasFooter: false,
+  },
+  'dialog that renames a file': {
+    async open(user) {
+      await user.startEntry('pin');
+      await user.tap('files.add');
+      const file = { name: 'key.txt', mimeType: 'text/plain', buffer: Buffer.from('4821') };
+      await pickWith(user, 'files.fromFiles', file);
+      await user.tap('common.done');
+      await user.holdFile(file.name);
+      await user.tap('files.rename');
+      await user.type('files.name', '');
+    },
+    submit: 'common.save',
+    field: 'files.name',
+    error: 'files.nameInvalid',
+    leave: ['common.cancel', 'common.back', 'editor.discard'],
     hasFooter: false,
   },
 };

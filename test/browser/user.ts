@@ -22,6 +22,7 @@ export function userOf(page: Page, tag = 'en') {
     openEntry: (title) => user.row(title).first().click(),
     /** A field's row is named by its label, and then its value. */
     tapField: (key) => user.press(new RegExp(`^${t(key)}( |$)`)),
+    holdFile: (label) => user.row(t('files.open', { label })).click({ delay: 1000 }),
     openTab: (key) => user.press(t(key), 'tab'),
     type: (key, text) => page.getByRole('textbox', { name: t(key), exact: true }).fill(text),
     see: (key, values = {}) =>

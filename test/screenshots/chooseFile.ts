@@ -1,6 +1,6 @@
+import { pickWith } from '../browser/photos';
+
 /** Presses an import's "Choose file", and picks a file with this name and text. */
-export async function chooseFile({ page, tap }, name, text) {
-  const opened = page.waitForEvent('filechooser');
-  await tap('import.pick');
-  await (await opened).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+export function chooseFile(user, name, text) {
+  return pickWith(user, 'import.pick', { name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }

@@ -8,11 +8,12 @@ import type { Difference, Side } from '../../vault/merge/combine';
 import { titleBeforeConflict } from '../../vault/merge/conflictCopy';
 import type { Twins } from '../../vault/merge/twins';
 import { cardColorOf } from '../../vault/model/cardColors';
-import { shownField } from '../../vault/model/entry';
+import { isOnlyFile, shownField } from '../../vault/model/entry';
 import { templateOf } from '../../vault/model/templates';
 import { templateLabel } from '../../vault/model/templateWords';
 import { FieldValue } from '../entry/FieldValue';
 import { Mask } from '../entry/Mask';
+import { FileLine } from '../files/FileLine';
 import { RadioCard } from '../ui/inputs/RadioCard';
 import { RevealButton } from '../ui/inputs/RevealButton';
 import { Column } from '../ui/layout/Column';
@@ -43,7 +44,7 @@ export function DifferenceChoice({
   const both = SIDES.flatMap((side) => fields?.[side] ?? []).map(shownField);
   const label =
     both[0]?.label ?? t(`editor.${key === 'title' || key === 'color' ? key : 'category'}`);
-  const isHidden = both.some(({ hidden }) => hidden);
+  const isHidden = both.some((field) => field.hidden && !isOnlyFile(field));
 
   function valueOf(side: Side): ReactNode {
     const { copy, original } = twins;
@@ -60,6 +61,7 @@ export function DifferenceChoice({
 
     const field = fields?.[side];
     if (!field?.value) return <Text tone="muted">{t('compare.absent')}</Text>;
+    if (isOnlyFile(field)) return <FileLine field={field} />;
     return (
       <>
         {field.label !== label && <Text variant="label">{field.label}</Text>}

@@ -7,6 +7,7 @@ import { InputsContext, type Inputs } from './inputOrder';
 import { TagsInput } from './TagsInput';
 import { TemplateRow } from './TemplateRow';
 import { TitleInput } from './TitleInput';
+import { DraftFiles } from '../files/DraftFiles';
 
 /** `without` is the ID of a field that has a page of its own, before this one. */
 export function EntryForm({ without }: { without?: string }): ReactNode {
@@ -19,6 +20,7 @@ export function EntryForm({ without }: { without?: string }): ReactNode {
       <ColorPicker />
       <FieldInputs without={without} />
       <AddField />
+      <DraftFiles />
       <TagsInput />
     </InputsContext>
   );

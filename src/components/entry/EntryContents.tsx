@@ -7,6 +7,7 @@ import { EntryHeading } from './EntryHeading';
 import { FieldCards } from './FieldCards';
 import { RevealedFields } from './RevealedFields';
 import type { Entry } from '../../vault/model/entry';
+import { EntryFiles } from '../files/EntryFiles';
 
 interface EntryContentsProps {
   entry: Entry;
@@ -18,11 +19,17 @@ interface EntryContentsProps {
 
 /** An entry from top to bottom, drawn like the thing that it holds. */
 export function EntryContents({ entry, isKept, children }: EntryContentsProps): ReactNode {
+  const files = <EntryFiles entry={entry} isKept={isKept} />;
+  // A document's photo is what gets asked for. Anywhere else, files must not push a PIN down.
+  const leadsWithFiles = entry.category === 'idDocument';
+
   return (
     <RevealedFields>
       <Face entry={entry} />
+      {leadsWithFiles && files}
       <FieldCards entry={entry} isKept={isKept} />
       {children}
+      {!leadsWithFiles && files}
       <EntryEnd entry={entry} />
     </RevealedFields>
   );

@@ -8,7 +8,6 @@ import { useApp } from '../../contexts/AppContext';
 import { withFieldChanged } from '../../vault/editing/draft';
 import { labelProblem } from '../../vault/editing/draftProblems';
 import type { LabelledFile } from '../../vault/model/fileRef';
-import { MAX_LABEL_LENGTH } from '../../vault/model/limits';
 import { TextField } from '../ui/inputs/TextField';
 import { Dialog } from '../ui/overlays/Dialog';
 
@@ -51,9 +50,7 @@ export function RenameDialog({ owner, field, onClose }: RenameDialogProps): Reac
         autoCapitalize="sentences"
         returnKeyType="done"
         onSubmitEditing={() => run(rename)}
-        error={
-          wasSubmitted && !isValid ? t('files.nameInvalid', { limit: MAX_LABEL_LENGTH }) : null
-        }
+        error={wasSubmitted && !isValid ? t('files.nameInvalid') : null}
       />
       {notice}
     </Dialog>

@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Change } from '../../vault/history/changes';
+import { isOnlyFile } from '../../vault/model/entry';
 import { templateLabel } from '../../vault/model/templateWords';
 import { FieldView } from '../entry/FieldView';
 import { RevealedFields } from '../entry/RevealedFields';
+import { FileLine } from '../files/FileLine';
 import { Badge } from '../ui/feedback/Badge';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
@@ -31,6 +33,7 @@ export function ChangeCard({ change }: { change: Change }): ReactNode {
   }
 
   function outcome(): ReactNode {
+    if ('field' in change && isOnlyFile(change.field)) return <FileLine field={change.field} />;
     switch (change.kind) {
       case 'title':
         return (

@@ -54,5 +54,7 @@ function describeChanges({ entry, changes }: EarlierVersion, t: TFunction): stri
   const labels = changes.map((change) =>
     'field' in change ? change.field.label : t(`editor.${change.kind}`),
   );
-  return t('history.differences', { labels: shorten(labels.join(' · '), MAX_LABELS_LENGTH) });
+  // A rotated photo is one file removed and another added, under the same label.
+  const distinct = [...new Set(labels)];
+  return t('history.differences', { labels: shorten(distinct.join(' · '), MAX_LABELS_LENGTH) });
 }

@@ -8,6 +8,7 @@ import { FieldCards } from '../entry/FieldCards';
 import { RevealedFields } from '../entry/RevealedFields';
 import { useEntryActions } from '../entry/useEntryActions';
 import { useEntryMenu } from '../entry/useEntryMenu';
+import { EntryFiles } from '../files/EntryFiles';
 import { Column } from '../ui/layout/Column';
 import { Divider } from '../ui/layout/Divider';
 import { Text } from '../ui/text/Text';
@@ -30,6 +31,7 @@ export function NoteEntry({ entry, note, onBack, onDeleted, children }: NoteEntr
 
   return (
     <NoteReader entry={entry} note={note} onBack={onBack} onEdit={edit} moreActions={menu.actions}>
+      <EntryFiles entry={entry} />
       {shownFields(rest).length > 0 && (
         <RevealedFields>
           <FieldCards entry={rest} />

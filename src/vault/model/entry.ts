@@ -118,9 +118,13 @@ export function shownFields(entry: Entry): Field[] {
   return orderedFields(entry).filter(holdsText).map(shownField);
 }
 
-/** A file's value only repeats its ID, unless someone typed over it in an older release. */
 function holdsText(field: Field): boolean {
-  return field.value !== '' && !(isFileField(field) && field.value === field.file.id);
+  return field.value !== '' && !isOnlyFile(field);
+}
+
+/** A file's value only repeats its ID, unless someone typed over it in an older release. */
+export function isOnlyFile(field: Field): field is FileField {
+  return isFileField(field) && field.value === field.file.id;
 }
 
 export function fileFields(entry: Entry): FileField[] {

@@ -7,6 +7,7 @@ import { AboutSection } from '../../../components/about/AboutSection';
 import { DiagnosticsSetting } from '../../../components/about/DiagnosticsSetting';
 import { BackupSettings } from '../../../components/backup/BackupSettings';
 import { BiometricSetting } from '../../../components/biometrics/BiometricSetting';
+import { StorageSetting } from '../../../components/files/StorageSetting';
 import { RecentlyDeletedSetting } from '../../../components/history/RecentlyDeletedSetting';
 import { PlanSection } from '../../../components/plan/PlanSection';
 import { AutoLockSetting } from '../../../components/settings/AutoLockSetting';
@@ -42,6 +43,7 @@ export default function SettingsScreen(): ReactNode {
       <Section title={t('settings.data')}>
         <SyncSetting />
         <BackupSettings />
+        <StorageSetting />
         <RecentlyDeletedSetting />
       </Section>
       <Section title={t('settings.preferences')}>
