@@ -7,6 +7,7 @@
 // `hasFooter: false` marks a form whose button scrolls with the rest.
 import { pickWith } from './photos';
 import { writeBackup } from '../../src/backup/backupFile';
+import { WIDE_MIN_WIDTH } from '../../src/constants/layout';
 import { BACKUP_PASSWORD, backupOf } from '../backups';
 import { nodeCrypto } from '../phone/crypto';
 import { chooseFile } from '../screenshots/chooseFile';
@@ -111,7 +112,7 @@ export const FROM_VAULT = {
       await type('tags.new', tag);
       await tap('common.save');
       await page.getByRole('heading', { name: 'Garage' }).first().waitFor();
-      await tap('common.back');
+      if (page.viewportSize().width < WIDE_MIN_WIDTH) await tap('common.back');
       await tap('tags.spoken', { tag });
       await tap('tags.renameTitle', { tag });
       await type('tags.name', '');

@@ -26,13 +26,13 @@ export function FreePlanCounter(): ReactNode {
     <Touchable onPress={() => router.navigate('/paywall')}>
       {isShort ? (
         <Card>
-          <Row wrap gap="sm" justify="space-between">
-            <Row gap="sm">
-              <Text variant="label" tone="secondary">
-                {t('list.freePlan')}
-              </Text>
-              <Text variant="subtitle">{figure}</Text>
-            </Row>
+          <Row wrap gap="sm">
+            <Text variant="label" tone="secondary">
+              {t('list.freePlan')}
+            </Text>
+            <Text variant="subtitle" style={{ flexGrow: 1 }}>
+              {figure}
+            </Text>
             <Badge {...pill} />
           </Row>
         </Card>

@@ -20,7 +20,8 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
     frame.current?.measureInWindow((frameX, _y, frameWidth) => {
       chip.measure((xInRow, _y, width, _height, x) => {
         const isInSight = x + width > frameX + SLIVER && x < frameX + frameWidth - SLIVER;
-        if (!isInSight) scrollView.current?.scrollTo({ x: xInRow - (frameWidth - width) / 2 });
+        const centring = xInRow - (frameWidth - width) / 2;
+        if (!isInSight) scrollView.current?.scrollTo({ x: centring, animated: false });
       });
     });
   }, []);
