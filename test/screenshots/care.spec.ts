@@ -41,7 +41,7 @@ tour('analysis', async ({ openDemo, openTab, tap, see, shot }) => {
   await shot('findings');
   await tap('analysis.problems.runningOut');
   await shot('running-out');
-  await tap('analysis.sort');
+  await tap('common.sort');
   await shot('sort');
   await tap('common.close');
 

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,8 @@ import { fold } from '../../vault/fold';
 import { tagsInUse, tagsOf } from '../../vault/tags';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipWrap } from '../ui/inputs/ChipWrap';
-import { IconButton } from '../ui/inputs/IconButton';
-import { TextField } from '../ui/inputs/TextField';
 import { Section } from '../ui/layout/Section';
+import { NewTagField } from '../list/NewTagField';
 
 const MAX_OFFERED = 12;
 
@@ -50,25 +48,7 @@ export function TagsInput(): ReactNode {
           />
         ))}
       </ChipWrap>
-      <TextField
-        label={t('tags.new')}
-        value={typed}
-        onChangeText={editor.typeNewTag}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={editor.addNewTag}
-        error={problem && t(`problems.${problem}`)}
-        trailing={
-          typed !== '' && (
-            <IconButton
-              icon={Plus}
-              tone="accent"
-              label={t('tags.add')}
-              onPress={editor.addNewTag}
-            />
-          )
-        }
-      />
+      <NewTagField value={typed} onChangeText={editor.typeNewTag} onAdd={editor.addNewTag} error={problem && t(`problems.${problem}`)} />
     </Section>
   );
 }

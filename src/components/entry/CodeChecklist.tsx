@@ -7,7 +7,7 @@ import { FieldView } from './FieldView';
 import { useRecoveryCodes } from './useRecoveryCodes';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Field } from '../../vault/model/entry';
-import { holdsMoreThan } from '../../vault/values/recoveryCodes';
+import { codeSupplyOf, holdsMoreThan } from '../../vault/values/recoveryCodes';
 import { Meter } from '../ui/feedback/Meter';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
@@ -16,15 +16,13 @@ import { Column } from '../ui/layout/Column';
 import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/text/Text';
 
-const FEW_CODES = 2;
-
 /** Recovery codes, to be used up one at a time. */
 export function CodeChecklist({ entryId, field }: { entryId: string; field: Field }): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
   const { codes, remaining, tally, setUsed, copyNext } = useRecoveryCodes(entryId, field);
   const hasNext = remaining.length > 0;
-  const isRunningOut = remaining.length <= FEW_CODES;
+  const { status } = codeSupplyOf(field);
 
   const summary = (
     <Column gap="md" style={{ paddingVertical: space.sm }}>
@@ -33,10 +31,11 @@ export function CodeChecklist({ entryId, field }: { entryId: string; field: Fiel
         aria-hidden
         label={tally}
         segments={[
-          { fraction: remaining.length / codes.length, tone: isRunningOut ? 'warning' : 'accent' },
+          { fraction: remaining.length / codes.length, tone: status === 'enough' ? 'accent' : 'warning' },
         ]}
       />
-      {isRunningOut && <Notice tone="warning" message={t('codes.few')} />}
+      {status === 'runningOut' && <Notice tone="warning" message={t('codes.few')} />}
+{status === 'allUsed' && <Notice tone="warning" message={t('analysis.advice.codes')} />}
       <Button label={t('codes.copyNext')} icon={Copy} disabled={!hasNext} onPress={copyNext} />
     </Column>
   );

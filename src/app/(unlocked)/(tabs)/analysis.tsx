@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FindingOrder } from '../../../analysis/sortFindings';
+import { FINDING_ORDERS, type FindingOrder } from '../../../analysis/sortFindings';
 import { FindingList } from '../../../components/analysis/FindingList';
 import { Overview } from '../../../components/analysis/Overview';
-import { SortButton } from '../../../components/analysis/SortButton';
+import { SortButton } from '../../../components/ui/inputs/SortButton';
 import { useAnalysis } from '../../../components/analysis/useAnalysis';
 import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
@@ -23,7 +23,7 @@ export default function AnalysisScreen(): ReactNode {
       subtitle={t('analysis.subtitle')}
       actions={
         <>
-          {hasList && <SortButton order={order} onChange={setOrder} />}
+          {hasList && <SortButton orders={FINDING_ORDERS} chosen={order} labelOf={(choice) => t(`analysis.orders.${choice}`)} onChoose={setOrder} />}
           <LockButton />
         </>
       }

@@ -1,28 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Portal } from './Portal';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { FadeIn } from '../layout/FadeIn';
+import { useAndroidBack } from './useAndroidBack';
 
 interface OverlayProps {
   onDismiss: () => void;
   children: ReactNode;
-}
-
-/** Subscribes only once: Android asks the newest listener first, which is then the top overlay. */
-function useAndroidBack(onBack: () => void): void {
-  const goBack = useEffectEvent(onBack);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 /** What Dialog and Sheet share: a scrim, the ways to leave, and room for the keyboard. */
