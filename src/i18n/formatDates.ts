@@ -1,21 +1,38 @@
 import dayjs from 'dayjs';
 
+import { memoize } from '../lib/memoize';
+
+type Format = (time: string, language: string) => string;
+
 /** `time` is an ISO time, or a plain `YYYY-MM-DD`, which stays on its day in every time zone. */
-export function formatDate(time: string, language: string): string {
-  return format(time, language, { year: 'numeric', month: 'long', day: 'numeric' });
-}
+export const formatDate = formatWith({ year: 'numeric', month: 'long', day: 'numeric' });
 
-/** `month` is `YYYY-MM`. */
-export function formatMonth(month: string, language: string): string {
-  return format(month, language, { year: 'numeric', month: 'long' });
-}
+/** `time` is `YYYY-MM`. */
+export const formatMonth = formatWith({ year: 'numeric', month: 'long' });
 
-export function formatDateTime(time: string, language: string): string {
-  const day = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-  return format(time, language, { ...day, hour: 'numeric', minute: '2-digit' });
-}
+export const formatDateTime = formatWith({
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
 
-function format(time: string, language: string, options: Intl.DateTimeFormatOptions): string {
-  // Dates are typed in the Gregorian calendar, which not every region takes by default.
-  return new Intl.DateTimeFormat(`${language}-u-ca-gregory`, options).format(dayjs(time).toDate());
+/**
+ * A formatter is slow to make, so it is kept. It would also keep its time zone when the phone
+ * travels, so it works in UTC and is handed what the local clock reads.
+ */
+function formatWith(options: Intl.DateTimeFormatOptions): Format {
+  const formatterFor = memoize(
+    // Dates are typed in the Gregorian calendar, which not every region takes by default.
+    (language: string) =>
+      new Intl.DateTimeFormat(`${language}-u-ca-gregory`, { ...options, timeZone: 'UTC' }),
+  );
+
+  return (time, language) => {
+    const local = dayjs(time);
+    return formatterFor(language).format(
+      Date.UTC(local.year(), local.month(), local.date(), local.hour(), local.minute()),
+    );
+  };
 }

@@ -1,20 +1,17 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../contexts/AppContext';
+import { useToday } from '../../hooks/useToday';
 import type { Entry } from '../../vault/model/entry';
-import { expiryOf } from '../../vault/values/expiry';
+import { expiryWarningOf } from '../../vault/rowWords';
 import { Badge } from '../ui/feedback/Badge';
 
-export function ExpiryBadge({ entry }: { entry: Entry }): ReactNode {
-  const { t } = useTranslation();
-  const status = expiryOf(entry, useServices().clock.now())?.status;
+const TONES = { soon: 'warning', expired: 'danger' } as const;
 
-  if (status === 'soon')
-    return <Badge tone="warning" icon={CalendarClock} label={t('expiry.soon')} />;
-  if (status === 'expired')
-    return <Badge tone="danger" icon={CalendarX} label={t('expiry.expired')} />;
-  return null;
+export function ExpiryBadge({ entry }: { entry: Entry }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const today = useToday();
+  const warning = expiryWarningOf(entry, { t, language: i18n.language, today });
+
+  return warning && <Badge tone={TONES[warning.status]} label={warning.label} />;
 }

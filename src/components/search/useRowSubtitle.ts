@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useSetting } from '../../hooks/useSetting';
 import type { Entry } from '../../vault/model/entry';
 import { templateOf } from '../../vault/model/templates';
 import { templateLabel } from '../../vault/model/templateWords';
-import { summaryOf } from '../../vault/summary';
+import { rowDetailOf } from '../../vault/rowWords';
 
 export function useRowSubtitle(entry: Entry): string {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
-  const words = summaryOf(entry) ?? '';
-  const summary = entry.title.endsWith(` ${words}`) ? '' : words;
-  return [templateLabel(t, templateOf(entry)), summary && isRtl ? isolated(summary) : summary]
-    .filter(Boolean)
-    .join(' · ');
+  const showsLastFour = useSetting('showsLastFour');
+  const kind = templateLabel(t, templateOf(entry));
+  const detail = rowDetailOf(entry, { t, showsLastFour });
+
+  if (detail === '' || entry.title.endsWith(` ${detail}`)) return kind;
+  return `${kind} · ${isRtl ? isolated(detail) : detail}`;
 }
 
 /** Keeps a text in its own order, and apart from Latin words in the line around it. */

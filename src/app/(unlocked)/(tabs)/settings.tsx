@@ -13,6 +13,7 @@ import { PlanSection } from '../../../components/plan/PlanSection';
 import { AutoLockSetting } from '../../../components/settings/AutoLockSetting';
 import { DeleteVaultSetting } from '../../../components/settings/DeleteVaultSetting';
 import { LanguageSetting } from '../../../components/settings/LanguageSetting';
+import { LastFourSetting } from '../../../components/settings/LastFourSetting';
 import { RemindersSetting } from '../../../components/settings/RemindersSetting';
 import { ThemeSetting } from '../../../components/settings/ThemeSetting';
 import { SyncSetting } from '../../../components/sync/SyncSetting';
@@ -49,6 +50,7 @@ export default function SettingsScreen(): ReactNode {
       <Section title={t('settings.preferences')}>
         <ThemeSetting />
         <LanguageSetting />
+        <LastFourSetting />
         <RemindersSetting />
         <DiagnosticsSetting />
       </Section>
