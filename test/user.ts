@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { TAP_GUARD_MILLISECONDS } from '../src/components/ui/inputs/useTapGuard';
+
 type Name = string | RegExp;
 
 /** Lets work in progress finish. It moves the clock by only a few milliseconds. */
@@ -11,8 +13,11 @@ export async function wait(seconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
+/** Like a user who reads first, it waits for a control that is guarded against a double tap. */
 export async function tap(name: Name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  if (control.props.accessibilityState?.disabled) await wait(TAP_GUARD_MILLISECONDS / 1000);
+  fireEvent.press(control);
   await settle();
 }
 

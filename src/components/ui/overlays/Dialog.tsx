@@ -10,6 +10,7 @@ import type { Tone } from '../../../constants/colors';
 import { MAX_WIDTH } from '../../../constants/layout';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { Button } from '../inputs/Button';
+import { useTapGuard } from '../inputs/useTapGuard';
 import { Column } from '../layout/Column';
 import { FadeIn } from '../layout/FadeIn';
 import { Row } from '../layout/Row';
@@ -19,6 +20,7 @@ import { Text } from '../text/Text';
 
 export interface DialogProps {
   icon: IconComponent;
+  /** A dialog that warns cannot be confirmed by the second half of the double tap that opened it. */
   tone?: Tone;
   title: string;
   message?: string;
@@ -50,6 +52,7 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const guard = useTapGuard({ startsUp: tone === 'danger' || tone === 'warning' });
 
   function dismiss(): void {
     if (!busy) onCancel();
@@ -91,7 +94,7 @@ export function Dialog({
                 <Button
                   label={confirmLabel}
                   variant={tone === 'danger' ? 'danger' : 'primary'}
-                  disabled={confirmDisabled}
+                  disabled={confirmDisabled || guard.isUp}
                   busy={busy}
                   onPress={onConfirm}
                 />
