@@ -3,12 +3,13 @@ import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
+import type { OnProgress } from '../lib/slices';
 import type { Services } from '../services/services';
+import { removeEntries, undoRemoval, type Removal } from '../vault/history/removal';
 import type { Edits } from '../vault/merge/edits';
 import type { Entry } from '../vault/model/entry';
 import { FREE_PLAN_ENTRIES } from '../vault/model/limits';
 import { PlanLimitError } from '../vault/plan';
-import { prepareSearch } from '../vault/search';
 import { loadEntries, newestFirst, type Batch } from '../vault/storage/load';
 import type { EntryVersion } from '../vault/storage/sealedEntry';
 import { VaultTransaction } from '../vault/storage/transaction';
@@ -49,7 +50,10 @@ export interface VaultStore extends ReadableStore<VaultState> {
   requireRoomFor(count: number): void;
   /** Changes an entry's star or ticks, and leaves its place in the list alone. */
   mark(id: string, marked: (entry: Entry) => Entry): Promise<void>;
-  remove(id: string): Promise<void>;
+  /** Deletes one entry or several: all of them, or none. */
+  remove(ids: string | string[], onProgress?: OnProgress): Promise<Removal>;
+  /** Throws `PlanLimitError` only when other entries have used up the room since. */
+  undo(removal: Removal): Promise<void>;
 }
 
 interface Dependencies {
@@ -79,9 +83,7 @@ export function createVaultStore(
     loading = load;
     load.then(
       () => {
-        if (load !== loading) return;
-        store.setState({ status: 'loaded' });
-        return prepareSearch(store.getState().entries, vault.key);
+        if (load === loading) store.setState({ status: 'loaded' });
       },
       () => {
         if (load === loading) store.setState({ status: 'failed' });
@@ -153,9 +155,16 @@ export function createVaultStore(
     });
   }
 
-  async function remove(id: string): Promise<void> {
-    await change((transaction) => transaction.remove(id));
+  async function remove(ids: string | string[], onProgress?: OnProgress): Promise<Removal> {
+    const removal = await change((transaction) =>
+      removeEntries(transaction, [ids].flat(), onProgress),
+    );
     diagnostics.record({ name: 'delete' });
+    return removal;
+  }
+
+  function undo(removal: Removal): Promise<void> {
+    return change((transaction) => undoRemoval(transaction, removal, requireRoomFor));
   }
 
   return {
@@ -169,5 +178,6 @@ export function createVaultStore(
     requireRoomFor,
     mark,
     remove,
+    undo,
   };
 }

@@ -1,7 +1,6 @@
 import { changePassword } from '../../src/actions/changePassword';
 import { mergeBackup } from '../../src/actions/importBackup';
 import { applyFilter } from '../../src/vault/list/filters';
-import { search } from '../../src/vault/search';
 import { exportedContents } from '../backups';
 import {
   linkedPair,
@@ -15,6 +14,7 @@ import {
 import { editInEditor } from '../editing';
 import { makeEntry, makeField, pinEntry } from '../entries';
 import { save } from '../history';
+import { search } from '../searching';
 import { openVault, PASSWORD } from '../stores';
 
 const safe = { ...pinEntry('Safe', '4821'), colour: 'red' };
@@ -55,8 +55,8 @@ describe('an unknown category and field kind', () => {
     expect(applyFilter([boat], 'other')).toEqual([boat]);
   });
 
-  it('keep the value out of search', () => {
-    expect(search([boat], 'berth')).toEqual([]);
+  it('keep the value out of search', async () => {
+    expect(await search([boat], 'berth')).toEqual([]);
   });
 });
 

@@ -9,11 +9,13 @@ import { EraseAllButton } from './EraseAllButton';
 import { EraseDeletedDialog } from './EraseDeletedDialog';
 import { useRestore } from './useRestore';
 import { makeStyles } from '../../contexts/ThemeContext';
-import { searchDeletions, withDayHeadings } from '../../vault/history/deletedList';
+import { deletionsOf, entriesOf, withDayHeadings } from '../../vault/history/deletedList';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
 import { NoMatches } from '../list/NoMatches';
+import { useSearch } from '../search/useSearch';
 import { Loading } from '../ui/feedback/Loading';
 import { SearchField } from '../ui/inputs/SearchField';
+import { useTapGuard } from '../ui/inputs/useTapGuard';
 import { Row } from '../ui/layout/Row';
 import { Text } from '../ui/text/Text';
 
@@ -27,12 +29,30 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const found = useMemo(() => searchDeletions(deletions, query), [deletions, query]);
-  const items = useMemo(() => withDayHeadings(found), [found]);
+  const isSearching = query.trim() !== '';
+  // Few visits search, so nothing is indexed until one does.
+  const entries = useMemo(
+    () => (isSearching ? entriesOf(deletions) : []),
+    [deletions, isSearching],
+  );
+  const { found, footer } = useSearch(entries, query);
+  const items = useMemo(
+    () => (isSearching ? deletionsOf(found, deletions) : withDayHeadings(deletions)),
+    [deletions, found, isSearching],
+  );
+  const count = isSearching ? found.length : deletions.length;
+
   const [toErase, setToErase] = useState<KeptVersion | null>(null);
   const closeDialog = (): void => setToErase(null);
 
-  const restore = useRestore(t('recentlyDeleted.restored'));
+  // When a row goes, the next one slides under the finger.
+  const guard = useTapGuard({ startsUp: false });
+  const restore = useRestore(t('recentlyDeleted.restored'), guard.raise);
+
+  function onErased(): void {
+    closeDialog();
+    guard.raise();
+  }
 
   const header = (
     <>
@@ -44,9 +64,9 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
       />
       <Row wrap justify="space-between">
         <Text variant="label" tone="muted">
-          {isLoading ? t('common.loading') : t('list.count', { count: found.length })}
+          {isLoading ? t('common.loading') : t('list.count', { count })}
         </Text>
-        <EraseAllButton deletions={deletions} disabled={isLoading || query !== ''} />
+        <EraseAllButton deletions={deletions} disabled={isLoading || isSearching} />
       </Row>
     </>
   );
@@ -62,11 +82,17 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
             {typeof item === 'string' ? (
               <DayHeading day={item} />
             ) : (
-              <DeletedRow deletion={item} onRestore={restore.run} onErase={setToErase} />
+              <DeletedRow
+                deletion={item}
+                disabled={guard.isUp}
+                onRestore={restore.run}
+                onErase={setToErase}
+              />
             )}
           </View>
         )}
         ListHeaderComponent={header}
+        ListFooterComponent={<>{footer}</>}
         ListEmptyComponent={isLoading ? <Loading /> : <NoMatches onShowAll={() => setQuery('')} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -74,7 +100,7 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
         contentContainerStyle={styles.content}
       />
       {toErase && (
-        <EraseDeletedDialog deletion={toErase} onErased={closeDialog} onCancel={closeDialog} />
+        <EraseDeletedDialog deletion={toErase} onErased={onErased} onCancel={closeDialog} />
       )}
     </>
   );

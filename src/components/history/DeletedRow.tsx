@@ -12,11 +12,13 @@ import { IconButton } from '../ui/inputs/IconButton';
 
 interface DeletedRowProps {
   deletion: KeptVersion;
+  /** For its two buttons. */
+  disabled: boolean;
   onRestore: (deletion: KeptVersion) => void;
   onErase: (deletion: KeptVersion) => void;
 }
 
-export function DeletedRow({ deletion, onRestore, onErase }: DeletedRowProps): ReactNode {
+export function DeletedRow({ deletion, disabled, onRestore, onErase }: DeletedRowProps): ReactNode {
   const { t } = useTranslation();
   const count = daysLeft(deletion, useServices().clock.now());
   const title = titleOf(deletion, t);
@@ -28,7 +30,7 @@ export function DeletedRow({ deletion, onRestore, onErase }: DeletedRowProps): R
         icon={RotateCcw}
         tone="accent"
         label={t('recentlyDeleted.restoreNamed', { title })}
-        disabled={!deletion.entry}
+        disabled={disabled || !deletion.entry}
         onPress={() => onRestore(deletion)}
       />
       <IconButton
@@ -36,6 +38,7 @@ export function DeletedRow({ deletion, onRestore, onErase }: DeletedRowProps): R
         icon={Trash2}
         tone="danger"
         label={t('recentlyDeleted.eraseNamed', { title })}
+        disabled={disabled}
         onPress={() => onErase(deletion)}
       />
     </KeptRow>

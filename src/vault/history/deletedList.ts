@@ -1,14 +1,17 @@
 import dayjs from 'dayjs';
 
-import { search } from '../search';
+import type { Entry } from '../model/entry';
 import type { KeptVersion } from '../storage/keptVersions';
 
-/** A damaged entry has nothing to match, so it is listed only when nothing is searched for. */
-export function searchDeletions(deletions: KeptVersion[], query: string): KeptVersion[] {
-  if (query === '') return deletions;
-  const entries = deletions.flatMap(({ entry }) => entry ?? []);
-  const foundIds = new Set(search(entries, query).map(({ id }) => id));
-  return deletions.filter(({ id }) => foundIds.has(id));
+/** A damaged deletion has no entry, and so cannot be searched for. */
+export function entriesOf(deletions: KeptVersion[]): Entry[] {
+  return deletions.flatMap(({ entry }) => entry ?? []);
+}
+
+/** The deletions of these entries, in the entries' order. */
+export function deletionsOf(entries: Entry[], deletions: KeptVersion[]): KeptVersion[] {
+  const byId = new Map(deletions.map((deletion) => [deletion.id, deletion]));
+  return entries.flatMap(({ id }) => byId.get(id) ?? []);
 }
 
 /** Puts the start of each local day, as an ISO time, before its versions. They come newest first. */
