@@ -1,45 +1,75 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  Pressable,
+  type Text as NativeText,
+} from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { type Status, STATUSES } from './statuses';
 import { MAX_WIDTH } from '../../../constants/layout';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { ADD_BUTTON_SIZE } from '../inputs/AddButton';
+import { Touchable } from '../inputs/Touchable';
+import { useTapGuard } from '../inputs/useTapGuard';
 import { FadeIn } from '../layout/FadeIn';
 import { useTabBarClearance } from '../layout/useTabBarClearance';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
 const VISIBLE_MILLISECONDS = 3000;
+const WITH_ACTION_MILLISECONDS = 10_000;
 
-export type ShowSnackbar = (message: string, tone?: Status) => void;
+interface SnackbarAction {
+  label: string;
+  /** The snackbar stays, with a spinner, until this resolves. */
+  onPress: () => Promise<void>;
+  /** The snackbar goes early when this resolves. */
+  endsWith: Promise<void>;
+}
+
+export type ShowSnackbar = (message: string, tone?: Status, action?: SnackbarAction) => void;
 
 interface Snack {
+  id: number;
   message: string;
   status: Status;
+  action?: SnackbarAction;
+  /** Leaves any later snackbar alone. */
+  close: () => void;
 }
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const WithdrawActionContext = createContext<(() => void) | null>(null);
 
 /** Goes around the OverlayHost, so that a sheet can show a snackbar and does not cover it. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [snack, setSnack] = useState<Snack | null>(null);
+  const lastId = useRef(0);
 
-  const show = useCallback<ShowSnackbar>((message, status = 'success') => {
-    setSnack({ message, status });
-    AccessibilityInfo.announceForAccessibility(message);
+  const show = useCallback<ShowSnackbar>((message, status = 'success', action) => {
+    const id = ++lastId.current;
+    const close = (): void => setSnack((shown) => (shown?.id === id ? null : shown));
+    setSnack({ id, message, status, action, close });
+    AccessibilityInfo.announceForAccessibility(action ? `${message}. ${action.label}` : message);
+    void action?.endsWith.then(close);
   }, []);
 
-  useEffect(() => {
-    if (!snack) return;
-    const timer = setTimeout(() => setSnack(null), VISIBLE_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, [snack]);
+  const withdrawAction = useCallback(() => setSnack((shown) => (shown?.action ? null : shown)), []);
 
   return (
     <SnackbarContext value={show}>
-      {children}
-      {snack && <Snackbar key={snack.message} {...snack} />}
+      <WithdrawActionContext value={withdrawAction}>{children}</WithdrawActionContext>
+      {snack && <Snackbar key={snack.id} {...snack} />}
     </SnackbarContext>
   );
 }
@@ -50,17 +80,68 @@ export function useSnackbar(): ShowSnackbar {
   return show;
 }
 
-function Snackbar({ message, status }: Snack): ReactNode {
-  const { inverse } = useTheme();
+/** For a dialog or sheet as it opens. A snackbar's action would lie over its buttons. */
+export function useWithdrawSnackbarAction(): void {
+  const withdraw = use(WithdrawActionContext);
+  useEffect(() => withdraw?.(), [withdraw]);
+}
+
+function Snackbar({ message, status, action, close }: Snack): ReactNode {
+  const { inverse, space } = useTheme();
   const styles = useStyles();
-  const bottom = useTabBarClearance();
+  // An action must not take the place of the add button.
+  const bottom = useTabBarClearance() + (action ? ADD_BUTTON_SIZE + space.sm : 0);
   const { icon, tone } = STATUSES[status];
+  const words = useRef<NativeText>(null);
+  const guard = useTapGuard({ startsUp: !!action });
+  const [isBusy, setBusy] = useState(false);
+
+  useEffect(() => {
+    if (isBusy) return;
+    const timer = setTimeout(close, action ? WITH_ACTION_MILLISECONDS : VISIBLE_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [action, close, isBusy]);
+
+  // By now the screen has stopped changing. From the words, the action is one swipe away.
+  useEffect(() => {
+    if (action && !guard.isUp && words.current)
+      AccessibilityInfo.sendAccessibilityEvent(words.current, 'focus');
+  }, [action, guard.isUp]);
+
+  function act(): void {
+    setBusy(true);
+    void action?.onPress().then(close);
+  }
 
   return (
-    <KeyboardStickyView style={[styles.dock, { bottom }]}>
+    <KeyboardStickyView style={[styles.dock, action && styles.takesTouches, { bottom }]}>
       <FadeIn role="status" style={styles.bar}>
-        <Icon icon={icon} color={inverse[tone]} />
-        <Text style={{ color: inverse.text }}>{message}</Text>
+        {/* With an action the bar takes touches, so a tap clears it from whatever it covers. */}
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={guard.isUp ? undefined : close}
+          style={styles.words}
+        >
+          <Icon icon={icon} color={inverse[tone]} />
+          <Text ref={words} style={{ color: inverse.text }}>
+            {message}
+          </Text>
+        </Pressable>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            aria-busy={isBusy}
+            disabled={guard.isUp || isBusy}
+            onPress={act}
+            style={styles.action}
+          >
+            {isBusy && <ActivityIndicator aria-hidden color={inverse.accent} />}
+            <Text variant="subtitle" style={{ color: inverse.accent }}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </FadeIn>
     </KeyboardStickyView>
   );
@@ -75,17 +156,33 @@ const useStyles = makeStyles(({ inverse, space, radius, shadows }) => ({
     paddingHorizontal: space.lg,
     pointerEvents: 'none',
   },
+  takesTouches: { pointerEvents: 'box-none' },
+  // At large text sizes the action drops below the words.
   bar: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: MAX_WIDTH.sheet,
-    minHeight: 56,
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.sm,
     borderRadius: radius.snackbar,
     backgroundColor: inverse.quiet,
     boxShadow: shadows.raised,
+  },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    flexGrow: 1,
+    flexBasis: '55%',
+    minHeight: 56,
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
   },
 }));

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Portal } from './Portal';
 import { makeStyles } from '../../../contexts/ThemeContext';
+import { useWithdrawSnackbarAction } from '../feedback/Snackbar';
 import { FadeIn } from '../layout/FadeIn';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -16,6 +17,7 @@ interface OverlayProps {
 export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   useAndroidBack(onDismiss);
+  useWithdrawSnackbarAction();
   // This runs before the portal draws, so an input inside can still take the focus.
   useLayoutEffect(() => {
     Keyboard.dismiss();
