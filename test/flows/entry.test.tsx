@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { chooseInMenu } from './entrySteps';
 import { openEntry, stayAway } from '../app';
@@ -97,7 +97,7 @@ it('has every one of 100 fields, without any scrolling', async () => {
 
   await openEntry(makeEntry({ fields }));
 
-  expect(screen.getAllByText(/^Box /)).toHaveLength(100);
+  await waitFor(() => expect(screen.getAllByText(/^Box /).length).toBe(100));
 });
 
 describe('a hidden value', () => {

@@ -151,7 +151,8 @@ describe.each([
     'a note among other fields',
     async () => {
       const phone = await openEntry(safe, { settings: { autoLockSeconds: 0 } });
-      for (const name of ['Open Note on the whole screen', 'Show Note', 'Edit']) await tap(name);
+      for (const name of ['Note', 'Open Note on the whole screen', 'Show Note', 'Edit'])
+        await tap(name);
       return phone;
     },
     () => tap('Done'),

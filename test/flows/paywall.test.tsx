@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseInMenu } from './entrySteps';
 import { billing as releaseBilling } from '../../src/services/device/billing';
 import { openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
@@ -37,7 +36,7 @@ it('goes on with a duplicate that the limit had stopped', async () => {
   const entries = manyEntries(5);
   await openApp({ entries });
   await hold(new RegExp(entries[0].title));
-  await chooseInMenu('Duplicate');
+  await tap('Duplicate');
 
   await tap('Subscribe');
 
