@@ -10,6 +10,8 @@ const ES_MODULE_PACKAGES = [
   '@scure',
   'crypto-es',
   'otpauth',
+  'mime/',
+  '@exodus',
   'saxen',
 ];
 

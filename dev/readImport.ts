@@ -1,5 +1,5 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
@@ -20,7 +20,7 @@ const USAGE = 'Usage: npm run -s read-import -- FILE [--files DIR]';
 
 const { t } = createI18n();
 
-type Printed = Omit<ImportResult, 'source'>;
+type Printed = Pick<ImportResult, 'entries' | 'skipped'>;
 
 async function readAnyFile(path: string, folder?: string): Promise<Printed> {
   // Only a backup's ZIP may be past the limit, and that is read a piece at a time.
@@ -29,7 +29,9 @@ async function readAnyFile(path: string, folder?: string): Promise<Printed> {
   const source = bytes ? sourceOf(bytes) : onDisk;
   try {
     if (!bytes) throw new ImportError('tooLarge');
-    return await readExport(bytes);
+    const result = await readExport(bytes, basename(path));
+    if (folder !== undefined) await writeAttachments(result, folder);
+    return result;
   } catch (error) {
     if (!hasReason(error, 'ownBackup') && !(await isBackupZip(source))) throw error;
   }
@@ -40,8 +42,8 @@ async function readAnyFile(path: string, folder?: string): Promise<Printed> {
   return { entries: backup.entries, skipped: [] };
 }
 
-async function readExport(bytes: Uint8Array): Promise<Printed> {
-  const options = { crypto, now: new Date(), t };
+async function readExport(bytes: Uint8Array, fileName: string): Promise<ImportResult> {
+  const options = { crypto, fileName, now: new Date(), t };
   return readImport(bytes, options).catch(async (error: unknown) => {
     if (!hasReason(error, 'needsPassword')) throw error;
     return readImport(bytes, { ...options, password: await readPassword() });
@@ -59,6 +61,11 @@ async function isBackupZip(source: ByteSource): Promise<boolean> {
     .catch(() => salvageZip(source))
     .catch(() => []);
   return findBackupJson(entries) !== undefined;
+}
+
+async function writeAttachments({ attachments }: ImportResult, folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const [id, bytes] of attachments) await writeFile(join(folder, id), bytes, { mode: 0o600 });
 }
 
 /** Each goes under its ID, which `isFileField` has checked, and never under its own name. */

@@ -44,9 +44,11 @@ export function refusalOf(file, options = {}) {
   );
 }
 
-/** The entry's category, and its values by role. */
+/** The entry's category, and its values by role. Tags and files are left out. */
 export function templateOf(entry) {
-  const values = entry.fields.filter(({ role }) => role).map(({ role, value }) => [role, value]);
+  const values = entry.fields
+    .filter(({ role }) => role && role !== 'tags' && role !== 'file')
+    .map(({ role, value }) => [role, value]);
   return { category: entry.category, ...Object.fromEntries(values) };
 }
 

@@ -1,9 +1,16 @@
-import { importFromApp, pickAppExport, previewImport, VaultTooLargeError } from './importFromApp';
+import {
+  hasArrivedWhole,
+  importFromApp,
+  pickAppExport,
+  previewImport,
+  VaultTooLargeError,
+} from './importFromApp';
 import { makeEntry, manyEntries } from '../../test/entries';
-import { bytesOf } from '../../test/importing';
+import { bytesOf, zipOf } from '../../test/importing';
 import { openVault, reopen, titlesOf } from '../../test/stores';
 import { MAX_IMPORT_BYTES } from '../backup/backupFile';
 import { ImportError } from '../importers/importError';
+import { filesNamedBy } from '../vault/model/fileRef';
 import { PlanLimitError } from '../vault/plan';
 
 const SHEET = 'Title,PIN\nBike lock,0042\nSafe,7310\nLocker,1185';
@@ -77,4 +84,41 @@ it('refuses a file past the size limit', async () => {
   app.phone.files.queuePick('film.mov', new Uint8Array(MAX_IMPORT_BYTES + 1));
 
   await expect(pickAppExport(app)).rejects.toThrow(new ImportError('tooLarge'));
+});
+
+describe('an export with an attachment', () => {
+  const login = { type: 1, name: 'Tax', login: { password: 'kelp-58' } };
+
+  async function importZip(app, moreFiles = {}) {
+    const data = JSON.stringify({ encrypted: false, items: [login] });
+    const bytes = zipOf({ 'data.json': data, 'attachments/Tax/codes.txt': '4410', ...moreFiles });
+    const preview = await previewImport(app, { name: 'export.zip', bytes });
+    const added = await importFromApp(app, preview, new Set(preview.offered.map(({ id }) => id)));
+    return { preview, added };
+  }
+
+  it('brings the file into the vault', async () => {
+    const app = await openVault();
+
+    await importZip(app);
+
+    const [file] = filesNamedBy(app.vault.getState().entries);
+    expect(Buffer.from(await app.files.open(file)).toString()).toBe('4410');
+  });
+
+  it('adds nothing the second time', async () => {
+    const app = await openVault();
+    await importZip(app);
+
+    expect((await importZip(app)).added).toBe(0);
+  });
+
+  it.each([
+    [true, {}],
+    [false, { 'stray.txt': 'text' }],
+  ])('has arrived whole (%s) only when nothing is left behind', async (isWhole, moreFiles) => {
+    const { preview, added } = await importZip(await openVault(), moreFiles);
+
+    expect(hasArrivedWhole(preview, added)).toBe(isWhole);
+  });
 });

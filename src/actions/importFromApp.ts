@@ -1,12 +1,18 @@
 import type { App } from './app';
 import { pickFile, type NamedBytes } from './pickFile';
 import { fitsInBackup } from '../backup/backupFile';
+import { countParts } from '../backup/carriedFiles';
 import { applyPlan, planAdding } from '../backup/importPlan';
+import type { Attachments } from '../importers/attachments';
 import { ImportError } from '../importers/importError';
 import { newEntries } from '../importers/newEntries';
 import { readImport, type ImportOptions, type ImportResult } from '../importers/readImport';
-import { pause, type OnProgress } from '../lib/slices';
+import { twoStages } from '../lib/progress';
+import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
+import { FileLimitError } from '../vault/files/room';
 import type { Entry } from '../vault/model/entry';
+import { filesNamedBy, totalBytes, type FileRef } from '../vault/model/fileRef';
+import { MAX_FILE_BYTES_PER_VAULT } from '../vault/model/limits';
 
 /** The vault would no longer fit in a backup. */
 export class VaultTooLargeError extends Error {
@@ -31,29 +37,69 @@ export async function previewImport(
   options?: Pick<ImportOptions, 'password' | 'onProgress'>,
 ): Promise<ImportPreview> {
   await pause();
-  const result = await readImport(bytes, { ...options, crypto, now: clock.now(), t });
+  const result = await readImport(bytes, {
+    ...options,
+    fileName: name,
+    crypto,
+    now: clock.now(),
+    t,
+  });
   const offered = newEntries(result.entries, await vault.whenLoaded());
   return { ...result, fileName: name, offered };
 }
 
-/** Tells how many were added. Throws `PlanLimitError` or `VaultTooLargeError`, adding none. */
+/** Tells how many were added. Past any limit, it throws that limit's error and adds none. */
 export async function importFromApp(
-  { diagnostics, vault }: App,
+  app: App,
   preview: ImportPreview,
   ids: ReadonlySet<string>,
   onProgress?: OnProgress,
 ): Promise<number> {
+  const { diagnostics, files, vault } = app;
   await pause();
   await vault.whenLoaded();
-  const count = await vault.change(async (transaction) => {
-    // Sync may have brought some of the offered entries since the preview.
-    const held = vault.getState().entries;
-    const added = newEntries(preview.entries, held).filter(({ id }) => ids.has(id));
-    vault.requireRoomFor(added.length);
-    if (!(await fitsInBackup(held.concat(added)))) throw new VaultTooLargeError();
-    await applyPlan(transaction, planAdding(added), onProgress);
-    return added.length;
+  const chosen = preview.entries.filter(({ id }) => ids.has(id));
+  const [onFiles, onEntries] = twoStages(onProgress, countParts(chosen), chosen.length);
+
+  const count = await files.betweenSweeps(async () => {
+    await storeAttachments(app, chosen, preview.attachments, onFiles);
+    return vault.change(async (transaction) => {
+      // Sync may have brought some of the offered entries since the preview.
+      const held = vault.getState().entries;
+      const stillNew = new Set(newEntries(preview.entries, held));
+      const added = chosen.filter((entry) => stillNew.has(entry));
+      vault.requireRoomFor(added.length);
+      if (!(await fitsInBackup(held.concat(added)))) throw new VaultTooLargeError();
+      await applyPlan(transaction, planAdding(added), onEntries);
+      return added.length;
+    });
   });
   diagnostics.record({ name: 'import' });
   return count;
+}
+
+/** True when the vault now holds all that the export does, so that deleting it loses nothing. */
+export function hasArrivedWhole({ offered, skipped }: ImportPreview, added: number): boolean {
+  return added === offered.length && skipped.every(({ reason }) => reason === 'empty');
+}
+
+async function storeAttachments(
+  { files, session, vault }: App,
+  entries: Entry[],
+  attachments: Attachments,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const { key } = session.vault();
+  const wanted = filesNamedBy(entries);
+  if (wanted.length === 0) return;
+  const used = totalBytes(filesNamedBy(vault.getState().entries));
+  if (used + totalBytes(wanted) > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
+
+  async function store(file: FileRef): Promise<void> {
+    key.assertUnlocked();
+    const bytes = attachments.get(file.id);
+    if (!bytes) throw new Error('The preview lacks an attachment');
+    await files.stored.addAs(file, bytes);
+  }
+  await forEachInSlices(wanted, store, onProgress);
 }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import * as v from 'valibot';
 
+import { decodeBase64 } from '../lib/base64';
 import { toJsonBytes } from '../lib/json';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
 import type { ZipErrorReason } from '../lib/zip/format';
@@ -117,9 +118,10 @@ export function parseBackup(crypto: Crypto, bytes: Uint8Array): BackupFile {
 
   const salt = decodeBase64(crypto, json.salt);
   const nonce = decodeBase64(crypto, json.nonce);
-  if (salt.length !== SALT_BYTES || nonce.length !== NONCE_BYTES) throw new BackupError('invalid');
+  if (salt?.length !== SALT_BYTES || nonce?.length !== NONCE_BYTES)
+    throw new BackupError('invalid');
   const ciphertext = decodeBase64(crypto, json.ciphertext);
-  if (ciphertext.length < TAG_BYTES) throw new BackupError('invalid');
+  if (!ciphertext || ciphertext.length < TAG_BYTES) throw new BackupError('invalid');
   return { iterations: json.iterations, salt, nonce, ciphertext };
 }
 
@@ -164,14 +166,4 @@ function decodeJson(bytes: Uint8Array): unknown {
   } catch {
     throw new BackupError('invalid');
   }
-}
-
-function decodeBase64(crypto: Crypto, text: string): Uint8Array {
-  try {
-    const bytes = crypto.fromBase64(text);
-    if (crypto.toBase64(bytes) === text) return bytes;
-  } catch {
-    // Native decoders differ in what they refuse, and what they pass over.
-  }
-  throw new BackupError('invalid');
 }

@@ -1,53 +1,50 @@
 import { completeTemplate } from './completeTemplate';
 import type { Labels } from './labels';
-import { assignRoles, guessCategory, keepsOwnLabel, wifiOptionOf } from './roles';
+import { assignRoles, guessTemplate, keepsOwnLabel, wifiOptionOf } from './roles';
 import { isFilled, type SourceItem, type SourceField } from './sourceItem';
-import type { Category, Field, FieldKind } from '../vault/model/entry';
+import type { Field, FieldKind } from '../vault/model/entry';
 import { ROLES, type Role } from '../vault/model/roles';
+import type { TemplateName } from '../vault/model/templates';
+import { distinctTags } from '../vault/tags';
 import { isFullDate, parseDate } from '../vault/values/dates';
 import { toAsciiDigits } from '../vault/values/digits';
 
-export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role'>;
+export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role' | 'file'>;
 
 const ONE_TIME_CODE_KEY = /^(?:login)?t?otp(?:auth|secret|ur[il])?$/;
 const LONGEST_DATE = 40;
 
-/** Gives an item its category, and its values their roles, kinds and labels. */
+/** Gives an item its template, and its values their roles, kinds and labels. */
 export function arrange(
   item: SourceItem,
   labels: Labels,
-): { category: Category; fields: FieldContent[] } {
+): { template: TemplateName; fields: FieldContent[] } {
   const given = item.fields.filter(hasValue);
-  const category = item.category ?? guessCategory(given);
-  const filled = completeTemplate(given, category);
+  const template = item.template ?? guessTemplate(given);
+  const filled = completeTemplate(given, template);
+  const withRole = (field: SourceField, role: Role): FieldContent =>
+    templateField(field, role, labels.ofRole(template, role));
 
-  const roles = assignRoles(filled, category);
+  const roles = assignRoles(filled, template);
   const fields: FieldContent[] = [];
-  roles.forEach((role, field) => fields.push(templateField(field, role, labels)));
+  roles.forEach((role, field) => fields.push(withRole(field, role)));
   for (const field of filled) {
     if (roles.has(field)) continue;
-    const option = category === 'wifi' && wifiOptionOf(field);
-    fields.push(option ? templateField(field, option, labels) : customField(field, labels));
+    const option = template === 'wifi' && wifiOptionOf(field);
+    fields.push(option ? withRole(field, option) : customField(field, labels));
   }
   if (item.note && isFilled(item.note)) {
-    const note = { ...ROLES.note, label: labels.note, value: item.note };
-    fields.push(category === 'note' ? { ...note, role: 'note' } : note);
+    const label = labels.ofRole(template, 'note');
+    fields.push({ ...ROLES.note, label, value: item.note, role: 'note' });
   }
-  return { category, fields: category === 'card' ? fields : fields.map(monthAsText) };
+  return { template, fields };
 }
 
-/** Only a card's date may go without a day. An expiry that is text still sets its reminder. */
-function monthAsText(field: FieldContent): FieldContent {
-  const isMonth = field.kind === 'date' && field.value !== '' && !isFullDate(field.value);
-  return isMonth ? { ...field, kind: 'text' } : field;
-}
-
-/** The folder and tags stay visible, so that a search finds them. */
-export function filingFields(item: SourceItem, labels: Labels): FieldContent[] {
-  return (['folder', 'tags'] as const).flatMap((name) => {
-    const value = item[name]?.trim();
-    return value ? { label: labels[name], hidden: false, ...typedValue('text', value) } : [];
-  });
+/** One field with the item's folders and tags, or none. */
+export function tagFields({ folder = '', tags = '' }: SourceItem, labels: Labels): FieldContent[] {
+  const value = distinctTags([...folder.split(/[/\\\n]/), ...tags.split(/[,;\n]/)]).join('\n');
+  const label = labels.ofRole('other', 'tags');
+  return value === '' ? [] : [{ ...ROLES.tags, label, value, role: 'tags' }];
 }
 
 function hasValue(field: SourceField): boolean {
@@ -59,15 +56,28 @@ function isPassword(field: SourceField): boolean {
   return field.key.endsWith('password') || field.key.endsWith('passphrase');
 }
 
-function templateField(field: SourceField, role: Role, labels: Labels): FieldContent {
+function templateField(field: SourceField, role: Role, roleLabel: string): FieldContent {
   const template = ROLES[role];
-  const label = (keepsOwnLabel(field) && field.label.trim()) || labels[role];
+  const label = (keepsOwnLabel(field) && field.label.trim()) || roleLabel;
   const mayHoldToken = role === 'website' && /[@?#]/.test(field.value);
   const hidden = template.hidden || field.isConcealed === true || mayHoldToken;
-  const { kind, value } = typedValue(template.kind, field.value);
+  const { kind, value } = typedValue(
+    template.kind,
+    role === 'expiry' ? withCentury(field.value) : field.value,
+  );
   // No reminder may be set by a date that could not be read.
   if (template.kind === 'date' && kind !== 'date') return { label, kind, value, hidden };
+  if (kind === 'date' && role !== 'expiry' && !isFullDate(value)) {
+    // Only an expiry may go without its day. A birthday of 04/03 is not April 2003.
+    return { label, kind: 'text', value: field.value, hidden };
+  }
   return { label, kind, value, hidden, role };
+}
+
+/** A spreadsheet saves the expiry 09/31 as "Sep-31". */
+function withCentury(expiry: string): string {
+  const [, month, year] = /^\s*([a-z]{3,9})[ /-](\d\d)\s*$/i.exec(expiry) ?? [];
+  return (month && parseDate(`${month} 20${year}`)) || expiry;
 }
 
 /** Nothing says what a field outside the template holds, so it arrives hidden. */
@@ -76,7 +86,8 @@ function customField(field: SourceField, labels: Labels): FieldContent {
   const name = isNamedAsKey ? labels.oneTimeCode : field.label.trim() || labels.untitled;
   const label = field.section ? `${field.section}: ${name}` : name;
   const content = { label, hidden: true, ...typedValue(customKind(field), field.value) };
-  return isNamedAsKey || field.isOneTimeKey ? { ...content, role: 'oneTimeKey' } : content;
+  const isKey = isNamedAsKey || field.isOneTimeKey || field.value.startsWith('otpauth://');
+  return isKey ? { ...content, role: 'oneTimeKey' } : content;
 }
 
 function customKind(field: SourceField): FieldKind {

@@ -1,15 +1,16 @@
 import { isNetworkKey, isRoleKey } from './roles';
 import { sourceField, type SourceField } from './sourceItem';
-import type { Category } from '../vault/model/entry';
+import type { TemplateName } from '../vault/model/templates';
 import { parseDate } from '../vault/values/dates';
 
+const DOCUMENTS_WITH_ONE_NAME: TemplateName[] = ['idDocument', 'idCard', 'drivingLicence'];
 const NAME_PARTS = ['firstname', 'givenname', 'middlename', 'lastname', 'surname'];
 
 /** Makes the template fields that a source gives only in parts, or in another place. */
-export function completeTemplate(fields: SourceField[], category: Category): SourceField[] {
-  if (category === 'card') return withJoinedExpiry(fields);
-  if (category === 'idDocument') return withFullName(fields);
-  if (category === 'wifi') return withRouterAsNetwork(fields);
+export function completeTemplate(fields: SourceField[], template: TemplateName): SourceField[] {
+  if (template === 'card') return withJoinedExpiry(fields);
+  if (DOCUMENTS_WITH_ONE_NAME.includes(template)) return withFullName(fields);
+  if (template === 'wifi') return withRouterAsNetwork(fields);
   return fields;
 }
 

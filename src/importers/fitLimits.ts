@@ -5,6 +5,7 @@ import {
   jsonByteLength,
   MAX_ENTRY_BYTES,
   MAX_FIELDS,
+  MAX_FILES_PER_ENTRY,
   MAX_LABEL_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_VALUE_LENGTH,
@@ -59,14 +60,14 @@ function splitValue(field: FieldContent): FieldContent[] {
 function intoPages(fields: FieldContent[]): FieldContent[][] {
   // Nearly every item is too small to be worth measuring in bytes.
   const length = fields.reduce((sum, field) => sum + field.value.length, 0);
-  if (fields.length <= MAX_FIELDS && length <= MAX_VALUE_LENGTH) return [fields];
+  if (fields.length <= MAX_FILES_PER_ENTRY && length <= MAX_VALUE_LENGTH) return [fields];
 
   let page: FieldContent[] = [];
   const pages = [page];
   let usedBytes = 0;
   for (const field of fields) {
     const bytes = jsonByteLength(field) + FIELD_OVERHEAD_BYTES;
-    if (page.length === MAX_FIELDS || usedBytes + bytes > ROOM_FOR_FIELDS) {
+    if (!hasPlaceFor(field, page) || usedBytes + bytes > ROOM_FOR_FIELDS) {
       page = [];
       pages.push(page);
       usedBytes = 0;
@@ -75,6 +76,11 @@ function intoPages(fields: FieldContent[]): FieldContent[][] {
     usedBytes += bytes;
   }
   return pages;
+}
+
+function hasPlaceFor(field: FieldContent, page: FieldContent[]): boolean {
+  if (page.length === MAX_FIELDS) return false;
+  return !field.file || page.filter(({ file }) => file).length < MAX_FILES_PER_ENTRY;
 }
 
 /** "Note", "Note (2)", "Note (3)", each within the limit. */

@@ -1,4 +1,5 @@
 import { newEntries } from './newEntries';
+import { makeEntry, makeField, roleField } from '../../test/entries';
 import { read } from '../../test/importing';
 import { createI18n } from '../i18n/i18n';
 import english from '../i18n/locales/en.json';
@@ -11,7 +12,7 @@ function inGerman() {
   const i18n = createI18n();
   i18n.addResourceBundle('de', 'translation', {
     roles: { ...english.roles, pin: 'Geheimzahl' },
-    importLabels: { ...english.importLabels, untitled: 'Ohne Titel', folder: 'Ordner' },
+    importLabels: { ...english.importLabels, untitled: 'Ohne Titel' },
   });
   return { t: i18n.getFixedT('de') };
 }
@@ -41,7 +42,20 @@ describe('newEntries', () => {
     expect(newEntries(await entriesOf(row), await entriesOf('Gym,0042,'))).toHaveLength(1);
   });
 
-  it('stores no mark on an untitled entry', async () => {
-    expect(newEntries(await entriesOf(',0007,'), [])[0]).not.toHaveProperty('untitled');
+  it('adds nothing after an entry was renamed', async () => {
+    const [gym] = await entriesOf('Gym,0042,');
+    expect(newEntries(await entriesOf('Gym,0042,'), [{ ...gym, title: 'Locker' }])).toEqual([]);
+  });
+
+  it('adds another item with the same PIN as a renamed entry', async () => {
+    const [gym] = await entriesOf('Gym,0042,');
+    const vault = [{ ...gym, title: 'Locker' }];
+    expect(newEntries(await entriesOf('Shed,0042,'), vault)).toHaveLength(1);
+  });
+
+  it('knows an entry that the first release imported, with its folder as a field', async () => {
+    const fields = [roleField('pin', '0042'), makeField({ label: 'Folder', value: 'Sport' })];
+    const vault = [makeEntry({ title: 'Gym', category: 'pin', fields })];
+    expect(newEntries(await entriesOf('Gym,0042,Sport'), vault)).toEqual([]);
   });
 });

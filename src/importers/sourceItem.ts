@@ -1,14 +1,30 @@
+import type { Archive } from './formats/zip';
 import { ImportError } from './importError';
-import type { Category } from '../vault/model/entry';
+import type { Crypto } from '../services/crypto';
+import type { TemplateName } from '../vault/model/templates';
 
 const MAX_ITEMS = 50_000;
 
 /** Names that read the same in every language. */
 export type Source = '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass';
 
-export const ITEM_PARTS = ['attachment', 'passkey', 'oldVersions', 'roundedDigits'] as const;
+export const ITEM_PARTS = [
+  'attachment',
+  'largeFile',
+  'passkey',
+  'oldVersions',
+  'roundedDigits',
+] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
-export type SkipReason = ItemPart | 'trashed' | 'empty' | 'outsideItems';
+export type SkipReason = ItemPart | 'trashed' | 'empty' | 'outsideItems' | 'strayFile';
+
+/** What it may take to read a file, beside its bytes. */
+export interface Reading {
+  crypto: Crypto;
+  fileName?: string;
+  /** Wanted only after the reason `needsPassword`. */
+  password?: string;
+}
 
 export interface Skipped {
   title: string;
@@ -30,18 +46,30 @@ export interface SourceField {
   isConcealed?: boolean;
 }
 
+export interface SourceFile {
+  name: string;
+  bytes: Uint8Array;
+  /** A media type. Without one, the name's ending decides. */
+  type?: string;
+}
+
 /** One item of any source, before roles and limits are applied. */
 export interface SourceItem {
   title: string;
   /** Worked out from the fields when the source does not say. */
-  category?: Category;
+  template?: TemplateName;
   fields: SourceField[];
   note?: string;
+  /** Undefined stands for an attachment that the export names but does not hold. */
+  files?: (SourceFile | undefined)[];
+  /** A path such as "Money/Tax". Each level becomes a tag. */
   folder?: string;
+  /** With commas, semicolons or line breaks between them. */
   tags?: string;
   favorite?: boolean;
   trashed?: boolean;
-  /** Milliseconds since 1970. */
+  /** Both in milliseconds since 1970. */
+  createdAt?: number;
   changedAt?: number;
   leftBehind?: Partial<Record<ItemPart, boolean>>;
 }
@@ -52,6 +80,14 @@ export interface Export {
   items: (() => SourceItem)[];
   /** What the file holds beside its items. */
   skipped?: Skipped[];
+  /** The ZIP that it came in. Those of its files that no item takes are listed. */
+  archive?: Archive;
+}
+
+/** Where a JSON export's attachments are. A bare JSON file has an empty archive. */
+export interface Surroundings {
+  archive: Archive;
+  folder: string;
 }
 
 export function sourceField(label: string, value: string, key = nameKey(label)): SourceField {

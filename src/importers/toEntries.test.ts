@@ -36,7 +36,7 @@ describe('dates and digits', () => {
 
   it("keeps a document's month of expiry in a form that the editor can save", async () => {
     const [licence] = await entriesOf({ Type: 'ID', Expiry: '203106' });
-    expect(licence.fields).toMatchObject([{ role: 'expiry', kind: 'text', value: '2031-06' }]);
+    expect(licence.fields).toMatchObject([{ role: 'expiry', kind: 'date', value: '2031-06' }]);
   });
 
   it('keeps a month and a year that make no date', async () => {

@@ -1,21 +1,31 @@
-import { arrange, filingFields, type FieldContent } from './arrange';
+import type { TFunction } from 'i18next';
+
+import { arrange, tagFields, type FieldContent } from './arrange';
+import { attach, type Attachments } from './attachments';
 import { fitLimits } from './fitLimits';
 import type { Labels } from './labels';
-import { ITEM_PARTS, type SourceItem, type Skipped, type SkipReason } from './sourceItem';
+import { checksumOfTitle } from './newEntries';
+import {
+  ITEM_PARTS,
+  type ItemPart,
+  type SourceFile,
+  type SourceItem,
+  type Skipped,
+  type SkipReason,
+} from './sourceItem';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
+import { suggestedTitle } from '../vault/editing/newDraft';
 import type { Entry } from '../vault/model/entry';
-import { MAX_TITLE_LENGTH, shorten } from '../vault/model/limits';
-
-export interface ImportedEntry extends Entry {
-  /** The title is the app's word for "untitled". `newEntries` reads this mark and removes it. */
-  untitled?: true;
-}
+import { MAX_FILE_BYTES, MAX_TITLE_LENGTH, shorten } from '../vault/model/limits';
+import { isCategory, storedTemplate } from '../vault/model/templates';
 
 export interface Conversion {
+  attachments: Attachments;
   crypto: Crypto;
   now: Date;
   labels: Labels;
+  t: TFunction;
   /** Sees each item's fields before they are split, and throws when the file has given too much. */
   checkSize: (fields: FieldContent[]) => void;
 }
@@ -25,10 +35,15 @@ const NAMING_ROLES = ['wifiName', 'website', 'username', 'account', 'fullName', 
 /** One item as entries (more than one only past the limits), and what it leaves behind. */
 export function toEntries(
   item: SourceItem,
-  { crypto, now, labels, checkSize }: Conversion,
-): { entries: ImportedEntry[]; skipped: Skipped[] } {
-  const { category, fields } = arrange(item, labels);
-  const name = item.title.trim() || nameFromFields(fields);
+  conversion: Conversion,
+): { entries: Entry[]; skipped: Skipped[] } {
+  const { crypto, now, labels, t, checkSize } = conversion;
+  const { template, fields } = arrange(item, labels);
+  const stored = storedTemplate(template);
+  const ownTitle = item.title.trim();
+  const name =
+    ownTitle ||
+    (isCategory(template) ? nameFromFields(fields) : suggestedTitle({ ...stored, fields }, t));
   const title = name.replace(/[\r\n]+/g, ' ') || labels.untitled;
   const skip = (reason: SkipReason, whole: boolean): Skipped => ({
     title: shorten(title, MAX_TITLE_LENGTH),
@@ -37,40 +52,57 @@ export function toEntries(
   });
 
   if (item.trashed) return { entries: [], skipped: [skip('trashed', true)] };
-  const parts = ITEM_PARTS.filter((part) => item.leftBehind?.[part]);
-  const allFields = fields.concat(filingFields(item, labels));
-  if (fields.length === 0 && parts.some((part) => part !== 'oldVersions')) {
+  const parts = partsLeftBehind(item);
+  const files = item.files?.filter(fitsInVault) ?? [];
+  if (fields.length + files.length === 0 && parts.some((part) => part !== 'oldVersions')) {
     return { entries: [], skipped: parts.map((part, index) => skip(part, index === 0)) };
   }
   const skipped = parts.map((part) => skip(part, false));
-  if (allFields.length === 0 && !name) {
+  const allFields = fields.concat(
+    files.map((file) => attach(file, conversion)),
+    tagFields(item, labels),
+  );
+  if (allFields.length === 0 && !ownTitle) {
     return { entries: [], skipped: [skip('empty', true), ...skipped] };
   }
 
   checkSize(allFields);
-  const time = timeOfChange(item, now);
+  const changedAt = pastTime(item.changedAt, now);
+  const updatedAt = changedAt.toISOString();
+  const createdAt = item.createdAt ? pastTime(item.createdAt, changedAt).toISOString() : updatedAt;
   const entries = fitLimits(title, allFields, labels).map((page) => {
     const id = randomId(crypto);
-    const entry: ImportedEntry = {
+    const entry: Entry = {
       id,
       title: page.title,
-      category,
+      ...stored,
       fields: page.fields.map((field, order) => ({
         ...field,
         id: `${id}-${order}`,
         order,
-        valueChangedAt: time,
+        valueChangedAt: updatedAt,
       })),
-      createdAt: time,
-      updatedAt: time,
+      createdAt,
+      updatedAt,
       deleted: false,
       revision: 1,
+      importedAs: checksumOfTitle(ownTitle && page.title),
     };
     if (item.favorite) entry.favorite = true;
-    if (!name) entry.untitled = true;
     return entry;
   });
   return { entries, skipped };
+}
+
+function fitsInVault(file: SourceFile | undefined): file is SourceFile {
+  return file !== undefined && file.bytes.length <= MAX_FILE_BYTES;
+}
+
+function partsLeftBehind({ files = [], leftBehind }: SourceItem): ItemPart[] {
+  const parts = new Set(ITEM_PARTS.filter((part) => leftBehind?.[part]));
+  if (files.includes(undefined)) parts.add('attachment');
+  if (files.some((file) => file && !fitsInVault(file))) parts.add('largeFile');
+  return [...parts];
 }
 
 /** A title shows in the list, so only a visible value or a host name may stand in for one. */
@@ -89,6 +121,6 @@ function hostOf(address: string): string {
 }
 
 /** The source's own time, so that an old password still counts as old. */
-function timeOfChange({ changedAt = 0 }: SourceItem, now: Date): string {
-  return new Date(changedAt > 0 && changedAt < now.getTime() ? changedAt : now).toISOString();
+function pastTime(time: number | undefined, latest: Date): Date {
+  return time !== undefined && time > 0 && time < latest.getTime() ? new Date(time) : latest;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportPreview } from '../../actions/importFromApp';
+import { hasArrivedWhole, type ImportPreview } from '../../actions/importFromApp';
 import { CountRow } from '../../components/import/CountRow';
 import { ImportFinished } from '../../components/import/ImportFinished';
 import { ChooseEntries } from '../../components/importFromApp/ChooseEntries';
@@ -13,26 +13,18 @@ const STEPS = 3;
 export default function ImportFromAppScreen(): ReactNode {
   const { t } = useTranslation();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-  const [receipt, setReceipt] = useState<{ name: string; added: number } | null>(null);
+  const [added, setAdded] = useState<number | null>(null);
 
-  if (receipt) {
+  if (!preview) return <ReadExportStep steps={STEPS} onRead={setPreview} />;
+  if (added !== null) {
+    const advice = hasArrivedWhole(preview, added) ? 'deleteOriginal' : 'keepOriginal';
     return (
       <ImportFinished steps={STEPS}>
-        <CountRow label={t('import.added')} count={receipt.added} />
-        <Notice
-          tone="warning"
-          message={t('importFromApp.deleteOriginal', { name: receipt.name })}
-        />
+        <CountRow label={t('import.added')} count={added} />
+        <Notice tone="warning" message={t(`importFromApp.${advice}`, { name: preview.fileName })} />
       </ImportFinished>
     );
   }
-  if (!preview) return <ReadExportStep steps={STEPS} onRead={setPreview} />;
 
-  return (
-    <ChooseEntries
-      preview={preview}
-      onBack={() => setPreview(null)}
-      onAdded={(added) => setReceipt({ name: preview.fileName, added })}
-    />
-  );
+  return <ChooseEntries preview={preview} onBack={() => setPreview(null)} onAdded={setAdded} />;
 }

@@ -8,6 +8,7 @@ import { importFromApp, VaultTooLargeError, type ImportPreview } from '../../act
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useTask } from '../../hooks/useTask';
+import { FileLimitError } from '../../vault/files/room';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 import { Screen } from '../ui/layout/Screen';
@@ -28,9 +29,9 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
   const hasOffer = preview.offered.length > 0;
 
   function explain(error: unknown): void {
-    setProblem(
-      t(error instanceof VaultTooLargeError ? 'importFromApp.vaultTooLarge' : 'common.notSaved'),
-    );
+    if (error instanceof VaultTooLargeError) setProblem(t('importFromApp.vaultTooLarge'));
+    else if (error instanceof FileLimitError) setProblem(t('importFromApp.noRoomForFiles'));
+    else setProblem(t('common.notSaved'));
   }
 
   const add = useTask(async () => {

@@ -95,7 +95,7 @@ describe('a Dashlane export', () => {
     const zip = zipOf({ 'ids.csv': ids, 'payments.csv': payments, 'wifi.csv': '', 'a.pdf': '%' });
     expect(await read(zip)).toMatchObject({
       entries: [{ title: 'Mira' }, { title: 'Visa' }],
-      skipped: [{ title: 'a.pdf', reason: 'attachment', whole: false }],
+      skipped: [{ title: 'a.pdf', reason: 'strayFile', whole: false }],
     });
   });
 });

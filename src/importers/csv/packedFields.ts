@@ -54,5 +54,5 @@ export function unpackLastPass(row: SourceItem): SourceItem {
     if (field.key === 'notetype') applyType(item, { ...field, label: 'Note type' });
     else if (!isLocale && !isEmptyDate) fields.push({ ...field, isDate });
   }
-  return { ...item, category: item.category ?? 'other' };
+  return { ...item, template: item.template ?? 'other' };
 }

@@ -89,9 +89,9 @@ function withAppRules(item: SourceItem, app?: App): SourceItem {
       return { ...item, trashed: KEEPASS_BIN.test(item.folder ?? '') };
     case 'dashlaneIds':
       // Here the type "card" is an identity card.
-      return { ...item, category: 'idDocument' };
+      return { ...item, template: 'idDocument' };
     case 'dashlanePersonal':
-      return { ...item, category: 'other' };
+      return { ...item, template: 'other' };
     case 'dashlanePayments':
       return withDashlaneAccountName(item);
     default:

@@ -31,8 +31,8 @@ describe('a Bitwarden export', () => {
     });
   });
 
-  it('keeps the folder in a field', async () => {
-    expect(valuesByLabel(await readEntry(file, 'Visa')).Folder).toBe('Wallet');
+  it('makes the folder a tag', async () => {
+    expect(valuesByLabel(await readEntry(file, 'Visa')).Tags).toBe('Wallet');
   });
 
   it('keeps every value of a login', async () => {
@@ -51,7 +51,8 @@ describe('a Bitwarden export', () => {
     expect(templateOf(await readEntry(file, 'Passport'))).toEqual({
       category: 'idDocument',
       documentNumber: 'P0012345',
-      fullName: 'Mira Novak',
+      givenNames: 'Mira',
+      surname: 'Novak',
       issuer: 'UE Ljubljana',
       issuedOn: '2021-03-04',
       expiry: '2031-03-04',

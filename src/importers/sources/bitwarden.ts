@@ -1,24 +1,64 @@
-import type { Category } from '../../vault/model/entry';
+import { groupBy } from '../../lib/groupBy';
+import type { TemplateName } from '../../vault/model/templates';
 import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/tree';
+import { folderOf } from '../formats/zip';
 import { ImportError } from '../importError';
-import { identityCategory } from '../roles';
-import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
+import { identityTemplate } from '../roles';
+import {
+  sourceField,
+  type SourceItem,
+  type SourceField,
+  type Export,
+  type Surroundings,
+} from '../sourceItem';
 
-const CATEGORIES = new Map<string, Category>([
+const TEMPLATES = new Map<string, TemplateName>([
   ['1', 'password'],
   ['2', 'note'],
   ['3', 'card'],
+  ['6', 'bankAccount'],
+  ['7', 'drivingLicence'],
+  ['8', 'passport'],
 ]);
 const HIDDEN_FIELD = '1';
 
-export function readBitwarden(file: Node): Export {
+export function readBitwarden(file: Node, around: Surroundings): Export {
   if (file.encrypted === true) throw new ImportError('accountLocked');
   const folders = [...nodes(file.folders), ...nodes(file.collections)];
   const folderNames = new Map(folders.map((folder) => [folder.id, text(folder.name)]));
+  const items = nodes(file.items);
+  const filesOf = attachmentFinder(items, around);
   return {
     source: 'Bitwarden',
-    items: nodes(file.items).map((item) => () => toSourceItem(item, folderNames)),
+    items: items.map((item) => () => ({
+      ...toSourceItem(item, folderNames),
+      files: filesOf(item),
+    })),
   };
+}
+
+/** The ZIP has a folder for each item with attachments: by its name, or in older exports its ID. */
+function attachmentFinder(
+  items: Node[],
+  { archive, folder }: Surroundings,
+): (item: Node) => SourceItem['files'] {
+  const pathsByFolder = groupBy(archive.paths(), folderOf);
+  const namesakes = groupBy(items, folderNameOf);
+  const pathsUnder = (name: string): string[] | undefined =>
+    pathsByFolder.get(`${folder}attachments/${name}/`);
+
+  return (item) => {
+    // Nothing says which of two items of one name a folder belongs to, so its files are listed.
+    const isOnlyOne = namesakes.get(folderNameOf(item))?.length === 1;
+    const paths =
+      pathsUnder(text(item.id)) ?? (isOnlyOne ? pathsUnder(folderNameOf(item)) : undefined);
+    return paths?.map((path) => archive.take(path)) ?? list(item.attachments).map(() => undefined);
+  };
+}
+
+/** Bitwarden puts one underscore in place of what a file name cannot hold. */
+function folderNameOf(item: Node): string {
+  return text(item.name).replace(/[/\\><:"|?*_]+/g, '_');
 }
 
 function toSourceItem(item: Node, folderNames: Map<unknown, string>): SourceItem {
@@ -34,25 +74,24 @@ function toSourceItem(item: Node, folderNames: Map<unknown, string>): SourceItem
   const folderIds = [item.folderId, ...list(item.collectionIds)];
   return {
     title: text(item.name),
-    category: categoryOf(item, fields),
+    template: templateOf(item, fields),
     fields,
     note: text(item.notes),
-    folder: folderIds.flatMap((id) => folderNames.get(id) ?? []).join(', '),
+    folder: folderIds.flatMap((id) => folderNames.get(id) ?? []).join('/'),
     favorite: item.favorite === true,
     trashed: Boolean(item.deletedDate),
+    createdAt: Date.parse(text(item.creationDate)),
     changedAt: Date.parse(text(item.revisionDate)),
     leftBehind: {
-      attachment: list(item.attachments).length > 0,
       passkey: list(fido2Credentials).length > 0,
       oldVersions: list(item.passwordHistory).length > 0,
     },
   };
 }
 
-function categoryOf(item: Node, fields: SourceField[]): Category {
-  if (item.passport || item.driversLicense) return 'idDocument';
-  if (item.identity) return identityCategory(fields);
-  return CATEGORIES.get(text(item.type)) ?? 'other';
+function templateOf(item: Node, fields: SourceField[]): TemplateName {
+  if (item.identity) return identityTemplate(fields);
+  return TEMPLATES.get(text(item.type)) ?? 'other';
 }
 
 function customField({ name, value, type }: Node): SourceField {

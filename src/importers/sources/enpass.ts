@@ -1,6 +1,8 @@
-import type { Category } from '../../vault/model/entry';
+import { decodeBase64 } from '../../lib/base64';
+import type { Crypto } from '../../services/crypto';
+import type { TemplateName } from '../../vault/model/templates';
 import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
-import { identityCategory } from '../roles';
+import { identityTemplate } from '../roles';
 import {
   sourceField,
   nameKey,
@@ -9,12 +11,19 @@ import {
   type Export,
 } from '../sourceItem';
 
-/** By template, such as "creditcard.default" or "travel.passport". */
-const CATEGORIES: [RegExp, Category][] = [
+/** By Enpass's type, such as "creditcard.default" or "travel.passport". */
+const TEMPLATES: [RegExp, TemplateName][] = [
   [/^creditcard\./, 'card'],
   [/^(?:login|password)\./, 'password'],
   [/^note\./, 'note'],
-  [/^travel\.(?:passport|visa)|^license\.(?!software)|socialsecurity/, 'idDocument'],
+  [/^travel\.passport/, 'passport'],
+  [/^license\.driving/, 'drivingLicence'],
+  [/^license\.software/, 'softwareLicence'],
+  [/^travel\.visa|^license\./, 'idDocument'],
+  [/socialsecurity/, 'taxNumber'],
+  [/^finance\.bankaccount/, 'bankAccount'],
+  [/insurance/, 'insurance'],
+  [/membership|freqflyer/, 'membership'],
   [/wifi|wireless|router/, 'wifi'],
 ];
 
@@ -35,42 +44,47 @@ const KEYS_BY_NUMBER = new Map([
 
 const LAST_TEMPLATE_NUMBER = 999;
 
-export function readEnpass(file: Node): Export {
+export function readEnpass(file: Node, crypto: Crypto): Export {
   const tagNames = new Map(nodes(file.folders).map((tag) => [tag.uuid, text(tag.title)]));
   return {
     source: 'Enpass',
-    items: nodes(file.items).map((item) => () => toSourceItem(item, tagNames)),
+    items: nodes(file.items).map((item) => () => toSourceItem(item, tagNames, crypto)),
   };
 }
 
-function toSourceItem(item: Node, tagNames: Map<unknown, string>): SourceItem {
-  const template = text(item.template_type);
-  const category = CATEGORIES.find(([pattern]) => pattern.test(template))?.[1] ?? 'other';
+function toSourceItem(item: Node, tagNames: Map<unknown, string>, crypto: Crypto): SourceItem {
+  const itemType = text(item.template_type);
+  const template = TEMPLATES.find(([pattern]) => pattern.test(itemType))?.[1] ?? 'other';
   const stored = nodes(item.fields);
-  const fields = toFields(stored, template, category);
+  const fields = toFields(stored, itemType, template);
   // A subtitle repeats a field or a note's start. Without either, it is the only copy.
-  if (stored.length === 0 && category !== 'note') {
+  if (stored.length === 0 && template !== 'note') {
     fields.push(sourceField('Subtitle', text(item.subtitle)));
   }
   return {
     title: text(item.title),
-    category: item.category === 'identity' ? identityCategory(fields) : category,
+    template: item.category === 'identity' ? identityTemplate(fields) : template,
     fields,
     note: text(item.note),
+    files: nodes(item.attachments).map(({ name, kind, data }) => {
+      const bytes =
+        typeof data === 'string' ? decodeBase64(crypto, data.replace(/\s/g, '')) : undefined;
+      return bytes && { name: text(name), type: text(kind), bytes };
+    }),
     tags: list(item.folders)
       .flatMap((id) => tagNames.get(id) ?? [])
       .join(', '),
     favorite: isSet(item.favorite),
     trashed: isSet(item.trashed),
+    createdAt: fromUnixSeconds(item.createdAt),
     changedAt: fromUnixSeconds(item.updated_at),
     leftBehind: {
-      attachment: list(item.attachments).length > 0,
       oldVersions: stored.some(hasOldValue),
     },
   };
 }
 
-function toFields(stored: Node[], template: string, category: Category): SourceField[] {
+function toFields(stored: Node[], itemType: string, template: TemplateName): SourceField[] {
   const fields: SourceField[] = [];
   const labelsSeen = new Set<string>();
   let section: Node = {};
@@ -82,9 +96,9 @@ function toFields(stored: Node[], template: string, category: Category): SourceF
     const needsHeading = Number(text(section.uid)) > LAST_TEMPLATE_NUMBER || labelsSeen.has(label);
     labelsSeen.add(label);
     // A router has several fields of the type "password", and only the label tells them apart.
-    const name = TELLING_TYPE.test(type) && category !== 'wifi' ? type : label;
+    const name = TELLING_TYPE.test(type) && template !== 'wifi' ? type : label;
     fields.push({
-      key: KEYS_BY_NUMBER.get(`${template} ${text(field.uid)}`) ?? nameKey(name),
+      key: KEYS_BY_NUMBER.get(`${itemType} ${text(field.uid)}`) ?? nameKey(name),
       label,
       value: text(field.value),
       section: needsHeading ? text(section.label) : undefined,

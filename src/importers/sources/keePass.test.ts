@@ -44,7 +44,7 @@ describe('a KeePass export', () => {
   it('keeps an entry with its folder far into a file', async () => {
     expect(valuesByLabel(await readEntry(keePassXml(70), 'Café & shop 68'))).toMatchObject({
       Username: 'person68@example.com',
-      Folder: 'Travel',
+      Tags: 'Travel',
     });
   });
 

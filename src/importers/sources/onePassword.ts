@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/model/entry';
+import type { TemplateName } from '../../vault/model/templates';
 import {
   fieldsIn,
   fromUnixSeconds,
@@ -16,46 +16,60 @@ import {
   type SourceItem,
   type SourceField,
   type Export,
+  type SourceFile,
+  type Surroundings,
 } from '../sourceItem';
 
 const ROUTER = '109';
-const CATEGORIES = new Map<string, Category>([
+const TEMPLATES = new Map<string, TemplateName>([
   ['001', 'password'], // Login
   ['002', 'card'],
   ['003', 'note'],
   ['005', 'password'],
-  ['103', 'idDocument'], // Driver licence
+  ['100', 'softwareLicence'],
+  ['101', 'bankAccount'],
+  ['103', 'drivingLicence'],
   ['104', 'idDocument'], // Outdoor licence
-  ['106', 'idDocument'], // Passport
-  ['108', 'idDocument'], // Social security number
+  ['105', 'membership'],
+  ['106', 'passport'],
+  ['107', 'membership'], // Reward programme
+  ['108', 'taxNumber'], // Social security number
   [ROUTER, 'wifi'],
+  ['115', 'cryptoWallet'],
 ]);
+
+/** The export's own description, and icons, whose names are a bare ID. */
+const BOOKKEEPING = /(?:^|\/)(?:export\.attributes|files\/[a-z\d]{26}\.(?:png|jpe?g))$/;
 
 /** A template's section is named by one short word. A section that the user added has a long ID. */
 const TEMPLATE_SECTION = /^[A-Za-z]{0,20}$/;
 
-export function readOnePassword(file: Node): Export {
+export function readOnePassword(file: Node, around: Surroundings): Export {
+  around.archive.ignore(BOOKKEEPING);
   const vaults = nodes(file.accounts).flatMap((account) => nodes(account.vaults));
   const items = vaults.flatMap((vault) => {
-    const folder = text(node(vault.attrs).name);
+    const folder = vaults.length > 1 ? text(node(vault.attrs).name) : '';
     // Early exports wrap each item in an object.
-    return nodes(vault.items).map((item) => () => toSourceItem(node(item.item ?? item), folder));
+    return nodes(vault.items).map(
+      (item) => () => toSourceItem(node(item.item ?? item), folder, around),
+    );
   });
   return { source: '1Password', items };
 }
 
-function toSourceItem(item: Node, folder: string): SourceItem {
+function toSourceItem(item: Node, folder: string, around: Surroundings): SourceItem {
   const type = text(item.categoryUuid);
   const overview = node(item.overview);
   const details = node(item.details);
   const sections = nodes(details.sections);
   const addresses = new Set([overview.url, ...nodes(overview.urls).map(({ url }) => url)]);
-  const hasFile = sections.some(({ fields }) =>
-    nodes(fields).some(({ value }) => node(value).file),
-  );
+  const documents = sections
+    .flatMap(({ fields }) => nodes(fields).map(({ value }) => node(value).file))
+    .concat(details.documentAttributes ?? item.file)
+    .filter(isNode);
   return {
     title: text(overview.title),
-    category: CATEGORIES.get(type) ?? 'other',
+    template: TEMPLATES.get(type) ?? 'other',
     fields: [
       ...loginFields(nodes(details.loginFields)),
       sourceField('Password', text(details.password)),
@@ -63,17 +77,28 @@ function toSourceItem(item: Node, folder: string): SourceItem {
       ...sections.flatMap((section) => sectionFields(section, type)),
     ],
     note: text(details.notesPlain),
+    files: documents.map((document) => fileOf(document, around)),
     folder,
     tags: list(overview.tags).map(text).join(', '),
     favorite: Number(text(item.favIndex)) > 0,
     trashed: item.trashed === true || item.state === 'trashed',
+    createdAt: fromUnixSeconds(item.createdAt),
     changedAt: fromUnixSeconds(item.updatedAt),
     leftBehind: {
-      attachment: hasFile || Boolean(details.documentAttributes ?? item.file),
       passkey: Boolean(details.passkey),
       oldVersions: list(details.passwordHistory).length > 0,
     },
   };
+}
+
+/** Early exports give a path. Later ones join the ID and the name, with two underscores or three. */
+function fileOf(document: Node, { archive, folder }: Surroundings): SourceFile | undefined {
+  const name = text(document.fileName ?? document.name);
+  const start = `files/${text(document.documentId)}__`;
+  const paths = [text(document.path), start + name, `${start}_${name}`].map(
+    (path) => folder + path,
+  );
+  return archive.take(paths.find((path) => archive.peek(path)) ?? '', name);
 }
 
 /** The inputs of a saved web form. Those that 1Password marked as the sign-in come first. */

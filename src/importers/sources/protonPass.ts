@@ -1,4 +1,4 @@
-import type { Category } from '../../vault/model/entry';
+import type { TemplateName } from '../../vault/model/templates';
 import {
   fieldsIn,
   fromUnixSeconds,
@@ -9,10 +9,17 @@ import {
   text,
   type Node,
 } from '../formats/tree';
-import { identityCategory } from '../roles';
-import { sourceField, type SourceItem, type SourceField, type Export } from '../sourceItem';
+import { identityTemplate } from '../roles';
+import {
+  sourceField,
+  type SourceItem,
+  type SourceField,
+  type Export,
+  type SourceFile,
+  type Surroundings,
+} from '../sourceItem';
 
-const CATEGORIES = new Map<unknown, Category>([
+const TEMPLATES = new Map<unknown, TemplateName>([
   ['login', 'password'],
   ['note', 'note'],
   ['creditCard', 'card'],
@@ -20,43 +27,67 @@ const CATEGORIES = new Map<unknown, Category>([
   ['alias', 'other'],
   ['sshKey', 'other'],
 ]);
+/** It also ends a circle of folders. */
+const MAX_FOLDER_DEPTH = 20;
 const TRASHED = '2';
 const WIFI_SECURITY = ['', 'WPA', 'WPA2', 'WPA3', 'WEP'];
 
-export function readProtonPass(file: Node): Export {
+export function readProtonPass(file: Node, around: Surroundings): Export {
   const vaults = Object.values(node(file.vaults)).map(node);
-  const items = vaults.flatMap((vault) =>
-    nodes(vault.items).map((item) => () => toSourceItem(item, text(vault.name))),
-  );
+  const items = vaults.flatMap((vault) => {
+    const top = vaults.length > 1 ? text(vault.name) : '';
+    const folders = new Map(nodes(vault.folders).map((folder) => [folder.folderId, folder]));
+    return nodes(vault.items).map(
+      (item) => () =>
+        toSourceItem(item, [top, ...pathTo(item.folderId, folders)].join('/'), around),
+    );
+  });
   return { source: 'Proton Pass', items };
 }
 
-function toSourceItem(item: Node, folder: string): SourceItem {
+function pathTo(folderId: unknown, folders: Map<unknown, Node>): string[] {
+  const path: string[] = [];
+  let folder = folders.get(folderId);
+  while (folder && path.length < MAX_FOLDER_DEPTH) {
+    path.unshift(text(folder.name));
+    folder = folders.get(folder.parentFolderId);
+  }
+  return path;
+}
+
+/** The export puts 16 hexadecimal digits before a name's ending, to keep the names apart. */
+function fileOf(name: string, { archive, folder }: Surroundings): SourceFile | undefined {
+  return archive.take(`${folder}files/${name}`, name.replace(/\.[\da-f]{16}(?=\.[^.]*$|$)/, ''));
+}
+
+function toSourceItem(item: Node, folder: string, around: Surroundings): SourceItem {
   const data = node(item.data);
   const metadata = node(data.metadata);
-  const { itemUsername, itemEmail, urls, passkeys, security, cardType, ...content } = node(
-    data.content,
-  );
+  const { itemUsername, itemEmail, urls, autofillUrls, passkeys, security, cardType, ...content } =
+    node(data.content);
+  const addresses = new Set([...list(urls), ...nodes(autofillUrls).map(({ url }) => url)]);
   const fields = [
     sourceField('Username', text(itemUsername)),
     sourceField('Email', text(itemEmail)),
     sourceField('Email', text(item.aliasEmail)),
-    ...list(urls).map((url) => sourceField('URL', text(url))),
+    ...Array.from(addresses, (url) => sourceField('URL', text(url))),
     ...Object.entries(content).flatMap(([name, value]) => contentFields(name, value)),
     sourceField('Security', WIFI_SECURITY[Number(text(security))] ?? text(security)),
     ...extraFields(data.extraFields),
   ];
   return {
     title: text(metadata.name),
-    // A custom item has no category, so its fields decide.
-    category: data.type === 'identity' ? identityCategory(fields) : CATEGORIES.get(data.type),
+    // A custom item has no template, so its fields decide.
+    template: data.type === 'identity' ? identityTemplate(fields) : TEMPLATES.get(data.type),
     fields,
     note: text(metadata.note),
+    files: list(item.files).map((name) => fileOf(text(name), around)),
     folder,
     favorite: item.pinned === true,
     trashed: text(item.state) === TRASHED,
+    createdAt: fromUnixSeconds(item.createTime),
     changedAt: fromUnixSeconds(item.modifyTime),
-    leftBehind: { attachment: list(item.files).length > 0, passkey: list(passkeys).length > 0 },
+    leftBehind: { passkey: list(passkeys).length > 0 },
   };
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { BlankField } from './blankFields';
 import { draftOf, inputFields, type Draft } from './draft';
-import type { Entry } from '../model/entry';
+import type { Entry, Field } from '../model/entry';
 import { MAX_TITLE_LENGTH, shorten } from '../model/limits';
 import { storedTemplate, templateOf, TEMPLATES, type TemplateName } from '../model/templates';
 import { nameIn, templateLabel } from '../model/templateWords';
@@ -43,7 +43,12 @@ export function anotherLike(entry: Entry, newId: () => string): Draft {
 }
 
 /** Such as "Passport, Tom Reed". */
-export function suggestedTitle(draft: Draft, t: TFunction): string {
+export function suggestedTitle(
+  draft: Pick<Draft, 'category' | 'template'> & {
+    fields: Pick<Field, 'role' | 'hidden' | 'value'>[];
+  },
+  t: TFunction,
+): string {
   const template = templateLabel(t, templateOf(draft));
   const name = nameIn(templateOf(draft), draft.fields);
   return name

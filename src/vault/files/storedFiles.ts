@@ -23,6 +23,8 @@ export type PartSource = (index: number) => Promise<Uint8Array | null>;
 export interface StoredFiles {
   /** Seals the content under a new ID and key. All of it is stored, or none. */
   add(content: FileContent): Promise<FileRef>;
+  /** The same, for an ID and key from `newFileRef`. */
+  addAs(file: FileRef, bytes: Uint8Array): Promise<FileRef>;
   /** The plain bytes. Null when any part is missing or damaged. */
   open(file: FileRef): Promise<Uint8Array | null>;
   /** Still sealed, for a backup or the server. Null when it is missing or damaged. */
@@ -39,6 +41,11 @@ export interface StoredFiles {
   erase(ids: string[]): Promise<void>;
 }
 
+export function newFileRef(crypto: Crypto, { name, type, bytes }: FileContent): FileRef {
+  const key = crypto.toBase64(crypto.randomBytes(KEY_BYTES));
+  return { id: randomId(crypto), key, name, type, bytes: bytes.length };
+}
+
 export function createStoredFiles(
   folder: FileFolder,
   crypto: Crypto,
@@ -47,9 +54,7 @@ export function createStoredFiles(
   /** What was last found out about each file. */
   const findings = new Map<string, 'whole' | 'suspect'>();
 
-  async function add({ name, type, bytes }: FileContent): Promise<FileRef> {
-    const key = crypto.toBase64(crypto.randomBytes(KEY_BYTES));
-    const file = { id: randomId(crypto), key, name, type, bytes: bytes.length };
+  async function addAs(file: FileRef, bytes: Uint8Array): Promise<FileRef> {
     await folder.write(file.id, (sql) =>
       forEachInSlices(partIndexes(file), async (index) => {
         const part = bytes.slice(index * PART_BYTES, (index + 1) * PART_BYTES);
@@ -153,7 +158,8 @@ export function createStoredFiles(
   }
 
   return {
-    add,
+    add: (content) => addAs(newFileRef(crypto, content), content.bytes),
+    addAs,
     open,
     readPart,
     lackingParts,

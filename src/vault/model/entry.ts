@@ -54,6 +54,8 @@ export interface Entry {
   deleted: boolean;
   revision: number;
   favorite?: boolean;
+  /** A checksum of the title that it had in another app, by which a later import knows it. */
+  importedAs?: number;
 }
 
 export const timeSchema = v.pipe(
