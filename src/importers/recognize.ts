@@ -1,6 +1,5 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
-import { readCsv } from './csv/readCsv';
 import { decodeText } from './formats/tree';
 import { openArchive } from './formats/zip';
 import { ImportError } from './importError';
@@ -8,6 +7,8 @@ import { recognizeJson } from './recognizeJson';
 import { recognizeZip } from './recognizeZip';
 import { isFilled, type Export, type Reading } from './sourceItem';
 import { readKeePass } from './sources/keePass';
+import { recognizeTable } from './tables/recognizeTable';
+import { tableIn } from './tables/splitText';
 import { pause } from '../lib/slices';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -29,6 +30,9 @@ export async function recognize(bytes: Uint8Array, reading: Reading): Promise<Ex
   if (!isFilled(text)) throw new ImportError('emptyFile');
   if (/^\s*-----BEGIN PGP/.test(text)) throw new ImportError('pgp');
   if (/^\s*<[?!a-z]/i.test(text)) return readKeePass(text);
-  if (!/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return readCsv(text);
-  return recognizeJson(text, reading);
+  if (/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return recognizeJson(text, reading);
+
+  const table = tableIn(text);
+  if (!table) throw new ImportError('unknownFile');
+  return recognizeTable(table);
 }

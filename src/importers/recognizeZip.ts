@@ -1,9 +1,10 @@
-import { readCsv } from './csv/readCsv';
 import { decodeText } from './formats/tree';
 import { folderOf, type Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { recognizeJson } from './recognizeJson';
 import { checkItemCount, type Export, type Reading, type SourceFile } from './sourceItem';
+import { recognizeTable } from './tables/recognizeTable';
+import { tableIn } from './tables/splitText';
 
 /** At the top or one folder down. Anything deeper is an attachment. */
 const JSON_IN_ZIP = /^(?:[^/]+\/)?(?:export\.data|data\.json)$/;
@@ -29,13 +30,20 @@ export async function recognizeZip(archive: Archive, reading: Reading): Promise<
   return readTables(tables);
 }
 
-function readTables(tables: SourceFile[]): Export {
-  const all: Required<Omit<Export, 'archive'>> = { source: 'CSV', items: [], skipped: [] };
-  for (const { bytes } of tables.filter((table) => table.bytes.length > 0)) {
-    const { items, skipped = [] } = readCsv(decodeText(bytes));
-    all.items = all.items.concat(items);
-    all.skipped = all.skipped.concat(skipped);
-    checkItemCount(all.items.length);
+function readTables(files: SourceFile[]): Export {
+  const parts: Export[] = [];
+  let rows = 0;
+  for (const { name, bytes } of files.filter((file) => file.bytes.length > 0)) {
+    const table = tableIn(decodeText(bytes));
+    if (!table) throw new ImportError('unknownFile');
+    rows += table.rows.length - 1;
+    checkItemCount(rows);
+    parts.push(recognizeTable({ ...table, name }));
   }
-  return all;
+  return {
+    source: 'CSV',
+    items: parts.flatMap(({ items }) => items),
+    tables: parts.flatMap(({ tables = [] }) => tables),
+    skipped: parts.flatMap(({ skipped = [] }) => skipped),
+  };
 }

@@ -1,5 +1,6 @@
 import type { Archive } from './formats/zip';
 import { ImportError } from './importError';
+import type { Table } from './tables/table';
 import type { Crypto } from '../services/crypto';
 import type { TemplateName } from '../vault/model/templates';
 
@@ -78,6 +79,8 @@ export interface Export {
   source: Source;
   /** A function for each item, so that the items can be read in slices. */
   items: (() => SourceItem)[];
+  /** Tables whose columns are still to be decided. */
+  tables?: Table[];
   /** What the file holds beside its items. */
   skipped?: Skipped[];
   /** The ZIP that it came in. Those of its files that no item takes are listed. */

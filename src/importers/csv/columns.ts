@@ -1,5 +1,7 @@
+import { fieldsInJson, fieldsInLines } from './packedFields';
 import { isRoleKey } from '../roles';
 import { keys, nameKey, readableLabel } from '../sourceItem';
+import type { CellReader, Column } from '../tables/rowItem';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */
 const APP_COLUMNS = {
@@ -13,30 +15,18 @@ const APP_COLUMNS = {
   nordPass: ['cardholdername', 'cardnumber', 'zipcode', 'fullname'],
   onePassword: ['otpauth', 'favorite', 'archived'],
 };
-export type App = keyof typeof APP_COLUMNS;
 
-/** What a column holds. A `setting` is the exporting app's own, and means nothing here. */
-type Use =
-  | 'title'
-  | 'note'
-  | 'folder'
-  | 'tags'
-  | 'type'
-  | 'favorite'
-  | 'changedAt'
-  | 'setting'
-  | 'fieldLines'
-  | 'fieldsJson'
-  | 'field';
+/** These names are common in people's own tables too, so only the whole header counts. */
+const BROWSER_HEADERS = [
+  'name,url,username,password',
+  'name,url,username,password,note',
+  'Title,URL,Username,Password,Notes,OTPAuth',
+];
 
-export interface Column {
-  key: string;
-  label: string;
-  use: Use;
-}
+export type App = keyof typeof APP_COLUMNS | 'browser';
 
 export interface Layout {
-  app?: App;
+  app: App;
   columns: Column[];
 }
 
@@ -45,8 +35,23 @@ const TITLE_KEYS = keys(`itemname title name item label service site what bank
   titel bezeichnung titre nom título nombre nome titolo tytuł nazwa назва τίτλος όνομα
   العنوان الاسم タイトル 名前`);
 
+/** A setting is the exporting app's own, and means nothing here. */
+const setting: CellReader = () => {};
+
+const changedAt: CellReader = (item, { value }) => {
+  item.changedAt = Date.parse(value);
+};
+
+const fieldLines: CellReader = (item, { value }) => {
+  item.fields = item.fields.concat(fieldsInLines(value, ': '));
+};
+
+const fieldsJson: CellReader = (item, cell) => {
+  item.fields = item.fields.concat(fieldsInJson(cell));
+};
+
 /** By a column's key, or by an app and a key where the name is too common to trust elsewhere. */
-const USES = new Map<string, Use>([
+const USES = new Map<string, Column['use']>([
   ['folder', 'folder'],
   ['tags', 'tags'],
   ['type', 'type'],
@@ -56,33 +61,35 @@ const USES = new Map<string, Use>([
   ['favorite', 'favorite'],
   ['favourite', 'favorite'],
   ['bitwarden collections', 'folder'],
-  ['bitwarden fields', 'fieldLines'],
-  ['bitwarden reprompt', 'setting'],
+  ['bitwarden fields', fieldLines],
+  ['bitwarden reprompt', setting],
   ['dashlaneIds name', 'field'],
   ['dashlaneLogins category', 'folder'],
-  ['keePassXc created', 'setting'],
+  ['keePassXc created', setting],
   ['keePassXc group', 'folder'],
-  ['keePassXc icon', 'setting'],
-  ['keePassXc lastmodified', 'changedAt'],
+  ['keePassXc icon', setting],
+  ['keePassXc lastmodified', changedAt],
   ['lastPass extra', 'note'],
   ['lastPass grouping', 'folder'],
-  ['nordPass additionalurls', 'fieldsJson'],
-  ['nordPass customfields', 'fieldsJson'],
-  ['onePassword archived', 'setting'],
+  ['nordPass additionalurls', fieldsJson],
+  ['nordPass customfields', fieldsJson],
+  ['onePassword archived', setting],
 ]);
 
-export function isKnownColumn(name: string): boolean {
-  const key = nameKey(name);
-  return TITLE_KEYS.includes(key) || USES.has(key) || isRoleKey(key);
+function appOf(header: string[]): App | undefined {
+  if (BROWSER_HEADERS.includes(header.join())) return 'browser';
+  const present = header.map(nameKey);
+  const apps = Object.keys(APP_COLUMNS) as (keyof typeof APP_COLUMNS)[];
+  return apps.find((name) => APP_COLUMNS[name].every((key) => present.includes(key)));
 }
 
-export function layoutOf(header: string[]): Layout {
+export function layoutOf(header: string[]): Layout | null {
+  const app = appOf(header);
+  if (!app) return null;
   const present = header.map(nameKey);
-  const apps = Object.keys(APP_COLUMNS) as App[];
-  const app = apps.find((name) => APP_COLUMNS[name].every((key) => present.includes(key)));
   const titleKey = TITLE_KEYS.find((key) => present.includes(key));
 
-  function findUse(key: string): Use {
+  function findUse(key: string): Column['use'] {
     const use = USES.get(`${app} ${key}`) ?? USES.get(key);
     if (use) return use;
     if (key === titleKey) return 'title';

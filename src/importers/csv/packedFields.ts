@@ -1,6 +1,6 @@
-import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
-import { applyType } from './itemTypes';
 import { fieldsIn, isNode, list, text } from '../formats/tree';
+import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
+import { applyType } from '../tables/itemTypes';
 
 const LASTPASS_TYPE = 'NoteType:';
 const LASTPASS_NOTES = '\nNotes:';
