@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'otpauth',
   'mime/',
   '@exodus',
+  'numfmt',
   'saxen',
 ];
 

@@ -16,20 +16,20 @@ import { isZip, listZip, salvageZip } from '../src/lib/zip/listZip';
 import { filesNamedBy, isFileField } from '../src/vault/model/fileRef';
 import { nodeCrypto as crypto } from '../test/phone/crypto';
 
-const USAGE = 'Usage: npm run -s read-import -- FILE [--files DIR]';
+const USAGE = 'Usage: npm run -s read-import -- FILE [--key-file KEY] [--files DIR]';
 
 const { t } = createI18n();
 
 type Printed = Pick<ImportResult, 'entries' | 'skipped'>;
 
-async function readAnyFile(path: string, folder?: string): Promise<Printed> {
+async function readAnyFile(path: string, folder?: string, keyPath?: string): Promise<Printed> {
   // Only a backup's ZIP may be past the limit, and that is read a piece at a time.
   const onDisk = diskSource(path);
   const bytes = onDisk.size() > MAX_IMPORT_BYTES ? null : await readFile(path);
   const source = bytes ? sourceOf(bytes) : onDisk;
   try {
     if (!bytes) throw new ImportError('tooLarge');
-    const result = await readExport(bytes, basename(path));
+    const result = await readExport(bytes, basename(path), keyPath);
     if (folder !== undefined) await writeAttachments(result, folder);
     return result;
   } catch (error) {
@@ -42,11 +42,16 @@ async function readAnyFile(path: string, folder?: string): Promise<Printed> {
   return { entries: backup.entries, skipped: [] };
 }
 
-async function readExport(bytes: Uint8Array, fileName: string): Promise<ImportResult> {
+async function readExport(
+  bytes: Uint8Array,
+  fileName: string,
+  keyPath?: string,
+): Promise<ImportResult> {
   const options = { crypto, fileName, now: new Date(), t };
   return readImport(bytes, options).catch(async (error: unknown) => {
-    if (!hasReason(error, 'needsPassword')) throw error;
-    return readImport(bytes, { ...options, password: await readPassword() });
+    if (!hasReason(error, 'needsPassword') && !hasReason(error, 'needsKey')) throw error;
+    const keyFile = keyPath === undefined ? undefined : await readFile(keyPath);
+    return readImport(bytes, { ...options, keyFile, password: await readPassword() });
   });
 }
 
@@ -107,10 +112,10 @@ function messageOf(error: unknown): string {
 }
 
 async function main(): Promise<void> {
-  const options = { files: { type: 'string' } } as const;
+  const options = { files: { type: 'string' }, 'key-file': { type: 'string' } } as const;
   const { positionals, values } = parseArgs({ options, allowPositionals: true });
   if (!positionals[0]) throw new Error(USAGE);
-  const { entries, skipped } = await readAnyFile(positionals[0], values.files);
+  const { entries, skipped } = await readAnyFile(positionals[0], values.files, values['key-file']);
   console.log(JSON.stringify({ entries, skipped }, null, 2));
 }
 

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 
 import type { Crypto } from '../../src/services/crypto';
+import { argon2 } from '../standIns/argon2';
 
 const KEY_BITS = 256;
 
@@ -13,6 +14,7 @@ export const webCrypto: Crypto = {
     const algorithm = { name: 'PBKDF2', hash: 'SHA-256', salt: salt.slice(), iterations };
     return new Uint8Array(await crypto.subtle.deriveBits(algorithm, key, KEY_BITS));
   },
+  argon2,
   toBase64: base64.encode,
   fromBase64: base64.decode,
 };

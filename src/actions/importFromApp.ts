@@ -34,7 +34,7 @@ export function pickAppExport(app: App): Promise<NamedBytes | null> {
 export async function previewImport(
   { services: { clock, crypto }, t, vault }: App,
   { name, bytes }: NamedBytes,
-  options?: Pick<ImportOptions, 'password' | 'onProgress'>,
+  options?: Pick<ImportOptions, 'password' | 'keyFile' | 'onProgress'>,
 ): Promise<ImportPreview> {
   await pause();
   const result = await readImport(bytes, {

@@ -1,10 +1,11 @@
 export type ImportErrorReason =
   | 'accountLocked'
-  | 'argon2'
   | 'brokenQuotes'
   | 'damaged'
   | 'emptyFile'
   | 'keePassDatabase'
+  | 'keePassUnsupported'
+  | 'needsKey'
   | 'needsPassword'
   | 'noHeader'
   | 'notUtf8'
@@ -12,8 +13,10 @@ export type ImportErrorReason =
   | 'pgp'
   | 'tooLarge'
   | 'tooManyItems'
+  | 'tooMuchWork'
   | 'unknownFile'
   | 'workbook'
+  | 'wrongKey'
   | 'wrongPassword';
 
 /** Carries a reason and nothing else, because a parser's own message can quote a secret. */

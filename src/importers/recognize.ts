@@ -10,6 +10,7 @@ import { readKeePass } from './sources/keePass';
 import { recognizeTable } from './tables/recognizeTable';
 import { tableIn } from './tables/splitText';
 import { pause } from '../lib/slices';
+import { readKdbx } from './kdbx/readKdbx';
 
 const ZIP_SIGNATURE = '504b0304';
 const KEEPASS_SIGNATURE = '03d9a29a';
@@ -22,14 +23,14 @@ export async function recognize(bytes: Uint8Array, reading: Reading): Promise<Ex
     const archive = await openArchive(bytes);
     return { ...(await recognizeZip(archive, reading)), archive };
   }
-  if (signature === KEEPASS_SIGNATURE) throw new ImportError('keePassDatabase');
+  if (signature === KEEPASS_SIGNATURE) return readKdbx(bytes, reading);
   if (signature === OLD_EXCEL_SIGNATURE) throw new ImportError('workbook');
 
   const text = decodeText(bytes);
   await pause();
   if (!isFilled(text)) throw new ImportError('emptyFile');
   if (/^\s*-----BEGIN PGP/.test(text)) throw new ImportError('pgp');
-  if (/^\s*<[?!a-z]/i.test(text)) return readKeePass(text);
+  if (/^\s*<[?!a-z]/i.test(text)) return readKeePass(text, reading.crypto);
   if (/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return recognizeJson(text, reading);
 
   const table = tableIn(text);

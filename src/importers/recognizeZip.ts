@@ -5,6 +5,7 @@ import { recognizeJson } from './recognizeJson';
 import { checkItemCount, type Export, type Reading, type SourceFile } from './sourceItem';
 import { recognizeTable } from './tables/recognizeTable';
 import { tableIn } from './tables/splitText';
+import { readWorkbook, WORKBOOK_PATH } from './xlsx/readWorkbook';
 
 /** At the top or one folder down. Anything deeper is an attachment. */
 const JSON_IN_ZIP = /^(?:[^/]+\/)?(?:export\.data|data\.json)$/;
@@ -18,6 +19,7 @@ export async function recognizeZip(archive: Archive, reading: Reading): Promise<
     return recognizeJson(decodeText(json.bytes), reading, { archive, folder: folderOf(path) });
   }
   if (archive.paths(/\.pgp$/).length > 0) throw new ImportError('pgp');
+  if (archive.peek(WORKBOOK_PATH)) return readWorkbook(archive);
   if (archive.paths(WORKBOOK_PART).length > 0) throw new ImportError('workbook');
 
   // Dashlane packs one CSV file for each type of item.

@@ -7,13 +7,15 @@ import type { TemplateName } from '../vault/model/templates';
 const MAX_ITEMS = 50_000;
 
 /** Names that read the same in every language. */
-export type Source = '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass';
+export type Source =
+  '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass' | 'XLSX';
 
 export const ITEM_PARTS = [
   'attachment',
   'largeFile',
   'passkey',
   'oldVersions',
+  'reference',
   'roundedDigits',
 ] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
@@ -23,8 +25,10 @@ export type SkipReason = ItemPart | 'trashed' | 'empty' | 'outsideItems' | 'stra
 export interface Reading {
   crypto: Crypto;
   fileName?: string;
-  /** Wanted only after the reason `needsPassword`. */
+  /** Wanted only after the reason `needsPassword` or `needsKey`. */
   password?: string;
+  /** After `needsKey`, it may come with the password or in its place. */
+  keyFile?: Uint8Array;
 }
 
 export interface Skipped {

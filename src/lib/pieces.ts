@@ -13,3 +13,14 @@ export function forEachPiece(
     work(await source.read(offset, pieceBytes), offset),
   );
 }
+
+/** Unlike `concatBytes`, it takes more pieces than a call can have arguments. */
+export function joinBytes(pieces: Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
+  let offset = 0;
+  for (const piece of pieces) {
+    joined.set(piece, offset);
+    offset += piece.length;
+  }
+  return joined;
+}

@@ -18,12 +18,15 @@ interface FilePasswordStepProps {
   label: string;
   onBack: () => void;
   onOpen: (password: string, onProgress: OnProgress) => Promise<void>;
+  /** Stands under the password. */
+  children?: ReactNode;
 }
 
 export function FilePasswordStep({
   fileName,
   label,
   onOpen,
+  children,
   ...step
 }: FilePasswordStepProps): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +49,7 @@ export function FilePasswordStep({
         onSubmitEditing={() => run()}
         error={problem}
       />
+      {children}
     </StepScreen>
   );
 }

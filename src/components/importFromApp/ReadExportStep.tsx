@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnlockExportStep, type LockedExport } from './UnlockExportStep';
 import { pickAppExport, previewImport, type ImportPreview } from '../../actions/importFromApp';
-import type { NamedBytes } from '../../actions/pickFile';
 import { useApp } from '../../contexts/AppContext';
 import { ImportError } from '../../importers/importError';
 import type { OnProgress } from '../../lib/slices';
-import { FilePasswordStep } from '../import/FilePasswordStep';
 import { PickFileStep } from '../import/PickFileStep';
 import { ReceiptRow } from '../steps/ReceiptRow';
 
 /** The format that carries the most out of each app. */
 const BEST_FORMATS = {
   '1Password': '1PUX',
-  Bitwarden: 'JSON',
-  Enpass: 'JSON',
-  KeePass: 'XML',
+  Bitwarden: 'ZIP, JSON',
+  Evernote: 'ENEX',
+  'Google Keep': 'ZIP',
+  KeePass: 'KDBX',
   'Proton Pass': 'ZIP',
 };
 
@@ -28,7 +28,7 @@ interface ReadExportStepProps {
 export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
-  const [protectedFile, setProtectedFile] = useState<NamedBytes | null>(null);
+  const [protectedFile, setProtectedFile] = useState<LockedExport | null>(null);
 
   async function pick(onProgress: OnProgress): Promise<void> {
     const file = await pickAppExport(app);
@@ -36,24 +36,19 @@ export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNod
     try {
       onRead(await previewImport(app, file, { onProgress }));
     } catch (error) {
-      if (error instanceof ImportError && error.reason === 'needsPassword') setProtectedFile(file);
-      else throw error;
+      const reason = error instanceof ImportError && error.reason;
+      if (reason !== 'needsPassword' && reason !== 'needsKey') throw error;
+      setProtectedFile({ ...file, reason });
     }
   }
 
   if (protectedFile) {
     return (
-      <FilePasswordStep
-        step={1}
+      <UnlockExportStep
         steps={steps}
-        title={t('importFromApp.passwordTitle')}
-        message={t('importErrors.needsPassword')}
-        fileName={protectedFile.name}
-        label={t('importFromApp.password')}
+        file={protectedFile}
         onBack={() => setProtectedFile(null)}
-        onOpen={(password, onProgress) =>
-          previewImport(app, protectedFile, { password, onProgress }).then(onRead)
-        }
+        onRead={onRead}
       />
     );
   }
@@ -68,7 +63,7 @@ export function ReadExportStep({ steps, onRead }: ReadExportStepProps): ReactNod
       {Object.entries(BEST_FORMATS).map(([app, format]) => (
         <ReceiptRow key={app} label={app} value={format} />
       ))}
-      <ReceiptRow label={t('importFromApp.others')} value="CSV" />
+      <ReceiptRow label={t('importFromApp.others')} value="CSV, XLSX, TXT" />
     </PickFileStep>
   );
 }

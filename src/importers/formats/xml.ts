@@ -15,6 +15,8 @@ export interface XmlElement {
 export interface Records {
   name: string;
   take(record: XmlElement, parent: XmlElement): void;
+  /** Sees each element that has this attribute, in the file's order and before its record. */
+  marked?: { attribute: string; take: Records['take'] };
 }
 
 const PIECE_LENGTH = 32_768;
@@ -63,6 +65,7 @@ export function childText(parent: XmlElement | undefined, name: string): string 
 function createTreeBuilder(document: XmlElement, records?: Records): Parser {
   const parser = new Parser();
   const ancestors: XmlElement[] = [];
+  const marked = records?.marked;
   let current = document;
 
   parser.on('openTag', (name, getAttributes) => {
@@ -80,6 +83,7 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
     // A record within a record is only a part of the outer one.
     const isRecord = current.name === records?.name && !hasName(ancestors, records.name);
     const parent = ancestors.pop() ?? refuse();
+    if (marked && marked.attribute in current.attributes) marked.take(current, parent);
     if (isRecord) records.take(current, parent);
     else parent.children.push(current);
     current = parent;

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import {
   fixture,
   read,
@@ -6,6 +8,7 @@ import {
   templateOf,
   valuesByLabel,
 } from '../../../test/importing';
+import { nodeCrypto } from '../../../test/phone/crypto';
 
 const file = fixture('bitwarden.json');
 
@@ -104,10 +107,30 @@ describe('a protected Bitwarden export', () => {
   });
 
   it.each([
-    ['argon2', { kdfType: 1 }],
+    ['tooMuchWork', { kdfType: 1, kdfIterations: 3, kdfMemory: 1024, kdfParallelism: 4 }],
     ['accountLocked', { passwordProtected: undefined }],
     ['damaged', { kdfIterations: 2_000_000_000 }],
   ])('is refused as %s before any password is asked for', async (reason, changes) => {
     expect(await refusalOf(protectedFile(changes))).toBe(reason);
+  });
+});
+
+it('derives the key of an Argon2 export as Bitwarden does', async () => {
+  const settings = { kdfType: 1, kdfIterations: 3, kdfMemory: 64, kdfParallelism: 4 };
+  const protectedFile = { ...JSON.parse(fixture('bitwardenProtected.json')), ...settings };
+  const argon2 = jest.fn(async () => new Uint8Array(32));
+
+  await refusalOf(JSON.stringify(protectedFile), {
+    password: 'a',
+    crypto: { ...nodeCrypto, argon2 },
+  });
+
+  const salt = Uint8Array.from(createHash('sha256').update(protectedFile.salt).digest());
+  expect(argon2.mock.lastCall[1]).toEqual({
+    variant: 'argon2id',
+    salt,
+    kibibytes: 65_536,
+    passes: 3,
+    lanes: 4,
   });
 });

@@ -8,6 +8,7 @@ import { base64 } from '@scure/base';
 import { KEY_BYTES } from '../../security/aes';
 import { MAX_ITERATIONS } from '../../security/passwordKey';
 import type { Crypto } from '../../services/crypto';
+import { checkedArgon2 } from '../formats/argon2';
 import { text, type Node } from '../formats/tree';
 import { ImportError, orDamaged } from '../importError';
 
@@ -28,17 +29,14 @@ export async function decryptBitwarden(
   password?: string,
 ): Promise<Uint8Array> {
   if (!file.passwordProtected) throw new ImportError('accountLocked');
-  if (text(file.kdfType) === ARGON2) throw new ImportError('argon2');
-  const iterations = Number(text(file.kdfIterations));
-  if (!Number.isInteger(iterations) || iterations < 1 || iterations > MAX_ITERATIONS) {
-    throw new ImportError('damaged');
-  }
+  const derive = derivationOf(file, crypto);
   const check = parseEncrypted(text(file.encKeyValidation_DO_NOT_EDIT));
   const data = parseEncrypted(text(file.data));
   if (password === undefined) throw new ImportError('needsPassword');
+  if (password === '') throw new ImportError('wrongPassword');
 
-  // Bitwarden does not normalise the password, and uses the salt's base64 text without decoding it.
-  const key = await crypto.pbkdf2(utf8ToBytes(password), utf8ToBytes(text(file.salt)), iterations);
+  // Bitwarden does not normalise the password.
+  const key = await derive(utf8ToBytes(password));
   const cipherKey = expand(sha256, key, utf8ToBytes('enc'), KEY_BYTES);
   const macKey = expand(sha256, key, utf8ToBytes('mac'), KEY_BYTES);
   try {
@@ -48,6 +46,25 @@ export async function decryptBitwarden(
   } finally {
     clean(key, cipherKey, macKey);
   }
+}
+
+function derivationOf(file: Node, crypto: Crypto): (password: Uint8Array) => Promise<Uint8Array> {
+  // Bitwarden uses the salt's base64 text without decoding it.
+  const salt = utf8ToBytes(text(file.salt));
+  const iterations = Number(text(file.kdfIterations));
+  if (text(file.kdfType) === ARGON2) {
+    return checkedArgon2(crypto, {
+      variant: 'argon2id',
+      salt: sha256(salt),
+      kibibytes: Number(text(file.kdfMemory)) * 1024,
+      passes: iterations,
+      lanes: Number(text(file.kdfParallelism)),
+    });
+  }
+  if (!Number.isInteger(iterations) || iterations < 1 || iterations > MAX_ITERATIONS) {
+    throw new ImportError('damaged');
+  }
+  return (password) => crypto.pbkdf2(password, salt, iterations);
 }
 
 function parseEncrypted(encoded: string): Encrypted {

@@ -1,8 +1,15 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 
+import { bytesIn, fileOf, readFilePool } from './keePassFiles';
+import { referenceResolver, type KeePassItem } from './keePassReferences';
+import { decodeBase64 } from '../../lib/base64';
+import { littleEndian } from '../../lib/byteReader';
+import type { Crypto } from '../../services/crypto';
 import { childNamed, childrenNamed, childText, parseXml, type XmlElement } from '../formats/xml';
-import { ImportError } from '../importError';
+import { ImportError, orDamaged } from '../importError';
 import {
   checkItemCount,
   isFilled,
@@ -15,30 +22,79 @@ import {
 
 type Place = Pick<SourceItem, 'folder' | 'trashed'>;
 
+const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+
 const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
 const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
 
-export async function readKeePass(xml: string): Promise<Export> {
+/** What the XML inside a database needs from around it. */
+export interface Envelope {
+  unprotect(value: Uint8Array): Uint8Array;
+  attachments?: Uint8Array[];
+  /** In version 3, only a hash in the XML shows a change to the header, and so to every password. */
+  unsignedHeader?: Uint8Array;
+}
+
+export async function readKeePass(
+  xml: string,
+  crypto: Crypto,
+  envelope?: Envelope,
+): Promise<Export> {
   if (!xml.includes('<KeePassFile')) throw new ImportError('unknownFile');
 
-  const found: { item: SourceItem; group: XmlElement }[] = [];
+  const found: { item: KeePassItem; binaries: XmlElement[]; group: XmlElement }[] = [];
   const file = await parseXml(xml, {
     name: 'Entry',
     take(entry, group) {
-      found.push({ item: toSourceItem(entry), group });
+      found.push({
+        item: toSourceItem(entry, crypto),
+        binaries: childrenNamed(entry, 'Binary'),
+        group,
+      });
       checkItemCount(found.length);
+    },
+    marked: {
+      attribute: 'Protected',
+      take: (element, parent) => unprotect(element, parent, crypto, envelope),
     },
   });
   if (file.name !== 'KeePassFile') throw new ImportError('unknownFile');
+  const meta = childNamed(file, 'Meta');
+  const headerHash = childText(meta, 'HeaderHash');
+  const header = envelope?.unsignedHeader;
+  if (header && headerHash && headerHash !== crypto.toBase64(sha256(header)))
+    throw new ImportError('damaged');
 
   const places = placesOfGroups(file);
-  const items = found.map(({ item, group }) => {
+  const pool = await readFilePool(meta, envelope?.attachments ?? [], crypto);
+  const resolve = referenceResolver(found.map(({ item }) => item));
+  const items = found.map(({ item, binaries, group }) => {
     const place = places.get(group);
     if (!place) throw new ImportError('damaged');
-    return () => ({ ...item, ...place });
+    return () => ({
+      ...resolve(item),
+      ...place,
+      files: binaries.map((binary) => fileOf(binary, pool, crypto)),
+    });
   });
   return { source: 'KeePass', items, skipped: skippedNotes([...places.keys()]) };
+}
+
+/** Leaves the element as an XML export would have it. */
+function unprotect(
+  element: XmlElement,
+  parent: XmlElement,
+  crypto: Crypto,
+  envelope?: Envelope,
+): void {
+  if (element.attributes.Protected?.toLowerCase() !== 'true') return;
+  // The XML was taken out of a database, where these values are still encrypted.
+  if (!envelope) throw new ImportError('keePassDatabase');
+  const plain = envelope.unprotect(bytesIn(element, crypto));
+  element.text =
+    parent.name === 'String' ? orDamaged(() => decoder.decode(plain)) : crypto.toBase64(plain);
+  element.attributes.ProtectInMemory = 'True';
 }
 
 function placesOfGroups(file: XmlElement): Map<XmlElement, Place> {
@@ -65,20 +121,22 @@ function skippedNotes(groups: XmlElement[]): Skipped[] {
     .map((group) => ({ title: childText(group, 'Name'), reason: 'outsideItems', whole: false }));
 }
 
-function toSourceItem(entry: XmlElement): SourceItem {
+function toSourceItem(entry: XmlElement, crypto: Crypto): KeePassItem {
   // Only History may hold further entries. One directly inside would be lost in silence.
   if (childNamed(entry, 'Entry')) throw new ImportError('damaged');
 
   const times = childNamed(entry, 'Times');
   const leftBehind = {
-    attachment: childNamed(entry, 'Binary') !== undefined,
     oldVersions: childNamed(childNamed(entry, 'History'), 'Entry') !== undefined,
     passkey: false,
   };
-  const item: SourceItem = {
+  const uuid = childText(entry, 'UUID').trim();
+  const item: KeePassItem = {
+    uuid: () => bytesToHex(decodeBase64(crypto, uuid) ?? new Uint8Array(0)),
     title: '',
     fields: [],
     tags: childText(entry, 'Tags'),
+    createdAt: parseTime(childText(times, 'CreationTime')),
     changedAt: parseTime(childText(times, 'LastModificationTime')),
     leftBehind,
   };
@@ -98,8 +156,6 @@ function toSourceItem(entry: XmlElement): SourceItem {
 
 function toField(pair: XmlElement): SourceField {
   const attributes = childNamed(pair, 'Value')?.attributes;
-  // The XML from inside a database, where these values are still encrypted.
-  if (attributes?.Protected === 'True') throw new ImportError('keePassDatabase');
   const field = sourceField(childText(pair, 'Key'), childText(pair, 'Value'));
   field.isConcealed = attributes?.ProtectInMemory === 'True';
   return field;
@@ -114,6 +170,6 @@ function expiryField(time: string): SourceField {
 /** KeePass writes ISO times. KeePassXC may write the seconds since the year 1, in base64. */
 function parseTime(time: string): number {
   if (!EIGHT_BYTES_IN_BASE64.test(time)) return Date.parse(time);
-  const seconds = base64.decode(time).reduceRight((sum, byte) => sum * 256 + byte, 0);
+  const seconds = littleEndian(base64.decode(time));
   return (seconds - SECONDS_FROM_YEAR_1_TO_1970) * 1000;
 }

@@ -1,27 +1,10 @@
 import { ZipError, type RecordKind } from './format';
+import { ByteReader } from '../byteReader';
 
 /** Reads a record's little-endian fields in turn. Reading past its end throws a `ZipError`. */
-export class Fields {
-  private position = 0;
-
-  constructor(private readonly record: Uint8Array) {}
-
-  remaining(): number {
-    return this.record.length - this.position;
-  }
-
-  bytes(length: number): Uint8Array {
-    if (length > this.remaining()) throw new ZipError('damaged');
-    this.position += length;
-    return this.record.subarray(this.position - length, this.position);
-  }
-
-  skip(length: number): void {
-    this.bytes(length);
-  }
-
-  number(length: 2 | 4 | 8): number {
-    return this.bytes(length).reduceRight((value, byte) => value * 256 + byte, 0);
+export class Fields extends ByteReader {
+  constructor(record: Uint8Array) {
+    super(record, () => new ZipError('damaged'));
   }
 
   /** Reads a signature, and tells whether a whole record of this kind starts with it. */

@@ -1,13 +1,13 @@
 import { bytesToHex, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { getRandomValues } from 'expo-crypto';
 import { pbkdf2 as nodePbkdf2 } from 'node:crypto';
-import { pbkdf2 } from 'react-native-quick-crypto';
+import { argon2, pbkdf2 } from 'react-native-quick-crypto';
 
 import { crypto } from './crypto';
 
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn() }));
 jest.mock('react-native-quick-base64', () => ({}));
-jest.mock('react-native-quick-crypto', () => ({ pbkdf2: jest.fn() }));
+jest.mock('react-native-quick-crypto', () => ({ argon2: jest.fn(), pbkdf2: jest.fn() }));
 
 const derive = () => crypto.pbkdf2(utf8ToBytes('passwd'), utf8ToBytes('salt'), 1);
 
@@ -26,4 +26,11 @@ it('asks for the key of RFC 7914 section 11', async () => {
 it('rejects when the derivation fails', async () => {
   pbkdf2.mockImplementation((...parameters) => parameters.at(-1)(new Error('Out of memory')));
   await expect(derive()).rejects.toThrow('Out of memory');
+});
+
+it('rejects when Argon2 fails, although the library then hands over an empty key', async () => {
+  argon2.mockImplementation((_variant, _parameters, done) =>
+    done(new Error('Out of memory'), Buffer.alloc(0)),
+  );
+  await expect(crypto.argon2(utf8ToBytes('passwd'), {})).rejects.toThrow('Out of memory');
 });

@@ -1,6 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
-import { pbkdf2, subtle } from 'react-native-quick-crypto';
+import { argon2, pbkdf2, subtle } from 'react-native-quick-crypto';
 
 import type { Crypto } from '../crypto';
 
@@ -14,6 +14,14 @@ export const crypto: Crypto = {
       pbkdf2(password, salt, iterations, DERIVED_KEY_BYTES, 'sha256', (error, key) => {
         if (key) resolve(key);
         else reject(error);
+      });
+    }),
+  argon2: (message, { variant, salt: nonce, kibibytes: memory, passes, lanes: parallelism }) =>
+    new Promise((resolve, reject) => {
+      const tagLength = DERIVED_KEY_BYTES;
+      argon2(variant, { message, nonce, memory, passes, parallelism, tagLength }, (error, key) => {
+        if (error) reject(error);
+        else resolve(key);
       });
     }),
   toBase64: (bytes) => fromByteArray(bytes),

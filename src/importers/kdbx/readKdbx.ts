@@ -1,0 +1,46 @@
+import { compositeKeys } from './compositeKey';
+import { derivationOf } from './derivation';
+import { INNER, OUTER, readerOf, readFields, readHeader, type Header } from './header';
+import { checkHeader, openPayload } from './payload';
+import { unprotectorOf } from './protectedValues';
+import { littleEndian } from '../../lib/byteReader';
+import { gunzip } from '../formats/gzip';
+import { decodeText } from '../formats/tree';
+import { ImportError } from '../importError';
+import type { Export, Reading } from '../sourceItem';
+import { readKeePass } from '../sources/keePass';
+
+/** Opens a KeePass database of version 3.1 or 4. */
+export async function readKdbx(file: Uint8Array, reading: Reading): Promise<Export> {
+  const header = readHeader(file);
+  const packed = await unlock(header, file.subarray(header.bytes.length), reading);
+  const isPacked = littleEndian(header.one(OUTER.compression)) !== 0;
+  const payload = isPacked ? await gunzip(packed) : packed;
+
+  if (header.version === 3) {
+    const unprotect = unprotectorOf(header.one(OUTER.streamCipher), header.one(OUTER.streamKey));
+    return readKeePass(decodeText(payload), reading.crypto, {
+      unprotect,
+      unsignedHeader: header.bytes,
+    });
+  }
+  const reader = readerOf(payload);
+  const inner = readFields(reader, 4);
+  return readKeePass(decodeText(reader.bytes()), reading.crypto, {
+    unprotect: unprotectorOf(inner.one(INNER.streamCipher), inner.one(INNER.streamKey)),
+    // Each starts with a byte of flags.
+    attachments: inner.all(INNER.attachment).map((value) => value.subarray(1)),
+  });
+}
+
+async function unlock(header: Header, body: Uint8Array, reading: Reading): Promise<Uint8Array> {
+  await checkHeader(header, body);
+  const derive = derivationOf(header, reading.crypto);
+  if (reading.password === undefined && !reading.keyFile) throw new ImportError('needsKey');
+
+  for (const key of await compositeKeys(reading)) {
+    const payload = await openPayload(header, body, await derive(key));
+    if (payload) return payload;
+  }
+  throw new ImportError('wrongKey');
+}
