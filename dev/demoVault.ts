@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import { DEMO_PASSWORD, demoEntries, type DemoEntry } from './demoEntries';
+import { withDemoFiles } from './demoFiles/withDemoFiles';
 import { DEMO_FINDINGS } from './demoFindings';
 import { createApp } from '../src/actions/app';
 import { createVault } from '../src/actions/createVault';
@@ -29,7 +30,7 @@ export async function loadDemoVault(services: Services): Promise<void> {
       const transaction = new VaultTransaction(sql, vault, changedAt);
       const earlier = { ...demo, daysOld: 400, values: { ...demo.values, ...demo.earlierValues } };
       if (demo.earlierValues) await transaction.save(toEntry(id, earlier, now, app.t));
-      await transaction.save(toEntry(id, demo, now, app.t));
+      await transaction.save(await withDemoFiles(app, toEntry(id, demo, now, app.t)));
       if (demo.isDeleted) await transaction.remove(id);
     }
   });
