@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { execFileSync } = require('node:child_process');
+
+// Every build and dev server loads this file, so none can have missing or outdated pages.
+execFileSync(process.execPath, ['--import', 'tsx', 'scripts/write-pages.ts'], { cwd: __dirname });
 
 const config = getDefaultConfig(__dirname);
 

@@ -15,6 +15,7 @@ import {
   review,
 } from './preview/page';
 import { pictures } from './preview/pictures';
+import { sandbox } from './preview/sandbox';
 import { SpecimenViewfinder } from './preview/SpecimenViewfinder';
 import { TypedViewfinder } from './preview/TypedViewfinder';
 import { webCrypto } from './preview/webCrypto';
@@ -96,6 +97,7 @@ export async function createSetup(): Promise<DevSetup> {
     printer,
     review,
     runtime: createRuntime(),
+    sandbox,
     scanner: { requestPermission: cameraPermission.request, Viewfinder: TypedViewfinder },
     screenGuard: { async protect() {} },
     timers,

@@ -13,6 +13,7 @@ import {
 } from './phone/pictures';
 import { createRecorders, type Recorders } from './phone/recorders';
 import { type Run, startRun } from './phone/run';
+import { createSandbox, type StandInSandbox } from './phone/sandbox';
 import { createScanner, type StandInScanner } from './phone/scanner';
 import { createFakeBilling, type FakeBilling } from '../dev/fakeBilling';
 import { createTimers, type TestTimers } from './phone/timers';
@@ -62,6 +63,7 @@ interface StandIns extends Recorders {
   lifecycle: StandInLifecycle;
   notifications: StandInNotifications;
   pictures: TestPictures;
+  sandbox: StandInSandbox;
   scanner: StandInScanner;
   timers: TestTimers;
 }
@@ -96,6 +98,7 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
     lifecycle,
     notifications: createNotifications(lifecycle),
     pictures: createPictures(lifecycle, files),
+    sandbox: createSandbox(),
     scanner,
     timers: createTimers(clock),
   };

@@ -7,6 +7,7 @@ import type { DatePicker } from './datePicker';
 import type { Files, Printer } from './files';
 import type { Notifications } from './notifications';
 import type { Camera, Pictures } from './pictures';
+import type { Sandbox } from './sandbox';
 import type { Scanner } from './scanner';
 import type { Databases, Preferences } from './storage';
 import type { AppConfig, Mail, Review } from './support';
@@ -50,6 +51,7 @@ export interface Services {
   printer: Printer;
   review: Review;
   runtime: Runtime;
+  sandbox: Sandbox;
   scanner: Scanner;
   screenGuard: ScreenGuard;
   timers: Timers;

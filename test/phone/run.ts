@@ -139,6 +139,7 @@ export function startRun(device: Services, gate: Gate): Run {
       ...gated('runtime', device.runtime, ['restart']),
       onUncaughtError: untilTheEnd(device.runtime.onUncaughtError),
     },
+    sandbox: { ...device.sandbox, ...gated('sandbox', device.sandbox, ['readPage']) },
     scanner: { ...device.scanner, ...gated('scanner', device.scanner, ['requestPermission']) },
     screenGuard: gated('screenGuard', device.screenGuard, ['protect']),
     timers: {

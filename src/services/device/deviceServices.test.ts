@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-quick-base64', () => ({}));
+jest.mock('react-native-webview', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({
   subtle: jest.requireActual('node:crypto').subtle,
 }));

@@ -23,6 +23,7 @@ import { preferences } from './preferences';
 import { printer } from './printer';
 import { review } from './review';
 import { runtime } from './runtime';
+import { sandbox } from './sandbox';
 import { scanner } from './scanner';
 import { screenGuard } from './screenGuard';
 import { timers } from './timers';
@@ -59,6 +60,7 @@ export function createDeviceServices(): Services {
     printer,
     review,
     runtime,
+    sandbox,
     scanner,
     screenGuard,
     timers,
