@@ -1,9 +1,12 @@
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { useState } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useStore } from 'zustand';
 
 import { makeEntry } from './entries';
-import { onEntry } from './files';
+import { makeContent, onEntry } from './files';
 import { openVault, PASSWORD, type Running, type VaultOptions } from './stores';
 import { settle } from './user';
 import type { App } from '../src/actions/app';
@@ -41,6 +44,7 @@ export async function openViewer(
   phone.kill();
 
   const startId = (files.find(({ label }) => label === options.start) ?? files[0]).id;
+  const onClose = jest.fn();
   const onOptions = jest.fn();
   const onStart = jest.fn<void, [App]>();
 
@@ -53,7 +57,7 @@ export async function openViewer(
       <FileViewer
         files={fileFields(stored)}
         startId={startId}
-        onClose={() => setOpen(false)}
+        onClose={onClose.mockImplementation(() => setOpen(false))}
         onOptions={onOptions}
       />
     );
@@ -72,5 +76,17 @@ export async function openViewer(
   await act(() => unlockWithPassword(app, PASSWORD));
   await screen.findAllByRole('button');
   await settle();
-  return { app, phone, files, owner: onEntry(entry), onOptions };
+  return { app, phone, files, owner: onEntry(entry), onClose, onOptions };
+}
+
+export const photo = () => makeContent('photo.jpg', 2048);
+export const pdf = (size = 2048) => makeContent('statement.pdf', size, 'application/pdf');
+
+/** The pictures that are decrypted, as they were handed to the phone to draw. */
+export const drawnPictures = () => screen.UNSAFE_queryAllByType(Image);
+
+/** Swipes sideways over anything but a picture. A negative distance is to the left. */
+export async function swipe(translationX: number) {
+  act(() => fireGestureHandler(getByGestureTestId('swipe'), [{ state: State.END, translationX }]));
+  await settle();
 }

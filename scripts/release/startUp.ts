@@ -16,6 +16,7 @@ const DEFERRED = [
   /^node_modules\/ibantools\//,
   /^node_modules\/otpauth\//,
   /^node_modules\/papaparse\//,
+  /^node_modules\/react-native-zoom-toolkit\//,
   /^node_modules\/saxen\//,
   /^src\/components\/about\/licences\.json$/,
   /^src\/i18n\/locales\/(?!en\.json)/,

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 
-import { BlackPage } from './BlackPage';
-import { FileGallery } from './FileGallery';
-import { ViewerFooter } from './ViewerFooter';
-import { ViewerHeader } from './ViewerHeader';
+import { BlackTheme } from './BlackTheme';
+import { useHandOver } from './useHandOver';
+import { usePlace } from './usePlace';
+import { ViewerPage } from './ViewerPage';
+import { useApp } from '../../contexts/AppContext';
 import type { LabelledFile } from '../../vault/model/fileRef';
 import { Overlay } from '../ui/overlays/Overlay';
 
@@ -19,40 +20,31 @@ interface FileViewerProps {
 
 /** Covers the screen for as long as it is mounted. It has no route, so drafts can use it too. */
 export function FileViewer({ files, startId, onClose, onOptions }: FileViewerProps): ReactNode {
-  const [place, setPlace] = useState({ id: startId, index: 0 });
-  const found = files.findIndex(({ id }) => id === place.id);
-  const index = found >= 0 ? found : Math.min(place.index, files.length - 1);
-  const shown = files[index];
-  if (shown && (shown.id !== place.id || index !== place.index)) setPlace({ id: shown.id, index });
+  const { session } = useApp();
+  const handOver = useHandOver(files);
+  const [index, show] = usePlace(handOver.allowed, startId);
+  const shown = handOver.allowed[index];
+  const close = handOver.isOn ? () => session.lock('user') : onClose;
 
-  useEffect(() => {
-    if (!shown) onClose();
-  }, [onClose, shown]);
-
-  function goTo(next: number): void {
-    const file = files[next];
-    if (file) setPlace({ id: file.id, index: next });
-  }
+  const onNoneLeft = useEffectEvent(close);
+  useLayoutEffect(() => {
+    if (!shown) onNoneLeft();
+  }, [shown]);
 
   if (!shown) return null;
   return (
-    <Overlay onDismiss={onClose}>
-      <BlackPage label={shown.label}>
-        <ViewerHeader
+    <Overlay onDismiss={close}>
+      <BlackTheme>
+        <ViewerPage
+          files={handOver.allowed}
           shown={shown}
-          index={index}
-          count={files.length}
-          onClose={onClose}
-          onOptions={onOptions}
+          isHandedOver={handOver.isOn}
+          onShow={show}
+          onHandOver={() => handOver.turnOn(shown)}
+          onOptions={onOptions && (() => onOptions(shown))}
+          onClose={close}
         />
-        <FileGallery
-          key={files.map(({ id }) => id).join()}
-          files={files}
-          index={index}
-          onGoTo={goTo}
-        />
-        <ViewerFooter index={index} count={files.length} onGoTo={goTo} />
-      </BlackPage>
+      </BlackTheme>
     </Overlay>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BAR_GROWTH_LIMIT } from '../../constants/typography';
 import { formatBytes } from '../../i18n/formatBytes';
 import type { LabelledFile } from '../../vault/model/fileRef';
+import { useAnnouncement } from '../ui/feedback/useAnnouncement';
 import { IconButton } from '../ui/inputs/IconButton';
 import { Column } from '../ui/layout/Column';
 import { Header } from '../ui/layout/Header';
@@ -17,7 +18,7 @@ interface ViewerHeaderProps {
   index: number;
   count: number;
   onClose: () => void;
-  onOptions?: (file: LabelledFile) => void;
+  onOptions?: () => void;
 }
 
 export function ViewerHeader({
@@ -29,6 +30,8 @@ export function ViewerHeader({
 }: ViewerHeaderProps): ReactNode {
   const { t, i18n } = useTranslation();
   const size = formatBytes(shown.file.bytes, i18n);
+  const place = count > 1 ? t('viewer.place', { number: index + 1, total: count, size }) : size;
+  useAnnouncement(shown.label);
 
   return (
     <Header gap="md">
@@ -50,7 +53,7 @@ export function ViewerHeader({
           {shown.label}
         </OverlayTitle>
         <Text variant="caption" tone="secondary" maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
-          {count > 1 ? t('viewer.place', { number: index + 1, total: count, size }) : size}
+          {place}
         </Text>
       </Column>
       {onOptions && (
@@ -58,7 +61,7 @@ export function ViewerHeader({
           icon={EllipsisVertical}
           label={t('viewer.options')}
           tone="default"
-          onPress={() => onOptions(shown)}
+          onPress={onOptions}
         />
       )}
     </Header>
