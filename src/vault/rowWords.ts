@@ -7,7 +7,7 @@ import { bareCardNumber } from './values/cards';
 import { codesOf } from './values/codeSplits';
 import { isFullDate } from './values/dates';
 import { expiryOf } from './values/expiry';
-import { printedMonth } from './values/fieldText';
+import { monthOnCard } from './values/fieldText';
 import { hasCodes, remainingCodes } from './values/recoveryCodes';
 import { formatDate, formatMonth } from '../i18n/formatDates';
 
@@ -55,11 +55,6 @@ export function expiryWarningOf(
 /** `date` is `YYYY-MM-DD` or `YYYY-MM`. */
 export function dateInWords(date: string, language: string): string {
   return isFullDate(date) ? formatDate(date, language) : formatMonth(date, language);
-}
-
-/** Such as "08/29". A card is good to the end of its month, so any day is left out. */
-export function monthOnCard(date: string): string {
-  return printedMonth(date.slice(0, 'YYYY-MM'.length));
 }
 
 function codeTallyOf(entry: Entry, t: TFunction): string | null {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { stayAway, unlock } from '../app';
 import { openBackupFile, openSetting } from '../flows/backupSteps';
+import { encodePicture } from '../phone/pictures';
 import { openTab, settle, tap, type } from '../user';
 
 export const SECRETS = {
@@ -10,6 +11,9 @@ export const SECRETS = {
   value: 'Axolotl-value',
   editedValue: 'Pangolin-value',
   movedInValue: 'Capybara-value',
+  photo: 'Gharial-photo',
+  fileName: 'Wombat-file-name',
+  fileText: 'Margay-file-text',
   search: 'Okapi-search',
   masterPassword: 'Tapir-master-password',
   newPassword: 'Ibex-master-password',
@@ -60,6 +64,16 @@ async function handOver() {
   await type('Search entries', '');
   await tapInTurn(new RegExp(SECRETS.title), `Copy ${SECRETS.label}`);
   await tapInTurn(SECRETS.label, 'Show in large type', 'Back');
+}
+
+/** A thumbnail of the test phone's photo holds the same mark as the photo. */
+async function addAndViewFiles(phone) {
+  phone.pictures.queuePick(encodePicture({ shows: SECRETS.photo }));
+  await tapInTurn('More options', 'Add a photo or file', 'Choose photos', 'Done');
+  phone.files.queuePick(SECRETS.fileName, SECRETS.fileText, 'text/plain');
+  await tapInTurn('Add a photo or file', 'Choose a file', 'Done', 'Open Photo 1', 'Next file');
+  await screen.findByText(SECRETS.fileText);
+  await tap('Close');
 }
 
 async function deleteAndRestore() {
@@ -143,6 +157,7 @@ export const DAILY_USE = [
   editAcrossLock,
   search,
   handOver,
+  addAndViewFiles,
   deleteAndRestore,
   importFromOtherApp,
   generateAndAnalyse,

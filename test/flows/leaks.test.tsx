@@ -1,3 +1,4 @@
+import { isBytes } from '@noble/ciphers/utils.js';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { inspect } from 'node:util';
@@ -12,6 +13,8 @@ import { quickCrypto } from '../phone/crypto';
 import { tap, type } from '../user';
 
 const IN_FULL = { depth: null, maxArrayLength: null, maxStringLength: null };
+
+const asText = (bytes) => Buffer.from(bytes).toString('latin1');
 
 /** A new install, and a way to read each place where it could leave something behind. */
 async function installWatchedApp(settings = {}) {
@@ -29,15 +32,18 @@ async function installWatchedApp(settings = {}) {
   const routeStates = recordRouteStates();
 
   const readPlaces = () => ({
-    database: Buffer.from(phone.database.bytes()).toString('latin1'),
+    database: asText(phone.database.bytes()),
+    files: phone.fileDatabases.contents().map(asText),
     settings: phone.preferences.values,
-    cache: [...phone.files.cache].map(({ name, bytes }) => name + bytes.toString('latin1')),
+    cache: [...phone.files.cache].map(({ name, bytes }) => name + asText(bytes)),
     routes: routeStates,
     notifications: scheduling.mock.calls.flat(2),
     printer: phone.printer.printed,
     mail: phone.mail.drafts,
     console: logs.flatMap((log) => log.mock.calls),
-    requests: server.requests,
+    requests: server.requests.map((request) =>
+      isBytes(request.body) ? { ...request, body: asText(request.body) } : request,
+    ),
   });
   return { phone, server, readPlaces };
 }
@@ -64,10 +70,12 @@ async function leaksOn(stops, { phone, readPlaces }) {
 }
 
 /** Finding nothing proves nothing about a place that the tour never reached. */
-function expectEveryOutletUsed({ mail, notifications, printer, requests }) {
+function expectEveryOutletUsed({ files, mail, notifications, printer, requests }) {
   const paths = new Set(requests.map(({ path }) => path.split('/')[1]));
-  expect(paths).toEqual(new Set(['blobs', 'diagnostics', 'pairings', 'rescue', 'rescues']));
-  expect([mail, notifications, printer]).not.toContainEqual([]);
+  expect(paths).toEqual(
+    new Set(['blobs', 'diagnostics', 'files', 'pairings', 'rescue', 'rescues']),
+  );
+  expect([files, mail, notifications, printer]).not.toContainEqual([]);
 }
 
 beforeEach(() => jest.useRealTimers());
@@ -115,9 +123,10 @@ it('makes no request at all with sync and diagnostics off', async () => {
 
 it('finds a secret in each place where one is left on purpose', async () => {
   const app = await installWatchedApp();
-  async function leakEverywhere({ database, services }) {
+  async function leakEverywhere({ database, fileDatabases, services }) {
     const text = SECRETS.value;
     await database.run("INSERT INTO slots VALUES ('leak', ?)", [text]);
+    await fileDatabases.fileNamed('leak').exec(`CREATE TABLE "${text}" (leak)`);
     await services.preferences.set('leak', text);
     await (await services.files.create('leak', 'text/plain')).append(Buffer.from(text));
     await services.notifications.replaceAll([{ body: text }]);

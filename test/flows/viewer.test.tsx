@@ -2,9 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { editFiles, replaceFile } from '../../src/actions/editFiles';
+import { newVaultId } from '../../src/sync/space';
+import { enterSpace } from '../../src/sync/syncState';
 import { withoutField } from '../../src/vault/editing/draft';
 import { withFileMoved } from '../../src/vault/editing/draftFiles';
 import { damagePart, makeContent } from '../files';
+import { nodeCrypto } from '../phone/crypto';
 import { settle, tap } from '../user';
 import { drawnPictures, openViewer, pdf, photo, swipe } from '../viewing';
 
@@ -110,12 +113,14 @@ describe('a file that is not shown', () => {
 
   it('is awaited while sync is on, and shows when it arrives', async () => {
     let part;
-    async function prepare({ files }, [{ file }]) {
+    async function prepare({ files, settings, sync, vault }, [{ file }]) {
       part = await files.stored.readPart(file, 0);
       await files.stored.erase([file.id]);
+      await vault.change((transaction) => enterSpace(transaction, newVaultId(nodeCrypto)));
+      await settings.update({ syncEnabled: true });
+      await sync.refresh();
     }
     const { app, files } = await openViewer({ A: photo() }, { prepare });
-    await meanwhile(() => app.settings.update({ syncEnabled: true }));
     expect(heading('This file isn’t here yet')).toBeVisible();
 
     await meanwhile(() => app.files.stored.storeParts(files[0].file, [0], async () => part));

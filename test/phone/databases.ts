@@ -3,6 +3,8 @@ import { IN_MEMORY, type Databases } from '../../src/services/storage';
 
 export interface TestDatabases extends Databases {
   fileNamed(name: string): TestDatabase;
+  /** The bytes of every file. */
+  contents(): Uint8Array[];
   dropConnections(): void;
 }
 
@@ -28,6 +30,7 @@ export function createDatabases(known: Record<string, TestDatabase> = {}): TestD
     },
     remove: (name) => fileNamed(name).remove(),
     fileNamed,
+    contents: () => Array.from(files.values(), (file) => file.bytes()),
     dropConnections: () => files.forEach((file) => file.dropConnection()),
   };
 }

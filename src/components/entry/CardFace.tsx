@@ -67,7 +67,7 @@ export function CardFace({ entry }: { entry: Entry }): ReactNode {
           <Column grow>{!!holder && <Text {...PRINT}>{holder}</Text>}</Column>
           {!!expiry && <SecretText {...PRINT}>{expiry}</SecretText>}
         </Row>
-        <ExpiryBadge entry={entry} />
+        <ExpiryBadge isUndated entry={entry} />
       </Column>
     </Column>
   );

@@ -47,7 +47,7 @@ export function DocumentFace({ entry }: { entry: Entry }): ReactNode {
       )}
       <Row wrap gap="sm">
         {!!validUntil && <Text tone="secondary">{validity(validUntil)}</Text>}
-        <ExpiryBadge entry={entry} />
+        <ExpiryBadge isUndated entry={entry} />
       </Row>
     </Card>
   );

@@ -8,10 +8,18 @@ import { Badge } from '../ui/feedback/Badge';
 
 const TONES = { soon: 'warning', expired: 'danger' } as const;
 
-export function ExpiryBadge({ entry }: { entry: Entry }): ReactNode {
+interface ExpiryBadgeProps {
+  entry: Entry;
+  /** For where the date already stands beside it. */
+  isUndated?: boolean;
+}
+
+export function ExpiryBadge({ entry, isUndated }: ExpiryBadgeProps): ReactNode {
   const { t, i18n } = useTranslation();
   const today = useToday();
   const warning = expiryWarningOf(entry, { t, language: i18n.language, today });
+  if (!warning) return null;
 
-  return warning && <Badge tone={TONES[warning.status]} label={warning.label} />;
+  const { status, label } = warning;
+  return <Badge tone={TONES[status]} label={isUndated ? t(`expiry.${status}`) : label} />;
 }

@@ -8,10 +8,10 @@ import { FILE_LOOKS } from './fileLooks';
 import { Picture } from './Picture';
 import { Tile } from './Tile';
 import { useFromFile } from './useFromFile';
+import { useWhyAbsent } from './useWhyAbsent';
 import type { App } from '../../actions/app';
 import { wash } from '../../constants/colors';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
-import { useSetting } from '../../hooks/useSetting';
 import { kindOf } from '../../vault/files/kinds';
 import { redrawnType } from '../../vault/files/redrawings';
 import type { FileRef, LabelledFile } from '../../vault/model/fileRef';
@@ -45,7 +45,7 @@ export function FileTile({ field, isCovered, onPress, onOptions }: FileTileProps
   const styles = useStyles();
   const { file, label } = field;
   const thumbnail = useFromFile(file, openThumbnail, { isPaused: isCovered });
-  const whyAbsent = useSetting('syncEnabled') ? 'notArrived' : 'damaged';
+  const whyAbsent = useWhyAbsent(file);
   const problem = thumbnail === 'absent' ? whyAbsent : undefined;
   const { icon, hue } = problem ? PROBLEM_LOOKS[problem] : FILE_LOOKS[kindOf(file)];
 

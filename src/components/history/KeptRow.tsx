@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles } from '../../contexts/ThemeContext';
-import { templateOf } from '../../vault/model/templates';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
-import { TEMPLATE_LOOKS } from '../entry/templateLooks';
+import { looksOf } from '../entry/templateLooks';
 import { Card } from '../ui/layout/Card';
 import { ListRow } from '../ui/layout/ListRow';
 import { Row } from '../ui/layout/Row';
@@ -34,7 +33,7 @@ export function KeptRow({ version, title, subtitle, children }: KeptRowProps): R
     <Card gap="sm" style={styles.card}>
       <View style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}>
         <ListRow
-          {...(entry ? TEMPLATE_LOOKS[templateOf(entry)] : DAMAGED_LOOK)}
+          {...(entry ? looksOf(entry) : DAMAGED_LOOK)}
           title={title}
           subtitle={subtitle}
           trailing={!children && <Icon icon={ChevronRight} mirrored />}

@@ -1,7 +1,7 @@
 import type { App } from '../../actions/app';
-import { useSetting } from '../../hooks/useSetting';
 import type { FileRef } from '../../vault/model/fileRef';
 import { useFromFile } from '../files/useFromFile';
+import { useWhyAbsent } from '../files/useWhyAbsent';
 
 export type WholeFile = Uint8Array | 'loading' | 'notArrived' | 'damaged' | 'failed';
 
@@ -9,7 +9,6 @@ const open = ({ files }: App, file: FileRef): Promise<Uint8Array | null> => file
 
 export function useWholeFile(file: FileRef): WholeFile {
   const loaded = useFromFile(file, open);
-  // Sync also fetches a damaged file again.
-  const whyAbsent = useSetting('syncEnabled') ? 'notArrived' : 'damaged';
+  const whyAbsent = useWhyAbsent(file);
   return loaded === 'absent' ? whyAbsent : loaded;
 }

@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
 import { makeEntry, makeField, roleField } from '../../../test/entries';
+import { makeContent } from '../../../test/files';
+import { nodeCrypto } from '../../../test/phone/crypto';
 import { propertyRuns } from '../../../test/propertyRuns';
 import { search } from '../../../test/searching';
+import { fileField } from '../editing/draftFiles';
+import { newFileRef } from '../files/storedFiles';
 
 const finds = async (query, overrides, scope) =>
   (await search([makeEntry(overrides)], query, scope)).length === 1;
@@ -219,4 +223,10 @@ describe('a slip of the finger', () => {
   it('is not assumed when a title matches as typed', async () => {
     expect(await titlesFound('bank', [{ title: 'Band' }, { title: 'Bank' }])).toEqual(['Bank']);
   });
+});
+
+it('finds an entry by the name of its file', async () => {
+  const file = newFileRef(nodeCrypto, makeContent('scan.pdf', 1));
+
+  expect(await finds('boarding', withField(fileField('a', 'Boarding pass', file)))).toBe(true);
 });

@@ -1,9 +1,10 @@
 import { memoize } from '../../lib/memoize';
-import { shownFields, type Entry, type Field } from '../model/entry';
+import { fileFields, shownFields, type Entry, type Field } from '../model/entry';
 import { templateOf, TEMPLATES, type TemplateName } from '../model/templates';
 import { templateLabel } from '../model/templateWords';
-import { dateInWords, expiryWarningOf, monthOnCard, rowDetailOf, type Wording } from '../rowWords';
+import { dateInWords, expiryWarningOf, rowDetailOf, type Wording } from '../rowWords';
 import { parseDate } from '../values/dates';
+import { monthOnCard } from '../values/fieldText';
 import { wifiChoiceOf } from '../values/wifiOptions';
 
 export interface SearchScope extends Wording {
@@ -35,6 +36,7 @@ export function createTextReader(scope: SearchScope): (entry: Entry) => string[]
     rowDetailOf(entry, scope),
     expiryWarningOf(entry, scope)?.label ?? '',
     ...shownFields(entry).flatMap(textsOfField),
+    ...fileFields(entry).map(({ label }) => label),
   ];
 }
 

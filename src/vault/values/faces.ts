@@ -1,6 +1,6 @@
 import { cardBrand, groupCardNumber } from './cards';
 import { parseDate } from './dates';
-import { printedMonth } from './fieldText';
+import { monthOnCard } from './fieldText';
 import { shownFields, type Entry, type Field } from '../model/entry';
 import { fieldWithRole, type Role } from '../model/roles';
 
@@ -35,7 +35,7 @@ export function cardFaceOf(entry: Entry, revealedIds: string[]): CardFace {
     hasNumber: storedNumber !== '',
     number: number && groupCardNumber(number),
     holder: inSight('cardholder'),
-    expiry: expiry && printedMonth(parseDate(expiry)?.slice(0, 'YYYY-MM'.length) ?? expiry),
+    expiry: expiry && printedExpiry(expiry),
   };
 }
 
@@ -58,4 +58,9 @@ export function mainCodeOf(category: string, fields: Field[]): Field | undefined
 function valuesInSight(entry: Entry, revealedIds: string[]): (role: Role) => string | undefined {
   const fields = shownFields(entry).filter(({ id, hidden }) => !hidden || revealedIds.includes(id));
   return (role) => fields.find((field) => field.role === role)?.value.trim();
+}
+
+function printedExpiry(value: string): string {
+  const date = parseDate(value);
+  return date ? monthOnCard(date) : value;
 }

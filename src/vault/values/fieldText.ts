@@ -38,3 +38,8 @@ export function isProse({ kind, hidden, role }: Pick<Field, 'kind' | 'hidden' | 
 export function isNote(field: Pick<Field, 'kind' | 'hidden' | 'role'>): boolean {
   return field.kind === 'multiline' && field.role !== 'tags' && isProse(field);
 }
+
+/** Such as "08/29". A card is good to the end of its month, so any day is left out. */
+export function monthOnCard(date: string): string {
+  return printedMonth(date.slice(0, 'YYYY-MM'.length));
+}
