@@ -9,6 +9,9 @@ import {
   syncWithoutFiles,
 } from './files';
 import { newBlob } from '../../server/test/samples';
+import { toJsonBytes } from '../../src/lib/json';
+import { toBlob } from '../../src/sync/blobs';
+import { associatedDataOf } from '../../src/vault/storage/sealedEntry';
 import { damage } from '../backups';
 import { NETWORKS, reopenDevice, whileOffline } from '../devices';
 import { editInEditor } from '../editing';
@@ -59,9 +62,18 @@ it("keeps a file that the server's version of its entry still names", async () =
   expect(server.files().size).toBe(1);
 });
 
-it('keeps a file while any blob is unreadable', async () => {
+async function blobOfLaterRelease({ services, session }) {
+  const header = newBlob();
+  const sealed = await session.vault().key.seal(toJsonBytes({}), associatedDataOf(header));
+  return toBlob(services.crypto, { ...header, ...sealed });
+}
+
+it.each([
+  ['damaged', () => newBlob()],
+  ['from a later release', blobOfLaterRelease],
+])('keeps a file while any blob is %s', async (_, makeBlob) => {
   const { server, phone, field } = await pairWithPhoto();
-  server.overwriteBlob(newBlob());
+  server.overwriteBlob(await makeBlob(phone));
 
   await detach(phone, passport, field);
   await phone.sync.whenIdle();

@@ -40,7 +40,7 @@ function LeaveBehindDialog({ entryIds, files, answer }: Asked): ReactNode {
   const names = entries.flatMap((entry) =>
     fileFields(entry)
       .filter(({ file }) => fileIds.has(file.id))
-      .map(({ label }) => `\n${entry.title}: ${label}`),
+      .map(({ label }) => `\n• ${entry.title}: ${label}`),
   );
 
   return (
