@@ -99,7 +99,7 @@ export async function createSetup(): Promise<DevSetup> {
     runtime: createRuntime(),
     sandbox,
     scanner: { requestPermission: cameraPermission.request, Viewfinder: TypedViewfinder },
-    screenGuard: { async protect() {} },
+    screenGuard: { async protect() {}, keepAwakeDuring: (work) => work },
     timers,
   };
   const showsControls = new URLSearchParams(location.search).get('controls') !== 'off';

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Progress } from '../components/ui/feedback/Progress';
 import type { OnProgress } from '../lib/slices';
+import { useServices } from '../contexts/AppContext';
 
 /** The screen is drawn again at each step, which holds the work up. */
 const STEPS = 20;
@@ -13,6 +14,7 @@ export interface TrackedProgress {
 }
 
 export function useProgress(label: string): TrackedProgress {
+  const { screenGuard } = useServices();
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
 
   function advance(done: number, total: number): void {
@@ -24,6 +26,6 @@ export function useProgress(label: string): TrackedProgress {
 
   return {
     bar: progress && <Progress label={label} {...progress} />,
-    track: (work) => work(advance).finally(() => setProgress(null)),
+    track: (work) => screenGuard.keepAwakeDuring(work(advance)).finally(() => setProgress(null)),
   };
 }

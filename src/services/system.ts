@@ -26,6 +26,8 @@ export interface Lifecycle {
 export interface ScreenGuard {
   /** Blocks screenshots and recordings, and hides the app in the app switcher. Call it at each mount. */
   protect(): Promise<void>;
+  /** A screen that went dark would lock the vault, and so stop a long backup or import. */
+  keepAwakeDuring<Result>(work: Promise<Result>): Promise<Result>;
 }
 
 export interface Haptics {

@@ -80,6 +80,7 @@ export function createRecorders(lifecycle: StandInLifecycle): Recorders {
       crash: uncaughtErrors.tell,
     },
     screenGuard: {
+      keepAwakeDuring: (work) => work,
       protections: 0,
       async protect() {
         recorders.screenGuard.protections += 1;

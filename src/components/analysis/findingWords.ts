@@ -52,10 +52,10 @@ export function badgeFor(finding: Finding, t: TFunction, language: string): Badg
       return { tone: 'warning', label: t('analysis.usedElsewhere') };
     case 'expired':
       if (!finding.date) return { tone: 'danger', label: t('expiry.expired') };
-      return { tone: 'danger', label: t('analysis.expired', { date: written(finding.date) }) };
+      return { tone: 'danger', label: t('expiry.dated.expired', { date: written(finding.date) }) };
     case 'expiresSoon':
       if (!finding.date) return { tone: 'warning', label: t('expiry.soon') };
-      return { tone: 'warning', label: t('analysis.expires', { date: written(finding.date) }) };
+      return { tone: 'warning', label: t('expiry.dated.soon', { date: written(finding.date) }) };
     case 'noCodes':
       return { tone: 'danger', label: t('analysis.allUsed') };
     case 'fewCodes': {

@@ -112,6 +112,16 @@ function share(file: File, type: string): Promise<void> {
   return sharing;
 }
 
+/** On a full disk, iOS's `write` with `append` raises an Objective-C exception. A handle throws. */
+function append(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 async function create(name: string, type: string): Promise<OutgoingFile> {
   // A folder of its own keeps it apart from an earlier file of the same name.
   const folder = new Directory(Paths.cache, OUTGOING_FOLDER, randomUUID());
@@ -119,7 +129,7 @@ async function create(name: string, type: string): Promise<OutgoingFile> {
   file.create({ intermediates: true });
   return {
     ...sourceOf(file),
-    append: async (bytes) => file.write(bytes, { append: true }),
+    append: async (bytes) => append(file, bytes),
     share: () => share(file, type),
     saveToFolder: () => saveToFolder(file, type),
     discard: async () => remove(folder),

@@ -1,8 +1,10 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { screenGuard } from './screenGuard';
 
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-screen-capture');
 
 beforeEach(() => jest.clearAllMocks());
@@ -22,4 +24,11 @@ it('protects a new window under a key that the library has not seen', async () =
   await screenGuard.protect();
   const [[firstKey], [secondKey]] = preventScreenCaptureAsync.mock.calls;
   expect(secondKey).not.toBe(firstKey);
+});
+
+it('lets the screen sleep again after work that failed', async () => {
+  await screenGuard.keepAwakeDuring(Promise.reject(new Error('Full'))).catch(() => {});
+  await new Promise(setImmediate);
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(...activateKeepAwakeAsync.mock.lastCall);
 });

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
@@ -6,6 +7,7 @@ import type { ScreenGuard } from '../system';
 const STRONGEST_BLUR = 1;
 
 let windowCount = 0;
+let workCount = 0;
 
 export const screenGuard: ScreenGuard = {
   async protect() {
@@ -15,5 +17,15 @@ export const screenGuard: ScreenGuard = {
     // size. The library ignores a key that it has seen, so each window gets its own.
     windowCount += 1;
     await preventScreenCaptureAsync(`window-${windowCount}`);
+  },
+
+  keepAwakeDuring(work) {
+    workCount += 1;
+    const tag = `work-${workCount}`;
+    // Android refuses both while the app has no window. The work goes on regardless.
+    Promise.allSettled([activateKeepAwakeAsync(tag), work])
+      .then(() => deactivateKeepAwake(tag))
+      .catch(() => undefined);
+    return work;
   },
 };

@@ -1,13 +1,6 @@
 import { forEachInSlices, type OnProgress } from '../../lib/slices';
 import type { Sql } from '../../services/storage';
-import { selectSealed } from '../storage/entryRows';
-import {
-  eraseKeptVersion,
-  KEPT_VERSIONS,
-  openKeptRow,
-  writeKeptRow,
-  type KeptRow,
-} from '../storage/keptVersions';
+import { eraseKeptVersion, openKeptRow, readKeptRowsOf } from '../storage/keptVersions';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** What it takes to undo the deleting of some entries. It holds nothing secret. */
@@ -23,7 +16,7 @@ export async function removeEntries(
   onProgress?: OnProgress,
 ): Promise<Removal> {
   const countBefore = await countEntries(transaction.sql);
-  await forEachInSlices(ids, (id) => removeWithHistoryIntact(transaction, id), onProgress);
+  await forEachInSlices(ids, (id) => transaction.remove(id), onProgress);
   return { ids: ids.filter((id) => transaction.written.has(id)), countBefore };
 }
 
@@ -40,31 +33,17 @@ export async function undoRemoval(
   if ((await countEntries(transaction.sql)) > countBefore) requireRoom(transaction.written.size);
 }
 
-/** The deleted entry becomes a kept version itself, which would push the oldest of a full set out. */
-async function removeWithHistoryIntact(transaction: VaultTransaction, id: string): Promise<void> {
-  const oldest = await readKeptRowAt(transaction.sql, id, KEPT_VERSIONS - 1);
-  await transaction.remove(id);
-  if (oldest && transaction.written.has(id)) await writeKeptRow(transaction.sql, oldest);
-}
-
 /** An entry that came back in another way, as by sync, stays as it is now. */
 async function bringBack(transaction: VaultTransaction, id: string): Promise<void> {
   const { sql, vault } = transaction;
   const present = await transaction.read(id);
   if (present && !present.entry.deleted) return;
 
-  const row = await readKeptRowAt(sql, id, 0);
+  const [row] = await readKeptRowsOf(sql, id);
   const deletion = row && (await openKeptRow(vault.key, row));
   if (!deletion?.entry) throw new Error('The deleted entry is gone or damaged');
   await transaction.save(deletion.entry);
   await eraseKeptVersion(sql, deletion.number);
-}
-
-/** Place 0 is the newest. */
-async function readKeptRowAt(sql: Sql, id: string, place: number): Promise<KeptRow | undefined> {
-  const query = 'SELECT * FROM keptVersions WHERE id = ? ORDER BY number DESC LIMIT 1 OFFSET ?';
-  const [row] = await selectSealed<KeptRow>(sql, query, [id, place]);
-  return row;
 }
 
 /** On disk, since the list may still be loading. */

@@ -23,8 +23,10 @@ export interface KeptVersion extends KeptHeader {
 
 export type KeptRow = KeptHeader & SealedEntry;
 
-/** Sets the entry's stored version aside, still sealed, before something replaces it. */
-export async function keepStoredVersion(sql: Sql, id: string, now: Date): Promise<void> {
+/** Sets the entry's stored version aside, still sealed, before this one replaces it. */
+export async function keepStoredVersion(sql: Sql, { id, deleted }: Entry, now: Date): Promise<void> {
+  // A deleted entry is kept too, and must not push out the oldest of its own earlier versions.
+  const limit = deleted ? KEPT_VERSIONS + 1 : KEPT_VERSIONS;
   await sql.run(
     `INSERT INTO keptVersions (replacedAt, ${SEALED_COLUMNS})
      SELECT ?, ${SEALED_COLUMNS} FROM entries WHERE id = ? AND deleted = 0`,
@@ -33,7 +35,7 @@ export async function keepStoredVersion(sql: Sql, id: string, now: Date): Promis
   await sql.run(
     `DELETE FROM keptVersions WHERE id = ?1 AND number NOT IN
        (SELECT number FROM keptVersions WHERE id = ?1 ORDER BY number DESC LIMIT ?2)`,
-    [id, KEPT_VERSIONS],
+    [id, limit],
   );
 }
 

@@ -58,7 +58,7 @@ export class VaultTransaction {
     const losesContent = replaced
       ? !replaced.deleted && !hasSameContent(replaced, entry)
       : this.damagedIds.has(entry.id);
-    if (losesContent) await keepStoredVersion(this.sql, entry.id, this.now);
+    if (losesContent) await keepStoredVersion(this.sql, entry, this.now);
     if (fromServer) await writeEntryRow(this.sql, fromServer, { isSynced: true });
     else await writeEntryRow(this.sql, await sealEntry(this.vault.key, version));
     this.opened.set(entry.id, version);
