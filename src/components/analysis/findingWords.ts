@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Finding, PinFlaw, Reason } from '../../analysis/findings';
-import { formatDate, formatMonth } from '../../i18n/formatDates';
-import { isFullDate } from '../../vault/values/dates';
+import { formatDate } from '../../i18n/formatDates';
 import type { BadgeProps } from '../ui/feedback/Badge';
+import { dateInWords } from '../../vault/rowWords';
 
 const ADVICE = {
   common: 'weak',
@@ -30,8 +30,7 @@ export function adviceFor(findings: readonly Finding[], t: TFunction): string {
 }
 
 export function badgeFor(finding: Finding, t: TFunction, language: string): BadgeProps {
-  const written = (date: string): string =>
-    isFullDate(date) ? formatDate(date, language) : formatMonth(date, language);
+  const written = (date: string): string => dateInWords(date, language);
 
   switch (finding.reason) {
     case 'common':
