@@ -20,6 +20,20 @@ it("prints a file's entries as JSON", () => {
   expect(JSON.parse(stdout)).toMatchObject({ entries: [{ title: 'Gym' }], skipped: [] });
 });
 
+it("prints the guess for a table's header and columns", () => {
+  const { stdout } = runOn('My codes\nTitle,PIN\nGym,0042\n');
+
+  expect(JSON.parse(stdout).tables).toMatchObject([
+    { headerRow: 2, columns: [{ use: 'title' }, { use: 'pin' }] },
+  ]);
+});
+
+it('prints a row that starts unticked as skipped', () => {
+  const { stdout } = runOn('Title,PIN\nGym,0042\nTotal,1\n');
+
+  expect(JSON.parse(stdout)).toMatchObject({ entries: [{}], skipped: [{ title: 'Total' }] });
+});
+
 it('fails with the message that a user would see', () => {
   const { status, stderr } = runOn('');
 

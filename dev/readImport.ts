@@ -11,6 +11,8 @@ import { openWithFiles, readBackup, type OpenedBackup } from '../src/backup/read
 import { createI18n } from '../src/i18n/i18n';
 import { ImportError } from '../src/importers/importError';
 import { readImport, type ImportResult } from '../src/importers/readImport';
+import type { Skipped } from '../src/importers/sourceItem';
+import { filledColumns, namesOf, type TablePlan } from '../src/importers/tables/tablePlan';
 import { sourceOf, type ByteSource } from '../src/lib/byteSource';
 import { isZip, listZip, salvageZip } from '../src/lib/zip/listZip';
 import { filesNamedBy, isFileField } from '../src/vault/model/fileRef';
@@ -20,7 +22,16 @@ const USAGE = 'Usage: npm run -s read-import -- FILE [--key-file KEY] [--files D
 
 const { t } = createI18n();
 
-type Printed = Pick<ImportResult, 'entries' | 'skipped'>;
+interface Printed extends Pick<ImportResult, 'entries' | 'skipped'> {
+  tables?: PrintedTable[];
+}
+
+/** Rows and columns are counted from 1, as on the screen. Empty rows do not count. */
+interface PrintedTable {
+  name?: string;
+  headerRow: number | null;
+  columns: { column: number; name?: string; use?: string }[];
+}
 
 async function readAnyFile(path: string, folder?: string, keyPath?: string): Promise<Printed> {
   // Only a backup's ZIP may be past the limit, and that is read a piece at a time.
@@ -31,7 +42,7 @@ async function readAnyFile(path: string, folder?: string, keyPath?: string): Pro
     if (!bytes) throw new ImportError('tooLarge');
     const result = await readExport(bytes, basename(path), keyPath);
     if (folder !== undefined) await writeAttachments(result, folder);
-    return result;
+    return asGuessed(result);
   } catch (error) {
     if (!hasReason(error, 'ownBackup') && !(await isBackupZip(source))) throw error;
   }
@@ -53,6 +64,33 @@ async function readExport(
     const keyFile = keyPath === undefined ? undefined : await readFile(keyPath);
     return readImport(bytes, { ...options, keyFile, password: await readPassword() });
   });
+}
+
+/** What a user gets who changes nothing, so a row that starts unticked is left behind. */
+function asGuessed({ entries, doubtful, skipped, tables }: ImportResult): Printed {
+  const unticked = doubtful.map(({ title }): Skipped => ({
+    title,
+    reason: 'outsideItems',
+    whole: true,
+  }));
+  return {
+    entries,
+    skipped: skipped.concat(unticked),
+    tables: tables.length > 0 ? tables.map(describeTable) : undefined,
+  };
+}
+
+function describeTable(plan: TablePlan): PrintedTable {
+  const names = namesOf(plan);
+  return {
+    name: plan.name,
+    headerRow: plan.headerRow === null ? null : plan.headerRow + 1,
+    columns: filledColumns(plan).map((index) => ({
+      column: index + 1,
+      name: names[index],
+      use: plan.uses[index],
+    })),
+  };
 }
 
 function hasReason(error: unknown, reason: ImportError['reason']): boolean {
@@ -115,8 +153,8 @@ async function main(): Promise<void> {
   const options = { files: { type: 'string' }, 'key-file': { type: 'string' } } as const;
   const { positionals, values } = parseArgs({ options, allowPositionals: true });
   if (!positionals[0]) throw new Error(USAGE);
-  const { entries, skipped } = await readAnyFile(positionals[0], values.files, values['key-file']);
-  console.log(JSON.stringify({ entries, skipped }, null, 2));
+  const printed = await readAnyFile(positionals[0], values.files, values['key-file']);
+  console.log(JSON.stringify(printed, null, 2));
 }
 
 main().catch((error: unknown) => complain(messageOf(error)));

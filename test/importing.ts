@@ -5,7 +5,7 @@ import * as v from 'valibot';
 
 import { nodeCrypto } from './phone/crypto';
 import { createI18n } from '../src/i18n/i18n';
-import { readImport } from '../src/importers/readImport';
+import { readImport, withTables } from '../src/importers/readImport';
 import { problemsOf, labelProblem } from '../src/vault/editing/draftProblems';
 import { entrySchema } from '../src/vault/model/entry';
 import { jsonByteLength, MAX_ENTRY_BYTES } from '../src/vault/model/limits';
@@ -30,6 +30,12 @@ export function zipOf(files, options = {}) {
 
 export function read(file, options = {}) {
   return readImport(bytesOf(file), { ...defaults, ...options });
+}
+
+/** Reads a file whose tables' guessed plans the user has changed. */
+export async function readAs(file, change) {
+  const guessed = await read(file);
+  return withTables(guessed, guessed.tables.map(change), defaults);
 }
 
 export async function readEntry(file, title) {

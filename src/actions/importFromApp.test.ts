@@ -76,7 +76,9 @@ it('adds none when a write fails midway', async () => {
 
 it('refuses what would make the vault too large to export', async () => {
   const entries = [makeEntry({ title: 'x'.repeat((MAX_IMPORT_BYTES * 3) / 4) })];
-  await expect(add(await openVault(), { entries }, entries)).rejects.toThrow(VaultTooLargeError);
+  await expect(add(await openVault(), { entries, doubtful: [] }, entries)).rejects.toThrow(
+    VaultTooLargeError,
+  );
 });
 
 it('refuses a file past the size limit', async () => {

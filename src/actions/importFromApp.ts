@@ -6,7 +6,13 @@ import { applyPlan, planAdding } from '../backup/importPlan';
 import type { Attachments } from '../importers/attachments';
 import { ImportError } from '../importers/importError';
 import { newEntries } from '../importers/newEntries';
-import { readImport, type ImportOptions, type ImportResult } from '../importers/readImport';
+import {
+  readImport,
+  withTables,
+  type ImportOptions,
+  type ImportResult,
+} from '../importers/readImport';
+import type { TablePlan } from '../importers/tables/tablePlan';
 import { twoStages } from '../lib/progress';
 import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
 import { FileLimitError } from '../vault/files/room';
@@ -21,7 +27,7 @@ export class VaultTooLargeError extends Error {
 
 export interface ImportPreview extends ImportResult {
   fileName: string;
-  /** Those of the file's entries that the vault does not hold yet. */
+  /** Those of the file's entries, doubtful ones too, that the vault does not hold yet. */
   offered: Entry[];
 }
 
@@ -32,20 +38,46 @@ export function pickAppExport(app: App): Promise<NamedBytes | null> {
 
 /** A bad file or password throws an `ImportError`. */
 export async function previewImport(
-  { services: { clock, crypto }, t, vault }: App,
+  app: App,
   { name, bytes }: NamedBytes,
   options?: Pick<ImportOptions, 'password' | 'keyFile' | 'onProgress'>,
 ): Promise<ImportPreview> {
   await pause();
-  const result = await readImport(bytes, {
-    ...options,
-    fileName: name,
-    crypto,
-    now: clock.now(),
-    t,
-  });
-  const offered = newEntries(result.entries, await vault.whenLoaded());
-  return { ...result, fileName: name, offered };
+  const result = await readImport(bytes, { ...options, ...readingWith(app), fileName: name });
+  return toPreview(app, result, name);
+}
+
+/** The same file once more, with its tables read as the user has chosen. */
+export async function previewWithTables(
+  app: App,
+  preview: ImportPreview,
+  tables: TablePlan[],
+  onProgress?: OnProgress,
+): Promise<ImportPreview> {
+  const result = await withTables(preview, tables, { ...readingWith(app), onProgress });
+  return toPreview(app, result, preview.fileName);
+}
+
+function readingWith({ services: { clock, crypto }, t }: App): ImportOptions {
+  return { crypto, now: clock.now(), t };
+}
+
+async function toPreview(app: App, result: ImportResult, fileName: string): Promise<ImportPreview> {
+  const offered = newEntries(allEntries(result), await app.vault.whenLoaded());
+  return { ...result, fileName, offered };
+}
+
+function allEntries({ entries, doubtful }: ImportResult): Entry[] {
+  return entries.concat(doubtful);
+}
+
+/** The offered entries that start ticked, and the doubtful ones that do not. */
+export function splitOffer(preview: ImportPreview): { sure: Entry[]; doubtful: Entry[] } {
+  const doubtful = new Set(preview.doubtful);
+  return {
+    sure: preview.offered.filter((entry) => !doubtful.has(entry)),
+    doubtful: preview.offered.filter((entry) => doubtful.has(entry)),
+  };
 }
 
 /** Tells how many were added. Past any limit, it throws that limit's error and adds none. */
@@ -58,7 +90,7 @@ export async function importFromApp(
   const { diagnostics, files, vault } = app;
   await pause();
   await vault.whenLoaded();
-  const chosen = preview.entries.filter(({ id }) => ids.has(id));
+  const chosen = allEntries(preview).filter(({ id }) => ids.has(id));
   const [onFiles, onEntries] = twoStages(onProgress, countParts(chosen), chosen.length);
 
   const count = await files.betweenSweeps(async () => {
@@ -66,7 +98,7 @@ export async function importFromApp(
     return vault.change(async (transaction) => {
       // Sync may have brought some of the offered entries since the preview.
       const held = vault.getState().entries;
-      const stillNew = new Set(newEntries(preview.entries, held));
+      const stillNew = new Set(newEntries(allEntries(preview), held));
       const added = chosen.filter((entry) => stillNew.has(entry));
       vault.requireRoomFor(added.length);
       if (!(await fitsInBackup(held.concat(added)))) throw new VaultTooLargeError();

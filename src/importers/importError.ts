@@ -7,7 +7,6 @@ export type ImportErrorReason =
   | 'keePassUnsupported'
   | 'needsKey'
   | 'needsPassword'
-  | 'noHeader'
   | 'notUtf8'
   | 'ownBackup'
   | 'pgp'

@@ -92,8 +92,10 @@ describe('the limits of a file', () => {
     expect(await refusalOf(file)).toBe('tooManyItems');
   });
 
-  it('refuses a column name that would swell past the limit by repetition', async () => {
-    const file = `Title,${'L'.repeat(1_000_000)}\n${'Gym,1\n'.repeat(50_000)}`;
+  it("refuses a folder's name that would swell past the limit by repetition", async () => {
+    const folders = [{ id: 'f', name: 'L'.repeat(1_000_000) }];
+    const items = Array(100).fill({ type: 2, name: 'Gym', folderId: 'f' });
+    const file = JSON.stringify({ encrypted: false, folders, items });
     expect(await refusalOf(file)).toBe('tooLarge');
   });
 

@@ -19,7 +19,7 @@ export const ITEM_PARTS = [
   'roundedDigits',
 ] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
-export type SkipReason = ItemPart | 'trashed' | 'empty' | 'outsideItems' | 'strayFile';
+export type SkipReason = ItemPart | 'trashed' | 'empty' | 'leftOut' | 'outsideItems' | 'strayFile';
 
 /** What it may take to read a file, beside its bytes. */
 export interface Reading {

@@ -86,7 +86,8 @@ async function deleteAndRestore() {
 async function importFromOtherApp(phone) {
   const sheet = `Title,Network name,Wi-Fi password\nHome,Birch,${SECRETS.movedInValue}`;
   phone.files.queuePick('networks.csv', sheet);
-  await tapInTurn('Import from another app', 'Choose file', 'Import 1 entry', 'Open vault');
+  await tapInTurn('Import from another app', 'Choose file', 'Continue');
+  await tapInTurn('Import 1 entry', 'Open vault');
   await tapInTurn(/Home/, 'Show Wi-Fi password', 'Show QR code', 'Back', 'Back');
 }
 

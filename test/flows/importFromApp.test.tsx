@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { openSetting } from './backupSteps';
-import { openApp } from '../app';
+import { openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
-import { fixture } from '../importing';
+import { fixture, zipOf } from '../importing';
 import { tap, type } from '../user';
 
 const SHEET = 'Title,PIN,Username,Password\nBike lock,0042,,\nSafe,7310,,\nShop,,mira,hunter2';
@@ -14,12 +15,23 @@ async function pick(phone, text = SHEET) {
   await tap('Choose file');
 }
 
+async function preview(phone, text = SHEET) {
+  await pick(phone, text);
+  await tap('Continue');
+}
+
+async function choose(name, option) {
+  await tap(name);
+  await tap(option, 'radio');
+}
+
 it('leads from the empty list to a filled one, with auto-lock on "immediately"', async () => {
   const phone = await openApp({ settings: { autoLockSeconds: 0 } });
   phone.files.queuePick('secrets.csv', SHEET);
 
   await tap('Import from another app');
   await tap('Choose file');
+  await tap('Continue');
   await tap('Import 3 entries');
   await tap('Open vault');
 
@@ -27,7 +39,7 @@ it('leads from the empty list to a filled one, with auto-lock on "immediately"',
 });
 
 it('leaves out an unticked category and an unticked item', async () => {
-  await pick(await openApp());
+  await preview(await openApp());
 
   await tap('Password', 'checkbox');
   await tap('Safe', 'checkbox');
@@ -38,19 +50,19 @@ it('leaves out an unticked category and an unticked item', async () => {
 });
 
 it('shows no hidden value in the preview', async () => {
-  await pick(await openApp());
+  await preview(await openApp());
 
   expect(screen.getByRole('checkbox', { name: 'Shop' })).toBeVisible();
   expect(screen.root).not.toHaveTextContent(/0042|hunter2/);
 });
 
 it('says how many entries fit on the free plan', async () => {
-  await pick(await openApp({ entries: manyEntries(3) }));
+  await preview(await openApp({ entries: manyEntries(3) }));
   expect(screen.getByText('The free plan has room for 2 more entries.')).toBeVisible();
 });
 
 it('keeps the ticks through a visit to the paywall', async () => {
-  await pick(await openApp({ entries: manyEntries(4) }));
+  await preview(await openApp({ entries: manyEntries(4) }));
   await tap('Safe', 'checkbox');
 
   await tap('Import 2 entries');
@@ -69,11 +81,11 @@ it('lists what is left behind, with the reason', async () => {
 
 it('counts the items that the vault holds already', async () => {
   const phone = await openApp();
-  await pick(phone);
+  await preview(phone);
   await tap('Import 3 entries');
   await tap('Open vault');
 
-  await pick(phone);
+  await preview(phone);
 
   expect(screen.getByText('3 items are already in your vault.')).toBeVisible();
 });
@@ -102,9 +114,103 @@ it('names the cause when a file cannot be imported', async () => {
 });
 
 it('ends by reminding the user to delete the original', async () => {
-  await pick(await openApp());
+  await preview(await openApp());
 
   await tap('Import 3 entries');
 
   expect(screen.getByText(/^Now delete “secrets.csv”/)).toBeVisible();
+});
+
+it("goes straight to the preview of a known app's CSV file", async () => {
+  await pick(await openApp(), fixture('lastPass.csv'));
+
+  expect(screen.getByRole('heading', { name: 'Choose what to import' })).toBeVisible();
+});
+
+describe("the columns of a person's own table", () => {
+  const DUTCH = 'Omschrijving;Cijfers\nFiets;0042\nKluis;7310';
+
+  it('start as guessed', async () => {
+    await pick(await openApp(), 'Service,Geheimzahl\nBike lock,0042');
+
+    expect(screen.getByRole('button', { name: 'Service', value: { text: 'Title' } })).toBeVisible();
+    expect(
+      screen.getByRole('button', { name: 'Geheimzahl', value: { text: 'PIN' } }),
+    ).toBeVisible();
+  });
+
+  it('show their first values only when asked', async () => {
+    await pick(await openApp());
+    expect(screen.root).not.toHaveTextContent(/0042|hunter2|Bike lock/);
+
+    await tap('Show first values');
+
+    expect(screen.getByText('hunter2')).toBeVisible();
+  });
+
+  it('are read as the user says', async () => {
+    await pick(await openApp(), DUTCH);
+
+    await choose('Column names', 'Row 1');
+    await choose('Cijfers', 'PIN');
+    await tap('Continue');
+
+    expect(screen.getByRole('checkbox', { name: 'PIN' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Import 2 entries' })).toBeVisible();
+  });
+
+  it.each([
+    ['the Back button', () => tap('Back')],
+    ["the phone's own back", () => act(async () => router.back())],
+  ])('keep their choices after %s in the preview', async (_, goBack) => {
+    await pick(await openApp());
+    await choose('Username', 'Note');
+    await tap('Continue');
+
+    await goBack();
+
+    expect(screen.getByRole('button', { name: 'Username', value: { text: 'Note' } })).toBeVisible();
+  });
+
+  it('end with the advice to keep the file when one was left out', async () => {
+    await pick(await openApp());
+
+    await choose('Username', 'Leave out');
+    await tap('Continue');
+    await tap('Import 3 entries');
+
+    expect(screen.getByText(/^Not everything in “secrets.csv” was imported/)).toBeVisible();
+  });
+
+  it('are asked about table by table, and a table can be left out', async () => {
+    await pick(await openApp(), zipOf({ 'ours.csv': SHEET, 'theirs.csv': DUTCH }));
+
+    await tap('Continue');
+    expect(screen.getByRole('heading', { name: 'Check table 2 of 2' })).toBeVisible();
+    await tap('Import this table', 'checkbox');
+    await tap('Continue');
+
+    expect(screen.getByRole('button', { name: 'Import 3 entries' })).toBeVisible();
+  });
+
+  it('leave the screen when the vault locks', async () => {
+    const phone = await openApp({ settings: { autoLockSeconds: 0 } });
+    await pick(phone);
+    await tap('Show first values');
+
+    await stayAway(phone);
+
+    expect(screen.queryByText('Check the columns', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+it('imports a row that looks like a total only once it is ticked', async () => {
+  await preview(await openApp(), `${SHEET}\nTotal,5521,,`);
+  expect(screen.getByRole('checkbox', { name: 'Total' })).not.toBeChecked();
+
+  await tap('Total', 'checkbox');
+  await tap('Import 4 entries');
+  await tap('Open vault');
+
+  expect(screen.getByText('Total')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { chooseFile } from './chooseFile';
 import { tour } from './tour';
-import { fixture } from '../importing';
+import { fixture, zipOf } from '../importing';
 
 async function openMoveIn({ openDemo, openTab, tap }, plan) {
   await openDemo(plan);
@@ -25,11 +25,45 @@ tour('import-from-app', async (user) => {
     'pins.csv',
     'Title,PIN,Password\nBike lock,0042,\nSafe,7310,\nShop,,hunter2',
   );
+  await tap('common.continue');
   await press(t('categories.password'), 'checkbox');
   await shot('preview');
   await tap('importFromApp.submit', { count: 2 });
   await see('import.done');
   await shot('finished');
+});
+
+const CARDS = `Our cards;;;last updated in March
+Bank;Name;Card number;PIN;Where we keep the spare card and its letter
+Barclays;Anna Smith;4242 4242 4242 4242;1111;In the blue folder on the top shelf of the study
+HSBC;Anna Smith;5555 5555 5555 4444;2222;
+Total;;2`;
+
+tour('import-columns', async (user) => {
+  const { t, press, tap, see, shot } = user;
+  await openMoveIn(user, { isPro: true });
+  await chooseFile(user, 'cards.csv', CARDS);
+  await see('importColumns.title');
+  await shot('guess');
+  await tap('importColumns.showValues');
+  await shot('revealed');
+  await tap('importColumns.names');
+  await shot('names');
+  await tap('common.close');
+  await press('Where we keep the spare card and its letter');
+  await shot('uses');
+  await press(t('importColumns.uses.leftOut'), 'radio');
+  await shot('left-out');
+  await tap('common.continue');
+  await see('importFromApp.previewTitle');
+  await shot('preview');
+
+  await tap('common.back');
+  await see('importColumns.title');
+  await tap('common.back');
+  await chooseFile(user, 'sheets.zip', zipOf({ 'doors.csv': 'Shed,0483', 'cards.csv': CARDS }));
+  await see('importColumns.include');
+  await shot('several');
 });
 
 tour('import-from-app-free', async (user) => {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,7 @@ interface ChooseEntriesProps {
 export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
-  const ticks = useTicks(preview.offered);
+  const ticks = useTicks(preview);
   const { bar, track } = useProgress(t('import.saving'));
   const [problem, setProblem] = useState<string | null>(null);
   const count = ticks.ticked.size;
@@ -39,6 +40,12 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
     onAdded(await track((onProgress) => importFromApp(app, preview, ticks.ticked, onProgress)));
   }, explain);
 
+  function goBack(): void {
+    if (!add.busy) onBack();
+  }
+  // Android's back and iOS's swipe go one step back too, and so keep the choice of columns.
+  usePreventRemove(true, goBack);
+
   const footer = (
     <>
       {problem !== null && <Notice tone="danger" message={problem} />}
@@ -54,7 +61,7 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
     </>
   );
   return (
-    <Screen title={t('importFromApp.previewTitle')} onBack={onBack} scroll={false} footer={footer}>
+    <Screen title={t('importFromApp.previewTitle')} onBack={goBack} scroll={false} footer={footer}>
       <PreviewList preview={preview} ticks={ticks} />
     </Screen>
   );

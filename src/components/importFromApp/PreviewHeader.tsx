@@ -21,8 +21,13 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({ preview, groups, shown, onShow }: PreviewHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { source, entries, offered, skipped } = preview;
-  const duplicates = entries.length - offered.length;
+  const { source, entries, doubtful, offered, skipped } = preview;
+  const duplicates = entries.length + doubtful.length - offered.length;
+
+  function labelOf(group: Group): string {
+    const isCategory = group !== 'doubtful' && group !== 'skipped';
+    return isCategory ? t(`categories.${group}`) : t(`importFromApp.${group}`);
+  }
 
   return (
     <Column gap="sm">
@@ -44,7 +49,7 @@ export function PreviewHeader({ preview, groups, shown, onShow }: PreviewHeaderP
           {groups.map((group) => (
             <Chip
               key={group}
-              label={group === 'skipped' ? t('importFromApp.skipped') : t(`categories.${group}`)}
+              label={labelOf(group)}
               selected={shown === group}
               onPress={() => onShow(group)}
             />

@@ -32,10 +32,10 @@ export function PreviewRow({ item, ticks }: { item: PreviewItem; ticks: Ticks })
           />
         </Column>
       );
-    case 'skippedHeading':
+    case 'heading':
       return (
         <Column style={styles.skipped}>
-          <Section title={t('importFromApp.skipped')} />
+          <Section title={t(`importFromApp.${item.group}`)} />
         </Column>
       );
     case 'skipped':

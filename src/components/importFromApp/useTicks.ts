@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Entry } from '../../vault/model/entry';
+import { splitOffer, type ImportPreview } from '../../actions/importFromApp';
 
 export interface Ticks {
   /** The IDs of the entries to import. */
@@ -8,9 +8,9 @@ export interface Ticks {
   tick(ids: string[], isTicked: boolean): void;
 }
 
-/** Every entry starts ticked. */
-export function useTicks(entries: Entry[]): Ticks {
-  const [ticked, setTicked] = useState(() => new Set(entries.map(({ id }) => id)));
+/** Every entry starts ticked, except the doubtful ones. */
+export function useTicks(preview: ImportPreview): Ticks {
+  const [ticked, setTicked] = useState(() => new Set(splitOffer(preview).sure.map(({ id }) => id)));
 
   const tick = useCallback((ids: string[], isTicked: boolean): void => {
     setTicked((before) => {

@@ -1,38 +1,79 @@
 import Papa from 'papaparse';
 
-import { MAX_COLUMNS, type Row, type Table } from './table';
+import { HEADER_ROWS } from './headerRow';
+import { isTable } from './isTable';
+import { MAX_COLUMNS, SAMPLE_ROWS, shareOf, type Row, type Table } from './table';
 import { groupBy } from '../../lib/groupBy';
 import { ImportError } from '../importError';
 import { checkItemCount, isFilled } from '../sourceItem';
 
 /** Of two that fit equally well, the earlier is taken. */
 const SEPARATORS = ['\t', ';', ',', '|'];
-const SAMPLE_LINES = 200;
-const SAMPLE_LENGTH = 500_000;
+/** Excel's way of naming the separator. */
+const SEPARATOR_LINE = /^"?sep=([\t;,|:])"?[\t;, ]*\n/i;
+const SAMPLE_LENGTH = 2_000_000;
 /** A spreadsheet can save this many lines, even when nearly all of them are empty. */
 const MAX_LINES = 2 ** 20 + 1;
 
 /** The table in a text, without its empty rows. Null for any other text. */
 export function tableIn(file: string): Table | null {
   // Papa Parse takes one kind of line end for the whole file.
-  const text = file.replace(/\r\n?/g, '\n');
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const [best] = SEPARATORS.map((separator) => ({ separator, fit: fitOf(sample, separator) })).sort(
-    (a, b) => b.fit - a.fit,
-  );
-  return best && best.fit > 1 ? { rows: parseRows(text, best.separator) } : null;
+  const lines = file.replace(/\r\n?/g, '\n');
+  const declared = SEPARATOR_LINE.exec(lines)?.[1];
+  const text = lines.replace(SEPARATOR_LINE, '');
+  const separator = declared ?? bestSeparator(text);
+  const isPadded = hasPadding(text, separator);
+  const bare = isPadded ? withoutPadding(text, separator) : text;
+
+  const isSpacedLikeProse = isPadded && ',;'.includes(separator);
+  if (!declared && !isTable(firstRows(bare, separator), isSpacedLikeProse)) return null;
+  return { rows: allRows(bare, separator) };
 }
 
-/** The share of rows that the separator splits, plus the share that it splits alike. */
-function fitOf(sample: string, delimiter: string): number {
-  const { data } = Papa.parse<Row>(sample, { delimiter, preview: SAMPLE_LINES, fastMode: false });
-  const rows = data.filter((row) => row.some(isFilled));
+function bestSeparator(text: string): string {
+  const fits = SEPARATORS.map((separator) => ({
+    separator,
+    fit: fitOf(firstRows(text, separator)),
+  }));
+  return fits.reduce((best, next) => (next.fit > best.fit ? next : best)).separator;
+}
+
+/** It counts most that rows are split at all, and then that they are split alike. */
+function fitOf(rows: Row[]): number {
   const split = rows.filter((row) => row.length > 1);
   const alike = [...groupBy(split, (row) => row.length).values()].map((group) => group.length);
-  return (split.length + Math.max(0, ...alike)) / Math.max(1, rows.length);
+  return (2 * split.length + Math.max(0, ...alike)) / Math.max(1, rows.length);
 }
 
-function parseRows(text: string, delimiter: string): Row[] {
+/** Matches a separator or a line's start, then any spaces, then a cell. */
+function cellPattern(separator: string): RegExp {
+  return new RegExp(`([${separator}]|^)( *)((?:"[^"]*")+ *|[^${separator}\\n]*)`, 'gm');
+}
+
+/** In a file typed as "a, b, c" nearly throughout, the spaces are no part of the values. */
+function hasPadding(text: string, separator: string): boolean {
+  const start = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_ROWS).join('\n');
+  // Even such a file may have its opening quotes right after the separator.
+  const telling = [...start.matchAll(cellPattern(separator))].filter(
+    ([, before, spaces, cell]) => before && cell && (spaces || !cell.startsWith('"')),
+  );
+  return shareOf(telling, ([, , spaces]) => spaces !== '') > 0.75;
+}
+
+function withoutPadding(text: string, separator: string): string {
+  return text.replace(
+    cellPattern(separator),
+    (_match, before: string, _spaces, cell: string) => before + cell.trimEnd(),
+  );
+}
+
+function firstRows(text: string, delimiter: string): Row[] {
+  const options = { delimiter, preview: SAMPLE_ROWS, fastMode: false };
+  const { data } = Papa.parse<Row>(text.slice(0, SAMPLE_LENGTH), options);
+  return data.filter((row) => row.length <= MAX_COLUMNS && row.some(isFilled));
+}
+
+function allRows(text: string, delimiter: string): Row[] {
   const rows: Row[] = [];
   let lines = 0;
   Papa.parse<Row>(text, {
@@ -44,7 +85,7 @@ function parseRows(text: string, delimiter: string): Row[] {
       if (data.some(isFilled)) rows.push(data);
       lines += 1;
       if (lines > MAX_LINES) throw new ImportError('tooManyItems');
-      checkItemCount(rows.length - 1);
+      checkItemCount(rows.length - HEADER_ROWS);
     },
   });
   return rows;
