@@ -50,7 +50,8 @@ export function itemsOf(plan: TablePlan, t: TFunction): PlanItems {
     const isNote = isRemark(cells) && isInSight(firstUse) && firstUse !== 'website';
     const item = isNote ? { title: '', fields: [], note: cells[0] } : toSourceItem(kept, columns);
     const isAboveTable = headerRow === null && index < start;
-    return { ...item, isDoubtful: isAboveTable || isTotal(cells) || isHeading(cells, header) };
+    const isLayout = isTotal(cells) || isRule(cells) || isHeading(cells, header);
+    return { ...item, isDoubtful: isAboveTable || isLayout };
   }
 
   const filled = new Set(filledColumns(plan));
@@ -93,6 +94,10 @@ function isRemark([text = '', ...others]: string[]): boolean {
 
 function isTotal([first = '']: string[]): boolean {
   return TOTALS.includes(columnKey(first));
+}
+
+function isRule(cells: string[]): boolean {
+  return cells.every((cell) => /^[-=_*`]+$/.test(cell));
 }
 
 /** The header once more, as at the top of each printed page, or the names of a further table. */

@@ -19,6 +19,7 @@ describe('tableIn', () => {
     ['a comma in the title', 'Bank, cards and codes;;\nWhat;Code;Who\nSafe;1944;Tom'],
     ['short rows', 'My codes\nWhat;Code;Who\nGate;0742\nShed;5590\nSafe;1944;Tom'],
     ['commas in a long note', 'Gate;0742;"a,b\nc,d\ne,f\ng,h"\nSafe;1944;Tom'],
+    ['a comma before a closing quote', 'Gate|"07,"|Anna\nSafe|1944|Tom'],
     ['a line that names the separator', 'sep=|\nSafe|1944|Tom'],
     ['spaces before quoted cells', '"Gate", "0742", "Anna"\n"Safe", "1944", "Tom"'],
   ])('finds the separator of a table with %s', (_, text) => {

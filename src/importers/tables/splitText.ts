@@ -69,8 +69,12 @@ function withoutPadding(text: string, separator: string): string {
 
 function firstRows(text: string, delimiter: string): Row[] {
   const options = { delimiter, preview: SAMPLE_ROWS, fastMode: false };
-  const { data } = Papa.parse<Row>(text.slice(0, SAMPLE_LENGTH), options);
-  return data.filter((row) => row.length <= MAX_COLUMNS && row.some(isFilled));
+  const { data, errors } = Papa.parse<Row>(text.slice(0, SAMPLE_LENGTH), options);
+  // A quotation mark out of place is a sign of the wrong separator, so its row counts as unsplit.
+  const broken = new Set(errors.map(({ row }) => row));
+  return data
+    .map((row, index) => (broken.has(index) ? [row.join(delimiter)] : row))
+    .filter((row) => row.length <= MAX_COLUMNS && row.some(isFilled));
 }
 
 function allRows(text: string, delimiter: string): Row[] {

@@ -86,6 +86,7 @@ it('hides a remark on a line of its own', async () => {
 describe('a row that is probably no entry', () => {
   it.each([
     ['a total', 'Title,PIN\nGym,0042\nTotal:,1'],
+    ['a line of dashes', 'Title,PIN\n-----,---\nGym,0042'],
     ['a repeated header', 'Title,PIN\nGym,0042\nTITLE,PIN'],
     ['values above the header', 'Safe,123456\nTitle,PIN\nGym,0042'],
     ['a title that states a value', 'The password is heron\nTitle,PIN\nGym,0042'],
