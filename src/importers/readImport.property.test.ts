@@ -7,14 +7,32 @@ import { applyEdit, withBitFlipped } from '../../test/mutations';
 import { propertyRuns } from '../../test/propertyRuns';
 import { contentOf } from '../vault/model/content';
 
-const JSON_FILES = ['bitwarden', 'bitwardenProtected', 'enpass', 'onePassword', 'protonPass'].map(
-  (name) => fixture(`${name}.json`),
-);
+const JSON_FILES = [
+  'bitwarden',
+  'bitwardenProtected',
+  'enpass',
+  'googleKeep',
+  'keeper',
+  'onePassword',
+  'protonPass',
+  'safariCards',
+  'simplenote',
+  'standardNotes',
+].map((name) => fixture(`${name}.json`));
 const FILES = [
   ...JSON_FILES,
   fixture('keePass.xml'),
   fixture('lastPass.csv'),
   fixture('nordPass.csv'),
+  fixture('enpass.csv'),
+  fixture('evernote.enex'),
+  fixture('keeper.csv'),
+  fixture('mSecure.csv'),
+  fixture('mSecure3.csv'),
+  fixture('protonPass.csv'),
+  fixture('roboForm.csv'),
+  fixture('safeInCloud.xml'),
+  '# Shed\n* [X] Code 0042\n![Lock](lock%20a.png)',
   zipOf({ 'export.data': fixture('onePassword.json') }),
   zipOf({ 'a.csv': fixture('nordPass.csv'), 'b.csv': 'Title,PIN\nGym,1' }, { level: 0 }),
 ];

@@ -22,6 +22,12 @@ describe('readImport', () => {
     ['Enpass', 'enpass.json'],
     ['KeePass', 'keePass.xml'],
     ['CSV', 'lastPass.csv'],
+    ['Evernote', 'evernote.enex'],
+    ['Google Keep', 'googleKeep.json'],
+    ['Keeper', 'keeper.json'],
+    ['SafeInCloud', 'safeInCloud.xml'],
+    ['Simplenote', 'simplenote.json'],
+    ['Standard Notes', 'standardNotes.json'],
   ])('knows %s by its content', async (source, name) => {
     expect((await read(fixture(name))).source).toBe(source);
   });
@@ -29,6 +35,16 @@ describe('readImport', () => {
   it.each([bitwardenCsv, keePassXml])('reads from %p what it reads from JSON', async (make) => {
     const contents = async (file) => (await read(file)).entries.map(contentOf).sort();
     expect(await contents(make(50))).toEqual(await contents(bitwardenJson(50)));
+  });
+
+  it.each([
+    ['little-endian', Buffer.from('\uFEFFTitle\tPIN\n金庫🔑\t0071', 'utf16le')],
+    ['big-endian', Buffer.from('\uFEFFTitle\tPIN\n金庫🔑\t0071', 'utf16le').swap16()],
+    ['unmarked', Buffer.from('Title\tPIN\n金庫🔑\t0071', 'utf16le')],
+  ])('reads %s UTF-16', async (_, file) => {
+    expect((await read(file)).entries).toMatchObject([
+      { title: '金庫🔑', fields: [{ value: '0071' }] },
+    ]);
   });
 
   it('reports its progress', async () => {
@@ -40,14 +56,19 @@ describe('readImport', () => {
   it.each([
     ['nothing', 'emptyFile', ' \n'],
     ['Latin-1 text', 'notUtf8', Buffer.from('Title,PIN\nCafé,1', 'latin1')],
-    ['UTF-16 text', 'notUtf8', Buffer.from('Title,PIN\nGym,1', 'utf16le')],
+    ['UTF-32 text', 'notUtf8', Buffer.from('fffe000041000000', 'hex')],
+    ['half a letter of UTF-16', 'notUtf8', Buffer.from('fffe410042', 'hex')],
     ['a KeePass 1 database', 'keePassUnsupported', Buffer.from('03d9a29a65fb4bb5', 'hex')],
     ['an OpenDocument workbook', 'workbook', zipOf({ 'content.xml': '<content/>' })],
     ['a ZIP with PGP inside', 'pgp', zipOf({ 'Proton Pass/data.pgp': 'x' })],
     ['a PGP message', 'pgp', '-----BEGIN PGP MESSAGE-----'],
     ['a backup', 'ownBackup', '{"format":"vault-backup","version":1}'],
     ['a backup with files', 'ownBackup', zipOf({ 'backup.json': '{}', 'files/a': 'x' })],
-    ['a letter', 'unknownFile', 'Dear Ines,\nthe key is, as ever, under the mat.\nMira'],
+    ['a PDF', 'pdf', '%PDF-1.7\n1 0 obj'],
+    ['rich text', 'rtf', '{\\rtf1\\ansi PIN 0042}'],
+    ['a photo', 'picture', Buffer.from('ffd8ffe000104a464946', 'hex')],
+    ['a Word file', 'wordFile', zipOf({ 'word/document.xml': '<document/>' })],
+    ['control characters', 'unknownFile', 'ab\x01\x02'],
     ['other JSON', 'unknownFile', '[{"name":"Gym","password":"x"}]'],
     ['a web page', 'unknownFile', '<!DOCTYPE html><html></html>'],
     ['another ZIP', 'unknownFile', zipOf({ 'photo.jpg': 'x' })],
@@ -97,6 +118,14 @@ describe('the limits of a file', () => {
     const items = Array(100).fill({ type: 2, name: 'Gym', folderId: 'f' });
     const file = JSON.stringify({ encrypted: false, folders, items });
     expect(await refusalOf(file)).toBe('tooLarge');
+  });
+
+  it.each([
+    ['empty objects', `{"items":[${'{},'.repeat(2_000_000)}`],
+    ['open lists', `{"items":${'['.repeat(2_000_000)}`],
+    ['numbers', `{"items":[${'0,'.repeat(6_000_001)}`],
+  ])('refuses millions of %s before it parses them', async (_, file) => {
+    expect(await refusalOf(file)).toBe('tooManyItems');
   });
 
   it('refuses values nested without end', async () => {

@@ -3,12 +3,13 @@ import { bytesToHex } from '@noble/ciphers/utils.js';
 import { decodeText } from './formats/tree';
 import { openArchive } from './formats/zip';
 import { ImportError } from './importError';
-import { recognizeJson } from './recognizeJson';
+import { isMarkdown, readTextFile } from './notes/textFiles';
+import { recognizeCsv } from './recognizeCsv';
+import { refuseDocument } from './recognizeDocument';
+import { isJson, recognizeJson } from './recognizeJson';
+import { isMarkup, recognizeXml } from './recognizeXml';
 import { recognizeZip } from './recognizeZip';
 import { isFilled, type Export, type Reading } from './sourceItem';
-import { readKeePass } from './sources/keePass';
-import { recognizeTable } from './tables/recognizeTable';
-import { tableIn } from './tables/splitText';
 import { pause } from '../lib/slices';
 import { readKdbx } from './kdbx/readKdbx';
 
@@ -18,6 +19,7 @@ const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
 
 /** Finds the source by the file's content. */
 export async function recognize(bytes: Uint8Array, reading: Reading): Promise<Export> {
+  refuseDocument(bytes, reading.fileName);
   const signature = bytesToHex(bytes.subarray(0, 4));
   if (signature === ZIP_SIGNATURE) {
     const archive = await openArchive(bytes);
@@ -30,10 +32,10 @@ export async function recognize(bytes: Uint8Array, reading: Reading): Promise<Ex
   await pause();
   if (!isFilled(text)) throw new ImportError('emptyFile');
   if (/^\s*-----BEGIN PGP/.test(text)) throw new ImportError('pgp');
-  if (/^\s*<[?!a-z]/i.test(text)) return readKeePass(text, reading.crypto);
-  if (/^\s*(?:\{|\[\s*[[\]{"])/.test(text)) return recognizeJson(text, reading);
 
-  const table = tableIn(text);
-  if (!table) throw new ImportError('unknownFile');
-  return recognizeTable(table);
+  const { fileName = '' } = reading;
+  if (isMarkdown(fileName)) return readTextFile(text, fileName);
+  if (isMarkup(text)) return recognizeXml(text, reading);
+  if (isJson(text)) return recognizeJson(text, reading);
+  return recognizeCsv(text) ?? readTextFile(text, fileName);
 }

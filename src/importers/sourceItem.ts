@@ -8,7 +8,21 @@ const MAX_ITEMS = 50_000;
 
 /** Names that read the same in every language. */
 export type Source =
-  '1Password' | 'Bitwarden' | 'CSV' | 'Enpass' | 'KeePass' | 'Proton Pass' | 'XLSX';
+  | '1Password'
+  | 'Bitwarden'
+  | 'CSV'
+  | 'Enpass'
+  | 'Evernote'
+  | 'Google Keep'
+  | 'KeePass'
+  | 'Keeper'
+  | 'mSecure'
+  | 'Proton Pass'
+  | 'Safari'
+  | 'SafeInCloud'
+  | 'Simplenote'
+  | 'Standard Notes'
+  | 'TXT' | 'XLSX';
 
 export const ITEM_PARTS = [
   'attachment',
@@ -17,6 +31,8 @@ export const ITEM_PARTS = [
   'oldVersions',
   'reference',
   'roundedDigits',
+  'encryptedText',
+  'htmlEntities',
 ] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
 export type SkipReason = ItemPart | 'trashed' | 'empty' | 'leftOut' | 'outsideItems' | 'strayFile';

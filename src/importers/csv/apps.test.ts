@@ -30,6 +30,13 @@ describe('a LastPass export', () => {
     });
   });
 
+  it('keeps "&amp;" as written, with a notice', async () => {
+    expect(await read('url,password,extra,name,grouping\n,a&amp;b,,Mail,')).toMatchObject({
+      entries: [{ fields: [{ value: 'a&amp;b' }] }],
+      skipped: [{ title: 'Mail', reason: 'htmlEntities', whole: false }],
+    });
+  });
+
   it('keeps a private key in one piece', async () => {
     expect(valuesByLabel(await readEntry(file, 'Server'))['Private Key']).toBe(
       '-----BEGIN SAMPLE-----\nProc-Type: 4,ENCRYPTED\n-----END SAMPLE-----',
@@ -83,7 +90,7 @@ describe('a Dashlane export', () => {
   });
 
   it('does not take an identity card for a payment card', async () => {
-    expect(templateOf(await readEntry(ids, 'Mira'))).toEqual({
+    expect(templateOf((await read(ids)).entries[0])).toEqual({
       category: 'idDocument',
       documentNumber: '007',
       fullName: 'Mira',
@@ -91,10 +98,15 @@ describe('a Dashlane export', () => {
     });
   });
 
+  it("gives one person's documents titles that tell them apart", async () => {
+    const { entries } = await read(`${ids}\npassport,P1,Mira,,,\nlicense,L1,Mira,,,`);
+    expect(new Set(entries.map(({ title }) => title)).size).toBe(3);
+  });
+
   it('reads every table of the ZIP and lists its other files', async () => {
     const zip = zipOf({ 'ids.csv': ids, 'payments.csv': payments, 'wifi.csv': '', 'a.pdf': '%' });
     expect(await read(zip)).toMatchObject({
-      entries: [{ title: 'Mira' }, { title: 'Visa' }],
+      entries: [{ template: 'idCard' }, { title: 'Visa' }],
       skipped: [{ title: 'a.pdf', reason: 'strayFile', whole: false }],
     });
   });
@@ -129,5 +141,49 @@ describe("other apps' CSV files", () => {
   it("leaves out KeePassXC's recycle bin", async () => {
     const file = 'Group,Title,Username,Password,URL,Notes\nRoot/Recycle Bin,Old,mira,pw,,';
     expect((await read(file)).skipped).toEqual([{ title: 'Old', reason: 'trashed', whole: true }]);
+  });
+
+  it("makes no tag of KeePassXC's top group", async () => {
+    const file = 'Group,Title,Username,Password,URL,Notes\nRoot/Home,Mail,mira,pw,,';
+    expect(valuesByLabel(await readEntry(file, 'Mail')).Tags).toBe('Home');
+  });
+
+  it("undoes KeePass 1's backslashes", async () => {
+    const header = '"Account","Login Name","Password","Web Site","Comments"';
+    const file = `${header}\n${String.raw`"PC","","a\"b\\","",""`}`;
+    expect(templateOf(await readEntry(file, 'PC')).password).toBe('a"b\\');
+  });
+
+  it("titles Myki's card by its nickname", async () => {
+    const file = 'nickname,status,cardNumber,cardName,additionalInfo\nVisa,active,4111,Mira,';
+    expect(valuesByLabel(await readEntry(file, 'Visa'))).toEqual({
+      'Card number': '4111',
+      Cardholder: 'Mira',
+    });
+  });
+
+  it("unpacks Proton Pass's card", async () => {
+    expect(templateOf(await readEntry(fixture('protonPass.csv'), 'Visa'))).toMatchObject({
+      cardNumber: '4111111111111111',
+      expiry: '2031-09',
+      pin: '0077',
+      note: 'For trips',
+    });
+  });
+
+  it('leaves JSON that a user typed into a Proton Pass note', async () => {
+    expect(templateOf(await readEntry(fixture('protonPass.csv'), 'Settings')).note).toBe('{"a":1}');
+  });
+
+  it("gives each of RoboForm's values once, as it was typed", async () => {
+    const { fields } = await readEntry(fixture('roboForm.csv'), 'Mail');
+    expect(fields.map(({ label, value }) => [label, value])).toEqual([
+      ['Username', 'mira'],
+      ['Password', '@heron'],
+      ['Website', 'https://mail.example'],
+      ['One-time code key', 'JBSWY3DPEHPK3PXP'],
+      ['Word', 'a,b'],
+      ['Tags', 'Home'],
+    ]);
   });
 });

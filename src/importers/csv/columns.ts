@@ -1,6 +1,7 @@
 import { fieldsInJson, fieldsInLines } from './packedFields';
+import { fromUnixSeconds } from '../formats/tree';
 import { isRoleKey } from '../roles';
-import { keys, nameKey, readableLabel } from '../sourceItem';
+import { keys, nameKey, readableLabel, sourceField } from '../sourceItem';
 import type { CellReader, Column } from '../tables/rowItem';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */
@@ -12,18 +13,25 @@ const APP_COLUMNS = {
   dashlanePersonal: ['type', 'itemname', 'placeofbirth'],
   keePassXc: ['group', 'title', 'username', 'password', 'url', 'notes'],
   lastPass: ['url', 'extra', 'grouping'],
+  myki: ['nickname', 'status', 'additionalinfo'],
   nordPass: ['cardholdername', 'cardnumber', 'zipcode', 'fullname'],
   onePassword: ['otpauth', 'favorite', 'archived'],
+  protonPass: ['type', 'name', 'totp', 'createtime', 'modifytime'],
+  roboForm: ['name', 'url', 'matchurl', 'login'],
 };
 
 /** These names are common in people's own tables too, so only the whole header counts. */
-const BROWSER_HEADERS = [
-  'name,url,username,password',
-  'name,url,username,password,note',
-  'Title,URL,Username,Password,Notes,OTPAuth',
-];
+const WHOLE_HEADERS = new Map<string, App>([
+  ['name,url,username,password', 'browser'],
+  ['name,url,username,password,note', 'browser'],
+  ['Title,URL,Username,Password,Notes,OTPAuth', 'browser'],
+  ['Account,Login Name,Password,Web Site,Comments', 'keePass1'],
+  ['nickname,status,content', 'myki'],
+  ['Name,Url,Login,Pwd,Note,Folder', 'roboForm'],
+  ['Name,Url,Login,Pwd,Note,Folder,Rf_fields', 'roboForm'],
+]);
 
-export type App = keyof typeof APP_COLUMNS | 'browser';
+export type App = keyof typeof APP_COLUMNS | 'browser' | 'keePass1';
 
 export interface Layout {
   app: App;
@@ -38,8 +46,19 @@ const TITLE_KEYS = keys(`itemname title name item label service site what bank
 /** A setting is the exporting app's own, and means nothing here. */
 const setting: CellReader = () => {};
 
-const changedAt: CellReader = (item, { value }) => {
-  item.changedAt = Date.parse(value);
+function time(name: 'createdAt' | 'changedAt', parse: (cell: string) => number): CellReader {
+  return (item, { value }) => {
+    item[name] = parse(value);
+  };
+}
+
+/** For a column whose own name would give it no role. */
+function fieldNamed(label: string): CellReader {
+  return (item, { value }) => item.fields.push(sourceField(label, value));
+}
+
+const mykiStatus: CellReader = (item, cell) => {
+  if (!/^(?:active|archived)$/i.test(cell.value)) item.fields.push(cell);
 };
 
 const fieldLines: CellReader = (item, { value }) => {
@@ -65,19 +84,38 @@ const USES = new Map<string, Column['use']>([
   ['bitwarden reprompt', setting],
   ['dashlaneIds name', 'field'],
   ['dashlaneLogins category', 'folder'],
-  ['keePassXc created', setting],
+  ['keePass1 account', 'title'],
+  ['keePassXc created', time('createdAt', Date.parse)],
   ['keePassXc group', 'folder'],
   ['keePassXc icon', setting],
-  ['keePassXc lastmodified', changedAt],
+  ['keePassXc lastmodified', time('changedAt', Date.parse)],
   ['lastPass extra', 'note'],
   ['lastPass grouping', 'folder'],
+  ['myki additionalinfo', 'note'],
+  ['myki authtoken', fieldNamed('TOTP')],
+  ['myki cardname', fieldNamed('Cardholder')],
+  ['myki content', 'note'],
+  ['myki idcountry', fieldNamed('Issuing country')],
+  ['myki idexpirationdate', fieldNamed('Expiry')],
+  ['myki idissuancedate', fieldNamed('Issued on')],
+  ['myki idname', fieldNamed('Full name')],
+  ['myki idtype', 'type'],
+  ['myki nickname', 'title'],
+  ['myki status', mykiStatus],
+  ['myki title', 'field'],
+  ['myki twofactorsecret', fieldNamed('TOTP')],
+  ['myki twofasecret', fieldNamed('TOTP')],
   ['nordPass additionalurls', fieldsJson],
   ['nordPass customfields', fieldsJson],
   ['onePassword archived', setting],
+  ['protonPass createtime', time('createdAt', fromUnixSeconds)],
+  ['protonPass modifytime', time('changedAt', fromUnixSeconds)],
+  ['protonPass vault', 'folder'],
 ]);
 
 function appOf(header: string[]): App | undefined {
-  if (BROWSER_HEADERS.includes(header.join())) return 'browser';
+  const app = WHOLE_HEADERS.get(header.join());
+  if (app) return app;
   const present = header.map(nameKey);
   const apps = Object.keys(APP_COLUMNS) as (keyof typeof APP_COLUMNS)[];
   return apps.find((name) => APP_COLUMNS[name].every((key) => present.includes(key)));

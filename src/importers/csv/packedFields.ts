@@ -1,5 +1,7 @@
-import { fieldsIn, isNode, list, text } from '../formats/tree';
+import { fieldsIn, isNode, jsonIn, text } from '../formats/tree';
+import { identityTemplate } from '../roles';
 import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
+import { contentFields } from '../sources/protonPass';
 import { applyType } from '../tables/itemTypes';
 
 const LASTPASS_TYPE = 'NoteType:';
@@ -27,8 +29,11 @@ export function fieldsInLines(lines: string, separator: string): SourceField[] {
 
 /** NordPass writes further addresses and the user's own fields as a JSON list in one cell. */
 export function fieldsInJson(cell: SourceField): SourceField[] {
+  const parts = jsonIn(cell.value);
+  if (parts === null) return [];
+  if (!Array.isArray(parts)) return [cell];
   try {
-    return list(JSON.parse(cell.value)).flatMap((part) => {
+    return parts.flatMap((part: unknown) => {
       if (!isNode(part) || !('value' in part)) return fieldsIn(part, cell.label);
       const field = sourceField(text(part.label), text(part.value));
       return { ...field, isDate: part.type === 'date', isConcealed: part.type === 'hidden' };
@@ -55,4 +60,15 @@ export function unpackLastPass(row: SourceItem): SourceItem {
     else if (!isLocale && !isEmptyDate) fields.push({ ...field, isDate });
   }
   return { ...item, template: item.template ?? 'other' };
+}
+
+/** Proton Pass writes all of a card or an identity into the note's cell, as JSON. */
+export function unpackProtonPass(item: SourceItem): SourceItem {
+  const isOwnText = item.template === 'note' || item.template === 'password';
+  const packed = isOwnText ? undefined : jsonIn(item.note ?? '');
+  if (!isNode(packed)) return item;
+  const { note, cardType, ...content } = packed;
+  const fields = Object.entries(content).flatMap(([name, value]) => contentFields(name, value));
+  const template = item.template === 'other' ? identityTemplate(fields) : item.template;
+  return { ...item, template, fields: item.fields.concat(fields), note: text(note) };
 }

@@ -6,7 +6,7 @@ declare module 'saxen' {
     text(text: string): void;
     cdata(text: string): void;
     /** A declaration, such as a DOCTYPE. */
-    attention(): void;
+    attention(declaration: string): void;
     /** A fault that the parser could read past. */
     warn(): void;
     error(): void;

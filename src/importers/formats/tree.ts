@@ -1,4 +1,7 @@
-import { ImportError, orDamaged } from '../importError';
+import { utf16toString } from '@exodus/bytes/utf16.js';
+
+import { checkMarkCount } from './markCount';
+import { ImportError } from '../importError';
 import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 
 /**
@@ -8,19 +11,47 @@ import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 export type Node = Record<string, unknown>;
 
 const MAX_DEPTH = 20;
+/** 40 objects and 120 values for each of the most items that a file may hold. */
+const MAX_OBJECTS = 2_000_000;
+const MAX_VALUES = 6_000_000;
 
+/** Reads UTF-8 and UTF-16. Any other encoding would be a guess, which could change a password. */
 export function decodeText(bytes: Uint8Array): string {
-  // UTF-16 without a byte-order mark passes for UTF-8, with a zero beside each letter.
-  if (bytes.includes(0)) throw new ImportError('notUtf8');
+  const order = utf16OrderOf(bytes);
+  let decoded: string;
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    decoded = order
+      ? utf16toString(bytes, order).replace(/^\uFEFF/, '')
+      : new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new ImportError('notUtf8');
+  }
+  if (decoded.includes('\0')) throw new ImportError('notUtf8');
+  return decoded;
+}
+
+/** By the byte-order mark, or else by the zero beside each of the first two letters. */
+function utf16OrderOf(bytes: Uint8Array): 'uint8-le' | 'uint8-be' | null {
+  const [first, second, third, fourth] = bytes.subarray(0, 4);
+  if ((first === 0xff && second === 0xfe) || (second === 0 && fourth === 0)) return 'uint8-le';
+  if ((first === 0xfe && second === 0xff) || (first === 0 && third === 0)) return 'uint8-be';
+  return null;
+}
+
+/** Undefined for a text that is not JSON. */
+export function jsonIn(json: string): unknown {
+  checkMarkCount(json, '{[', MAX_OBJECTS);
+  checkMarkCount(json, ',', MAX_VALUES);
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
   }
 }
 
 export function parseJson(json: string): Node {
-  const value: unknown = orDamaged(() => JSON.parse(json));
+  const value = jsonIn(json);
+  if (value === undefined) throw new ImportError('damaged');
   if (!isNode(value)) throw new ImportError('unknownFile');
   return value;
 }

@@ -23,6 +23,20 @@ describe('parseXml', () => {
     expect((await parseXml(`<top>${written}</top>`)).text).toBe(meant);
   });
 
+  it('skips a DOCTYPE that declares nothing', async () => {
+    expect((await parseXml('<!DOCTYPE top SYSTEM "top.dtd"><top>&a;</top>')).text).toBe('&a;');
+  });
+
+  it('refuses to hold more than a million elements', async () => {
+    const xml = `<top>${'<a/>'.repeat(1_000_000)}</top>`;
+    await expect(parseXml(xml)).rejects.toEqual(new ImportError('tooManyItems'));
+  });
+
+  it('does not count the elements of records that it has handed over', async () => {
+    const xml = `<top>${`<row>${'<a/>'.repeat(1000)}</row>`.repeat(1001)}</top>`;
+    expect((await parseXml(xml, { name: 'row', take: () => {} })).name).toBe('top');
+  });
+
   it('decodes attributes', async () => {
     const { attributes } = await parseXml(`<top a="1 &amp; 2" b='&#x1F511;'/>`);
     expect(attributes).toEqual({ a: '1 & 2', b: '🔑' });
@@ -73,7 +87,7 @@ describe('parseXml', () => {
     ['the same attribute twice', '<top a="1" a="2"/>'],
     ['a character beyond Unicode', '<top>&#99999999;</top>'],
     ['a declared entity', '<!DOCTYPE top [<!ENTITY a "b">]><top>&a;</top>'],
-    ['a DOCTYPE in another file', '<!DOCTYPE top SYSTEM "top.dtd"><top/>'],
+    ['a DOCTYPE within an element', '<top><!DOCTYPE secret></top>'],
     ['101 levels', '<a>'.repeat(101) + '</a>'.repeat(101)],
   ])('refuses %s', async (_, xml) => {
     await expect(parseXml(xml)).rejects.toEqual(DAMAGED);

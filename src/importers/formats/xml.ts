@@ -21,6 +21,10 @@ export interface Records {
 
 const PIECE_LENGTH = 32_768;
 const MAX_DEPTH = 100;
+/** In memory at one time. A record that has been handed over no longer counts. */
+const MAX_ELEMENTS = 1_000_000;
+/** Entities are declared between square brackets. A DTD that it only names is never fetched. */
+const BARE_DOCTYPE = /^<!DOCTYPE\s[^[]*$/;
 /** Such as "&#233;", "&#xE9;" or "&amp;". */
 const ENTITY = /&#(\d+);|&#x([\da-fA-F]+);|&\w+;/g;
 const STANDARD_ENTITIES: Record<string, string> = {
@@ -67,10 +71,15 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
   const ancestors: XmlElement[] = [];
   const marked = records?.marked;
   let current = document;
+  let elements = 0;
+  const elementsBefore: number[] = [];
 
   parser.on('openTag', (name, getAttributes) => {
     ancestors.push(current);
     if (ancestors.length > MAX_DEPTH) refuse();
+    elementsBefore.push(elements);
+    elements += 1;
+    if (elements > MAX_ELEMENTS) throw new ImportError('tooManyItems');
     current = { name, attributes: decodeAttributes(getAttributes()), children: [], text: '' };
   });
   parser.on('text', (text) => {
@@ -87,9 +96,12 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
     if (isRecord) records.take(current, parent);
     else parent.children.push(current);
     current = parent;
+    const before = elementsBefore.pop() ?? 0;
+    if (isRecord) elements = before;
   });
-  // A DOCTYPE, which could declare entities.
-  parser.on('attention', refuse);
+  parser.on('attention', (declaration) => {
+    if (elements > 0 || !BARE_DOCTYPE.test(declaration)) refuse();
+  });
   parser.on('warn', refuse);
   parser.on('error', refuse);
   return parser;
@@ -104,12 +116,20 @@ function piecesOf(xml: string): string[] {
   const pieces: string[] = [];
   let start = 0;
   while (start < xml.length) {
-    const nextTag = xml.indexOf('<', start + PIECE_LENGTH);
+    const nextTag = xml.indexOf('<', earliestCut(xml, start));
     const end = nextTag === -1 ? xml.length : nextTag;
     pieces.push(xml.slice(start, end));
     start = end;
   }
   return pieces;
+}
+
+/** saxen reads an unfinished CDATA section again with each further piece, so none is cut. */
+function earliestCut(xml: string, start: number): number {
+  const piece = xml.slice(start, start + PIECE_LENGTH);
+  const lastSection = piece.lastIndexOf('<![CDATA[');
+  const sectionEnd = lastSection === -1 ? start : xml.indexOf(']]>', start + lastSection);
+  return sectionEnd === -1 ? xml.length : Math.max(sectionEnd, start + PIECE_LENGTH);
 }
 
 /** In XML every kind of line end means a line feed. A real carriage return is written "&#13;". */

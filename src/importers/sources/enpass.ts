@@ -1,6 +1,6 @@
-import { decodeBase64 } from '../../lib/base64';
 import type { Crypto } from '../../services/crypto';
 import type { TemplateName } from '../../vault/model/templates';
+import { fileInBase64 } from '../formats/fileInBase64';
 import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
 import { identityTemplate } from '../roles';
 import {
@@ -66,11 +66,11 @@ function toSourceItem(item: Node, tagNames: Map<unknown, string>, crypto: Crypto
     template: item.category === 'identity' ? identityTemplate(fields) : template,
     fields,
     note: text(item.note),
-    files: nodes(item.attachments).map(({ name, kind, data }) => {
-      const bytes =
-        typeof data === 'string' ? decodeBase64(crypto, data.replace(/\s/g, '')) : undefined;
-      return bytes && { name: text(name), type: text(kind), bytes };
-    }),
+    files: nodes(item.attachments).map(({ name, kind, data }) =>
+      typeof data === 'string'
+        ? fileInBase64(crypto, data, { name: text(name), type: text(kind) })
+        : undefined,
+    ),
     tags: list(item.folders)
       .flatMap((id) => tagNames.get(id) ?? [])
       .join(', '),

@@ -92,7 +92,7 @@ function toSourceItem(item: Node, folder: string, around: Surroundings): SourceI
 }
 
 /** Lists hold the user's own fields, alone or in sections. */
-function contentFields(name: string, value: unknown): SourceField[] {
+export function contentFields(name: string, value: unknown): SourceField[] {
   if (!Array.isArray(value)) return fieldsIn(value, name);
   return value.flatMap((part) => {
     if (isNode(part) && 'fieldName' in part) return extraFields([part]);

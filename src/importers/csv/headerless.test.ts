@@ -1,0 +1,57 @@
+import { fixture, read, readEntry, templateOf, valuesByLabel } from '../../../test/importing';
+
+describe('an export without a header', () => {
+  it.each(['enpass.csv', 'mSecure.csv', 'mSecure3.csv'])(
+    'gives the card in %s its roles',
+    async (name) => {
+      expect(templateOf(await readEntry(fixture(name), 'Visa'))).toMatchObject({
+        cardNumber: '4111111111111111',
+        cardholder: 'Mira Novak',
+        securityCode: '042',
+        pin: '0077',
+      });
+    },
+  );
+
+  it("takes Enpass's unpaired last cell for the note", async () => {
+    const { entries } = await read(fixture('enpass.csv'));
+    expect(entries.map((entry) => templateOf(entry).note)).toEqual([
+      undefined,
+      'Old account',
+      'Key under the pot',
+    ]);
+  });
+
+  it('keeps the bars within an mSecure value', async () => {
+    expect(templateOf(await readEntry(fixture('mSecure.csv'), 'Mail')).password).toBe('a|1|b');
+  });
+
+  it('makes no title of the rest of a broken mSecure row', async () => {
+    const { entries } = await read(`${fixture('mSecure.csv')}0042,PIN|9|0077`);
+    expect(entries.map(({ title }) => title)).toEqual(['Visa', 'Mail', 'Untitled']);
+  });
+
+  it("reads Keeper's fixed columns and own fields", async () => {
+    expect(valuesByLabel(await readEntry(fixture('keeper.csv'), 'Choir'))).toEqual({
+      Username: 'mnovak',
+      Password: 'alto-Brick-9',
+      Website: 'https://choir.example',
+      'Door code': '0042',
+      Note: 'Tuesdays',
+    });
+  });
+
+  it.each([
+    [
+      'seven named columns',
+      'Group,Title,Login,Password,Site,Notes,Who\nHome,Mail,mira,pw,m.example,,',
+    ],
+    ['passwords in the second of seven columns', 'Mail,Sunshine!23,mira,old,m.example,,'],
+    ['passwords in the third of seven columns', 'Mail,mira,Sunshine!23,old,m.example,,'],
+    ['a type in the second column', 'Gym,PIN,0042\nMail,Password,Sunshine!23'],
+    ['stars in its header', 'Title,*Password,Colour\nMail,Sunshine!23,red'],
+    ['a bar in a title', 'Locker|12,Gym,,,0042'],
+  ])("is not seen in a person's table with %s", async (_, file) => {
+    expect((await read(file)).tables).toHaveLength(1);
+  });
+});

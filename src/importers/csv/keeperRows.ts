@@ -1,0 +1,66 @@
+import { pairsIn } from './pairs';
+import { isFilled, sourceField, type Export, type SourceItem } from '../sourceItem';
+import { keeperItem } from '../sources/keeper';
+import { findHeaderRow } from '../tables/headerRow';
+import { looksLikeSecret, wouldExpose } from '../tables/secretLooks';
+import { cellsIn, SAMPLE_ROWS, shareOf, type Row } from '../tables/table';
+
+const COLUMNS = ['folder', 'title', 'login', 'password', 'url', 'notes', 'sharedFolder'] as const;
+/** An export from the app has none. */
+const HEADER = 'Folder,Title,Login,Password,Website Address,Notes,Shared Folder';
+const KEEPERS_OWN_NAME = /^(?:TFC:Keeper|\$oneTimeCode|\$type)\b/;
+const ADDRESS = /^(?:[a-z]+:\/\/|[a-z\d-]+\.[a-z\d.-]+(?:[/:]|$))/i;
+
+/** Keeper writes seven fixed columns, and then a name and a value for each own field. */
+export function readKeeperRows(rows: Row[]): Export | null {
+  const hasHeader = fixedCells(rows[0] ?? []).join() === HEADER;
+  if (!hasHeader && !isKeepers(rows)) return null;
+  const items = rows.slice(hasHeader ? 1 : 0).map((row) => () => toSourceItem(row));
+  return { source: 'Keeper', items };
+}
+
+function isKeepers(rows: Row[]): boolean {
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  if (sample.some((row) => row.length < COLUMNS.length)) return false;
+  if (findHeaderRow(sample.slice(0, 1).map(fixedCells)) !== null) return false;
+  const isSigned = sample.flatMap(ownFields).some(([name]) => KEEPERS_OWN_NAME.test(name));
+  return isSigned || fitsColumns(sample);
+}
+
+function fixedCells(row: Row): Row {
+  return row.slice(0, COLUMNS.length);
+}
+
+function ownFields(row: Row): [string, string][] {
+  return pairsIn(row.slice(COLUMNS.length));
+}
+
+/** A person's own table may lack a header too, so no column that would be shown may hold secrets. */
+function fitsColumns(rows: Row[]): boolean {
+  const cells = (name: (typeof COLUMNS)[number]): string[] => cellsIn(rows, COLUMNS.indexOf(name));
+  const labels = rows
+    .flatMap(ownFields)
+    .map(([name]) => name)
+    .filter(isFilled);
+  const levels = (paths: string[]): string[] => paths.flatMap((path) => path.split('\\'));
+  const shown = [levels(cells('folder')), cells('title'), levels(cells('sharedFolder')), labels];
+  return (
+    cells('title').length === rows.length &&
+    cells('sharedFolder').length < rows.length &&
+    shareOf(cells('url'), (cell) => ADDRESS.test(cell)) > 0.75 &&
+    shareOf(cells('login'), (cell) => wouldExpose('username', cell)) < 0.5 &&
+    shown.every((column) => shareOf(column, looksLikeSecret) < 0.5)
+  );
+}
+
+function toSourceItem(row: Row): SourceItem {
+  const [folder, title, login, password, url, notes, shared] = row;
+  const folders = [{ folder, shared_folder: shared }];
+  const item = keeperItem(
+    { title, login, password, login_url: url, notes, folders },
+    ownFields(row),
+  );
+  const hasUnpairedCell = row.length > COLUMNS.length && row.length % 2 === 0;
+  if (hasUnpairedCell) item.fields.push(sourceField('', row.at(-1) ?? ''));
+  return item;
+}
