@@ -27,6 +27,10 @@ export function isTagsField({ role, kind, hidden }: TagsField): boolean {
   return role === 'tags' && !hidden && FIELD_KINDS.some((known) => known === kind);
 }
 
+export function withoutTags(entry: Entry): Entry {
+  return { ...entry, fields: entry.fields.filter((field) => !isTagsField(field)) };
+}
+
 export function tagsOf({ fields }: { fields: TagsField[] }): string[] {
   return distinctTags(tagLinesIn(fields));
 }

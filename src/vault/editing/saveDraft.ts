@@ -36,7 +36,8 @@ export async function saveDraft(transaction: VaultTransaction, draft: Draft): Pr
 
   const { winner, loser } = merge(edited, stored);
   await transaction.save(winner);
-  if (loser) await addCopy(transaction, conflictCopy(vault.key, loser));
+  if (!loser) return 'saved';
+  await addCopy(transaction, conflictCopy(vault.key, loser));
   return 'conflict';
 }
 

@@ -7,7 +7,7 @@ import {
   MAX_VALUE_LENGTH,
 } from '../model/limits';
 import { ROLES } from '../model/roles';
-import { distinctTags, findTag, isSameTag, isTagsField, tagsOf, type TagUse } from '../tags';
+import { distinctTags, findTag, isSameTag, isTagsField, tagsOf, withoutTags, type TagUse } from '../tags';
 
 export interface TagChanges {
   added: string[];
@@ -54,8 +54,7 @@ export function planRenaming(from: string, typed: string, tags: TagUse[]): Renam
 
 /**
  * The entry with these tags, or the very same entry if it has them already. `updatedAt` stays, so
- * that filing entries neither shuffles the list nor wins a conflict against a changed PIN.
- * Throws `EntryFullError`.
+ * that filing entries does not shuffle the list. Throws `EntryFullError`.
  */
 export function retagged(
   entry: Entry,
@@ -67,7 +66,7 @@ export function retagged(
   const value = distinctTags(tags).join('\n');
   if (value === oldValue) return entry;
 
-  const fields = entry.fields.filter((field) => !isTagsField(field));
+  const { fields } = withoutTags(entry);
   if (value !== '') {
     const field = entry.fields.find(isTagsField) ?? {
       ...nameNewField(),

@@ -11,21 +11,25 @@ import { contentOf } from '../model/content';
 import type { Entry, Field } from '../model/entry';
 import { tickedKeysOf } from '../notes/checkboxes';
 import type { EntryVersion } from '../storage/sealedEntry';
+import { tagsOf, withoutTags } from '../tags';
 
 /**
  * A version that another device may be building on, kept while the entry has unsynced changes.
  * It tells a merge which side changed what. It has only digests, so no erased value stays here.
  */
 export interface Ancestor {
-  contentDigest: string;
   favorite: boolean;
-  /** The first release kept none. */
+  /** The first release kept this, and none of the three below. */
+  contentDigest?: string;
   tickDigests?: string[];
+  tagDigests?: string[];
+  untaggedDigest?: string;
 }
 
 export function ancestorOf(entry: Entry): Ancestor {
   return {
-    contentDigest: contentDigestOf(entry),
+    untaggedDigest: contentDigestOf(withoutTags(entry)),
+    tagDigests: tagsOf(entry).map(digestOf),
     favorite: entry.favorite ?? false,
     tickDigests: entry.fields.flatMap((field) =>
       ticksOf(field).map((tick) => digestOf([field.id, tick])),
@@ -38,8 +42,14 @@ export function ticksOf(field: Field): string[] {
   return [...(field.usedCodes ?? []), ...tickedKeysOf(field)];
 }
 
-export function hasContentOf({ contentDigest }: Ancestor, entry: Entry): boolean {
-  return contentDigestOf(entry) === contentDigest;
+/** True when more than the entry's marks and tags have changed since. */
+export function wasEditedSince(ancestor: Ancestor, entry: Entry): boolean {
+  if (ancestor.untaggedDigest === undefined) return contentDigestOf(entry) !== ancestor.contentDigest;
+  return contentDigestOf(withoutTags(entry)) !== ancestor.untaggedDigest;
+}
+
+export function hadTag({ tagDigests = [] }: Ancestor, tag: string): boolean {
+  return tagDigests.includes(digestOf(tag));
 }
 
 export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, tick: string): boolean {

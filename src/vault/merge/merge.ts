@@ -1,10 +1,11 @@
-import { hasContentOf, type Ancestor } from './ancestors';
+import { wasEditedSince, type Ancestor } from './ancestors';
 import { withMarksOf } from './marks';
-import { hasSameContent } from '../model/content';
+import { differsAtMostInTags } from '../model/content';
 import { hiddenLike, type Entry } from '../model/entry';
+import { withTagsOf } from './mergeTags';
 
 export interface Merged {
-  /** It has the marks of both. Merging is no edit, so its revision is just the higher of theirs. */
+  /** It has the marks and tags of both. Its revision is just the higher of theirs. */
   winner: Entry;
   /** What must be kept as a conflict copy. Null when the winner leaves nothing out. */
   loser: Entry | null;
@@ -12,20 +13,20 @@ export interface Merged {
 
 /**
  * Settles two versions of one entry, for sync, backups and the editor alike. A side that only
- * starred or ticked gives way. Without their ancestor, both count as edits.
+ * starred, ticked or tagged gives way. Without their ancestor, both count as edits.
  */
 export function merge(ours: Entry, theirs: Entry, ancestor: Ancestor | null = null): Merged {
-  const weEdited = !ancestor || !hasContentOf(ancestor, ours);
-  const theyEdited = !ancestor || !hasContentOf(ancestor, theirs);
+  const weEdited = !ancestor || wasEditedSince(ancestor, ours);
+  const theyEdited = !ancestor || wasEditedSince(ancestor, theirs);
   const weWin = weEdited && (!theyEdited || beats(ours, theirs));
   const [won, lost] = weWin ? [ours, theirs] : [theirs, ours];
   const revision = Math.max(ours.revision, theirs.revision);
-  const marked = { ...withMarksOf(lost, won, ancestor), revision };
+  const marked = { ...withMarksOf(lost, withTagsOf(lost, won, ancestor), ancestor), revision };
   if (!weEdited || !theyEdited) return { winner: marked, loser: null };
 
   // A value that one side hides must not show in the list through the other.
   const [winner, loser] = [hiddenLike(lost, marked), hiddenLike(won, lost)];
-  return { winner, loser: loser.deleted || hasSameContent(winner, loser) ? null : loser };
+  return { winner, loser: loser.deleted || differsAtMostInTags(winner, loser) ? null : loser };
 }
 
 /** The higher revision wins, then the later time. */

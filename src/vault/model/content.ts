@@ -1,5 +1,6 @@
 import { orderedFields, type Entry, type Field } from './entry';
 import { withEmptyBoxes } from '../notes/checkboxes';
+import { withoutTags } from '../tags';
 
 /**
  * An entry's content as text that can be compared: everything but its IDs, revision, times and
@@ -14,6 +15,10 @@ export function contentOf(entry: Entry): string {
 
 export function hasSameContent(a: Entry, b: Entry): boolean {
   return a.deleted === b.deleted && contentOf(a) === contentOf(b);
+}
+
+export function differsAtMostInTags(a: Entry, b: Entry): boolean {
+  return hasSameContent(withoutTags(a), withoutTags(b));
 }
 
 export function hasSameFieldContent(a: Field, b: Field): boolean {

@@ -10,7 +10,7 @@ import type { Crypto } from '../../services/crypto';
 import { forgetServerBlob, isRowSynced, readServerBlob } from '../../sync/syncRows';
 import { keepAncestor } from '../merge/ancestors';
 import { countEdit } from '../merge/edits';
-import { hasSameContent } from '../model/content';
+import { differsAtMostInTags } from '../model/content';
 import { tombstoneOf, type Entry } from '../model/entry';
 
 export interface OpenVault {
@@ -55,8 +55,9 @@ export class VaultTransaction {
   async put(version: EntryVersion, fromServer?: SealedEntry): Promise<void> {
     const { entry } = version;
     const replaced = (await this.read(entry.id))?.entry;
+    // Tidying up tags must not push an old PIN out of the kept versions.
     const losesContent = replaced
-      ? !replaced.deleted && !hasSameContent(replaced, entry)
+      ? !replaced.deleted && !differsAtMostInTags(replaced, entry)
       : this.damagedIds.has(entry.id);
     if (losesContent) await keepStoredVersion(this.sql, entry, this.now);
     if (fromServer) await writeEntryRow(this.sql, fromServer, { isSynced: true });
@@ -65,10 +66,10 @@ export class VaultTransaction {
     this.written.set(entry.id, version);
   }
 
-  /** Stores a change made on this device. An edit raises the revision, and a mark does not. */
+  /** Stores a change made on this device. An edit raises the revision, and a mark or a tag does not. */
   async save(entry: Entry): Promise<void> {
     const stored = await this.read(entry.id);
-    const isEdit = !stored || !hasSameContent(stored.entry, entry);
+    const isEdit = !stored || !differsAtMostInTags(stored.entry, entry);
     const revision = Math.max(entry.revision, (stored?.entry.revision ?? 0) + (isEdit ? 1 : 0));
     await this.putCounted({ edits: {}, ...stored, entry: { ...entry, revision } });
   }
