@@ -5,6 +5,7 @@ import { BrowserCalendar } from './preview/BrowserCalendar';
 import { clipboard } from './preview/clipboard';
 import { databases, fileDatabases } from './preview/databases';
 import { files, printer } from './preview/files';
+import { folders } from './preview/folders';
 import {
   createRuntime,
   followPageVisibility,
@@ -84,6 +85,7 @@ export async function createSetup(): Promise<DevSetup> {
     datePicker: { Calendar: BrowserCalendar },
     fileDatabases,
     files,
+    folders,
     haptics: { tick() {} },
     keychain,
     lifecycle,
@@ -103,5 +105,5 @@ export async function createSetup(): Promise<DevSetup> {
     timers,
   };
   const showsControls = new URLSearchParams(location.search).get('controls') !== 'off';
-  return { services, billing, system: { biometrics, clock, lifecycle }, showsControls };
+  return { services, billing, system: { biometrics, clock, folders, lifecycle }, showsControls };
 }

@@ -1,4 +1,5 @@
 import type { FakeBilling } from './fakeBilling';
+import type { PreviewFolders } from './preview/folders';
 import type { StandInBiometrics } from './standIns/biometrics';
 import type { StandInClock } from './standIns/clock';
 import type { StandInLifecycle } from './standIns/lifecycle';
@@ -9,6 +10,7 @@ import type { Services } from '../src/services/services';
 export interface SystemStandIns {
   biometrics: StandInBiometrics;
   clock: StandInClock;
+  folders: PreviewFolders;
   lifecycle: StandInLifecycle;
 }
 

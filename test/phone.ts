@@ -5,6 +5,7 @@ import { createDatabases, type TestDatabases } from './phone/databases';
 import { createDatePicker, type StandInDatePicker } from './phone/datePicker';
 import { createFaults, type Faults } from './phone/faults';
 import { createFiles, type TestFiles } from './phone/files';
+import { createFolders, type TestFolders } from './phone/folders';
 import {
   createCamera,
   createPictures,
@@ -59,6 +60,7 @@ interface StandIns extends Recorders {
   datePicker: StandInDatePicker;
   fileDatabases: TestDatabases;
   files: TestFiles;
+  folders: TestFolders;
   keychain: StandInKeychain;
   lifecycle: StandInLifecycle;
   notifications: StandInNotifications;
@@ -95,6 +97,7 @@ function createStandIns(platform: AppConfig['platform']): StandIns {
     datePicker: createDatePicker(platform),
     fileDatabases: createDatabases(),
     files,
+    folders: createFolders(platform, lifecycle),
     lifecycle,
     notifications: createNotifications(lifecycle),
     pictures: createPictures(lifecycle, files),

@@ -1,4 +1,5 @@
 import { testCrash } from './testCrash';
+import type { Runtime } from '../../src/services/system';
 import { DEMO_PASSWORD } from '../demoEntries';
 import type { FakeBilling } from '../fakeBilling';
 import type { DevSetup, SystemStandIns } from '../setup';
@@ -19,7 +20,10 @@ export interface ControlGroup {
   controls: Control[];
 }
 
-export function controlGroups({ billing, system }: DevSetup, loadDemo: () => void): ControlGroup[] {
+export function controlGroups(
+  { billing, services, system }: DevSetup,
+  loadDemo: () => void,
+): ControlGroup[] {
   return [
     {
       title: 'App',
@@ -29,7 +33,9 @@ export function controlGroups({ billing, system }: DevSetup, loadDemo: () => voi
         { label: 'Test crash', run: testCrash },
       ],
     },
-    ...(system ? [biometricsGroup(system), timeGroup(system)] : []),
+    ...(system
+      ? [biometricsGroup(system), timeGroup(system), folderGroup(system, services.runtime)]
+      : []),
     storeGroup(billing),
   ];
 }
@@ -75,6 +81,20 @@ function timeGroup({ clock, lifecycle }: SystemStandIns): ControlGroup {
       { label: 'Come back after 2 minutes', run: () => comeBackAfter(2 * MINUTE) },
       { label: 'Come back after 10 minutes', run: () => comeBackAfter(10 * MINUTE) },
       { label: 'Skip ahead 31 days', run: () => comeBackAfter(31 * DAY) },
+    ],
+  };
+}
+
+function folderGroup({ folders }: SystemStandIns, runtime: Runtime): ControlGroup {
+  return {
+    title: 'Backup folder',
+    note: 'Losing the phone erases everything but this folder.',
+    controls: [
+      choice('Folder works', folders, 'works'),
+      choice('Folder is gone', folders, 'gone'),
+      choice('Folder is full', folders, 'full'),
+      choice('Folder refuses', folders, 'refused'),
+      { label: 'Lose the phone', run: () => void folders.losePhone().then(runtime.restart) },
     ],
   };
 }

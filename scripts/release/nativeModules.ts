@@ -1,6 +1,6 @@
 import { type Platform, runExpo } from './expo';
 
-const ON_BOTH = ['ExpiringClipboardModule', 'SteadyClockModule'];
+const ON_BOTH = ['ExpiringClipboardModule', 'PickedFoldersModule', 'SteadyClockModule'];
 const CLASSES = { android: ON_BOTH, ios: [...ON_BOTH, 'PlainPunctuationSubscriber'] };
 
 /** A build without a local module still succeeds, and then fails in use. */

@@ -5,6 +5,7 @@ import type { Clipboard } from './clipboard';
 import type { Crypto } from './crypto';
 import type { DatePicker } from './datePicker';
 import type { Files, Printer } from './files';
+import type { Folders } from './folders';
 import type { Notifications } from './notifications';
 import type { Camera, Pictures } from './pictures';
 import type { Sandbox } from './sandbox';
@@ -38,6 +39,7 @@ export interface Services {
   /** A second folder, with one database for each photo or file. */
   fileDatabases: Databases;
   files: Files;
+  folders: Folders;
   haptics: Haptics;
   keychain: Keychain;
   lifecycle: Lifecycle;

@@ -1,4 +1,5 @@
 import type { Gate } from './faults';
+import type { Folder, FolderFile } from '../../src/services/folders';
 import type { Services } from '../../src/services/services';
 import { IN_MEMORY, type Databases } from '../../src/services/storage';
 import type { Unsubscribe } from '../../src/services/system';
@@ -8,6 +9,9 @@ const WRITING_CALLS = [
   'databases.rename',
   'file.append',
   'files.create',
+  'folder.createFolder',
+  'folder.write',
+  'folderFile.remove',
   'keychain.remove',
   'keychain.write',
   'photo.redraw',
@@ -68,7 +72,7 @@ export function startRun(device: Services, gate: Gate): Run {
       });
   }
 
-  function gatedFolder(folder: Databases): Databases {
+  function gatedDatabases(folder: Databases): Databases {
     const open: Databases['open'] = async (name) =>
       gated(name === IN_MEMORY ? 'memory' : 'sql', await folder.open(name), [
         'exec',
@@ -94,6 +98,31 @@ export function startRun(device: Services, gate: Gate): Run {
     },
   };
 
+  function gatedFile(file: FolderFile): FolderFile {
+    return { ...file, ...gated('folderFile', file, ['open', 'remove']) };
+  }
+
+  function gatedFolder(folder: Folder): Folder {
+    const calls = gated('folder', folder, ['list', 'createFolder', 'write']);
+    return {
+      name: folder.name,
+      async list() {
+        const listing = await calls.list();
+        return { files: listing.files.map(gatedFile), folders: listing.folders.map(gatedFolder) };
+      },
+      createFolder: (name) => calls.createFolder(name).then(gatedFolder),
+      write: (name, type, bytes) => calls.write(name, type, bytes).then(gatedFile),
+    };
+  }
+
+  const folders: Services['folders'] = {
+    async pick() {
+      const folder = await device.folders.pick();
+      return folder && { ...folder, ...gatedFolder(folder) };
+    },
+    reopen: (bookmark) => device.folders.reopen(bookmark).then(gatedFolder),
+  };
+
   const pictures: Services['pictures'] = {
     ...device.pictures,
     async pick(limit) {
@@ -113,13 +142,14 @@ export function startRun(device: Services, gate: Gate): Run {
     clock: device.clock,
     config: device.config,
     crypto: { ...device.crypto, ...gated('crypto', device.crypto, ['pbkdf2']) },
-    databases: gatedFolder(device.databases),
+    databases: gatedDatabases(device.databases),
     datePicker: device.datePicker,
-    fileDatabases: gatedFolder(device.fileDatabases),
+    fileDatabases: gatedDatabases(device.fileDatabases),
     files: {
       offersSaveToFolder: files.offersSaveToFolder,
       ...gated('files', files, ['pick', 'create', 'sweep']),
     },
+    folders: gated('folders', folders, ['pick', 'reopen']),
     haptics: device.haptics,
     keychain: gated('keychain', device.keychain, ['write', 'read', 'remove']),
     lifecycle: { ...device.lifecycle, onChange: untilTheEnd(device.lifecycle.onChange) },

@@ -10,6 +10,7 @@ import { crypto, provideNativeAes } from './crypto';
 import { databases, fileDatabases } from './databases';
 import { datePicker } from './datePicker';
 import { files } from './files';
+import { folders } from './folders';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
@@ -47,6 +48,7 @@ export function createDeviceServices(): Services {
     datePicker,
     fileDatabases,
     files,
+    folders,
     haptics,
     keychain,
     lifecycle,

@@ -4,11 +4,11 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { ByteSource } from '../../lib/byteSource';
 import { forEachPiece } from '../../lib/pieces';
 import { pause } from '../../lib/slices';
 import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
-import { hasErrorCode } from './errorCode';
+import { fileSource } from './fileSource';
+import { fillOrDelete, pickDirectory } from './folders';
 import { LIBRARY_FOLDERS, removeLibraryFolder } from './libraryFolders';
 
 const OUTGOING_FOLDER = 'Outgoing';
@@ -24,21 +24,6 @@ function remove(item: Directory | File): void {
   // If that fails, the next sweep does it.
   if (reading) reading.then(() => remove(item)).catch(() => undefined);
   else if (item.exists) item.delete();
-}
-
-function sourceOf(file: File): ByteSource {
-  return {
-    size: () => file.size,
-    async read(offset, length) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    },
-  };
 }
 
 async function pick(): Promise<PickedFile | null> {
@@ -57,16 +42,7 @@ async function pick(): Promise<PickedFile | null> {
   const copy = new File(asset.uri);
   // Whatever its types say, Android gives null when it cannot tell.
   const type = asset.mimeType ?? UNKNOWN_TYPE;
-  return { ...sourceOf(copy), name: asset.name, type, discard: async () => remove(copy) };
-}
-
-async function pickFolder(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return null;
-    throw error;
-  }
+  return { ...fileSource(copy), name: asset.name, type, discard: async () => remove(copy) };
 }
 
 /**
@@ -75,7 +51,7 @@ async function pickFolder(): Promise<Directory | null> {
  */
 async function copyInPieces(from: File, to: File): Promise<void> {
   const { size } = from;
-  await forEachPiece(sourceOf(from), COPY_PIECE_BYTES, (piece, offset) =>
+  await forEachPiece(fileSource(from), COPY_PIECE_BYTES, (piece, offset) =>
     to.write(piece, { append: offset > 0 }),
   );
   // The folder may be another app's, which is free to take an append for an overwrite.
@@ -83,20 +59,14 @@ async function copyInPieces(from: File, to: File): Promise<void> {
 }
 
 async function saveToFolder(file: File, type: string): Promise<boolean> {
-  const folder = await pickFolder();
+  const folder = await pickDirectory();
   if (!folder) return false;
   if (!file.exists) throw new Error('A lock swept the file away while the picker was open');
 
   // Android numbers the new file when its name is taken, so no older backup is overwritten.
   const saved = folder.createFile(file.name, type);
-  try {
-    await copyInPieces(file, saved);
-    return true;
-  } catch (error) {
-    // Half a file must not pass for a backup.
-    saved.delete();
-    throw error;
-  }
+  await fillOrDelete(saved, () => copyInPieces(file, saved));
+  return true;
 }
 
 function share(file: File, type: string): Promise<void> {
@@ -128,7 +98,7 @@ async function create(name: string, type: string): Promise<OutgoingFile> {
   const file = new File(folder, name);
   file.create({ intermediates: true });
   return {
-    ...sourceOf(file),
+    ...fileSource(file),
     append: async (bytes) => append(file, bytes),
     share: () => share(file, type),
     saveToFolder: () => saveToFolder(file, type),

@@ -1,0 +1,45 @@
+import { File, type Directory } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { pickedFolders } from '../../../modules/picked-folders';
+
+/** All that differs between the two platforms in a picked folder. */
+interface FolderAccess {
+  bookmark(directory: Directory): Promise<string>;
+  /** Gives the folder's URI. */
+  resolve(bookmark: string): Promise<string>;
+  nameOf(item: Directory | File): Promise<string>;
+  list(directory: Directory): Promise<(Directory | File)[]>;
+  readable(file: File): Promise<File>;
+}
+
+/** The picker has made the permission last, so the tree's URI is all that has to be kept. */
+const android: FolderAccess = {
+  bookmark: async ({ uri }) => uri,
+  resolve: async (uri) => uri,
+  nameOf: async (item) => (await pickedFolders().nameOf(item.uri)) ?? item.name,
+  list: async (directory) => directory.list(),
+  readable: async (file) => file,
+};
+
+/** A file that has yet to be downloaded is listed as `.name.icloud`. */
+function realName({ name }: Directory | File): string {
+  return name.replace(/^\.(.+)\.icloud$/, '$1');
+}
+
+const ios: FolderAccess = {
+  bookmark: ({ uri }) => pickedFolders().bookmark(uri),
+  resolve: (bookmark) => pickedFolders().resolve(bookmark),
+  nameOf: async (item) => realName(item),
+  async list(directory) {
+    await pickedFolders().download(directory.uri);
+    return directory.list();
+  },
+  async readable(listed) {
+    const file = new File(listed.parentDirectory, realName(listed));
+    await pickedFolders().download(file.uri);
+    return file;
+  },
+};
+
+export const folderAccess = Platform.OS === 'android' ? android : ios;
