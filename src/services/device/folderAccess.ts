@@ -1,4 +1,4 @@
-import { File, type Directory } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { pickedFolders } from '../../../modules/picked-folders';
@@ -18,7 +18,10 @@ const android: FolderAccess = {
   bookmark: async ({ uri }) => uri,
   resolve: async (uri) => uri,
   nameOf: async (item) => (await pickedFolders().nameOf(item.uri)) ?? item.name,
-  list: async (directory) => directory.list(),
+  async list(directory) {
+    const items = await pickedFolders().list(directory.uri);
+    return items.map(({ uri, isDirectory }) => (isDirectory ? new Directory(uri) : new File(uri)));
+  },
   readable: async (file) => file,
 };
 
