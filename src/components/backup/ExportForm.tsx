@@ -1,20 +1,16 @@
 import { router } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupPasswordFields } from './BackupPasswordFields';
 import { DamagedNotice } from './DamagedNotice';
 import { useExportForm } from './useExportForm';
 import type { ExportedBackup } from '../../actions/exportBackup';
 import { useOffersBiometrics } from '../biometrics/useOffersBiometrics';
-import { MasterPasswordField } from '../passwords/MasterPasswordField';
-import { NewPasswordFields } from '../passwords/NewPasswordFields';
 import { useUnreadableCount } from '../repair/useUnreadableCount';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
-import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 import { Screen } from '../ui/layout/Screen';
-import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/text/Text';
 
 interface ExportFormProps {
@@ -45,33 +41,10 @@ export function ExportForm({ startsSeparate, onExported }: ExportFormProps): Rea
     <Screen title={t('exportBackup.title')} onBack={router.back} footer={footer}>
       <Text tone="secondary">{t('exportBackup.message')}</Text>
       <DamagedNotice count={damagedCount} />
-      <SettingSwitch
-        icon={KeyRound}
-        title={t('exportBackup.separate')}
-        description={t('exportBackup.separateDescription')}
-        value={form.isSeparate}
-        disabled={form.busy}
-        onChange={form.setSeparate}
+      <BackupPasswordFields
+        form={form}
+        separateDescription={t('exportBackup.separateDescription')}
       />
-      {form.isSeparate && (
-        <NewPasswordFields
-          label={t('backup.password')}
-          input={form.separate}
-          onSubmit={form.submit}
-        />
-      )}
-      <Section title={t('biometrics.confirmPrompt')}>
-        <MasterPasswordField input={form.master} onSubmit={form.submit} />
-        {hasBiometrics && form.isSeparate && (
-          <Button
-            label={t('exportBackup.withBiometrics')}
-            variant="secondary"
-            submits
-            disabled={form.busy}
-            onPress={form.submitWithBiometrics}
-          />
-        )}
-      </Section>
       {hasBiometrics && !form.isSeparate && <Notice message={t('exportBackup.forgot')} />}
     </Screen>
   );
