@@ -4,6 +4,7 @@ import { createDiagnostics, type Diagnostics } from '../diagnostics/diagnostics'
 import { createI18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { createAnalysisStore, type AnalysisStore } from '../store/analysisStore';
+import { createAutoBackupStore, type AutoBackupStore } from '../store/autoBackupStore';
 import { createBiometricStore, type BiometricStore } from '../store/biometricStore';
 import { createClaimStore, type ClaimStore } from '../store/claimStore';
 import { createEditorStore, type EditorStore } from '../store/editorStore';
@@ -38,6 +39,7 @@ export interface App {
   thumbnails: Thumbnails;
 
   analysis: AnalysisStore;
+  autoBackup: AutoBackupStore;
   biometrics: BiometricStore;
   claim: ClaimStore;
   editor: EditorStore;
@@ -81,6 +83,7 @@ export function createApp(services: Services): App {
     thumbnails: createThumbnails(files.stored, services.pictures),
 
     analysis: createAnalysisStore(services, { session, vault }),
+    autoBackup: createAutoBackupStore(services, { session, settings }),
     biometrics: createBiometricStore(services),
     claim: createClaimStore(),
     editor,

@@ -1,7 +1,15 @@
 import type { App } from './app';
+import { backUpSoon } from './autoBackup';
 import { recordRightPassword, tryPassword, unwrapOwnKey } from './checkPassword';
 import { cutOffOtherDevices, type CutOffOptions, type CutOffOutcome } from './cutOff';
-import { isVaultKey, newestMeta, withNewPassword, type VaultMeta } from '../security/vaultMeta';
+import { followMasterPassword } from '../backup/automatic/setUp';
+import {
+  isVaultKey,
+  newestMeta,
+  withNewPassword,
+  type VaultKeys,
+  type VaultMeta,
+} from '../security/vaultMeta';
 import { readSyncState } from '../sync/syncState';
 
 /** It works with its own copy of the key, so it outlasts a lock. */
@@ -19,7 +27,8 @@ export function changePassword(
       // It must also count as newer than a change on a linked device that was never adopted here.
       const { pulledMeta } = await database.read(readSyncState);
       const meta = newestMeta(app.session.meta(), pulledMeta);
-      await storeMeta(app, await withNewPassword(crypto, { meta, key }, next, clock.now()));
+      const changed = await withNewPassword(crypto, { meta, key }, next, clock.now());
+      await storePassword(app, { meta: changed, key }, next);
     } finally {
       key.zero();
     }
@@ -60,16 +69,22 @@ export async function concludePasswordChange({ session, settings }: App): Promis
 /** Takes over a password that was set on a linked device. False when it is wrong. */
 export async function adoptPassword(app: App, meta: VaultMeta, password: string): Promise<boolean> {
   const key = await tryPassword(app, meta, password);
-  const { verifierTag } = app.session.meta();
-  const opensThisVault = key !== null && (await isVaultKey(key.bytes(), verifierTag));
-  key?.zero();
-  if (!opensThisVault) return false;
-  await recordRightPassword(app);
-  await storeMeta(app, meta);
-  return true;
+  if (!key) return false;
+  try {
+    if (!(await isVaultKey(key.bytes(), app.session.meta().verifierTag))) return false;
+    await recordRightPassword(app);
+    await storePassword(app, { meta, key }, password);
+    return true;
+  } finally {
+    key.zero();
+  }
 }
 
-async function storeMeta({ session, sync }: App, meta: VaultMeta): Promise<void> {
-  await session.replaceMeta(meta);
+async function storePassword(app: App, keys: VaultKeys, password: string): Promise<void> {
+  const { services, session, sync } = app;
+  await session.replaceMeta(keys.meta, (sql) =>
+    followMasterPassword(sql, services.crypto, keys, password),
+  );
   void sync.requestWithNewKeys();
+  backUpSoon(app);
 }

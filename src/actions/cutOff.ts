@@ -1,7 +1,9 @@
 import type { App } from './app';
+import { backUpSoon } from './autoBackup';
 import { renewKeychainKey } from './biometrics';
 import { checkPassword } from './checkPassword';
 import { turnOnSyncInNewSpace } from './sync';
+import { followMasterPassword } from '../backup/automatic/setUp';
 import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
 import { rescueCodeOf } from '../sync/codes';
 import { addOldVaultId } from '../sync/oldSpaces';
@@ -47,7 +49,7 @@ export async function cutOffOtherDevices(
     if (!hasEverything && !(await mayLeaveBehind?.({ entryIds, files }))) return null;
 
     const newKeys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
-    await moveToNewSpace(app, newKeys, { from: old.vaultId, to: vaultId });
+    await moveToNewSpace(app, newKeys, newPassword, { from: old.vaultId, to: vaultId });
     return newKeys;
   });
 
@@ -55,6 +57,7 @@ export async function cutOffOtherDevices(
 
   await turnOnSyncInNewSpace(app);
   void sync.requestWithNewKeys();
+  backUpSoon(app);
   await renewKeychainKey(app);
   sync.setRescueCode(rescueCodeOf(keys.key, vaultId));
   return 'done';
@@ -64,10 +67,12 @@ export async function cutOffOtherDevices(
 function moveToNewSpace(
   app: App,
   keys: VaultKeys,
+  password: string,
   vaultIds: { from: string; to: string },
 ): Promise<void> {
   return app.vault.change(async (transaction) => {
     await app.session.replaceKeys(transaction, keys);
+    await followMasterPassword(transaction.sql, app.services.crypto, keys, password);
     await enterSpace(transaction, vaultIds.to);
     await addOldVaultId(transaction, vaultIds.from);
     await updateSyncState(transaction.sql, { isNewSpace: true });

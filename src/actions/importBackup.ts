@@ -1,6 +1,9 @@
 import type { App } from './app';
 import { recordSameAsBackup } from './backupHealth';
+import { pickFolder } from './pickFolder';
 import { untilLock } from './untilLock';
+import { BackupError } from '../backup/backupFile';
+import { findBackups, readFoundBackup, type FoundBackup } from '../backup/backupFolder';
 import { countParts } from '../backup/carriedFiles';
 import { compareWithBackup, type Comparison } from '../backup/compare';
 import {
@@ -20,6 +23,8 @@ export interface PickedBackup extends Backup {
   name: string;
   /** Deletes the picker's copy, which a ZIP's files are read from. Never rejects. */
   discard(): Promise<void>;
+  /** The backups of the folder that it was chosen from. */
+  among?: FoundBackup[];
 }
 
 export interface ImportOutcome extends ImportPlan, RestoredFiles {}
@@ -40,6 +45,26 @@ export async function pickBackup({ presence, services }: App): Promise<PickedBac
     await discard();
     throw error;
   }
+}
+
+/** Newest first. Null when the user cancels. A folder with none throws a `BackupError`. */
+export async function pickBackupFolder(app: App): Promise<FoundBackup[] | null> {
+  const folder = await pickFolder(app);
+  if (!folder) return null;
+  const backups = await findBackups(folder);
+  if (backups.length === 0) throw new BackupError('noneInFolder');
+  return backups;
+}
+
+/** It is read where it lies, so there is no copy to discard. Rejects when it cannot be read. */
+export async function chooseBackup(
+  { services }: App,
+  chosen: FoundBackup,
+  among: FoundBackup[],
+): Promise<PickedBackup> {
+  await pause();
+  const backup = await readFoundBackup(services.crypto, chosen);
+  return { ...backup, name: chosen.file.name, among, discard: async () => undefined };
 }
 
 /** A wrong password throws a `BackupError`. */

@@ -1,4 +1,5 @@
 import type { App } from './app';
+import { backUpIfDue, backUpSoon } from './autoBackup';
 import { countUnsavedChanges } from './backupHealth';
 import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
@@ -32,6 +33,7 @@ function onUnlock(app: App): void {
   void app.editor.resume();
   app.practice.askIfDue();
   void refreshReminders(app);
+  void backUpIfDue(app);
 }
 
 /** By now the key is zeroed, and every secret store has emptied itself. */
@@ -46,6 +48,7 @@ function onLeaving(app: App, presence: AppPresence): void {
   if (app.presence.getState().isActive) {
     void app.editor.setAside();
     void app.place.setAside();
+    app.autoBackup.hurry();
   }
   app.presence.leave(presence);
   autoLock(app);
@@ -61,6 +64,8 @@ function onReturn(app: App): void {
   void app.biometrics.refreshSupport();
   void app.sync.request();
   void app.language.followDevice();
+  // The user may have been away to mend the folder.
+  if (app.autoBackup.getState().problem) backUpSoon(app);
 }
 
 function autoLock(app: App): void {
@@ -102,6 +107,7 @@ function onEntriesChanged(app: App, { written, origin }: Change): void {
   if (written.some(({ deleted }) => deleted)) void app.analysis.prune();
   if (origin === 'user') void app.sync.request();
   void refreshReminders(app);
+  backUpSoon(app);
 }
 
 function onReconnect(app: App): void {
@@ -121,6 +127,7 @@ function listen(app: App): void {
   session.subscribe(({ isDamaged, phase }, before) => {
     // What was read before the damage showed may have been wrong.
     if (isDamaged && !before.isDamaged && phase === 'unlocked') vault.reload();
+    if (before.isDamaged && !isDamaged) backUpSoon(app);
     if (phase === before.phase) return;
     if (phase === 'unlocked') onUnlock(app);
     if (phase === 'locked') onLock(app);
@@ -135,6 +142,9 @@ function listen(app: App): void {
   });
   services.network.onReconnect(() => onReconnect(app));
   vault.onChange((change) => onEntriesChanged(app, change));
+  files.subscribe(({ arrivals }, before) => {
+    if (arrivals !== before.arrivals) backUpSoon(app);
+  });
   history.subscribe(() => void files.sweep());
   editor.subscribe(({ draft }, before) => {
     if (before.draft && !draft) void files.sweep();

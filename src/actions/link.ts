@@ -1,7 +1,9 @@
 import type { App } from './app';
+import { backUpSoon } from './autoBackup';
 import { voidBiometrics } from './biometrics';
 import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
 import { turnOnSyncInNewSpace } from './sync';
+import { followMasterPassword } from '../backup/automatic/setUp';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Fill } from '../store/sessionStore';
 import { parseCode } from '../sync/codes';
@@ -53,6 +55,7 @@ export async function link(
     const everything = await download(space, onReceived);
 
     const fill: Fill = async (transaction) => {
+      await followMasterPassword(transaction.sql, services.crypto, keys, password);
       await enterSpace(transaction, vaultId);
       await storePage(transaction, everything);
       const { isRescue } = invitation;
@@ -76,6 +79,7 @@ export async function link(
   await recordRightPassword(app);
   diagnostics.record({ name: 'link' });
   void sync.requestWithNewKeys();
+  backUpSoon(app);
   return true;
 }
 

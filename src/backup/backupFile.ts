@@ -34,7 +34,7 @@ const FORMAT = 'vault-backup';
 const VERSION = 1;
 
 export type BackupErrorReason =
-  'invalid' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations' | ZipErrorReason;
+  'invalid' | 'noneInFolder' | 'wrongPassword' | 'tooLarge' | 'tooManyIterations' | ZipErrorReason;
 
 /** Stands in for the parsers' own errors, which quote what they were reading. */
 export class BackupError extends Error {
@@ -49,6 +49,11 @@ export class BackupError extends Error {
 
 /** A well-formed file that is still encrypted. */
 export interface BackupFile extends KdfParameters, Sealed {}
+
+/** A password's key, and how it was derived. */
+export interface BackupKey extends KdfParameters {
+  bytes: Uint8Array;
+}
 
 export interface BackupContents {
   entries: Entry[];
@@ -87,24 +92,32 @@ export async function fitsInBackup(entries: readonly Entry[]): Promise<boolean> 
 }
 
 /** The text of a backup of the live entries. Refuses one that would be too large to read. */
-export async function writeBackup(
+export function writeBackup(
   crypto: Crypto,
   contents: BackupContents,
   password: string,
 ): Promise<string> {
+  const parameters = freshKdfParameters(crypto);
+  return withPasswordKey(crypto, password, parameters, (bytes) =>
+    writeBackupWithKey(crypto, contents, { ...parameters, bytes }),
+  );
+}
+
+export async function writeBackupWithKey(
+  crypto: Crypto,
+  contents: BackupContents,
+  key: BackupKey,
+): Promise<string> {
   const plaintext = toJsonBytes({ ...contents, entries: liveEntries(contents.entries) });
   if (plaintext.length > MAX_CONTENTS_BYTES) throw new BackupError('tooLarge');
 
-  const parameters = freshKdfParameters(crypto);
-  const { nonce, ciphertext } = await withPasswordKey(crypto, password, parameters, (key) =>
-    encrypt(crypto, key, plaintext),
-  );
+  const { nonce, ciphertext } = await encrypt(crypto, key.bytes, plaintext);
   return JSON.stringify({
     format: FORMAT,
     version: VERSION,
     kdf: KDF,
-    iterations: parameters.iterations,
-    salt: crypto.toBase64(parameters.salt),
+    iterations: key.iterations,
+    salt: crypto.toBase64(key.salt),
     nonce: crypto.toBase64(nonce),
     ciphertext: crypto.toBase64(ciphertext),
   });
@@ -126,13 +139,21 @@ export function parseBackup(crypto: Crypto, bytes: Uint8Array): BackupFile {
 }
 
 /** An altered ciphertext also reads as a wrong password: AES-GCM cannot tell the two apart. */
-export async function openBackup(
+export function openBackup(
   crypto: Crypto,
   file: BackupFile,
   password: string,
   onProgress?: OnProgress,
 ): Promise<BackupContents> {
-  const plaintext = await withPasswordKey(crypto, password, file, (key) => decrypt(key, file));
+  return withPasswordKey(crypto, password, file, (key) => openBackupWithKey(file, key, onProgress));
+}
+
+export async function openBackupWithKey(
+  file: BackupFile,
+  key: Uint8Array,
+  onProgress?: OnProgress,
+): Promise<BackupContents> {
+  const plaintext = await decrypt(key, file);
   if (!plaintext) throw new BackupError('wrongPassword');
   return checkedContents(decodeJson(plaintext), onProgress);
 }

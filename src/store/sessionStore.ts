@@ -6,6 +6,7 @@ import type { SettingsStore } from './settingsStore';
 import { VaultLockedError, type VaultKey } from '../security/vaultKey';
 import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Services } from '../services/services';
+import type { Writing } from '../vault/storage/connect';
 import { loadDeviceId, type DeviceId } from '../vault/storage/deviceId';
 import { eraseSetAside, hasSetAside, VAULT_FILE } from '../vault/storage/fileNames';
 import { VaultTransaction, type OpenVault } from '../vault/storage/transaction';
@@ -46,7 +47,8 @@ export interface SessionStore extends ReadableStore<SessionState> {
   /** Throws `VaultLockedError` unless unlocked. */
   vault(): OpenVault;
   meta(): VaultMeta;
-  replaceMeta(meta: VaultMeta): Promise<void>;
+  /** What `alsoWrite` writes is committed with it. */
+  replaceMeta(meta: VaultMeta, alsoWrite?: Writing<void>): Promise<void>;
   /** Moves everything under another vault's keys, which are the session's once this commits. */
   replaceKeys(transaction: VaultTransaction, keys: VaultKeys): Promise<void>;
 }
@@ -164,11 +166,12 @@ export function createSessionStore(
     return stored;
   }
 
-  async function replaceMeta(next: VaultMeta): Promise<void> {
+  async function replaceMeta(next: VaultMeta, alsoWrite?: Writing<void>): Promise<void> {
     await file.database.write(async (sql) => {
       // A link may have replaced the keys while this waited.
       if (next.verifierTag !== meta().verifierTag) throw new Error('It wraps another key');
       await file.writeMeta(sql, next);
+      await alsoWrite?.(sql);
     });
     await dropSetAside();
   }

@@ -45,6 +45,8 @@ const vaultSettingsSchema = v.object({
   entryCount: count,
   /** Why these are the safe settings and not the user's, until that notice is dismissed. */
   settingsProblem: v.fallback(v.nullable(v.picklist(['unread', 'lost'])), null),
+  /** Set while automatic backups are on. It ties their set-up to this phone. */
+  autoBackupPhoneId: textOrNull,
   syncEnabled: offByDefault,
   lastSyncAt: timeOrNull,
   remindersEnabled: offByDefault,

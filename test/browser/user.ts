@@ -31,6 +31,11 @@ export function userOf(page: Page, tag = 'en') {
     /** From Welcome to the empty Vault List. */
     async createVault(password = 'walnut harbour lantern') {
       await user.tap('welcome.create');
+      await user.setMasterPassword(password);
+    },
+
+    /** From that step of creating or restoring a vault to the Vault List. */
+    async setMasterPassword(password) {
       await user.type('masterPassword.label', password);
       await user.type('masterPassword.repeat', password);
       await user.press(t('masterPassword.acknowledge'), 'checkbox');

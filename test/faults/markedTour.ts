@@ -98,6 +98,14 @@ async function generateAndAnalyse() {
   await tapInTurn('See plans', 'Subscribe');
 }
 
+async function turnOnAutomaticBackups(phone) {
+  phone.folders.queuePick();
+  await openSetting('Automatic backups');
+  await tap('Choose folder');
+  await type('Master password', SECRETS.masterPassword);
+  await tapInTurn('Turn on', 'Done', 'Back');
+}
+
 async function goThroughSettings() {
   await openTab('Settings');
   await tap('Biometric unlock', 'switch');
@@ -162,6 +170,7 @@ export const DAILY_USE = [
   deleteAndRestore,
   importFromOtherApp,
   generateAndAnalyse,
+  turnOnAutomaticBackups,
   goThroughSettings,
   exportAndImport,
 ];

@@ -36,6 +36,9 @@ async function installWatchedApp(settings = {}) {
     files: phone.fileDatabases.contents().map(asText),
     settings: phone.preferences.values,
     cache: [...phone.files.cache].map(({ name, bytes }) => name + asText(bytes)),
+    folders: [...phone.folders.picked].flatMap(({ files }) =>
+      [...files].map(([path, bytes]) => path + asText(bytes)),
+    ),
     routes: routeStates,
     notifications: scheduling.mock.calls.flat(2),
     printer: phone.printer.printed,
@@ -70,12 +73,12 @@ async function leaksOn(stops, { phone, readPlaces }) {
 }
 
 /** Finding nothing proves nothing about a place that the tour never reached. */
-function expectEveryOutletUsed({ files, mail, notifications, printer, requests }) {
+function expectEveryOutletUsed({ files, folders, mail, notifications, printer, requests }) {
   const paths = new Set(requests.map(({ path }) => path.split('/')[1]));
   expect(paths).toEqual(
     new Set(['blobs', 'diagnostics', 'files', 'pairings', 'rescue', 'rescues']),
   );
-  expect([files, mail, notifications, printer]).not.toContainEqual([]);
+  expect([files, folders, mail, notifications, printer]).not.toContainEqual([]);
 }
 
 beforeEach(() => jest.useRealTimers());
@@ -123,12 +126,16 @@ it('makes no request at all with sync and diagnostics off', async () => {
 
 it('finds a secret in each place where one is left on purpose', async () => {
   const app = await installWatchedApp();
-  async function leakEverywhere({ database, fileDatabases, services }) {
+  async function leakEverywhere({ database, fileDatabases, folders, services }) {
     const text = SECRETS.value;
     await database.run("INSERT INTO slots VALUES ('leak', ?)", [text]);
     await fileDatabases.fileNamed('leak').exec(`CREATE TABLE "${text}" (leak)`);
     await services.preferences.set('leak', text);
     await (await services.files.create('leak', 'text/plain')).append(Buffer.from(text));
+    folders.queuePick();
+    await act(async () =>
+      (await services.folders.pick()).write('leak', 'text/plain', Buffer.from(text)),
+    );
     await services.notifications.replaceAll([{ body: text }]);
     await services.api.send({ method: 'POST', path: '/diagnostics', body: { text } });
     await act(() => services.printer.print(text));

@@ -3,13 +3,19 @@ import type { ReactNode } from 'react';
 
 import { Column } from '../ui/layout/Column';
 import { Row } from '../ui/layout/Row';
+import type { IconComponent } from '../ui/text/Icon';
 import { IconTile } from '../ui/text/IconTile';
 import { Text } from '../ui/text/Text';
 
-export function FileName({ name }: { name: string }): ReactNode {
+interface FileNameProps {
+  name: string;
+  icon?: IconComponent;
+}
+
+export function FileName({ name, icon = FileLock }: FileNameProps): ReactNode {
   return (
     <Row gap="md">
-      <IconTile icon={FileLock} size={40} />
+      <IconTile icon={icon} size={40} />
       <Column grow>
         <Text variant="mono" tone="secondary">
           {name}

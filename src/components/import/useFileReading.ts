@@ -6,27 +6,31 @@ import { useProgress } from '../../hooks/useProgress';
 import { useTask, type Task } from '../../hooks/useTask';
 import { ImportError } from '../../importers/importError';
 import type { OnProgress } from '../../lib/slices';
+import { FolderError } from '../../services/folders';
 
-export interface FileReading extends Task {
+export interface FileReading<Args extends unknown[]> extends Task<Args> {
   bar: ReactNode;
   /** Why the last run failed, in words for the user. */
   problem: string | null;
 }
 
 /** Runs work that reads a backup or another app's export. */
-export function useFileReading(read: (onProgress: OnProgress) => Promise<void>): FileReading {
+export function useFileReading<Args extends unknown[] = []>(
+  read: (onProgress: OnProgress, ...args: Args) => Promise<void>,
+): FileReading<Args> {
   const { t } = useTranslation();
   const { bar, track } = useProgress(t('import.reading'));
   const [problem, setProblem] = useState<string | null>(null);
 
-  function start(): Promise<void> {
+  function start(...args: Args): Promise<void> {
     setProblem(null);
-    return track(read);
+    return track((onProgress) => read(onProgress, ...args));
   }
 
   function explain(error: unknown): void {
     if (error instanceof BackupError) setProblem(t(`backupErrors.${error.reason}`));
     else if (error instanceof ImportError) setProblem(t(`importErrors.${error.reason}`));
+    else if (error instanceof FolderError) setProblem(t('backupFolder.unreadable'));
     else setProblem(t('import.unreadable'));
   }
 

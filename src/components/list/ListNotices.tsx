@@ -6,6 +6,7 @@ import { ReadFailure } from './ReadFailure';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
+import { AutoBackupNotice } from '../autoBackup/AutoBackupNotice';
 import { BackupReminder } from '../backup/BackupReminder';
 import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
@@ -27,6 +28,7 @@ export function ListNotices(): ReactNode {
       <DamageNotice />
       <SettingsNotice />
       <PasswordChangeNotice />
+      <AutoBackupNotice />
       <SyncNotices />
       <BackupReminder />
       <SyncLine />

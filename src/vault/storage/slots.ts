@@ -7,7 +7,14 @@ import type { Sql } from '../../services/storage';
 
 /** The single values that the database holds beside the entries. */
 type PlainSlot = 'meta' | 'deviceId' | 'syncState' | 'hasNewKeys';
-const SEALED_SLOTS = ['draft', 'vaultId', 'oldVaultIds', 'place', 'dismissedFindings'] as const;
+const SEALED_SLOTS = [
+  'draft',
+  'vaultId',
+  'oldVaultIds',
+  'place',
+  'dismissedFindings',
+  'autoBackup',
+] as const;
 type SealedSlot = (typeof SEALED_SLOTS)[number];
 
 /** Null when the slot is empty or damaged. */

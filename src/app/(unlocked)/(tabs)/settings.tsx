@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AboutSection } from '../../../components/about/AboutSection';
 import { DiagnosticsSetting } from '../../../components/about/DiagnosticsSetting';
+import { AutoBackupSetting } from '../../../components/autoBackup/AutoBackupSetting';
 import { BackupSettings } from '../../../components/backup/BackupSettings';
 import { BiometricSetting } from '../../../components/biometrics/BiometricSetting';
 import { StorageSetting } from '../../../components/files/StorageSetting';
@@ -43,6 +44,7 @@ export default function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('settings.data')}>
         <SyncSetting />
+        <AutoBackupSetting />
         <BackupSettings />
         <StorageSetting />
         <RecentlyDeletedSetting />

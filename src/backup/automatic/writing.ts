@@ -1,0 +1,72 @@
+import { concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+
+import { readAll } from '../../lib/byteSource';
+import { pause, type OnProgress } from '../../lib/slices';
+import type { Crypto } from '../../services/crypto';
+import { UNKNOWN_TYPE } from '../../services/files';
+import { FolderError, type Folder, type FolderFile } from '../../services/folders';
+import type { FileContent, StoredFiles } from '../../vault/files/storedFiles';
+import type { FileRef } from '../../vault/model/fileRef';
+import {
+  BackupError,
+  openBackupWithKey,
+  parseBackup,
+  writeBackupWithKey,
+  type BackupContents,
+  type BackupKey,
+} from '../backupFile';
+import { decryptCarried, passParts } from '../carriedFiles';
+
+export async function writeJson(
+  crypto: Crypto,
+  folder: Folder,
+  { name, contents, key }: { name: string; contents: BackupContents; key: BackupKey },
+): Promise<void> {
+  async function opens(written: FolderFile): Promise<boolean> {
+    // Writing and parsing are each one long call, so the screen gets its turn between them.
+    await pause();
+    try {
+      const file = parseBackup(crypto, await readAll(await written.open()));
+      return (await openBackupWithKey(file, key.bytes)).exportedAt === contents.exportedAt;
+    } catch (error) {
+      if (error instanceof BackupError) return false;
+      throw error;
+    }
+  }
+
+  const bytes = utf8ToBytes(await writeBackupWithKey(crypto, contents, key));
+  await writeAndReadBack(folder, { name, type: 'application/json', bytes }, opens);
+}
+
+/** Sees to it that the folder has a sound copy of the file. False when this device has none to give. */
+export async function copyFile(
+  { crypto, stored }: { crypto: Crypto; stored: StoredFiles },
+  folder: Folder,
+  { file, earlierCopy }: { file: FileRef; earlierCopy?: FolderFile },
+  onPart: OnProgress,
+): Promise<boolean> {
+  const isSound = (copy: FolderFile): Promise<boolean> =>
+    decryptCarried(crypto, { open: () => copy.open() }, file, (plain) => plain.fill(0));
+  if (earlierCopy && (await isSound(earlierCopy))) return true;
+
+  const parts: Uint8Array[] = [];
+  const readPart = (index: number): Promise<Uint8Array | null> => stored.readPart(file, index);
+  if (!(await passParts(file, readPart, (part) => parts.push(part), onPart))) return false;
+
+  await earlierCopy?.remove();
+  const content = { name: file.id, type: UNKNOWN_TYPE, bytes: concatBytes(...parts) };
+  await writeAndReadBack(folder, content, isSound);
+  return true;
+}
+
+async function writeAndReadBack(
+  folder: Folder,
+  { name, type, bytes }: FileContent,
+  isSound: (written: FolderFile) => Promise<boolean>,
+): Promise<void> {
+  const written = await folder.write(name, type, bytes);
+  // Under a name that Android has numbered, it would never be found again.
+  if (written.name === name && (await isSound(written))) return;
+  await written.remove();
+  throw new FolderError('refused');
+}

@@ -1,0 +1,66 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { chooseBackup, type PickedBackup } from '../../actions/importBackup';
+import type { FoundBackup } from '../../backup/backupFolder';
+import { useApp } from '../../contexts/AppContext';
+import { useTask } from '../../hooks/useTask';
+import { formatDate, formatDateTime } from '../../i18n/formatDates';
+import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { Badge } from '../ui/feedback/Badge';
+import { Notice } from '../ui/feedback/Notice';
+import { Column } from '../ui/layout/Column';
+import { ListRow } from '../ui/layout/ListRow';
+
+interface ChooseBackupStepProps extends StepPlace {
+  backups: FoundBackup[];
+  onChosen: (backup: PickedBackup) => void;
+}
+
+/** The backups in a folder, by date. */
+export function ChooseBackupStep({
+  backups,
+  onChosen,
+  ...place
+}: ChooseBackupStepProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const app = useApp();
+  const [tried, setTried] = useState<FoundBackup | null>(null);
+  const [hasFailed, setFailed] = useState(false);
+
+  async function read(backup: FoundBackup): Promise<void> {
+    setTried(backup);
+    setFailed(false);
+    onChosen(await chooseBackup(app, backup, backups));
+  }
+
+  const { run, busy } = useTask(read, () => setFailed(true));
+
+  function titleOf({ date, file }: FoundBackup): string {
+    if (date === null) return file.name;
+    const format = date.includes('T') ? formatDateTime : formatDate;
+    return format(date, i18n.language);
+  }
+
+  return (
+    <StepScreen {...place} title={t('backupFolder.title')} message={t('backupFolder.message')}>
+      <Column>
+        {backups.map((backup, index) => (
+          <Column key={index}>
+            <ListRow
+              icon={Archive}
+              title={titleOf(backup)}
+              subtitle={backup.folderName}
+              badge={backup === tried && busy && <Badge label={t('import.reading')} />}
+              onPress={() => run(backup)}
+            />
+            {backup === tried && hasFailed && (
+              <Notice tone="danger" message={t('backupFolder.damaged')} />
+            )}
+          </Column>
+        ))}
+      </Column>
+    </StepScreen>
+  );
+}
