@@ -1,4 +1,4 @@
-import { sourceOf } from '../../src/lib/byteSource';
+import { readAll, sourceOf } from '../../src/lib/byteSource';
 import {
   FolderError,
   type Folder,
@@ -63,7 +63,12 @@ export const folders: PreviewFolders = {
   outcome: 'works',
   async pick() {
     if (folders.outcome === 'gone') folders.outcome = 'works';
-    return { ...(await open()), bookmark: async () => NAME };
+    const folder = await open();
+    return {
+      ...folder,
+      bookmark: async () => NAME,
+      copyIn: async (name, type, source) => folder.write(name, type, await readAll(source)),
+    };
   },
   reopen: open,
   async losePhone() {

@@ -42,6 +42,8 @@ export interface Folder {
 export interface PickedFolder extends Folder {
   /** Leads back to the folder after a restart. */
   bookmark(): Promise<string>;
+  /** Like `write`, for a file that may be too large to hold. */
+  copyIn(name: string, type: string, source: ByteSource): Promise<FolderFile>;
 }
 
 /** Folders that the user picks in the system's picker. Work in one throws `FolderError`. */

@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 
 import type { StandInLifecycle } from '../../dev/standIns/lifecycle';
-import { sourceOf } from '../../src/lib/byteSource';
+import { readAll, sourceOf } from '../../src/lib/byteSource';
 import {
   FolderError,
   type Folder,
@@ -122,7 +122,12 @@ export function createFolders(
       const folder = picks.shift();
       if (!folder) return null;
       const index = [...picked.add(folder)].indexOf(folder);
-      return { ...open(folder, platform), bookmark: async () => String(index) };
+      const opened = open(folder, platform);
+      return {
+        ...opened,
+        bookmark: async () => String(index),
+        copyIn: async (name, type, source) => opened.write(name, type, await readAll(source)),
+      };
     },
     async reopen(bookmark) {
       const folder = [...picked][Number(bookmark)];

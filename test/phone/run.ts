@@ -9,6 +9,7 @@ const WRITING_CALLS = [
   'databases.rename',
   'file.append',
   'files.create',
+  'folder.copyIn',
   'folder.createFolder',
   'folder.write',
   'folderFile.remove',
@@ -118,7 +119,9 @@ export function startRun(device: Services, gate: Gate): Run {
   const folders: Services['folders'] = {
     async pick() {
       const folder = await device.folders.pick();
-      return folder && { ...folder, ...gatedFolder(folder) };
+      return (
+        folder && { ...folder, ...gatedFolder(folder), ...gated('folder', folder, ['copyIn']) }
+      );
     },
     reopen: (bookmark) => device.folders.reopen(bookmark).then(gatedFolder),
   };

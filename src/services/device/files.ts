@@ -4,17 +4,15 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { forEachPiece } from '../../lib/pieces';
 import { pause } from '../../lib/slices';
 import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
 import { fileSource } from './fileSource';
-import { fillOrDelete, pickDirectory } from './folders';
+import { copyInto, pickDirectory } from './folders';
 import { LIBRARY_FOLDERS, removeLibraryFolder } from './libraryFolders';
 
 const OUTGOING_FOLDER = 'Outgoing';
 /** Android's receivers read a shared file after the sheet has closed, and never say when they have. */
 const ANDROID_READING_MILLISECONDS = 10 * 60 * 1000;
-const COPY_PIECE_BYTES = 4 * 1024 * 1024;
 
 /** By the name of an outgoing file's folder: resolves when no other app can be reading it. */
 const beingRead = new Map<string, Promise<unknown>>();
@@ -45,27 +43,13 @@ async function pick(): Promise<PickedFile | null> {
   return { ...fileSource(copy), name: asset.name, type, discard: async () => remove(copy) };
 }
 
-/**
- * In a picked folder, `copy` cannot write to a file that exists and gives no way to delete one that
- * it left half written, and a handle may close by itself.
- */
-async function copyInPieces(from: File, to: File): Promise<void> {
-  const { size } = from;
-  await forEachPiece(fileSource(from), COPY_PIECE_BYTES, (piece, offset) =>
-    to.write(piece, { append: offset > 0 }),
-  );
-  // The folder may be another app's, which is free to take an append for an overwrite.
-  if (size > COPY_PIECE_BYTES && to.size !== size) throw new Error('The copy is incomplete');
-}
-
 async function saveToFolder(file: File, type: string): Promise<boolean> {
   const folder = await pickDirectory();
   if (!folder) return false;
   if (!file.exists) throw new Error('A lock swept the file away while the picker was open');
 
   // Android numbers the new file when its name is taken, so no older backup is overwritten.
-  const saved = folder.createFile(file.name, type);
-  await fillOrDelete(saved, () => copyInPieces(file, saved));
+  await copyInto(folder.createFile(file.name, type), fileSource(file));
   return true;
 }
 

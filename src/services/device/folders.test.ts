@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { folders } from './folders';
 import { pickedFolders } from '../../../modules/picked-folders';
-import { readAll } from '../../lib/byteSource';
+import { readAll, sourceOf } from '../../lib/byteSource';
 
 // expo-file-system ships its own mock, which keeps files in memory.
 jest.mock('../../../modules/picked-folders');
@@ -62,6 +62,11 @@ it('finds what it wrote again by the folder’s bookmark', async () => {
     'a.json',
     ...BYTES,
   ]);
+});
+
+it('reads back a file that it copied in', async () => {
+  const copy = await folder.copyIn('a.zip', 'application/zip', sourceOf(BYTES));
+  expect([...(await readAll(await copy.open()))]).toEqual([...BYTES]);
 });
 
 it('says that a deleted folder is gone', async () => {

@@ -1,12 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { FolderError, type Folder, type FolderFile, type Folders, type Listing } from '../folders';
+import type { ByteSource } from '../../lib/byteSource';
+import { forEachPiece } from '../../lib/pieces';
+import {
+  FolderError,
+  type Folder,
+  type FolderFile,
+  type Folders,
+  type Listing,
+  type PickedFolder,
+} from '../folders';
 import { hasErrorCode } from './errorCode';
 import { fileSource } from './fileSource';
 import { folderAccess } from './folderAccess';
 
 /** Android's, and iOS's. */
 const CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const COPY_PIECE_BYTES = 4 * 1024 * 1024;
 
 /** Null when the user cancels. */
 export async function pickDirectory(): Promise<Directory | null> {
@@ -19,13 +29,28 @@ export async function pickDirectory(): Promise<Directory | null> {
 }
 
 /** Deletes a new file that cannot be filled, because half a file must not pass for a backup. */
-export async function fillOrDelete(file: File, fill: () => unknown): Promise<void> {
+async function fillOrDelete(file: File, fill: () => unknown): Promise<void> {
   try {
     await fill();
   } catch (error) {
     if (file.exists) file.delete();
     throw error;
   }
+}
+
+/**
+ * In a picked folder, `copy` cannot write to a file that exists and gives no way to delete one that
+ * it left half written, and a handle may close by itself.
+ */
+export function copyInto(file: File, source: ByteSource): Promise<void> {
+  return fillOrDelete(file, async () => {
+    const size = source.size();
+    await forEachPiece(source, COPY_PIECE_BYTES, (piece, offset) =>
+      file.write(piece, { append: offset > 0 }),
+    );
+    // The folder may be another app's, which is free to take an append for an overwrite.
+    if (size > COPY_PIECE_BYTES && file.size !== size) throw new Error('The copy is incomplete');
+  });
 }
 
 /** Neither platform has a code for a full disk, and only Android names it in its message. */
@@ -79,12 +104,19 @@ async function toFolder(directory: Directory): Promise<Folder> {
   };
 }
 
+async function fillFrom(file: File, source: ByteSource): Promise<FolderFile> {
+  await copyInto(file, source);
+  return toFolderFile(file);
+}
+
 export const folders: Folders = {
   async pick() {
     const directory = await pickDirectory();
     if (!directory) return null;
     const bookmark = (): Promise<string> => explained(() => folderAccess.bookmark(directory));
-    return { ...(await toFolder(directory)), bookmark };
+    const copyIn: PickedFolder['copyIn'] = (name, type, source) =>
+      explained(() => fillFrom(directory.createFile(name, type), source), source.size());
+    return { ...(await toFolder(directory)), bookmark, copyIn };
   },
 
   async reopen(bookmark) {
