@@ -12,6 +12,11 @@ it('names the Welcome screen’s button in the steps', () => {
   expect(emergencySheetHtml(createI18n().t, ENGLISH)).toContain('tap “Restore from backup”');
 });
 
+it('shows what a backup’s file and folder are called', () => {
+  const html = emergencySheetHtml(createI18n().t, ENGLISH);
+  expect(html).toMatch(/innerpocket-2026-01-31\.zip.*innerpocket-backups-/);
+});
+
 it('shows markup in a translation as text', () => {
   const i18n = createI18n();
   i18n.addResource('de', 'translation', 'emergencySheet.title', '<b>A & B</b>');
