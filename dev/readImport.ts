@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
 import { diskSource } from './diskSource';
-import { BackupError, MAX_IMPORT_BYTES } from '../src/backup/backupFile';
+import { BackupError, isWrongPassword, MAX_IMPORT_BYTES } from '../src/backup/backupFile';
 import { findBackupJson } from '../src/backup/backupZip';
 import { decryptCarried } from '../src/backup/carriedFiles';
 import { openWithFiles, readBackup, type OpenedBackup } from '../src/backup/readBackup';
@@ -157,4 +157,7 @@ async function main(): Promise<void> {
   console.log(JSON.stringify(printed, null, 2));
 }
 
-main().catch((error: unknown) => complain(messageOf(error)));
+main().catch((error: unknown) => {
+  complain(messageOf(error));
+  if (isWrongPassword(error)) complain(t('backup.mayBeDamaged'));
+});

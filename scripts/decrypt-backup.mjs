@@ -87,7 +87,8 @@ function decrypt({ iterations, salt, nonce, ciphertext }, password) {
   try {
     return unseal(key, nonce, ciphertext);
   } catch {
-    fail('Wrong backup password');
+    complain('Wrong backup password');
+    fail('If the password is right, the file may be damaged. Try another copy.');
   }
 }
 

@@ -44,8 +44,12 @@ it('reads a file that an editor re-saved', () => {
   expect(JSON.parse(run(PASSWORD).stdout)).toEqual(CONTENTS);
 });
 
-it('says when the password is wrong', () => {
-  expect(run(PASSWORD.trim())).toMatchObject(failure('Wrong backup password'));
+it('says that the password is wrong, or else the file damaged', () => {
+  expect(run(PASSWORD.trim())).toMatchObject(
+    failure(
+      'Wrong backup password\nIf the password is right, the file may be damaged. Try another copy.',
+    ),
+  );
 });
 
 it.each([

@@ -47,6 +47,10 @@ export class BackupError extends Error {
   }
 }
 
+export function isWrongPassword(error: unknown): boolean {
+  return error instanceof BackupError && error.reason === 'wrongPassword';
+}
+
 /** A well-formed file that is still encrypted. */
 export interface BackupFile extends KdfParameters, Sealed {}
 

@@ -72,6 +72,12 @@ describe.each(Object.entries(COMMANDS))('%s --files', (_, prepare) => {
     expect(readdirSync(join(folder, 'out'))).toEqual([back.file.id]);
   });
 
+  it('adds to a wrong password that the file may be damaged', async () => {
+    const json = await writeBackup(nodeCrypto, backupOf([]), 'another password');
+
+    expect(run({ 'backup.json': json }).stderr).toMatch(/^Wrong backup password\n.*may be damaged/);
+  });
+
   it('writes nothing for an ID that leads out of the folder', async () => {
     const file = { ...photos.back.file, id: '../escaped-the-folder' };
     const entry = makeEntry({ fields: [makeField({ file })] });

@@ -7,6 +7,7 @@ import type { OnProgress } from '../../lib/slices';
 import { TypedPasswordField } from '../passwords/TypedPasswordField';
 import { useTypedPassword } from '../passwords/useTypedPassword';
 import { StepScreen } from '../steps/StepScreen';
+import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
 
 interface FilePasswordStepProps {
@@ -31,7 +32,9 @@ export function FilePasswordStep({
 }: FilePasswordStepProps): ReactNode {
   const { t } = useTranslation();
   const [password, setPassword] = useTypedPassword();
-  const { run, busy, bar, problem } = useFileReading((onProgress) => onOpen(password, onProgress));
+  const { run, busy, bar, problem, advice } = useFileReading((onProgress) =>
+    onOpen(password, onProgress),
+  );
 
   const footer = (
     <>
@@ -50,6 +53,7 @@ export function FilePasswordStep({
         error={problem}
       />
       {children}
+      {advice && <Notice announced message={advice} />}
     </StepScreen>
   );
 }
