@@ -83,3 +83,16 @@ export async function decryptCarried(
     openPiece(crypto, file, index, await readSealedPart(sealed, index));
   return passParts(file, open, take, onPart);
 }
+
+/** Decrypts every file of a backup, and names those that are damaged or missing. */
+export function findLackingFiles(
+  crypto: Crypto,
+  { entries, files }: { entries: readonly Entry[]; files?: CarriedFiles },
+  onProgress?: OnProgress,
+): Promise<LackingFile[]> {
+  return tryEachFile(
+    entries,
+    (file, onPart) => decryptCarried(crypto, files, file, (plain) => plain.fill(0), onPart),
+    onProgress,
+  );
+}

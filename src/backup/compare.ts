@@ -1,3 +1,4 @@
+import { beats } from '../vault/merge/merge';
 import { hasSameContent } from '../vault/model/content';
 import { type Entry } from '../vault/model/entry';
 
@@ -15,6 +16,15 @@ export interface Comparison {
   different: Pair[];
 }
 
+export const DIFFERENCES = [
+  'newerInVault',
+  'onlyInVault',
+  'newerInBackup',
+  'onlyInBackup',
+] as const;
+
+export type DifferingTitles = Record<(typeof DIFFERENCES)[number], string[]>;
+
 /** Matches the vault's live entries with a backup's, by ID. */
 export function compareWithBackup(vault: readonly Entry[], backup: readonly Entry[]): Comparison {
   const unmatched = new Map(vault.map((entry) => [entry.id, entry]));
@@ -30,4 +40,22 @@ export function compareWithBackup(vault: readonly Entry[], backup: readonly Entr
     else different.push({ inVault, inBackup });
   }
   return { onlyInBackup, onlyInVault: [...unmatched.values()], same, different };
+}
+
+/** An entry that both hold goes by its title in the vault. */
+export function differingTitles({
+  different,
+  onlyInBackup,
+  onlyInVault,
+}: Comparison): DifferingTitles {
+  const titles: DifferingTitles = {
+    newerInVault: [],
+    newerInBackup: [],
+    onlyInVault: onlyInVault.map(({ title }) => title),
+    onlyInBackup: onlyInBackup.map(({ title }) => title),
+  };
+  for (const { inVault, inBackup } of different) {
+    titles[beats(inBackup, inVault) ? 'newerInBackup' : 'newerInVault'].push(inVault.title);
+  }
+  return titles;
 }

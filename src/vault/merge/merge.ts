@@ -30,7 +30,7 @@ export function merge(ours: Entry, theirs: Entry, ancestor: Ancestor | null = nu
 }
 
 /** The higher revision wins, then the later time. */
-function beats(a: Entry, b: Entry): boolean {
+export function beats(a: Entry, b: Entry): boolean {
   if (a.revision !== b.revision) return a.revision > b.revision;
   return Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
 }
