@@ -5,6 +5,7 @@ import type { LackingFile } from '../backup/carriedFiles';
 import type { Settings } from '../store/settings';
 
 const REMINDER_DAYS = 14;
+const ENTRIES_FOR_FIRST_REMINDER = 3;
 
 /** The moment at which an export read the vault. */
 export interface Checkpoint {
@@ -12,7 +13,18 @@ export interface Checkpoint {
   changesIncluded: number;
 }
 
-export function isBackupOverdue({ backupAwaitedSince }: Settings, now: Date): boolean {
+export type BackupStanding = 'nothingToSave' | 'behind' | 'current';
+
+export function backupStandingOf(settings: Settings): BackupStanding {
+  if (settings.lastExportAt === null) return settings.entryCount > 0 ? 'behind' : 'nothingToSave';
+  return settings.changesSinceExport > 0 ? 'behind' : 'current';
+}
+
+/** The first backup is due at the third entry, and any other two weeks after a change. */
+export function isBackupOverdue(settings: Settings, now: Date): boolean {
+  const { backupAwaitedSince, backupReminderDismissed, entryCount, lastExportAt } = settings;
+  const awaitsFirst = lastExportAt === null && !backupReminderDismissed;
+  if (awaitsFirst && entryCount >= ENTRIES_FOR_FIRST_REMINDER) return true;
   return backupAwaitedSince !== null && dayjs(now).diff(backupAwaitedSince, 'day') >= REMINDER_DAYS;
 }
 
@@ -50,5 +62,6 @@ export function recordSameAsBackup({ settings }: App, lastExportAt: string): Pro
 
 /** Silences the reminder for another two weeks. */
 export function dismissBackupReminder({ services, settings }: App): Promise<void> {
-  return settings.record({ backupAwaitedSince: services.clock.now().toISOString() });
+  const backupAwaitedSince = services.clock.now().toISOString();
+  return settings.record({ backupAwaitedSince, backupReminderDismissed: true });
 }

@@ -2,6 +2,7 @@ import type { App } from './app';
 import { backUpSoon } from './autoBackup';
 import { renewKeychainKey } from './biometrics';
 import { checkPassword } from './checkPassword';
+import { sheetStandingOf } from './emergencySheet';
 import { turnOnSyncInNewSpace } from './sync';
 import { followMasterPassword } from '../backup/automatic/setUp';
 import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
@@ -42,6 +43,7 @@ export async function cutOffOtherDevices(
   // If this ends before its commit, the app asks again.
   await sync.note({ suggestedCutOff: newPassword === password ? 'plain' : 'withNewPassword' });
 
+  const isSheetStillRight = newPassword === password && sheetStandingOf(app) === 'kept';
   const vaultId = newVaultId(services.crypto);
   const keys = await sync.afterTakingAll(async (old, files) => {
     const entryIds = await old.read(listMissedIds);
@@ -55,6 +57,7 @@ export async function cutOffOtherDevices(
 
   if (keys === null) return 'declined';
 
+  if (isSheetStillRight) await app.settings.record({ sheetKeptForSalt: keys.meta.salt });
   await turnOnSyncInNewSpace(app);
   void sync.requestWithNewKeys();
   backUpSoon(app);

@@ -19,6 +19,18 @@ const entitlementSchema = v.object({
   lastVerifiedAt: timeSchema,
 });
 
+/** What a new vault does not take over from a backup. */
+const EXTRAS = ['biometrics', 'sync', 'autoBackup', 'reminders', 'emergencySheet'] as const;
+
+const startingAgainSchema = v.object({
+  /** Where the backup was saved. */
+  fileName: v.string(),
+  folderName: v.string(),
+  /** It tells the old vault from the new one. */
+  oldSalt: v.string(),
+  extras: v.array(v.picklist(EXTRAS)),
+});
+
 /** These belong to one vault, and go back to their defaults when it is deleted. */
 const vaultSettingsSchema = v.object({
   deviceId: textOrNull,
@@ -56,6 +68,9 @@ const vaultSettingsSchema = v.object({
   changesSinceExport: count,
   /** When the wait for a backup began: the first change after one, or a dismissed reminder. */
   backupAwaitedSince: timeOrNull,
+  backupReminderDismissed: offByDefault,
+  /** The salt of the master password that the user says is on an emergency sheet. */
+  sheetKeptForSalt: textOrNull,
 });
 
 const settingsSchema = v.object({
@@ -67,9 +82,12 @@ const settingsSchema = v.object({
   restartedForDirection: textOrNull,
   diagnosticsEnabled: v.fallback(v.boolean(), true),
   entitlement: v.fallback(v.nullable(entitlementSchema), null),
+  /** Set from just before a vault with a forgotten password is erased, until the receipt. */
+  startingAgain: v.fallback(v.nullable(startingAgainSchema), null),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
+export type StartingAgain = v.InferOutput<typeof startingAgainSchema>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
 const DEFAULT_VAULT_SETTINGS: Partial<Settings> = v.parse(vaultSettingsSchema, {});
@@ -108,4 +126,15 @@ export function parseSettings(json: string): Settings {
 
 export function allowsBiometrics({ biometricEnabled, passwordRequired }: Settings): boolean {
   return biometricEnabled && !passwordRequired;
+}
+
+export function extrasInUse(settings: Settings): StartingAgain['extras'] {
+  const isInUse = {
+    biometrics: settings.biometricEnabled,
+    sync: settings.syncEnabled,
+    autoBackup: settings.autoBackupPhoneId !== null,
+    reminders: settings.remindersEnabled,
+    emergencySheet: settings.sheetKeptForSalt !== null,
+  };
+  return EXTRAS.filter((extra) => isInUse[extra]);
 }

@@ -112,7 +112,8 @@ async function goThroughSettings() {
   await type('Master password', SECRETS.masterPassword);
   await tap('Turn on');
   await tap('Expiry reminders', 'switch');
-  await tapInTurn('Emergency sheet', 'Send feedback', 'Rate the app', 'Change master password');
+  await tapInTurn('Emergency sheet', 'Print', 'I have filled it in and put it away');
+  await tapInTurn('Send feedback', 'Rate the app', 'Change master password');
   await type('Current password', SECRETS.masterPassword);
   await type('New password', SECRETS.newPassword);
   await type('Confirm password', SECRETS.newPassword);

@@ -7,18 +7,21 @@ import { dismissBackupReminder, isBackupOverdue } from '../../actions/backupHeal
 import { useServices, useApp } from '../../contexts/AppContext';
 import { Notice } from '../ui/feedback/Notice';
 
-/** A quiet line on the list, once changes have gone two weeks without a backup. */
+/** A quiet line on the list that leads to automatic backups. Once on, they report for themselves. */
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const app = useApp();
-  const current = useStore(app.settings);
-  if (!isBackupOverdue(current, clock.now())) return null;
+  const settings = useStore(app.settings);
+  const areBackupsOff = useStore(app.autoBackup, ({ isKnown, isOn }) => isKnown && !isOn);
+  if (!areBackupsOff || !isBackupOverdue(settings, clock.now())) return null;
 
+  const { lastExportAt, changesSinceExport: count } = settings;
   return (
     <Notice
-      message={t('backup.changes', { count: current.changesSinceExport })}
-      action={{ label: t('exportBackup.title'), onPress: () => router.navigate('/export') }}
+      message={lastExportAt ? t('backup.changes', { count }) : t('backup.firstReminder')}
+      action={{ label: t('backup.setUp'), onPress: () => router.navigate('/automatic-backups') }}
+      dismissLabel={t('backup.putOff')}
       onDismiss={() => dismissBackupReminder(app)}
     />
   );

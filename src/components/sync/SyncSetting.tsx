@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncSwitch } from './SyncSwitch';
-import { useSyncSummary } from './useSyncSummary';
 import { useServices } from '../../contexts/AppContext';
 import { SettingCard } from '../ui/layout/SettingCard';
 import { SettingRow } from '../ui/layout/SettingRow';
@@ -27,12 +26,10 @@ export function SyncSetting(): ReactNode {
 
 function SyncRows(): ReactNode {
   const { t } = useTranslation();
-  const { headline, lastSync } = useSyncSummary();
-  const status = `${t(`sync.status.${headline}`)}\n${lastSync}`;
 
   return (
     <>
-      <SyncSwitch status={headline === 'off' ? undefined : status} />
+      <SyncSwitch />
       <SettingRow
         icon={TabletSmartphone}
         hue="violet"

@@ -18,7 +18,7 @@ import { Dialog } from '../ui/overlays/Dialog';
 import { Sheet } from '../ui/overlays/Sheet';
 import { SheetOption } from '../ui/overlays/SheetOption';
 
-export function SyncSwitch({ status }: { status?: string }): ReactNode {
+export function SyncSwitch(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const isOn = useSetting('syncEnabled');
@@ -53,7 +53,7 @@ export function SyncSwitch({ status }: { status?: string }): ReactNode {
       <SettingSwitch
         icon={RefreshCw}
         title={t('sync.toggle')}
-        description={status ?? t('sync.encrypted')}
+        description={t('sync.encrypted')}
         value={isOn}
         onChange={toggle}
       />

@@ -13,7 +13,7 @@ interface SyncSummary {
   lastSync: string;
 }
 
-/** What both the Settings row and the Sync screen say. */
+/** What both the card in Settings and the Sync screen say. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
   const { sync } = useApp();

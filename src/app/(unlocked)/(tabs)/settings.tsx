@@ -11,6 +11,7 @@ import { BiometricSetting } from '../../../components/biometrics/BiometricSettin
 import { StorageSetting } from '../../../components/files/StorageSetting';
 import { RecentlyDeletedSetting } from '../../../components/history/RecentlyDeletedSetting';
 import { PlanSection } from '../../../components/plan/PlanSection';
+import { SafetyCard } from '../../../components/safety/SafetyCard';
 import { AutoLockSetting } from '../../../components/settings/AutoLockSetting';
 import { DeleteVaultSetting } from '../../../components/settings/DeleteVaultSetting';
 import { LanguageSetting } from '../../../components/settings/LanguageSetting';
@@ -32,6 +33,7 @@ export default function SettingsScreen(): ReactNode {
       subtitle={t('settings.subtitle')}
       actions={<LockButton />}
     >
+      <SafetyCard />
       <Section title={t('settings.security')}>
         <BiometricSetting />
         <AutoLockSetting />

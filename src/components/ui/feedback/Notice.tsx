@@ -22,6 +22,8 @@ interface NoticeProps {
   /** Says why a button did not do its job, so its page scrolls to it. A failure does by default. */
   isProblem?: boolean;
   action?: ButtonAction;
+  /** "Close", unless given. */
+  dismissLabel?: string;
   onDismiss?: () => void;
 }
 
@@ -31,6 +33,7 @@ export function Notice({
   announced,
   isProblem = status === 'danger',
   action,
+  dismissLabel,
   onDismiss,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +58,12 @@ export function Notice({
         </Column>
       </Row>
       {onDismiss && (
-        <IconButton icon={X} label={t('common.close')} tone="muted" onPress={onDismiss} />
+        <IconButton
+          icon={X}
+          label={dismissLabel ?? t('common.close')}
+          tone="muted"
+          onPress={onDismiss}
+        />
       )}
     </Row>
   );
