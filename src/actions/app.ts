@@ -22,6 +22,7 @@ import {
 } from '../store/recentlyDeletedStore';
 import { createSessionStore, type SessionStore } from '../store/sessionStore';
 import { createSettingsStore, type SettingsStore } from '../store/settingsStore';
+import { createStartAgainStore, type StartAgainStore } from '../store/startAgainStore';
 import { createSyncStore, type SyncStore } from '../store/syncStore';
 import { createVaultStore, type VaultStore } from '../store/vaultStore';
 import { createConnection, type Connection } from '../sync/connection';
@@ -54,6 +55,7 @@ export interface App {
   recentlyDeleted: RecentlyDeletedStore;
   session: SessionStore;
   settings: SettingsStore;
+  startAgain: StartAgainStore;
   sync: SyncStore;
   vault: VaultStore;
 }
@@ -98,6 +100,7 @@ export function createApp(services: Services): App {
     recentlyDeleted: createRecentlyDeletedStore({ history, session }),
     session,
     settings,
+    startAgain: createStartAgainStore(),
     sync: createSyncStore(services, {
       connection,
       diagnostics,

@@ -21,9 +21,14 @@ export function eraseForgottenVault(app: App): Promise<void> {
   return erase(app);
 }
 
-async function erase({ files, services, session }: App): Promise<void> {
-  // At worst the system clears it within the minute.
-  await services.clipboard.clear().catch(() => undefined);
+/** Never rejects: at worst the system clears it within the minute. */
+export function clearClipboard({ services }: App): Promise<void> {
+  return services.clipboard.clear().catch(() => undefined);
+}
+
+async function erase(app: App): Promise<void> {
+  const { files, session } = app;
+  await clearClipboard(app);
   await session.erase();
   // Their keys went with the vault, so any file that stays is noise, which the next vault sweeps up.
   await files

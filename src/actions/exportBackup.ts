@@ -5,12 +5,19 @@ import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHeal
 import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { countUnreadable } from './repair';
 import { untilLock } from './untilLock';
-import { backupFileName, writeBackup, type BackupContents } from '../backup/backupFile';
+import {
+  BackupError,
+  backupFileName,
+  writeBackup,
+  type BackupContents,
+} from '../backup/backupFile';
 import { writeBackupZip } from '../backup/backupZip';
-import { countParts, decryptCarried, tryEachFile, type LackingFile } from '../backup/carriedFiles';
+import { countParts, findLackingFiles, type LackingFile } from '../backup/carriedFiles';
 import { openWithFiles, readBackup, type OpenedBackup } from '../backup/readBackup';
+import type { ByteSource } from '../lib/byteSource';
 import { twoStages } from '../lib/progress';
 import type { OnProgress } from '../lib/slices';
+import { ZipError } from '../lib/zip/format';
 import { listZip } from '../lib/zip/listZip';
 import { createZipWriter } from '../lib/zip/zipWriter';
 import type { OutgoingFile } from '../services/files';
@@ -22,6 +29,8 @@ const WRITING_TO_CHECKING = 5;
 export interface ExportedBackup extends Checkpoint {
   file: OutgoingFile;
   name: string;
+  /** A media type. */
+  type: string;
   /** In bytes. */
   size: number;
   entryCount: number;
@@ -62,14 +71,15 @@ export async function exportBackup(
   const format = countParts(entries) > 0 ? 'zip' : 'json';
   const write = format === 'zip' ? writeZip : writeJson;
   const name = backupFileName(clock.now(), format);
-  const file = await files.create(name, `application/${format}`);
+  const type = `application/${format}`;
+  const file = await files.create(name, type);
   try {
     const lackingFiles = await untilLock(nextLock, onProgress, (report) =>
       write(app, { file, json, entries, exportedAt, password }, report),
     );
     app.diagnostics.record({ name: 'export' });
     const counts = { size: file.size(), entryCount: entries.length, damagedCount };
-    return { ...checkpoint, ...counts, file, name, lackingFiles };
+    return { ...checkpoint, ...counts, file, name, type, lackingFiles };
   } catch (error) {
     // If this fails too, the next lock or start does it.
     await file.discard().catch(() => undefined);
@@ -79,37 +89,41 @@ export async function exportBackup(
 
 async function writeJson(app: App, job: Job, onProgress: OnProgress): Promise<LackingFile[]> {
   await job.file.append(job.json);
-  await readBack(app, job, onProgress);
+  await readBack(app, job.file, { ...job, lackingFiles: [] }, onProgress);
   return [];
 }
 
 async function writeZip(app: App, job: Job, onProgress: OnProgress): Promise<LackingFile[]> {
-  const { clock, crypto } = app.services;
   const parts = countParts(job.entries);
   const [onWriting, onChecking] = twoStages(onProgress, WRITING_TO_CHECKING * parts, parts);
-  const zip = createZipWriter(job.file.append, clock.now());
-  const leftOut = await writeBackupZip(zip, job, app.files.stored, onWriting);
+  const zip = createZipWriter(job.file.append, app.services.clock.now());
+  const lackingFiles = await writeBackupZip(zip, job, app.files.stored, onWriting);
 
   // The app can do without the directory, but other programs cannot.
   await listZip(job.file);
-  const { entries, files } = await readBack(app, job);
-  const unreadable = await tryEachFile(
-    entries,
-    (file, onPart) => decryptCarried(crypto, files, file, (plain) => plain.fill(0), onPart),
-    onChecking,
-  );
-  if (unreadable.length > leftOut.length) throw new Error('A file was not read back');
-  return leftOut;
+  await readBack(app, job.file, { ...job, lackingFiles }, onChecking);
+  return lackingFiles;
 }
 
-async function readBack(
+/** Opens a backup and each of its files. It rejects unless all that was written is there. */
+export async function readBack(
   { services: { crypto } }: App,
-  { file, exportedAt, password }: Job,
-  onProgress?: OnProgress,
+  source: ByteSource,
+  written: { exportedAt: string; lackingFiles: LackingFile[]; password: string },
+  onProgress: OnProgress,
 ): Promise<OpenedBackup> {
-  const opened = await openWithFiles(crypto, await readBackup(crypto, file), password, onProgress);
-  if (opened.exportedAt !== exportedAt) throw new Error('An older backup was read back');
+  const backup = await readBackup(crypto, source);
+  // Where there are files, they take nearly all of the time.
+  const [onEntries, onFiles] = backup.files ? [undefined, onProgress] : [onProgress, undefined];
+  const opened = await openWithFiles(crypto, backup, written.password, onEntries);
+  if (opened.exportedAt !== written.exportedAt) throw new Error('An older backup was read back');
+  const lacking = await findLackingFiles(crypto, opened, onFiles);
+  if (lacking.length > written.lackingFiles.length) throw new Error('A file was not read back');
   return opened;
+}
+
+export function isTooLarge(error: unknown): boolean {
+  return (error instanceof BackupError || error instanceof ZipError) && error.reason === 'tooLarge';
 }
 
 /** A cancelled share looks like a finished one, so this does not count as saving. */

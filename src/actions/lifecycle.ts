@@ -5,6 +5,7 @@ import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
 import { cancelReminders, refreshReminders } from './reminders';
 import { checkVaultFile, recordEntryCount } from './repair';
+import { concludeStartingAgain } from './startAgain';
 import { turnOnSyncInNewSpace } from './sync';
 import type { AppPresence } from '../services/system';
 import type { Change } from '../store/vaultStore';
@@ -18,6 +19,7 @@ export async function startApp(app: App): Promise<void> {
   void app.plan.refresh();
   await app.session.start();
   await concludePasswordChange(app);
+  await concludeStartingAgain(app);
   sweepCache(app);
 }
 

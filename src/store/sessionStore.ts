@@ -38,6 +38,8 @@ export interface SessionStore extends ReadableStore<SessionState> {
   nextLock(): AbortSignal;
   /** After a lock meanwhile, the new vault starts out locked. */
   create(keys: VaultKeys, nextLock: AbortSignal, fill?: Fill): Promise<void>;
+  /** For set-up screens that a restart has cut short. */
+  resumeSetUp(): void;
   finishSetUp(): void;
   /** After a lock meanwhile, the key is thrown away. */
   unlock(key: VaultKey, nextLock: AbortSignal): void;
@@ -195,6 +197,7 @@ export function createSessionStore(
     noteFiles,
     nextLock: () => locking.signal,
     create,
+    resumeSetUp: () => store.setState({ isNew: true }),
     finishSetUp: () => store.setState({ isNew: false }),
     unlock,
     lock,

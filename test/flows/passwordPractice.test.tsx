@@ -55,11 +55,10 @@ it('does not ask again the day after "Later"', async () => {
   expect(screen.queryByText(QUESTION)).toBeNull();
 });
 
-it('leads someone who has forgotten it to a backup under another password', async () => {
+it('leads someone who has forgotten it to start again with a new one', async () => {
   await comeBackAfterAMonth();
 
   await tap('Forgot password?');
-  await tap('Export backup');
 
-  expect(screen.getByRole('switch', { name: /separate/i })).toBeChecked();
+  expect(screen.getByRole('heading', { name: 'Start again with a new password' })).toBeVisible();
 });

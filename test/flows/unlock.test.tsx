@@ -138,6 +138,7 @@ describe('with biometrics on', () => {
     await tap('Forgot password?');
 
     await tap(/^Unlock with/);
+    await tap('Back');
 
     expect(screen.getByText('Bike lock')).toBeVisible();
   });

@@ -16,8 +16,6 @@ tour(
     await tap('practice.check');
     await see('masterPassword.wrong');
     await shot('practice');
-    await tap('unlock.forgot');
-    await shot('forgotten');
   },
 );
 

@@ -2,10 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { Replacing } from '../../components/startAgain/Replacing';
 import { useApp } from '../../contexts/AppContext';
 
 export default function LockedLayout(): ReactNode {
-  const hasVault = useStore(useApp().session, ({ phase }) => phase !== 'noVault');
+  const { session, startAgain } = useApp();
+  const hasVault = useStore(session, ({ phase }) => phase !== 'noVault');
+  const isReplacing = useStore(startAgain, ({ stage }) => stage === 'replacing');
+  if (isReplacing) return <Replacing />;
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

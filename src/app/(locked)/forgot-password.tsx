@@ -3,6 +3,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { unlockToStartAgain } from '../../actions/startAgain';
 import { useBiometricUnlock } from '../../components/biometrics/useBiometricUnlock';
 import { useOffersBiometrics } from '../../components/biometrics/useOffersBiometrics';
 import { BenefitRow } from '../../components/steps/BenefitRow';
@@ -17,7 +18,7 @@ export default function ForgotPasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const offersBiometrics = useOffersBiometrics();
   const biometricVoided = useSetting('biometricVoided');
-  const { button, isLockedOut } = useBiometricUnlock();
+  const { button, isLockedOut } = useBiometricUnlock(unlockToStartAgain);
   const [isErasing, setErasing] = useState(false);
 
   return (

@@ -6,6 +6,7 @@ import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
 import { RevealedNotes } from '../../components/notes/RevealedNotes';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
+import { OpenStartAgain } from '../../components/startAgain/OpenStartAgain';
 import { PasswordChangedElsewhere } from '../../components/sync/PasswordChangedElsewhere';
 import { ResumeEdit } from '../../components/unsavedEdit/ResumeEdit';
 import { useApp } from '../../contexts/AppContext';
@@ -23,9 +24,11 @@ export default function UnlockedLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={!isNew}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="start-again" />
         </Stack.Protected>
       </Stack>
       <ReminderOffer />
+      <OpenStartAgain />
       <ResumeEdit />
       {/* One question at a time, the most pressing first. */}
       <PasswordChangedElsewhere otherwise={<EnrolAgainDialog otherwise={<PasswordPractice />} />} />

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ExportedBackup } from '../../actions/exportBackup';
@@ -6,12 +5,11 @@ import { ExportForm } from '../../components/backup/ExportForm';
 import { SaveBackup } from '../../components/backup/SaveBackup';
 
 export default function ExportScreen(): ReactNode {
-  const { start } = useLocalSearchParams<{ start?: 'separate' }>();
   const [backup, setBackup] = useState<ExportedBackup | null>(null);
 
   // If it fails, the next lock or start deletes the file.
   useEffect(() => () => void backup?.file.discard().catch(() => undefined), [backup]);
 
   if (backup) return <SaveBackup backup={backup} />;
-  return <ExportForm startsSeparate={start === 'separate'} onExported={setBackup} />;
+  return <ExportForm onExported={setBackup} />;
 }

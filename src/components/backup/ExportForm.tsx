@@ -14,16 +14,14 @@ import { Screen } from '../ui/layout/Screen';
 import { Text } from '../ui/text/Text';
 
 interface ExportFormProps {
-  /** Opens with the separate password switched on. */
-  startsSeparate: boolean;
   onExported: (backup: ExportedBackup) => void;
 }
 
-export function ExportForm({ startsSeparate, onExported }: ExportFormProps): ReactNode {
+export function ExportForm({ onExported }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
   const hasBiometrics = useOffersBiometrics();
   const damagedCount = useUnreadableCount();
-  const form = useExportForm(startsSeparate, onExported);
+  const form = useExportForm(onExported);
 
   const footer = (
     <>

@@ -3,29 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackupPassword, type BackupPassword } from './useBackupPassword';
 import type { OwnerProof } from '../../actions/confirmOwner';
-import { exportBackup, type ExportedBackup } from '../../actions/exportBackup';
-import { BackupError } from '../../backup/backupFile';
+import { exportBackup, isTooLarge, type ExportedBackup } from '../../actions/exportBackup';
 import { useApp } from '../../contexts/AppContext';
 import { useCancellableProgress } from '../../hooks/useCancellableProgress';
-import { ZipError } from '../../lib/zip/format';
 
 export interface ExportFormState extends BackupPassword {
   bar: ReactNode;
 }
 
 /** The state of `ExportForm`. */
-export function useExportForm(
-  startsSeparate: boolean,
-  onExported: (backup: ExportedBackup) => void,
-): ExportFormState {
+export function useExportForm(onExported: (backup: ExportedBackup) => void): ExportFormState {
   const { t } = useTranslation();
   const app = useApp();
   const { bar, track } = useCancellableProgress(t('exportBackup.working'));
 
   function wordsFor(error: unknown): string {
-    const isTooLarge =
-      (error instanceof BackupError || error instanceof ZipError) && error.reason === 'tooLarge';
-    return t(isTooLarge ? 'exportBackup.tooLarge' : 'exportBackup.failed');
+    return t(isTooLarge(error) ? 'exportBackup.tooLarge' : 'exportBackup.failed');
   }
 
   /** False when the owner is not confirmed. */
@@ -35,5 +28,5 @@ export function useExportForm(
     return backup !== null;
   }
 
-  return { ...useBackupPassword({ startsSeparate, onSubmit: exportAs, wordsFor }), bar };
+  return { ...useBackupPassword({ startsSeparate: false, onSubmit: exportAs, wordsFor }), bar };
 }

@@ -12,11 +12,11 @@ interface BiometricUnlocking {
   isLockedOut: boolean;
 }
 
-export function useBiometricUnlock(): BiometricUnlocking {
+export function useBiometricUnlock(unlock = unlockWithBiometrics): BiometricUnlocking {
   const app = useApp();
   const [isLockedOut, setLockedOut] = useState(false);
   const { busy, run } = useTask(
-    () => unlockWithBiometrics(app).then(() => setLockedOut(false)),
+    () => unlock(app).then(() => setLockedOut(false)),
     (error) => setLockedOut(error instanceof SensorLockedOutError),
   );
   return { button: { ...useSensor(), busy, onPress: run }, isLockedOut };

@@ -1,13 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
+import { ONBOARDING_STEPS } from './OnboardingStep';
 import { useTask } from '../../hooks/useTask';
-import { NewPasswordFields } from '../passwords/NewPasswordFields';
-import { useNewPassword } from '../passwords/useNewPassword';
-import { Notice } from '../ui/feedback/Notice';
-import { Button } from '../ui/inputs/Button';
-import { Checkbox } from '../ui/inputs/Checkbox';
+import { MasterPasswordStep } from '../passwords/MasterPasswordStep';
 
 interface SetPasswordStepProps {
   onBack: () => void;
@@ -18,35 +14,19 @@ interface SetPasswordStepProps {
 
 export function SetPasswordStep({ onBack, onCreate, progress }: SetPasswordStepProps): ReactNode {
   const { t } = useTranslation();
-  const input = useNewPassword();
-  const [isAcknowledged, setAcknowledged] = useState(false);
   const create = useTask(onCreate);
 
-  function submit(): void {
-    if (input.validate() && isAcknowledged) input.askIfWeak(() => create.run(input.password));
-  }
-
   return (
-    <OnboardingStep
+    <MasterPasswordStep
       step={ONBOARDING_STEPS.password}
+      steps={ONBOARDING_STEPS.finish}
       title={t('masterPassword.title')}
       message={t('masterPassword.message')}
+      label={t('masterPassword.label')}
+      submitLabel={t('welcome.create')}
+      task={create}
+      progress={progress}
       onBack={onBack}
-      footer={
-        <>
-          {progress}
-          <Button label={t('welcome.create')} size="large" busy={create.busy} onPress={submit} />
-        </>
-      }
-    >
-      <NewPasswordFields label={t('masterPassword.label')} input={input} onSubmit={submit} />
-      <Notice tone="warning" message={t('masterPassword.warning')} />
-      <Checkbox
-        label={t('masterPassword.acknowledge')}
-        checked={isAcknowledged}
-        onChange={setAcknowledged}
-        error={input.wasSubmitted && !isAcknowledged ? t('masterPassword.mustAcknowledge') : null}
-      />
-    </OnboardingStep>
+    />
   );
 }
