@@ -1,7 +1,7 @@
 import { backUpIfDue } from '../../src/actions/autoBackup';
 import { changePassword } from '../../src/actions/changePassword';
 import { unlockWithPassword } from '../../src/actions/unlock';
-import { backedUpPhotos, backedUpVault, goodBackups, whenIdle } from '../autoBackups';
+import { backedUpPhotos, backedUpVault, goodBackups, pathOf, whenIdle } from '../autoBackups';
 import { attach, makeContent } from '../files';
 import { PASSWORD, reopen, restart } from '../stores';
 
@@ -67,17 +67,28 @@ describe.each(Object.entries(FAULTS))('%s at any point', (_, { counts, plan }) =
     ));
 });
 
-it('writes a photo again that a kill left half written', async () => {
-  const { app, folder } = await withBackupDue();
-  const store = folder.files.set.bind(folder.files);
-  folder.cutsOffNextWrite = true;
-  jest.spyOn(folder.files, 'set').mockImplementationOnce((path, bytes) => {
-    app.phone.kill();
-    return store(path, bytes);
+describe('a photo that a kill left half written', () => {
+  async function killHalfWayAndReopen({ app, folder }) {
+    const store = folder.files.set.bind(folder.files);
+    folder.cutsOffNextWrite = true;
+    jest.spyOn(folder.files, 'set').mockImplementationOnce((path, bytes) => {
+      app.phone.kill();
+      return store(path, bytes);
+    });
+    await backUpIfDue(app);
+    await whenIdle(await reopen(app));
+  }
+
+  it('is written again', async () => {
+    const vault = await withBackupDue();
+    await killHalfWayAndReopen(vault);
+    expect(await goodBackups(vault.folder)).toEqual([['Visa']]);
   });
 
-  await backUpIfDue(app);
-  await whenIdle(await reopen(app));
-
-  expect(await goodBackups(folder)).toEqual([['Visa']]);
+  it('is not taken for the sound copy that it was to replace', async () => {
+    const photos = await backedUpPhotos();
+    photos.folder.files.delete(pathOf(photos.folder, photos.front));
+    await killHalfWayAndReopen(photos);
+    expect(await goodBackups(photos.folder)).toEqual([['Passport']]);
+  });
 });

@@ -47,7 +47,8 @@ async function addFiles(job: Job, onProgress: OnProgress): Promise<Outcome> {
 
   const folder = await openOrCreate(job.subfolder, FILES_FOLDER);
   const copies = await filesByName(folder);
-  const soundIds = new Set(job.isThorough ? [] : ledger.fileIds.filter((id) => copies.has(id)));
+  const isKnownSound = (id: string): boolean => copies.has(id) && !ledger.begun.includes(id);
+  const soundIds = new Set(job.isThorough ? [] : ledger.fileIds.filter(isKnownSound));
   const dueIds = ids.filter((id) => !soundIds.has(id));
   if (dueIds.length === 0) return { ledger, lackingFiles: [] };
 
