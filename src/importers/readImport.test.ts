@@ -123,7 +123,7 @@ describe('the limits of a file', () => {
   it.each([
     ['empty objects', `{"items":[${'{},'.repeat(2_000_000)}`],
     ['open lists', `{"items":${'['.repeat(2_000_000)}`],
-    ['numbers', `{"items":[${'0,'.repeat(6_000_001)}`],
+    ['numbers', `{"items":[${'0,'.repeat(4_000_001)}`],
   ])('refuses millions of %s before it parses them', async (_, file) => {
     expect(await refusalOf(file)).toBe('tooManyItems');
   });

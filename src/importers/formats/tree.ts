@@ -11,9 +11,9 @@ import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 export type Node = Record<string, unknown>;
 
 const MAX_DEPTH = 20;
-/** 40 objects and 120 values for each of the most items that a file may hold. */
-const MAX_OBJECTS = 2_000_000;
-const MAX_VALUES = 6_000_000;
+/** 25 objects and 80 values for each of the most items that a file may hold. */
+const MAX_OBJECTS = 1_250_000;
+const MAX_VALUES = 4_000_000;
 
 /** Reads UTF-8 and UTF-16. Any other encoding would be a guess, which could change a password. */
 export function decodeText(bytes: Uint8Array): string {
