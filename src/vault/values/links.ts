@@ -9,8 +9,14 @@ export interface Link {
 
 type Value = Pick<Field, 'kind' | 'role' | 'value'>;
 
-/** A slash between two digits ends an area code. With spaces around it, it parts two numbers. */
-const PHONE_PUNCTUATION = /[ ().\p{Pd}\p{Cf}]|\b\/\b/gu;
+/** Japanese keyboards give a long-vowel mark or a minus sign for a dash. */
+const PHONE_PUNCTUATION = /[ .\p{Pd}\p{Cf}\u30fc\u2212]/gu;
+/** Such as "(24h)". */
+const CLOSING_REMARK = /\(\d*\p{L}[^()]*\)$/u;
+/** The 0 in "+44 (0)20" is dialled only without the country's code. */
+const ZERO_AFTER_COUNTRY = /^(\(?(?:\+|00)\d{1,3}\)?)\(0\)/;
+/** As in "030/1234567". Any other slash may part two numbers, or two endings of one. */
+const SLASH_AFTER_AREA = /^(0\d{1,5}|(?:\+|00)\d{2,7})\/(?=\d{5})/;
 const WEB_SCHEME = /^https?:\/\//i;
 /** A host, a port and a path. No `user@` may come first, since it can disguise the host. */
 const ADDRESS = /^([\p{L}\p{N}][\p{L}\p{M}\p{N}.-]*)(?::\d+)?(?:[/?#][^\s\p{Cc}\p{Cf}]*)?$/u;
@@ -22,13 +28,21 @@ export function linkOf(field: Value): Link | null {
 }
 
 function phoneLinkOf({ role, value }: Value): Link | null {
-  const typed = toAsciiDigits(value.trim().normalize('NFKC'));
-  // The 0 in "+44 (0)20" is dialled only without the country's code.
-  const dialled = typed.includes('+') ? typed.replace('(0)', '') : typed;
-  const number = dialled.replace(PHONE_PUNCTUATION, '');
+  const number = dialledFormOf(value);
+  if (number === null) return null;
   // In any other field, only the + tells a phone number from an account's.
   const shape = isPhoneRole(role) ? /^\+?\d{3,15}$/ : /^\+\d{7,15}$/;
   return shape.test(number) ? { kind: 'phone', url: `tel:${number}` } : null;
+}
+
+function dialledFormOf(value: string): string | null {
+  const number = toAsciiDigits(value.trim().normalize('NFKC'))
+    .replace(PHONE_PUNCTUATION, '')
+    .replace(CLOSING_REMARK, '')
+    .replace(ZERO_AFTER_COUNTRY, '$1');
+  // After any other digits, nothing says whether that 0 is dialled.
+  if (number.lastIndexOf('(0)') > 0) return null;
+  return number.replace(/[()]/g, '').replace(SLASH_AFTER_AREA, '$1');
 }
 
 function webLinkOf({ role, value }: Value): Link | null {
