@@ -57,6 +57,21 @@ it.each([
   expect(await finds(query, showing(value))).toBe(true);
 });
 
+it.each([
+  ['14/03/2027', '2027-03-14'],
+  ['3/14/2027', '2027-03-14'],
+  ['14/03/27', '2027-03-14'],
+  ['23.04.1985', '1985-04-23'],
+  ['23.4.1985', '1985-04-23'],
+  ['1985-04-23', '1985-04-23'],
+  ['1985-04-23', '23 April 1985'],
+  ['08/2029', '2029-08'],
+  ['2029/08', '2029-08'],
+  ['2029-08', '2029-08'],
+])('"%s" finds the date %s', async (query, value) => {
+  expect(await finds(query, withField({ kind: 'date', value, hidden: false }))).toBe(true);
+});
+
 it('needs every word', async () => {
   expect(await finds('bank pin', { title: 'Bank card' })).toBe(false);
 });
@@ -199,6 +214,13 @@ describe('a slip of the finger', () => {
     ['paspo', 'Passport'],
     ['tom pasport', 'Tom’s passport'],
     ['bnak', 'Harbour Bank'],
+    ['bnk', 'Harbour Bank'],
+    ['wfi', 'Home Wi-Fi'],
+    ['homewifi', 'Home Wi-Fi'],
+    ['americanexpress', 'American Express'],
+    ['wifi', 'Office Wi Fi'],
+    ['passp0rt', 'Passport'],
+    ['بطاكة', 'البطاقة'],
     ['asurance', 'L’assurance'],
     ['паспрот', 'Паспорт'],
     ['まいなんまー', '父のマイナンバー'],
@@ -209,6 +231,8 @@ describe('a slip of the finger', () => {
   it.each([
     ['a short word', 'pin', 'Bin'],
     ['a number', '48213', 'Locker 48214'],
+    ['the number after a word', 'safe2', 'Safe 3'],
+    ['two words of which the title has one', 'homewifi', 'Home alarm'],
     ['four letters against a longer word', 'card', 'Hardware'],
     ['the middle of a word', 'spirt', 'Passport'],
     ['a word with two slips', 'paspirt', 'Passport'],

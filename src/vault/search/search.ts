@@ -1,4 +1,4 @@
-import { termsOneSlipFrom } from './slips';
+import { numbersOneSlipFrom } from './slips';
 import type { TermList } from './termList';
 import { kindOf, wordsOf, type TermKind } from './terms';
 import type { Entry } from '../model/entry';
@@ -31,16 +31,21 @@ export function search(
   const words = wordsOf(query);
   if (words.length === 0) return entries;
 
-  const ranks = words.map((word) => ranksFor(word, terms)).reduce(lowerOfEach);
-
-  function withRank(rank: number): Entry[] {
+  function withRank(rank: number, ranks: Uint8Array): Entry[] {
     if (!ranks.includes(rank)) return [];
     return entries.filter((_, place) => ranks[numbers[place] ?? -1] === rank);
   }
 
-  const byTitle = withRank(RANKS.inTitle);
-  const others = withRank(RANKS.elsewhere);
-  return byTitle.length > 0 ? byTitle.concat(others) : others.concat(withRank(RANKS.nearlyInTitle));
+  const byWord = words.map((word) => ({ word, ranks: ranksFor(word, terms) }));
+  const asTyped = byWord.map(({ ranks }) => ranks).reduce(lowerOfEach);
+  const byTitle = withRank(RANKS.inTitle, asTyped);
+  const others = withRank(RANKS.elsewhere, asTyped);
+  if (byTitle.length > 0) return byTitle.concat(others);
+
+  const asMeant = byWord
+    .map(({ word, ranks }) => withSlips(word, ranks, terms))
+    .reduce(lowerOfEach);
+  return others.concat(withRank(RANKS.nearlyInTitle, asMeant));
 }
 
 /** Each entry's rank for one word, under the entry's number. */
@@ -55,10 +60,18 @@ function ranksFor(word: string, terms: Terms): Uint8Array {
   }
 
   // A higher rank is given later, and so takes the place of a lower one.
-  give(RANKS.nearlyInTitle, inTitles, termsOneSlipFrom(word, inTitles));
   give(RANKS.elsewhere, elsewhere, elsewhere.termsHolding(word));
   give(RANKS.inTitle, inTitles, inTitles.termsHolding(word));
   return ranks;
+}
+
+/** The same ranks, with one for each entry that lacks the word but nearly has it in its title. */
+function withSlips(word: string, ranks: Uint8Array, terms: Terms): Uint8Array {
+  const forgiving = ranks.slice();
+  numbersOneSlipFrom(word, terms.inTitles.withoutDigits).forEach((number) => {
+    if (ranks[number] === 0) forgiving[number] = RANKS.nearlyInTitle;
+  });
+  return forgiving;
 }
 
 function lowerOfEach(ranks: Uint8Array, others: Uint8Array): Uint8Array {

@@ -7,6 +7,8 @@ import { parseDate } from '../values/dates';
 import { monthOnCard } from '../values/fieldText';
 import { wifiChoiceOf } from '../values/wifiOptions';
 
+const LEADING_ZEROS = /\b0/g;
+
 export interface SearchScope extends Wording {
   includesHidden: boolean;
 }
@@ -40,7 +42,18 @@ export function createTextReader(scope: SearchScope): (entry: Entry) => string[]
   ];
 }
 
-/** A date that another app wrote its own way shows as it was written. */
+/** The value itself comes first, since another app may have written it in its own way. */
 function dateFormsOf(value: string, language: string): string[] {
-  return parseDate(value) === value ? [dateInWords(value, language), monthOnCard(value)] : [value];
+  const date = parseDate(value);
+  if (date === null) return [value];
+  return [...new Set([value, dateInWords(date, language), monthOnCard(date), ...inFigures(date)])];
+}
+
+/** The ways in which people type a date. Search ignores punctuation, so a slash stands for any. */
+function inFigures(date: string): string[] {
+  const [year = '', month, day] = date.split('-');
+  const forms = day
+    ? [year, year.slice(2)].flatMap((end) => [`${day}/${month}/${end}`, `${month}/${day}/${end}`])
+    : [`${month}/${year}`];
+  return [date, ...forms].flatMap((form) => [form, form.replace(LEADING_ZEROS, '')]);
 }
