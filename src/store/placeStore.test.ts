@@ -43,6 +43,7 @@ it('holds nothing readable while the vault is locked', async () => {
     filter: { group: 'all', tag: null },
     openId: null,
     offeredId: null,
+    isQuerySecret: false,
   });
 });
 
@@ -119,6 +120,40 @@ describe('the place does not come back', () => {
 
     expect(await queryAfterUnlock(app)).toBe('');
   });
+});
+
+describe('after a search of hidden values', () => {
+  it('does not keep the query, even if it was typed further', async () => {
+    const app = await findGarage();
+    app.place.markQuerySecret();
+    app.place.setQuery('garden');
+
+    await stayAway(app, 2);
+
+    expect(await queryAfterUnlock(app)).toBe('');
+  });
+
+  it('keeps the query of the next search', async () => {
+    const app = await findGarage();
+    app.place.markQuerySecret();
+    app.place.setQuery('');
+    app.place.setQuery('bike');
+
+    await stayAway(app, 2);
+
+    expect(await queryAfterUnlock(app)).toBe('bike');
+  });
+});
+
+it('still offers the entry after a second lock', async () => {
+  const app = await findGarage();
+  await stayAway(app, 2);
+  await queryAfterUnlock(app);
+
+  await stayAway(app, 2);
+  await queryAfterUnlock(app);
+
+  expect(app.place.getState().offeredId).toBe(garage.id);
 });
 
 it('writes nothing for a list that is not narrowed', async () => {

@@ -19,11 +19,15 @@ import { findTag, isSameTag, tagUses } from '../vault/tags';
 export interface PlaceState extends Place {
   /** The entry that was open before the lock. The list offers to continue with it. */
   offeredId: string | null;
+  /** True from a search of hidden values until the query is cleared. */
+  isQuerySecret: boolean;
 }
 
 /** The list's search and filter, and the open entry. They outlast an auto-lock, sealed. */
 export interface PlaceStore extends ReadableStore<PlaceState> {
   setQuery(query: string): void;
+  /** The query may be part of a secret, so it must not come back after a lock. */
+  markQuerySecret(): void;
   changeFilter(changes: Partial<Filter>): void;
   showAll(): void;
   followRenaming(renaming: Renaming): void;
@@ -39,7 +43,13 @@ export interface PlaceStore extends ReadableStore<PlaceState> {
   discard(): Promise<void>;
 }
 
-const START: PlaceState = { query: '', filter: NO_FILTER, openId: null, offeredId: null };
+const START: PlaceState = {
+  query: '',
+  filter: NO_FILTER,
+  openId: null,
+  offeredId: null,
+  isQuerySecret: false,
+};
 
 export function createPlaceStore(
   { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>,
@@ -49,6 +59,13 @@ export function createPlaceStore(
   const stash = createStash('place');
   /** Null unless a place is known to be set aside, so that most returns write nothing. */
   let keptIn: Database | null = null;
+
+  function setQuery(query: string): void {
+    store.setState(({ isQuerySecret }) => ({
+      query,
+      isQuerySecret: isQuerySecret && query !== '',
+    }));
+  }
 
   function changeFilter(changes: Partial<Filter>): void {
     store.setState(({ filter }) => ({ filter: { ...filter, ...changes } }));
@@ -71,8 +88,13 @@ export function createPlaceStore(
   }
 
   async function setAside(): Promise<void> {
-    const { query, filter, openId } = store.getState();
-    const place: LeftPlace = { query, filter, openId, leftAt: clock.now().getTime() };
+    const { query, isQuerySecret, filter, openId, offeredId } = store.getState();
+    const place: LeftPlace = {
+      query: isQuerySecret ? '' : query,
+      filter,
+      openId: openId ?? offeredId,
+      leftAt: clock.now().getTime(),
+    };
     if (!isWorthKeeping(place)) return;
     keptIn = session.vault().database;
     await stash.put(session.vault(), place);
@@ -109,9 +131,10 @@ export function createPlaceStore(
 
   return {
     ...store,
-    setQuery: (query) => store.setState({ query }),
+    setQuery,
+    markQuerySecret: () => store.setState({ isQuerySecret: true }),
     changeFilter,
-    showAll: () => store.setState({ query: '', filter: NO_FILTER }),
+    showAll: () => store.setState({ query: '', isQuerySecret: false, filter: NO_FILTER }),
     followRenaming,
     noteOpened: (openId) => store.setState({ openId, offeredId: null }),
     noteClosed,

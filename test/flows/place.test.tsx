@@ -30,6 +30,16 @@ it('brings back the search and the filter', async () => {
   expect(screen.getByRole('button', { name: 'Tag: Tom' })).toBeSelected();
 });
 
+it('does not bring back a search of hidden values', async () => {
+  const phone = await openApp({ entries: FAMILY });
+  await type('Search entries', '4821');
+  await tap('Search inside notes and hidden values', 'checkbox');
+
+  await comeBackAfterAutoLock(phone);
+
+  expect(screen.getByLabelText('Search entries')).toHaveDisplayValue('');
+});
+
 it('brings back the filter after an unlock by face or finger', async () => {
   const phone = await openApp({ entries: FAMILY, withBiometrics: true });
   await tap('Tag: House');

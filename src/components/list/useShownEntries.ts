@@ -22,7 +22,7 @@ interface ShownEntries {
 /** The vault's entries: sorted, then filtered, then searched. */
 export function useShownEntries({ query, filter }: Narrowing): ShownEntries {
   const { language } = useTranslation().i18n;
-  const { services, settings, vault } = useApp();
+  const { place, services, settings, vault } = useApp();
   const entries = useStore(vault, (state) => state.entries);
   const order = useSetting('listOrder');
   const tags = useTagUses();
@@ -31,7 +31,7 @@ export function useShownEntries({ query, filter }: Narrowing): ShownEntries {
   const sorted = useMemo(() => sorter.sort(entries, order), [entries, order, sorter]);
   const filtered = useMemo(() => applyFilter(sorted, tags, filter), [filter, sorted, tags]);
   const choices = useMemo(() => filterChoices(entries, tags, filter), [entries, filter, tags]);
-  const { found, footer } = useSearch(filtered, query);
+  const { found, footer } = useSearch(filtered, query, place.markQuerySecret);
 
   async function chooseOrder(listOrder: ListOrder): Promise<void> {
     await sorter.prepare(entries, listOrder);

@@ -20,7 +20,7 @@ interface Search {
  * `entries` must stay the same array until they change. The indexes are this screen's state, so a
  * lock drops them. The one with hidden values exists only while the user asks for it.
  */
-export function useSearch(entries: Entry[], query: string): Search {
+export function useSearch(entries: Entry[], query: string, onSearchHidden?: () => void): Search {
   const wording = useWording();
   const isSearching = query.trim() !== '';
   const [includesHidden, setIncludesHidden] = useState(false);
@@ -37,13 +37,18 @@ export function useSearch(entries: Entry[], query: string): Search {
   const inShown = useFinder(shownIndex, entries, isSearching);
   const inWhole = useFinder(wholeIndex, entries, isSearching);
 
+  function includeHidden(isIncluded: boolean): void {
+    setIncludesHidden(isIncluded);
+    if (isIncluded) onSearchHidden?.();
+  }
+
   const finder = inWhole?.isComplete ? inWhole : inShown;
   const found = useMemo(() => finder?.find(query) ?? entries, [finder, query, entries]);
   const footer = isSearching && entries.length > 0 && (
     <SearchFooter
       isBusy={!(inWhole ?? inShown)?.isComplete}
       includesHidden={includesHidden}
-      onIncludeHidden={setIncludesHidden}
+      onIncludeHidden={includeHidden}
     />
   );
   return { found, footer };
