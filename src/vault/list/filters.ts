@@ -13,7 +13,10 @@ export interface Filter {
 
 export const NO_FILTER: Filter = { group: 'all', tag: null };
 
-/** A chip. Its count is what it would show, together with the other half of the filter. */
+/**
+ * A chip. Its count is what it holds together with the other half of the filter. The search is left
+ * out, so that a keystroke does not count the whole vault again.
+ */
 export interface Choice<Name extends string = string> {
   name: Name;
   count: number;
