@@ -36,7 +36,7 @@ export function papers(
       values: {
         documentNumber: 'LINDQ811052J99AB',
         fullName: 'Jonas Lindqvist',
-        expiry: dayIn(70),
+        expiry: dayIn(50),
         classes: 'AM, B',
         tags: 'Jonas',
       },

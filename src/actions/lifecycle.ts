@@ -28,7 +28,7 @@ function onUnlock(app: App): void {
   void app.place.resume();
   app.vault.reload();
   void checkVaultFile(app);
-  void app.history.sweep().then(app.files.sweep);
+  void app.history.sweep().then(app.files.sweep).then(app.analysis.prune);
   void app.sync.refresh();
   void turnOnSyncInNewSpace(app);
   void app.sync.request();
@@ -106,7 +106,6 @@ function onEntriesChanged(app: App, { written, origin }: Change): void {
   void countUnsavedChanges(app, written.length);
   void recordEntryCount(app);
   app.history.countChange();
-  if (written.some(({ deleted }) => deleted)) void app.analysis.prune();
   if (origin === 'user') void app.sync.request();
   void refreshReminders(app);
   backUpSoon(app);

@@ -1,6 +1,6 @@
-import { namesBirthDate } from './labels';
 import type { Entry, Field } from '../vault/model/entry';
 import { parseDate } from '../vault/values/dates';
+import { namesBirthDate } from '../vault/values/labels';
 import { readRegionalDate } from '../vault/values/typedDates';
 
 /** The PINs that people make of the entry's dates of birth. */

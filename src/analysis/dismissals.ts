@@ -42,10 +42,18 @@ export function splitByDismissal(findings: Finding[], dismissals: Dismissal[]): 
   return split;
 }
 
-/** Leaves out those whose entry or field has gone, or whose value has changed. */
-export function standingDismissals(dismissals: Dismissal[], entries: Entry[]): Dismissal[] {
+/**
+ * Leaves out those whose entry or field has gone, or whose value has changed. A deleted entry keeps
+ * its dismissals for as long as it can be restored.
+ */
+export function standingDismissals(
+  dismissals: Dismissal[],
+  entries: Entry[],
+  restorableIds: ReadonlySet<string>,
+): Dismissal[] {
   const fieldsByEntry = new Map(entries.map(({ id, fields }) => [id, fields]));
   return dismissals.filter(({ entryId, fieldId, valueChangedAt }) => {
+    if (restorableIds.has(entryId)) return true;
     const field = fieldsByEntry.get(entryId)?.find(({ id }) => id === fieldId);
     return field?.valueChangedAt === valueChangedAt;
   });

@@ -24,7 +24,7 @@ export type PinFlaw =
   | { problem: 'pins'; reason: 'usedElsewhere'; otherTitle: string };
 
 type Shortage =
-  /** The date is null when its field is hidden. */
+  /** The date is null when it may not be shown. */
   | { problem: 'runningOut'; reason: 'expired' | 'expiresSoon'; date: string | null }
   | { problem: 'runningOut'; reason: 'noCodes' | 'fewCodes'; remaining: number; total: number };
 

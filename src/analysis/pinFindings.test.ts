@@ -35,12 +35,20 @@ it.each([
   ['a security code', roleField('securityCode', '123')],
   ['a PUK', roleField('puk', '12345678')],
   ['a second PUK', roleField('puk2', '12345678')],
-  ['a door code with a letter', roleField('doorCode', '1234A')],
+  ['a door code with letters among its digits', roleField('doorCode', '12A34B')],
+  ['a good door code that ends in #', roleField('doorCode', '4821#')],
   ['a number that is no PIN', makeField({ kind: 'number', label: 'Built in', value: '1985' })],
   ['a password that is called a PIN', makeField({ kind: 'password', label: 'PIN', value: '1234' })],
 ])('passes over %s', async (_name, field) => {
   expect(await reasonsFor(holding(field))).toEqual([]);
 });
+
+it.each(['1234#', '#1234', '*0000#', 'C1234', '1234A'])(
+  'checks the digits of the door code %s',
+  async (code) => {
+    expect(await reasonsFor(holding(roleField('doorCode', code)))).toEqual(['guessable']);
+  },
+);
 
 it.each(['CVV', 'cvc2', 'SIM PUK', 'Card security code'])(
   'passes over a hand-made PIN field called %j',

@@ -1,14 +1,10 @@
 import { subjectOf, type Finding, type PinFlaw, type Subject } from './findings';
-import { namesIssuedCode, namesPin } from './labels';
 import { groupBy } from '../lib/groupBy';
 import { isGuessablePin } from '../passwords/pins';
-import { pinDigits } from '../passwords/pinWeakness';
-import type { Entry, Field } from '../vault/model/entry';
-import { fieldWithRole, type Role } from '../vault/model/roles';
+import type { Entry } from '../vault/model/entry';
+import { fieldWithRole } from '../vault/model/roles';
 import { bareCardNumber } from '../vault/values/cards';
-
-const CHOSEN_ROLES: Field['role'][] = ['pin', 'pin2', 'doorCode'] satisfies Role[];
-const ISSUED_ROLES: Field['role'][] = ['securityCode', 'puk', 'puk2'] satisfies Role[];
+import { chosenPinOf } from '../vault/values/chosenPin';
 
 export interface Pin {
   subject: Subject;
@@ -19,8 +15,8 @@ export interface Pin {
 }
 
 export function pinsIn(entry: Entry): Pin[] {
-  return entry.fields.filter(holdsChosenPin).flatMap((field) => {
-    const digits = pinDigits(field.value);
+  return entry.fields.flatMap((field) => {
+    const digits = chosenPinOf(field);
     if (digits === null) return [];
     const card = fieldWithRole(entry, 'cardNumber');
     return {
@@ -32,33 +28,27 @@ export function pinsIn(entry: Entry): Pin[] {
   });
 }
 
-function holdsChosenPin({ kind, role, label }: Field): boolean {
-  // A password field is checked as a password, whatever it is called.
-  if (kind === 'password' || ISSUED_ROLES.includes(role)) return false;
-  const isFreeForm = role === undefined || role === 'secret';
-  const isPin = kind === 'pin' || CHOSEN_ROLES.includes(role) || (isFreeForm && namesPin(label));
-  return isPin && !namesIssuedCode(label);
-}
-
-/** One finding at most for each PIN, since every flaw has the same cure. */
+/** Being easy to guess and being used elsewhere are two findings, so each is dismissed alone. */
 export function pinFindings(pins: Pin[], birthDatePins: ReadonlySet<string>): Finding[] {
   const byDigits = groupBy(pins, ({ digits }) => digits);
 
-  function flawOf(pin: Pin): PinFlaw | null {
-    const { subject, digits, isGuessable, cardNumber } = pin;
+  function weaknessOf({ digits, isGuessable, cardNumber }: Pin): PinFlaw | null {
     if (birthDatePins.has(digits)) return { problem: 'pins', reason: 'birthDate' };
     if (isGuessable) return { problem: 'pins', reason: 'guessable' };
     if (cardNumber?.includes(digits)) return { problem: 'pins', reason: 'cardNumber' };
-    if (subject.category !== 'card') return null;
+    return null;
+  }
 
-    const other = byDigits.get(digits)?.find((same) => same !== pin && !isCopyOf(pin, same));
+  function reuseOf(pin: Pin): PinFlaw | null {
+    if (pin.subject.category !== 'card') return null;
+    const other = byDigits.get(pin.digits)?.find((same) => same !== pin && !isCopyOf(pin, same));
     if (!other) return null;
     return { problem: 'pins', reason: 'usedElsewhere', otherTitle: other.subject.title };
   }
 
   return pins.flatMap((pin) => {
-    const flaw = flawOf(pin);
-    return flaw ? { ...flaw, subject: pin.subject } : [];
+    const flaws = [weaknessOf(pin), reuseOf(pin)].filter((flaw) => flaw !== null);
+    return flaws.map((flaw) => ({ ...flaw, subject: pin.subject }));
   });
 }
 

@@ -8,6 +8,13 @@ it.each([
   expect(await findingsIn([passport('Passport', date)])).toMatchObject([{ reason, date }]);
 });
 
+it.each([
+  ['an ambiguous date', passport('Passport', '03/04/2020'), null],
+  ['a hand-made date', passport('Passport', '2020-05', { role: undefined }), '2020-05'],
+])('finds a passport expired by %s', async (_name, entry, date) => {
+  expect(await findingsIn([entry])).toMatchObject([{ reason: 'expired', date }]);
+});
+
 it('sees that an unchanged passport has expired since the last analysis', async () => {
   const entries = [passport('Passport', '2027-05-02')];
   await findingsIn(entries);

@@ -1,7 +1,7 @@
 import { subjectOf, type Finding } from './findings';
-import { shownField, type Entry } from '../vault/model/entry';
+import type { Entry } from '../vault/model/entry';
 import { fieldWithRole } from '../vault/model/roles';
-import { expiryOf } from '../vault/values/expiry';
+import { expiryFieldOf, expiryOf } from '../vault/values/expiry';
 import { codeSupplyOf, hasCodes } from '../vault/values/recoveryCodes';
 
 export function canRunOut(entry: Entry, now: Date): boolean {
@@ -11,12 +11,11 @@ export function canRunOut(entry: Entry, now: Date): boolean {
 export function expiryFinding(entry: Entry, now: Date): Finding | null {
   const expiry = expiryOf(entry, now);
   if (!expiry || expiry.status === 'valid') return null;
-  const field = fieldWithRole(entry, 'expiry');
+  const field = expiryFieldOf(entry);
   if (!field) return null;
 
   const reason = expiry.status === 'expired' ? 'expired' : 'expiresSoon';
-  const date = shownField(field).hidden ? null : expiry.date;
-  return { problem: 'runningOut', reason, subject: subjectOf(entry, field), date };
+  return { problem: 'runningOut', reason, subject: subjectOf(entry, field), date: expiry.date };
 }
 
 export function codeFindings(entry: Entry): Finding[] {

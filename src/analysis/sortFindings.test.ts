@@ -8,11 +8,17 @@ const logins = [
 ];
 
 async function weakTitlesBy(order) {
-  return titlesIn(sortFindings(await findingsIn(logins, 'weak'), order));
+  return titlesIn(sortFindings(await findingsIn(logins, 'weak'), order, 'en'));
 }
 
 it('orders titles as people do', async () => {
   expect(await weakTitlesBy('title')).toEqual(['école', 'Safe 2', 'Safe 10']);
+});
+
+it('follows the alphabet of the app’s language', async () => {
+  const findings = await findingsIn([login('ñandú', 'kwzq'), login('nube', 'kwzq')], 'weak');
+
+  expect(titlesIn(sortFindings(findings, 'title', 'es'))).toEqual(['nube', 'ñandú']);
 });
 
 it('puts common passwords first, then the fewest bits', async () => {
@@ -32,13 +38,15 @@ it('puts what has run out before what soon will, and the earliest date first', a
     passport('Expired', '2026-03-02'),
   ]);
 
-  expect(titlesIn(sortFindings(findings, 'weakest')).join(' ')).toBe('Expired None March May Few');
+  expect(titlesIn(sortFindings(findings, 'weakest', 'en')).join(' ')).toBe(
+    'Expired None March May Few',
+  );
 });
 
 it('leaves the given list as it was', async () => {
   const weak = await findingsIn(logins, 'weak');
 
-  sortFindings(weak, 'title');
+  sortFindings(weak, 'title', 'en');
 
   expect(titlesIn(weak)).toEqual(['Safe 10', 'école', 'Safe 2']);
 });

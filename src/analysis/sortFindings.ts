@@ -1,4 +1,5 @@
 import type { Finding, Reason } from './findings';
+import { titleCollator } from '../vault/list/titleOrder';
 
 export const FINDING_ORDERS = ['title', 'weakest', 'oldest'] as const;
 export type FindingOrder = (typeof FINDING_ORDERS)[number];
@@ -7,14 +8,18 @@ export type FindingOrder = (typeof FINDING_ORDERS)[number];
 const SHORTAGES: Reason[] = ['expired', 'noCodes', 'expiresSoon', 'fewCodes'];
 
 /** Sorts the findings of one problem. */
-export function sortFindings(findings: readonly Finding[], order: FindingOrder): Finding[] {
-  return [...findings].sort(comparisonFor(order));
+export function sortFindings(
+  findings: readonly Finding[],
+  order: FindingOrder,
+  language: string,
+): Finding[] {
+  return [...findings].sort(comparisonFor(order, language));
 }
 
-function comparisonFor(order: FindingOrder): (a: Finding, b: Finding) => number {
+function comparisonFor(order: FindingOrder, language: string): (a: Finding, b: Finding) => number {
   switch (order) {
     case 'title': {
-      const collator = new Intl.Collator(undefined, { numeric: true });
+      const collator = titleCollator(language);
       return (a, b) => collator.compare(a.subject.title, b.subject.title);
     }
     case 'weakest':

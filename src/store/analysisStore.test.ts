@@ -3,6 +3,7 @@ import { pinEntry } from '../../test/entries';
 import { codesEntry, login, passport, titlesIn } from '../../test/findings';
 import { openVault, reopen } from '../../test/stores';
 import { splitByDismissal } from '../analysis/dismissals';
+import { listRecentDeletions } from '../vault/history/deletions';
 import { readSealedSlot } from '../vault/storage/slots';
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -87,12 +88,36 @@ describe('a dismissed finding', () => {
     ]);
   });
 
-  it('is forgotten with its entry, even before the analysis has been opened', async () => {
-    const app = await reopen(await withFirstDismissed(bike));
+  it('does not cover a later use of a card’s PIN elsewhere', async () => {
+    const shed = pinEntry('Shed', '4821');
+    const app = await withFirstDismissed({ ...pinEntry('Visa', '1234'), category: 'card' }, shed);
 
+    await editInEditor(app, shed.id, { pin: '1234' });
+
+    expect(await openFindings(app)).toContainEqual(
+      expect.objectContaining({ reason: 'usedElsewhere' }),
+    );
+  });
+
+  it('stays dismissed when its entry is deleted and restored', async () => {
+    const app = await withFirstDismissed(bike);
     await app.vault.remove(bike.id);
+    await app.analysis.prune();
+    const [deletion] = await listRecentDeletions(app.session.vault().database);
 
-    expect(await storedDismissals(app)).toEqual([]);
+    await app.history.restore(deletion);
+
+    expect(await openFindings(app)).toEqual([]);
+  });
+
+  it('is forgotten at the unlock after its entry was erased', async () => {
+    const app = await withFirstDismissed(bike);
+    await app.vault.remove(bike.id);
+    const [deletion] = await listRecentDeletions(app.session.vault().database);
+
+    await app.history.eraseVersion(deletion);
+
+    expect(await storedDismissals(await reopen(app))).toEqual([]);
   });
 
   it('is kept when another entry is deleted', async () => {

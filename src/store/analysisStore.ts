@@ -14,6 +14,7 @@ import {
 import type { Finding } from '../analysis/findings';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/system';
+import { listRecentDeletions } from '../vault/history/deletions';
 
 export interface AnalysisState {
   /** Null until the whole vault has been analysed. Dismissed findings are in it too. */
@@ -28,7 +29,7 @@ export interface AnalysisStore extends ReadableStore<AnalysisState> {
   /** If it cannot be stored, it rejects and nothing changes. */
   dismiss(finding: Finding): Promise<void>;
   bringBack(finding: Finding): Promise<void>;
-  /** Forgets the dismissals of entries that have gone. Never rejects. */
+  /** Forgets the dismissals of entries that have gone for good. Never rejects. */
   prune(): Promise<void>;
 }
 
@@ -83,8 +84,11 @@ export function createAnalysisStore(
   /** Every write also drops the dismissals that no longer stand. */
   async function rewrite(changed: (stored: Dismissal[]) => Dismissal[]): Promise<void> {
     const entries = await vault.whenLoaded();
+    const deletions = await listRecentDeletions(session.vault().database);
+    const restorableIds = new Set(deletions.map(({ id }) => id));
     await vault.change(async ({ sql, vault: { key } }) => {
-      const dismissals = standingDismissals(changed(await readDismissals(sql, key)), entries);
+      const wanted = changed(await readDismissals(sql, key));
+      const dismissals = standingDismissals(wanted, entries, restorableIds);
       await writeDismissals(sql, key, dismissals);
       sql.onCommit(() => store.setState({ dismissals }));
     });
@@ -94,7 +98,7 @@ export function createAnalysisStore(
     try {
       if ((await readStored()).length > 0) await rewrite((stored) => stored);
     } catch {
-      // The next deletion or dismissal makes up for it.
+      // The next unlock or dismissal makes up for it.
     }
   }
 

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { shownField, shownFields, type Entry } from './model/entry';
+import { shownFields, type Entry } from './model/entry';
 import { fieldWithRole } from './model/roles';
 import { summaryOf } from './summary';
 import { bareCardNumber } from './values/cards';
 import { codesOf } from './values/codeSplits';
 import { isFullDate } from './values/dates';
-import { expiryOf } from './values/expiry';
+import { expiryOf, type Expiry } from './values/expiry';
 import { monthOnCard } from './values/fieldText';
 import { hasCodes, remainingCodes } from './values/recoveryCodes';
 import { formatDate, formatMonth } from '../i18n/formatDates';
@@ -41,15 +41,26 @@ export function expiryWarningOf(
   entry: Entry,
   { t, language, today }: Pick<Wording, 't' | 'language' | 'today'>,
 ): ExpiryWarning | null {
-  const field = fieldWithRole(entry, 'expiry');
-  const expiry = field && expiryOf(entry, today);
+  const expiry = expiryOf(entry, today);
   if (!expiry || expiry.status === 'valid') return null;
 
-  const { status } = expiry;
-  if (shownField(field).hidden) return { status, label: t(`expiry.${status}`) };
-  const date =
-    entry.category === 'card' ? monthOnCard(expiry.date) : dateInWords(expiry.date, language);
-  return { status, label: t(`expiry.dated.${status}`, { date }) };
+  const { status, date } = expiry;
+  return { status, label: expiryInWords({ status, date, category: entry.category }, t, language) };
+}
+
+/** Such as "Expired 08/26". An entry's row and its finding say the same. */
+export function expiryInWords(
+  {
+    status,
+    date,
+    category,
+  }: Pick<ExpiryWarning, 'status'> & Pick<Expiry, 'date'> & Pick<Entry, 'category'>,
+  t: TFunction,
+  language: string,
+): string {
+  if (date === null) return t(`expiry.${status}`);
+  const written = category === 'card' ? monthOnCard(date) : dateInWords(date, language);
+  return t(`expiry.dated.${status}`, { date: written });
 }
 
 /** `date` is `YYYY-MM-DD` or `YYYY-MM`. */

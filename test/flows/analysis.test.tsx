@@ -200,6 +200,7 @@ describe('a PIN that a thief would try', () => {
 it.each([
   ['Expired May 2, 2020', passport('Passport', '2020-05-02')],
   ['Expired May 2020', passport('Passport', '2020-05')],
+  ['Expired 05/20', makeEntry({ category: 'card', fields: [roleField('expiry', '2020-05')] })],
   ['2 of 8 left', codesEntry('Mail', { remaining: 2, total: 8 })],
   ['All used', codesEntry('Mail', { remaining: 0, total: 8 })],
 ])('says %j of what is running out', async (words, entry) => {

@@ -31,7 +31,8 @@ interface FindingListProps extends SplitFindings {
 }
 
 export function FindingList({ open, dismissed, order }: FindingListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const { space } = useTheme();
   const styles = useStyles();
   const clearance = useTabBarClearance();
@@ -45,8 +46,8 @@ export function FindingList({ open, dismissed, order }: FindingListProps): React
   if (filter && !filters.includes(filter)) setFilter(undefined);
 
   const items = useMemo(
-    () => itemsOf(findingsFor(filter, { open, dismissed }), order),
-    [open, dismissed, filter, order],
+    () => itemsOf(findingsFor(filter, { open, dismissed }), order, language),
+    [open, dismissed, filter, order, language],
   );
 
   return (
@@ -95,10 +96,10 @@ function findingsFor(filter: Filter | undefined, { open, dismissed }: SplitFindi
   return filter ? open.filter(({ problem }) => problem === filter) : open;
 }
 
-function itemsOf(shown: Finding[], order: FindingOrder): Item[] {
+function itemsOf(shown: Finding[], order: FindingOrder, language: string): Item[] {
   return problemsIn(shown).flatMap((problem) => {
     const findings = shown.filter((finding) => finding.problem === problem);
-    return [{ problem, findings }, ...sortFindings(findings, order)];
+    return [{ problem, findings }, ...sortFindings(findings, order, language)];
   });
 }
 
@@ -107,7 +108,7 @@ function isSection(item: Item): item is Section {
 }
 
 function keyOf(item: Item): string {
-  return isSection(item) ? item.problem : `${item.problem} ${fieldKeyOf(item.subject)}`;
+  return isSection(item) ? item.problem : `${item.reason} ${fieldKeyOf(item.subject)}`;
 }
 
 function Heading({ problem, findings }: Section): ReactNode {

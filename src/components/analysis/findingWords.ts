@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Finding, PinFlaw, Reason } from '../../analysis/findings';
 import { formatDate } from '../../i18n/formatDates';
+import { expiryInWords, type ExpiryWarning } from '../../vault/rowWords';
 import type { BadgeProps } from '../ui/feedback/Badge';
-import { dateInWords } from '../../vault/rowWords';
 
 const ADVICE = {
   common: 'weak',
@@ -30,7 +30,8 @@ export function adviceFor(findings: readonly Finding[], t: TFunction): string {
 }
 
 export function badgeFor(finding: Finding, t: TFunction, language: string): BadgeProps {
-  const written = (date: string): string => dateInWords(date, language);
+  const expiryLabel = (status: ExpiryWarning['status'], date: string | null): string =>
+    expiryInWords({ status, date, category: finding.subject.category }, t, language);
 
   switch (finding.reason) {
     case 'common':
@@ -50,11 +51,9 @@ export function badgeFor(finding: Finding, t: TFunction, language: string): Badg
     case 'usedElsewhere':
       return { tone: 'warning', label: t('analysis.usedElsewhere') };
     case 'expired':
-      if (!finding.date) return { tone: 'danger', label: t('expiry.expired') };
-      return { tone: 'danger', label: t('expiry.dated.expired', { date: written(finding.date) }) };
+      return { tone: 'danger', label: expiryLabel('expired', finding.date) };
     case 'expiresSoon':
-      if (!finding.date) return { tone: 'warning', label: t('expiry.soon') };
-      return { tone: 'warning', label: t('expiry.dated.soon', { date: written(finding.date) }) };
+      return { tone: 'warning', label: expiryLabel('soon', finding.date) };
     case 'noCodes':
       return { tone: 'danger', label: t('analysis.allUsed') };
     case 'fewCodes': {

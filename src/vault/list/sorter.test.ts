@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createSorter } from './sorter';
 import { makeEntry, manyEntries, roleField } from '../../../test/entries';
+import { passport } from '../../../test/findings';
 import { propertyRuns } from '../../../test/propertyRuns';
 
 const clock = { now: () => new Date('2027-01-01') };
@@ -67,6 +68,18 @@ describe('by expiry', () => {
     const dates = ['2030-03-14', '2030-03', '2030-04-01'];
 
     expect(sorted([...dates].reverse())).toEqual(dates);
+  });
+
+  it('does not give a hidden date away by its place', () => {
+    const entries = [
+      passport('Hidden', '2030-01-01', { hidden: true }),
+      passport('Shown', '2031-01-01'),
+    ];
+
+    expect(titlesOf(createSorter('en', clock).sort(entries, 'expiry'))).toEqual([
+      'Shown',
+      'Hidden',
+    ]);
   });
 
   it('ends with the entries that have no date, in the order that they came in', () => {

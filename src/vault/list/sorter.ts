@@ -45,7 +45,7 @@ export function createSorter(language: string, clock: Pick<Clock, 'now'>): Sorte
 function sortByExpiry(entries: Entry[], now: Date): Entry[] {
   function lastGoodDay(entry: Entry): string {
     // What expires in a month is good until that month's end.
-    return expiryOf(entry, now)?.date.padEnd('YYYY-MM-DD'.length, '-31') ?? NEVER;
+    return expiryOf(entry, now)?.date?.padEnd('YYYY-MM-DD'.length, '-31') ?? NEVER;
   }
   return sortByKey(entries, lastGoodDay, (days) => days.sort());
 }

@@ -5,12 +5,17 @@ export interface TitleOrder {
   including(titles: string[]): readonly string[];
 }
 
+/** A language's order, with "Safe 2" before "Safe 10". */
+export function titleCollator(language: string): Intl.Collator {
+  return new Intl.Collator(language, { numeric: true });
+}
+
 /**
- * Titles in a language's order, with "Safe 2" before "Safe 10". In Hermes each comparison is a call
- * into Java or Objective-C, so a title is compared only when it is new.
+ * In Hermes each comparison is a call into Java or Objective-C, so a title is compared only when it
+ * is new.
  */
 export function createTitleOrder(language: string): TitleOrder {
-  const collator = new Intl.Collator(language, { numeric: true });
+  const collator = titleCollator(language);
   const known = new Set<string>();
   let ordered: string[] = [];
 

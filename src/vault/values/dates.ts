@@ -51,6 +51,11 @@ export function isAmbiguousDate(text: string): boolean {
   return readingsOf(text).length > 1;
 }
 
+/** Like `parseDate`, but an ambiguous date gives the later of its readings. */
+export function latestReadingOf(text: string): string | null {
+  return readingsOf(text).sort().pop() ?? null;
+}
+
 /** True for a real day written as `YYYY-MM-DD`. */
 export function isFullDate(text: string): boolean {
   return text.length === 'YYYY-MM-DD'.length && parseDate(text) === text;

@@ -1,14 +1,23 @@
-import { parseDate } from './dates';
+import { latestReadingOf, parseDate } from './dates';
+import { namesExpiry } from './labels';
 import { forEachInSlices } from '../../lib/slices';
-import type { Entry } from '../model/entry';
-import { fieldWithRole, type Role } from '../model/roles';
+import { shownField, type Entry, type Field } from '../model/entry';
+import { fieldWithRole } from '../model/roles';
 import { templateOf, type TemplateName } from '../model/templates';
 
 /** Memberships and software licences are in the category Other. */
 const EXPIRING_CATEGORIES = ['card', 'idDocument', 'other'] as const;
 
-/** These take long to renew, and many borders want six months left on a passport. */
-const SLOW_TO_RENEW: TemplateName[] = ['passport', 'idCard', 'drivingLicence', 'idDocument'];
+/**
+ * These take long to renew. Each has its months of warning for when its date of issue is unknown.
+ * Many borders want six left on a passport, which the first release stored as a plain ID document.
+ */
+const SLOW_TO_RENEW: Partial<Record<TemplateName, number>> = {
+  passport: 6,
+  idDocument: 6,
+  idCard: 2,
+  drivingLicence: 2,
+};
 const WARNING_MONTHS = { shortest: 1, longest: 6 };
 const WARNING_SHARE_OF_LIFE = 0.1;
 
@@ -21,8 +30,11 @@ export type ExpiryStatus = 'valid' | 'soon' | 'expired';
 
 export interface Expiry {
   status: ExpiryStatus;
-  /** The last good day as `YYYY-MM-DD`, or the last good month as `YYYY-MM`. */
-  date: string;
+  /**
+   * The last good day as `YYYY-MM-DD`, or the last good month as `YYYY-MM`. Null when it may not be
+   * shown or sorted by, because its field is hidden or it can be read two ways.
+   */
+  date: string | null;
 }
 
 export interface ReminderTime {
@@ -33,7 +45,7 @@ export interface ReminderTime {
 
 interface Timeline {
   category: ExpiringCategory;
-  date: string;
+  date: Expiry['date'];
   /** The local midnight at which each status begins, in milliseconds. */
   soon: number;
   expired: number;
@@ -51,13 +63,23 @@ export function expiryOf(entry: Entry, now: Date): Expiry | null {
   return { status: now.getTime() < expired ? 'soon' : 'expired', date };
 }
 
+/** The template's expiry field, or else a hand-made date whose label says that it is one. */
+export function expiryFieldOf(entry: Entry): Field | undefined {
+  return fieldWithRole(entry, 'expiry') ?? entry.fields.find(isHandMadeExpiry);
+}
+
+function isHandMadeExpiry({ kind, role, value, label }: Field): boolean {
+  return kind === 'date' && role === undefined && value !== '' && namesExpiry(label);
+}
+
 /** The coming mornings on which a status changes, soonest first. */
 export async function reminderTimes(entries: readonly Entry[], now: Date): Promise<ReminderTime[]> {
   // This runs after every change, so the reminders that many cards share are worked out once.
   const distinct = new Map<string, Timeline>();
   await forEachInSlices(entries, (entry) => {
     const timeline = timelineOf(entry);
-    if (timeline) distinct.set(`${timeline.category} ${timeline.date} ${timeline.soon}`, timeline);
+    if (timeline)
+      distinct.set(`${timeline.category} ${timeline.soon} ${timeline.expired}`, timeline);
   });
 
   const coming = new Map<string, ReminderTime>();
@@ -89,7 +111,11 @@ function timelineOf(entry: Entry): Timeline | null {
 function readTimeline(entry: Entry): Timeline | null {
   const category = EXPIRING_CATEGORIES.find((expiring) => expiring === entry.category);
   if (!category || entry.deleted) return null;
-  const date = dateIn(entry, 'expiry');
+  const field = expiryFieldOf(entry);
+  if (!field) return null;
+  const certainDate = parseDate(field.value);
+  // By its later reading, nothing is called expired while it may still be good.
+  const date = certainDate ?? latestReadingOf(field.value);
   if (date === null) return null;
 
   const { year, month, day } = partsOf(date);
@@ -99,23 +125,21 @@ function readTimeline(entry: Entry): Timeline | null {
       ? new Date(year, month + 1, 1)
       : new Date(year, month, day + 1);
   const soon = monthsBefore(expired, warningMonthsOf(entry, date));
-  return { category, date, soon: soon.getTime(), expired: expired.getTime() };
+  const shownDate = shownField(field).hidden ? null : certainDate;
+  return { category, date: shownDate, soon: soon.getTime(), expired: expired.getTime() };
 }
 
 /** What is renewed every year must not be "expiring" for half of it. */
 function warningMonthsOf(entry: Entry, expiry: string): number {
   const { shortest, longest } = WARNING_MONTHS;
-  if (!SLOW_TO_RENEW.includes(templateOf(entry))) return shortest;
-  const issuedOn = dateIn(entry, 'issuedOn');
-  if (issuedOn === null || issuedOn >= expiry) return longest;
+  const usual = SLOW_TO_RENEW[templateOf(entry)];
+  if (usual === undefined) return shortest;
+  const issueField = fieldWithRole(entry, 'issuedOn');
+  const issuedOn = issueField && parseDate(issueField.value);
+  if (!issuedOn || issuedOn >= expiry) return usual;
 
   const months = Math.round(monthsBetween(issuedOn, expiry) * WARNING_SHARE_OF_LIFE);
   return Math.min(Math.max(months, shortest), longest);
-}
-
-function dateIn(entry: Entry, role: Role): string | null {
-  const field = fieldWithRole(entry, role);
-  return field ? parseDate(field.value) : null;
 }
 
 /** dayjs does the same, but too slowly for every entry of a large vault. */

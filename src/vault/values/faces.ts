@@ -1,5 +1,7 @@
 import { cardBrand, groupCardNumber } from './cards';
+import { chosenPinOf } from './chosenPin';
 import { parseDate } from './dates';
+import { expiryFieldOf } from './expiry';
 import { monthOnCard } from './fieldText';
 import { shownFields, type Entry, type Field } from '../model/entry';
 import { fieldWithRole, type Role } from '../model/roles';
@@ -52,12 +54,15 @@ export function documentFaceOf(entry: Entry, revealedIds: string[]): DocumentFac
 /** The PIN or code that a card or a lock is opened for. It goes first, and large. */
 export function mainCodeOf(category: string, fields: Field[]): Field | undefined {
   if (category !== 'card' && category !== 'pin') return undefined;
-  return fields.find(({ role }) => role === 'pin' || role === 'doorCode');
+  const fromTemplate = fields.find(({ role }) => role === 'pin' || role === 'doorCode');
+  return fromTemplate ?? fields.find((field) => chosenPinOf(field) !== null);
 }
 
 function valuesInSight(entry: Entry, revealedIds: string[]): (role: Role) => string | undefined {
   const fields = shownFields(entry).filter(({ id, hidden }) => !hidden || revealedIds.includes(id));
-  return (role) => fields.find((field) => field.role === role)?.value.trim();
+  const expiryId = expiryFieldOf(entry)?.id;
+  const roleOf = ({ id, role }: Field): Field['role'] => (id === expiryId ? 'expiry' : role);
+  return (role) => fields.find((field) => roleOf(field) === role)?.value.trim();
 }
 
 function printedExpiry(value: string): string {
