@@ -15,11 +15,13 @@ const languages = readdirSync(LOCALES_FOLDER)
 
 function iosPermissionTexts(language: string): Record<string, string> {
   const file = join(LOCALES_FOLDER, `${language}.json`);
-  const { faceId, camera, photos } = JSON.parse(readFileSync(file, 'utf8')).permissions;
+  const { faceId, camera, photos, savePhoto } = JSON.parse(readFileSync(file, 'utf8')).permissions;
   return {
     NSFaceIDUsageDescription: faceId,
     NSCameraUsageDescription: camera,
     NSPhotoLibraryUsageDescription: photos,
+    // The share sheet's "Save Image" needs it.
+    NSPhotoLibraryAddUsageDescription: savePhoto,
   };
 }
 

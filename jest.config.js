@@ -11,7 +11,6 @@ const ES_MODULE_PACKAGES = [
   'crypto-es',
   'otpauth',
   'mime/',
-  '@exodus',
   'numfmt',
   'saxen',
 ];

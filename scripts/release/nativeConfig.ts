@@ -8,6 +8,7 @@ const PERMISSION_TEXTS = {
   NSFaceIDUsageDescription: english.permissions.faceId,
   NSCameraUsageDescription: english.permissions.camera,
   NSPhotoLibraryUsageDescription: english.permissions.photos,
+  NSPhotoLibraryAddUsageDescription: english.permissions.savePhoto,
 };
 
 const UNWANTED_PERMISSIONS = [

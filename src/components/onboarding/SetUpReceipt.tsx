@@ -8,6 +8,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
+import { FileProgress } from '../sync/FileProgress';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function SetUpReceipt(): ReactNode {
           action={{ label: t('link.catchUp'), onPress: () => router.navigate('/link-and-merge') }}
         />
       )}
+      <FileProgress />
       <ReceiptRow label={t('receipt.encryption')} value="AES-256-GCM" />
       <ReceiptRow
         label={t('receipt.storage')}

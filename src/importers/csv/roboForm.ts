@@ -9,7 +9,11 @@ const FORM_KEYS = ['rffieldsv2', ''];
 /** These mostly repeat the row's own address, login and password. */
 const REPEATING_KEYS = ['matchurl', 'userid', 'password'];
 
-export function unpackRoboForm(row: SourceItem): SourceItem {
+/** A form's field has its kind before its value. */
+const FORM_FIELD = /,(?:txt|pwd),/;
+
+export function unpackRoboForm(item: SourceItem): SourceItem {
+  const row = withoutFormInSight(item);
   const isExtra = ({ key }: SourceField): boolean => key === 'matchurl' || FORM_KEYS.includes(key);
   const main = row.fields.filter((field) => !isExtra(field)).map(withPlainValue);
   const isRepeat = ({ key, value }: SourceField): boolean =>
@@ -28,6 +32,15 @@ export function unpackRoboForm(row: SourceItem): SourceItem {
     fields: main.concat(extras),
     note: unescaped(row.note ?? ''),
   });
+}
+
+/** Moving columns in a spreadsheet leaves the unnamed ones behind, under some other name. */
+function withoutFormInSight(item: SourceItem): SourceItem {
+  const strays = (['title', 'folder'] as const).filter((part) => FORM_FIELD.test(item[part] ?? ''));
+  return strays.reduce(
+    (row, part) => ({ ...row, [part]: '', fields: [...row.fields, sourceField('', item[part] ?? '')] }),
+    item,
+  );
 }
 
 /** The cell is itself a line of CSV: three names, a kind and the value. */

@@ -1,14 +1,15 @@
-import { utf16toString } from '@exodus/bytes/utf16.js';
-
 import { checkMarkCount } from './markCount';
 import { ImportError } from '../importError';
 import { sourceField, readableLabel, type SourceField } from '../sourceItem';
+import { decodeUtf16 } from '../../lib/utf16';
 
 /**
  * An object of a JSON file. The readers below take a missing value as empty and refuse one of the
  * wrong shape, which could otherwise be lost in silence.
  */
 export type Node = Record<string, unknown>;
+
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
 
 const MAX_DEPTH = 20;
 /** 25 objects and 80 values for each of the most items that a file may hold. */
@@ -21,20 +22,21 @@ export function decodeText(bytes: Uint8Array): string {
   let decoded: string;
   try {
     decoded = order
-      ? utf16toString(bytes, order).replace(/^\uFEFF/, '')
+      ? decodeUtf16(bytes, order === 'littleEndian').replace(/^\uFEFF/, '')
       : new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new ImportError('notUtf8');
   }
-  if (decoded.includes('\0')) throw new ImportError('notUtf8');
+  const isHalfALetter = order && (bytes.length % 2 === 1 || LONE_SURROGATE.test(decoded));
+  if (isHalfALetter || decoded.includes('\0')) throw new ImportError('notUtf8');
   return decoded;
 }
 
 /** By the byte-order mark, or else by the zero beside each of the first two letters. */
-function utf16OrderOf(bytes: Uint8Array): 'uint8-le' | 'uint8-be' | null {
+function utf16OrderOf(bytes: Uint8Array): 'littleEndian' | 'bigEndian' | null {
   const [first, second, third, fourth] = bytes.subarray(0, 4);
-  if ((first === 0xff && second === 0xfe) || (second === 0 && fourth === 0)) return 'uint8-le';
-  if ((first === 0xfe && second === 0xff) || (first === 0 && third === 0)) return 'uint8-be';
+  if ((first === 0xff && second === 0xfe) || (second === 0 && fourth === 0)) return 'littleEndian';
+  if ((first === 0xfe && second === 0xff) || (first === 0 && third === 0)) return 'bigEndian';
   return null;
 }
 

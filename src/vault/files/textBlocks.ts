@@ -1,3 +1,5 @@
+import { decodeUtf16 } from '../../lib/utf16';
+
 /** Short enough for one text view, and for decoding between two frames. */
 const BLOCK_UNITS = 2048;
 /** How far past its length a block may run to finish its line. */
@@ -55,15 +57,13 @@ function unitsOf(bytes: Uint8Array): Units {
   };
 }
 
-/** The phone's TextDecoder knows only UTF-8. */
 function utf16(bytes: Uint8Array, isLittleEndian: boolean): Units {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const at = (index: number): number => view.getUint16(2 * index, isLittleEndian);
   return {
     length: Math.floor(bytes.length / 2),
-    at,
+    at: (index) => view.getUint16(2 * index, isLittleEndian),
     startsCharacter: (unit) => unit < 0xdc00 || unit > 0xdfff,
     decode: (start, end) =>
-      String.fromCharCode(...Array.from({ length: end - start }, (_, index) => at(start + index))),
+      decodeUtf16(bytes.subarray(2 * start, 2 * end), isLittleEndian),
   };
 }
