@@ -15,13 +15,21 @@ interface Terms {
 /** These come inside @zxcvbn-ts/language-common and pdfjs-dist, under terms of their own. */
 const ENCLOSED = [
   {
-  names: 'EFF Long Wordlist (eff.org/dice)',
-  licence: 'CC BY',
-  copyright: 'Copyright (c) 2016 Electronic Frontier Foundation',
-},
-  { names: 'Adobe CMaps', licence: 'BSD-3-Clause', copyright: 'Copyright 1990-2009 Adobe Systems Incorporated' },
+    names: 'EFF Long Wordlist (eff.org/dice)',
+    licence: 'CC BY',
+    copyright: 'Copyright (c) 2016 Electronic Frontier Foundation',
+  },
+  {
+    names: 'Adobe CMaps',
+    licence: 'BSD-3-Clause',
+    copyright: 'Copyright 1990-2009 Adobe Systems Incorporated',
+  },
   { names: 'PDFium', licence: 'BSD-3-Clause', copyright: 'Copyright 2014 PDFium Authors' },
-  { names: 'OpenJPEG', licence: 'BSD-2-Clause', copyright: 'Copyright (c) 2002-2014, Universite catholique de Louvain (UCL), Belgium' },
+  {
+    names: 'OpenJPEG',
+    licence: 'BSD-2-Clause',
+    copyright: 'Copyright (c) 2002-2014, Universite catholique de Louvain (UCL), Belgium',
+  },
 ];
 
 /** The app's runtime dependencies, fonts included. Those with the same terms share an item. */

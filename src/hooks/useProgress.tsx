@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { Progress } from '../components/ui/feedback/Progress';
-import type { OnProgress } from '../lib/slices';
 import { useServices } from '../contexts/AppContext';
+import type { OnProgress } from '../lib/slices';
 
 /** The screen is drawn again at each step, which holds the work up. */
 const STEPS = 20;

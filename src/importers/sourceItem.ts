@@ -22,7 +22,8 @@ export type Source =
   | 'SafeInCloud'
   | 'Simplenote'
   | 'Standard Notes'
-  | 'TXT' | 'XLSX';
+  | 'TXT'
+  | 'XLSX';
 
 export const ITEM_PARTS = [
   'attachment',

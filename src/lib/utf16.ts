@@ -8,7 +8,9 @@ export function decodeUtf16(bytes: Uint8Array, isLittleEndian: boolean): string 
   let text = '';
   for (let start = 0; start < count; start += UNITS_AT_ONCE) {
     const length = Math.min(UNITS_AT_ONCE, count - start);
-    const units = Array.from({ length }, (_, index) => view.getUint16(2 * (start + index), isLittleEndian));
+    const units = Array.from({ length }, (_, index) =>
+      view.getUint16(2 * (start + index), isLittleEndian),
+    );
     text += String.fromCharCode(...units);
   }
   return text;

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { openApp } from '../app';
 import { bytesOf } from '../importing';
 import { tap, type } from '../user';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 const keyFile = bytesOf('any file at all');
 const database = readFileSync(join(__dirname, '../../src/importers/fixtures/withKeyFile.kdbx'));

@@ -39,13 +39,19 @@ it.each([
   ['Tom', 'Shed\nTom'],
   ['Anna', 'Anna\nShed\nTom'],
 ])('makes no copy when one device adds Tom and the other %s', async (name, tags) => {
-  const lines = await afterSyncing((phone) => tag(phone, 'Tom'), (tablet) => tag(tablet, name));
+  const lines = await afterSyncing(
+    (phone) => tag(phone, 'Tom'),
+    (tablet) => tag(tablet, name),
+  );
 
   expect(lines).toEqual([`Bike: 0742, ${tags}`]);
 });
 
 it('does not bring back an entry that another device deleted', async () => {
-  const lines = await afterSyncing((phone) => tag(phone, 'Tom'), (tablet) => tablet.vault.remove(bike.id));
+  const lines = await afterSyncing(
+    (phone) => tag(phone, 'Tom'),
+    (tablet) => tablet.vault.remove(bike.id),
+  );
 
   expect(lines).toEqual([]);
 });

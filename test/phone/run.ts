@@ -174,7 +174,10 @@ export function startRun(device: Services, gate: Gate): Run {
     },
     sandbox: { ...device.sandbox, ...gated('sandbox', device.sandbox, ['readPage']) },
     scanner: { ...device.scanner, ...gated('scanner', device.scanner, ['requestPermission']) },
-    screenGuard: { ...device.screenGuard, ...gated('screenGuard', device.screenGuard, ['protect']) },
+    screenGuard: {
+      ...device.screenGuard,
+      ...gated('screenGuard', device.screenGuard, ['protect']),
+    },
     timers: {
       after: (milliseconds, work) =>
         device.timers.after(milliseconds, () => {

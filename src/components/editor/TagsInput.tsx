@@ -7,10 +7,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '../../contexts/AppContext';
 import { fold } from '../../vault/fold';
 import { tagsInUse, tagsOf } from '../../vault/tags';
+import { NewTagField } from '../list/NewTagField';
 import { Chip } from '../ui/inputs/Chip';
 import { ChipWrap } from '../ui/inputs/ChipWrap';
 import { Section } from '../ui/layout/Section';
-import { NewTagField } from '../list/NewTagField';
 
 const MAX_OFFERED = 12;
 
@@ -48,7 +48,12 @@ export function TagsInput(): ReactNode {
           />
         ))}
       </ChipWrap>
-      <NewTagField value={typed} onChangeText={editor.typeNewTag} onAdd={editor.addNewTag} error={problem && t(`problems.${problem}`)} />
+      <NewTagField
+        value={typed}
+        onChangeText={editor.typeNewTag}
+        onAdd={editor.addNewTag}
+        error={problem && t(`problems.${problem}`)}
+      />
     </Section>
   );
 }

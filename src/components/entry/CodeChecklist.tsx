@@ -31,11 +31,14 @@ export function CodeChecklist({ entryId, field }: { entryId: string; field: Fiel
         aria-hidden
         label={tally}
         segments={[
-          { fraction: remaining.length / codes.length, tone: status === 'enough' ? 'accent' : 'warning' },
+          {
+            fraction: remaining.length / codes.length,
+            tone: status === 'enough' ? 'accent' : 'warning',
+          },
         ]}
       />
       {status === 'runningOut' && <Notice tone="warning" message={t('codes.few')} />}
-{status === 'allUsed' && <Notice tone="warning" message={t('analysis.advice.codes')} />}
+      {status === 'allUsed' && <Notice tone="warning" message={t('analysis.advice.codes')} />}
       <Button label={t('codes.copyNext')} icon={Copy} disabled={!hasNext} onPress={copyNext} />
     </Column>
   );

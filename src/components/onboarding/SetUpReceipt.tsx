@@ -6,9 +6,9 @@ import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
 import { useApp, useServices } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
+import { FileProgress } from '../sync/FileProgress';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
-import { FileProgress } from '../sync/FileProgress';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();

@@ -191,5 +191,7 @@ describe("other apps' CSV files", () => {
 it("hides a RoboForm form's field that stands under another column's name", async () => {
   const header = 'Name,Url,MatchUrl,Login,Pwd,Note,Folder,RfFieldsV2';
   const { entries } = await read(`${header}\n"PIN,,,pwd,0483",,,iprado,,,,`);
-  expect(entries).toMatchObject([{ title: 'iprado', fields: [{}, { value: '0483', hidden: true }] }]);
+  expect(entries).toMatchObject([
+    { title: 'iprado', fields: [{}, { value: '0483', hidden: true }] },
+  ]);
 });

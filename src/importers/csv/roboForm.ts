@@ -38,7 +38,11 @@ export function unpackRoboForm(item: SourceItem): SourceItem {
 function withoutFormInSight(item: SourceItem): SourceItem {
   const strays = (['title', 'folder'] as const).filter((part) => FORM_FIELD.test(item[part] ?? ''));
   return strays.reduce(
-    (row, part) => ({ ...row, [part]: '', fields: [...row.fields, sourceField('', item[part] ?? '')] }),
+    (row, part) => ({
+      ...row,
+      [part]: '',
+      fields: [...row.fields, sourceField('', item[part] ?? '')],
+    }),
     item,
   );
 }

@@ -1,7 +1,7 @@
 import { checkMarkCount } from './markCount';
+import { decodeUtf16 } from '../../lib/utf16';
 import { ImportError } from '../importError';
 import { sourceField, readableLabel, type SourceField } from '../sourceItem';
-import { decodeUtf16 } from '../../lib/utf16';
 
 /**
  * An object of a JSON file. The readers below take a missing value as empty and refuse one of the

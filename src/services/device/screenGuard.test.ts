@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 
 import { screenGuard } from './screenGuard';
 
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-screen-capture');
 
 beforeEach(() => jest.clearAllMocks());

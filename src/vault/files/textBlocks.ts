@@ -63,7 +63,6 @@ function utf16(bytes: Uint8Array, isLittleEndian: boolean): Units {
     length: Math.floor(bytes.length / 2),
     at: (index) => view.getUint16(2 * index, isLittleEndian),
     startsCharacter: (unit) => unit < 0xdc00 || unit > 0xdfff,
-    decode: (start, end) =>
-      decodeUtf16(bytes.subarray(2 * start, 2 * end), isLittleEndian),
+    decode: (start, end) => decodeUtf16(bytes.subarray(2 * start, 2 * end), isLittleEndian),
   };
 }

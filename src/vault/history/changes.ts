@@ -1,5 +1,5 @@
-import { fileFields, shownFields, type Entry, type Field } from '../model/entry';
 import { cardColorOf, differInColor, type CardColor } from '../model/cardColors';
+import { fileFields, shownFields, type Entry, type Field } from '../model/entry';
 import { templateOf, type TemplateName } from '../model/templates';
 
 /** Carries the new title, category, colour or field. A removed field is as it was. */

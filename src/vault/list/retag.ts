@@ -7,7 +7,15 @@ import {
   MAX_VALUE_LENGTH,
 } from '../model/limits';
 import { ROLES } from '../model/roles';
-import { distinctTags, findTag, isSameTag, isTagsField, tagsOf, withoutTags, type TagUse } from '../tags';
+import {
+  distinctTags,
+  findTag,
+  isSameTag,
+  isTagsField,
+  tagsOf,
+  withoutTags,
+  type TagUse,
+} from '../tags';
 
 export interface TagChanges {
   added: string[];

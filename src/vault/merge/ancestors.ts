@@ -44,7 +44,8 @@ export function ticksOf(field: Field): string[] {
 
 /** True when more than the entry's marks and tags have changed since. */
 export function wasEditedSince(ancestor: Ancestor, entry: Entry): boolean {
-  if (ancestor.untaggedDigest === undefined) return contentDigestOf(entry) !== ancestor.contentDigest;
+  if (ancestor.untaggedDigest === undefined)
+    return contentDigestOf(entry) !== ancestor.contentDigest;
   return contentDigestOf(withoutTags(entry)) !== ancestor.untaggedDigest;
 }
 

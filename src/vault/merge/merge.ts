@@ -1,8 +1,8 @@
 import { wasEditedSince, type Ancestor } from './ancestors';
 import { withMarksOf } from './marks';
+import { withTagsOf } from './mergeTags';
 import { differsAtMostInTags } from '../model/content';
 import { hiddenLike, type Entry } from '../model/entry';
-import { withTagsOf } from './mergeTags';
 
 export interface Merged {
   /** It has the marks and tags of both. Its revision is just the higher of theirs. */

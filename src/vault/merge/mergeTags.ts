@@ -14,7 +14,8 @@ export function withTagsOf(other: Entry, entry: Entry, ancestor: Ancestor | null
   const { fields } = withoutTags(entry);
   const field = entry.fields.find(isTagsField) ?? other.fields.find(isTagsField);
   // Where another client has hidden the field, it is no longer the tags.
-  if (!field || tags.length === 0 || fields.some(({ id }) => id === field.id)) return { ...entry, fields };
+  if (!field || tags.length === 0 || fields.some(({ id }) => id === field.id))
+    return { ...entry, fields };
   // They are sorted, so that every device makes the same entry.
   const value = tags.sort().join('\n');
   const order = Math.max(-1, ...fields.map((kept) => kept.order)) + 1;

@@ -24,7 +24,11 @@ export interface KeptVersion extends KeptHeader {
 export type KeptRow = KeptHeader & SealedEntry;
 
 /** Sets the entry's stored version aside, still sealed, before this one replaces it. */
-export async function keepStoredVersion(sql: Sql, { id, deleted }: Entry, now: Date): Promise<void> {
+export async function keepStoredVersion(
+  sql: Sql,
+  { id, deleted }: Entry,
+  now: Date,
+): Promise<void> {
   // A deleted entry is kept too, and must not push out the oldest of its own earlier versions.
   const limit = deleted ? KEPT_VERSIONS + 1 : KEPT_VERSIONS;
   await sql.run(

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FINDING_ORDERS, type FindingOrder } from '../../../analysis/sortFindings';
 import { FindingList } from '../../../components/analysis/FindingList';
 import { Overview } from '../../../components/analysis/Overview';
-import { SortButton } from '../../../components/ui/inputs/SortButton';
 import { useAnalysis } from '../../../components/analysis/useAnalysis';
+import { SortButton } from '../../../components/ui/inputs/SortButton';
 import { TabScreen } from '../../../components/ui/layout/TabScreen';
 import { LockButton } from '../../../components/unlock/LockButton';
 import { useIsPro } from '../../../hooks/useIsPro';
@@ -23,7 +23,14 @@ export default function AnalysisScreen(): ReactNode {
       subtitle={t('analysis.subtitle')}
       actions={
         <>
-          {hasList && <SortButton orders={FINDING_ORDERS} chosen={order} labelOf={(choice) => t(`analysis.orders.${choice}`)} onChoose={setOrder} />}
+          {hasList && (
+            <SortButton
+              orders={FINDING_ORDERS}
+              chosen={order}
+              labelOf={(choice) => t(`analysis.orders.${choice}`)}
+              onChoose={setOrder}
+            />
+          )}
           <LockButton />
         </>
       }

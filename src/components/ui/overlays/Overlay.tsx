@@ -3,10 +3,10 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Portal } from './Portal';
+import { useAndroidBack } from './useAndroidBack';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { useWithdrawSnackbarAction } from '../feedback/Snackbar';
 import { FadeIn } from '../layout/FadeIn';
-import { useAndroidBack } from './useAndroidBack';
 
 interface OverlayProps {
   onDismiss: () => void;
