@@ -66,6 +66,22 @@ describe('the count of changes', () => {
     expect(changesOf(app)).toBe(1);
   });
 
+  it.each([
+    ['older', [0, 1]],
+    ['newer', [1, 0]],
+  ])('goes by the newer of two backups when the %s is saved first', async (_, order) => {
+    const app = await changedVault();
+    const backups = [await exportFrom(app)];
+    await addEntry(app);
+    app.phone.clock.advance(1000);
+    backups.push(await exportFrom(app));
+    await addEntry(app);
+
+    for (const index of order) await recordBackupSaved(app, backups[index]);
+
+    expect(changesOf(app)).toBe(1);
+  });
+
   it('drops only once for a file that is saved twice', async () => {
     const app = await changedVault();
     const backup = await exportFrom(app);

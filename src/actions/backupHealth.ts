@@ -11,6 +11,7 @@ const ENTRIES_FOR_FIRST_REMINDER = 3;
 export interface Checkpoint {
   exportedAt: string;
   changesIncluded: number;
+  changesEver: number;
 }
 
 export type BackupStanding = 'nothingToSave' | 'behind' | 'current';
@@ -30,27 +31,28 @@ export function isBackupOverdue(settings: Settings, now: Date): boolean {
 
 /** Counts, in the settings, changes that no saved backup holds. */
 export function countUnsavedChanges({ services, settings }: App, count: number): Promise<void> {
-  const { backupAwaitedSince, changesSinceExport } = settings.getState();
+  const { backupAwaitedSince, changesEver, changesSinceExport } = settings.getState();
   return settings.record({
+    changesEver: changesEver + count,
     changesSinceExport: changesSinceExport + count,
     backupAwaitedSince: backupAwaitedSince ?? services.clock.now().toISOString(),
   });
 }
 
 export function takeCheckpoint({ services, settings }: App): Checkpoint {
-  const changesIncluded = settings.getState().changesSinceExport;
-  return { exportedAt: services.clock.now().toISOString(), changesIncluded };
+  const { changesEver, changesSinceExport: changesIncluded } = settings.getState();
+  return { exportedAt: services.clock.now().toISOString(), changesIncluded, changesEver };
 }
 
 /** That export is now kept somewhere. Later changes still count, as does each file that it lacks. */
 export async function recordBackupSaved(
   { settings }: App,
-  { exportedAt, changesIncluded, lackingFiles }: Checkpoint & { lackingFiles: LackingFile[] },
+  { exportedAt, changesEver, lackingFiles }: Checkpoint & { lackingFiles: LackingFile[] },
 ): Promise<void> {
-  // One file may be saved to several places, but its changes are taken off only once.
-  if (settings.getState().lastExportAt === exportedAt) return;
-  const changesSinceExport =
-    settings.getState().changesSinceExport - changesIncluded + lackingFiles.length;
+  const laterChanges = settings.getState().changesEver - changesEver;
+  // A backup that holds more was saved meanwhile.
+  if (laterChanges > settings.getState().changesSinceExport) return;
+  const changesSinceExport = laterChanges + lackingFiles.length;
   const backupAwaitedSince = changesSinceExport > 0 ? exportedAt : null;
   await settings.record({ lastExportAt: exportedAt, changesSinceExport, backupAwaitedSince });
 }

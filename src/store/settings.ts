@@ -66,6 +66,8 @@ const vaultSettingsSchema = v.object({
   showsLastFour: offByDefault,
   lastExportAt: timeOrNull,
   changesSinceExport: count,
+  /** No backup takes anything off this, so it tells how many came after any one of them. */
+  changesEver: count,
   /** When the wait for a backup began: the first change after one, or a dismissed reminder. */
   backupAwaitedSince: timeOrNull,
   backupReminderDismissed: offByDefault,
