@@ -4,6 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLockOnUnmount } from './useLockOnUnmount';
+import { lockVault } from '../../actions/lock';
 import { useApp } from '../../contexts/AppContext';
 import { useEntry } from '../../hooks/useEntry';
 import { hasSameContent } from '../../vault/model/content';
@@ -21,26 +23,24 @@ interface LockOnCloseProps {
  */
 export function LockOnClose({ description, onTurnOn }: LockOnCloseProps): ReactNode {
   const { t } = useTranslation();
-  const { session } = useApp();
+  const app = useApp();
   const navigation = useNavigation();
   const entry = useEntry(useLocalSearchParams<{ entryId: string }>().entryId);
   const [handedOver, setHandedOver] = useState<Entry>();
   const isOn = handedOver !== undefined;
 
-  usePreventRemove(isOn, () => session.lock('user'));
+  usePreventRemove(isOn, () => lockVault(app));
+  useLockOnUnmount(isOn);
 
   useEffect(() => {
-    if (!isOn) return;
     // Half a swipe back would uncover the screen underneath.
-    navigation.setOptions({ gestureEnabled: false });
-    // The view also goes without being closed, when sync deletes its entry.
-    return () => session.lock('user');
-  }, [isOn, navigation, session]);
+    if (isOn) navigation.setOptions({ gestureEnabled: false });
+  }, [isOn, navigation]);
 
   // A new value that sync brings is not the guest's to see.
   useLayoutEffect(() => {
-    if (handedOver && entry && !hasSameContent(handedOver, entry)) session.lock('user');
-  }, [entry, handedOver, session]);
+    if (handedOver && entry && !hasSameContent(handedOver, entry)) lockVault(app);
+  }, [app, entry, handedOver]);
 
   function turnOn(): void {
     setHandedOver(entry);

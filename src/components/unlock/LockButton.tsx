@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lockAndRequirePassword } from '../../actions/lock';
+import { lockAndRequirePassword, lockVault } from '../../actions/lock';
 import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useTask } from '../../hooks/useTask';
@@ -23,7 +23,7 @@ export function LockButton(): ReactNode {
     () => lockAndRequirePassword(app),
     () => showSnackbar(t('lock.keyStays'), 'danger'),
   );
-  const lock = (): void => app.session.lock('user');
+  const lock = (): void => lockVault(app);
 
   return (
     <>

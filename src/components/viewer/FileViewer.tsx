@@ -4,6 +4,7 @@ import { BlackTheme } from './BlackTheme';
 import { useHandOver } from './useHandOver';
 import { usePlace } from './usePlace';
 import { ViewerPage } from './ViewerPage';
+import { lockVault } from '../../actions/lock';
 import { useApp } from '../../contexts/AppContext';
 import type { LabelledFile } from '../../vault/model/fileRef';
 import { Overlay } from '../ui/overlays/Overlay';
@@ -20,11 +21,11 @@ interface FileViewerProps {
 
 /** Covers the screen for as long as it is mounted. It has no route, so drafts can use it too. */
 export function FileViewer({ files, startId, onClose, onOptions }: FileViewerProps): ReactNode {
-  const { session } = useApp();
+  const app = useApp();
   const handOver = useHandOver(files);
   const [index, show] = usePlace(handOver.allowed, startId);
   const shown = handOver.allowed[index];
-  const close = handOver.isOn ? () => session.lock('user') : onClose;
+  const close = handOver.isOn ? () => lockVault(app) : onClose;
 
   const onNoneLeft = useEffectEvent(close);
   useLayoutEffect(() => {

@@ -1,7 +1,7 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useApp } from '../../contexts/AppContext';
 import type { LabelledFile } from '../../vault/model/fileRef';
+import { useLockOnUnmount } from '../handOver/useLockOnUnmount';
 
 interface HandOver {
   isOn: boolean;
@@ -13,12 +13,9 @@ interface HandOver {
 
 /** The viewer's "Lock on close". */
 export function useHandOver(files: LabelledFile[]): HandOver {
-  const { session } = useApp();
   const [handedOver, turnOn] = useState<LabelledFile>();
   const isOn = handedOver !== undefined;
-
-  // The viewer also goes without being closed, when sync deletes its entry.
-  useLayoutEffect(() => (isOn ? () => session.lock('user') : undefined), [isOn, session]);
+  useLockOnUnmount(isOn);
 
   const allowed = handedOver
     ? files.filter(({ id, file }) => id === handedOver.id && file.id === handedOver.file.id)
