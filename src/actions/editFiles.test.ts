@@ -3,6 +3,8 @@ import { entryIn } from '../../test/editing';
 import { makeEntry, makeField, pinEntry } from '../../test/entries';
 import { attach, makeContent, onEntry, opensAs, storedFileIds } from '../../test/files';
 import { openVault, reopen } from '../../test/stores';
+import { pause } from '../lib/slices';
+import { withFieldChanged } from '../vault/editing/draft';
 import { withFileMoved } from '../vault/editing/draftFiles';
 import { fileFields, shownFields } from '../vault/model/entry';
 import { MAX_FILE_BYTES } from '../vault/model/limits';
@@ -109,6 +111,55 @@ it('keeps a file that reaches the unsaved edit after the user has left the app',
 
   const [draft] = await (await reopen(app)).editor.unsavedDrafts();
   expect(draft.fields.at(-1).label).toBe('Front');
+});
+
+it('keeps a file in the unsaved edit when the vault locks while it is being written', async () => {
+  const app = await openVault({ entries: [safe] });
+  const content = small('Front');
+  app.editor.startEditing(safe);
+  const release = app.phone.faults.hold('sql.run');
+  const adding = addFile(app, { entryId: safe.id, isDraft: true }, content);
+  await pause();
+
+  app.session.lock('app');
+  release();
+  await adding;
+
+  const reopened = await reopen(app);
+  const [draft] = await reopened.editor.unsavedDrafts();
+  expect(await opensAs(reopened, draft.fields.at(-1).file, content)).toBe(true);
+});
+
+it('takes a file out of the unsaved edit again when the disk has no room for it', async () => {
+  const app = await openVault({ entries: [safe] });
+  app.editor.startEditing(safe);
+  const before = app.editor.getState().draft;
+  app.phone.faults.fillDisk();
+
+  const adding = addFile(app, { entryId: safe.id, isDraft: true }, small('Front'));
+
+  await expect(adding).rejects.toThrow('disk');
+  expect(await app.editor.unsavedDrafts()).toEqual([before]);
+});
+
+it('uses up no earlier version to add, move or rename a file', async () => {
+  const app = await openVault({ entries: [safe] });
+
+  await attach(app, safe, small('Front'));
+  const { id } = await attach(app, safe, small('Back'));
+  await editFiles(app, onEntry(safe), (draft) => withFileMoved(draft, id, -1));
+  await editFiles(app, onEntry(safe), (draft) => withFieldChanged(draft, id, { label: 'Rear' }));
+
+  expect((await app.history.read(safe.id)).earlier).toEqual([]);
+});
+
+it('keeps an earlier version when a file is replaced', async () => {
+  const app = await openVault({ entries: [safe] });
+  const front = await attach(app, safe, small('Front'));
+
+  await replaceFile(app, onEntry(safe), front, small('rotated.jpg'));
+
+  expect((await app.history.read(safe.id)).earlier).toHaveLength(1);
 });
 
 it('starts another entry like it without the files', async () => {

@@ -4,7 +4,7 @@ import { draftOf, withoutField, type Draft, type DraftField } from '../vault/edi
 import { fileField } from '../vault/editing/draftFiles';
 import { saveDraft } from '../vault/editing/saveDraft';
 import { placesForFiles, requireRoomForFiles } from '../vault/files/room';
-import type { FileContent } from '../vault/files/storedFiles';
+import { newFileRef, type FileContent } from '../vault/files/storedFiles';
 import { isFileField } from '../vault/model/fileRef';
 
 /** The draft in the editor, or a stored entry, on which each change is saved at once. */
@@ -59,14 +59,51 @@ export function addFile(
 
 /** Adds them in one change. Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
 export async function addFiles(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
-  await app.files.betweenSweeps(async () => {
-    const entries = await app.vault.whenLoaded();
-    const sizes = files.map(({ content }) => content.bytes.length);
-    requireRoomForFiles(sizes, draftFor(app, owner), entries);
-    const added: DraftField[] = [];
-    for (const { content, label } of files) added.push(await storeAsField(app, content, label));
-    await editFiles(app, owner, (draft) => ({ ...draft, fields: [...draft.fields, ...added] }));
-  });
+  if (owner.isDraft) await addToDraft(app, owner, files);
+  else await app.files.betweenSweeps(() => addToEntry(app, owner, files));
+}
+
+/** The draft names the files first. Storing them needs no vault key, so a lock cannot lose them. */
+async function addToDraft(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
+  const { crypto } = app.services;
+  await requireRoomForAll(app, owner, files);
+  const added = files.map(({ content, label }) => ({
+    field: fileField(randomId(crypto), label, newFileRef(crypto, content)),
+    bytes: content.bytes,
+  }));
+  const fields = added.map(({ field }) => field);
+
+  // All start at once, so that a tile's first read waits behind its file's write.
+  const writes = [
+    editFiles(app, owner, (draft) => withFieldsAdded(draft, fields)),
+    ...added.map(({ field, bytes }) => app.files.stored.addAs(field.file, bytes)),
+  ];
+  try {
+    await Promise.all(writes);
+  } catch (error) {
+    for (const { id } of fields) app.editor.removeField(id);
+    await Promise.allSettled([...writes, app.editor.setAside()]);
+    void app.files.sweep();
+    throw error;
+  }
+}
+
+/** The files come first, because a saved entry syncs and must never name what a full disk refused. */
+async function addToEntry(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
+  await requireRoomForAll(app, owner, files);
+  const fields: DraftField[] = [];
+  for (const { content, label } of files) fields.push(await storeAsField(app, content, label));
+  await editFiles(app, owner, (draft) => withFieldsAdded(draft, fields));
+}
+
+async function requireRoomForAll(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
+  const entries = await app.vault.whenLoaded();
+  const sizes = files.map(({ content }) => content.bytes.length);
+  requireRoomForFiles(sizes, draftFor(app, owner), entries);
+}
+
+function withFieldsAdded(draft: Draft, fields: DraftField[]): Draft {
+  return { ...draft, fields: [...draft.fields, ...fields] };
 }
 
 /** Puts new content, such as a rotated photo, in a file's place and under its label. */

@@ -1,4 +1,5 @@
-import { orderedFields, type Entry, type Field } from './entry';
+import { isOnlyFile, orderedFields, type Entry, type Field } from './entry';
+import { filesNamedBy } from './fileRef';
 import { withEmptyBoxes } from '../notes/checkboxes';
 import { withoutTags } from '../tags';
 
@@ -19,6 +20,19 @@ export function hasSameContent(a: Entry, b: Entry): boolean {
 
 export function differsAtMostInTags(a: Entry, b: Entry): boolean {
   return hasSameContent(withoutTags(a), withoutTags(b));
+}
+
+/** True when a change touches only tags, or adds, moves or renames files. */
+export function onlyTidiesOrAddsFiles(before: Entry, after: Entry): boolean {
+  const filesAfter = filesNamedBy([after]);
+  const keepsEveryFile = filesNamedBy([before]).every(({ id, key }) =>
+    filesAfter.some((file) => file.id === id && file.key === key),
+  );
+  return keepsEveryFile && differsAtMostInTags(withoutFiles(before), withoutFiles(after));
+}
+
+function withoutFiles(entry: Entry): Entry {
+  return { ...entry, fields: entry.fields.filter((field) => !isOnlyFile(field)) };
 }
 
 export function hasSameFieldContent(a: Field, b: Field): boolean {

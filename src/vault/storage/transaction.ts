@@ -10,7 +10,7 @@ import type { Crypto } from '../../services/crypto';
 import { forgetServerBlob, isRowSynced, readServerBlob } from '../../sync/syncRows';
 import { keepAncestor } from '../merge/ancestors';
 import { countEdit } from '../merge/edits';
-import { differsAtMostInTags } from '../model/content';
+import { differsAtMostInTags, onlyTidiesOrAddsFiles } from '../model/content';
 import { tombstoneOf, type Entry } from '../model/entry';
 
 export interface OpenVault {
@@ -55,9 +55,9 @@ export class VaultTransaction {
   async put(version: EntryVersion, fromServer?: SealedEntry): Promise<void> {
     const { entry } = version;
     const replaced = (await this.read(entry.id))?.entry;
-    // Tidying up tags must not push an old PIN out of the kept versions.
+    // Tidying up tags or scanning pages must not push an old PIN out of the kept versions.
     const losesContent = replaced
-      ? !replaced.deleted && !differsAtMostInTags(replaced, entry)
+      ? !replaced.deleted && !onlyTidiesOrAddsFiles(replaced, entry)
       : this.damagedIds.has(entry.id);
     if (losesContent) await keepStoredVersion(this.sql, entry, this.now);
     if (fromServer) await writeEntryRow(this.sql, fromServer, { isSynced: true });
