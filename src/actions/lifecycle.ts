@@ -117,18 +117,23 @@ function onReconnect(app: App): void {
 }
 
 /** Clears exported and picked files, and shown pictures. The next sweep makes up for a failure. */
-function sweepCache({ services }: App): void {
-  services.files.sweep().catch(() => undefined);
+function sweepCache(app: App): void {
+  app.services.files.sweep().catch(() => undefined);
+  forgetShownPictures(app);
+}
+
+export function forgetShownPictures({ services }: App): void {
   services.pictures.forgetShown().catch(() => undefined);
 }
 
 function listen(app: App): void {
   const { editor, files, history, i18n, plan, services, session, settings, vault } = app;
 
-  session.subscribe(({ isDamaged, phase }, before) => {
+  session.subscribe(({ hasSetAside, isDamaged, phase }, before) => {
     // What was read before the damage showed may have been wrong.
     if (isDamaged && !before.isDamaged && phase === 'unlocked') vault.reload();
     if (before.isDamaged && !isDamaged) backUpSoon(app);
+    if (before.hasSetAside && !hasSetAside && phase === 'unlocked') void files.sweep();
     if (phase === before.phase) return;
     if (phase === 'unlocked') onUnlock(app);
     if (phase === 'locked') onLock(app);

@@ -1,13 +1,19 @@
 import { damage } from '../../test/backups';
+import { reopenAndCheck, zeroRootPage } from '../../test/damage';
 import { editInEditor, entryIn } from '../../test/editing';
 import { pinEntry } from '../../test/entries';
 import { untilQuiet } from '../../test/faults/drivers';
 import { attach, makeContent, onEntry, opensAs, storedFileIds } from '../../test/files';
-import { openVault, PASSWORD, reopen } from '../../test/stores';
+import { save } from '../../test/history';
+import { launchStores, openVault, PASSWORD, reopen } from '../../test/stores';
+import { changePassword } from '../actions/changePassword';
+import { createVault } from '../actions/createVault';
 import { addFile, editFiles } from '../actions/editFiles';
 import { eraseVault } from '../actions/eraseVault';
+import { repairVault } from '../actions/repair';
 import { VaultLockedError } from '../security/vaultKey';
 import { withoutField } from '../vault/editing/draft';
+import { setAside } from '../vault/storage/fileNames';
 import { KEPT_VERSIONS } from '../vault/storage/keptVersions';
 
 const safe = pinEntry('Safe', '4821');
@@ -125,6 +131,54 @@ it('erases nothing while an entry cannot be read', async () => {
   await damage(app.phone, safe);
 
   expect(await filesOnDisk(await reopen(app))).toEqual([file.id]);
+});
+
+describe('with a database set aside', () => {
+  async function repairedWithoutEntry() {
+    const { app: before, file } = await vaultWithPhoto();
+    const entry = entryIn(before, safe.id);
+    await untilQuiet(before);
+    await zeroRootPage(before.phone, 'entries');
+    const app = await reopenAndCheck(before);
+    await repairVault(app);
+    return { app, entry, file };
+  }
+
+  it('keeps the file of an entry that the repair could not bring back', async () => {
+    const { app, file } = await repairedWithoutEntry();
+
+    expect(await filesOnDisk(await reopen(app))).toEqual([file.id]);
+  });
+
+  it('keeps the files of a lost vault when a new one is made', async () => {
+    const { app: lost, file } = await vaultWithPhoto();
+    lost.phone.kill();
+    await setAside(lost.phone.databases);
+    const app = await launchStores(lost.phone);
+
+    await createVault(app, PASSWORD);
+
+    expect(await filesOnDisk(app)).toEqual([file.id]);
+  });
+
+  it('erases such a file once its entry has come back and is erased', async () => {
+    const { app, entry } = await repairedWithoutEntry();
+    await save(app, entry);
+    await app.vault.remove(safe.id);
+    await untilQuiet(app);
+
+    await app.history.eraseDeleted([(await app.history.read(safe.id)).deletion]);
+
+    expect(await filesOnDisk(app)).toEqual([]);
+  });
+
+  it('erases such a file along with that database', async () => {
+    const { app } = await repairedWithoutEntry();
+
+    await changePassword(app, PASSWORD, 'a new master password');
+
+    expect(await filesOnDisk(app)).toEqual([]);
+  });
 });
 
 it('erases every file with the vault', async () => {

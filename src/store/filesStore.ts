@@ -7,6 +7,7 @@ import { createQueue, type Queue } from '../lib/queue';
 import type { Services } from '../services/services';
 import { createFileFolder } from '../vault/files/fileFolder';
 import { findKeptFiles, type KeptFile } from '../vault/files/keptFiles';
+import { spareForSetAside } from '../vault/files/sparedFiles';
 import { createStoredFiles, type StoredFiles } from '../vault/files/storedFiles';
 import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
 
@@ -22,7 +23,7 @@ export interface FilesStore extends ReadableStore<FilesState> {
   stored: StoredFiles;
   /** Null when the file is missing or damaged. Rejects if the vault locks first. */
   open(file: FileRef): Promise<Uint8Array | null>;
-  /** Erases the files that no entry, kept version or unsaved edit names. Never rejects. */
+  /** Erases what no entry, kept version, unsaved edit or set-aside vault needs. Never rejects. */
   sweep(): Promise<void>;
   /** Runs a job that stores files before an entry names them, and sweeps up what it leaves. */
   betweenSweeps: Queue;
@@ -70,7 +71,8 @@ export function createFilesStore(
     const opened = session.vault();
     const entries = await vault.whenLoaded();
     const ids = await stored.listIds();
-    if (ids.length === 0) return;
+    const { hasSetAside } = session.getState();
+    if (ids.length === 0 && !hasSetAside) return;
 
     // Usually the entries name every file, and then a sweep need not read the database.
     const others = without(filesNamedBy(entries), ids);
@@ -79,13 +81,15 @@ export function createFilesStore(
     const kept = await findKeptFiles(opened, candidates, store.getState().kept);
     store.setState({ kept });
     const unnamed = without(kept, candidates);
-    if (unnamed.length === 0) return;
+    const spared = hasSetAside ? await spareForSetAside(opened.database, unnamed) : [];
+    const unneeded = unnamed.filter((id) => !spared.includes(id));
+    if (unneeded.length === 0) return;
 
     // An entry that cannot be read may name any file, and may yet be healed.
     await opened.database.check();
     if (opened.database.isDamaged() || vault.getState().damagedIds.length > 0) return;
     // A change meanwhile may have moved a file to where this sweep had already looked.
-    if (vault.getState().entries === entries) await stored.erase(unnamed);
+    if (vault.getState().entries === entries) await stored.erase(unneeded);
   }
 
   return {

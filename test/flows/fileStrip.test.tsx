@@ -8,6 +8,7 @@ import { linkedPair } from '../devices';
 import { makeEntry } from '../entries';
 import { attach, damagePart, makeContent } from '../files';
 import { decodePicture } from '../phone/pictures';
+import { detach } from '../sync/files';
 import { openAppOn } from '../sync/screens';
 import { hold, openTab, tap, type } from '../user';
 
@@ -49,7 +50,9 @@ describe('the strip', () => {
     await stayAway(phone, 600);
 
     expect(shownPictures()).toEqual([]);
-    expect(phone.faults.calls.slice(callsBefore)).toContain('pictures.forgetShown');
+    // The second time is after the screens have gone.
+    const calls = phone.faults.calls.slice(callsBefore);
+    expect(calls.filter((call) => call === 'pictures.forgetShown')).toHaveLength(2);
   });
 
   it('says that a photo is damaged', async () => {
@@ -179,6 +182,7 @@ describe("a file's options", () => {
 
 describe('elsewhere', () => {
   const deletePassport = (app) => app.vault.remove(passport.id);
+  const removeVisa = (app, [, field]) => detach(app, passport, field);
 
   it('the list marks an entry that has files', async () => {
     await openAppWithFiles([visa]);
@@ -187,20 +191,23 @@ describe('elsewhere', () => {
   });
 
   it('an earlier version shows its files, with no way to add to them', async () => {
-    await openPassport();
+    await openPassport([front, visa], removeVisa);
     await chooseInMenu('Earlier versions');
 
     await tap('Changed: visa.pdf');
 
-    expect(tileLabels()).toEqual(['Front']);
+    expect(tileLabels()).toEqual(['Front', 'visa.pdf']);
     expect(screen.queryByRole('button', { name: 'Add a photo or file' })).toBeNull();
   });
 
   it('an earlier version names the file that came after it, with nothing to reveal', async () => {
-    await openPassport();
+    await openPassport([front], async (app, [field]) => {
+      await detach(app, passport, field);
+      await attach(app, passport, visa);
+    });
     await chooseInMenu('Earlier versions');
 
-    await tap('Changed: visa.pdf');
+    await tap(/^Changed: visa\.pdf/);
 
     expect(screen.getByText('visa.pdf')).toBeVisible();
     expect(screen.queryByLabelText('Hidden')).toBeNull();

@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
-import { type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { forgetShownPictures } from '../../actions/lifecycle';
 import { EnrolAgainDialog } from '../../components/biometrics/EnrolAgainDialog';
 import { RevealedNotes } from '../../components/notes/RevealedNotes';
 import { PasswordPractice } from '../../components/passwords/PasswordPractice';
@@ -13,8 +14,11 @@ import { useApp } from '../../contexts/AppContext';
 
 /** Every route that can show a secret is in this group, which exists only while unlocked. */
 export default function UnlockedLayout(): ReactNode {
-  const { session } = useApp();
-  const isNew = useStore(session, (state) => state.isNew);
+  const app = useApp();
+  const isNew = useStore(app.session, (state) => state.isNew);
+
+  // The lock does this too, but then the pictures are still on screen and can be cached again.
+  useEffect(() => () => forgetShownPictures(app), [app]);
 
   return (
     <RevealedNotes>

@@ -204,6 +204,17 @@ describe('sweeping', () => {
     expect(copy.exists).toBe(false);
   });
 
+  it('goes on past a folder that will not delete', async () => {
+    await files.sweep();
+    await writeBackup();
+    const copy = fileAt(Paths.cache, 'Camera', 'shot.jpg');
+    jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+      throw new Error('Busy');
+    });
+    await expect(files.sweep()).rejects.toThrow('Busy');
+    expect(copy.exists).toBe(false);
+  });
+
   it('leaves the rest of the cache alone', async () => {
     const font = fileAt(Paths.cache, 'font.ttf');
     await files.sweep();

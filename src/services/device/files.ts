@@ -94,15 +94,24 @@ function itemsIn(folder: Directory): (Directory | File)[] {
   return folder.exists ? folder.list() : [];
 }
 
-async function sweep(): Promise<void> {
-  for (const name of LIBRARY_FOLDERS) removeLibraryFolder(name);
-  for (const item of itemsIn(new Directory(Paths.cache, OUTGOING_FOLDER))) remove(item);
-  if (Platform.OS !== 'ios') return;
+/** iOS puts the picker's copies in tmp/<bundle identifier>-Inbox. */
+function inboxes(): (Directory | File)[] {
+  if (Platform.OS !== 'ios') return [];
+  const items = itemsIn(new Directory(Paths.document.parentDirectory, 'tmp'));
+  return items.filter(({ name }) => name.endsWith('-Inbox'));
+}
 
-  // iOS puts the picker's copies in tmp/<bundle identifier>-Inbox.
-  for (const item of itemsIn(new Directory(Paths.document.parentDirectory, 'tmp'))) {
-    if (item.name.endsWith('-Inbox')) remove(item);
-  }
+/** A failure rejects, but only after every item has had its turn. */
+async function tryEach<Item>(items: readonly Item[], work: (item: Item) => void): Promise<void> {
+  await Promise.all(items.map(async (item) => work(item)));
+}
+
+async function sweep(): Promise<void> {
+  await Promise.all([
+    tryEach(itemsIn(new Directory(Paths.cache, OUTGOING_FOLDER)), remove),
+    tryEach(LIBRARY_FOLDERS, removeLibraryFolder),
+    tryEach(inboxes(), remove),
+  ]);
 }
 
 export const files: Files = { offersSaveToFolder: Platform.OS === 'android', pick, create, sweep };
