@@ -43,3 +43,11 @@ export function damagePart(phone: Phone, file: FileRef, index = 0) {
   const statement = 'UPDATE pieces SET sealed = zeroblob(length(sealed)) WHERE piece = ?';
   return databaseOf(phone, file).run(statement, [index]);
 }
+
+/** The disk refuses this file, until the function that this returns is called. */
+export function refuseReads(phone: Phone, file: FileRef) {
+  const database = databaseOf(phone, file);
+  const { open } = database;
+  database.open = () => Promise.reject(new Error('disk I/O error'));
+  return () => void (database.open = open);
+}

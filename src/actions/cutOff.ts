@@ -17,7 +17,7 @@ import type { FileRef } from '../vault/model/fileRef';
 export interface LeftBehind {
   /** The entries of the old space that this device cannot read. */
   entryIds: string[];
-  /** The files of which neither this device nor the old space has a sound copy. */
+  /** The files that this device lacks, and could not get from the old space or had no room for. */
   files: FileRef[];
 }
 
@@ -36,19 +36,21 @@ export type CutOffOutcome = 'done' | 'declined' | 'wrongPassword';
 export async function cutOffOtherDevices(
   app: App,
   password: string,
-  { newPassword = password, mayLeaveBehind }: CutOffOptions = {},
+  { newPassword = password, mayLeaveBehind = async () => false }: CutOffOptions = {},
 ): Promise<CutOffOutcome> {
   const { services, sync } = app;
+  const nextLock = app.session.nextLock();
   if (!(await checkPassword(app, password))) return 'wrongPassword';
   // If this ends before its commit, the app asks again.
   await sync.note({ suggestedCutOff: newPassword === password ? 'plain' : 'withNewPassword' });
 
   const isSheetStillRight = newPassword === password && sheetStandingOf(app) === 'kept';
   const vaultId = newVaultId(services.crypto);
-  const keys = await sync.afterTakingAll(async (old, files) => {
+  const keys = await sync.afterTakingAll(async (old, { missing: files }) => {
     const entryIds = await old.read(listMissedIds);
     const hasEverything = entryIds.length === 0 && files.length === 0;
-    if (!hasEverything && !(await mayLeaveBehind?.({ entryIds, files }))) return null;
+    const ask = (): Promise<boolean> => mayLeaveBehind({ entryIds, files });
+    if (!hasEverything && !(await answerBefore(nextLock, ask))) return null;
 
     const newKeys = await createVaultKeys(services.crypto, newPassword, services.clock.now());
     await moveToNewSpace(app, newKeys, newPassword, { from: old.vaultId, to: vaultId });
@@ -64,6 +66,15 @@ export async function cutOffOtherDevices(
   await renewKeychainKey(app);
   sync.setRescueCode(rescueCodeOf(keys.key, vaultId));
   return 'done';
+}
+
+/** A lock counts as a no. Nobody can answer after it, and all syncing waits for the answer. */
+async function answerBefore(nextLock: AbortSignal, ask: () => Promise<boolean>): Promise<boolean> {
+  if (nextLock.aborted) return false;
+  const locked = new Promise<boolean>((resolve) => {
+    nextLock.addEventListener('abort', () => resolve(false));
+  });
+  return Promise.race([locked, ask()]);
 }
 
 /** Commits the new key, the new vault ID and the old one to erase, together. */

@@ -1,7 +1,9 @@
 import type { App } from './app';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
+import type { FilesLeft } from '../store/fileSync';
 import type { SyncClient } from '../sync/client';
 import { rescueCodeOf } from '../sync/codes';
+import { FileNotSavedError } from '../sync/fileTransfers';
 import { eraseOldSpaces } from '../sync/oldSpaces';
 import { pullAllThatIsLeft } from '../sync/pull';
 import { newVaultId } from '../sync/space';
@@ -41,7 +43,7 @@ export async function turnOffSync({ settings, sync }: App): Promise<void> {
   sync.stop();
 }
 
-/** False when the owner is not confirmed. It needs no plan. */
+/** False when the owner is not confirmed. It needs no plan. A full disk is a `FileNotSavedError`. */
 export async function eraseSyncedCopy(
   app: App,
   proof: OwnerProof,
@@ -56,12 +58,17 @@ export async function eraseSyncedCopy(
     await sync.unlink({ wasUnlinked: false });
   }
 
+  async function eraseIfAllSaved(client: SyncClient, { unsaved }: FilesLeft): Promise<void> {
+    if (unsaved.length > 0) throw new FileNotSavedError();
+    await erase(client);
+  }
+
   async function pullAndErase(): Promise<void> {
     const client = await sync.openClient();
     await pullAllThatIsLeft(client);
     await erase(client);
   }
 
-  await (downloadsFiles ? sync.afterTakingAll(erase) : sync.betweenRuns(pullAndErase));
+  await (downloadsFiles ? sync.afterTakingAll(eraseIfAllSaved) : sync.betweenRuns(pullAndErase));
   return true;
 }

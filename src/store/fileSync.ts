@@ -1,5 +1,6 @@
 import { createFileTally, type TallyDependencies } from './fileTally';
 import { createQueue, type Queue } from '../lib/queue';
+import type { OnProgress } from '../lib/slices';
 import type { Services } from '../services/services';
 import type { SyncClient } from '../sync/client';
 import { createConnection, SyncUnavailableError } from '../sync/connection';
@@ -8,7 +9,8 @@ import { runFileRound, type RoundReport } from '../sync/fileRound';
 import { openFileSpace, type FileSpace } from '../sync/fileSpace';
 import { findMissing } from '../sync/fileStatus';
 import { finishCutOff } from '../sync/oldSpaces';
-import { DownloadCancelledError, takeAllFiles } from '../sync/takeAllFiles';
+import { DownloadCancelledError, takeFiles } from '../sync/takeFiles';
+import { findKeptFiles } from '../vault/files/keptFiles';
 import type { Entry } from '../vault/model/entry';
 import type { FileRef } from '../vault/model/fileRef';
 
@@ -16,6 +18,13 @@ import type { FileRef } from '../vault/model/fileRef';
 const RELIST_MS = 10 * 60 * 1000;
 
 const FAILED: RoundReport = { problems: ['failed'], isSettled: false, hasSentAll: false };
+
+/** What a last download did not bring. */
+export interface FilesLeft {
+  missing: FileRef[];
+  /** Those of them that the space has, but this device could not save. */
+  unsaved: FileRef[];
+}
 
 /** Moves files in rounds, beside the runs that sync entries, so that no run waits for a file. */
 export interface FileSync {
@@ -29,8 +38,8 @@ export interface FileSync {
   stop(): void;
   /** Ends the round under way, and runs a job before the next. The job may wait for a run. */
   betweenRounds: Queue;
-  /** For such a job. Gives the files that stay missing. A `stop` is a `DownloadCancelledError`. */
-  downloadAll(client: SyncClient): Promise<FileRef[]>;
+  /** For such a job. It can decrypt every file first. A `stop` is a `DownloadCancelledError`. */
+  downloadAll(client: SyncClient, options?: { checksFirst: boolean }): Promise<FilesLeft>;
   /** How many rounds have failed since a part last moved. */
   failures(): number;
   whenIdle(): Promise<void>;
@@ -42,7 +51,7 @@ interface Dependencies extends TallyDependencies {
 }
 
 export function createFileSync(
-  { api, clock }: Pick<Services, 'api' | 'clock'>,
+  { api, clock, screenGuard }: Pick<Services, 'api' | 'clock' | 'screenGuard'>,
   dependencies: Dependencies,
 ): FileSync {
   const { afterRound, betweenRuns, files, session, status, vault } = dependencies;
@@ -139,26 +148,56 @@ export function createFileSync(
     return report;
   }
 
-  async function downloadAll(syncClient: SyncClient): Promise<FileRef[]> {
+  async function downloadAll(
+    syncClient: SyncClient,
+    { checksFirst = false } = {},
+  ): Promise<FilesLeft> {
     download = new AbortController();
-    const client = withFiles(syncClient, download.signal);
+    const { signal } = download;
+    const client = withFiles(syncClient, signal);
+
+    function report(done: number, total: number): void {
+      if (signal.aborted) throw new DownloadCancelledError();
+      client.key.assertUnlocked();
+      tally.update({ lastDownload: { done, total } });
+    }
+
+    async function take(): Promise<FileRef[]> {
+      if (checksFirst) await checkStoredFiles(client, report);
+      return takeFiles(client, namedFiles(client), report);
+    }
+
+    let unsaved: FileRef[] = [];
     try {
-      await takeAllFiles(client, (done, total) => tally.update({ lastDownload: { done, total } }));
+      unsaved = await screenGuard.keepAwakeDuring(take());
     } catch (error) {
-      if (!download.signal.aborted) throw error;
+      if (!signal.aborted) throw error;
     } finally {
       tally.update({ lastDownload: null });
       await tally.recount();
     }
-    if (download.signal.aborted) throw new DownloadCancelledError();
-    return findMissing(files.stored, namedFiles(client));
+    if (signal.aborted) throw new DownloadCancelledError();
+    return { missing: await findMissing(files.stored, namedFiles(client)), unsaved };
   }
 
   function withFiles(client: SyncClient, signal: AbortSignal): FileClient {
     const fileSpaceOf = (vaultId: string): FileSpace => openFileSpace(connection, vaultId, signal);
     const fileSpace = fileSpaceOf(client.vaultId);
     const { stored } = files;
-    return { ...client, betweenRuns, entries, fileSpace, fileSpaceOf, isEveryRowReadable, stored };
+    return {
+      ...client,
+      betweenRuns,
+      entries,
+      fileSpace,
+      fileSpaceOf,
+      isEveryRowReadable,
+      keptAmong,
+      stored,
+    };
+  }
+
+  function keptAmong(ids: string[]): Promise<FileRef[]> {
+    return findKeptFiles(session.vault(), ids, files.getState().kept);
   }
 
   /** Half a vault would make the other half's files look unnamed. */
@@ -182,7 +221,10 @@ export function createFileSync(
   return {
     request,
     doubtSpace: markOutdated,
-    checkEveryFile: () => tally.named().forEach(({ id }) => idsToCheck.add(id)),
+    checkEveryFile() {
+      for (const { id } of tally.named()) idsToCheck.add(id);
+      markOutdated();
+    },
     stop,
     betweenRounds(job) {
       stop();
@@ -192,4 +234,13 @@ export function createFileSync(
     failures: () => failures,
     whenIdle: () => enqueue(tally.recount),
   };
+}
+
+/** From then on, a damaged part counts as lacking. */
+async function checkStoredFiles(client: FileClient, onProgress: OnProgress): Promise<void> {
+  const named = namedFiles(client);
+  for (const [index, file] of named.entries()) {
+    onProgress(index, named.length);
+    await client.stored.checkParts(file);
+  }
 }

@@ -1,5 +1,5 @@
 import type { FilesStore } from './filesStore';
-import { createFileSync } from './fileSync';
+import { createFileSync, type FilesLeft } from './fileSync';
 import type { PlanStore } from './planStore';
 import type { ReadableStore } from './readableStore';
 import { createSecretStore } from './secretStore';
@@ -21,9 +21,9 @@ import { EMPTY_REPORT, runSync } from '../sync/run';
 import { SpaceErasedError } from '../sync/space';
 import { UNREAD_STATUS, type RunResult, type SyncStatus } from '../sync/status';
 import { leaveSpace, updateSyncState } from '../sync/syncState';
-import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
+import { filesNamedBy } from '../vault/model/fileRef';
 
-type LeavingJob<Result> = (client: SyncClient, missingFiles: FileRef[]) => Promise<Result>;
+type LeavingJob<Result> = (client: SyncClient, filesLeft: FilesLeft) => Promise<Result>;
 
 /** Runs syncs, one at a time, and holds what the screens say about them. */
 export interface SyncStore extends ReadableStore<SyncStatus> {
@@ -32,9 +32,11 @@ export interface SyncStore extends ReadableStore<SyncStatus> {
    * entries, and the files follow. Never rejects.
    */
   request(): Promise<void>;
-  /** The same, but it compares every entry and every file with the server's. */
+  /** The same, but it compares every entry with the server's. */
   syncNow(): Promise<void>;
-  /** The same, for when the password or the space has changed, and so the rescue record must. */
+  /** Like `syncNow`, and it downloads every file again to mend either side from the other. */
+  checkFiles(): Promise<void>;
+  /** Like `request`, for when the password or the space has changed, and so the rescue record must. */
   requestWithNewKeys(): Promise<void>;
   /** Waits for the runs that were requested so far, and for their files. */
   whenIdle(): Promise<void>;
@@ -67,13 +69,19 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  { api, clock, crypto, timers }: Pick<Services, 'api' | 'clock' | 'crypto' | 'timers'>,
+  {
+    api,
+    clock,
+    crypto,
+    screenGuard,
+    timers,
+  }: Pick<Services, 'api' | 'clock' | 'crypto' | 'screenGuard' | 'timers'>,
   { connection, diagnostics, files, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
   const store = createSecretStore(session, UNREAD_STATUS);
   const enqueue = createQueue();
   const fileSync = createFileSync(
-    { api, clock },
+    { api, clock, screenGuard },
     { afterRound, betweenRuns: enqueue, files, session, status: store, vault },
   );
   let nextRun: Promise<void> | null = null;
@@ -98,6 +106,11 @@ export function createSyncStore(
   function syncNow(): Promise<void> {
     nextExtent = 'all';
     return request();
+  }
+
+  function checkFiles(): Promise<void> {
+    fileSync.checkEveryFile();
+    return syncNow();
   }
 
   function requestWithNewKeys(): Promise<void> {
@@ -132,7 +145,6 @@ export function createSyncStore(
     if (maySend) {
       const lastReport = await runSync(client, session.meta(), extent);
       if (lastReport.hasPulledAll) fileSync.doubtSpace();
-      if (extent === 'all') fileSync.checkEveryFile();
       await settings.record({ lastSyncAt: clock.now().toISOString() });
       store.setState(lastReport.hasPulledAll ? { lastReport, isRescuable: null } : { lastReport });
       recordResult('succeeded');
@@ -180,11 +192,9 @@ export function createSyncStore(
 
   function afterTakingAll<Result>(job: LeavingJob<Result>): Promise<Result> {
     return fileSync.betweenRounds(async () => {
-      // Damage that nobody has noticed yet can still be mended from this space.
-      for (const file of filesNamedBy(await vault.whenLoaded()))
-        await files.stored.checkParts(file);
-      // The long download comes first, while entries go on syncing.
-      await fileSync.downloadAll(await openClient());
+      // The long download comes first, while entries go on syncing. Damage that nobody has
+      // noticed yet can still be mended from this space.
+      await fileSync.downloadAll(await openClient(), { checksFirst: true });
       return enqueue(async () => {
         const client = await openClient();
         await pullAllThatIsLeft(client);
@@ -230,6 +240,7 @@ export function createSyncStore(
     ...store,
     request,
     syncNow,
+    checkFiles,
     requestWithNewKeys,
     whenIdle: () => enqueue(() => Promise.resolve()).then(fileSync.whenIdle),
     betweenRuns: enqueue,

@@ -13,6 +13,8 @@ export interface FileClient extends SyncClient {
   stored: StoredFiles;
   /** All the live entries, as they are at this moment. */
   entries(): Entry[];
+  /** Those of these files that an earlier version or a deleted entry names. */
+  keptAmong(ids: string[]): Promise<FileRef[]>;
   /** An entry that cannot be read may name any file. */
   isEveryRowReadable(): Promise<boolean>;
   /** Runs a job that no sync of entries may overlap. */

@@ -13,7 +13,7 @@ import {
 import { readOldVaultIds } from './oldSpaces';
 import { listUnsyncedIds } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
-import { takeAllFiles } from './takeAllFiles';
+import { takeFiles } from './takeFiles';
 import { deleteUnnamedFiles } from './unnamedFiles';
 import type { OnProgress } from '../lib/slices';
 import { partCount, sealedSize } from '../vault/files/parts';
@@ -43,7 +43,7 @@ export async function runFileRound(
 ): Promise<RoundReport> {
   // Until a cut-off has erased the old space, that may have the only sound copy of a part.
   for (const vaultId of await client.read((sql) => readOldVaultIds(sql, client.key))) {
-    await takeAllFiles({ ...client, fileSpace: client.fileSpaceOf(vaultId) });
+    await takeFiles({ ...client, fileSpace: client.fileSpaceOf(vaultId) }, namedFiles(client));
   }
 
   const listing = await client.fileSpace.list();
@@ -52,6 +52,7 @@ export async function runFileRound(
   await noteListing(client, listing);
 
   const needed = await findTransfers(client, listing, options.idsToCheck);
+  const areSomeUnreadable = namedFiles(client).some(client.stored.isUnreadable);
   const storedIds = await filesOfStoredEntries(client);
   const allowed = needed.filter(
     ({ file, kind }) => kind === 'download' || (options.maySend && storedIds.has(file.id)),
@@ -61,7 +62,7 @@ export async function runFileRound(
   const uploads = needed.filter(({ kind }) => kind === 'upload');
   return {
     problems,
-    isSettled: hasTidied && allowed.length === needed.length,
+    isSettled: hasTidied && allowed.length === needed.length && !areSomeUnreadable,
     hasSentAll: uploads.every(({ file }) => isWholeIn(listing.get(file.id), file)),
   };
 }
@@ -85,6 +86,8 @@ async function findTransfers(
   const checks: Transfer[] = [];
   for (const file of namedFiles(client)) {
     const lacking = await client.stored.lackingParts(file);
+    // Saving it would fail too, which would pass for a full disk and stop the other downloads.
+    if (client.stored.isUnreadable(file)) continue;
     const listed = listing.get(file.id);
     const listedParts = listed?.parts ?? 0;
     const isOnBothSides = listedParts > 0 && lacking.length < partCount(file);

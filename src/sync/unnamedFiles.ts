@@ -3,6 +3,7 @@ import type { Listing } from './fileSpace';
 import { pull } from './pull';
 import { countServerBlobs, countUnsyncedRows } from './syncRows';
 import { readSyncState } from './syncState';
+import { takeFiles } from './takeFiles';
 
 /** Deletes the files that no live entry names, and unlists them. False when that has to wait. */
 export async function deleteUnnamedFiles(client: FileClient, listing: Listing): Promise<boolean> {
@@ -10,10 +11,14 @@ export async function deleteUnnamedFiles(client: FileClient, listing: Listing): 
   if (candidates.length === 0) return true;
   if (!(await knowsEveryEntry(client))) return false;
 
+  // Undo or a restore may want a file back, and the server's copy may be the only one.
+  const unsaved = await takeFiles(client, await client.keptAmong(candidates));
+  const dispensable = candidates.filter((id) => !unsaved.some((file) => file.id === id));
+
   // An entry is stored before its files, so a pull after the listing finds any that names one.
   const unnamed = await client.betweenRuns(async () => {
     await pull(client, 'changes');
-    const ids = unnamedAmong(client, candidates);
+    const ids = unnamedAmong(client, dispensable);
     return (await knowsEveryEntry(client)) ? ids : null;
   });
   if (!unnamed) return false;
@@ -24,7 +29,7 @@ export async function deleteUnnamedFiles(client: FileClient, listing: Listing): 
     await client.fileSpace.remove(id);
     listing.delete(id);
   }
-  return true;
+  return unsaved.length === 0;
 }
 
 function unnamedAmong(client: FileClient, ids: string[]): string[] {

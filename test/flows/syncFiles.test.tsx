@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { eraseSyncedCopy } from '../../src/actions/sync';
 import { PASSWORD } from '../stores';
@@ -102,6 +102,19 @@ it('names the file that a cut-off would leave behind', async () => {
   await cutOff();
 
   expect(await screen.findByText(/can’t be downloaded.*Passport: front\.jpg/s)).toBeVisible();
+});
+
+it('mends a file on the server at "Check all files", and states the size first', async () => {
+  const { server, phone, file } = await pairWithPhoto();
+  const sound = server.files().get(file.id).get(2);
+  damageOnServer(server, file, 2);
+  await openAppOn(phone);
+  await openSyncScreen();
+  expect(screen.getByText(/Downloads \d+.*B to find and mend/)).toBeVisible();
+
+  await tap('Check all files');
+
+  await waitFor(() => expect(Buffer.compare(server.files().get(file.id).get(2), sound)).toBe(0));
 });
 
 it('says that the synced copy has no room for a file', async () => {

@@ -79,6 +79,12 @@ it('never asks about files in a vault that has none', async () => {
   expect(requests).toEqual([]);
 });
 
+it('downloads no file again on "Sync now"', async () => {
+  const { server, phone } = await pairWithPhoto();
+
+  expect(await fileRequestsDuring(server, () => syncNowFully(phone))).toEqual(['GET /files']);
+});
+
 it('stops asking about files once the last one is gone', async () => {
   const { server, phone, field } = await pairWithPhoto();
   await detach(phone, passport, field);

@@ -1,6 +1,7 @@
 import {
   detach,
   except,
+  leaveNoRoomForFiles,
   pairWithPhoto,
   passport,
   photo,
@@ -112,4 +113,42 @@ it('sends a deleted file again when a conflict keeps the version that names it',
   await syncFully(phone, tablet, phone, tablet);
 
   expect(await opensAs(tablet, file, photo)).toBe(true);
+});
+
+describe('a file whose entry is deleted before it has arrived', () => {
+  async function deletedEarly() {
+    const pair = await pairWithPhoto();
+    pair.tablet.line.carry = except(/GET \/files\/./);
+    await syncFully(pair.tablet);
+    const removal = await pair.tablet.vault.remove(passport.id);
+    await syncFully(pair.tablet);
+    return { ...pair, removal };
+  }
+
+  it('stays on the server while it cannot be downloaded', async () => {
+    const { server } = await deletedEarly();
+
+    expect(server.files().size).toBe(1);
+  });
+
+  it('stays on the server while this device has no room for it', async () => {
+    const { server, tablet } = await deletedEarly();
+    tablet.line.carry = NETWORKS.online;
+    leaveNoRoomForFiles(tablet);
+
+    await syncFully(tablet);
+
+    expect(server.files().size).toBe(1);
+  });
+
+  it('opens after Undo, though the server has let it go', async () => {
+    const { server, tablet, file, removal } = await deletedEarly();
+    tablet.line.carry = NETWORKS.online;
+    await syncFully(tablet);
+    expect(server.files().size).toBe(0);
+
+    await tablet.vault.undo(removal);
+
+    expect(await opensAs(tablet, file, photo)).toBe(true);
+  });
 });

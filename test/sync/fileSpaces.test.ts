@@ -2,6 +2,7 @@ import {
   damageOnServer,
   except,
   holdRequests,
+  leaveNoRoomForFiles,
   pairWithPhoto,
   passport,
   photo,
@@ -13,7 +14,8 @@ import { cutOffOtherDevices } from '../../src/actions/cutOff';
 import { eraseVault } from '../../src/actions/eraseVault';
 import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
 import { SyncUnavailableError } from '../../src/sync/connection';
-import { DownloadCancelledError } from '../../src/sync/takeAllFiles';
+import { FileNotSavedError } from '../../src/sync/fileTransfers';
+import { DownloadCancelledError } from '../../src/sync/takeFiles';
 import {
   deviceWithVault,
   edit,
@@ -83,6 +85,15 @@ it('waits for no file when the vault is deleted along with its synced copy', asy
   expect(await eraseVault(tablet, PASSWORD, { withSyncedCopy: true })).toBe(true);
 });
 
+it('does not erase the synced copy of a file that this device has no room for', async () => {
+  const { server, tablet } = await pairWithPhoto();
+  leaveNoRoomForFiles(tablet);
+
+  await expect(eraseSyncedCopy(tablet, { password: PASSWORD })).rejects.toThrow(FileNotSavedError);
+
+  expect(server.files().size).toBe(1);
+});
+
 describe.each([
   ['a cut-off', (device) => cutOffOtherDevices(device, PASSWORD)],
   ['erasing the synced copy', (device) => eraseSyncedCopy(device, { password: PASSWORD })],
@@ -118,6 +129,20 @@ describe.each([
     void holdRequests(tablet, /\/files/).reached.then(tablet.sync.cancelDownload);
 
     await expect(leave(tablet)).rejects.toThrow(DownloadCancelledError);
+  });
+
+  it('decrypts no further file after a lock', async () => {
+    const { phone } = await pairWithPhoto();
+    await attach(phone, passport);
+    await syncFully(phone);
+    const checkParts = jest.spyOn(phone.files.stored, 'checkParts').mockImplementation(async () => {
+      phone.session.lock('user');
+      return [];
+    });
+
+    await expect(leave(phone)).rejects.toThrow(DownloadCancelledError);
+
+    expect(checkParts).toHaveBeenCalledTimes(1);
   });
 
   it('lets entries sync during the download', async () => {
@@ -161,6 +186,26 @@ describe('a cut-off', () => {
     await syncFully(tablet, phone);
 
     expect(phone.sync.getState().wasUnlinked).toBe(true);
+  });
+
+  it('asks about a file that it has no room for, and finishes without it', async () => {
+    const { phone, tablet, file } = await pairWithPhoto();
+    leaveNoRoomForFiles(tablet);
+    const mayLeaveBehind = jest.fn(async () => true);
+
+    await cutOffOtherDevices(tablet, PASSWORD, { mayLeaveBehind });
+    await syncFully(tablet, phone);
+
+    expect(mayLeaveBehind).toHaveBeenCalledWith({ entryIds: [], files: [file] });
+    expect(phone.sync.getState().wasUnlinked).toBe(true);
+  });
+
+  it('takes a lock for a no to its question', async () => {
+    const { server, tablet, file } = await pairWithPhoto();
+    damageOnServer(server, file, 2);
+    const mayLeaveBehind = () => new Promise<boolean>(() => tablet.session.lock('user'));
+
+    expect(await cutOffOtherDevices(tablet, PASSWORD, { mayLeaveBehind })).toBe('declined');
   });
 
   it('finishes on a server that keeps no files', async () => {

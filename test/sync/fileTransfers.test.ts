@@ -1,4 +1,5 @@
 import {
+  checkFilesFully,
   damageOnServer,
   detach,
   except,
@@ -11,7 +12,6 @@ import {
   photo,
   refusing,
   syncFully,
-  syncNowFully,
 } from './files';
 import { offerLink } from '../../src/actions/offerLink';
 import { repairVault } from '../../src/actions/repair';
@@ -319,11 +319,11 @@ describe('a part that is damaged on a device', () => {
     expect(await opensAs(phone, file, photo)).toBe(true);
   });
 
-  it('heals on "Sync now" although nothing has read it', async () => {
+  it('heals on "Check all files" although nothing has read it', async () => {
     const { phone, file } = await pairWithPhoto();
     await damagePart(phone.phone, file, 1);
 
-    await syncNowFully(phone);
+    await checkFilesFully(phone);
 
     expect(await opensAs(phone, file, photo)).toBe(true);
   });
@@ -335,8 +335,8 @@ describe('a part that is damaged on a device', () => {
     await damagePart(tablet.phone, file, 2);
     server.files().clear();
 
-    await syncNowFully(phone);
-    await syncNowFully(tablet);
+    await checkFilesFully(phone);
+    await checkFilesFully(tablet);
     await syncFully(phone);
 
     expect(await opensAs(phone, file, photo)).toBe(true);
@@ -354,12 +354,12 @@ describe('a part that is damaged on the server', () => {
     expect(fileStatusOf(tablet)).toMatchObject({ missingIds: [file.id], strandedIds: [file.id] });
   });
 
-  it('heals on "Sync now" on a device that has the file', async () => {
+  it('heals on "Check all files" on a device that has the file', async () => {
     const { server, phone, tablet, file } = await pairWithPhoto();
     damageOnServer(server, file, 1);
     await syncFully(tablet);
 
-    await syncNowFully(phone);
+    await checkFilesFully(phone);
     await syncFully(tablet);
 
     expect(await opensAs(tablet, file, photo)).toBe(true);

@@ -23,6 +23,7 @@ export async function syncFully(...devices) {
 }
 
 export const syncNowFully = ({ sync }) => sync.syncNow().then(sync.whenIdle);
+export const checkFilesFully = ({ sync }) => sync.checkFiles().then(sync.whenIdle);
 
 export const detach = (device, entry, field) =>
   editFiles(device, onEntry(entry), (draft) => withoutField(draft, field.id));
@@ -75,4 +76,9 @@ export async function fileRequestsDuring(server, action) {
 export function damageOnServer(server, file, index) {
   const parts = server.files().get(file.id);
   parts.set(index, Buffer.alloc(parts.get(index).length));
+}
+
+/** Entries still fit. */
+export function leaveNoRoomForFiles({ files }) {
+  files.stored.storeParts = () => Promise.reject(new Error('database or disk is full'));
 }

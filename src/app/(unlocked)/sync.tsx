@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { CheckFilesSetting } from '../../components/sync/CheckFilesSetting';
 import { EraseSyncedSetting } from '../../components/sync/EraseSyncedSetting';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { SyncProblems } from '../../components/sync/SyncProblems';
@@ -34,6 +35,7 @@ export default function SyncScreen(): ReactNode {
       <SyncStatusCard />
       <SyncNotices />
       {isOn && <SyncProblems />}
+      {isOn && isPro && <CheckFilesSetting />}
       <Section title={t('sync.devices')}>
         {hasSpace && (
           <SettingRow

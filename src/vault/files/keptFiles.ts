@@ -7,7 +7,7 @@ import type { OpenVault } from '../storage/transaction';
 const PAGE = 100;
 
 /** A file, and the number of one kept version that names it. */
-export interface KeptFile extends Pick<FileRef, 'id' | 'bytes'> {
+export interface KeptFile extends FileRef {
   number: number;
 }
 
@@ -25,8 +25,8 @@ export async function findKeptFiles(
 
   async function lookIn(rows: KeptRow[]): Promise<void> {
     for (const { entry, number } of await Promise.all(rows.map((row) => openKeptRow(key, row)))) {
-      for (const { id, bytes } of filesNamedBy(entry ? [entry] : [])) {
-        if (sought.delete(id)) found.push({ id, bytes, number });
+      for (const file of filesNamedBy(entry ? [entry] : [])) {
+        if (sought.delete(file.id)) found.push({ ...file, number });
       }
     }
   }

@@ -7,6 +7,8 @@ import { withPageZeroed } from '../../../test/damage';
 import { damagePart, databaseOf, makeContent } from '../../../test/files';
 import { createPhone } from '../../../test/phone';
 
+afterEach(() => jest.restoreAllMocks());
+
 function newDevice() {
   const phone = createPhone();
   const { crypto, fileDatabases } = phone.services;
@@ -54,6 +56,22 @@ it('does not open a file that has only partly arrived', async () => {
 
   expect(await stored.open(file)).toBeNull();
   expect(await stored.lackingParts(file)).toEqual([1]);
+});
+
+it.each([
+  ['opened', (stored, file) => stored.open(file)],
+  ['backed up', (stored, file) => stored.readPart(file, 2)],
+  ['checked', (stored, file) => stored.checkParts(file)],
+])('decrypts nothing to tell what an arriving file lacks, once it was %s', async (_, use) => {
+  const { file, source } = await deviceWithFile();
+  const { stored } = newDevice();
+  await stored.storeParts(file, [0, 1], source);
+  await use(stored, file);
+  const decrypt = jest.spyOn(crypto.subtle, 'decrypt');
+
+  await stored.lackingParts(file);
+
+  expect(decrypt).not.toHaveBeenCalled();
 });
 
 it('refuses a part that is given in the place of another', async () => {

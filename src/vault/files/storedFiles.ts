@@ -10,6 +10,8 @@ import type { Sql } from '../../services/storage';
 import type { FileRef } from '../model/fileRef';
 import { isCorruption } from '../storage/connect';
 
+const ABSENT = 'absent' as const;
+
 export interface FileContent {
   name: string;
   type: string;
@@ -33,10 +35,13 @@ export interface StoredFiles {
   lackingParts(file: FileRef): Promise<number[]>;
   /** Decrypts every part, and gives those that are missing or damaged. */
   checkParts(file: FileRef): Promise<number[]>;
+  /** The disk refused the last read of this file, so all of it counts as lacking for now. */
+  isUnreadable(file: FileRef): boolean;
   /** Stores the sound ones of these parts, in one transaction. False unless all were. */
   storeParts(file: FileRef, indexes: number[], source: PartSource): Promise<boolean>;
   openThumbnail(file: FileRef): Promise<Uint8Array | null>;
   storeThumbnail(file: FileRef, picture: Uint8Array): Promise<void>;
+  removeThumbnail(file: FileRef): Promise<void>;
   listIds(): Promise<string[]>;
   erase(ids: string[]): Promise<void>;
 }
@@ -53,6 +58,7 @@ export function createStoredFiles(
 ): StoredFiles {
   /** What was last found out about each file. */
   const findings = new Map<string, 'whole' | 'suspect'>();
+  const unreadableIds = new Set<string>();
 
   async function addAs(file: FileRef, bytes: Uint8Array): Promise<FileRef> {
     await folder.write(file.id, (sql) =>
@@ -69,46 +75,69 @@ export function createStoredFiles(
     return sealed && openPiece(crypto, file, piece, sealed);
   }
 
+  /** A read error costs this file alone, and only until a read succeeds. Nothing is erased for it. */
+  async function read<Result>(
+    file: FileRef,
+    work: (sql: Sql) => Promise<Result>,
+  ): Promise<Result | null> {
+    try {
+      const result = await folder.read(file.id, work);
+      unreadableIds.delete(file.id);
+      return result;
+    } catch {
+      unreadableIds.add(file.id);
+      findings.set(file.id, 'suspect');
+      return null;
+    }
+  }
+
+  /** A part that has yet to arrive is no reason to decrypt the others. */
+  function noteFailure(file: FileRef, { isAbsent }: { isAbsent: boolean }): void {
+    if (!isAbsent || findings.get(file.id) === 'whole') findings.set(file.id, 'suspect');
+  }
+
   async function open(file: FileRef): Promise<Uint8Array | null> {
-    const bytes = await folder.read(file.id, async (sql) => {
+    const bytes = await read(file, async (sql) => {
       // A screen tries again at each part that arrives, and the last one arrives last.
-      if (!(await readPiece(sql, partCount(file) - 1))) return null;
+      if (!(await readPiece(sql, partCount(file) - 1))) return ABSENT;
       const parts: (Uint8Array | null)[] = [];
       await forEachInSlices(partIndexes(file), async (index) => {
         if (parts.at(-1) !== null) parts.push(await openStored(sql, file, index));
       });
       return parts.every((part) => part !== null) ? concatBytes(...parts) : null;
     });
-    if (!bytes) findings.set(file.id, 'suspect');
-    return bytes;
+    const isAbsent = bytes === ABSENT;
+    if (bytes && !isAbsent) return bytes;
+    noteFailure(file, { isAbsent });
+    return null;
   }
 
   async function readPart(file: FileRef, index: number): Promise<Uint8Array | null> {
-    const sealed = await folder.read(file.id, (sql) => readPiece(sql, index));
-    if (sealed && (await openPiece(crypto, file, index, sealed))) return sealed;
-    findings.set(file.id, 'suspect');
+    const sealed = await read(file, async (sql) => (await readPiece(sql, index)) ?? ABSENT);
+    const isAbsent = sealed === ABSENT;
+    if (sealed && !isAbsent && (await openPiece(crypto, file, index, sealed))) return sealed;
+    noteFailure(file, { isAbsent });
     return null;
   }
 
   async function lackingParts(file: FileRef): Promise<number[]> {
     const finding = findings.get(file.id);
     if (finding) return finding === 'whole' ? [] : checkParts(file);
-    const rows = await folder.read(file.id, (sql) =>
-      sql.all<{ piece: Piece }>('SELECT piece FROM pieces'),
-    );
-    return allBut(file, rows?.map(({ piece }) => piece) ?? []);
+    return allBut(file, (await read(file, listPieces)) ?? []);
   }
 
   async function checkParts(file: FileRef): Promise<number[]> {
-    const sound = await folder.read(file.id, async (sql) => {
-      const indexes: number[] = [];
+    const found = await read(file, async (sql) => {
+      const sound: number[] = [];
       await forEachInSlices(partIndexes(file), async (index) => {
-        if (await openStored(sql, file, index)) indexes.push(index);
+        if (await openStored(sql, file, index)) sound.push(index);
       });
-      return indexes;
+      return { sound, present: await listPieces(sql) };
     });
-    const lacking = allBut(file, sound ?? []);
-    if (lacking.length > 0) findings.set(file.id, 'suspect');
+    const lacking = allBut(file, found?.sound ?? []);
+    const isDamaged = !found || lacking.some((index) => found.present.includes(index));
+    if (isDamaged) findings.set(file.id, 'suspect');
+    else if (lacking.length > 0) findings.delete(file.id);
     return lacking;
   }
 
@@ -164,12 +193,19 @@ export function createStoredFiles(
     readPart,
     lackingParts,
     checkParts,
+    isUnreadable: ({ id }) => unreadableIds.has(id),
     storeParts,
-    openThumbnail: (file) => folder.read(file.id, (sql) => openStored(sql, file, 'thumbnail')),
+    openThumbnail: (file) => read(file, (sql) => openStored(sql, file, 'thumbnail')),
     storeThumbnail,
+    removeThumbnail: ({ id }) => folder.write(id, (sql) => removePiece(sql, 'thumbnail')),
     listIds: folder.listIds,
     erase,
   };
+}
+
+async function listPieces(sql: Sql): Promise<Piece[]> {
+  const rows = await sql.all<{ piece: Piece }>('SELECT piece FROM pieces');
+  return rows.map(({ piece }) => piece);
 }
 
 async function readPiece(sql: Sql, piece: Piece): Promise<Uint8Array | null> {
@@ -181,4 +217,8 @@ async function readPiece(sql: Sql, piece: Piece): Promise<Uint8Array | null> {
 
 function writePiece(sql: Sql, piece: Piece, sealed: Uint8Array): Promise<void> {
   return sql.run('INSERT OR REPLACE INTO pieces VALUES (?, ?)', [piece, sealed]);
+}
+
+function removePiece(sql: Sql, piece: Piece): Promise<void> {
+  return sql.run('DELETE FROM pieces WHERE piece = ?', [piece]);
 }

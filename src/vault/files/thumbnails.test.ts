@@ -97,6 +97,15 @@ it('tries again after a lock cut it short', async () => {
   expect(decodePicture(await thumbnailOf(app, file)).shows).toBe('a passport');
 });
 
+it('tries again after a lock cut it short and the app was restarted', async () => {
+  const { app, file } = await vaultWith();
+  const finish = await startMaking(app, file);
+  app.session.lock('user');
+  await finish().catch(() => undefined);
+
+  expect(decodePicture(await thumbnailOf(await reopen(app), file)).shows).toBe('a passport');
+});
+
 it('does not decode a picture again that the app died on', async () => {
   const { app, file } = await vaultWith();
   await startMaking(app, file);

@@ -35,12 +35,18 @@ export function createThumbnails(stored: StoredFiles, pictures: Pictures): Thumb
     // A picture too large for the memory kills the app. It must not do so each time its entry opens.
     unfinished.add(file.id);
     await stored.storeThumbnail(file, NO_PICTURE);
-    key.assertUnlocked();
-    const thumbnail = await draw(bytes, file.type);
-    key.assertUnlocked();
-    await stored.storeThumbnail(file, thumbnail);
-    unfinished.delete(file.id);
-    return thumbnail;
+    try {
+      key.assertUnlocked();
+      const thumbnail = await draw(bytes, file.type);
+      key.assertUnlocked();
+      await stored.storeThumbnail(file, thumbnail);
+      unfinished.delete(file.id);
+      return thumbnail;
+    } catch (error) {
+      // If a full disk refuses this too, `unfinished` has it tried again until a restart.
+      await stored.removeThumbnail(file).catch(() => undefined);
+      throw error;
+    }
   }
 
   function draw(bytes: Uint8Array, type: string): Promise<Uint8Array> {
