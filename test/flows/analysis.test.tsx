@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openApp, openLockedApp, stayAway, unlock } from '../app';
 import { makeEntry, makeField, manyEntries, pinEntry, roleField } from '../entries';
@@ -119,11 +119,14 @@ it('draws only a screenful of a long list', async () => {
 
 it('shows no totals while part of the vault is still to be read', async () => {
   const phone = await openLockedApp({ entries: [...manyEntries(200), login('Bank', 'kwzq')] });
-  const readFirstPage = phone.faults.hold('sql.all');
+  let allowOneRead = phone.faults.hold('sql.all');
   await unlock();
-  readFirstPage();
-  phone.faults.hold('sql.all');
-  await screen.findAllByText(/^Entry \d+$/);
+  await waitFor(() => {
+    if (screen.queryAllByText(/^Entry \d+$/).length > 0) return;
+    allowOneRead();
+    allowOneRead = phone.faults.hold('sql.all');
+    throw new Error('The first page has not been read.');
+  });
 
   await openTab('Security');
 
