@@ -4,6 +4,7 @@ import { createPhone } from './phone';
 import { quickCrypto } from './phone/crypto';
 import { makeFolder, type TestFolder } from './phone/folders';
 import { launchStores, openVault, PASSWORD, type Running } from './stores';
+import { backUpNow } from '../src/actions/autoBackup';
 import { chooseBackup, pickBackupFolder } from '../src/actions/importBackup';
 import { pickFolder } from '../src/actions/pickFolder';
 import { openBackupToRestore, restoreBackup } from '../src/actions/restoreBackup';
@@ -52,6 +53,13 @@ export function add({ vault }: Running, title: string) {
 export async function addAndWait(app: Running, title: string) {
   await add(app, title);
   await soon(app);
+}
+
+export async function backUpDaily(app: Running, days: number) {
+  for (let day = 0; day < days; day++) {
+    app.phone.clock.advance(DAY);
+    await backUpNow(app);
+  }
 }
 
 /** In the order in which they were written. */

@@ -1,8 +1,16 @@
 import type { App } from './app';
-import { recordBackupSaved, takeCheckpoint } from './backupHealth';
+import { contentsOf } from './backupContents';
+import { isBackupUnderOldPassword, recordBackupSaved, takeCheckpoint } from './backupHealth';
 import { countUnreadable } from './repair';
 import { untilLock } from './untilLock';
-import { backUp, openOrCreate, type Job } from '../backup/automatic/backUp';
+import {
+  areFilesDueForRereading,
+  backUp,
+  openOrCreate,
+  type Job,
+} from '../backup/automatic/backUp';
+import { boundedFolder, untilLockOrDeadline } from '../backup/automatic/boundedFolder';
+import type { Ledger } from '../backup/automatic/ledger';
 import { prune } from '../backup/automatic/prune';
 import { backupsToKeep } from '../backup/automatic/retention';
 import { backupsUnderOldPasswords, writeLedger, type SetUp } from '../backup/automatic/setUp';
@@ -11,10 +19,13 @@ import { findMissing } from '../sync/fileStatus';
 import { filesNamedBy } from '../vault/model/fileRef';
 
 interface RunOptions {
-  isThorough?: boolean;
+  writesAnyway?: boolean;
+  rereadsFiles?: boolean;
   dropsOldPasswords?: boolean;
   onProgress?: OnProgress;
 }
+
+const THOROUGH: RunOptions = { writesAnyway: true, rereadsFiles: true };
 
 export function backUpSoon(app: App): void {
   app.autoBackup.schedule(() => void backUpIfDue(app));
@@ -22,61 +33,77 @@ export function backUpSoon(app: App): void {
 
 /** Writes whatever the folder lacks. No run rejects: it gives false, and the store has the problem. */
 export function backUpIfDue(app: App, onProgress?: OnProgress): Promise<boolean> {
-  return app.autoBackup.run((setUp) => runBackup(app, setUp, { onProgress }));
+  return app.autoBackup.run(async (setUp) => {
+    const { keepsAll, ledger } = await runBackup(app, setUp, { onProgress });
+    if (!areFilesDueForRereading(ledger, app.services.clock.now())) return { keepsAll };
+    // This comes second because it can take long, and no change should have to wait for it.
+    return runBackup(app, { ...setUp, ledger }, { rereadsFiles: true });
+  });
+}
+
+/** Until this has run, no backup opens with a new master password. */
+export async function backUpUnderNewPassword(app: App): Promise<void> {
+  if (app.settings.getState().autoBackupPhoneId === null) return;
+  await app.autoBackup.run((setUp) => runBackup(app, setUp, {}));
 }
 
 /** Also reads every file in the folder again, and replaces any that is damaged. */
 export function backUpNow(app: App, onProgress?: OnProgress): Promise<boolean> {
-  return app.autoBackup.run((setUp) => runBackup(app, setUp, { isThorough: true, onProgress }));
+  return app.autoBackup.run((setUp) => runBackup(app, setUp, { ...THOROUGH, onProgress }));
 }
 
 /** Makes a new backup, and then removes those that open with an earlier password. */
 export function removeBackupsUnderOldPasswords(app: App): Promise<boolean> {
-  const options = { isThorough: true, dropsOldPasswords: true };
+  const options = { ...THOROUGH, dropsOldPasswords: true };
   return app.autoBackup.run((setUp) => runBackup(app, setUp, options));
 }
 
 async function runBackup(
   app: App,
   setUp: SetUp,
-  { isThorough = false, dropsOldPasswords, onProgress }: RunOptions,
-): Promise<{ keepsAll: boolean }> {
+  { writesAnyway = false, rereadsFiles = false, dropsOldPasswords, onProgress }: RunOptions,
+): Promise<{ keepsAll: boolean; ledger: Ledger }> {
   const { files, services, session, vault } = app;
   const { database, key } = session.vault();
   const nextLock = session.nextLock();
   await vault.whenLoaded();
   await database.check();
-  const folder = await services.folders.reopen(setUp.bookmark);
-  const subfolder = await openOrCreate(folder, setUp.subfolder);
+  const bound = untilLockOrDeadline(services.timers, nextLock);
+  const folder = await bound(() => services.folders.reopen(setUp.bookmark));
+  const subfolder = await openOrCreate(boundedFolder(folder, bound), setUp.subfolder);
 
   // The vault may have been loading anew since, and half of it must never pass for all.
   const entries = await vault.whenLoaded();
   const lacksEntries = countUnreadable(app) > 0 || database.isDamaged();
-  const edits = Object.fromEntries(entries.map(({ id }) => [id, vault.editsOf(id)]));
-  const checkpoint = takeCheckpoint(app);
+  const checkpoint = takeCheckpoint(app, setUp.masterSalt);
   const job: Job = {
     crypto: services.crypto,
     stored: files.stored,
     series: setUp,
     subfolder,
-    contents: { entries, edits, exportedAt: checkpoint.exportedAt },
-    isThorough,
+    contents: { ...contentsOf(app, entries), exportedAt: checkpoint.exportedAt },
+    writesAnyway,
+    rereadsFiles,
     saveLedger: (next) => database.write((sql) => writeLedger(sql, key, next)),
   };
   const { ledger, lackingFiles } = await untilLock(nextLock, onProgress, (report) =>
     backUp(job, report),
   );
   const isNew = ledger.backups.length > setUp.ledger.backups.length;
-  if (isNew || checkpoint.changesIncluded !== lackingFiles.length) {
+  const isRecordOutdated =
+    checkpoint.changesIncluded !== lackingFiles.length || isBackupUnderOldPassword(app);
+  if (isNew || isRecordOutdated) {
     await recordBackupSaved(app, { ...checkpoint, lackingFiles });
   }
 
   const missingFiles = await findMissing(files.stored, filesNamedBy(entries));
-  if (lacksEntries || lackingFiles.length > 0 || missingFiles.length > 0) return { keepsAll: true };
+  if (lacksEntries || lackingFiles.length > 0 || missingFiles.length > 0) {
+    return { keepsAll: true, ledger };
+  }
 
   const dropped = dropsOldPasswords ? backupsUnderOldPasswords(setUp) : [];
   const kept = backupsToKeep(ledger.backups.filter((backup) => !dropped.includes(backup)));
   const pruned = await prune(subfolder, ledger, kept);
   if (pruned !== ledger) await job.saveLedger(pruned);
-  return { keepsAll: false };
+  return { keepsAll: false, ledger: pruned };
 }

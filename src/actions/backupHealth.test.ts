@@ -1,7 +1,15 @@
-import { dismissBackupReminder, isBackupOverdue, recordBackupSaved } from './backupHealth';
+import {
+  backupStandingOf,
+  dismissBackupReminder,
+  isBackupOverdue,
+  recordBackupSaved,
+} from './backupHealth';
+import { changePassword } from './changePassword';
+import { cutOffOtherDevices } from './cutOff';
 import { exportBackup, saveBackupToFolder, shareBackup } from './exportBackup';
 import { mergeBackup, replaceWithBackup } from './importBackup';
-import { backupOf } from '../../test/backups';
+import { BACKUP_PASSWORD, backupOf } from '../../test/backups';
+import { syncedPhone } from '../../test/devices';
 import { manyEntries, pinEntry } from '../../test/entries';
 import { openVault, PASSWORD, restart } from '../../test/stores';
 
@@ -94,6 +102,32 @@ describe('the count of changes', () => {
   });
 });
 
+describe('an exported backup', () => {
+  async function standingAfterPasswordChange(backupPassword) {
+    const app = await changedVault();
+    await recordBackupSaved(app, await exportBackup(app, { password: PASSWORD }, backupPassword));
+    await changePassword(app, PASSWORD, 'thistle compass orchard');
+    return backupStandingOf(app);
+  }
+
+  it('under the master password is not enough once that has changed', async () => {
+    expect(await standingAfterPasswordChange(PASSWORD)).toBe('oldPassword');
+  });
+
+  it('under a separate password stays current when the master password changes', async () => {
+    expect(await standingAfterPasswordChange(BACKUP_PASSWORD)).toBe('current');
+  });
+
+  it('stays current after a cut-off that keeps the password', async () => {
+    const { phone } = await syncedPhone();
+    await recordBackupSaved(phone, await exportFrom(phone));
+
+    await cutOffOtherDevices(phone, PASSWORD);
+
+    expect(backupStandingOf(phone)).toBe('current');
+  });
+});
+
 describe('the reminder', () => {
   it('is not due within two weeks of a change', async () => {
     expect(isOverdueAfter(13, await changedVault())).toBe(false);
@@ -117,7 +151,7 @@ describe('the reminder', () => {
     expect([isOverdueAfter(13, app), isOverdueAfter(2, app)]).toEqual([false, true]);
   });
 
-  it('never comes after the vault was replaced from a backup', async () => {
+  it('never comes after the vault was replaced from a backup of two entries', async () => {
     const app = await changedVault();
 
     await replaceWithBackup(app, backupOf(manyEntries(2)));
@@ -125,7 +159,7 @@ describe('the reminder', () => {
     expect(isOverdueAfter(100, app)).toBe(false);
   });
 
-  it('never comes after a backup was merged into an empty vault', async () => {
+  it('never comes after a backup of two entries was merged into an empty vault', async () => {
     const app = await openVault();
 
     await mergeBackup(app, backupOf(manyEntries(2)));

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { App } from './app';
+import type { OwnerProof } from './confirmOwner';
 import type { LackingFile } from '../backup/carriedFiles';
 import type { Settings } from '../store/settings';
 
@@ -12,19 +13,39 @@ export interface Checkpoint {
   exportedAt: string;
   changesIncluded: number;
   changesEver: number;
+  /** Of the master password that opens it. Null for a separate password. */
+  masterSalt: string | null;
 }
 
-export type BackupStanding = 'nothingToSave' | 'behind' | 'current';
+export type BackupStanding = 'nothingToSave' | 'behind' | 'incomplete' | 'oldPassword' | 'current';
 
-export function backupStandingOf(settings: Settings): BackupStanding {
-  if (settings.lastExportAt === null) return settings.entryCount > 0 ? 'behind' : 'nothingToSave';
-  return settings.changesSinceExport > 0 ? 'behind' : 'current';
+export function backupStandingOf(app: App): BackupStanding {
+  const { changesSinceExport, entryCount, lastExportAt } = app.settings.getState();
+  if (lastExportAt === null) return entryCount > 0 ? 'behind' : 'nothingToSave';
+  if (isBackupUnderOldPassword(app)) return 'oldPassword';
+  if (app.autoBackup.getState().keepsAll) return 'incomplete';
+  return changesSinceExport > 0 ? 'behind' : 'current';
 }
 
-/** The first backup is due at the third entry, and any other two weeks after a change. */
+export function isBackupUnderOldPassword({ session, settings }: App): boolean {
+  const { lastExportSalt } = settings.getState();
+  return lastExportSalt !== null && lastExportSalt !== session.meta().salt;
+}
+
+/** Tells which master password a backup under `password` opens with. Null for a separate one. */
+export function masterSaltFor(
+  { session }: App,
+  proof: OwnerProof,
+  password: string,
+): string | null {
+  return proof !== 'biometrics' && proof.password === password ? session.meta().salt : null;
+}
+
+/** A device's first backup is due at the third entry, and any other two weeks after a change. */
 export function isBackupOverdue(settings: Settings, now: Date): boolean {
   const { backupAwaitedSince, backupReminderDismissed, entryCount, lastExportAt } = settings;
-  const awaitsFirst = lastExportAt === null && !backupReminderDismissed;
+  const hasSavedNone = lastExportAt === null || settings.lastExportWasImported;
+  const awaitsFirst = hasSavedNone && !backupReminderDismissed;
   if (awaitsFirst && entryCount >= ENTRIES_FOR_FIRST_REMINDER) return true;
   return backupAwaitedSince !== null && dayjs(now).diff(backupAwaitedSince, 'day') >= REMINDER_DAYS;
 }
@@ -39,27 +60,53 @@ export function countUnsavedChanges({ services, settings }: App, count: number):
   });
 }
 
-export function takeCheckpoint({ services, settings }: App): Checkpoint {
+export function takeCheckpoint({ services, settings }: App, masterSalt: string | null): Checkpoint {
   const { changesEver, changesSinceExport: changesIncluded } = settings.getState();
-  return { exportedAt: services.clock.now().toISOString(), changesIncluded, changesEver };
+  return {
+    exportedAt: services.clock.now().toISOString(),
+    changesIncluded,
+    changesEver,
+    masterSalt,
+  };
 }
 
 /** That export is now kept somewhere. Later changes still count, as does each file that it lacks. */
 export async function recordBackupSaved(
   { settings }: App,
-  { exportedAt, changesEver, lackingFiles }: Checkpoint & { lackingFiles: LackingFile[] },
+  {
+    exportedAt,
+    changesEver,
+    lackingFiles,
+    masterSalt,
+  }: Checkpoint & { lackingFiles: LackingFile[] },
 ): Promise<void> {
   const laterChanges = settings.getState().changesEver - changesEver;
   // A backup that holds more was saved meanwhile.
   if (laterChanges > settings.getState().changesSinceExport) return;
   const changesSinceExport = laterChanges + lackingFiles.length;
   const backupAwaitedSince = changesSinceExport > 0 ? exportedAt : null;
-  await settings.record({ lastExportAt: exportedAt, changesSinceExport, backupAwaitedSince });
+  await settings.record({
+    lastExportAt: exportedAt,
+    lastExportSalt: masterSalt,
+    lastExportWasImported: false,
+    changesSinceExport,
+    backupAwaitedSince,
+  });
 }
 
 /** The vault now holds just what the backup of that time does. */
-export function recordSameAsBackup({ settings }: App, lastExportAt: string): Promise<void> {
-  return settings.record({ lastExportAt, changesSinceExport: 0, backupAwaitedSince: null });
+export function recordSameAsBackup(
+  { session, settings }: App,
+  lastExportAt: string,
+): Promise<void> {
+  return settings.record({
+    lastExportAt,
+    // It may be under the master password, so a change of that calls for a new backup.
+    lastExportSalt: session.meta().salt,
+    lastExportWasImported: true,
+    changesSinceExport: 0,
+    backupAwaitedSince: null,
+  });
 }
 
 /** Silences the reminder for another two weeks. */

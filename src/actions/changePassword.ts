@@ -1,5 +1,5 @@
 import type { App } from './app';
-import { backUpSoon } from './autoBackup';
+import { backUpUnderNewPassword } from './autoBackup';
 import { recordRightPassword, tryPassword, unwrapOwnKey } from './checkPassword';
 import { cutOffOtherDevices, type CutOffOptions, type CutOffOutcome } from './cutOff';
 import { followMasterPassword } from '../backup/automatic/setUp';
@@ -33,6 +33,8 @@ export function changePassword(
       key.zero();
     }
     app.diagnostics.record({ name: 'changePassword' });
+    // The user may lock the vault as soon as the change is done, which would cut the backup short.
+    await backUpUnderNewPassword(app);
     return 'done';
   });
 }
@@ -74,10 +76,11 @@ export async function adoptPassword(app: App, meta: VaultMeta, password: string)
     if (!(await isVaultKey(key.bytes(), app.session.meta().verifierTag))) return false;
     await recordRightPassword(app);
     await storePassword(app, { meta, key }, password);
-    return true;
   } finally {
     key.zero();
   }
+  await backUpUnderNewPassword(app);
+  return true;
 }
 
 async function storePassword(app: App, keys: VaultKeys, password: string): Promise<void> {
@@ -86,5 +89,4 @@ async function storePassword(app: App, keys: VaultKeys, password: string): Promi
     followMasterPassword(sql, services.crypto, keys, password),
   );
   void sync.requestWithNewKeys();
-  backUpSoon(app);
 }

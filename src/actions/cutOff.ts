@@ -1,8 +1,7 @@
 import type { App } from './app';
-import { backUpSoon } from './autoBackup';
+import { backUpUnderNewPassword } from './autoBackup';
 import { renewKeychainKey } from './biometrics';
 import { checkPassword } from './checkPassword';
-import { sheetStandingOf } from './emergencySheet';
 import { turnOnSyncInNewSpace } from './sync';
 import { followMasterPassword } from '../backup/automatic/setUp';
 import { createVaultKeys, type VaultKeys } from '../security/vaultMeta';
@@ -44,7 +43,7 @@ export async function cutOffOtherDevices(
   // If this ends before its commit, the app asks again.
   await sync.note({ suggestedCutOff: newPassword === password ? 'plain' : 'withNewPassword' });
 
-  const isSheetStillRight = newPassword === password && sheetStandingOf(app) === 'kept';
+  const oldSalt = app.session.meta().salt;
   const vaultId = newVaultId(services.crypto);
   const keys = await sync.afterTakingAll(async (old, { missing: files }) => {
     const entryIds = await old.read(listMissedIds);
@@ -59,13 +58,20 @@ export async function cutOffOtherDevices(
 
   if (keys === null) return 'declined';
 
-  if (isSheetStillRight) await app.settings.record({ sheetKeptForSalt: keys.meta.salt });
+  if (newPassword === password) await noteSamePassword(app, oldSalt, keys.meta.salt);
   await turnOnSyncInNewSpace(app);
   void sync.requestWithNewKeys();
-  backUpSoon(app);
+  void backUpUnderNewPassword(app);
   await renewKeychainKey(app);
   sync.setRescueCode(rescueCodeOf(keys.key, vaultId));
   return 'done';
+}
+
+/** The password has only a new salt, so a sheet or a backup that went with it still does. */
+async function noteSamePassword({ settings }: App, oldSalt: string, salt: string): Promise<void> {
+  const { lastExportSalt, sheetKeptForSalt } = settings.getState();
+  if (sheetKeptForSalt === oldSalt) await settings.record({ sheetKeptForSalt: salt });
+  if (lastExportSalt === oldSalt) await settings.record({ lastExportSalt: salt });
 }
 
 /** A lock counts as a no. Nobody can answer after it, and all syncing waits for the answer. */

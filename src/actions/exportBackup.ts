@@ -1,10 +1,12 @@
 import { utf8ToBytes } from '@noble/ciphers/utils.js';
 
 import type { App } from './app';
-import { recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
+import { contentsOf } from './backupContents';
+import { masterSaltFor, recordBackupSaved, takeCheckpoint, type Checkpoint } from './backupHealth';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { countUnreadable } from './repair';
 import { untilLock } from './untilLock';
+import { fingerprintOf } from '../backup/automatic/fingerprint';
 import {
   BackupError,
   backupFileName,
@@ -29,11 +31,14 @@ const WRITING_TO_CHECKING = 5;
 export interface ExportedBackup extends Checkpoint {
   file: OutgoingFile;
   name: string;
+  format: 'json' | 'zip';
   /** A media type. */
   type: string;
   /** In bytes. */
   size: number;
   entryCount: number;
+  /** It tells whether the vault has changed since. */
+  fingerprint: string;
   /** Entries that could not be read, and so are not in the file. */
   damagedCount: number;
   /** Files that are damaged or have not arrived, and so are not in it either. */
@@ -59,12 +64,12 @@ export async function exportBackup(
   const { database, key } = app.session.vault();
   await database.check();
   await app.vault.whenLoaded();
-  const { entries } = app.vault.getState();
+  const { entries, edits } = contentsOf(app, app.vault.getState().entries);
   const damagedCount = countUnreadable(app);
-  const edits = Object.fromEntries(entries.map(({ id }) => [id, app.vault.editsOf(id)]));
-  const checkpoint = takeCheckpoint(app);
+  const checkpoint = takeCheckpoint(app, masterSaltFor(app, proof, password));
   const { exportedAt } = checkpoint;
 
+  const fingerprint = await fingerprintOf({ entries, edits });
   const json = utf8ToBytes(await writeBackup(crypto, { entries, exportedAt, edits }, password));
   key.assertUnlocked();
   const nextLock = app.session.nextLock();
@@ -79,7 +84,7 @@ export async function exportBackup(
     );
     app.diagnostics.record({ name: 'export' });
     const counts = { size: file.size(), entryCount: entries.length, damagedCount };
-    return { ...checkpoint, ...counts, file, name, type, lackingFiles };
+    return { ...checkpoint, ...counts, file, fingerprint, format, name, type, lackingFiles };
   } catch (error) {
     // If this fails too, the next lock or start does it.
     await file.discard().catch(() => undefined);

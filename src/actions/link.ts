@@ -1,5 +1,5 @@
 import type { App } from './app';
-import { backUpSoon } from './autoBackup';
+import { backUpUnderNewPassword } from './autoBackup';
 import { voidBiometrics } from './biometrics';
 import { checkPassword, recordRightPassword, tryPassword } from './checkPassword';
 import { turnOnSyncInNewSpace } from './sync';
@@ -79,7 +79,7 @@ export async function link(
   await recordRightPassword(app);
   diagnostics.record({ name: 'link' });
   void sync.requestWithNewKeys();
-  backUpSoon(app);
+  void backUpUnderNewPassword(app);
   return true;
 }
 

@@ -1,3 +1,4 @@
+import { isBackupOverdue } from './backupHealth';
 import { pickBackup } from './importBackup';
 import { openBackupToRestore, restoreBackup } from './restoreBackup';
 import { BACKUP_PASSWORD, EXPORTED_AT, markedEntry, queueBackup } from '../../test/backups';
@@ -50,6 +51,16 @@ it('counts the restored vault as backed up', async () => {
     lastExportAt: EXPORTED_AT,
     backupAwaitedSince: null,
   });
+});
+
+it('asks the new phone for backups of its own', async () => {
+  const app = await openOnNewPhone(manyEntries(3));
+
+  await restoreBackup(app, PASSWORD);
+  await app.vault.whenLoaded();
+  await new Promise(setImmediate);
+
+  expect(isBackupOverdue(app.settings.getState(), app.phone.clock.now())).toBe(true);
 });
 
 it('creates no vault when a write fails midway', async () => {

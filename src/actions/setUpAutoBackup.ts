@@ -1,12 +1,15 @@
 import type { App } from './app';
 import { backUpIfDue } from './autoBackup';
+import { masterSaltFor } from './backupHealth';
 import { confirmOwner, type OwnerProof } from './confirmOwner';
+import { boundedFolder, untilLockOrDeadline } from '../backup/automatic/boundedFolder';
 import {
   readSetUp,
   startSeries,
   withPassword,
   writeSetUp,
   type Series,
+  type SetUp,
 } from '../backup/automatic/setUp';
 import type { OnProgress } from '../lib/slices';
 import { randomId } from '../security/randomId';
@@ -29,12 +32,17 @@ export async function turnOnAutoBackup(
   const { autoBackup, services, session, settings } = app;
   if (!(await confirmOwner(app, proof))) return false;
   const { database, key } = session.vault();
-  const isMasterPassword = proof !== 'biometrics' && proof.password === password;
-  const masterSalt = isMasterPassword ? session.meta().salt : null;
+  const masterSalt = masterSaltFor(app, proof, password);
+  const bound = untilLockOrDeadline(services.timers, session.nextLock());
 
   await autoBackup.betweenRuns(async () => {
-    const bookmark = await folder.bookmark();
-    const series = await seriesIn(app, folder, password);
+    const bookmark = await bound(() => folder.bookmark());
+    const earlier = await database.read((sql) => readSetUp(sql, key));
+    const series = await seriesIn(app, boundedFolder(folder, bound), { earlier, password });
+    const isAsBefore =
+      series.subfolder === earlier?.subfolder && series.passwordNumber === earlier.passwordNumber;
+    if (!isAsBefore) await settings.update({ backupsChangedSinceSheet: true });
+
     const phoneId = settings.getState().autoBackupPhoneId ?? randomId(services.crypto);
     const setUp = { ...series, bookmark, folderName: folder.name, masterSalt, phoneId };
     await database.write((sql) => writeSetUp(sql, key, setUp));
@@ -45,9 +53,12 @@ export async function turnOnAutoBackup(
 }
 
 /** Choosing the same folder again goes on with the backups that this phone has there. */
-async function seriesIn(app: App, folder: Folder, password: string): Promise<Series> {
-  const { crypto, database, key } = app.session.vault();
-  const earlier = await database.read((sql) => readSetUp(sql, key));
+async function seriesIn(
+  app: App,
+  folder: Folder,
+  { earlier, password }: { earlier: SetUp | null; password: string },
+): Promise<Series> {
+  const { crypto } = app.services;
   const isOwn = earlier !== null && earlier.phoneId === app.settings.getState().autoBackupPhoneId;
   if (isOwn && findNamed((await folder.list()).folders, earlier.subfolder)) {
     return withPassword(crypto, earlier, password);

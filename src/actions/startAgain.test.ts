@@ -86,3 +86,14 @@ it('does not erase a vault that has changed since the backup', async () => {
   await expect(eraseAndRestore(app, saved)).rejects.toThrow(BackupOutdatedError);
   expect(titlesOf(app)).toContain('Visa');
 });
+
+it.each([
+  ['starred', (vault, id) => vault.mark(id, (entry) => ({ ...entry, favorite: true }))],
+  ['deleted', (vault, id) => vault.remove(id)],
+])('does not erase a vault whose entry was %s since the backup', async (_, change) => {
+  const { app } = await forgottenVault();
+  const saved = await saveToStartAgain(app, NEW_PASSWORD);
+  await change(app.vault, app.vault.getState().entries[0].id);
+
+  await expect(eraseAndRestore(app, saved)).rejects.toThrow(BackupOutdatedError);
+});

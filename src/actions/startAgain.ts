@@ -1,11 +1,13 @@
 import type { App } from './app';
+import { contentsOf } from './backupContents';
 import { clearClipboard } from './eraseVault';
 import { exportBackup, readBack, type ExportedBackup } from './exportBackup';
 import { pickFolder } from './pickFolder';
 import { restoreBackup } from './restoreBackup';
 import { unlockWithBiometrics } from './unlock';
 import { untilLock } from './untilLock';
-import { compareWithBackup } from '../backup/compare';
+import { fingerprintOf } from '../backup/automatic/fingerprint';
+import { timedName } from '../backup/automatic/names';
 import { freeName } from '../backup/freeName';
 import type { OpenedBackup } from '../backup/readBackup';
 import { twoStages } from '../lib/progress';
@@ -14,7 +16,10 @@ import type { PickedFolder } from '../services/folders';
 import { extrasInUse } from '../store/settings';
 
 /** A backup that lies outside the app, and has been read back from there. */
-export interface SavedBackup extends Pick<ExportedBackup, 'damagedCount' | 'lackingFiles'> {
+export interface SavedBackup extends Pick<
+  ExportedBackup,
+  'damagedCount' | 'fingerprint' | 'lackingFiles'
+> {
   contents: OpenedBackup;
   fileName: string;
   folderName: string;
@@ -61,13 +66,15 @@ async function saveIn(
   exported: ExportedBackup & { password: string },
   onProgress: OnProgress,
 ): Promise<SavedBackup> {
-  const { damagedCount, file, lackingFiles, name, password, type } = exported;
+  const { damagedCount, exportedAt, file, fingerprint, format, lackingFiles, password } = exported;
+  // With only its day, it would be listed below that day's backups under the forgotten password.
+  const name = timedName(exportedAt, `.${format}`);
   const taken = (await folder.list()).files.map((other) => other.name);
-  const copy = await folder.copyIn(freeName(name, taken), type, file);
+  const copy = await folder.copyIn(freeName(name, taken), exported.type, file);
   try {
     const contents = await readBack(app, await copy.open(), exported, onProgress);
     const place = { fileName: copy.name, folderName: folder.name };
-    return { ...place, contents, damagedCount, lackingFiles, password };
+    return { ...place, contents, damagedCount, fingerprint, lackingFiles, password };
   } catch (error) {
     // A copy that was not read back must not pass for a backup.
     await copy.remove().catch(() => undefined);
@@ -89,12 +96,13 @@ export async function eraseAndRestore(app: App, saved: SavedBackup): Promise<voi
   try {
     await clearClipboard(app);
     await openedBackup.hold(Promise.resolve(contents));
+    const { entries } = vault.getState();
+    const fingerprint = await fingerprintOf(contentsOf(app, entries));
     key.assertUnlocked();
-    const { different, onlyInVault } = compareWithBackup(
-      vault.getState().entries,
-      contents.entries,
-    );
-    if (different.length + onlyInVault.length > 0) throw new BackupOutdatedError();
+    // Taking the fingerprint takes time, in which sync may bring yet another change.
+    if (fingerprint !== saved.fingerprint || entries !== vault.getState().entries) {
+      throw new BackupOutdatedError();
+    }
 
     startAgain.setStage('replacing');
     // The sealed files stay, so restoring needs no room for them. Their keys are in the backup.

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { dateInName } from './automatic/names';
+import { dateInName, numberInName, SUBFOLDER_PREFIX } from './automatic/names';
 import type { CarriedFiles } from './carriedFiles';
 import { readBackup, type Backup } from './readBackup';
 import type { Crypto } from '../services/crypto';
@@ -33,7 +33,27 @@ export async function findBackups(folder: Folder): Promise<FoundBackup[]> {
   // The user may have picked a whole drive, so other folders are not searched.
   const ours = folders.filter(({ name }) => /^innerpocket/i.test(name));
   const below = await Promise.all(ours.map(findBackups));
-  return [...here, ...below.flat()].sort((a, b) => dayjs(b.date ?? 0).diff(a.date ?? 0));
+  const order = folder.name.startsWith(SUBFOLDER_PREFIX) ? byNumber : byDate;
+  return below.reduce(mergeByDate, here.sort(order));
+}
+
+function byDate(a: FoundBackup, b: FoundBackup): number {
+  return dayjs(b.date ?? 0).diff(a.date ?? 0);
+}
+
+/** A set-up numbers its backups, and no wrong clock can upset that order. */
+function byNumber(a: FoundBackup, b: FoundBackup): number {
+  return numberInName(b.file.name) - numberInName(a.file.name) || byDate(a, b);
+}
+
+/** Unlike a sort, it keeps the order within each of the two lists. */
+function mergeByDate(some: FoundBackup[], others: FoundBackup[]): FoundBackup[] {
+  const [one] = some;
+  const [other] = others;
+  if (!one || !other) return [...some, ...others];
+  return byDate(one, other) <= 0
+    ? [one, ...mergeByDate(some.slice(1), others)]
+    : [other, ...mergeByDate(some, others.slice(1))];
 }
 
 /** Throws a `BackupError` or a `FolderError`. */

@@ -92,7 +92,8 @@ export function createAutoBackupStore(
     try {
       const setUp = await load();
       if (setUp && isUsable(setUp)) {
-        store.setState({ ...(await work(setUp).finally(load)), problem: null });
+        const { keepsAll } = await work(setUp).finally(load);
+        store.setState({ keepsAll, problem: null });
         return true;
       }
       store.setState(({ isOn }) => ({ problem: isOn ? 'setUpAgain' : null }));

@@ -65,6 +65,10 @@ const vaultSettingsSchema = v.object({
   remindersOffered: offByDefault,
   showsLastFour: offByDefault,
   lastExportAt: timeOrNull,
+  /** The salt of the master password that opens the last backup. Null for a separate password. */
+  lastExportSalt: textOrNull,
+  /** The vault came from that backup, and this device has saved none since. */
+  lastExportWasImported: offByDefault,
   changesSinceExport: count,
   /** No backup takes anything off this, so it tells how many came after any one of them. */
   changesEver: count,
@@ -73,6 +77,8 @@ const vaultSettingsSchema = v.object({
   backupReminderDismissed: offByDefault,
   /** The salt of the master password that the user says is on an emergency sheet. */
   sheetKeptForSalt: textOrNull,
+  /** Automatic backups have got another folder or password since that sheet was filled in. */
+  backupsChangedSinceSheet: offByDefault,
 });
 
 const settingsSchema = v.object({

@@ -1,4 +1,5 @@
 import { removeBackupsUnderOldPasswords } from '../../src/actions/autoBackup';
+import { backupStandingOf } from '../../src/actions/backupHealth';
 import {
   adoptPassword,
   changePassword,
@@ -47,11 +48,23 @@ describe.each(Object.entries(CHANGES))('after %s', (_, change) => {
     expect(await goodBackups(folder, NEW_PASSWORD)).toEqual([['Safe']]);
   });
 
+  it('the backup counts as current', async () => {
+    const { app } = await folderAfter(change, PASSWORD);
+    expect(backupStandingOf(app)).toBe('current');
+  });
+
   it('a separate password stays', async () => {
     const { app, folder } = await folderAfter(change, BACKUP_PASSWORD);
     await addAndWait(app, 'Bike');
     expect(await goodBackups(folder, BACKUP_PASSWORD)).toEqual([['Bike', 'Safe']]);
   });
+});
+
+it('has a backup under the new password when a lock follows the change at once', async () => {
+  const { app, folder } = await backedUpVault();
+  await changePassword(app, PASSWORD, NEW_PASSWORD);
+  app.session.lock('user');
+  expect(await goodBackups(folder, NEW_PASSWORD)).toEqual([['Safe']]);
 });
 
 it('takes a new vault key for no change of password', async () => {

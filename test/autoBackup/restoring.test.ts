@@ -5,12 +5,21 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { pickBackupFolder } from '../../src/actions/importBackup';
-import { backedUpPhotos, jsonPaths, pathOf, restoredFrom } from '../autoBackups';
+import {
+  addAndWait,
+  backedUpPhotos,
+  backedUpVault,
+  DAY,
+  jsonPaths,
+  pathOf,
+  restoredFrom,
+} from '../autoBackups';
 import { BACKUP_PASSWORD } from '../backups';
 import { exportedPhotos, wholePhotosIn } from '../backupZips';
 import { nodeCrypto } from '../phone/crypto';
 import { makeFolder } from '../phone/folders';
-import { openVault, PASSWORD } from '../stores';
+import { NEW_PASSWORD, startAgain } from '../startingAgain';
+import { openVault, PASSWORD, titlesOf } from '../stores';
 
 const BOTH = ['front.jpg', 'back.jpg'];
 
@@ -59,6 +68,25 @@ it('lists backups and exports newest first, across set-ups', async () => {
     '2026-03-05',
     '2026-03-01T08:00:00Z',
   ]);
+});
+
+it('does not list first a backup that was made with the clock a year ahead', async () => {
+  const { app, folder } = await backedUpVault();
+  app.phone.clock.shiftDate(365 * DAY);
+  await addAndWait(app, 'Bike');
+  app.phone.clock.shiftDate(-365 * DAY);
+  await addAndWait(app, 'Door');
+
+  expect(titlesOf(await restoredFrom(folder))).toContain('Door');
+});
+
+it('lists the backup of "start again" above those under the forgotten password', async () => {
+  const { app, folder } = await backedUpPhotos({ withBiometrics: true });
+  app.phone.folders.queuePick(folder);
+
+  await startAgain(app);
+
+  expect(titlesOf(await restoredFrom(folder, NEW_PASSWORD))).toEqual(['Passport']);
 });
 
 describe('without the app', () => {

@@ -1,12 +1,22 @@
 import { backUpNow } from '../../src/actions/autoBackup';
+import { backupStandingOf } from '../../src/actions/backupHealth';
+import {
+  chooseBackup,
+  mergeBackup,
+  openBackupToImport,
+  pickBackupFolder,
+} from '../../src/actions/importBackup';
 import { pickFolder } from '../../src/actions/pickFolder';
 import { turnOffAutoBackup, turnOnAutoBackup } from '../../src/actions/setUpAutoBackup';
+import { unlockWithPassword } from '../../src/actions/unlock';
+import { CALL_DEADLINE_MS } from '../../src/backup/automatic/boundedFolder';
 import { readSetUp } from '../../src/backup/automatic/setUp';
 import {
   add,
   addAndWait,
   backedUpPhotos,
   backedUpVault,
+  DAY,
   goodBackups,
   jsonPaths,
   pathOf,
@@ -14,11 +24,12 @@ import {
   turnOn,
   whenIdle,
 } from '../autoBackups';
+import { damage } from '../backups';
 import { vaultWithPhotos } from '../backupZips';
 import { linkedPair, syncInTurn } from '../devices';
 import { manyEntries, pinEntry } from '../entries';
 import { findSecrets } from '../faults/findSecrets';
-import { attach, makeContent } from '../files';
+import { attach, damagePart, makeContent } from '../files';
 import { makeFolder } from '../phone/folders';
 import { openVault, PASSWORD, reopen } from '../stores';
 
@@ -150,6 +161,90 @@ describe('a backup', () => {
     folder.files.get(pathOf(folder, front)).fill(0);
     await backUpNow(app);
     expect(await goodBackups(folder)).toEqual([['Passport']]);
+  });
+});
+
+describe('damage in the folder', () => {
+  it('to the newest backup is made up for at the next unlock', async () => {
+    const { app, folder } = await backedUpVault();
+    folder.files.set(jsonPaths(folder)[0], Buffer.alloc(0));
+    await whenIdle(await reopen(app));
+    expect(await goodBackups(folder)).toEqual([['Safe']]);
+  });
+
+  async function goodBackupsAfter(days) {
+    const { app, folder, front } = await backedUpPhotos();
+    folder.files.set(pathOf(folder, front), Buffer.alloc(0));
+    app.phone.clock.advance(days * DAY);
+    await whenIdle(await reopen(app));
+    return goodBackups(folder);
+  }
+
+  it('to a photo is mended after a month', async () => {
+    expect(await goodBackupsAfter(31)).toEqual([['Passport']]);
+  });
+
+  it('to a photo is not looked for at every unlock', async () => {
+    expect(await goodBackupsAfter(1)).toEqual([]);
+  });
+});
+
+describe('a backup counts as incomplete', () => {
+  it('while an entry is unreadable', async () => {
+    const { app, safe } = await backedUpVault();
+    await damage(app.phone, safe);
+    const reopened = await reopen(app);
+    await whenIdle(reopened);
+    expect(backupStandingOf(reopened)).toBe('incomplete');
+  });
+
+  it('while it lacks a damaged file', async () => {
+    const { app, safe } = await backedUpVault();
+    await damagePart(app.phone, (await attach(app, safe)).file);
+    await backUpNow(app);
+    expect(backupStandingOf(app)).toBe('incomplete');
+  });
+
+  it('only until a merge has brought a missing photo back', async () => {
+    const { app, folder, front } = await backedUpPhotos();
+    await app.files.stored.erase([front.file.id]);
+    await backUpNow(app);
+    const before = backupStandingOf(app);
+    app.phone.folders.queuePick(folder);
+    const found = await pickBackupFolder(app);
+    const oldest = await chooseBackup(app, found.at(-1), found);
+
+    await mergeBackup(app, await openBackupToImport(app, oldest, PASSWORD));
+    await soon(app);
+
+    expect([before, backupStandingOf(app)]).toEqual(['incomplete', 'current']);
+  });
+});
+
+describe('a folder that does not answer', () => {
+  async function hangingBackup() {
+    const vault = await backedUpVault();
+    await new Promise((onListing) => {
+      const list = () => new Promise(() => onListing());
+      jest.spyOn(vault.app.services.folders, 'reopen').mockResolvedValueOnce({ list });
+      void addAndWait(vault.app, 'Bike');
+    });
+    return vault;
+  }
+
+  it('is reported after a while', async () => {
+    const { app } = await hangingBackup();
+    app.phone.timers.pass(CALL_DEADLINE_MS);
+    await whenIdle(app);
+    expect(app.autoBackup.getState().problem).toBe('refused');
+  });
+
+  it('does not hold up the backup of the next unlock', async () => {
+    const { app, folder } = await hangingBackup();
+    app.session.lock('user');
+    await unlockWithPassword(app, PASSWORD);
+    await whenIdle(app);
+    expect(await goodBackups(folder)).toEqual([['Bike', 'Safe']]);
   });
 });
 

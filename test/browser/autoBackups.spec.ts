@@ -44,6 +44,7 @@ test('a lost phone’s last change and its photo come back from the backup folde
   await user.setMasterPassword(NEW_PASSWORD);
 
   await expect(page.getByText(count)).toBeVisible();
+  await user.see('backup.offReminder');
   await user.openEntry('Bike lock');
   await user.press('Open Photo 1');
   const photo = page.getByRole('dialog').locator('img[src^="data:image/jpeg"]').first();

@@ -8,7 +8,7 @@ import { installApp, launchApp, openApp, unlock } from '../app';
 import { addAndWait, backedUpPhotos, backedUpVault, DAY, jsonPaths, soon } from '../autoBackups';
 import { BACKUP_PASSWORD } from '../backups';
 import { pinEntry } from '../entries';
-import { storedFileIds } from '../files';
+import { attach, damagePart, storedFileIds } from '../files';
 import { quickCrypto as crypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
 import { tap, type } from '../user';
@@ -116,6 +116,18 @@ it('backs up on request', async () => {
 
   await screen.findByText('Saved and checked');
   expect(jsonPaths(vault.folder)).not.toEqual(before);
+});
+
+it('leads from a backup that lacks a damaged file to the way to bring it back', async () => {
+  const vault = await backedUpVault();
+  await damagePart(vault.app.phone, (await attach(vault.app, vault.safe)).file);
+  await launch(vault);
+  await tap('Settings', 'tab');
+  await screen.findByText(/may lack some entries or files/);
+
+  await tap('Backup');
+
+  expect(await screen.findByText(/merge an older backup/)).toBeVisible();
 });
 
 it('turns off after a question', async () => {

@@ -1,16 +1,20 @@
+import dayjs from 'dayjs';
+
 import { fingerprintOf } from './fingerprint';
 import type { Ledger, WrittenBackup } from './ledger';
-import { datedName } from './names';
+import { nextName } from './names';
 import { withBackupKey, type Series } from './setUp';
-import { copyFile, writeJson } from './writing';
+import { copyFile, isSoundJson, writeJson } from './writing';
 import type { OnProgress } from '../../lib/slices';
 import type { Crypto } from '../../services/crypto';
-import { findNamed, type Folder } from '../../services/folders';
+import { findNamed, FolderError, type Folder, type FolderFile } from '../../services/folders';
 import type { StoredFiles } from '../../vault/files/storedFiles';
 import { filesNamedBy } from '../../vault/model/fileRef';
 import type { BackupContents } from '../backupFile';
 import { FILES_FOLDER, filesByName } from '../backupFolder';
 import { tryEachFile, type LackingFile } from '../carriedFiles';
+
+const DAYS_BETWEEN_REREADS = 30;
 
 export interface Job {
   crypto: Crypto;
@@ -18,8 +22,10 @@ export interface Job {
   series: Series;
   subfolder: Folder;
   contents: BackupContents;
-  /** Writes a backup even if nothing has changed, and reads every file in the folder again. */
-  isThorough: boolean;
+  /** Writes a backup even if nothing has changed. */
+  writesAnyway: boolean;
+  /** Reads every file in the folder again, and replaces any that is damaged. */
+  rereadsFiles: boolean;
   saveLedger(ledger: Ledger): Promise<void>;
 }
 
@@ -31,6 +37,14 @@ export interface Outcome {
 
 export async function openOrCreate(parent: Folder, name: string): Promise<Folder> {
   return findNamed((await parent.list()).folders, name) ?? parent.createFolder(name);
+}
+
+/** A file can be damaged where it lies, and its name does not tell. */
+export function areFilesDueForRereading({ backups, filesReadAt }: Ledger, now: Date): boolean {
+  if (!backups.at(-1)?.fileIds.length) return false;
+  if (filesReadAt === null) return true;
+  // The last reading may be dated in the future, by a clock that was wrong.
+  return Math.abs(dayjs(now).diff(filesReadAt, 'day')) >= DAYS_BETWEEN_REREADS;
 }
 
 /** Writes what the subfolder lacks. Files come first, so that no backup is ever without them. */
@@ -48,7 +62,7 @@ async function addFiles(job: Job, onProgress: OnProgress): Promise<Outcome> {
   const folder = await openOrCreate(job.subfolder, FILES_FOLDER);
   const copies = await filesByName(folder);
   const isKnownSound = (id: string): boolean => copies.has(id) && !ledger.begun.includes(id);
-  const soundIds = new Set(job.isThorough ? [] : ledger.fileIds.filter(isKnownSound));
+  const soundIds = new Set(job.rereadsFiles ? [] : ledger.fileIds.filter(isKnownSound));
   const dueIds = ids.filter((id) => !soundIds.has(id));
   if (dueIds.length === 0) return { ledger, lackingFiles: [] };
 
@@ -66,7 +80,8 @@ async function addFiles(job: Job, onProgress: OnProgress): Promise<Outcome> {
   );
 
   const unproven = union(begun, ledger.fileIds).filter((name) => !soundIds.has(name));
-  const next = { ...ledger, fileIds: [...soundIds], begun: unproven };
+  const filesReadAt = dueIds.length === ids.length ? job.contents.exportedAt : ledger.filesReadAt;
+  const next = { ...ledger, fileIds: [...soundIds], filesReadAt, begun: unproven };
   await job.saveLedger(next);
   return { ledger: next, lackingFiles };
 }
@@ -77,14 +92,13 @@ async function addJson(job: Job, ledger: Ledger): Promise<Ledger> {
   const present = await filesByName(subfolder);
   const fingerprint = await fingerprintOf(contents);
   const last = ledger.backups.at(-1);
-  const isUpToDate =
-    last?.fingerprint === fingerprint &&
-    last.passwordNumber === passwordNumber &&
-    present.has(last.name);
-  if (isUpToDate && !job.isThorough) return ledger;
+  const isUnchanged = last?.fingerprint === fingerprint && last.passwordNumber === passwordNumber;
+  if (isUnchanged && !job.writesAnyway && (await stillOpens(job, last, present.get(last.name)))) {
+    return ledger;
+  }
 
-  const taken = new Set([...present.keys(), ...ledger.backups.map((backup) => backup.name)]);
-  const name = datedName(contents.exportedAt, taken);
+  const taken = [...present.keys(), ...ledger.backups.map(({ name }) => name), ...ledger.begun];
+  const name = nextName(contents.exportedAt, taken);
   await noteBegun(job, ledger, [name]);
   await withBackupKey(crypto, series, (key) =>
     writeJson(crypto, subfolder, { name, contents, key }),
@@ -97,10 +111,38 @@ async function addJson(job: Job, ledger: Ledger): Promise<Ledger> {
     fingerprint,
     fileIds: filesNamedBy(contents.entries).map(({ id }) => id),
     passwordNumber,
+    lostAfter: 0,
   };
-  const next = { ...ledger, backups: [...ledger.backups, written] };
+  const entryIds = contents.entries.map(({ id }) => id);
+  const next = withBackup(ledger, written, entryIds);
   await job.saveLedger(next);
   return next;
+}
+
+/** One that cannot be read counts as damaged, since the cure is the same: to write another. */
+async function stillOpens(
+  { crypto, series }: Job,
+  { exportedAt }: WrittenBackup,
+  json: FolderFile | undefined,
+): Promise<boolean> {
+  if (!json) return false;
+  return withBackupKey(crypto, series, (key) =>
+    isSoundJson(crypto, json, { exportedAt, key }).catch((error: unknown) => {
+      if (error instanceof FolderError) return false;
+      throw error;
+    }),
+  );
+}
+
+/** Adds a backup, and notes on the one before it how much has vanished in between. */
+function withBackup(ledger: Ledger, written: WrittenBackup, entryIds: string[]): Ledger {
+  const next = { ...ledger, lastEntryIds: entryIds };
+  const last = ledger.backups.at(-1);
+  if (!last) return { ...next, backups: [written] };
+
+  const held = new Set([...entryIds, ...written.fileIds]);
+  const lostAfter = [...ledger.lastEntryIds, ...last.fileIds].filter((id) => !held.has(id)).length;
+  return { ...next, backups: [...ledger.backups.slice(0, -1), { ...last, lostAfter }, written] };
 }
 
 /** Whatever a kill leaves half written is then known to be ours to remove. */

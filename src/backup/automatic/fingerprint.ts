@@ -6,7 +6,10 @@ import { forEachInSlices } from '../../lib/slices';
 import type { BackupContents } from '../backupFile';
 
 /** Differs after any change. Unlike a flag that is set after a change, no kill can lose it. */
-export async function fingerprintOf({ entries, edits }: BackupContents): Promise<string> {
+export async function fingerprintOf({
+  entries,
+  edits,
+}: Omit<BackupContents, 'exportedAt'>): Promise<string> {
   const hash = sha256.create();
   const byId = [...entries].sort((a, b) => (a.id < b.id ? -1 : 1));
   await forEachInSlices(byId, ({ id, revision }) =>

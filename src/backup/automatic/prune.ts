@@ -27,6 +27,7 @@ export async function prune(
   const filesFolder = findNamed(folders, FILES_FOLDER);
   if (filesFolder) await removeNamed((await filesFolder.list()).files, spare);
   return {
+    ...ledger,
     backups: kept,
     fileIds: ledger.fileIds.filter((id) => needed.has(id)),
     begun: ledger.begun.filter((name) => needed.has(name)),

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { backupsToKeep } from './retention';
 
-const at = (exportedAt, entryCount = 1) => ({ exportedAt, entryCount });
+const at = (exportedAt, lostAfter = 0) => ({ exportedAt, lostAfter });
 const keptOf = (backups) => backupsToKeep(backups).map(({ exportedAt }) => exportedAt);
 
 function oneEach(unit, count, from) {
@@ -13,9 +13,14 @@ it('keeps the last backup of a day', () => {
   expect(keptOf([at('2026-03-01T09:00'), at('2026-03-01T17:00')])).toEqual(['2026-03-01T17:00']);
 });
 
-it('also keeps a day’s fullest backup when entries went after it', () => {
-  const backups = [at('2026-03-01T09:00', 8), at('2026-03-01T10:00', 9), at('2026-03-01T17:00', 2)];
+it('also keeps the backup just before a loss', () => {
+  const backups = [at('2026-03-01T09:00'), at('2026-03-01T10:00', 1), at('2026-03-01T17:00')];
   expect(keptOf(backups)).toEqual(['2026-03-01T10:00', '2026-03-01T17:00']);
+});
+
+it('keeps those before a day’s five largest losses, and no more', () => {
+  const backups = [9, 1, 2, 3, 4, 5, 0].map((lost, n) => at(`2026-03-01T1${n}:00`, lost));
+  expect(backupsToKeep(backups).map(({ lostAfter }) => lostAfter)).toEqual([9, 2, 3, 4, 5, 0]);
 });
 
 it('keeps the last seven days that had changes', () => {

@@ -6,6 +6,7 @@ import { groupBy } from '../../lib/groupBy';
 const KEPT_DAYS = 7;
 /** This month, and a year before it. */
 const KEPT_MONTHS = 13;
+const KEPT_LOSSES_A_DAY = 5;
 
 /**
  * Takes backups in the order in which they were written. It counts the days and months that have
@@ -22,10 +23,13 @@ export function backupsToKeep(backups: readonly WrittenBackup[]): WrittenBackup[
   const months = periods('YYYY-MM', KEPT_MONTHS);
   const lastOfEach = [...days, ...months].map(([last]) => last);
   // A loss in the afternoon must not remove the only backup of what was added that morning.
-  const kept = new Set([...lastOfEach, ...days.map(fullest)]);
+  const kept = new Set([...lastOfEach, ...days.flatMap(beforeLargestLosses)]);
   return backups.filter((backup) => kept.has(backup));
 }
 
-function fullest(backups: WrittenBackup[]): WrittenBackup {
-  return backups.reduce((most, backup) => (backup.entryCount > most.entryCount ? backup : most));
+function beforeLargestLosses(backups: WrittenBackup[]): WrittenBackup[] {
+  return backups
+    .filter(({ lostAfter }) => lostAfter > 0)
+    .sort((a, b) => b.lostAfter - a.lostAfter)
+    .slice(0, KEPT_LOSSES_A_DAY);
 }

@@ -44,8 +44,8 @@ export type SetUp = v.InferOutput<typeof setUpSchema>;
 
 /** Null when there is none, or it is damaged. */
 export async function readSetUp(sql: Sql, key: VaultKey): Promise<SetUp | null> {
-  const stored = await readSealedSlot(sql, key, 'autoBackup');
-  return v.is(setUpSchema, stored) ? stored : null;
+  const stored = v.safeParse(setUpSchema, await readSealedSlot(sql, key, 'autoBackup'));
+  return stored.success ? stored.output : null;
 }
 
 export async function writeSetUp(sql: Sql, key: VaultKey, setUp: SetUp): Promise<void> {

@@ -22,20 +22,27 @@ export async function writeJson(
   folder: Folder,
   { name, contents, key }: { name: string; contents: BackupContents; key: BackupKey },
 ): Promise<void> {
-  async function opens(written: FolderFile): Promise<boolean> {
-    // Writing and parsing are each one long call, so the screen gets its turn between them.
-    await pause();
-    try {
-      const file = parseBackup(crypto, await readAll(await written.open()));
-      return (await openBackupWithKey(file, key.bytes)).exportedAt === contents.exportedAt;
-    } catch (error) {
-      if (error instanceof BackupError) return false;
-      throw error;
-    }
-  }
-
   const bytes = utf8ToBytes(await writeBackupWithKey(crypto, contents, key));
-  await writeAndReadBack(folder, { name, type: 'application/json', bytes }, opens);
+  await writeAndReadBack(folder, { name, type: 'application/json', bytes }, (written) =>
+    isSoundJson(crypto, written, { exportedAt: contents.exportedAt, key }),
+  );
+}
+
+/** Whether the file opens with the key, as the backup of that time. */
+export async function isSoundJson(
+  crypto: Crypto,
+  json: FolderFile,
+  { exportedAt, key }: { exportedAt: string; key: BackupKey },
+): Promise<boolean> {
+  // Parsing is one long call, so the screen gets its turn first.
+  await pause();
+  try {
+    const file = parseBackup(crypto, await readAll(await json.open()));
+    return (await openBackupWithKey(file, key.bytes)).exportedAt === exportedAt;
+  } catch (error) {
+    if (error instanceof BackupError) return false;
+    throw error;
+  }
 }
 
 /** Sees to it that the folder has a sound copy of the file. False when this device has none to give. */

@@ -36,7 +36,16 @@ export function AutoBackupStatus({ onChangeFolder }: { onChangeFolder: () => voi
         />
       )}
       <StatusCard />
-      {keepsAll && <Notice tone="warning" message={t('autoBackup.keepsAll')} />}
+      {keepsAll && (
+        <Notice
+          tone="warning"
+          message={`${t('autoBackup.keepsAll')}\n${t('autoBackup.bringBack')}`}
+          action={{
+            label: t('importBackup.title'),
+            onPress: () => router.navigate('/import-backup'),
+          }}
+        />
+      )}
       <OldPasswordNotice />
       <Column gap="sm">
         <SettingRow
@@ -60,9 +69,10 @@ function BackUpNow(): ReactNode {
   const showSnackbar = useSnackbar();
   const { bar, track } = useProgress(t('exportBackup.working'));
   const { run, busy } = useTask(async () => {
-    if (await track((onProgress) => backUpNow(app, onProgress)))
-      showSnackbar(t('autoBackup.checked'));
-    else showSnackbar(t('exportBackup.notSaved'), 'danger');
+    const isSaved = await track((onProgress) => backUpNow(app, onProgress));
+    if (!isSaved) showSnackbar(t('exportBackup.notSaved'), 'danger');
+    else if (app.autoBackup.getState().keepsAll) showSnackbar(t('safety.incomplete'), 'warning');
+    else showSnackbar(t('autoBackup.checked'));
   });
 
   return (

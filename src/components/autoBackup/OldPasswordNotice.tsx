@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { removeBackupsUnderOldPasswords } from '../../actions/autoBackup';
+import { SUBFOLDER_PREFIX } from '../../backup/automatic/names';
 import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { formatDateTime } from '../../i18n/formatDates';
@@ -32,7 +33,7 @@ export function OldPasswordNotice(): ReactNode {
           icon={TriangleAlert}
           tone="danger"
           title={t('autoBackup.removeOld')}
-          message={t('autoBackup.removeOldMessage')}
+          message={t('autoBackup.removeOldMessage', { folders: `${SUBFOLDER_PREFIX}…` })}
           confirmLabel={t('common.delete')}
           busy={remove.busy}
           onConfirm={remove.run}

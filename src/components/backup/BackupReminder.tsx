@@ -17,9 +17,10 @@ export function BackupReminder(): ReactNode {
   if (!areBackupsOff || !isBackupOverdue(settings, clock.now())) return null;
 
   const { lastExportAt, changesSinceExport: count } = settings;
+  const sinceLast = count > 0 ? t('backup.changes', { count }) : t('backup.offReminder');
   return (
     <Notice
-      message={lastExportAt ? t('backup.changes', { count }) : t('backup.firstReminder')}
+      message={lastExportAt ? sinceLast : t('backup.firstReminder')}
       action={{ label: t('backup.setUp'), onPress: () => router.navigate('/automatic-backups') }}
       dismissLabel={t('backup.putOff')}
       onDismiss={() => dismissBackupReminder(app)}

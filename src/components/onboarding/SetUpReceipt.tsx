@@ -43,6 +43,7 @@ export function SetUpReceipt(): ReactNode {
         value={t(biometricEnabled ? 'common.on' : 'common.off')}
       />
       <ReceiptRow label={t('autoLock.title')} value={t(`autoLock.${autoLockSeconds}`)} />
+      {isRestored && <ReceiptRow label={t('autoBackup.title')} value={t('common.off')} />}
     </OnboardingStep>
   );
 }

@@ -10,6 +10,8 @@ import { formatDate } from '../../i18n/formatDates';
 const STATUS_BY_STANDING = {
   nothingToSave: 'info',
   behind: 'warning',
+  incomplete: 'warning',
+  oldPassword: 'warning',
   current: 'success',
 } as const;
 
@@ -17,18 +19,28 @@ export function useBackupSafeguard(): Safeguard {
   const { t, i18n } = useTranslation();
   const app = useApp();
   const { isOn, problem } = useStore(app.autoBackup);
-  const settings = useStore(app.settings);
-  const { lastExportAt, changesSinceExport: count } = settings;
+  const { lastExportAt, changesSinceExport: count } = useStore(app.settings);
+  const standing = useStore(app.settings, () => backupStandingOf(app));
 
-  const changes = count > 0 ? t('backup.changes', { count }) : t('backup.upToDate');
-  const safeguard: Safeguard = {
+  function describe(): string {
+    if (standing === 'incomplete' || standing === 'oldPassword') return t(`safety.${standing}`);
+    return count > 0 ? t('backup.changes', { count }) : t('backup.upToDate');
+  }
+
+  function nextStep(): string {
+    if (problem) return t('autoBackup.mend');
+    // Another backup would lack the same things.
+    if (standing === 'incomplete') return t('safety.seeWhy');
+    return t(isOn ? 'autoBackup.now' : 'backup.setUp');
+  }
+
+  return {
     title: t('safety.backup'),
-    status: STATUS_BY_STANDING[backupStandingOf(settings)],
+    status: problem ? 'warning' : STATUS_BY_STANDING[standing],
     facts: lastExportAt
-      ? [t('backup.last', { date: formatDate(lastExportAt, i18n.language) }), changes]
+      ? [t('backup.last', { date: formatDate(lastExportAt, i18n.language) }), describe()]
       : [t('backup.never')],
-    nextStep: t(isOn ? 'autoBackup.now' : 'backup.setUp'),
+    nextStep: nextStep(),
     onPress: () => router.navigate('/automatic-backups'),
   };
-  return problem ? { ...safeguard, status: 'warning', nextStep: t('autoBackup.mend') } : safeguard;
 }

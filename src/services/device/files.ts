@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { pause } from '../../lib/slices';
 import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
+import { append } from './append';
 import { fileSource } from './fileSource';
 import { copyInto, pickDirectory } from './folders';
 import { LIBRARY_FOLDERS, removeLibraryFolder } from './libraryFolders';
@@ -64,16 +65,6 @@ function share(file: File, type: string): Promise<void> {
     });
   beingRead.set(name, reading);
   return sharing;
-}
-
-/** On a full disk, iOS's `write` with `append` raises an Objective-C exception. A handle throws. */
-function append(file: File, bytes: Uint8Array): void {
-  const handle = file.open(FileMode.Append);
-  try {
-    handle.writeBytes(bytes);
-  } finally {
-    handle.close();
-  }
 }
 
 async function create(name: string, type: string): Promise<OutgoingFile> {

@@ -75,6 +75,23 @@ it('says that a deleted folder is gone', async () => {
   await expect(folders.reopen(bookmark)).rejects.toMatchObject({ reason: 'gone' });
 });
 
+it('says on iOS that a folder in Recently Deleted is gone', async () => {
+  const deleted = new Directory(directory, '.Trash', 'Backups');
+  deleted.create({ intermediates: true });
+  Directory.pickDirectoryAsync.mockResolvedValue(deleted);
+  const bookmark = await (await folders.pick()).bookmark();
+
+  const { reason } = await folders.reopen(bookmark).catch((error) => error);
+
+  expect(reason).toBe(Platform.select({ ios: 'gone' }));
+});
+
+it('does not append with `write` on iOS, where a full disk would end the app', async () => {
+  const write = jest.spyOn(File.prototype, 'write');
+  await folder.copyIn('a.zip', 'application/zip', sourceOf(new Uint8Array(5 * 1024 * 1024)));
+  expect(write.mock.calls.some(([, options]) => options?.append)).toBe(Platform.OS === 'android');
+});
+
 it('leaves nothing in a folder that is full', async () => {
   writingFails('write failed: ENOSPC (No space left on device)');
   await expect(folder.write('a', 'text/plain', BYTES)).rejects.toMatchObject({ reason: 'full' });

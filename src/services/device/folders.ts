@@ -40,13 +40,13 @@ async function fillOrDelete(file: File, fill: () => unknown): Promise<void> {
 
 /**
  * In a picked folder, `copy` cannot write to a file that exists and gives no way to delete one that
- * it left half written, and a handle may close by itself.
+ * it left half written.
  */
 export function copyInto(file: File, source: ByteSource): Promise<void> {
   return fillOrDelete(file, async () => {
     const size = source.size();
     await forEachPiece(source, COPY_PIECE_BYTES, (piece, offset) =>
-      file.write(piece, { append: offset > 0 }),
+      offset === 0 ? file.write(piece) : folderAccess.append(file, piece),
     );
     // The folder may be another app's, which is free to take an append for an overwrite.
     if (size > COPY_PIECE_BYTES && file.size !== size) throw new Error('The copy is incomplete');
@@ -88,7 +88,6 @@ async function createFolder(parent: Directory, name: string): Promise<Folder> {
   throw new FolderError('refused');
 }
 
-/** In one call, because on iOS appending to a full disk ends the app. */
 async function fill(file: File, bytes: Uint8Array): Promise<FolderFile> {
   await fillOrDelete(file, () => file.write(bytes));
   return toFolderFile(file);
