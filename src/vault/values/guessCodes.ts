@@ -7,6 +7,7 @@ const CODE_CHARACTERS = /^[A-Za-z\p{Nd}][\w\p{Nd}\s+/=\u2010-\u2013-]+$/u;
 const DIGIT = /\p{Nd}/u;
 const DASHED_LETTERS = /^(?:[a-z]{4}(?:-[a-z]{4}){2,}|[a-z]{5}(?:-[a-z]{5}){2,})$/i;
 const DATE = /^\d{1,4}[-/]\d\d?[-/]\d{1,4}$/;
+const GUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
 /** Such as 1Password, Office365 and 2-step. */
 const WORD_WITH_NUMBER = /^(?:\d?[A-Z][a-z]{3,}\d*|\d\d?-[A-Za-z][a-z]{3,}(?:-[A-Za-z]+)*)$/;
 
@@ -19,7 +20,13 @@ export function splitCodes(text: string): string[] {
   const pieces = lines.flat();
   const attempts = [listedCodes(lines), uniformItems(pieces), codeInSentence(pieces)];
   const codes = attempts.find((found) => found.length > 0) ?? [];
-  return [...new Set(withColumnsParted(codes.map((code) => code.text)))];
+  return withoutIdentifier([...new Set(withColumnsParted(codes.map((code) => code.text)))]);
+}
+
+/** One GUID beside codes of another shape says what they are for. Several are codes themselves. */
+function withoutIdentifier(codes: string[]): string[] {
+  const others = codes.filter((code) => !GUID.test(code));
+  return others.length > 0 && others.length === codes.length - 1 ? others : codes;
 }
 
 /** Clear codes that have a line to themselves or repeat a shape, and items that look like them. */

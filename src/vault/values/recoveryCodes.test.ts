@@ -214,3 +214,9 @@ it.each([
 
   expect(codeSupplyOf(field)).toEqual({ status, remaining, total });
 });
+
+it('takes the identifier above a recovery key for no code', () => {
+  const key = '204522-387013-660418-029954-517286-443091-271865-598731';
+  const text = `Identifier:\n\t1A2B61C2-7B04-4E5D-9A18-C60D27E4B5F1\nRecovery key:\n\t${key}`;
+  expect(splitCodes(text)).toEqual([key]);
+});
