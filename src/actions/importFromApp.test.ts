@@ -3,6 +3,7 @@ import {
   importFromApp,
   pickAppExport,
   previewImport,
+  splitOffer,
   VaultTooLargeError,
 } from './importFromApp';
 import { makeEntry, manyEntries } from '../../test/entries';
@@ -123,4 +124,30 @@ describe('an export with an attachment', () => {
 
     expect(hasArrivedWhole(preview, added)).toBe(isWhole);
   });
+});
+
+describe('a copy of an imported text file under another name', () => {
+  async function previewCopy(app) {
+    const bytes = bytesOf('Shed 0042');
+    await add(app, await previewImport(app, { name: 'codes.txt', bytes }));
+    return previewImport(app, { name: 'codes (1).txt', bytes });
+  }
+
+  it('starts unticked', async () => {
+    const preview = await previewCopy(await openVault());
+    expect(splitOffer(preview)).toMatchObject({ sure: [], lookAlikes: [{ title: 'codes (1)' }] });
+  });
+
+  it('is added once it is ticked', async () => {
+    const app = await openVault();
+    expect(await add(app, await previewCopy(app))).toBe(1);
+  });
+});
+
+it('knows an imported attachment again after the vault was reopened', async () => {
+  const file = '<en-export><note><resource><data>MTExMQ==</data></resource></note></en-export>';
+  const app = await openVault();
+  await add(app, await previewOf(app, file));
+
+  expect((await previewOf(await reopen(app), file)).offered).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { countParts } from '../backup/carriedFiles';
 import { applyPlan, planAdding } from '../backup/importPlan';
 import type { Attachments } from '../importers/attachments';
 import { ImportError } from '../importers/importError';
-import { newEntries } from '../importers/newEntries';
+import { newEntries, offerOf, type Offer } from '../importers/newEntries';
 import {
   readImport,
   withTables,
@@ -25,10 +25,8 @@ export class VaultTooLargeError extends Error {
   override name = 'VaultTooLargeError';
 }
 
-export interface ImportPreview extends ImportResult {
+export interface ImportPreview extends ImportResult, Offer {
   fileName: string;
-  /** Those of the file's entries, doubtful ones too, that the vault does not hold yet. */
-  offered: Entry[];
 }
 
 /** Null when the user cancels. */
@@ -63,20 +61,25 @@ function readingWith({ services: { clock, crypto }, t }: App): ImportOptions {
 }
 
 async function toPreview(app: App, result: ImportResult, fileName: string): Promise<ImportPreview> {
-  const offered = newEntries(allEntries(result), await app.vault.whenLoaded());
-  return { ...result, fileName, offered };
+  const offer = offerOf(allEntries(result), await app.vault.whenLoaded());
+  return { ...result, ...offer, fileName };
 }
 
 function allEntries({ entries, doubtful }: ImportResult): Entry[] {
   return entries.concat(doubtful);
 }
 
-/** The offered entries that start ticked, and the doubtful ones that do not. */
-export function splitOffer(preview: ImportPreview): { sure: Entry[]; doubtful: Entry[] } {
+/** Of the offered entries, only the sure ones start ticked. */
+export function splitOffer(
+  preview: ImportPreview,
+): Record<'sure' | 'doubtful' | 'lookAlikes', Entry[]> {
   const doubtful = new Set(preview.doubtful);
+  const lookAlikes = new Set(preview.lookAlikes);
+  const others = preview.offered.filter((entry) => !lookAlikes.has(entry));
   return {
-    sure: preview.offered.filter((entry) => !doubtful.has(entry)),
-    doubtful: preview.offered.filter((entry) => doubtful.has(entry)),
+    sure: others.filter((entry) => !doubtful.has(entry)),
+    doubtful: others.filter((entry) => doubtful.has(entry)),
+    lookAlikes: preview.lookAlikes,
   };
 }
 

@@ -3,6 +3,7 @@ import mime from 'mime/lite';
 import type { FieldContent } from './arrange';
 import type { Labels } from './labels';
 import type { SourceFile } from './sourceItem';
+import { crc32 } from '../lib/zip/crc32';
 import type { Crypto } from '../services/crypto';
 import { UNKNOWN_TYPE } from '../services/files';
 import { fileField } from '../vault/editing/draftFiles';
@@ -26,5 +27,5 @@ export function attach(
     bytes,
   });
   attachments.set(file.id, bytes);
-  return fileField(file.id, file.name, file);
+  return fileField(file.id, file.name, { ...file, checksum: crc32(bytes) });
 }

@@ -1,4 +1,4 @@
-import { decodeText, isNode, jsonIn } from './formats/tree';
+import { isNode, jsonIn, textOrNull } from './formats/tree';
 import { folderOf, type Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { readEvernote } from './notes/evernote';
@@ -8,6 +8,7 @@ import { isPlainText, readTextFile, TEXT_FILE } from './notes/textFiles';
 import { recognizeCsv } from './recognizeCsv';
 import { checkItemCount, isFilled, type Export, type Reading } from './sourceItem';
 import { isSafariCards, readSafariCards } from './sources/safariCards';
+import { checkCellCount } from './tables/table';
 import { forEachInSlices } from '../lib/slices';
 
 /** Null leaves the file untaken, so that it is listed. */
@@ -32,6 +33,7 @@ export async function readLooseFiles(archive: Archive, { crypto }: Reading): Pro
 
   const parts: Export[] = [];
   let itemCount = 0;
+  let cellCount = 0;
   let hasOtherEncoding = false;
   for (const [pattern, read] of readers) {
     const paths = archive.unusedPaths().filter((path) => pattern.test(path));
@@ -44,6 +46,8 @@ export async function readLooseFiles(archive: Archive, { crypto }: Reading): Pro
       parts.push(part);
       itemCount += countOf(part);
       checkItemCount(itemCount);
+      cellCount += cellCountOf(part);
+      checkCellCount(cellCount);
     });
   }
 
@@ -56,13 +60,8 @@ export async function readLooseFiles(archive: Archive, { crypto }: Reading): Pro
   };
 }
 
-/** One file in another encoding does not keep the others out. */
-function textOrNull(bytes: Uint8Array = new Uint8Array()): string | null {
-  try {
-    return decodeText(bytes);
-  } catch {
-    return null;
-  }
+function cellCountOf({ tables = [] }: Export): number {
+  return tables.flatMap(({ rows }) => rows).reduce((sum, row) => sum + row.length, 0);
 }
 
 function countOf({ items, tables = [] }: Export): number {

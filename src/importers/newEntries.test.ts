@@ -1,4 +1,4 @@
-import { newEntries } from './newEntries';
+import { newEntries, offerOf } from './newEntries';
 import { makeEntry, makeField, roleField } from '../../test/entries';
 import { read } from '../../test/importing';
 import { createI18n } from '../i18n/i18n';
@@ -57,5 +57,51 @@ describe('newEntries', () => {
     const fields = [roleField('pin', '0042'), makeField({ label: 'Folder', value: 'Sport' })];
     const vault = [makeEntry({ title: 'Gym', category: 'pin', fields })];
     expect(newEntries(await entriesOf('Gym,0042,Sport'), vault)).toEqual([]);
+  });
+});
+
+describe('an item that is offered as new', () => {
+  const doorWith = async (cells) => (await read(`Title,PIN,Old PIN\nDoor,${cells}`)).entries;
+
+  it.each([
+    ['has a PIN that the vault has only as an old one', '1111,'],
+    ['has the same values in other fields', '1111,2222'],
+  ])('%s', async (_, cells) => {
+    const offered = await doorWith(cells);
+    expect(offerOf(offered, await doorWith('2222,1111'))).toEqual({ offered, lookAlikes: [] });
+  });
+
+  it('shares its PIN with an entry that answers for another item', async () => {
+    const imported = await entriesOf('Gym,0042,\nShed,0042,');
+    expect(offerOf(imported, await entriesOf('Gym,0042,'))).toEqual({
+      offered: [imported[1]],
+      lookAlikes: [],
+    });
+  });
+});
+
+describe('an attachment of the same name and length', () => {
+  async function noteWith(data) {
+    const note = `<title>Scan</title><resource><data>${data}</data></resource>`;
+    return (await read(`<en-export><note>${note}</note></en-export>`)).entries;
+  }
+
+  it('is held when its bytes are the same', async () => {
+    expect(newEntries(await noteWith('MTExMQ=='), await noteWith('MTExMQ=='))).toEqual([]);
+  });
+
+  it('is new when its bytes differ', async () => {
+    expect(newEntries(await noteWith('MTExMQ=='), await noteWith('MjIyMg=='))).toHaveLength(1);
+  });
+});
+
+describe('an item that is offered as a look-alike', () => {
+  it.each([
+    ["has a first-release entry's values under another title", 'Gym,4821,'],
+    ['has no title, and the PIN of a hand-made entry', ',4821,'],
+  ])('%s', async (_, row) => {
+    const offered = await entriesOf(row);
+    const vault = [makeEntry({ title: 'Locker', fields: [roleField('pin', '4821')] })];
+    expect(offerOf(offered, vault)).toEqual({ offered, lookAlikes: offered });
   });
 });

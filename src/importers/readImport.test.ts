@@ -47,6 +47,11 @@ describe('readImport', () => {
     ]);
   });
 
+  it('knows an export that was zipped under any name', async () => {
+    const zip = zipOf({ 'bitwarden_export.json': fixture('bitwarden.json') });
+    expect((await read(zip)).source).toBe('Bitwarden');
+  });
+
   it('reports its progress', async () => {
     const onProgress = jest.fn();
     await read(bitwardenJson(3), { onProgress });

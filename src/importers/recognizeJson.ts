@@ -1,4 +1,4 @@
-import { decodeText, parseJson, type Node } from './formats/tree';
+import { decodeText, jsonIn, parseJson, type Node } from './formats/tree';
 import { Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { isKeepNote, readKeepNote } from './notes/googleKeep';
@@ -12,13 +12,23 @@ import { readKeeper } from './sources/keeper';
 import { readOnePassword } from './sources/onePassword';
 import { readProtonPass } from './sources/protonPass';
 import { isSafariCards, readSafariCards } from './sources/safariCards';
+import type { Crypto } from '../services/crypto';
 
-const OBJECT_START = /^\s*\{\s*(?:["}]|$)/;
+type Reader = (around: Surroundings, crypto: Crypto) => Export | Promise<Export>;
+
+/** An empty object, or a first key with its colon. The file may be cut off anywhere on the way. */
+const OBJECT_START = /^\s*\{\s*(?:$|\}\s*$|"[^"\n]*(?:$|"\s*(?:$|:)))/;
 /** A note may start with "[ ] milk" or "[[Link]]". */
 const LIST_START = /^\s*\[\s*(?:[{"]|\[\s*[[\]{"]|\]\s*$)/;
 
+/** Every export is an object. So a broken object is a damaged export, while a broken list is a note. */
 export function isJson(text: string): boolean {
-  return OBJECT_START.test(text) || LIST_START.test(text);
+  return OBJECT_START.test(text) || (LIST_START.test(text) && jsonIn(text) !== undefined);
+}
+
+/** Whether it holds all of an app's items. Keep and Safari spread theirs over several files. */
+export function isWholeExport(json: Node): boolean {
+  return isLockedBitwarden(json) || readerOfWhole(json) !== null;
 }
 
 export async function recognizeJson(
@@ -27,23 +37,36 @@ export async function recognizeJson(
   around: Surroundings = { archive: new Archive(), folder: '' },
 ): Promise<Export> {
   let json: Node = parseJson(text);
-  if ('encKeyValidation_DO_NOT_EDIT' in json) {
+  if (isLockedBitwarden(json)) {
     json = parseJson(decodeText(await decryptBitwarden(json, crypto, password)));
   }
 
   if (json.format === 'vault-backup') throw new ImportError('ownBackup');
-  if (someHas(json.accounts, 'vaults')) return readOnePassword(json, around);
-  if (json.vaults && 'version' in json) return readProtonPass(json, around);
-  if (someHas(json.items, 'template_type')) return readEnpass(json, crypto);
-  if (someHas(json.items, 'content_type')) return readStandardNotes(json, crypto, around);
-  if (Array.isArray(json.activeNotes)) return readSimplenote(json, around);
   if (isKeepNote(json)) return readKeepNote(json, around);
-  if (isKeeper(json)) return readKeeper(json);
   if (isSafariCards(json)) return readSafariCards(json);
-  if (Array.isArray(json.items) && ('encrypted' in json || someHas(json.items, 'type'))) {
-    return readBitwarden(json, around);
+  const read = readerOfWhole(json);
+  if (!read) throw new ImportError('unknownFile');
+  return read(around, crypto);
+}
+
+function readerOfWhole(json: Node): Reader | null {
+  const { accounts, activeNotes, items, vaults } = json;
+  if (someHas(accounts, 'vaults')) return (around) => readOnePassword(json, around);
+  if (vaults && 'version' in json) return (around) => readProtonPass(json, around);
+  if (someHas(items, 'template_type')) return (_, crypto) => readEnpass(json, crypto);
+  if (someHas(items, 'content_type')) {
+    return (around, crypto) => readStandardNotes(json, crypto, around);
   }
-  throw new ImportError('unknownFile');
+  if (Array.isArray(activeNotes)) return (around) => readSimplenote(json, around);
+  if (isKeeper(json)) return () => readKeeper(json);
+  if (Array.isArray(items) && ('encrypted' in json || someHas(items, 'type'))) {
+    return (around) => readBitwarden(json, around);
+  }
+  return null;
+}
+
+function isLockedBitwarden(json: Node): boolean {
+  return 'encKeyValidation_DO_NOT_EDIT' in json;
 }
 
 function isKeeper({ records, shared_folders: sharedFolders }: Node): boolean {

@@ -13,11 +13,12 @@ const READERS = new Map<string, (xml: string, crypto: Crypto) => Promise<Export>
 ]);
 
 const START_LENGTH = 10_000;
+const CLOSING_TAG = /(?:<\/[\w:.-]+|\/)>\s*$/;
 
-/** A note may start with "<Home>" too, but then it hardly ends with a tag. */
+/** A note may start with "<Home>" too, but then it hardly ends by closing a tag. */
 export function isMarkup(text: string): boolean {
   if (/^\s*<(?:[?!]|html)/i.test(text)) return true;
-  return /^\s*<[a-z]/i.test(text) && (READERS.has(topNameOf(text)) || text.trimEnd().endsWith('>'));
+  return /^\s*<[a-z]/i.test(text) && (READERS.has(topNameOf(text)) || CLOSING_TAG.test(text));
 }
 
 export function recognizeXml(xml: string, { crypto }: Reading): Promise<Export> {

@@ -34,9 +34,11 @@ export const ITEM_PARTS = [
   'roundedDigits',
   'encryptedText',
   'htmlEntities',
+  'joinedRows',
 ] as const;
 export type ItemPart = (typeof ITEM_PARTS)[number];
-export type SkipReason = ItemPart | 'trashed' | 'empty' | 'leftOut' | 'outsideItems' | 'strayFile';
+export type SkipReason =
+  ItemPart | 'trashed' | 'empty' | 'leftOut' | 'outsideItems' | 'strayFile' | 'link';
 
 /** What it may take to read a file, beside its bytes. */
 export interface Reading {

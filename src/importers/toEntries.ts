@@ -13,6 +13,7 @@ import {
   type Skipped,
   type SkipReason,
 } from './sourceItem';
+import { formatDateTime } from '../i18n/formatDates';
 import { randomId } from '../security/randomId';
 import type { Crypto } from '../services/crypto';
 import { suggestedTitle } from '../vault/editing/newDraft';
@@ -44,7 +45,7 @@ export function toEntries(
   const name =
     ownTitle ||
     (isCategory(template) ? nameFromFields(fields) : suggestedTitle({ ...stored, fields }, t));
-  const title = name.replace(/[\r\n]+/g, ' ') || labels.untitled;
+  const title = name.replace(/[\r\n]+/g, ' ') || datedTitle(item, now, t) || labels.untitled;
   const skip = (reason: SkipReason, whole: boolean): Skipped => ({
     title: shorten(title, MAX_TITLE_LENGTH),
     reason,
@@ -113,6 +114,19 @@ function nameFromFields(fields: FieldContent[]): string {
     return hidden ? '' : value.trim();
   });
   return names.find((name) => name !== '') ?? '';
+}
+
+/** A note has no visible value to be named after, but its day tells it from others. */
+function datedTitle(
+  { template, createdAt, changedAt }: SourceItem,
+  now: Date,
+  t: TFunction,
+): string {
+  const time = createdAt || changedAt;
+  if (template !== 'note' || !time) return '';
+  const { usedLng: language } = t('importLabels.untitled', { returnDetails: true });
+  const date = formatDateTime(pastTime(time, now).toISOString(), language);
+  return t('importFromApp.datedNote', { date });
 }
 
 /** The rest of an address can hold a password or a token. */

@@ -92,3 +92,10 @@ describe('a key from KeePass', () => {
     expect(await keyFrom({ 'TOTP Seed': 'JBSWY3DP', 'TOTP Settings': '30;S' })).toBeNull();
   });
 });
+
+it.each(['TimeOtp-Secret-Base32', 'TOTP Seed'])("gives codes for KeePass's %s", async (label) => {
+  const { entries } = await read(`<KeePassFile><Root><Group><Entry>
+    <String><Key>${label}</Key><Value>JBSWY3DPEHPK3PXP</Value></String>
+    </Entry></Group></Root></KeePassFile>`);
+  expect(oneTimeKeyOf(entries[0], entries[0].fields[0]).secret.base32).toBe('JBSWY3DPEHPK3PXP');
+});

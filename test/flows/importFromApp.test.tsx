@@ -90,6 +90,17 @@ it('counts the items that the vault holds already', async () => {
   expect(screen.getByText('3 items are already in your vault.')).toBeVisible();
 });
 
+it('leaves an item unticked whose values the vault holds under another title', async () => {
+  const phone = await openApp();
+  await preview(phone);
+  await tap('Import 3 entries');
+  await tap('Open vault');
+
+  await preview(phone, 'Title,PIN\nStrongbox,7310');
+
+  expect(screen.getByRole('checkbox', { name: 'Strongbox' })).not.toBeChecked();
+});
+
 it('opens a protected export with its password', async () => {
   await pick(await openApp(), fixture('bitwardenProtected.json'));
 

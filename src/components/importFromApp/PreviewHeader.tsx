@@ -25,7 +25,7 @@ export function PreviewHeader({ preview, groups, shown, onShow }: PreviewHeaderP
   const duplicates = entries.length + doubtful.length - offered.length;
 
   function labelOf(group: Group): string {
-    const isCategory = group !== 'doubtful' && group !== 'skipped';
+    const isCategory = group !== 'lookAlikes' && group !== 'doubtful' && group !== 'skipped';
     return isCategory ? t(`categories.${group}`) : t(`importFromApp.${group}`);
   }
 

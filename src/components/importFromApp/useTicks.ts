@@ -8,7 +8,7 @@ export interface Ticks {
   tick(ids: string[], isTicked: boolean): void;
 }
 
-/** Every entry starts ticked, except the doubtful ones. */
+/** Every entry starts ticked, except the doubtful ones and those that the vault probably holds. */
 export function useTicks(preview: ImportPreview): Ticks {
   const [ticked, setTicked] = useState(() => new Set(splitOffer(preview).sure.map(({ id }) => id)));
 

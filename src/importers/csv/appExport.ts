@@ -10,9 +10,9 @@ import type { Row } from '../tables/table';
 const KEEPASS_BIN = /^(?:[^/]*\/)?Recycle Bin(?:\/|$)/;
 const HTML_ENTITY = /&(?:amp|lt|gt|quot|#0?39);/;
 
-/** Null unless the rows are surely a known app's export. */
-export function readAppExport(rows: Row[]): Export | null {
-  return readByHeader(rows) ?? readEnpassRows(rows) ?? readKeeperRows(rows);
+/** Null unless the rows of this text are surely a known app's export. */
+export function readAppExport(rows: Row[], text: string): Export | null {
+  return readByHeader(rows) ?? readEnpassRows(rows) ?? readKeeperRows(rows, text);
 }
 
 function readByHeader([header = [], ...rows]: Row[]): Export | null {

@@ -138,6 +138,30 @@ describe("other apps' CSV files", () => {
     expect(valuesByLabel(await readEntry(file, 'Bank'))).toEqual({ Door: '0042', Hint: 'a: b' });
   });
 
+  it('makes no label of a further line of a Bitwarden field', async () => {
+    const value = 'a\n4821: front door\nSunshine!23: old';
+    const file = `name,fields,login_uri,login_username\nBank,"Doors: ${value}",,`;
+    expect(valuesByLabel(await readEntry(file, 'Bank'))).toEqual({ Doors: value });
+  });
+
+  it("reads Firefox's logins with their time and without its bookkeeping", async () => {
+    const file = [
+      'url,username,password,httpRealm,formActionOrigin,guid,timeCreated,timeLastUsed,timePasswordChanged',
+      'https://m.example,mira,pw,,https://m.example,{0b1c},1500000000000,1700000000000,1600000000000',
+    ].join('\n');
+    expect(await readEntry(file, 'm.example')).toMatchObject({
+      updatedAt: '2020-09-13T12:26:40.000Z',
+      fields: [{ role: 'username' }, { role: 'password' }, { role: 'website' }],
+    });
+  });
+
+  it("asks nothing about the columns of Dashlane's notes", async () => {
+    expect(await read('title,note\nShed,0042')).toMatchObject({
+      tables: [],
+      entries: [{ title: 'Shed', category: 'note' }],
+    });
+  });
+
   it("leaves out KeePassXC's recycle bin", async () => {
     const file = 'Group,Title,Username,Password,URL,Notes\nRoot/Recycle Bin,Old,mira,pw,,';
     expect((await read(file)).skipped).toEqual([{ title: 'Old', reason: 'trashed', whole: true }]);

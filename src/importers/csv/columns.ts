@@ -1,7 +1,8 @@
 import { fieldsInJson, fieldsInLines } from './packedFields';
 import { fromUnixSeconds } from '../formats/tree';
 import { isRoleKey } from '../roles';
-import { keys, nameKey, readableLabel, sourceField } from '../sourceItem';
+import { nameKey, sourceField } from '../sourceItem';
+import { labelsOf, TITLE_KEYS } from '../tables/columnNames';
 import type { CellReader, Column } from '../tables/rowItem';
 
 /** The apps whose files need more than their column names, each with the columns that give it away. */
@@ -11,6 +12,7 @@ const APP_COLUMNS = {
   dashlaneLogins: ['username2', 'username3', 'category'],
   dashlanePayments: ['type', 'accountname', 'ccnumber'],
   dashlanePersonal: ['type', 'itemname', 'placeofbirth'],
+  firefox: ['url', 'httprealm', 'formactionorigin', 'guid'],
   keePassXc: ['group', 'title', 'username', 'password', 'url', 'notes'],
   lastPass: ['url', 'extra', 'grouping'],
   myki: ['nickname', 'status', 'additionalinfo'],
@@ -25,23 +27,20 @@ const WHOLE_HEADERS = new Map<string, App>([
   ['name,url,username,password', 'browser'],
   ['name,url,username,password,note', 'browser'],
   ['Title,URL,Username,Password,Notes,OTPAuth', 'browser'],
+  ['title,note', 'dashlaneNotes'],
+  ['title,note,category', 'dashlaneNotes'],
   ['Account,Login Name,Password,Web Site,Comments', 'keePass1'],
   ['nickname,status,content', 'myki'],
   ['Name,Url,Login,Pwd,Note,Folder', 'roboForm'],
   ['Name,Url,Login,Pwd,Note,Folder,Rf_fields', 'roboForm'],
 ]);
 
-export type App = keyof typeof APP_COLUMNS | 'browser' | 'keePass1';
+export type App = keyof typeof APP_COLUMNS | 'browser' | 'dashlaneNotes' | 'keePass1';
 
 export interface Layout {
   app: App;
   columns: Column[];
 }
-
-/** Best first. A title is never hidden, so no column becomes one by its position alone. */
-const TITLE_KEYS = keys(`itemname title name item label service site what bank
-  titel bezeichnung titre nom título nombre nome titolo tytuł nazwa назва τίτλος όνομα
-  العنوان الاسم タイトル 名前`);
 
 /** A setting is the exporting app's own, and means nothing here. */
 const setting: CellReader = () => {};
@@ -84,6 +83,13 @@ const USES = new Map<string, Column['use']>([
   ['bitwarden reprompt', setting],
   ['dashlaneIds name', 'field'],
   ['dashlaneLogins category', 'folder'],
+  ['dashlaneNotes category', 'folder'],
+  ['firefox formactionorigin', setting],
+  ['firefox guid', setting],
+  ['firefox httprealm', setting],
+  ['firefox timecreated', time('createdAt', Number)],
+  ['firefox timelastused', setting],
+  ['firefox timepasswordchanged', time('changedAt', Number)],
   ['keePass1 account', 'title'],
   ['keePassXc created', time('createdAt', Date.parse)],
   ['keePassXc group', 'folder'],
@@ -134,11 +140,7 @@ export function layoutOf(header: string[]): Layout | null {
     return isRoleKey(key, 'note') ? 'note' : 'field';
   }
 
-  const isInCapitals = header.every((name) => name === name.toUpperCase());
-  const columns = header.map((name) => {
-    const key = nameKey(name);
-    const words = (isInCapitals ? name.toLowerCase() : name).trim().replace(/\s+/g, ' ');
-    return { key, label: readableLabel(words), use: findUse(key) };
-  });
+  const labels = labelsOf(header);
+  const columns = present.map((key, at) => ({ key, label: labels[at] ?? '', use: findUse(key) }));
   return { app, columns };
 }

@@ -1,4 +1,4 @@
-import { pairsIn } from './pairs';
+import { pairsIn, withSafeName, type Pair } from './pairs';
 import { isRoleKey } from '../roles';
 import {
   nameKey,
@@ -26,8 +26,8 @@ function holdsPairs(rows: Row[]): boolean {
   const isKnown = ({ key, value }: SourceField): boolean =>
     isRoleKey(key) && !isRoleKey(nameKey(value));
   const isTelling = (fields: SourceField[]): boolean =>
-    fields.filter(isKnown).length > 1 ||
-    fields.some((field) => field.isConcealed && isKnown(field));
+    fields.some((field) => field.isConcealed && isKnown(field)) ||
+    (fields.slice(0, 2).filter(isKnown).length === 2 && fields.every(({ label }) => label !== ''));
   // A spreadsheet fills short rows up, and then a note cannot be told from a name.
   const isFilledUp = rows.some((row) => row.length > 3 && row.slice(-3).join('') === '');
   return (
@@ -37,13 +37,17 @@ function holdsPairs(rows: Row[]): boolean {
 
 function toSourceItem([title = '', ...cells]: Row): SourceItem {
   const note = cells.length % 2 === 1 ? cells.pop() : undefined;
-  const fields = pairsIn(cells).map(([name, value]) => {
-    const field = sourceField(name.replace(/^\*/, ''), value);
+  return { title, fields: pairsIn(cells).flatMap(toFields), note };
+}
+
+/** A star before its name marks a field that Enpass masks. */
+function toFields([name, cell]: Pair): SourceField[] {
+  return withSafeName([name.replace(/^\*/, ''), cell]).map(([label, value]) => {
+    const field = sourceField(label, value);
     return {
       ...field,
       isConcealed: name.startsWith('*'),
       isOneTimeKey: field.key === 'onetimecode',
     };
   });
-  return { title, fields, note };
 }

@@ -22,6 +22,15 @@ describe('an export without a header', () => {
     ]);
   });
 
+  it.each([
+    ['Enpass', '"Mail","*Password","pw","Sunshine!23","old"'],
+    ['Keeper', ',Mail,mira,pw,,,,$type,login,Sunshine!23,old'],
+  ])('hides a name in %s that looks like a value', async (_, file) => {
+    expect((await readEntry(file, 'Mail')).fields).toContainEqual(
+      expect.objectContaining({ value: 'Sunshine!23', hidden: true }),
+    );
+  });
+
   it('keeps the bars within an mSecure value', async () => {
     expect(templateOf(await readEntry(fixture('mSecure.csv'), 'Mail')).password).toBe('a|1|b');
   });
@@ -50,6 +59,13 @@ describe('an export without a header', () => {
     ['passwords in the third of seven columns', 'Mail,mira,Sunshine!23,old,m.example,,'],
     ['a type in the second column', 'Gym,PIN,0042\nMail,Password,Sunshine!23'],
     ['stars in its header', 'Title,*Password,Colour\nMail,Sunshine!23,red'],
+    ['a card number after its bank', 'Visa,Bank,Barclays,4000056655665556,08/29,PIN,0483'],
+    ['a password after an address', 'Gmail,Email,anna@gmail.com,sunshine,personal,Phone,0770090'],
+    ['a password after two pairs', 'Gmail,Email,anna@gmail.com,Phone,0770090,Sunshine!23,old'],
+    [
+      'plain passwords in the second of seven columns',
+      'Netflix,sunshine,anna,old,netflix.com,,\nBank,marigold,tom,new,bank.com,,',
+    ],
     ['a bar in a title', 'Locker|12,Gym,,,0042'],
   ])("is not seen in a person's table with %s", async (_, file) => {
     expect((await read(file)).tables).toHaveLength(1);

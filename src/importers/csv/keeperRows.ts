@@ -1,4 +1,4 @@
-import { pairsIn } from './pairs';
+import { pairsIn, withSafeName, type Pair } from './pairs';
 import { isFilled, sourceField, type Export, type SourceItem } from '../sourceItem';
 import { keeperItem } from '../sources/keeper';
 import { findHeaderRow } from '../tables/headerRow';
@@ -9,29 +9,38 @@ const COLUMNS = ['folder', 'title', 'login', 'password', 'url', 'notes', 'shared
 /** An export from the app has none. */
 const HEADER = 'Folder,Title,Login,Password,Website Address,Notes,Shared Folder';
 const KEEPERS_OWN_NAME = /^(?:TFC:Keeper|\$oneTimeCode|\$type)\b/;
+/** Keeper quotes even an empty cell, which a spreadsheet does not. */
+const QUOTED_COLUMNS = /^(?:(?:"[^"]*"){1,100},){6}"/;
 const ADDRESS = /^(?:[a-z]+:\/\/|[a-z\d-]+\.[a-z\d.-]+(?:[/:]|$))/i;
 
 /** Keeper writes seven fixed columns, and then a name and a value for each own field. */
-export function readKeeperRows(rows: Row[]): Export | null {
+export function readKeeperRows(rows: Row[], text: string): Export | null {
   const hasHeader = fixedCells(rows[0] ?? []).join() === HEADER;
-  if (!hasHeader && !isKeepers(rows)) return null;
+  if (!hasHeader && !isKeepers(rows, text)) return null;
   const items = rows.slice(hasHeader ? 1 : 0).map((row) => () => toSourceItem(row));
   return { source: 'Keeper', items };
 }
 
-function isKeepers(rows: Row[]): boolean {
+function isKeepers(rows: Row[], text: string): boolean {
   const sample = rows.slice(0, SAMPLE_ROWS);
   if (sample.some((row) => row.length < COLUMNS.length)) return false;
   if (findHeaderRow(sample.slice(0, 1).map(fixedCells)) !== null) return false;
   const isSigned = sample.flatMap(ownFields).some(([name]) => KEEPERS_OWN_NAME.test(name));
-  return isSigned || fitsColumns(sample);
+  const isWrittenByApp = QUOTED_COLUMNS.test(text) || growsByPairs(sample);
+  return isSigned || (isWrittenByApp && fitsColumns(sample));
+}
+
+/** A spreadsheet gives all its rows one length. */
+function growsByPairs(rows: Row[]): boolean {
+  const extras = new Set(rows.map((row) => row.length - COLUMNS.length));
+  return extras.size > 1 && [...extras].every((count) => count % 2 === 0);
 }
 
 function fixedCells(row: Row): Row {
   return row.slice(0, COLUMNS.length);
 }
 
-function ownFields(row: Row): [string, string][] {
+function ownFields(row: Row): Pair[] {
   return pairsIn(row.slice(COLUMNS.length));
 }
 
@@ -46,6 +55,7 @@ function fitsColumns(rows: Row[]): boolean {
   const shown = [levels(cells('folder')), cells('title'), levels(cells('sharedFolder')), labels];
   return (
     cells('title').length === rows.length &&
+    cells('password').length > cells('login').length / 2 &&
     cells('sharedFolder').length < rows.length &&
     shareOf(cells('url'), (cell) => ADDRESS.test(cell)) > 0.75 &&
     shareOf(cells('login'), (cell) => wouldExpose('username', cell)) < 0.5 &&
@@ -56,11 +66,11 @@ function fitsColumns(rows: Row[]): boolean {
 function toSourceItem(row: Row): SourceItem {
   const [folder, title, login, password, url, notes, shared] = row;
   const folders = [{ folder, shared_folder: shared }];
-  const item = keeperItem(
-    { title, login, password, login_url: url, notes, folders },
-    ownFields(row),
-  );
   const hasUnpairedCell = row.length > COLUMNS.length && row.length % 2 === 0;
+  const pairs = ownFields(hasUnpairedCell ? row.slice(0, -1) : row).flatMap((pair) =>
+    KEEPERS_OWN_NAME.test(pair[0]) ? [pair] : withSafeName(pair),
+  );
+  const item = keeperItem({ title, login, password, login_url: url, notes, folders }, pairs);
   if (hasUnpairedCell) item.fields.push(sourceField('', row.at(-1) ?? ''));
   return item;
 }

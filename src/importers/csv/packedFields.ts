@@ -2,21 +2,26 @@ import { fieldsIn, isNode, jsonIn, text } from '../formats/tree';
 import { identityTemplate } from '../roles';
 import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
 import { contentFields } from '../sources/protonPass';
+import { looksLikeValue } from '../tables/headerRow';
 import { applyType } from '../tables/itemTypes';
 
 const LASTPASS_TYPE = 'NoteType:';
 const LASTPASS_NOTES = '\nNotes:';
 /** LastPass gives a note the first of these addresses, and a login without one the second. */
 const LASTPASS_NO_ADDRESS = /^http:\/\/(?:sn)?$/;
+/** The one label of LastPass's own that looks like a password. */
+const LASTPASS_ODD_LABEL = 'Use 802.1X';
 
-/** One field a line. A line without the separator continues the value above it. */
+/** One field a line. A line that does not start with a label continues the value above it. */
 export function fieldsInLines(lines: string, separator: string): SourceField[] {
   const fields: SourceField[] = [];
   let isInKey = false;
   for (const line of lines.split('\n')) {
     const at = isInKey ? -1 : line.indexOf(separator);
     const above = fields[fields.length - 1];
-    if (at !== -1) fields.push(sourceField(line.slice(0, at), line.slice(at + separator.length)));
+    const name = line.slice(0, at);
+    const startsField = at !== -1 && (!above || mayBeLabel(name));
+    if (startsField) fields.push(sourceField(name, line.slice(at + separator.length)));
     else if (above) above.value += `\n${line}`;
     else fields.push(sourceField('', line));
 
@@ -25,6 +30,10 @@ export function fieldsInLines(lines: string, separator: string): SourceField[] {
     if (line.includes('-----END')) isInKey = false;
   }
   return fields;
+}
+
+function mayBeLabel(name: string): boolean {
+  return name === LASTPASS_ODD_LABEL || !looksLikeValue(name);
 }
 
 /** NordPass writes further addresses and the user's own fields as a JSON list in one cell. */

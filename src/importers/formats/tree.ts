@@ -32,6 +32,15 @@ export function decodeText(bytes: Uint8Array): string {
   return decoded;
 }
 
+/** For the files of a ZIP, where one in another encoding must not keep the others out. */
+export function textOrNull(bytes: Uint8Array = new Uint8Array()): string | null {
+  try {
+    return decodeText(bytes);
+  } catch {
+    return null;
+  }
+}
+
 /** By the byte-order mark, or else by the zero beside each of the first two letters. */
 function utf16OrderOf(bytes: Uint8Array): 'littleEndian' | 'bigEndian' | null {
   const [first, second, third, fourth] = bytes.subarray(0, 4);

@@ -94,3 +94,9 @@ it('refuses endless rounds before it asks for the password', async () => {
   file[file.indexOf('0608000300', 0, 'hex') + 8] = 1;
   expect(await refusalOf(file)).toBe('tooMuchWork');
 });
+
+it('calls version 3 damaged when its header wrongly says that it is not compressed', async () => {
+  const file = Buffer.from(await kdbxOf({ version: 3 }));
+  file[file.indexOf('03040001000000', 0, 'hex') + 3] = 0;
+  expect(await refusalOf(file, { password })).toBe('damaged');
+});

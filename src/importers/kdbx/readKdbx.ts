@@ -6,7 +6,7 @@ import { unprotectorOf } from './protectedValues';
 import { littleEndian } from '../../lib/byteReader';
 import { gunzip } from '../formats/gzip';
 import { decodeText } from '../formats/tree';
-import { ImportError } from '../importError';
+import { ImportError, orDamaged } from '../importError';
 import type { Export, Reading } from '../sourceItem';
 import { readKeePass } from '../sources/keePass';
 
@@ -19,18 +19,25 @@ export async function readKdbx(file: Uint8Array, reading: Reading): Promise<Expo
 
   if (header.version === 3) {
     const unprotect = unprotectorOf(header.one(OUTER.streamCipher), header.one(OUTER.streamKey));
-    return readKeePass(decodeText(payload), reading.crypto, {
+    return readKeePass(xmlIn(payload), reading.crypto, {
       unprotect,
       unsignedHeader: header.bytes,
     });
   }
   const reader = readerOf(payload);
   const inner = readFields(reader, 4);
-  return readKeePass(decodeText(reader.bytes()), reading.crypto, {
+  return readKeePass(xmlIn(reader.bytes()), reading.crypto, {
     unprotect: unprotectorOf(inner.one(INNER.streamCipher), inner.one(INNER.streamKey)),
     // Each starts with a byte of flags.
     attachments: inner.all(INNER.attachment).map((value) => value.subarray(1)),
   });
+}
+
+/** The key has fitted, so anything but KeePass's XML means that the file is damaged. */
+function xmlIn(payload: Uint8Array): string {
+  const xml = orDamaged(() => decodeText(payload));
+  if (!xml.includes('<KeePassFile')) throw new ImportError('damaged');
+  return xml;
 }
 
 async function unlock(header: Header, body: Uint8Array, reading: Reading): Promise<Uint8Array> {

@@ -2,9 +2,9 @@ import { noteItem } from './noteItem';
 
 describe('a note without a title', () => {
   it.each([
-    ['Bike lock', 'Bike lock'],
+    ['# Bike lock', 'Bike lock'],
     ['# Wi-Fi password', 'Wi-Fi password'],
-    ['shopping list', 'shopping list'],
+    ['Door code', 'Door code'],
   ])('is titled by the first line %j', (line, title) => {
     expect(noteItem(`${line}\n0042`).title).toBe(title);
   });
@@ -16,6 +16,12 @@ describe('a note without a title', () => {
     'الباب ٠٠٤٢',
     'Sunshine!23',
     'sunshine',
+    'Sunshine',
+    'Wifi sunshine',
+    'Correct Horse Battery Staple',
+    'WLAN-Schlüssel Sonnenblume',
+    'パスワードはさくら',
+    '# Shed 0042',
     'Router: sunshine',
     'The password is sunshine',
     'correct horse battery staple',

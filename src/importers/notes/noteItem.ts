@@ -1,14 +1,14 @@
 import { parseLine } from '../../vault/notes/lines';
 import { isFilled, type SourceItem } from '../sourceItem';
-import { namesSecret } from '../tables/columnNames';
-import { looksLikeSecret, wordsOf } from '../tables/secretLooks';
+import { isColumnName } from '../tables/columnNames';
+import { statesValue, wordsOf } from '../tables/secretLooks';
 
 const LONGEST_HEADING = 60;
 const WORDS_IN_A_PASSPHRASE = 4;
 /** Markdown has several ways to write a checkbox, and the vault has one. */
 const CHECKBOX = /^([ \t]*)[-*+] \[([ xX])\] /gm;
 
-/** A hidden note. Without a title of its own it takes its first line, where that is safe to show. */
+/** A hidden note. Without a title of its own it takes its first line, if that is surely a heading. */
 export function noteItem(text: string, details: Partial<SourceItem> = {}): SourceItem {
   const { title = '' } = details;
   const note = text
@@ -35,20 +35,32 @@ export function joinParagraphs(paragraphs: string[]): string {
   return paragraphs.filter(isFilled).join('\n\n');
 }
 
+/** For an app that itself shows the first line as the title. Empty if that looks like a secret. */
+export function firstLineAsTitle(note: string): string {
+  const { text } = firstLineOf(note);
+  const isOneWord = /^[\p{Lu}\p{Ll}]+$/u.test(text);
+  return isOneWord || mayBeSecret(text) ? '' : text;
+}
+
+/** Any plain words may be a password, so a line must be marked as a heading or be made of known names. */
 function headingOf(note: string): string {
-  const [first = '', second] = note.trim().split('\n', 2);
+  const { text, isMarked } = firstLineOf(note);
+  return isColumnName(text) || (isMarked && !mayBeSecret(text)) ? text : '';
+}
+
+/** Its text is empty unless the line could head the rest. */
+function firstLineOf(note: string): { text: string; isMarked: boolean } {
+  const [first = '', second] = note.trim().split(/[\r\n]/, 2);
   const { kind, text } = parseLine(first.trim());
+  const isMarked = kind === 'heading';
   // A note's only line is what the note is there to keep.
-  const headsMore = second !== undefined && (kind === 'heading' || kind === 'plain');
-  return headsMore && text.length <= LONGEST_HEADING && !mayBeSecret(text) ? text : '';
+  const headsMore = second !== undefined && (isMarked || kind === 'plain');
+  return { text: headsMore && text.length <= LONGEST_HEADING ? text : '', isMarked };
 }
 
 function mayBeSecret(line: string): boolean {
-  const words = wordsOf(line);
-  const holdsValue = /\p{Nd}(?:\P{L}*\p{Nd}){2}|[:：=]./u.test(line);
-  // "Wi-Fi password" is a heading, but "Wi-Fi password sunshine" is not.
-  const goesOnAfterSecretName = words.slice(0, -1).some(namesSecret);
+  const { length } = wordsOf(line);
   const isLikePassphrase =
-    /^[\p{Ll} ]+$/u.test(line) && (words.length === 1 || words.length >= WORDS_IN_A_PASSPHRASE);
-  return holdsValue || goesOnAfterSecretName || isLikePassphrase || looksLikeSecret(line);
+    /^[\p{Ll} ]+$/u.test(line) && (length === 1 || length >= WORDS_IN_A_PASSPHRASE);
+  return isLikePassphrase || statesValue(line);
 }

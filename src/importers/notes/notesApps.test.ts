@@ -113,8 +113,22 @@ describe('a Standard Notes backup', () => {
 });
 
 describe('a Simplenote export', () => {
+  it('lists a text file that is no copy of a note', async () => {
+    const zip = zipOf({ 'source/notes.json': '{"activeNotes":[]}', 'Safe.txt': '1944' });
+    expect((await read(zip)).skipped).toMatchObject([{ title: 'Safe.txt', reason: 'strayFile' }]);
+  });
+
+  it('titles a note by its date when its first line may be a password', async () => {
+    const activeNotes = [{ content: 'Sunshine\nRouter', creationDate: '2024-03-04T12:00:00' }];
+    const { entries } = await read(JSON.stringify({ activeNotes }));
+    expect(entries[0].title).toMatch(/^Note, Mar 4, 2024/);
+  });
+
   it('gives each note once, and lists the trash', async () => {
-    const zip = zipOf({ 'source/notes.json': fixture('simplenote.json'), 'Bike lock.txt': 'copy' });
+    const zip = zipOf({
+      'source/notes.json': fixture('simplenote.json'),
+      'Bike lock.txt': 'Bike lock\n0042\n\nTags:\n  Sport',
+    });
     expect(await read(zip)).toMatchObject({
       entries: [{ title: 'Bike lock', favorite: true }],
       skipped: [{ title: 'Old lock', reason: 'trashed' }],
@@ -142,6 +156,9 @@ describe('a text file', () => {
     ['Keys.txt', 'Dear Ines,\nthe key is, as ever, under the mat.\nMira'],
     ['Keys.txt', '[ ] Shed 0042'],
     ['Keys.txt', '<Home> 0042'],
+    ['Keys.txt', '[{bank}] 4821'],
+    ['Keys.txt', '{"PIN" for door} 4821'],
+    ['Keys.txt', '<Bank> 4821\n<anna@x.com>'],
     ['Keys.md', 'Title,PIN\nGym,0042'],
   ])('named %s with the text %j becomes one hidden note', async (fileName, value) => {
     expect((await read(value, { fileName })).entries).toMatchObject([
@@ -170,5 +187,12 @@ describe('a ZIP of text files', () => {
 
   it('lists a file in another encoding', async () => {
     expect((await read(zip)).skipped).toMatchObject([{ title: 'Latin.txt' }]);
+  });
+});
+
+it.each(['data.json', 'key.pgp'])('reads a ZIP of notes that also holds %s', async (name) => {
+  expect(await read(zipOf({ 'Shed.txt': '0042', [name]: '{"theme":"dark"}' }))).toMatchObject({
+    entries: [{ title: 'Shed' }],
+    skipped: [{ title: name, reason: 'strayFile' }],
   });
 });

@@ -29,6 +29,12 @@ describe('readRichText', () => {
     ['new checkboxes', '<ul><li style="--en-checked:true;"><div>a</div></li></ul>', '- [x] a'],
     ['an address once', '<a href="https://a.example/">a.example</a>', 'a.example'],
     ['code with its layout', '<pre>a\n  b</pre>', 'a\n  b'],
+    [
+      'a code struck out by its style',
+      '<span style="text-decoration: line-through;">0011</span>0042',
+      '~~0011~~0042',
+    ],
+    ['a list from its own start', '<ol start="13"><li>a</li><li>b</li></ol>', '13. a\n14. b'],
     ['a struck-out code as such', '<s>0011</s>0042', '~~0011~~0042'],
   ])('reads %s', (_, html, text) => {
     expect(read(html).text).toBe(text);

@@ -4,6 +4,7 @@ import { LineWriter } from './lineWriter';
 import { checkbox } from './noteItem';
 import type { Crypto } from '../../services/crypto';
 import { fileInBase64 } from '../formats/fileInBase64';
+import { showsAddress } from '../formats/links';
 import { checkMarkCount } from '../formats/markCount';
 import { ImportError } from '../importError';
 import { keys, type SourceFile } from '../sourceItem';
@@ -18,7 +19,7 @@ export interface RichText {
 interface Tag {
   name: string;
   attributes: Record<string, string | undefined>;
-  /** How many items or cells it has had so far. */
+  /** The number of its latest item or cell. */
   count: number;
   isUnread: boolean;
   keepsLineBreaks: boolean;
@@ -35,6 +36,7 @@ const WHOLE_LINES = new Set(['li', 'table', 'tr']);
 const UNREAD = new Set(['en-crypt', 'script', 'style']);
 /** Without its marks, a code that was struck out would pass for the one in use. */
 const STRUCK_OUT = new Set(['del', 's', 'strike']);
+const STRUCK_OUT_STYLE = /text-decoration[\w\s:-]{1,40}line-through/i;
 const EMBEDDED_PICTURE = /^data:(image\/(\w+)[^;,]*);base64,/;
 
 /** HTML, or Evernote's form of it, as the lines of a note. Nothing is fetched. */
@@ -62,7 +64,8 @@ class HtmlReader {
     const isUnread = parent?.isUnread || UNREAD.has(name) || style.includes('--en-task-group');
     const keepsLineBreaks =
       parent?.keepsLineBreaks || name === 'pre' || /white-space: ?pre/.test(style);
-    this.open.unshift({ name, attributes, count: 0, isUnread, keepsLineBreaks });
+    const count = (numberIn(attributes.start) ?? 1) - 1;
+    this.open.unshift({ name, attributes, count, isUnread, keepsLineBreaks });
     if (this.open.length > MAX_DEPTH) throw new ImportError('damaged');
 
     this.markEdge(name);
@@ -74,6 +77,7 @@ class HtmlReader {
     else if (name === 'en-crypt') this.hasEncryptedText = true;
     else if (name === 'en-todo') this.writer.startCheckbox(checkbox(attributes.checked === 'true'));
     else if (/^h[1-3]$/.test(name)) this.writer.startLine(`${'#'.repeat(Number(name[1]))} `);
+    if (isStruckOut(name, style)) this.writer.write('~~');
   }
 
   ontext(text: string): void {
@@ -85,7 +89,8 @@ class HtmlReader {
   }
 
   onclosetag(name: string): void {
-    const { href = '' } = this.open.shift()?.attributes ?? {};
+    const { href = '', style = '' } = this.open.shift()?.attributes ?? {};
+    if (isStruckOut(name, style)) this.writer.write('~~');
     if (name === 'a') this.addAddress(href);
     this.markEdge(name);
   }
@@ -98,13 +103,13 @@ class HtmlReader {
   private markEdge(name: string): void {
     if (WHOLE_LINES.has(name)) this.writer.startLine();
     else if (BLOCKS.has(name)) this.writer.endBlock();
-    else if (STRUCK_OUT.has(name)) this.writer.write('~~');
   }
 
-  private startListItem({ style = '', 'aria-checked': ariaChecked }: Tag['attributes']): void {
+  private startListItem(attributes: Tag['attributes']): void {
+    const { style = '', value, 'aria-checked': ariaChecked } = attributes;
     const [list, ...outer] = this.open.filter(({ name }) => name === 'ul' || name === 'ol');
     const checked = /--en-checked: ?(\w+)/.exec(style)?.[1] ?? ariaChecked;
-    if (list) list.count += 1;
+    if (list) list.count = numberIn(value) ?? list.count + 1;
     const bullet = list?.name === 'ol' ? `${list.count}. ` : '- ';
     const marker = checked ? checkbox(checked === 'true') : bullet;
     this.writer.startLine('  '.repeat(outer.length) + marker);
@@ -126,7 +131,15 @@ class HtmlReader {
 
   /** Unless the link's own text says it already. */
   private addAddress(href: string): void {
-    const address = href.replace(/^(?:https?:\/\/|mailto:|tel:)|\/$/g, '');
-    if (!href.startsWith('#') && !this.linkText.includes(address)) this.writer.write(` (${href})`);
+    if (!href.startsWith('#') && !showsAddress(this.linkText, href))
+      this.writer.write(` (${href})`);
   }
+}
+
+function isStruckOut(name: string, style: string): boolean {
+  return STRUCK_OUT.has(name) || STRUCK_OUT_STYLE.test(style);
+}
+
+function numberIn(attribute = ''): number | undefined {
+  return /^\d{1,9}$/.test(attribute) ? Number(attribute) : undefined;
 }

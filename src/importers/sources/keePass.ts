@@ -41,8 +41,6 @@ export async function readKeePass(
   crypto: Crypto,
   envelope?: Envelope,
 ): Promise<Export> {
-  if (!xml.includes('<KeePassFile')) throw new ImportError('unknownFile');
-
   const found: { item: KeePassItem; binaries: XmlElement[]; group: XmlElement }[] = [];
   const file = await parseXml(xml, {
     name: 'Entry',

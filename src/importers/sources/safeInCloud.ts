@@ -5,13 +5,8 @@ import { childrenNamed, parseXml, type XmlElement } from '../formats/xml';
 import { ImportError } from '../importError';
 import { joinParagraphs } from '../notes/noteItem';
 import { isRoleKey } from '../roles';
-import {
-  checkItemCount,
-  nameKey,
-  type Export,
-  type SourceField,
-  type SourceItem,
-} from '../sourceItem';
+import { checkItemCount, type Export, type SourceField, type SourceItem } from '../sourceItem';
+import { columnKey } from '../tables/columnNames';
 
 /** A card does not name its template, but starts with that template's symbol. */
 const TEMPLATES = new Map<unknown, TemplateName>([
@@ -103,20 +98,15 @@ function toSourceItem(card: XmlElement, crypto: Crypto): SourceItem {
 }
 
 function toFields(stored: XmlElement[]): SourceField[] {
-  const ownKeys = new Set(stored.map(({ attributes }) => keyOf(attributes.name ?? '')));
+  const ownKeys = new Set(stored.map(({ attributes }) => columnKey(attributes.name ?? '')));
   return stored.map(({ text, attributes: { name = '', type = '', autofill } }) => {
-    const standIn = KEYS.get(autofill) ?? (isRoleKey(keyOf(name)) ? undefined : KEYS.get(type));
+    const standIn = KEYS.get(autofill) ?? (isRoleKey(columnKey(name)) ? undefined : KEYS.get(type));
     return {
-      key: standIn && !ownKeys.has(standIn) ? standIn : keyOf(name),
+      key: standIn && !ownKeys.has(standIn) ? standIn : columnKey(name),
       label: name,
       value: text,
       isDate: type === 'date',
       isConcealed: CONCEALED_TYPES.includes(type),
     };
   });
-}
-
-/** SafeInCloud writes "Account #" for an account's number. */
-function keyOf(name: string): string {
-  return nameKey(name.replace(/#$/, 'number'));
 }

@@ -1,12 +1,15 @@
 import { isRoleKey } from '../roles';
-import { keys, nameKey } from '../sourceItem';
+import { keys, nameKey, readableLabel } from '../sourceItem';
 
 const TITLE = keys(
-  'title itemname titel bezeichnung titre título titolo tytuł назва τίτλος العنوان タイトル',
+  'itemname title titel bezeichnung titre título titolo tytuł назва τίτλος العنوان タイトル',
 );
 
 /** These head an entry's title as often as its holder's name. */
 const NAME = keys('name nom nombre nome nazwa імя όνομα الاسم 名前 名称');
+
+/** Best first. */
+export const TITLE_KEYS = [...TITLE, ...NAME];
 
 const SUBJECT = keys(`item entry label service site website app what whatfor usedfor purpose
   description thing account accountname bank card cardname device place where location company
@@ -25,13 +28,13 @@ const SORTING = new Map<string, 'tags' | 'type' | 'favorite'>([
 ]);
 
 /** Words that column names are made of, beside those that give a column its use. */
-const OTHER_WORDS = keys(`who whose person digits no nr id value details
+const OTHER_WORDS = keys(`who whose person digits no nr id value details memorable word
   info hint date updated question answer security passwords pins wer wem nummer qui numéro quién
   número chi numero quem kto numer хто номер αριθμός الرقم 番号 código codice kod код الرمز`);
 
 const SMALL_WORD = /^(?:the|my|our|of|on|or|and|is|it|for|&)$/i;
 
-const KNOWN = new Set([...TITLE, ...NAME, ...SUBJECT, ...SORTING.keys(), ...OTHER_WORDS]);
+const KNOWN = new Set([...TITLE_KEYS, ...SUBJECT, ...SORTING.keys(), ...OTHER_WORDS]);
 
 const SECRET_WORDS = /\b(?:pins?|puk|pw|pwd|pass|cvv|cvc|keys?|combo|words?|value|answer)\b/;
 const SECRET_STEMS = keys(`passw passphrase code secret digits combina memorable
@@ -42,7 +45,20 @@ const LONGEST_KNOWN_NAME = 60;
 
 /** "What for?" and "Card #" lose their marks too. */
 export function columnKey(name: string): string {
-  return nameKey(name.trim().replace(/ #$/, ' number').replace(/\?$/, ''));
+  return nameKey(
+    name
+      .trim()
+      .replace(/(\S) ?#$/, '$1 number')
+      .replace(/\?$/, ''),
+  );
+}
+
+export function labelsOf(header: string[]): string[] {
+  const isInCapitals = header.every((name) => name === name.toUpperCase());
+  return header.map((cell) => {
+    const name = cell.trim().replace(/\s+/g, ' ');
+    return readableLabel(isInCapitals ? name.toLowerCase() : name);
+  });
 }
 
 export function isColumnName(cell: string): boolean {
@@ -61,7 +77,7 @@ export function namesTitle(name: string): boolean {
 }
 
 export function namesTitleOrName(name: string): boolean {
-  return namesTitle(name) || NAME.includes(columnKey(name));
+  return TITLE_KEYS.includes(columnKey(name));
 }
 
 /** Whether the column says what each row is about, as "Service" and "Bank" do. */

@@ -38,7 +38,16 @@ function isSurelyHeader(rows: Row[], index: number): boolean {
   if (hasTitle && signs >= 3) return true;
   if (signs < 2 || cells.some(looksLikeValue)) return false;
   if (hasTitle) return startsTable;
-  return isWrittenAlike(cells) && (signs >= 3 || (startsTable && names.some(namesSecret)));
+  return isWrittenAlike(cells) && (signs >= 3 || (startsTable && headsSecrets(rows, index)));
+}
+
+/** "PIN" above "0483" is a column's name, while above "Padlock" it is a value. */
+function headsSecrets(rows: Row[], index: number): boolean {
+  const [row = [], ...below] = rows.slice(index, index + HEADER_ROWS);
+  return row.some(
+    (cell, column) =>
+      isColumnName(cell) && namesSecret(cell) && cellsIn(below, column).some(looksLikeSecret),
+  );
 }
 
 /** "PIN" above "Password" and "PIN" is a value like them, and no sign of a header. */

@@ -5,9 +5,10 @@ import { isInSight } from './columnUses';
 import { looksLikeValue } from './headerRow';
 import { columnsOf } from './planColumns';
 import { toSourceItem } from './rowItem';
-import { looksLikeSecret, wordsOf } from './secretLooks';
+import { layoutsOf, type RowLayout } from './rowLayouts';
+import { statesValue, wordsOf } from './secretLooks';
 import { filledCells, type Row } from './table';
-import { dataRows, filledColumns, neutralLabel, type TablePlan } from './tablePlan';
+import { filledColumns, neutralLabel, type TablePlan } from './tablePlan';
 import { isFilled, keys, sourceField, type Skipped, type SourceItem } from '../sourceItem';
 
 export interface RowItem extends SourceItem {
@@ -24,41 +25,41 @@ export interface PlanItems {
 const TOTALS = keys(`total totals subtotal grandtotal sum summe gesamt insgesamt totale suma razem
   всього разом σύνολο المجموع الإجمالي 合計`);
 const MOST_WORDS_IN_A_TITLE = 6;
-/** Such as "Gate 4821", "Wi-Fi: heron" and "the password is heron". */
-const STATES_A_VALUE = /\p{Nd}{3}|[:=] *\S|\b(?:password|pin|code) (?!list)\S/iu;
 
-/** Every value of the table is in an item or in a column that is listed, except a plain title. */
+/** Every value of the table is in an item or in a column that is listed. */
 export function itemsOf(plan: TablePlan, t: TFunction): PlanItems {
   const { name = '', rows, headerRow, uses } = plan;
   const leftOut = (title: string): Skipped => ({ title, reason: 'leftOut', whole: false });
   if (plan.isLeftOut) return { items: [], skipped: [leftOut(name || t('importLabels.untitled'))] };
 
   const columns = columnsOf(plan, t);
-  const header = headerRow === null ? [] : filledCells(rows[headerRow] ?? []).map(columnKey);
-  const start =
-    headerRow ??
-    Math.max(
-      0,
-      rows.findIndex((row) => filledCells(row).length > 1),
-    );
+  const filled = new Set(filledColumns(plan));
+  const firstFullRow = rows.findIndex((row) => filledCells(row).length > 1);
 
-  function readRow(row: Row, index: number): RowItem | null {
+  function readRow(layout: RowLayout, index: number): RowItem | null {
+    const { row } = layout;
     const kept = row.map((cell, column) => (uses[column] === 'leftOut' ? '' : cell));
     if (!kept.some(isFilled)) return null;
+    if (headerRow === null && index < firstFullRow) return topItem(kept, t);
+
     const cells = filledCells(row);
     const firstUse = uses[row.findIndex(isFilled)] ?? 'hidden';
     const isNote = isRemark(cells) && isInSight(firstUse) && firstUse !== 'website';
-    const item = isNote ? { title: '', fields: [], note: cells[0] } : toSourceItem(kept, columns);
-    const isAboveTable = headerRow === null && index < start;
-    const isLayout = isTotal(cells) || isRule(cells) || isHeading(cells, header);
-    return { ...item, isDoubtful: isAboveTable || isLayout };
+    const item: SourceItem = isNote
+      ? { title: '', fields: [], note: cells[0] }
+      : toSourceItem(kept, layout.columns);
+    const joinedRows = plan.separator === '\t' && row.some(mayHoldRows);
+    return {
+      ...item,
+      leftBehind: { ...item.leftBehind, joinedRows },
+      isDoubtful: layout.isHeading || isTotal(cells) || isRule(cells),
+    };
   }
 
-  const filled = new Set(filledColumns(plan));
   return {
     items: [
-      ...topRowsWithValues(plan).map((row) => () => topItem(row, t)),
-      ...dataRows(plan).map((row, index) => () => readRow(row, index)),
+      ...topRows(plan, filled).map((row) => () => topItem(row, t)),
+      ...layoutsOf(plan, columns, t).map((layout, index) => () => readRow(layout, index)),
     ],
     skipped: columns
       .filter((_, index) => uses[index] === 'leftOut' && filled.has(index))
@@ -66,13 +67,17 @@ export function itemsOf(plan: TablePlan, t: TFunction): PlanItems {
   };
 }
 
-/** Those of the header and the rows above it that could hold more than names and a title. */
-function topRowsWithValues({ rows, headerRow }: TablePlan): Row[] {
+/** Tab-separated text is seldom quoted, so a password's own quotation mark can swallow rows. */
+function mayHoldRows(cell: string): boolean {
+  return cell.includes('\n') && cell.includes('\t');
+}
+
+/** The rows above the header, and the header itself if it holds text that labels nothing. */
+function topRows({ rows, headerRow }: TablePlan, filled: Set<number>): Row[] {
   if (headerRow === null) return [];
-  return rows.slice(0, headerRow + 1).filter((row, index) => {
-    const cells = filledCells(row);
-    return index === headerRow ? cells.some(looksLikeValue) : cells.length > 1 || isRemark(cells);
-  });
+  const isStray = (cell: string, column: number): boolean =>
+    filled.has(column) ? looksLikeValue(cell.trim()) : isFilled(cell) && !isColumnName(cell);
+  return rows.slice(0, rows[headerRow]?.some(isStray) ? headerRow + 1 : headerRow);
 }
 
 function topItem(row: Row, t: TFunction): RowItem {
@@ -85,11 +90,7 @@ function topItem(row: Row, t: TFunction): RowItem {
 /** A cell alone in its row that says more than a title would. Any secret is in that same cell. */
 function isRemark([text = '', ...others]: string[]): boolean {
   if (others.length > 0) return false;
-  return (
-    looksLikeSecret(text) ||
-    STATES_A_VALUE.test(text) ||
-    wordsOf(text).length > MOST_WORDS_IN_A_TITLE
-  );
+  return statesValue(text) || wordsOf(text).length > MOST_WORDS_IN_A_TITLE;
 }
 
 function isTotal([first = '']: string[]): boolean {
@@ -98,11 +99,4 @@ function isTotal([first = '']: string[]): boolean {
 
 function isRule(cells: string[]): boolean {
   return cells.every((cell) => /^[-=_*`]+$/.test(cell));
-}
-
-/** The header once more, as at the top of each printed page, or the names of a further table. */
-function isHeading(cells: string[], header: string[]): boolean {
-  const isRepeat = cells.length > 1 && cells.every((cell, at) => columnKey(cell) === header[at]);
-  const isName = (cell: string): boolean => /^\P{Ll}/u.test(cell) && isColumnName(cell);
-  return isRepeat || (cells.length >= 3 && cells.every(isName));
 }

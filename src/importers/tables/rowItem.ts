@@ -48,7 +48,9 @@ function addCell(item: SourceItem, { key, label, use }: Column, value: string): 
     case 'field':
       item.fields.push(field);
       return;
-    default:
-      return use(item, field);
+    default: {
+      const readCell = use;
+      return readCell(item, field);
+    }
   }
 }

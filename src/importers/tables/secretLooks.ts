@@ -9,6 +9,7 @@ const WORDS_IN_A_SEED_PHRASE = 12;
 const EMAIL_ADDRESS = /^[\w.+-]+@(?:[a-z\d-]+\.)+[a-z]{2,}$/;
 const HOST = /^(?:https?:\/\/)?[A-Z]?(?:[a-z\d-]+\.)+[a-z]{2,}\/?$/;
 const LONG_NUMBER = /\d(?:[ .-]?\d){5}/;
+const DIGITS_OR_ASSIGNMENT = /\p{Nd}(?:[^\p{L}\p{Nd}]*\p{Nd}){2}|[:：=]./u;
 
 /** Each leaves out the names that come close to it, such as N26, 1Password, AT&T and PayPal. */
 const PASSWORD_SHAPES = {
@@ -49,9 +50,15 @@ export function looksLikeSecret(cell: string): boolean {
   const text = toAsciiDigits(cell.trim());
   if (!/\p{L}/u.test(text)) return /\d/.test(text);
   if (LONG_NUMBER.test(text) || /[:=,;\t] ?\d{3}/.test(text)) return true;
-  if (/\d{3}|[:=]./.test(text) && namesSecret(text) && !isHost(text)) return true;
+  if (DIGITS_OR_ASSIGNMENT.test(text) && namesSecret(text) && !isHost(text)) return true;
   const words = wordsOf(text);
   return words.length >= WORDS_IN_A_SEED_PHRASE || words.some(looksLikePassword);
+}
+
+/** "Wi-Fi password" only names a value. "Gate 4821" and "Wi-Fi password heron" state one. */
+export function statesValue(line: string): boolean {
+  if (looksLikeSecret(line) || DIGITS_OR_ASSIGNMENT.test(line)) return true;
+  return wordsOf(line).slice(0, -1).some(namesSecret);
 }
 
 function looksLikePassword(word: string): boolean {

@@ -26,3 +26,12 @@ describe('tableIn', () => {
     expect(tableIn(text).rows.at(-1)).toEqual(['Safe', '1944', 'Tom']);
   });
 });
+
+it('takes the earlier of two separators that fit equally well', () => {
+  expect(tableIn('Netflix,Sun;shine\nBank,Mari;gold').rows[0]).toEqual(['Netflix', 'Sun;shine']);
+});
+
+it('refuses a table of millions of cells', () => {
+  const wideRows = `A,1${','.repeat(1000)}\n`.repeat(2500);
+  expect(() => tableIn(`Name,PIN\n${wideRows}`)).toThrow('tooLarge');
+});

@@ -2,18 +2,20 @@ import Papa from 'papaparse';
 
 import { HEADER_ROWS } from './headerRow';
 import { isTable } from './isTable';
-import { MAX_COLUMNS, SAMPLE_ROWS, shareOf, type Row, type Table } from './table';
+import { checkCellCount, MAX_COLUMNS, SAMPLE_ROWS, shareOf, type Row, type Table } from './table';
 import { groupBy } from '../../lib/groupBy';
+import { checkMarkCount } from '../formats/markCount';
 import { ImportError } from '../importError';
 import { checkItemCount, isFilled } from '../sourceItem';
 
-/** Of two that fit equally well, the earlier is taken. */
-const SEPARATORS = ['\t', ';', ',', '|'];
+const PUNCTUATION = [';', ',', '|'];
 /** Excel's way of naming the separator. */
 const SEPARATOR_LINE = /^"?sep=([\t;,|:])"?[\t;, ]*\n/i;
 const SAMPLE_LENGTH = 2_000_000;
 /** A spreadsheet can save this many lines, even when nearly all of them are empty. */
 const MAX_LINES = 2 ** 20 + 1;
+/** Papa Parse builds a whole line before its cells can be counted. */
+const MAX_SEPARATORS = 16_000_000;
 
 /** The table in a text, without its empty rows. Null for any other text. */
 export function tableIn(file: string): Table | null {
@@ -27,11 +29,17 @@ export function tableIn(file: string): Table | null {
 
   const isSpacedLikeProse = isPadded && ',;'.includes(separator);
   if (!declared && !isTable(firstRows(bare, separator), isSpacedLikeProse)) return null;
-  return { rows: allRows(bare, separator) };
+  return { rows: allRows(bare, separator), separator };
 }
 
+/**
+ * Of two that fit equally well, a tab is taken, or else the one that comes first. A later one may be
+ * part of a password, whose start would then join the title.
+ */
 function bestSeparator(text: string): string {
-  const fits = SEPARATORS.map((separator) => ({
+  const marks = PUNCTUATION.filter((mark) => text.includes(mark));
+  marks.sort((a, b) => text.indexOf(a) - text.indexOf(b));
+  const fits = ['\t', ...marks].map((separator) => ({
     separator,
     fit: fitOf(firstRows(text, separator)),
   }));
@@ -78,15 +86,21 @@ function firstRows(text: string, delimiter: string): Row[] {
 }
 
 function allRows(text: string, delimiter: string): Row[] {
+  checkMarkCount(text, delimiter, MAX_SEPARATORS);
   const rows: Row[] = [];
   let lines = 0;
+  let cells = 0;
   Papa.parse<Row>(text, {
     delimiter,
     fastMode: false,
     step: ({ data, errors }) => {
       if (errors.length > 0) throw new ImportError('brokenQuotes');
       if (data.length > MAX_COLUMNS) throw new ImportError('unknownFile');
-      if (data.some(isFilled)) rows.push(data);
+      if (data.some(isFilled)) {
+        rows.push(data);
+        cells += data.length;
+        checkCellCount(cells);
+      }
       lines += 1;
       if (lines > MAX_LINES) throw new ImportError('tooManyItems');
       checkItemCount(rows.length - HEADER_ROWS);

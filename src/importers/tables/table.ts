@@ -1,3 +1,4 @@
+import { ImportError } from '../importError';
 import { isFilled } from '../sourceItem';
 
 export type Row = string[];
@@ -6,13 +7,22 @@ export type Row = string[];
 export interface Table {
   name?: string;
   rows: Row[];
+  /** What parted the cells, if they came from a text. */
+  separator?: string;
 }
 
 /** As many as a spreadsheet has. */
 export const MAX_COLUMNS = 2 ** 14;
 
+/** Empty ones count too, so that one cell far to the right in every row cannot fill the memory. */
+const MAX_CELLS = 2_500_000;
+
 /** A guess goes by this many rows, so that it takes no longer for a long table. */
 export const SAMPLE_ROWS = 200;
+
+export function checkCellCount(count: number): void {
+  if (count > MAX_CELLS) throw new ImportError('tooLarge');
+}
 
 /** Trimmed, and without the empty ones. */
 export function filledCells(cells: string[]): string[] {

@@ -11,6 +11,7 @@ describe('the guessed header', () => {
     'Netflix,sunshine\nBike,0742\nSafe,1944',
     'Bank,PIN,0042\nBike,PIN,0007',
     'Bank,Password,Sunshine\nBike,PIN,0007',
+    'Bank,PIN,Sunshine\nShed,Padlock,Heron',
     'Email,password\nShop,heron',
     'Name,Anna Smith\nPassword,sunshine\nPIN,1234',
     'Shop,heron\nBank,Secret\nBike,0007',
@@ -44,6 +45,8 @@ describe('the guessed title', () => {
 
   it.each([
     'Gmail,Sunshine\nGmail,Dragon',
+    'Netflix,Sunshine,2024\nNetflix,Dragon,2025',
+    'netflix,Sunshine,2024\nrouter,Dragon,2025',
     'sunshine,Gmail\ndragon,Router',
     'Site,PIN,First pet\nGmail,4821,Sunshine\nGmail,0742,Dragon',
   ])('is none of the words that may be passwords in %j', async (file) => {
@@ -89,6 +92,9 @@ describe('a row that is probably no entry', () => {
     ['a line of dashes', 'Title,PIN\n-----,---\nGym,0042'],
     ['a repeated header', 'Title,PIN\nGym,0042\nTITLE,PIN'],
     ['values above the header', 'Safe,123456\nTitle,PIN\nGym,0042'],
+    ['plain words above the header', 'Passwort Sonnenblume\nName;PIN\nGym;0042'],
+    ['a short number above the header', 'Safe 42 left\nName;PIN\nGym;0042'],
+    ['a header with text that labels nothing', 'Name,PIN,,Wifi is sunshine\nGym,0042'],
     ['a title that states a value', 'The password is heron\nTitle,PIN\nGym,0042'],
   ])('is set apart when it is %s', async (_, file) => {
     expect(await read(file)).toMatchObject({ entries: [{ title: 'Gym' }], doubtful: [{}] });
@@ -98,6 +104,38 @@ describe('a row that is probably no entry', () => {
     const [above] = (await read('heron,123456\nTitle,PIN\nGym,0042')).doubtful;
     expect([above.title, ...visibleValues(above)]).toEqual(['Text at the top of the table']);
   });
+});
+
+it('shows nothing of what stands above a table without a header', async () => {
+  const { doubtful } = await read('Sonnenblume\nGym,0042\nShed,0483');
+  expect(titlesOf(doubtful)).toEqual(['Text at the top of the table']);
+});
+
+it('hides the last cell of a row that ends before its password', async () => {
+  const file = 'Site,Username,Password\nNetflix,anna,Sunshine!23\nRouter,sunshine23';
+  expect((await read(file)).entries.map(visibleValues)).toEqual([['anna'], []]);
+});
+
+describe.each(['Memorable word', 'First pet'])('a second table with the column %s', (name) => {
+  const file = `Site,Username,Password\nNetflix,anna,Sunshine!23\nCard,${name},PIN\nVisa,marigold,0483`;
+
+  it('has its header set apart', async () => {
+    expect(titlesOf((await read(file)).entries)).toEqual(['Netflix', 'Visa']);
+  });
+
+  it('has its values hidden', async () => {
+    expect(visibleValues((await read(file)).entries[1])).toEqual([]);
+  });
+
+  it('is labelled by its own header', async () => {
+    expect(valuesByLabel((await read(file)).entries[1]).PIN).toBe('0483');
+  });
+});
+
+it('lists a value that may have swallowed a row of tab-separated text', async () => {
+  expect((await read('Name\tPassword\nBank\t"abc\nMail\tdef"')).skipped).toEqual([
+    { title: 'Bank', reason: 'joinedRows', whole: false },
+  ]);
 });
 
 describe("the user's choice", () => {

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { namesSubject } from './columnNames';
+import { labelsOf, namesSubject } from './columnNames';
 import { usesNamedBy, type ColumnUse } from './columnUses';
 import { findHeaderRow, looksLikeValue } from './headerRow';
 import { cellsIn, SAMPLE_ROWS, shareOf, type Row, type Table } from './table';
 import { findTitleColumn, isMostlySecrets, type SampledColumn } from './titleColumn';
-import { isFilled, readableLabel } from '../sourceItem';
+import { isFilled } from '../sourceItem';
 
 /** A table without its empty rows, and how it is to be read: first as guessed, then as chosen. */
 export interface TablePlan extends Table {
@@ -21,14 +21,15 @@ const PLAIN_LINK = /^https?:\/\/[\w.-]+(?:\/[a-z/]*)?$/;
 
 /** Our best guess for each table that holds anything. */
 export function guessPlans(tables: Table[]): TablePlan[] {
-  return tables.flatMap(({ name, rows: all }) => {
-    const rows = all.filter((row) => row.some(isFilled));
-    return rows.length === 0 ? [] : withHeaderRow({ name, rows }, findHeaderRow(rows));
+  return tables.flatMap((table) => {
+    const rows = table.rows.filter((row) => row.some(isFilled));
+    return rows.length === 0 ? [] : withHeaderRow({ ...table, rows }, findHeaderRow(rows));
   });
 }
 
 /** The columns are guessed afresh, because their names have changed. */
-export function withHeaderRow({ name, rows }: Table, headerRow: number | null): TablePlan {
+export function withHeaderRow(table: Table, headerRow: number | null): TablePlan {
+  const { name, rows, separator } = table;
   const names = namesOf({ rows, headerRow });
   const named = usesNamedBy(names);
   const sample = sampleOf({ rows, headerRow });
@@ -39,7 +40,7 @@ export function withHeaderRow({ name, rows }: Table, headerRow: number | null): 
   });
   const title = findTitleColumn(columns.filter(({ cells }) => cells.length > 0));
   const uses = columns.map((column) => (column === title ? 'title' : column.use));
-  return { name, rows, headerRow, uses };
+  return { name, rows, separator, headerRow, uses };
 }
 
 function fitToCells(column: SampledColumn): SampledColumn {
@@ -75,11 +76,7 @@ export function sampleOf(table: HeadedTable): Row[] {
 /** The columns' names as labels. A cell that may be a secret names nothing. */
 export function namesOf({ rows, headerRow }: HeadedTable): string[] {
   const header = headerRow === null ? [] : (rows[headerRow] ?? []);
-  const isInCapitals = header.every((name) => name === name.toUpperCase());
-  return header.map((cell) => {
-    const name = cell.trim().replace(/\s+/g, ' ');
-    return looksLikeValue(name) ? '' : readableLabel(isInCapitals ? name.toLowerCase() : name);
-  });
+  return labelsOf(header.map((cell) => (looksLikeValue(cell.trim()) ? '' : cell)));
 }
 
 export function neutralLabel(t: TFunction, column: number): string {

@@ -36,11 +36,14 @@ function isNamedCandidate({ name, use, cells }: SampledColumn): boolean {
 
 /**
  * Plain words may be passwords. So a column whose name says nothing needs two of three signs: it
- * comes first, it is written as names are, and the secrets are plainly in another column.
+ * comes first, it is written as names are, and the secrets are plainly in another column. With
+ * no name at all it must be the first column of words, since passwords follow what they are for.
  */
 function unnamedCandidates(columns: SampledColumn[]): SampledColumn[] {
   const secretsAt = columns.findIndex(holdsSecrets);
+  const firstOfWords = columns.find(({ cells }) => !isMostlySecrets(cells));
   const candidates = leadingColumns(columns, secretsAt).filter((column) => {
+    if (column.name === '' && column !== firstOfWords) return false;
     const signs = [column === columns[0], readsAsNames(column), secretsAt !== -1];
     const isFree = column.use === 'hidden' && !isMostlySecrets(column.cells);
     return isFree && signs.filter(Boolean).length >= 2;

@@ -15,6 +15,11 @@ export function parsePart(archive: Archive, path: string, records?: Records): Pr
   return parseXml(decodeText(part.bytes).replace(TAG_PREFIX, '<$1'), records);
 }
 
+/** The ID by which an element points to another part, or to an address. */
+export function linkIdOf({ attributes }: XmlElement): string | undefined {
+  return Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1];
+}
+
 /** Text is whole, or in runs of one style each. A phonetic guide beside it is no part of it. */
 export function textIn(string: XmlElement | undefined): string {
   const runs = childrenNamed(string, 'r').map((run) => childText(run, 't'));

@@ -1,12 +1,12 @@
 import { displayNumber, mayBeRounded } from './numbers';
-import { parsePart, textIn, unescaped } from './parts';
+import { linkIdOf, parsePart, textIn, unescaped } from './parts';
+import { MAX_IMPORT_BYTES } from '../../backup/backupFile';
+import { showsAddress } from '../formats/links';
 import { childNamed, childrenNamed, childText, type XmlElement } from '../formats/xml';
 import type { Archive } from '../formats/zip';
 import { ImportError } from '../importError';
 import { checkItemCount } from '../sourceItem';
-
-/** Empty ones count too, so that one cell far to the right in every row cannot fill the memory. */
-const MAX_CELLS = 5_000_000;
+import { checkCellCount, type Row } from '../tables/table';
 
 /** What the sheets of a workbook share. */
 export interface Workbook {
@@ -15,6 +15,8 @@ export interface Workbook {
   formats: (string | undefined)[];
   isFrom1904: boolean;
   cellCount: number;
+  /** Many cells can share one long text, so a small file can still give too much. */
+  textLength: number;
 }
 
 export interface Sheet {
@@ -22,10 +24,13 @@ export interface Sheet {
   rows: string[][];
   /** Such as "B7". */
   roundedCells: string[];
+  /** Those that link to an address which their text does not show. */
+  linkedCells: string[];
 }
 
 export async function readSheet(workbook: Workbook, path: string): Promise<Sheet> {
-  const sheet: Sheet = { rows: [], roundedCells: [] };
+  const sheet: Sheet = { rows: [], roundedCells: [], linkedCells: [] };
+  const rowsByNumber = new Map<string | undefined, Row>();
 
   function take(row: XmlElement): void {
     const texts: string[] = [];
@@ -37,17 +42,42 @@ export async function readSheet(workbook: Workbook, path: string): Promise<Sheet
       if (next <= column) throw new ImportError('damaged');
       column = next;
       const text = textOf(cell, type, workbook);
+      workbook.textLength += text.length;
       if (text !== '') texts[column] = text;
       if (type === 'n' && mayBeRounded(childText(cell, 'v'))) sheet.roundedCells.push(address);
     }
     workbook.cellCount += texts.length;
-    if (workbook.cellCount > MAX_CELLS) throw new ImportError('tooLarge');
-    if (texts.length > 0) sheet.rows.push(Array.from(texts, (text = '') => text));
+    checkCellCount(workbook.cellCount);
+    if (workbook.textLength > MAX_IMPORT_BYTES) throw new ImportError('tooLarge');
+    if (texts.length === 0) return;
+    const cells = Array.from(texts, (text = '') => text);
+    sheet.rows.push(cells);
+    rowsByNumber.set(row.attributes.r, cells);
     checkItemCount(sheet.rows.length - 1);
   }
 
-  await parsePart(workbook.archive, path, { name: 'row', take });
+  const top = await parsePart(workbook.archive, path, { name: 'row', take });
+  for (const { cell, target } of await linksIn(top, workbook.archive, path)) {
+    const text = rowsByNumber.get(/\d+/.exec(cell)?.[0])?.[columnOf(cell) ?? 0] ?? '';
+    if (!showsAddress(text, target)) sheet.linkedCells.push(cell);
+  }
   return sheet;
+}
+
+/** The addresses are in a part beside the sheet's. A link within the workbook has none. */
+async function linksIn(
+  sheet: XmlElement,
+  archive: Archive,
+  path: string,
+): Promise<{ cell: string; target: string }[]> {
+  const links = childrenNamed(childNamed(sheet, 'hyperlinks'), 'hyperlink').filter(linkIdOf);
+  if (links.length === 0) return [];
+  const { children } = await parsePart(archive, path.replace(/[^/]+$/, '_rels/$&.rels'));
+  const targets = new Map(children.map(({ attributes }) => [attributes.Id, attributes.Target]));
+  return links.map((link) => ({
+    cell: link.attributes.ref ?? '',
+    target: targets.get(linkIdOf(link)) ?? '',
+  }));
 }
 
 /** "C7" gives 2. A cell without an address follows the one before it. */

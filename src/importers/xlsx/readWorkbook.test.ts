@@ -1,4 +1,7 @@
+import { strFromU8, unzipSync } from 'fflate';
+
 import { readWorkbook } from './readWorkbook';
+import { read, refusalOf, zipOf } from '../../../test/importing';
 import { workbookOf } from '../../../test/workbooks';
 import { openArchive } from '../formats/zip';
 
@@ -55,4 +58,37 @@ it('gives a table for each sheet that is not empty', async () => {
 it('lists a card number that the spreadsheet may have rounded', async () => {
   const { skipped } = await open({ Cards: '<row><c r="B2"><v>4000056655665550</v></c></row>' });
   expect(skipped).toEqual([{ title: 'Cards B2', reason: 'roundedDigits', whole: false }]);
+});
+
+it('makes one hidden note of a sheet with one column', async () => {
+  const rows = ['Netflix', 'Sunshine'].map((text) => `<row><c t="str"><v>${text}</v></c></row>`);
+  expect((await read(workbookOf({ Logins: rows.join('') }))).entries).toMatchObject([
+    { title: 'Logins', fields: [{ value: 'Netflix\nSunshine', hidden: true }] },
+  ]);
+});
+
+it("lists a link unless its cell's text shows the address", async () => {
+  const file = zipOf({
+    ...unzipSync(workbookOf({ Logins: '' })),
+    'xl/worksheets/0.xml': `<worksheet><sheetData><row r="1">
+      <c r="A1" t="str"><v>Bank</v></c><c r="B1" t="str"><v>bank.example</v></c></row></sheetData>
+      <hyperlinks><hyperlink ref="A1" r:id="a"/><hyperlink ref="B1" r:id="a"/></hyperlinks></worksheet>`,
+    'xl/worksheets/_rels/0.xml.rels':
+      '<Relationships><Relationship Id="a" Target="https://bank.example/"/></Relationships>',
+  });
+  expect((await read(file)).skipped).toEqual([
+    { title: 'Logins A1', reason: 'link', whole: false },
+  ]);
+});
+
+it('refuses a text that would swell past the limit by being shared', async () => {
+  const strings = `<si><t>${' '.repeat(1_000_000)}</t></si>`;
+  const rows = '<row><c t="s"><v>0</v></c></row>'.repeat(100);
+  expect(await refusalOf(workbookOf({ PINs: rows }, { strings }))).toBe('tooLarge');
+});
+
+it('refuses two sheets that name the same part', async () => {
+  const parts = unzipSync(workbookOf({ Cards: '', Doors: '' }));
+  const top = strFromU8(parts['xl/workbook.xml']).replace('r:id="1"', 'r:id="0"');
+  expect(await refusalOf(zipOf({ ...parts, 'xl/workbook.xml': top }))).toBe('damaged');
 });

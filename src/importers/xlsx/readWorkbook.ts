@@ -1,8 +1,9 @@
 import { formatsIn } from './numbers';
-import { parsePart, textIn } from './parts';
+import { linkIdOf, parsePart, textIn } from './parts';
 import { readSheet, type Workbook } from './readSheet';
 import { childNamed, childrenNamed, type XmlElement } from '../formats/xml';
 import type { Archive } from '../formats/zip';
+import { ImportError } from '../importError';
 import type { Export, Skipped } from '../sourceItem';
 import type { Table } from '../tables/table';
 
@@ -21,13 +22,21 @@ export async function readWorkbook(archive: Archive): Promise<Export> {
 
   const tables: Table[] = [];
   const skipped: Skipped[] = [];
-  for (const { attributes } of childrenNamed(childNamed(top, 'sheets'), 'sheet')) {
-    const { name = '' } = attributes;
-    const [, id] = Object.entries(attributes).find(([key]) => key.endsWith(':id')) ?? [];
-    const { rows, roundedCells } = await readSheet(workbook, paths.get(id) ?? '');
+  const readPaths = new Set<string>();
+  for (const sheet of childrenNamed(childNamed(top, 'sheets'), 'sheet')) {
+    const { name = '' } = sheet.attributes;
+    const path = paths.get(linkIdOf(sheet)) ?? '';
+    // A small file could otherwise have one large part read without end.
+    if (readPaths.has(path)) throw new ImportError('damaged');
+    readPaths.add(path);
+
+    const { rows, roundedCells, linkedCells } = await readSheet(workbook, path);
     if (rows.length > 0) tables.push({ name, rows });
     for (const cell of roundedCells) {
       skipped.push({ title: `${name} ${cell}`, reason: 'roundedDigits', whole: false });
+    }
+    for (const cell of linkedCells) {
+      skipped.push({ title: `${name} ${cell}`, reason: 'link', whole: false });
     }
   }
   return { source: 'XLSX', items: [], tables, skipped };
@@ -51,7 +60,7 @@ async function readSharedParts(
   }
   const formats = formatsIn(toStyles && (await parsePart(archive, pathOf(toStyles))));
   const isFrom1904 = /^(?:1|true)$/.test(childNamed(top, 'workbookPr')?.attributes.date1904 ?? '');
-  return { archive, strings, formats, isFrom1904, cellCount: 0 };
+  return { archive, strings, formats, isFrom1904, cellCount: 0, textLength: 0 };
 }
 
 function pathOf({ attributes: { Target: target = '' } }: XmlElement): string {

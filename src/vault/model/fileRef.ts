@@ -9,6 +9,8 @@ export interface FileRef {
   /** A media type, such as `image/jpeg`. */
   type: string;
   bytes: number;
+  /** The CRC-32 of an imported file, by which a later import knows it again. */
+  checksum?: number;
 }
 
 /** A file's field, in an entry or in a draft. */
