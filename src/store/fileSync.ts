@@ -232,7 +232,7 @@ export function createFileSync(
     },
     downloadAll,
     failures: () => failures,
-    whenIdle: () => enqueue(tally.recount),
+    whenIdle: () => enqueue(tally.whenIdle),
   };
 }
 

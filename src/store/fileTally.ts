@@ -16,6 +16,7 @@ export interface FileTally {
   /** Never rejects. */
   recount(): Promise<void>;
   markMoved(file: FileRef): void;
+  whenIdle(): Promise<void>;
 }
 
 export interface TallyDependencies {
@@ -67,7 +68,13 @@ export function createFileTally(
     update({ missingIds: missingIds.filter(isOther), unsentIds: unsentIds.filter(isOther) });
   }
 
-  return { named: () => named, update, recount, markMoved };
+  return {
+    named: () => named,
+    update,
+    recount,
+    markMoved,
+    whenIdle: () => enqueue(() => Promise.resolve()),
+  };
 }
 
 function idsOf(files: FileRef[]): string[] {

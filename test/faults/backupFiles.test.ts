@@ -1,4 +1,4 @@
-import { duringEachCall, failingEachWrite, stallingEachCall, untilIdle } from './drivers';
+import { duringEachCall, failingEachWrite, stallingEachCall, stayAway, untilIdle } from './drivers';
 import { mergeBackup, replaceWithBackup } from '../../src/actions/importBackup';
 import { restoreBackup } from '../../src/actions/restoreBackup';
 import { unlockWithPassword } from '../../src/actions/unlock';
@@ -48,12 +48,6 @@ async function exporting() {
 
 const kill = ({ phone }) => phone.kill();
 const fillDisk = ({ phone }) => phone.faults.fillDisk();
-
-function stayAway({ phone: { clock, lifecycle } }) {
-  lifecycle.leave();
-  clock.advance(60_000);
-  lifecycle.comeBack();
-}
 
 async function unlockIfLocked(app) {
   if (app.session.getState().phase === 'locked') await unlockWithPassword(app, PASSWORD);

@@ -12,6 +12,13 @@ interface Interrupted {
 /** Runs the action with a fault at its nth point. False when it has fewer points than that. */
 type Fault = (app: Running, act: () => Promise<void>, nth: number) => Promise<boolean>;
 
+/** The user leaves for longer than any auto-lock. */
+export function stayAway({ phone: { clock, lifecycle } }: Running) {
+  lifecycle.leave();
+  clock.advance(600_000);
+  lifecycle.comeBack();
+}
+
 /** Waits until the app has stopped calling the phone. */
 export async function untilQuiet({ phone }: Running) {
   let callCount;

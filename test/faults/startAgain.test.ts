@@ -1,4 +1,4 @@
-import { duringEachCall, failingEachWrite, untilIdle } from './drivers';
+import { duringEachCall, failingEachWrite, stayAway, untilIdle } from './drivers';
 import { pickBackup } from '../../src/actions/importBackup';
 import { openBackupToRestore, restoreBackup } from '../../src/actions/restoreBackup';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
@@ -14,12 +14,6 @@ async function startingAgain() {
   const { app } = photos;
   folder = app.phone.folders.queuePick();
   return { app, act: () => startAgain(app) };
-}
-
-function stayAway({ phone: { clock, lifecycle } }) {
-  lifecycle.leave();
-  clock.advance(600_000);
-  lifecycle.comeBack();
 }
 
 /** Does what the first screen after a restart tells the user to, and says which way that was. */

@@ -52,7 +52,7 @@ describe('an unknown category and field kind', () => {
   });
 
   it('are listed under Other', () => {
-    expect(applyFilter([boat], 'other')).toEqual([boat]);
+    expect(applyFilter([boat], [], { group: 'other', tag: null })).toEqual([boat]);
   });
 
   it('keep the value out of search', async () => {

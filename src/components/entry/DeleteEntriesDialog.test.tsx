@@ -6,7 +6,7 @@ import { manyEntries } from '../../../test/entries';
 import { renderWithKit } from '../../../test/renderWithKit';
 import { openVault, titlesOf } from '../../../test/stores';
 import { tap } from '../../../test/user';
-import { useApp } from '../../contexts/AppContext';
+import { useApp, useServices } from '../../contexts/AppContext';
 
 jest.mock('../../contexts/AppContext');
 
@@ -22,6 +22,7 @@ async function askAboutThree() {
   const app = await openVault({ entries });
   jest.useFakeTimers();
   useApp.mockReturnValue(app);
+  useServices.mockReturnValue(app.services);
   renderWithKit(<Question />);
   return app;
 }
