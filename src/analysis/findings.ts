@@ -2,7 +2,7 @@ import type { Strength } from '../passwords/strength';
 import type { Entry, Field } from '../vault/model/entry';
 
 /** The most pressing comes first. */
-export const PROBLEMS = ['weak', 'reused', 'pins', 'runningOut', 'old'] as const;
+const PROBLEMS = ['weak', 'reused', 'pins', 'runningOut', 'old'] as const;
 export type Problem = (typeof PROBLEMS)[number];
 
 /** Points at a field. It never holds the value. */

@@ -1,6 +1,5 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64 } from '@scure/base';
 import dayjs from 'dayjs';
 
 import { bytesIn, fileOf, readFilePool } from './keePassFiles';
@@ -134,8 +133,8 @@ function toSourceItem(entry: XmlElement, crypto: Crypto): KeePassItem {
     title: '',
     fields: [],
     tags: childText(entry, 'Tags'),
-    createdAt: parseTime(childText(times, 'CreationTime')),
-    changedAt: parseTime(childText(times, 'LastModificationTime')),
+    createdAt: parseTime(childText(times, 'CreationTime'), crypto),
+    changedAt: parseTime(childText(times, 'LastModificationTime'), crypto),
     leftBehind,
   };
 
@@ -147,7 +146,7 @@ function toSourceItem(entry: XmlElement, crypto: Crypto): KeePassItem {
   }
   item.fields.push(sourceField('Override URL', childText(entry, 'OverrideURL')));
   if (childText(times, 'Expires').trim().toLowerCase() === 'true') {
-    item.fields.push(expiryField(childText(times, 'ExpiryTime')));
+    item.fields.push(expiryField(childText(times, 'ExpiryTime'), crypto));
   }
   return item;
 }
@@ -159,15 +158,15 @@ function toField(pair: XmlElement): SourceField {
   return field;
 }
 
-function expiryField(time: string): SourceField {
-  const day = dayjs(parseTime(time));
+function expiryField(time: string, crypto: Crypto): SourceField {
+  const day = dayjs(parseTime(time, crypto));
   const value = day.isValid() ? day.format('YYYY-MM-DD') : time;
   return { ...sourceField('Expires', value), isDate: true };
 }
 
 /** KeePass writes ISO times. KeePassXC may write the seconds since the year 1, in base64. */
-function parseTime(time: string): number {
+function parseTime(time: string, crypto: Crypto): number {
   if (!EIGHT_BYTES_IN_BASE64.test(time)) return Date.parse(time);
-  const seconds = littleEndian(base64.decode(time));
+  const seconds = littleEndian(crypto.fromBase64(time));
   return (seconds - SECONDS_FROM_YEAR_1_TO_1970) * 1000;
 }
