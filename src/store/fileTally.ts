@@ -34,9 +34,9 @@ export function createFileTally(
   let named: FileRef[] = [];
 
   vault.subscribe((state) => {
-    const before = named;
+    const before = new Set(idsOf(named));
     named = state.status === 'loaded' ? filesNamedBy(state.entries) : [];
-    if (idsOf(named).sort().join() !== idsOf(before).sort().join()) onNamedChanged();
+    if (named.length !== before.size || named.some(({ id }) => !before.has(id))) onNamedChanged();
   });
 
   function update(changes: Partial<FileStatus>): void {

@@ -22,6 +22,8 @@ export interface FileFolder {
 
 export function createFileFolder(databases: Databases): FileFolder {
   const queues = new Map<string, Queue>();
+  /** Kept until the folder changes, since a sweep follows every save and listing blocks a phone. */
+  let listing: Promise<string[]> | null = null;
 
   function inTurn<Result>(id: string, job: () => Promise<Result>): Promise<Result> {
     const enqueue = queues.get(id) ?? createQueue();
@@ -36,8 +38,26 @@ export function createFileFolder(databases: Databases): FileFolder {
     });
   }
 
+  function forgetListing(): void {
+    listing = null;
+  }
+
+  function listIds(): Promise<string[]> {
+    listing ??= databases.list().then((names) => [...new Set(names.map(idIn))]);
+    listing.catch(forgetListing);
+    return listing;
+  }
+
+  async function erase(ids: string[]): Promise<void> {
+    const doomed = new Set(ids);
+    // A write that was cut short leaves a journal beside its database.
+    for (const name of await databases.list()) {
+      if (doomed.has(idIn(name))) await inTurn(idIn(name), () => databases.remove(name));
+    }
+  }
+
   return {
-    listIds: async () => [...new Set((await databases.list()).map(idIn))],
+    listIds,
 
     read: (id, work) =>
       connected(id, work).catch((error: unknown) => {
@@ -51,15 +71,9 @@ export function createFileFolder(databases: Databases): FileFolder {
           await sql.exec(SCHEMA);
           return work(sql);
         }),
-      ),
+      ).finally(forgetListing),
 
-    async erase(ids) {
-      const doomed = new Set(ids);
-      // A write that was cut short leaves a journal beside its database.
-      for (const name of await databases.list()) {
-        if (doomed.has(idIn(name))) await inTurn(idIn(name), () => databases.remove(name));
-      }
-    },
+    erase: (ids) => erase(ids).finally(forgetListing),
   };
 }
 

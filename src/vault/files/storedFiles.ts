@@ -99,7 +99,7 @@ export function createStoredFiles(
   async function open(file: FileRef): Promise<Uint8Array | null> {
     const bytes = await read(file, async (sql) => {
       // A screen tries again at each part that arrives, and the last one arrives last.
-      if (!(await readPiece(sql, partCount(file) - 1))) return ABSENT;
+      if (!(await listPieces(sql)).includes(partCount(file) - 1)) return ABSENT;
       const parts: (Uint8Array | null)[] = [];
       await forEachInSlices(partIndexes(file), async (index) => {
         if (parts.at(-1) !== null) parts.push(await openStored(sql, file, index));

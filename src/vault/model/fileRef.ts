@@ -37,11 +37,17 @@ const fileRefSchema = v.object({
   bytes: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(ABSURD_BYTES)),
 });
 
+/** Every save goes through all the vault's files, so each is checked only once. */
+const checkedRefs = new WeakSet<object>();
+
 /** A field whose `file` is malformed stays an ordinary field. */
 export function isFileField<Item extends { file?: unknown }>(
   field: Item,
 ): field is Item & { file: FileRef } {
-  return field.file !== undefined && v.is(fileRefSchema, field.file);
+  const { file } = field;
+  if (typeof file !== 'object' || file === null) return false;
+  if (!checkedRefs.has(file) && v.is(fileRefSchema, file)) checkedRefs.add(file);
+  return checkedRefs.has(file);
 }
 
 /** Each file once, although a duplicate or a conflict copy names the same ones. */
