@@ -12,6 +12,8 @@ import { toAsciiDigits } from '../vault/values/digits';
 export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | 'role' | 'file'>;
 
 const ONE_TIME_CODE_KEY = /^(?:login)?t?otp(?:auth|secret|ur[il])?$/;
+/** What a spreadsheet's number format makes of a card number: 4,000,056,655,665,556. */
+const IN_THOUSANDS = /^\d{1,3}(?:[,.\s]\d{3}){4,}$/;
 const LONGEST_DATE = 40;
 
 /** Gives an item its template, and its values their roles, kinds and labels. */
@@ -104,7 +106,8 @@ function typedValue(kind: FieldKind, value: string): Pick<Field, 'kind' | 'value
     return date ? { kind, value: date } : { kind: 'text', value };
   }
   if (kind === 'pin' || kind === 'number') {
-    const digits = toAsciiDigits(value.trim());
+    const typed = toAsciiDigits(value.trim());
+    const digits = IN_THOUSANDS.test(typed) ? typed.replace(/\D/g, '') : typed;
     const fits = kind === 'pin' ? /^\d+$/.test(digits) : /^[\d -]+$/.test(digits);
     return fits ? { kind, value: digits } : { kind: 'text', value };
   }

@@ -154,3 +154,13 @@ it('keeps the times at which an item was made and changed', async () => {
   const item = login('Mail', { creationDate: createdAt, revisionDate: updatedAt });
   expect(await entryOf(bitwarden(item))).toMatchObject({ createdAt, updatedAt });
 });
+
+it.each([',', '.', '\u00a0'])(
+  'reads a card number that was saved with %j between thousands',
+  async (mark) => {
+    const number = ['4', '000', '056', '655', '665', '556'].join(mark);
+    expect(templateOf(await entryOf(`Title;Card number\nVisa;${number}`)).cardNumber).toBe(
+      '4000056655665556',
+    );
+  },
+);

@@ -77,7 +77,13 @@ async function addAndViewFiles(phone) {
 }
 
 async function deleteAndRestore() {
-  await tapInTurn('More options', 'Earlier versions', new RegExp(`^Changed: ${SECRETS.label}`), 'Back', 'Back');
+  await tapInTurn(
+    'More options',
+    'Earlier versions',
+    new RegExp(`^Changed: ${SECRETS.label}`),
+    'Back',
+    'Back',
+  );
   await tapInTurn('More options', 'Delete entry', 'Delete', 'Yes, delete');
   await openSetting('Recently deleted');
   await tapInTurn(SECRETS.title, 'Restore entry', 'Back');
