@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { chooseFile } from './chooseFile';
 import { tour } from './tour';
+import { pickWith } from '../browser/photos';
 import { fixture, zipOf } from '../importing';
 
 async function openMoveIn({ openDemo, openTab, tap }, plan) {
@@ -73,4 +76,25 @@ tour('import-from-app-free', async (user) => {
   await user.shot('preview');
   await user.tap('importFromApp.showSkipped');
   await user.shot('left-behind');
+});
+
+tour('import-kdbx', async (user) => {
+  const { tap, type, see, shot } = user;
+  await openMoveIn(user, { isPro: true });
+  await chooseFile(user, 'Passwords.kdbx', readFileSync('src/importers/fixtures/withKeyFile.kdbx'));
+  await type('importFromApp.password', 'Łódź lantern');
+  await tap('import.open');
+  await see('importErrors.wrongKey');
+  await shot('wrong-key');
+
+  const keyFile = {
+    name: 'Home.keyx',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('any file at all'),
+  };
+  await pickWith(user, 'importFromApp.chooseKeyFile', keyFile);
+  await shot('key-file');
+  await tap('import.open');
+  await see('importFromApp.previewTitle');
+  await shot('preview');
 });
