@@ -15,10 +15,9 @@ import {
 import type { TablePlan } from '../importers/tables/tablePlan';
 import { twoStages } from '../lib/progress';
 import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
-import { FileLimitError } from '../vault/files/room';
+import { requireRoomInVault } from '../vault/files/room';
 import type { Entry } from '../vault/model/entry';
 import { filesNamedBy, totalBytes, type FileRef } from '../vault/model/fileRef';
-import { MAX_FILE_BYTES_PER_VAULT } from '../vault/model/limits';
 
 /** The vault would no longer fit in a backup. */
 export class VaultTooLargeError extends Error {
@@ -127,8 +126,7 @@ async function storeAttachments(
   const { key } = session.vault();
   const wanted = filesNamedBy(entries);
   if (wanted.length === 0) return;
-  const used = totalBytes(filesNamedBy(vault.getState().entries));
-  if (used + totalBytes(wanted) > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
+  requireRoomInVault(totalBytes(wanted), vault.getState().entries);
 
   async function store(file: FileRef): Promise<void> {
     key.assertUnlocked();

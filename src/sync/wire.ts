@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { timeSchema } from '../vault/model/entry';
-import { fileIdSchema } from '../vault/model/fileRef';
+import { idSchema } from '../vault/model/idSchema';
 
 /** Sizes count the bytes of ciphertext, tag included, and not its base64. */
 export const MAX_BLOB_BYTES = 256 * 1024;
@@ -43,8 +43,6 @@ export const HEADERS = {
   retryAfter: 'retry-after',
 } as const;
 
-export const blobIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{21}$/));
-
 /** Each is 32 bytes as unpadded base64url. */
 export const vaultIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{43}$/));
 export const pairingIdSchema = vaultIdSchema;
@@ -77,7 +75,7 @@ export const rescueSchema = v.strictObject({ id: rescueIdSchema, ...rescueRecord
 export type WireRescue = v.InferOutput<typeof rescueSchema>;
 
 export const blobSchema = v.strictObject({
-  id: blobIdSchema,
+  id: idSchema,
   revision: countSchema,
   /** Part of the associated data, so it travels and is stored as text, never as a date. */
   updatedAt: timeSchema,
@@ -92,7 +90,7 @@ export const blobPageSchema = v.array(v.object(blobSchema.entries));
 
 /** The body of `GET /files`. It counts what is stored, which may be only some of a file. */
 export const fileListSchema = v.array(
-  v.object({ id: fileIdSchema, parts: countSchema, bytes: countSchema }),
+  v.object({ id: idSchema, parts: countSchema, bytes: countSchema }),
 );
 export type WireFile = v.InferOutput<typeof fileListSchema>[number];
 

@@ -2,20 +2,20 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
 import {
-  blobIdSchema,
   blobSchema,
   ciphertextBytes,
   HEADERS,
   MAX_BLOB_BYTES,
   MAX_PAGE_BYTES,
 } from '../../../src/sync/wire';
+import { idSchema } from '../../../src/vault/model/idSchema';
 import { cursorFits, formatCursor, parseCursor } from '../cursor';
 import { changesWithin } from '../pageSize';
 import type { PutRequest } from '../putRules';
 import { ERASED, parsePart, Refusal } from '../refusal';
 import type { Store } from '../store';
 
-const pathSchema = v.object({ id: blobIdSchema });
+const pathSchema = v.object({ id: idSchema });
 const querySchema = v.object({
   since: v.optional(v.string()),
   maxBytes: v.optional(v.pipe(v.string(), v.digits(), v.toNumber())),

@@ -3,13 +3,13 @@ import * as v from 'valibot';
 
 import { BYTES_TYPE } from '../../../src/services/api';
 import { MAX_PART_BYTES, MAX_SPACE_PARTS, MIN_PART_BYTES } from '../../../src/sync/wire';
-import { fileIdSchema } from '../../../src/vault/model/fileRef';
+import { idSchema } from '../../../src/vault/model/idSchema';
 import { ERASED, parsePart, Refusal } from '../refusal';
 import type { Store } from '../store';
 
-const filePathSchema = v.object({ id: fileIdSchema });
+const filePathSchema = v.object({ id: idSchema });
 const partPathSchema = v.object({
-  id: fileIdSchema,
+  id: idSchema,
   index: v.pipe(v.string(), v.digits(), v.toNumber(), v.ltValue(MAX_SPACE_PARTS)),
 });
 

@@ -35,7 +35,12 @@ export function requireRoomForFiles(
   if (sizes.length > placesForFiles(draft)) throw new FileLimitError('tooManyFiles');
 
   const others = entries.filter(({ id }) => id !== draft.id);
-  const used = totalBytes(filesNamedBy([...others, draft]));
   const needed = sizes.reduce((sum, bytes) => sum + bytes, 0);
-  if (used + needed > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
+  requireRoomInVault(needed, [...others, draft]);
+}
+
+/** Throws `FileLimitError` unless this many bytes fit beside the files of these entries. */
+export function requireRoomInVault(bytes: number, entries: readonly (Entry | Draft)[]): void {
+  const used = totalBytes(filesNamedBy(entries));
+  if (used + bytes > MAX_FILE_BYTES_PER_VAULT) throw new FileLimitError('vaultFull');
 }

@@ -1,4 +1,4 @@
-import type { Entry, Field } from '../model/entry';
+import { orderAfter, type Entry, type Field } from '../model/entry';
 import {
   isLongerThan,
   jsonByteLength,
@@ -80,7 +80,7 @@ export function retagged(
       ...nameNewField(),
       ...ROLES.tags,
       role: 'tags',
-      order: Math.max(-1, ...fields.map(({ order }) => order)) + 1,
+      order: orderAfter(fields),
     };
     fields.push({ ...field, value, valueChangedAt: now.toISOString() });
   }

@@ -1,5 +1,5 @@
 import { hadTag, type Ancestor } from './ancestors';
-import type { Entry } from '../model/entry';
+import { orderAfter, type Entry } from '../model/entry';
 import { distinctTags, isTagsField, tagsOf, withoutTags } from '../tags';
 
 /** Brings in the tags that another version added or removed. With no ancestor, every tag is kept. */
@@ -18,6 +18,5 @@ export function withTagsOf(other: Entry, entry: Entry, ancestor: Ancestor | null
     return { ...entry, fields };
   // They are sorted, so that every device makes the same entry.
   const value = tags.sort().join('\n');
-  const order = Math.max(-1, ...fields.map((kept) => kept.order)) + 1;
-  return { ...entry, fields: [...fields, { ...field, value, order }] };
+  return { ...entry, fields: [...fields, { ...field, value, order: orderAfter(fields) }] };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isFileField, type FileRef } from './fileRef';
+import { idSchema } from './idSchema';
 
 export const CATEGORIES = [
   'card',
@@ -83,7 +84,7 @@ const fieldSchema = v.looseObject({
  * kept, so that nothing once stored is refused or trimmed.
  */
 export const entrySchema: v.GenericSchema<unknown, Entry> = v.looseObject({
-  id: v.pipe(v.string(), v.regex(/^[\w-]{21}$/)),
+  id: idSchema,
   title: v.string(),
   category: v.string(),
   fields: v.pipe(
@@ -103,6 +104,11 @@ export function hasUniqueIds(items: { id: string }[]): boolean {
 
 export function orderedFields(entry: Entry): Field[] {
   return [...entry.fields].sort((a, b) => a.order - b.order);
+}
+
+/** The `order` of a field that is to follow all of these. */
+export function orderAfter(fields: Field[]): number {
+  return Math.max(-1, ...fields.map(({ order }) => order)) + 1;
 }
 
 export function shownCategory({ category }: Pick<Entry, 'category'>): Category {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { idSchema } from './idSchema';
+
 /** What a field holds of a file. A file never changes: a rotated photo is a new one. */
 export interface FileRef {
   id: string;
@@ -27,10 +29,8 @@ interface WithFields {
 /** Far past what any client stores. It only keeps a made-up size from causing endless work. */
 const ABSURD_BYTES = 2 ** 31;
 
-export const fileIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{21}$/));
-
 const fileRefSchema = v.object({
-  id: fileIdSchema,
+  id: idSchema,
   key: v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{43}=$/)),
   name: v.string(),
   type: v.string(),
