@@ -109,6 +109,8 @@ const config: ExpoConfig = {
     feedbackAddress: process.env.INNERPOCKET_FEEDBACK_ADDRESS,
     appStorePage: process.env.INNERPOCKET_APP_STORE_PAGE,
     playStorePage: process.env.INNERPOCKET_PLAY_STORE_PAGE,
+    privacyPolicyPage: process.env.INNERPOCKET_PRIVACY_POLICY_PAGE,
+    termsPage: process.env.INNERPOCKET_TERMS_PAGE,
   },
 };
 
