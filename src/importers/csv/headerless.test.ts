@@ -50,6 +50,27 @@ describe('an export without a header', () => {
     });
   });
 
+  describe('a fully quoted table that fits the order of Keeper', () => {
+    const file = [
+      '"Home","Mail","mira","heron-Reed-58","mail.example","",""',
+      '"","Choir","mnovak","alto-Brick-9","choir.example","Tuesdays","0042"',
+      '"","Tram","mnovak","kelp-Otter-58","tram.example","","Family"',
+      '"","Gym","mnovak","pine-Moth-31","gym.example","","Family"',
+    ].join('\n');
+
+    it('has its columns shown, with that order as the guess', async () => {
+      expect((await read(file)).tables).toMatchObject([
+        { uses: ['tags', 'title', 'username', 'password', 'website', 'note', 'tags'] },
+      ]);
+    });
+
+    it('makes no tag of a PIN', async () => {
+      expect((await readEntry(file, 'Choir')).fields).toContainEqual(
+        expect.objectContaining({ value: '0042', hidden: true }),
+      );
+    });
+  });
+
   it.each([
     [
       'seven named columns',

@@ -1,33 +1,44 @@
 import { pairsIn, withSafeName, type Pair } from './pairs';
 import { isFilled, sourceField, type Export, type SourceItem } from '../sourceItem';
 import { keeperItem } from '../sources/keeper';
+import type { ColumnUse } from '../tables/columnUses';
 import { findHeaderRow } from '../tables/headerRow';
 import { looksLikeSecret, wouldExpose } from '../tables/secretLooks';
 import { cellsIn, SAMPLE_ROWS, shareOf, type Row } from '../tables/table';
 
 const COLUMNS = ['folder', 'title', 'login', 'password', 'url', 'notes', 'sharedFolder'] as const;
+const USES: ColumnUse[] = ['tags', 'title', 'username', 'password', 'website', 'note', 'tags'];
 /** An export from the app has none. */
 const HEADER = 'Folder,Title,Login,Password,Website Address,Notes,Shared Folder';
 const KEEPERS_OWN_NAME = /^(?:TFC:Keeper|\$oneTimeCode|\$type)\b/;
-/** Keeper quotes even an empty cell, which a spreadsheet does not. */
+/** Keeper quotes even an empty cell, which few spreadsheets do. */
 const QUOTED_COLUMNS = /^(?:(?:"[^"]*"){1,100},){6}"/;
 const ADDRESS = /^(?:[a-z]+:\/\/|[a-z\d-]+\.[a-z\d.-]+(?:[/:]|$))/i;
 
 /** Keeper writes seven fixed columns, and then a name and a value for each own field. */
 export function readKeeperRows(rows: Row[], text: string): Export | null {
-  const hasHeader = fixedCells(rows[0] ?? []).join() === HEADER;
-  if (!hasHeader && !isKeepers(rows, text)) return null;
-  const items = rows.slice(hasHeader ? 1 : 0).map((row) => () => toSourceItem(row));
-  return { source: 'Keeper', items };
+  const [first = []] = rows;
+  if (fixedCells(first).join() === HEADER) return keeperExport(rows.slice(1));
+
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  if (sample.some((row) => row.length < COLUMNS.length)) return null;
+  if (findHeaderRow([fixedCells(first)]) !== null) return null;
+  const isSigned = sample.flatMap(ownFields).some(([name]) => KEEPERS_OWN_NAME.test(name));
+  if (isSigned) return keeperExport(rows);
+
+  const isWrittenByApp = QUOTED_COLUMNS.test(text) || growsByPairs(sample);
+  if (!isWrittenByApp || !fitsColumns(sample)) return null;
+  return rows.every((row) => row.length === first.length) ? asTable(rows) : keeperExport(rows);
 }
 
-function isKeepers(rows: Row[], text: string): boolean {
-  const sample = rows.slice(0, SAMPLE_ROWS);
-  if (sample.some((row) => row.length < COLUMNS.length)) return false;
-  if (findHeaderRow(sample.slice(0, 1).map(fixedCells)) !== null) return false;
-  const isSigned = sample.flatMap(ownFields).some(([name]) => KEEPERS_OWN_NAME.test(name));
-  const isWrittenByApp = QUOTED_COLUMNS.test(text) || growsByPairs(sample);
-  return isSigned || (isWrittenByApp && fitsColumns(sample));
+function keeperExport(rows: Row[]): Export {
+  return { source: 'Keeper', items: rows.map((row) => () => toSourceItem(row)) };
+}
+
+/** Some spreadsheets quote every cell too. So Keeper's order is only a guess, for the user to check. */
+function asTable(rows: Row[]): Export {
+  const uses = (rows[0] ?? []).map((_, column) => USES[column] ?? 'hidden');
+  return { source: 'CSV', items: [], tables: [{ rows, uses }] };
 }
 
 /** A spreadsheet gives all its rows one length. */

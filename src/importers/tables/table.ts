@@ -1,3 +1,4 @@
+import type { ColumnUse } from './columnUses';
 import { ImportError } from '../importError';
 import { isFilled } from '../sourceItem';
 
@@ -9,6 +10,8 @@ export interface Table {
   rows: Row[];
   /** What parted the cells, if they came from a text. */
   separator?: string;
+  /** Given when the table has no header, but fits the order in which an app writes its columns. */
+  uses?: ColumnUse[];
 }
 
 /** As many as a spreadsheet has. */

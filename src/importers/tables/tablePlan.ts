@@ -23,7 +23,9 @@ const PLAIN_LINK = /^https?:\/\/[\w.-]+(?:\/[a-z/]*)?$/;
 export function guessPlans(tables: Table[]): TablePlan[] {
   return tables.flatMap((table) => {
     const rows = table.rows.filter((row) => row.some(isFilled));
-    return rows.length === 0 ? [] : withHeaderRow({ ...table, rows }, findHeaderRow(rows));
+    if (rows.length === 0) return [];
+    if (table.uses) return { ...table, rows, headerRow: null, uses: table.uses };
+    return withHeaderRow({ ...table, rows }, findHeaderRow(rows));
   });
 }
 
