@@ -1,10 +1,12 @@
 import { parseLine } from '../../vault/notes/lines';
-import { isFilled, type SourceItem } from '../sourceItem';
+import { isFilled, keys, nameKey, type SourceItem } from '../sourceItem';
 import { isColumnName } from '../tables/columnNames';
 import { statesValue, wordsOf } from '../tables/secretLooks';
 
 const LONGEST_HEADING = 60;
 const WORDS_IN_A_PASSPHRASE = 4;
+const LOCKED_THINGS = keys(`wifi wlan network router hotspot login alarm safe door gate garage lock
+  padlock locker phone laptop computer`);
 /** Markdown has several ways to write a checkbox, and the vault has one. */
 const CHECKBOX = /^([ \t]*)[-*+] \[([ xX])\] /gm;
 
@@ -39,7 +41,14 @@ export function joinParagraphs(paragraphs: string[]): string {
 export function firstLineAsTitle(note: string): string {
   const { text } = firstLineOf(note);
   const isOneWord = /^[\p{Lu}\p{Ll}]+$/u.test(text);
-  return isOneWord || mayBeSecret(text) ? '' : text;
+  return isOneWord || mayBeSecret(text) || mayGiveAccess(text) ? '' : text;
+}
+
+/** "Wifi sunshine" may say what opens the Wi-Fi, which "Wifi password" and "Bike lock" do not. */
+function mayGiveAccess(line: string): boolean {
+  const words = wordsOf(line);
+  const thing = words.findIndex((word) => LOCKED_THINGS.includes(nameKey(word)));
+  return thing !== -1 && !words.slice(thing + 1).every(isColumnName);
 }
 
 /** Any plain words may be a password, so a line must be marked as a heading or be made of known names. */

@@ -118,11 +118,25 @@ describe('a Simplenote export', () => {
     expect((await read(zip)).skipped).toMatchObject([{ title: 'Safe.txt', reason: 'strayFile' }]);
   });
 
-  it('titles a note by its date when its first line may be a password', async () => {
-    const activeNotes = [{ content: 'Sunshine\nRouter', creationDate: '2024-03-04T12:00:00' }];
+  async function titleOfNoteUnder(line) {
+    const activeNotes = [{ content: `${line}\nRouter`, creationDate: '2024-03-04T12:00:00' }];
     const { entries } = await read(JSON.stringify({ activeNotes }));
-    expect(entries[0].title).toMatch(/^Note, Mar 4, 2024/);
-  });
+    return entries[0].title;
+  }
+
+  it.each(['Sunshine', 'Wifi sunshine', 'Guest Wi-Fi Marigold', 'Alarm is heron'])(
+    'titles a note by its date when its first line is %j',
+    async (line) => {
+      expect(await titleOfNoteUnder(line)).toMatch(/^Note, Mar 4, 2024/);
+    },
+  );
+
+  it.each(['Shopping list', 'Wifi password', 'Guest Wi-Fi'])(
+    'titles a note by its first line %j',
+    async (line) => {
+      expect(await titleOfNoteUnder(line)).toBe(line);
+    },
+  );
 
   it('gives each note once, and lists the trash', async () => {
     const zip = zipOf({
