@@ -37,7 +37,7 @@ export function arrange(
   }
   if (item.note && isFilled(item.note)) {
     const label = labels.ofRole(template, 'note');
-    fields.push({ ...ROLES.note, label, value: item.note, role: 'note' });
+    fields.push({ label, value: item.note, role: 'note', ...ROLES.note });
   }
   return { template, fields };
 }
@@ -46,7 +46,7 @@ export function arrange(
 export function tagFields({ folder = '', tags = '' }: SourceItem, labels: Labels): FieldContent[] {
   const value = distinctTags([...folder.split(/[/\\\n]/), ...tags.split(/[,;\n]/)]).join('\n');
   const label = labels.ofRole('other', 'tags');
-  return value === '' ? [] : [{ ...ROLES.tags, label, value, role: 'tags' }];
+  return value === '' ? [] : [{ label, value, role: 'tags', ...ROLES.tags }];
 }
 
 function hasValue(field: SourceField): boolean {

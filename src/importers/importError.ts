@@ -34,11 +34,15 @@ export class ImportError extends Error {
   }
 }
 
+export function damaged(): never {
+  throw new ImportError('damaged');
+}
+
 /** Runs a library's parser, and replaces whatever it throws. */
 export function orDamaged<Result>(parse: () => Result): Result {
   try {
     return parse();
   } catch {
-    throw new ImportError('damaged');
+    return damaged();
   }
 }

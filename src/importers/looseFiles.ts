@@ -1,4 +1,5 @@
-import { isNode, jsonIn, textOrNull } from './formats/tree';
+import { isNode, jsonIn } from './formats/json';
+import { textOrNull } from './formats/text';
 import { folderOf, type Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { readEvernote } from './notes/evernote';

@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
-import { decodeText } from './formats/tree';
+import { decodeText } from './formats/text';
 import { openArchive } from './formats/zip';
 import { ImportError } from './importError';
 import { isMarkdown, readTextFile } from './notes/textFiles';

@@ -1,4 +1,5 @@
-import { decodeText, jsonIn, parseJson, type Node } from './formats/tree';
+import { jsonIn, parseJson, type Node } from './formats/json';
+import { decodeText } from './formats/text';
 import { Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { isKeepNote, readKeepNote } from './notes/googleKeep';

@@ -1,4 +1,5 @@
-import { decodeText, isNode, jsonIn, textOrNull } from './formats/tree';
+import { isNode, jsonIn } from './formats/json';
+import { decodeText, textOrNull } from './formats/text';
 import { folderOf, type Archive } from './formats/zip';
 import { ImportError } from './importError';
 import { readLooseFiles } from './looseFiles';

@@ -78,10 +78,10 @@ export function toEntries(
       title: page.title,
       ...stored,
       fields: page.fields.map((field, order) => ({
-        ...field,
         id: `${id}-${order}`,
         order,
         valueChangedAt: updatedAt,
+        ...field,
       })),
       createdAt,
       updatedAt,
@@ -110,7 +110,8 @@ function partsLeftBehind({ files = [], leftBehind }: SourceItem): ItemPart[] {
 function nameFromFields(fields: FieldContent[]): string {
   const names = NAMING_ROLES.map((role) => {
     const { value = '', hidden } = fields.find((field) => field.role === role) ?? {};
-    if (role === 'website') return hostOf(value.trim());
+    // A hidden value without a slash may be no address at all, but a password with a dot in it.
+    if (role === 'website' && (!hidden || value.includes('/'))) return hostOf(value.trim());
     return hidden ? '' : value.trim();
   });
   return names.find((name) => name !== '') ?? '';

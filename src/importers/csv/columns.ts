@@ -1,5 +1,5 @@
 import { fieldsInJson, fieldsInLines } from './packedFields';
-import { fromUnixSeconds } from '../formats/tree';
+import { fromUnixSeconds, parseTime } from '../formats/times';
 import { isRoleKey } from '../roles';
 import { nameKey, sourceField } from '../sourceItem';
 import { labelsOf, TITLE_KEYS } from '../tables/columnNames';
@@ -91,10 +91,10 @@ const USES = new Map<string, Column['use']>([
   ['firefox timelastused', setting],
   ['firefox timepasswordchanged', time('changedAt', Number)],
   ['keePass1 account', 'title'],
-  ['keePassXc created', time('createdAt', Date.parse)],
+  ['keePassXc created', time('createdAt', parseTime)],
   ['keePassXc group', 'folder'],
   ['keePassXc icon', setting],
-  ['keePassXc lastmodified', time('changedAt', Date.parse)],
+  ['keePassXc lastmodified', time('changedAt', parseTime)],
   ['lastPass extra', 'note'],
   ['lastPass grouping', 'folder'],
   ['myki additionalinfo', 'note'],

@@ -1,4 +1,4 @@
-import { fieldsIn, isNode, jsonIn, text } from '../formats/tree';
+import { fieldsIn, isNode, jsonIn, text } from '../formats/json';
 import { identityTemplate } from '../roles';
 import { sourceField, type SourceItem, type SourceField } from '../sourceItem';
 import { contentFields } from '../sources/protonPass';

@@ -55,6 +55,19 @@ describe('parseXml', () => {
     expect((await parseRows(xml)).rows).toHaveLength(1);
   });
 
+  describe('with settings that nobody reads', () => {
+    const parse = (xml) => parseXml(xml, { name: 'row', take: () => {}, unread: ['Icon'] });
+
+    it('leaves them out', async () => {
+      const top = await parse('<top><Icon>7</Icon><IconName>a</IconName><Icon /></top>');
+      expect(top.children).toMatchObject([{ name: 'IconName' }]);
+    });
+
+    it('keeps text that only looks like one', async () => {
+      expect((await parse('<top><![CDATA[<Icon>7</Icon>]]></top>')).text).toBe('<Icon>7</Icon>');
+    });
+  });
+
   it('reads every record of a long file alike, wherever the file is cut into pieces', async () => {
     const row = '<row a="1>2">&amp;\r\n🔑<![CDATA[<b>]]><!-- <c> --></row>';
     const padded = Array.from({ length: 20_000 }, (_, index) => row + ' '.repeat(index % 11));

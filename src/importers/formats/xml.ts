@@ -1,7 +1,7 @@
 import { Parser } from 'saxen';
 
 import { forEachInSlices } from '../../lib/slices';
-import { ImportError, orDamaged } from '../importError';
+import { damaged, ImportError, orDamaged } from '../importError';
 
 export interface XmlElement {
   name: string;
@@ -17,6 +17,8 @@ export interface Records {
   take(record: XmlElement, parent: XmlElement): void;
   /** Sees each element that has this attribute, in the file's order and before its record. */
   marked?: { attribute: string; take: Records['take'] };
+  /** The names of settings that nobody reads. Parsing them can be a third of the work. */
+  unread?: string[];
 }
 
 const PIECE_LENGTH = 32_768;
@@ -42,11 +44,14 @@ const STANDARD_ENTITIES: Record<string, string> = {
 export async function parseXml(xml: string, records?: Records): Promise<XmlElement> {
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
   const parser = createTreeBuilder(document, records);
-  await forEachInSlices(piecesOf(xml), (piece) => parser.write(withLineFeeds(piece)));
+  const withoutUnread = settingsRemover(records?.unread ?? []);
+  await forEachInSlices(piecesOf(xml), (piece) => {
+    parser.write(withoutUnread(withLineFeeds(piece)));
+  });
   parser.end();
 
   const [top, second] = document.children;
-  if (!top || second || document.text !== '') refuse();
+  if (!top || second || document.text !== '') damaged();
   return top;
 }
 
@@ -62,7 +67,7 @@ export function childrenNamed(parent: XmlElement | undefined, name: string): Xml
 export function childText(parent: XmlElement | undefined, name: string): string {
   const child = childNamed(parent, name);
   if (!child) return '';
-  if (child.children.length > 0) refuse();
+  if (child.children.length > 0) damaged();
   return child.text;
 }
 
@@ -72,15 +77,20 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
   const marked = records?.marked;
   let current = document;
   let elements = 0;
-  const elementsBefore: number[] = [];
+  /** A record within a record is only a part of the outer one. */
+  let record: XmlElement | null = null;
+  let elementsBeforeRecord = 0;
 
   parser.on('openTag', (name, getAttributes) => {
     ancestors.push(current);
-    if (ancestors.length > MAX_DEPTH) refuse();
-    elementsBefore.push(elements);
+    if (ancestors.length > MAX_DEPTH) damaged();
+    current = { name, attributes: decodeAttributes(getAttributes()), children: [], text: '' };
+    if (!record && name === records?.name) {
+      record = current;
+      elementsBeforeRecord = elements;
+    }
     elements += 1;
     if (elements > MAX_ELEMENTS) throw new ImportError('tooManyItems');
-    current = { name, attributes: decodeAttributes(getAttributes()), children: [], text: '' };
   });
   parser.on('text', (text) => {
     current.text += decodeEntities(text);
@@ -89,26 +99,31 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
     current.text += text;
   });
   parser.on('closeTag', () => {
-    // A record within a record is only a part of the outer one.
-    const isRecord = current.name === records?.name && !hasName(ancestors, records.name);
-    const parent = ancestors.pop() ?? refuse();
+    const parent = ancestors.pop() ?? damaged();
     if (marked && marked.attribute in current.attributes) marked.take(current, parent);
-    if (isRecord) records.take(current, parent);
-    else parent.children.push(current);
+    if (current === record) {
+      records?.take(record, parent);
+      record = null;
+      elements = elementsBeforeRecord;
+    } else {
+      parent.children.push(current);
+    }
     current = parent;
-    const before = elementsBefore.pop() ?? 0;
-    if (isRecord) elements = before;
   });
   parser.on('attention', (declaration) => {
-    if (elements > 0 || !BARE_DOCTYPE.test(declaration)) refuse();
+    if (elements > 0 || !BARE_DOCTYPE.test(declaration)) damaged();
   });
-  parser.on('warn', refuse);
-  parser.on('error', refuse);
+  // The parser's own messages can quote the file.
+  parser.on('warn', damaged);
+  parser.on('error', damaged);
   return parser;
 }
 
-function hasName(elements: XmlElement[], name: string): boolean {
-  return elements.some((element) => element.name === name);
+/** Only an element that holds one word or nothing is removed. In CDATA, it is the user's text. */
+function settingsRemover(names: string[]): (piece: string) => string {
+  const setting = new RegExp(`<(${names.join('|')})(?: ?/>|>[\\w#+/:=-]*</\\1>)\\s*`, 'g');
+  return (piece) =>
+    names.length === 0 || piece.includes('<![CDATA[') ? piece : piece.replace(setting, '');
 }
 
 /** Cuts only before a "<". saxen misreads an attribute that is cut after a ">" in its value. */
@@ -151,9 +166,4 @@ function decodeEntity(entity: string, decimal?: string, hexadecimal?: string): s
   if (decimal) return orDamaged(() => String.fromCodePoint(parseInt(decimal, 10)));
   if (hexadecimal) return orDamaged(() => String.fromCodePoint(parseInt(hexadecimal, 16)));
   return STANDARD_ENTITIES[entity] ?? entity;
-}
-
-/** Passes nothing on from the parser, whose messages can quote the file. */
-function refuse(): never {
-  throw new ImportError('damaged');
 }

@@ -2,13 +2,13 @@ import { bytesToHex, bytesToUtf8, concatBytes } from '@noble/ciphers/utils.js';
 import { cbc } from '@noble/ciphers/webcrypto.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
-import { damaged, OUTER, readerOf, type Header } from './header';
+import { OUTER, readerOf, type Header } from './header';
 import { littleEndian } from '../../lib/byteReader';
 import { forEachInSlices } from '../../lib/slices';
 import { KEY_BYTES } from '../../security/aes';
 import type { Crypto } from '../../services/crypto';
 import { checkedArgon2 } from '../formats/argon2';
-import { ImportError } from '../importError';
+import { damaged, ImportError } from '../importError';
 
 type Derivation = (compositeKey: Uint8Array) => Promise<Uint8Array>;
 

@@ -2,7 +2,7 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { ByteReader } from '../../lib/byteReader';
-import { ImportError } from '../importError';
+import { damaged, ImportError } from '../importError';
 
 /** KeePass 1's files share the first half. */
 const SIGNATURE = '03d9a29a67fb4bb5';
@@ -38,10 +38,6 @@ export interface Header extends HeaderFields {
 
 export function readerOf(bytes: Uint8Array): ByteReader {
   return new ByteReader(bytes, damaged);
-}
-
-export function damaged(): never {
-  throw new ImportError('damaged');
 }
 
 export function readHeader(file: Uint8Array): Header {

@@ -3,10 +3,10 @@ import { bytesToHex, concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 import { cbc } from '@noble/ciphers/webcrypto.js';
 import { hmac, sha256, sha512 } from '@noble/hashes/webcrypto.js';
 
-import { damaged, OUTER, readerOf, type Header } from './header';
+import { OUTER, readerOf, type Header } from './header';
 import { joinBytes } from '../../lib/pieces';
 import { uint32 } from '../../lib/zip/fields';
-import { ImportError } from '../importError';
+import { damaged, ImportError } from '../importError';
 
 const AES = '31c1f2e6bf714350be5805216afc5aff';
 const CHACHA20 = 'd6038a2b8b6f4cb5a524339a31dbb59a';

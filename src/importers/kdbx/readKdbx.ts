@@ -5,7 +5,7 @@ import { checkHeader, openPayload } from './payload';
 import { unprotectorOf } from './protectedValues';
 import { littleEndian } from '../../lib/byteReader';
 import { gunzip } from '../formats/gzip';
-import { decodeText } from '../formats/tree';
+import { decodeText } from '../formats/text';
 import { ImportError, orDamaged } from '../importError';
 import type { Export, Reading } from '../sourceItem';
 import { readKeePass } from '../sources/keePass';

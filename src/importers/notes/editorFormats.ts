@@ -1,5 +1,5 @@
 import { checkbox, joinParagraphs } from './noteItem';
-import { isNode, node, nodes, text, type Node } from '../formats/tree';
+import { isNode, node, nodes, text, type Node } from '../formats/json';
 import { ImportError } from '../importError';
 
 const MAX_DEPTH = 100;

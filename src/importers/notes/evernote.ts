@@ -4,6 +4,7 @@ import { checkbox, joinParagraphs, noteItem } from './noteItem';
 import { readRichText } from './richText';
 import type { Crypto } from '../../services/crypto';
 import { fileInBase64 } from '../formats/fileInBase64';
+import { parseTime } from '../formats/times';
 import { childNamed, childrenNamed, childText, parseXml, type XmlElement } from '../formats/xml';
 import {
   checkItemCount,
@@ -61,5 +62,5 @@ function fileOf(resource: XmlElement, crypto: Crypto): SourceFile | undefined {
 }
 
 function timeOf(compact: string): number {
-  return Date.parse(compact.trim().replace(COMPACT_TIME, '$1-$2-$3:$4:$5'));
+  return parseTime(compact.trim().replace(COMPACT_TIME, '$1-$2-$3:$4:$5'));
 }

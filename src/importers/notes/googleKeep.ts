@@ -1,5 +1,5 @@
 import { checkbox, joinParagraphs, noteItem } from './noteItem';
-import { nodes, text, type Node } from '../formats/tree';
+import { nodes, text, type Node } from '../formats/json';
 import { folderOf, type Archive } from '../formats/zip';
 import {
   sourceField,

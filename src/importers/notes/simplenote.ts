@@ -1,5 +1,7 @@
 import { firstLineAsTitle, noteItem } from './noteItem';
-import { list, nodes, text, textOrNull, type Node } from '../formats/tree';
+import { list, nodes, text, type Node } from '../formats/json';
+import { textOrNull } from '../formats/text';
+import { parseTime } from '../formats/times';
 import type { Archive } from '../formats/zip';
 import type { Export, SourceItem, Surroundings } from '../sourceItem';
 
@@ -32,7 +34,7 @@ function toSourceItem(note: Node): SourceItem {
     title: firstLineAsTitle(text(note.content)),
     tags: list(note.tags).map(text).join('\n'),
     favorite: note.pinned === true,
-    createdAt: Date.parse(text(note.creationDate)),
-    changedAt: Date.parse(text(note.lastModified)),
+    createdAt: parseTime(note.creationDate),
+    changedAt: parseTime(note.lastModified),
   });
 }

@@ -2,7 +2,8 @@ import { editorText, isSuperNote, superNoteHtml } from './editorFormats';
 import { noteItem } from './noteItem';
 import { readRichText, type RichText } from './richText';
 import type { Crypto } from '../../services/crypto';
-import { fieldsIn, isNode, jsonIn, node, nodes, text, type Node } from '../formats/tree';
+import { fieldsIn, isNode, jsonIn, node, nodes, text, type Node } from '../formats/json';
+import { parseTime } from '../formats/times';
 import { ImportError } from '../importError';
 import {
   checkItemCount,
@@ -53,8 +54,8 @@ function itemsOf(note: Node, tags: string, crypto: Crypto): Export['items'] {
     tags,
     favorite: content.starred === true || settings.pinned === true,
     trashed: content.trashed === true,
-    createdAt: Date.parse(text(note.created_at)),
-    changedAt: Date.parse(text(settings.client_updated_at)) || Date.parse(text(note.updated_at)),
+    createdAt: parseTime(note.created_at),
+    changedAt: parseTime(settings.client_updated_at) || parseTime(note.updated_at),
   };
 
   const accounts = accountsIn(text(content.text));

@@ -1,6 +1,7 @@
 import { groupBy } from '../../lib/groupBy';
 import type { TemplateName } from '../../vault/model/templates';
-import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/tree';
+import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/json';
+import { parseTime } from '../formats/times';
 import { folderOf } from '../formats/zip';
 import { ImportError } from '../importError';
 import { identityTemplate } from '../roles';
@@ -80,8 +81,8 @@ function toSourceItem(item: Node, folderNames: Map<unknown, string>): SourceItem
     folder: folderIds.flatMap((id) => folderNames.get(id) ?? []).join('/'),
     favorite: item.favorite === true,
     trashed: Boolean(item.deletedDate),
-    createdAt: Date.parse(text(item.creationDate)),
-    changedAt: Date.parse(text(item.revisionDate)),
+    createdAt: parseTime(item.creationDate),
+    changedAt: parseTime(item.revisionDate),
     leftBehind: {
       passkey: list(fido2Credentials).length > 0,
       oldVersions: list(item.passwordHistory).length > 0,

@@ -1,16 +1,16 @@
-import { cbc } from '@noble/ciphers/aes.js';
 import { clean, concatBytes, equalBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { cbc } from '@noble/ciphers/webcrypto.js';
 import { expand } from '@noble/hashes/hkdf.js';
-import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64 } from '@scure/base';
+import * as platform from '@noble/hashes/webcrypto.js';
 
+import { decodeBase64 } from '../../lib/base64';
 import { KEY_BYTES } from '../../security/aes';
 import { MAX_ITERATIONS } from '../../security/passwordKey';
 import type { Crypto } from '../../services/crypto';
 import { checkedArgon2 } from '../formats/argon2';
-import { text, type Node } from '../formats/tree';
-import { ImportError, orDamaged } from '../importError';
+import { text, type Node } from '../formats/json';
+import { damaged, ImportError } from '../importError';
 
 interface Encrypted {
   iv: Uint8Array;
@@ -30,8 +30,8 @@ export async function decryptBitwarden(
 ): Promise<Uint8Array> {
   if (!file.passwordProtected) throw new ImportError('accountLocked');
   const derive = derivationOf(file, crypto);
-  const check = parseEncrypted(text(file.encKeyValidation_DO_NOT_EDIT));
-  const data = parseEncrypted(text(file.data));
+  const check = parseEncrypted(text(file.encKeyValidation_DO_NOT_EDIT), crypto);
+  const data = parseEncrypted(text(file.data), crypto);
   if (password === undefined) throw new ImportError('needsPassword');
   if (password === '') throw new ImportError('wrongPassword');
 
@@ -40,9 +40,9 @@ export async function decryptBitwarden(
   const cipherKey = expand(sha256, key, utf8ToBytes('enc'), KEY_BYTES);
   const macKey = expand(sha256, key, utf8ToBytes('mac'), KEY_BYTES);
   try {
-    if (!isAuthentic(check, macKey)) throw new ImportError('wrongPassword');
-    if (!isAuthentic(data, macKey)) throw new ImportError('damaged');
-    return orDamaged(() => cbc(cipherKey, data.iv).decrypt(data.ciphertext));
+    if (!(await isAuthentic(check, macKey))) throw new ImportError('wrongPassword');
+    if (!(await isAuthentic(data, macKey))) throw new ImportError('damaged');
+    return await cbc(cipherKey, data.iv).decrypt(data.ciphertext).catch(damaged);
   } finally {
     clean(key, cipherKey, macKey);
   }
@@ -67,14 +67,14 @@ function derivationOf(file: Node, crypto: Crypto): (password: Uint8Array) => Pro
   return (password) => crypto.pbkdf2(password, salt, iterations);
 }
 
-function parseEncrypted(encoded: string): Encrypted {
+function parseEncrypted(encoded: string, crypto: Crypto): Encrypted {
   if (!encoded.startsWith(CIPHER_PREFIX)) throw new ImportError('damaged');
   const parts = encoded.slice(CIPHER_PREFIX.length).split('|', 3);
-  const [iv, ciphertext, mac] = parts.map((part) => orDamaged(() => base64.decode(part)));
+  const [iv, ciphertext, mac] = parts.map((part) => decodeBase64(crypto, part));
   if (!iv || !ciphertext || !mac) throw new ImportError('damaged');
   return { iv, ciphertext, mac };
 }
 
-function isAuthentic({ iv, ciphertext, mac }: Encrypted, macKey: Uint8Array): boolean {
-  return equalBytes(hmac(sha256, macKey, concatBytes(iv, ciphertext)), mac);
+async function isAuthentic({ iv, ciphertext, mac }: Encrypted, key: Uint8Array): Promise<boolean> {
+  return equalBytes(await platform.hmac(platform.sha256, key, concatBytes(iv, ciphertext)), mac);
 }

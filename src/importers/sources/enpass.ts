@@ -1,7 +1,8 @@
 import type { Crypto } from '../../services/crypto';
 import type { TemplateName } from '../../vault/model/templates';
 import { fileInBase64 } from '../formats/fileInBase64';
-import { fromUnixSeconds, list, nodes, text, type Node } from '../formats/tree';
+import { list, nodes, text, type Node } from '../formats/json';
+import { fromUnixSeconds } from '../formats/times';
 import { identityTemplate } from '../roles';
 import {
   sourceField,

@@ -41,6 +41,18 @@ describe('a KeePass export', () => {
     ]);
   });
 
+  it("lists the database's description", async () => {
+    const meta = '<DatabaseName>Home</DatabaseName><DatabaseDescription>0042</DatabaseDescription>';
+    const { skipped } = await read(file.replace('<Meta>', `<Meta>${meta}`));
+    expect(skipped).toContainEqual({ title: 'Home', reason: 'outsideItems', whole: false });
+  });
+
+  it('makes no title of a protected value in the place of an address', async () => {
+    const url = '<String><Key>URL</Key><Value ProtectInMemory="True">tide.pool</Value></String>';
+    const xml = `<KeePassFile><Root><Group><Entry>${url}</Entry></Group></Root></KeePassFile>`;
+    expect((await read(xml)).entries).toMatchObject([{ title: 'Untitled' }]);
+  });
+
   it('keeps an entry with its folder far into a file', async () => {
     expect(valuesByLabel(await readEntry(keePassXml(70), 'Café & shop 68'))).toMatchObject({
       Username: 'person68@example.com',

@@ -1,17 +1,18 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import dayjs from 'dayjs';
 
 import { bytesIn, fileOf, readFilePool } from './keePassFiles';
 import { referenceResolver, type KeePassItem } from './keePassReferences';
 import { decodeBase64 } from '../../lib/base64';
 import { littleEndian } from '../../lib/byteReader';
 import type { Crypto } from '../../services/crypto';
+import { localDay, parseTime } from '../formats/times';
 import { childNamed, childrenNamed, childText, parseXml, type XmlElement } from '../formats/xml';
 import { ImportError, orDamaged } from '../importError';
 import {
   checkItemCount,
   isFilled,
+  keys,
   sourceField,
   type Export,
   type Skipped,
@@ -26,6 +27,8 @@ const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
 const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
+const SETTINGS = keys(`IconID CustomIconUUID ForegroundColor BackgroundColor QualityCheck
+  LastAccessTime UsageCount LocationChanged PreviousParentGroup Enabled DataTransferObfuscation`);
 
 /** What the XML inside a database needs from around it. */
 export interface Envelope {
@@ -55,6 +58,7 @@ export async function readKeePass(
       attribute: 'Protected',
       take: (element, parent) => unprotect(element, parent, crypto, envelope),
     },
+    unread: SETTINGS,
   });
   if (file.name !== 'KeePassFile') throw new ImportError('unknownFile');
   const meta = childNamed(file, 'Meta');
@@ -75,7 +79,7 @@ export async function readKeePass(
       files: binaries.map((binary) => fileOf(binary, pool, crypto)),
     });
   });
-  return { source: 'KeePass', items, skipped: skippedNotes([...places.keys()]) };
+  return { source: 'KeePass', items, skipped: notesOutsideEntries(meta, [...places.keys()]) };
 }
 
 /** Leaves the element as an XML export would have it. */
@@ -112,10 +116,17 @@ function placesOfGroups(file: XmlElement): Map<XmlElement, Place> {
   return places;
 }
 
-function skippedNotes(groups: XmlElement[]): Skipped[] {
-  return groups
-    .filter((group) => isFilled(childText(group, 'Notes')))
-    .map((group) => ({ title: childText(group, 'Name'), reason: 'outsideItems', whole: false }));
+function notesOutsideEntries(meta: XmlElement | undefined, groups: XmlElement[]): Skipped[] {
+  const notes = [
+    { title: childText(meta, 'DatabaseName'), note: childText(meta, 'DatabaseDescription') },
+    ...groups.map((group) => ({
+      title: childText(group, 'Name'),
+      note: childText(group, 'Notes'),
+    })),
+  ];
+  return notes
+    .filter(({ note }) => isFilled(note))
+    .map(({ title }) => ({ title: title || 'KeePass', reason: 'outsideItems', whole: false }));
 }
 
 function toSourceItem(entry: XmlElement, crypto: Crypto): KeePassItem {
@@ -133,8 +144,8 @@ function toSourceItem(entry: XmlElement, crypto: Crypto): KeePassItem {
     title: '',
     fields: [],
     tags: childText(entry, 'Tags'),
-    createdAt: parseTime(childText(times, 'CreationTime'), crypto),
-    changedAt: parseTime(childText(times, 'LastModificationTime'), crypto),
+    createdAt: timeOf(childText(times, 'CreationTime'), crypto),
+    changedAt: timeOf(childText(times, 'LastModificationTime'), crypto),
     leftBehind,
   };
 
@@ -159,14 +170,12 @@ function toField(pair: XmlElement): SourceField {
 }
 
 function expiryField(time: string, crypto: Crypto): SourceField {
-  const day = dayjs(parseTime(time, crypto));
-  const value = day.isValid() ? day.format('YYYY-MM-DD') : time;
-  return { ...sourceField('Expires', value), isDate: true };
+  return { ...sourceField('Expires', localDay(timeOf(time, crypto)) ?? time), isDate: true };
 }
 
 /** KeePass writes ISO times. KeePassXC may write the seconds since the year 1, in base64. */
-function parseTime(time: string, crypto: Crypto): number {
-  if (!EIGHT_BYTES_IN_BASE64.test(time)) return Date.parse(time);
+function timeOf(time: string, crypto: Crypto): number {
+  if (!EIGHT_BYTES_IN_BASE64.test(time)) return parseTime(time);
   const seconds = littleEndian(crypto.fromBase64(time));
   return (seconds - SECONDS_FROM_YEAR_1_TO_1970) * 1000;
 }

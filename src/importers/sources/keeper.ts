@@ -1,16 +1,6 @@
-import dayjs from 'dayjs';
-
 import type { TemplateName } from '../../vault/model/templates';
-import {
-  fieldsIn,
-  fromUnixSeconds,
-  isNode,
-  list,
-  node,
-  nodes,
-  text,
-  type Node,
-} from '../formats/tree';
+import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/json';
+import { dayInUtc, fromUnixSeconds, localDay } from '../formats/times';
 import { joinParagraphs } from '../notes/noteItem';
 import {
   isFilled,
@@ -62,6 +52,7 @@ const KEYS = new Map([
 
 /** "$type:label:1", where the label and the number may be missing. */
 const TYPED_NAME = /^\$([a-zA-Z]+)(?::([^]*?))??(?::\d+)?$/;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const DATE_TYPES = ['date', 'birthDate', 'expirationDate'];
 /** These hold no text of the user's. A linked address or card arrives as an item of its own. */
 const UNREAD_TYPES = ['addressRef', 'cardRef', 'fileRef', 'passkey', 'type'];
@@ -161,9 +152,6 @@ function nameFields(label: string, { first, middle, last, ...others }: Node): So
 }
 
 /** A day is stored as a time. Unless that is midnight in UTC, it is taken for the user's own. */
-function dayOf(milliseconds: number): string {
-  const time = dayjs(milliseconds);
-  if (!time.isValid()) return String(milliseconds);
-  const [utcDay = '', utcTime] = time.toISOString().split('T');
-  return utcTime === '00:00:00.000Z' ? utcDay : time.format('YYYY-MM-DD');
+function dayOf(time: number): string {
+  return (time % DAY_MS === 0 ? dayInUtc(time) : localDay(time)) ?? String(time);
 }

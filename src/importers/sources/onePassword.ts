@@ -1,14 +1,6 @@
 import type { TemplateName } from '../../vault/model/templates';
-import {
-  fieldsIn,
-  fromUnixSeconds,
-  isNode,
-  list,
-  node,
-  nodes,
-  text,
-  type Node,
-} from '../formats/tree';
+import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/json';
+import { dayInUtc, fromUnixSeconds } from '../formats/times';
 import {
   sourceField,
   nameKey,
@@ -140,7 +132,6 @@ function toFields(field: Node, type: string): SourceField[] {
 }
 
 function dayOf(seconds: unknown): string {
-  if (typeof seconds !== 'number') return text(seconds);
-  const date = new Date(fromUnixSeconds(seconds));
-  return Number.isNaN(date.getTime()) ? text(seconds) : date.toISOString().replace(/T.*/, '');
+  const day = typeof seconds === 'number' ? dayInUtc(fromUnixSeconds(seconds)) : null;
+  return day ?? text(seconds);
 }

@@ -1,14 +1,6 @@
 import type { TemplateName } from '../../vault/model/templates';
-import {
-  fieldsIn,
-  fromUnixSeconds,
-  isNode,
-  list,
-  node,
-  nodes,
-  text,
-  type Node,
-} from '../formats/tree';
+import { fieldsIn, isNode, list, node, nodes, text, type Node } from '../formats/json';
+import { fromUnixSeconds } from '../formats/times';
 import { identityTemplate } from '../roles';
 import {
   sourceField,

@@ -1,4 +1,4 @@
-import { fieldsIn, nodes, text, type Node } from '../formats/tree';
+import { fieldsIn, nodes, text, type Node } from '../formats/json';
 import { sourceField, type Export, type SourceItem } from '../sourceItem';
 
 /** The file's name is in the user's language, so only its content tells. */

@@ -1,4 +1,4 @@
-import { decodeText } from '../formats/tree';
+import { decodeText } from '../formats/text';
 import { childrenNamed, childText, parseXml, type Records, type XmlElement } from '../formats/xml';
 import type { Archive } from '../formats/zip';
 import { ImportError } from '../importError';

@@ -1,5 +1,4 @@
 import { checkMarkCount } from './markCount';
-import { decodeUtf16 } from '../../lib/utf16';
 import { ImportError } from '../importError';
 import { sourceField, readableLabel, type SourceField } from '../sourceItem';
 
@@ -9,45 +8,10 @@ import { sourceField, readableLabel, type SourceField } from '../sourceItem';
  */
 export type Node = Record<string, unknown>;
 
-const LONE_SURROGATE = /[\ud800-\udfff]/u;
-
 const MAX_DEPTH = 20;
 /** 25 objects and 80 values for each of the most items that a file may hold. */
 const MAX_OBJECTS = 1_250_000;
 const MAX_VALUES = 4_000_000;
-
-/** Reads UTF-8 and UTF-16. Any other encoding would be a guess, which could change a password. */
-export function decodeText(bytes: Uint8Array): string {
-  const order = utf16OrderOf(bytes);
-  let decoded: string;
-  try {
-    decoded = order
-      ? decodeUtf16(bytes, order === 'littleEndian').replace(/^\uFEFF/, '')
-      : new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ImportError('notUtf8');
-  }
-  const isHalfALetter = order && (bytes.length % 2 === 1 || LONE_SURROGATE.test(decoded));
-  if (isHalfALetter || decoded.includes('\0')) throw new ImportError('notUtf8');
-  return decoded;
-}
-
-/** For the files of a ZIP, where one in another encoding must not keep the others out. */
-export function textOrNull(bytes: Uint8Array = new Uint8Array()): string | null {
-  try {
-    return decodeText(bytes);
-  } catch {
-    return null;
-  }
-}
-
-/** By the byte-order mark, or else by the zero beside each of the first two letters. */
-function utf16OrderOf(bytes: Uint8Array): 'littleEndian' | 'bigEndian' | null {
-  const [first, second, third, fourth] = bytes.subarray(0, 4);
-  if ((first === 0xff && second === 0xfe) || (second === 0 && fourth === 0)) return 'littleEndian';
-  if ((first === 0xfe && second === 0xff) || (first === 0 && third === 0)) return 'bigEndian';
-  return null;
-}
 
 /** Undefined for a text that is not JSON. */
 export function jsonIn(json: string): unknown {
@@ -91,10 +55,6 @@ export function text(value: unknown): string {
   if (value === undefined || value === null) return '';
   if (typeof value === 'object') throw new ImportError('damaged');
   return String(value);
-}
-
-export function fromUnixSeconds(value: unknown): number {
-  return Number(text(value)) * 1000;
 }
 
 /** Every value inside, labelled by its key. This is how item types that we do not know arrive. */
