@@ -1,6 +1,5 @@
 import { createFileTally, type TallyDependencies } from './fileTally';
 import { createQueue, type Queue } from '../lib/queue';
-import type { OnProgress } from '../lib/slices';
 import type { Services } from '../services/services';
 import type { SyncClient } from '../sync/client';
 import { createConnection, SyncUnavailableError } from '../sync/connection';
@@ -8,8 +7,8 @@ import { namedFiles, type FileClient } from '../sync/fileClient';
 import { runFileRound, type RoundReport } from '../sync/fileRound';
 import { openFileSpace, type FileSpace } from '../sync/fileSpace';
 import { findMissing } from '../sync/fileStatus';
-import { finishCutOff } from '../sync/oldSpaces';
-import { DownloadCancelledError, takeFiles } from '../sync/takeFiles';
+import { finishCutOff, readOldVaultIds } from '../sync/oldSpaces';
+import { DownloadCancelledError, takeAllFiles } from '../sync/takeFiles';
 import { findKeptFiles } from '../vault/files/keptFiles';
 import type { Entry } from '../vault/model/entry';
 import type { FileRef } from '../vault/model/fileRef';
@@ -162,14 +161,9 @@ export function createFileSync(
       tally.update({ lastDownload: { done, total } });
     }
 
-    async function take(): Promise<FileRef[]> {
-      if (checksFirst) await checkStoredFiles(client, report);
-      return takeFiles(client, namedFiles(client), report);
-    }
-
     let unsaved: FileRef[] = [];
     try {
-      unsaved = await screenGuard.keepAwakeDuring(take());
+      unsaved = await screenGuard.keepAwakeDuring(takeAllFiles(client, { checksFirst }, report));
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {
@@ -182,17 +176,17 @@ export function createFileSync(
 
   function withFiles(client: SyncClient, signal: AbortSignal): FileClient {
     const fileSpaceOf = (vaultId: string): FileSpace => openFileSpace(connection, vaultId, signal);
-    const fileSpace = fileSpaceOf(client.vaultId);
-    const { stored } = files;
+    const oldVaultIds = (): Promise<string[]> =>
+      client.read((sql) => readOldVaultIds(sql, client.key));
     return {
       ...client,
       betweenRuns,
       entries,
-      fileSpace,
-      fileSpaceOf,
+      fileSpace: fileSpaceOf(client.vaultId),
       isEveryRowReadable,
       keptAmong,
-      stored,
+      oldFileSpaces: async () => (await oldVaultIds()).map(fileSpaceOf),
+      stored: files.stored,
     };
   }
 
@@ -234,13 +228,4 @@ export function createFileSync(
     failures: () => failures,
     whenIdle: () => enqueue(tally.whenIdle),
   };
-}
-
-/** From then on, a damaged part counts as lacking. */
-async function checkStoredFiles(client: FileClient, onProgress: OnProgress): Promise<void> {
-  const named = namedFiles(client);
-  for (const [index, file] of named.entries()) {
-    onProgress(index, named.length);
-    await client.stored.checkParts(file);
-  }
 }

@@ -8,8 +8,8 @@ import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
 /** A sync client, with the two ends of its files. */
 export interface FileClient extends SyncClient {
   fileSpace: FileSpace;
-  /** For a space that a cut-off has left. */
-  fileSpaceOf(vaultId: string): FileSpace;
+  /** The spaces that a cut-off has left, and that are not erased yet. */
+  oldFileSpaces(): Promise<FileSpace[]>;
   stored: StoredFiles;
   /** All the live entries, as they are at this moment. */
   entries(): Entry[];

@@ -1,5 +1,5 @@
 import { namedFiles, type FileClient } from './fileClient';
-import { NoRoomForFilesError, type Listing } from './fileSpace';
+import { NoRoomForFilesError, type FileSpace, type Listing } from './fileSpace';
 import type { FileProblem } from './fileStatus';
 import {
   check,
@@ -7,10 +7,10 @@ import {
   FileNotSavedError,
   isWholeIn,
   partCounter,
+  relay,
   upload,
   type Transfer,
 } from './fileTransfers';
-import { readOldVaultIds } from './oldSpaces';
 import { listUnsyncedIds } from './syncRows';
 import { readSyncState, updateSyncState } from './syncState';
 import { takeFiles } from './takeFiles';
@@ -32,7 +32,7 @@ export interface RoundReport {
   problems: FileProblem[];
   /** False when the next sync may be able to do what this round had to leave. */
   isSettled: boolean;
-  /** The server holds every file that was whole here when the round began, or keeps no files. */
+  /** The server holds every file that this device or an old space could give, or keeps no files. */
   hasSentAll: boolean;
 }
 
@@ -42,9 +42,8 @@ export async function runFileRound(
   options: RoundOptions,
 ): Promise<RoundReport> {
   // Until a cut-off has erased the old space, that may have the only sound copy of a part.
-  for (const vaultId of await client.read((sql) => readOldVaultIds(sql, client.key))) {
-    await takeFiles({ ...client, fileSpace: client.fileSpaceOf(vaultId) }, namedFiles(client));
-  }
+  const oldSpaces = await client.oldFileSpaces();
+  for (const fileSpace of oldSpaces) await takeFiles({ ...client, fileSpace }, namedFiles(client));
 
   const listing = await client.fileSpace.list();
   if (!listing) return { problems: ['unsupported'], isSettled: true, hasSentAll: true };
@@ -60,10 +59,14 @@ export async function runFileRound(
   const problems = await runTransfers(client, allowed, listing, options);
 
   const uploads = needed.filter(({ kind }) => kind === 'upload');
+  const hasSentOwn = uploads.every(({ file }) => isWholeIn(listing.get(file.id), file));
+  const relays = hasSentOwn && options.maySend ? findRelays(client, listing, oldSpaces) : [];
+  const relayProblems = await runTransfers(client, relays, listing, options);
+
   return {
-    problems,
+    problems: [...new Set([...problems, ...relayProblems])],
     isSettled: hasTidied && allowed.length === needed.length && !areSomeUnreadable,
-    hasSentAll: uploads.every(({ file }) => isWholeIn(listing.get(file.id), file)),
+    hasSentAll: hasSentOwn && relayProblems.length === 0,
   };
 }
 
@@ -105,6 +108,12 @@ async function findTransfers(
   return [...moves.sort((a, b) => a.parts - b.parts), ...checks];
 }
 
+/** A file that this device can neither read nor save must not be erased with an old space. */
+function findRelays(client: FileClient, listing: Listing, oldSpaces: FileSpace[]): Transfer[] {
+  const unsent = namedFiles(client).filter((file) => !isWholeIn(listing.get(file.id), file));
+  return oldSpaces.flatMap((oldSpace) => unsent.map((file) => relay(client, file, oldSpace)));
+}
+
 /** A full space or a full disk stops one kind of transfer, and the others go on. */
 async function runTransfers(
   client: FileClient,
@@ -130,7 +139,7 @@ async function runTransfers(
       else throw error;
     }
   }
-  return [...new Set(stoppedBy.values())];
+  return [...stoppedBy.values()];
 }
 
 /** So that the status is right after a restart, also with no network or no plan. */

@@ -1,4 +1,6 @@
 import type { FileClient } from './fileClient';
+import type { FileSpace } from './fileSpace';
+import { SpaceErasedError } from './space';
 import type { WireFile } from './wire';
 import type { OnProgress } from '../lib/slices';
 import { openPiece, partCount, partIndexes, sealedSize } from '../vault/files/parts';
@@ -34,7 +36,7 @@ export function partCounter(transfers: Transfer[], onProgress: OnProgress): () =
 export function download(client: FileClient, file: FileRef, lacking: number[]): Transfer {
   async function run(onPart: () => void): Promise<boolean> {
     for (const index of lacking) {
-      if (!(await fetchPart(client, file, index))) return false;
+      if (!(await downloadPart(client, file, index))) return false;
       onPart();
     }
     return true;
@@ -55,7 +57,7 @@ export function upload(client: FileClient, file: FileRef, listedParts: number): 
     let areAllThere = true;
     for (const index of [...indexes.slice(listedParts), ...indexes.slice(0, listedParts)]) {
       if (listedParts > 0 && (await client.fileSpace.getPart(file.id, index))) continue;
-      if (!(await sendPart(client, file, index))) areAllThere = false;
+      if (!(await uploadPart(client, file, index))) areAllThere = false;
       onPart();
       gapsFound += 1;
       if (gapsFound === parts) break;
@@ -65,14 +67,33 @@ export function upload(client: FileClient, file: FileRef, listedParts: number): 
   return { kind: 'upload', file, parts, run };
 }
 
+/** Sends a file from a space that a cut-off has left, without storing it on this device. */
+export function relay(client: FileClient, file: FileRef, oldSpace: FileSpace): Transfer {
+  async function run(onPart: () => void): Promise<boolean> {
+    let areAllThere = true;
+    for (const index of partIndexes(file)) {
+      const sealed = await fetchSoundPart(client, oldSpace, file, index).catch(nullIfErased);
+      if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
+      else areAllThere = false;
+      onPart();
+    }
+    return areAllThere;
+  }
+  return { kind: 'upload', file, parts: partCount(file), run };
+}
+
+function nullIfErased(error: unknown): null {
+  if (error instanceof SpaceErasedError) return null;
+  throw error;
+}
+
 /** Decrypts every part on both sides, and mends each side from the other. */
 export function check(client: FileClient, file: FileRef): Transfer {
   async function mend(index: number): Promise<boolean> {
     const ours = await client.stored.readPart(file, index);
-    if (!ours) return fetchPart(client, file, index);
-    const theirs = await client.fileSpace.getPart(file.id, index);
-    const isSound = theirs && (await openPiece(client.crypto, file, index, theirs));
-    if (!isSound) await client.fileSpace.putPart(file.id, index, ours);
+    if (!ours) return downloadPart(client, file, index);
+    const theirs = await fetchSoundPart(client, client.fileSpace, file, index);
+    if (!theirs) await client.fileSpace.putPart(file.id, index, ours);
     return true;
   }
 
@@ -87,7 +108,18 @@ export function check(client: FileClient, file: FileRef): Transfer {
   return { kind: 'check', file, parts: partCount(file), run };
 }
 
-async function fetchPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
+/** Null when the space lacks the part, or has it damaged. */
+async function fetchSoundPart(
+  { crypto }: FileClient,
+  space: FileSpace,
+  file: FileRef,
+  index: number,
+): Promise<Uint8Array | null> {
+  const sealed = await space.getPart(file.id, index);
+  return sealed && (await openPiece(crypto, file, index, sealed)) ? sealed : null;
+}
+
+async function downloadPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
   const sealed = await client.fileSpace.getPart(file.id, index);
   if (!sealed) return false;
   // The vault may have been deleted meanwhile.
@@ -99,7 +131,7 @@ async function fetchPart(client: FileClient, file: FileRef, index: number): Prom
   }
 }
 
-async function sendPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
+async function uploadPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
   const sealed = await client.stored.readPart(file, index);
   if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
   return sealed !== null;

@@ -1,4 +1,4 @@
-import type { FileClient } from './fileClient';
+import { namedFiles, type FileClient } from './fileClient';
 import { download, FileNotSavedError, partCounter, type Transfer } from './fileTransfers';
 import { SpaceErasedError } from './space';
 import type { OnProgress } from '../lib/slices';
@@ -6,6 +6,29 @@ import type { FileRef } from '../vault/model/fileRef';
 
 export class DownloadCancelledError extends Error {
   override name = 'DownloadCancelledError';
+}
+
+/** Takes what this device lacks from its space, and from any that a cut-off has yet to erase. */
+export async function takeAllFiles(
+  client: FileClient,
+  { checksFirst }: { checksFirst: boolean },
+  onProgress: OnProgress,
+): Promise<FileRef[]> {
+  if (checksFirst) await checkStoredFiles(client, onProgress);
+  const unsaved: FileRef[] = [];
+  for (const fileSpace of [client.fileSpace, ...(await client.oldFileSpaces())]) {
+    unsaved.push(...(await takeFiles({ ...client, fileSpace }, namedFiles(client), onProgress)));
+  }
+  return unsaved;
+}
+
+/** From then on, a damaged part counts as lacking. */
+async function checkStoredFiles(client: FileClient, onProgress: OnProgress): Promise<void> {
+  const named = namedFiles(client);
+  for (const [index, file] of named.entries()) {
+    onProgress(index, named.length);
+    await client.stored.checkParts(file);
+  }
 }
 
 /**

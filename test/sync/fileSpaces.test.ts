@@ -28,7 +28,7 @@ import {
   sortedTitles,
   syncedPhone,
 } from '../devices';
-import { attach, damagePart, opensAs } from '../files';
+import { attach, damagePart, opensAs, refuseReads } from '../files';
 import { PASSWORD } from '../stores';
 
 async function lapse({ phone, plan }) {
@@ -255,6 +255,33 @@ describe('a cut-off', () => {
       await syncFully(phone, phone);
 
       expect(await opensAs(await rescuedFrom(server, phone), file, photo)).toBe(true);
+    });
+
+    it('passes the file on from the old space if the disk refuses it meanwhile', async () => {
+      const { server, phone, file } = await unfinished();
+      refuseReads(phone.phone, file);
+
+      const reopened = await reopenDevice(phone);
+
+      expect(reopened.sync.getState().isCuttingOff).toBe(false);
+      expect(await opensAs(await rescuedFrom(server, reopened), file, photo)).toBe(true);
+    });
+
+    it('keeps the old space while a file that the disk refuses cannot be passed on', async () => {
+      const { phone, file } = await unfinished();
+      refuseReads(phone.phone, file);
+      phone.line.carry = except(/PUT \/files/, answer);
+
+      expect((await reopenDevice(phone)).sync.getState().isCuttingOff).toBe(true);
+    });
+
+    it('mends that part from the old space before the synced copy is erased', async () => {
+      const { phone, file } = await unfinished();
+      await damagePart(phone.phone, file, 2);
+
+      await eraseSyncedCopy(phone, { password: PASSWORD });
+
+      expect(await opensAs(phone, file, photo)).toBe(true);
     });
   });
 });
