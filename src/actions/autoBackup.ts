@@ -25,20 +25,26 @@ interface RunOptions {
   onProgress?: OnProgress;
 }
 
+interface RunOutcome {
+  keepsAll: boolean;
+  ledger: Ledger;
+}
+
 const THOROUGH: RunOptions = { writesAnyway: true, rereadsFiles: true };
 
 export function backUpSoon(app: App): void {
-  app.autoBackup.schedule(() => void backUpIfDue(app));
+  app.autoBackup.schedule((setUp) => runIfDue(app, setUp));
+}
+
+/** With auto-lock on "immediately", leaving the app stops a backup, so the backup cannot wait. */
+export function backUpAfterEdit(app: App): void {
+  backUpSoon(app);
+  if (app.settings.getState().autoLockSeconds === 0) app.autoBackup.hurry();
 }
 
 /** Writes whatever the folder lacks. No run rejects: it gives false, and the store has the problem. */
 export function backUpIfDue(app: App, onProgress?: OnProgress): Promise<boolean> {
-  return app.autoBackup.run(async (setUp) => {
-    const { keepsAll, ledger } = await runBackup(app, setUp, { onProgress });
-    if (!areFilesDueForRereading(ledger, app.services.clock.now())) return { keepsAll };
-    // This comes second because it can take long, and no change should have to wait for it.
-    return runBackup(app, { ...setUp, ledger }, { rereadsFiles: true });
-  });
+  return app.autoBackup.run((setUp) => runIfDue(app, setUp, onProgress));
 }
 
 /** Until this has run, no backup opens with a new master password. */
@@ -58,11 +64,19 @@ export function removeBackupsUnderOldPasswords(app: App): Promise<boolean> {
   return app.autoBackup.run((setUp) => runBackup(app, setUp, options));
 }
 
+async function runIfDue(app: App, setUp: SetUp, onProgress?: OnProgress): Promise<RunOutcome> {
+  const outcome = await runBackup(app, setUp, { onProgress });
+  const { ledger } = outcome;
+  if (!areFilesDueForRereading(ledger, app.services.clock.now())) return outcome;
+  // This comes second because it can take long, and no change should have to wait for it.
+  return runBackup(app, { ...setUp, ledger }, { rereadsFiles: true });
+}
+
 async function runBackup(
   app: App,
   setUp: SetUp,
   { writesAnyway = false, rereadsFiles = false, dropsOldPasswords, onProgress }: RunOptions,
-): Promise<{ keepsAll: boolean; ledger: Ledger }> {
+): Promise<RunOutcome> {
   const { files, services, session, vault } = app;
   const { database, key } = session.vault();
   const nextLock = session.nextLock();

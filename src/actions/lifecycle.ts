@@ -1,5 +1,5 @@
 import type { App } from './app';
-import { backUpIfDue, backUpSoon } from './autoBackup';
+import { backUpAfterEdit, backUpIfDue, backUpSoon } from './autoBackup';
 import { countUnsavedChanges } from './backupHealth';
 import { purgeKeychain } from './biometrics';
 import { concludePasswordChange } from './changePassword';
@@ -108,7 +108,8 @@ function onEntriesChanged(app: App, { written, origin }: Change): void {
   app.history.countChange();
   if (origin === 'user') void app.sync.request();
   void refreshReminders(app);
-  backUpSoon(app);
+  if (origin === 'user') backUpAfterEdit(app);
+  else backUpSoon(app);
 }
 
 function onReconnect(app: App): void {

@@ -37,9 +37,9 @@ export interface AutoBackupStore extends ReadableStore<AutoBackupState> {
   /** Hands the set-up to `work`, if this phone may use it. Never rejects: false unless it finished. */
   run(work: Run): Promise<boolean>;
   betweenRuns: Queue;
-  /** Calls `start` shortly, unless backups are off or a call is waiting already. */
-  schedule(start: () => void): void;
-  /** Makes the waiting call at once. */
+  /** Runs `work` shortly, unless backups are off or a run is waiting already. */
+  schedule(work: Run): void;
+  /** Starts the waiting run as soon as the one under way has ended. */
   hurry(): void;
   noteTurnedOff(): void;
 }
@@ -61,7 +61,7 @@ export function createAutoBackupStore(
 ): AutoBackupStore {
   const store = createSecretStore(session, EMPTY);
   const enqueue = createQueue();
-  let waiting: (() => void) | null = null;
+  let waiting: Run | null = null;
 
   async function load(): Promise<SetUp | null> {
     const { database, key } = session.vault();
@@ -106,16 +106,18 @@ export function createAutoBackupStore(
     return false;
   }
 
-  function schedule(start: () => void): void {
+  function schedule(work: Run): void {
     if (waiting || !isOnInSettings()) return;
-    waiting = start;
+    waiting = work;
     timers.after(BACKUP_DELAY_MS, hurry);
   }
 
   function hurry(): void {
-    const start = waiting;
-    waiting = null;
-    start?.();
+    void enqueue(async () => {
+      const work = waiting;
+      waiting = null;
+      if (work) await run(work);
+    });
   }
 
   return {

@@ -107,6 +107,16 @@ describe('a backup', () => {
     expect(await goodBackups(folder)).toEqual([['Bike', 'Safe']]);
   });
 
+  it('does not wait at all when leaving the app would lock it', async () => {
+    const { app, folder } = await backedUpVault();
+    await app.settings.update({ autoLockSeconds: 0 });
+
+    await add(app, 'Bike');
+    await whenIdle(app);
+
+    expect(await goodBackups(folder)).toEqual([['Bike', 'Safe']]);
+  });
+
   it('follows a change that sync brought', async () => {
     const { phone, tablet } = await linkedPair([pinEntry('Safe', '4821')]);
     const folder = await turnOn(tablet);
