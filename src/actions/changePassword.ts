@@ -61,10 +61,9 @@ async function reportingPasswordChange<Result>(
 
 export async function concludePasswordChange({ session, settings }: App): Promise<void> {
   const { changingPasswordFrom } = settings.getState();
-  const { phase } = session.getState();
-  if (changingPasswordFrom === null || (phase !== 'locked' && phase !== 'unlocked')) return;
+  if (changingPasswordFrom === null || !session.hasVault()) return;
   const outcome = session.meta().salt === changingPasswordFrom ? 'unchanged' : 'changed';
-  const passwordChange = phase === 'locked' ? outcome : null;
+  const passwordChange = session.getState().phase === 'locked' ? outcome : null;
   await settings.record({ changingPasswordFrom: null, passwordChange });
 }
 

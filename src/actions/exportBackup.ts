@@ -6,7 +6,6 @@ import { masterSaltFor, recordBackupSaved, takeCheckpoint, type Checkpoint } fro
 import { confirmOwner, type OwnerProof } from './confirmOwner';
 import { countUnreadable } from './repair';
 import { untilLock } from './untilLock';
-import { fingerprintOf } from '../backup/automatic/fingerprint';
 import {
   BackupError,
   backupFileName,
@@ -15,6 +14,7 @@ import {
 } from '../backup/backupFile';
 import { writeBackupZip } from '../backup/backupZip';
 import { countParts, findLackingFiles, type LackingFile } from '../backup/carriedFiles';
+import { fingerprintOf } from '../backup/fingerprint';
 import { openWithFiles, readBackup, type OpenedBackup } from '../backup/readBackup';
 import type { ByteSource } from '../lib/byteSource';
 import { twoStages } from '../lib/progress';

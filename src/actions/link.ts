@@ -8,7 +8,7 @@ import type { VaultKeys, VaultMeta } from '../security/vaultMeta';
 import type { Fill } from '../store/sessionStore';
 import { parseCode } from '../sync/codes';
 import { claimInvitation, vaultIdIn, type Claim, type CodeProblem } from '../sync/invitation';
-import { download, storePage, type OnReceived } from '../sync/pull';
+import { readWholeSpace, storePage, type OnReceived } from '../sync/pull';
 import { openSpace } from '../sync/space';
 import { enterSpace, updateSyncState } from '../sync/syncState';
 
@@ -28,12 +28,12 @@ export async function claimCode(app: App, text: string): Promise<Claim | CodePro
 }
 
 /**
- * Makes the invitation's vault this device's, with any entries that it has merged in. False when a
- * password is wrong. A failure changes nothing, and the same invitation can be tried again.
+ * Makes the claimed vault this device's, with any entries that it has merged in. False when a
+ * password is wrong. A failure changes nothing, and the same claim can be tried again.
  */
 export async function link(
   app: App,
-  invitation: Claim,
+  claim: Claim,
   password: string,
   { ownPassword = '', onReceived }: LinkOptions = {},
 ): Promise<boolean> {
@@ -41,7 +41,7 @@ export async function link(
   const hasVault = session.getState().phase !== 'noVault';
   const nextLock = session.nextLock();
 
-  const keys = await unwrapOtherKeys(app, invitation.meta, password);
+  const keys = await unwrapOtherKeys(app, claim.meta, password);
   if (!keys || (hasVault && !(await checkPassword(app, ownPassword)))) {
     keys?.key.zero();
     return false;
@@ -50,20 +50,19 @@ export async function link(
   if (!plan.getState().isPro) void plan.restore();
 
   try {
-    const vaultId = await vaultIdIn(invitation, keys.key);
+    const vaultId = await vaultIdIn(claim, keys.key);
     const space = openSpace(connection, vaultId, hasVault ? nextLock : undefined);
-    const everything = await download(space, onReceived);
+    const everything = await readWholeSpace(space, onReceived);
 
     const fill: Fill = async (transaction) => {
       await followMasterPassword(transaction.sql, services.crypto, keys, password);
       await enterSpace(transaction, vaultId);
       await storePage(transaction, everything);
-      const { isRescue } = invitation;
-      const notices = {
-        isRescueCodeKept: isRescue,
-        suggestedCutOff: isRescue ? 'plain' : null,
-      } as const;
-      await updateSyncState(transaction.sql, { ...notices, isNewSpace: true });
+      await updateSyncState(transaction.sql, {
+        isNewSpace: true,
+        isRescueCodeKept: claim.isRescue,
+        suggestedCutOff: claim.isRescue ? 'plain' : null,
+      });
     };
     if (hasVault) await moveUnder(app, keys, fill);
     else await session.create(keys, nextLock, fill);

@@ -6,8 +6,8 @@ import { pickFolder } from './pickFolder';
 import { restoreBackup } from './restoreBackup';
 import { unlockWithBiometrics } from './unlock';
 import { untilLock } from './untilLock';
-import { fingerprintOf } from '../backup/automatic/fingerprint';
 import { timedName } from '../backup/automatic/names';
+import { fingerprintOf } from '../backup/fingerprint';
 import { freeName } from '../backup/freeName';
 import type { OpenedBackup } from '../backup/readBackup';
 import { twoStages } from '../lib/progress';
@@ -125,9 +125,10 @@ export class BackupOutdatedError extends Error {
 export async function concludeStartingAgain({ session, settings }: App): Promise<void> {
   const { startingAgain } = settings.getState();
   const { phase } = session.getState();
-  if (startingAgain === null || (phase !== 'locked' && phase !== 'unlocked')) return;
-  if (session.meta().salt === startingAgain.oldSalt)
+  if (startingAgain === null || !session.hasVault()) return;
+  if (session.meta().salt === startingAgain.oldSalt) {
     return settings.record({ startingAgain: null });
+  }
 
   session.resumeSetUp();
   if (phase === 'locked') await settings.record({ passwordChange: 'changed' });

@@ -2,13 +2,12 @@ import dayjs from 'dayjs';
 
 import { dateInName, numberInName, SUBFOLDER_PREFIX } from './automatic/names';
 import type { CarriedFiles } from './carriedFiles';
+import { BACKUP_JSON, FILES_FOLDER } from './layout';
 import { readBackup, type Backup } from './readBackup';
 import type { Crypto } from '../services/crypto';
 import { findNamed, type Folder, type FolderFile } from '../services/folders';
 
-export const FILES_FOLDER = 'files';
-
-const BACKUP_NAME = /^(backup\.json|innerpocket-.*\.(json|zip))$/;
+const DATED_BACKUP = /^innerpocket-.*\.(json|zip)$/;
 
 /** A file that has a backup's name. It has not been read. */
 export interface FoundBackup {
@@ -23,7 +22,7 @@ export interface FoundBackup {
 export async function findBackups(folder: Folder): Promise<FoundBackup[]> {
   const { files, folders } = await folder.list();
   const here = files
-    .filter(({ name }) => BACKUP_NAME.test(name))
+    .filter(({ name }) => name === BACKUP_JSON || DATED_BACKUP.test(name))
     .map((file) => ({
       file,
       date: dateInName(file.name) ?? dateInName(folder.name),

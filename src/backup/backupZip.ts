@@ -1,5 +1,6 @@
 import { BackupError, MAX_IMPORT_BYTES } from './backupFile';
 import { passParts, tryEachFile, type CarriedFiles, type LackingFile } from './carriedFiles';
+import { BACKUP_JSON, FILES_FOLDER, isBackupJson } from './layout';
 import { sourceOf, type ByteSource } from '../lib/byteSource';
 import { forEachPiece } from '../lib/pieces';
 import { twoStages } from '../lib/progress';
@@ -12,9 +13,6 @@ import { PART_BYTES, partCount } from '../vault/files/parts';
 import type { StoredFiles } from '../vault/files/storedFiles';
 import type { Entry } from '../vault/model/entry';
 import type { FileRef } from '../vault/model/fileRef';
-
-const JSON_NAME = 'backup.json';
-const FILES_FOLDER = 'files/';
 
 export interface BackupZip {
   json: Uint8Array;
@@ -32,13 +30,13 @@ export async function writeBackupZip(
     const readPart = (index: number): Promise<Uint8Array | null> => stored.readPart(file, index);
     // The writer goes through the file twice.
     const passes = twoStages(onPart, partCount(file), partCount(file));
-    return zip.add(FILES_FOLDER + file.id, (take) =>
+    return zip.add(`${FILES_FOLDER}/${file.id}`, (take) =>
       passParts(file, readPart, take, passes.shift()),
     );
   }
 
   // The entries come first, so that a ZIP that was cut off still has them.
-  await zip.add(JSON_NAME, (take) =>
+  await zip.add(BACKUP_JSON, (take) =>
     forEachPiece(sourceOf(json), PART_BYTES, take).then(() => true),
   );
   const leftOut = await tryEachFile(entries, addFile, onProgress);
@@ -68,21 +66,21 @@ async function salvage(zip: ByteSource, failure: unknown): Promise<BackupZip> {
   return backup;
 }
 
-/** The one nearest the top. Zipping a backup again usually puts it in a folder. */
+/** Of several, the one nearest the top. */
 export function findBackupJson(entries: ZipEntry[]): ZipEntry | undefined {
   return entries
-    .filter(({ name }) => `/${name}`.endsWith(`/${JSON_NAME}`))
+    .filter(({ name }) => isBackupJson(name))
     .sort((a, b) => a.name.length - b.name.length)[0];
 }
 
 async function backupAmong(zip: ByteSource, entries: ZipEntry[]): Promise<BackupZip | null> {
   const json = findBackupJson(entries);
   if (!json) return null;
-  const folder = json.name.slice(0, -JSON_NAME.length) + FILES_FOLDER;
+  const folder = json.name.slice(0, -BACKUP_JSON.length) + FILES_FOLDER;
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
 
   async function open(id: string): Promise<ByteSource | null> {
-    const entry = byName.get(folder + id);
+    const entry = byName.get(`${folder}/${id}`);
     // Each part's tag proves more than the CRC would, and the CRC would take most of the time.
     const sealed = entry && (await openUnchecked(zip, entry).catch(nullIfUnreadable));
     if (!sealed) return null;

@@ -84,6 +84,16 @@ export async function decryptCarried(
   return passParts(file, open, take, onPart);
 }
 
+/** Decrypts a backup's file only to see that it is whole. */
+export function isCarriedWhole(
+  crypto: Crypto,
+  carried: CarriedFiles | undefined,
+  file: FileRef,
+  onPart?: OnProgress,
+): Promise<boolean> {
+  return decryptCarried(crypto, carried, file, (plain) => plain.fill(0), onPart);
+}
+
 /** Decrypts every file of a backup, and names those that are damaged or missing. */
 export function findLackingFiles(
   crypto: Crypto,
@@ -92,7 +102,7 @@ export function findLackingFiles(
 ): Promise<LackingFile[]> {
   return tryEachFile(
     entries,
-    (file, onPart) => decryptCarried(crypto, files, file, (plain) => plain.fill(0), onPart),
+    (file, onPart) => isCarriedWhole(crypto, files, file, onPart),
     onProgress,
   );
 }

@@ -29,15 +29,15 @@ export interface FilesLeft {
 export interface FileSync {
   /** Follows a run with a round, if there may be anything to do. */
   request(client: SyncClient, maySend: boolean): void;
-  /** The space may not hold what it was last seen to, or may be another. */
-  doubtSpace(): void;
+  /** Has the next round list the space, which may have lost files or may be another one. */
+  relistSoon(): void;
   /** Has the next rounds decrypt every file, here and on the server. */
   checkEveryFile(): void;
   /** Ends the round or the download under way, and drops the round that was requested. */
   stop(): void;
   /** Ends the round under way, and runs a job before the next. The job may wait for a run. */
   betweenRounds: Queue;
-  /** For such a job. It can decrypt every file first. A `stop` is a `DownloadCancelledError`. */
+  /** Call it inside `betweenRounds`. After a `stop` it rejects with `DownloadCancelledError`. */
   downloadAll(client: SyncClient, options?: { checksFirst: boolean }): Promise<FilesLeft>;
   /** How many rounds have failed since a part last moved. */
   failures(): number;
@@ -114,7 +114,7 @@ export function createFileSync(
     maySend: boolean,
     signal: AbortSignal,
   ): Promise<void> {
-    const report = await exchange(withFiles(client, signal), maySend).catch(() => FAILED);
+    const report = await exchange(openFileClient(client, signal), maySend).catch(() => FAILED);
     relistAt = report.isSettled ? clock.uptime() + RELIST_MS : 0;
     await tally.recount();
 
@@ -153,7 +153,7 @@ export function createFileSync(
   ): Promise<FilesLeft> {
     download = new AbortController();
     const { signal } = download;
-    const client = withFiles(syncClient, signal);
+    const client = openFileClient(syncClient, signal);
 
     function report(done: number, total: number): void {
       if (signal.aborted) throw new DownloadCancelledError();
@@ -174,7 +174,7 @@ export function createFileSync(
     return { missing: await findMissing(files.stored, namedFiles(client)), unsaved };
   }
 
-  function withFiles(client: SyncClient, signal: AbortSignal): FileClient {
+  function openFileClient(client: SyncClient, signal: AbortSignal): FileClient {
     const fileSpaceOf = (vaultId: string): FileSpace => openFileSpace(connection, vaultId, signal);
     const oldVaultIds = (): Promise<string[]> =>
       client.read((sql) => readOldVaultIds(sql, client.key));
@@ -214,7 +214,7 @@ export function createFileSync(
 
   return {
     request,
-    doubtSpace: markOutdated,
+    relistSoon: markOutdated,
     checkEveryFile() {
       for (const { id } of tally.named()) idsToCheck.add(id);
       markOutdated();

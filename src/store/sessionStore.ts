@@ -46,6 +46,8 @@ export interface SessionStore extends ReadableStore<SessionState> {
   lock(lockedBy: SessionState['lockedBy']): void;
   /** Deletes this device's vault. The caller has made sure that the user means it. */
   erase(): Promise<void>;
+  /** True once the start has found a vault, whether it is locked or not. */
+  hasVault(): boolean;
   /** Throws `VaultLockedError` unless unlocked. */
   vault(): OpenVault;
   meta(): VaultMeta;
@@ -202,6 +204,7 @@ export function createSessionStore(
     unlock,
     lock,
     erase,
+    hasVault: () => ['locked', 'unlocked'].includes(store.getState().phase),
     vault,
     meta,
     replaceMeta,

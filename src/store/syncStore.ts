@@ -2,9 +2,9 @@ import type { FilesStore } from './filesStore';
 import { createFileSync, type FilesLeft } from './fileSync';
 import type { PlanStore } from './planStore';
 import type { ReadableStore } from './readableStore';
-import { createSecretStore } from './secretStore';
 import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
+import { createSyncStatusStore, type SyncStatusActions } from './syncStatusStore';
 import type { VaultStore } from './vaultStore';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import { createQueue, type Queue } from '../lib/queue';
@@ -14,29 +14,29 @@ import { openSyncClient, type SyncClient } from '../sync/client';
 import type { Connection } from '../sync/connection';
 import { delayBeforeNextRun } from '../sync/nextRun';
 import { finishCutOff } from '../sync/oldSpaces';
-import { readOverview, type SyncNotices } from '../sync/overview';
+import type { SyncNotices } from '../sync/overview';
 import { pullAllThatIsLeft, type Extent } from '../sync/pull';
 import { keepRescueRecord } from '../sync/rescueRecord';
 import { EMPTY_REPORT, runSync } from '../sync/run';
 import { SpaceErasedError } from '../sync/space';
-import { UNREAD_STATUS, type RunResult, type SyncStatus } from '../sync/status';
-import { leaveSpace, updateSyncState } from '../sync/syncState';
+import type { SyncStatus } from '../sync/status';
+import { leaveSpace } from '../sync/syncState';
 import { filesNamedBy } from '../vault/model/fileRef';
 
 type LeavingJob<Result> = (client: SyncClient, filesLeft: FilesLeft) => Promise<Result>;
 
-/** Runs syncs, one at a time, and holds what the screens say about them. */
-export interface SyncStore extends ReadableStore<SyncStatus> {
+/** Runs syncs, one at a time. Its state is their status. */
+export interface SyncStore extends ReadableStore<SyncStatus>, SyncStatusActions {
   /**
    * Syncs after the run under way, and from then on by itself until `stop`. It resolves with the
    * entries, and the files follow. Never rejects.
    */
   request(): Promise<void>;
-  /** The same, but it compares every entry with the server's. */
+  /** Like `request`, but it compares every entry with the server's. */
   syncNow(): Promise<void>;
   /** Like `syncNow`, and it downloads every file again to mend either side from the other. */
   checkFiles(): Promise<void>;
-  /** Like `request`, for when the password or the space has changed, and so the rescue record must. */
+  /** Like `request`, after a change of password or space. It also renews the rescue record. */
   requestWithNewKeys(): Promise<void>;
   /** Waits for the runs that were requested so far, and for their files. */
   whenIdle(): Promise<void>;
@@ -46,16 +46,12 @@ export interface SyncStore extends ReadableStore<SyncStatus> {
   openClient(): Promise<SyncClient>;
   /** Takes every entry and file that the space holds, and then runs a job that gives it up. */
   afterTakingAll<Result>(job: LeavingJob<Result>): Promise<Result>;
-  /** Makes that reject with `DownloadCancelledError`, if it is downloading. */
+  /** Makes `afterTakingAll` reject with `DownloadCancelledError`, if it is downloading. */
   cancelDownload(): void;
   /** Cancels the requests of every client that was opened so far, and the next run. */
   stop(): void;
   /** Forgets the space and turns sync off. */
   unlink(notice: Pick<SyncNotices, 'wasUnlinked'>): Promise<void>;
-  /** Reads the status from the database. Never rejects. */
-  refresh(): Promise<void>;
-  note(changes: Partial<SyncNotices>): Promise<void>;
-  setRescueCode(code: string | null): void;
 }
 
 interface Dependencies {
@@ -69,21 +65,20 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  {
-    api,
-    clock,
-    crypto,
-    screenGuard,
-    timers,
-  }: Pick<Services, 'api' | 'clock' | 'crypto' | 'screenGuard' | 'timers'>,
+  services: Pick<Services, 'api' | 'clock' | 'screenGuard' | 'timers'>,
   { connection, diagnostics, files, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
-  const store = createSecretStore(session, UNREAD_STATUS);
+  const { clock, timers } = services;
+  const store = createSyncStatusStore({ diagnostics, session, vault });
   const enqueue = createQueue();
-  const fileSync = createFileSync(
-    { api, clock, screenGuard },
-    { afterRound, betweenRuns: enqueue, files, session, status: store, vault },
-  );
+  const fileSync = createFileSync(services, {
+    afterRound,
+    betweenRuns: enqueue,
+    files,
+    session,
+    status: store,
+    vault,
+  });
   let nextRun: Promise<void> | null = null;
   let nextExtent: Extent = 'changes';
   let nextStop = new AbortController();
@@ -115,8 +110,8 @@ export function createSyncStore(
 
   function requestWithNewKeys(): Promise<void> {
     fileSync.stop();
-    fileSync.doubtSpace();
-    void refresh();
+    fileSync.relistSoon();
+    void store.refresh();
     // A run under way may be looking at the old record, so this waits its turn.
     return enqueue(async () => {
       store.setState({ isRescuable: null, lastResult: null });
@@ -134,7 +129,7 @@ export function createSyncStore(
       if (error instanceof SpaceErasedError) await unlink({ wasUnlinked: true }).catch(fail);
       else if (!signal.aborted) fail();
     }
-    await refresh();
+    await store.refresh();
     if (!signal.aborted) planNextRun();
   }
 
@@ -144,34 +139,29 @@ export function createSyncStore(
     const maySend = plan.getState().isPro || isCuttingOff;
     if (maySend) {
       const lastReport = await runSync(client, session.meta(), extent);
-      if (lastReport.hasPulledAll) fileSync.doubtSpace();
+      if (lastReport.hasPulledAll) fileSync.relistSoon();
       await settings.record({ lastSyncAt: clock.now().toISOString() });
       store.setState(lastReport.hasPulledAll ? { lastReport, isRescuable: null } : { lastReport });
-      recordResult('succeeded');
+      store.recordResult('succeeded');
     }
     if (store.getState().isRescuable === null) {
       store.setState({ isRescuable: await keepRescueRecord(client, session.meta()) });
     }
-    // Where there are files, the round that sends the last of them does it.
-    if (isCuttingOff && filesNamedBy(await vault.whenLoaded()).length === 0)
+    // Where there are files, the round that sends the last of them finishes the cut-off.
+    if (isCuttingOff && filesNamedBy(await vault.whenLoaded()).length === 0) {
       await finishCutOff(client);
+    }
     if (!signal.aborted) fileSync.request(client, maySend);
   }
 
   function afterRound(): Promise<void> {
     if (fileSync.failures() > 0) planNextRun();
-    return refresh();
+    return store.refresh();
   }
 
   function fail(): void {
     failures += 1;
-    recordResult('failed');
-  }
-
-  function recordResult(result: RunResult): void {
-    // Only a change is reported, or every edit would cost one more request.
-    if (result !== store.getState().lastResult) diagnostics.record({ name: 'sync', result });
-    store.setState({ lastResult: result });
+    store.recordResult('failed');
   }
 
   /** That run does not show as "Syncing…", which would flicker all day. */
@@ -213,27 +203,11 @@ export function createSyncStore(
   async function unlink(notice: Pick<SyncNotices, 'wasUnlinked'>): Promise<void> {
     fileSync.stop();
     await vault.change(({ sql }) => leaveSpace(sql, notice));
-    fileSync.doubtSpace();
-    await refresh();
+    fileSync.relistSoon();
+    await store.refresh();
     // Sync goes off last, so that the next run finishes an unlinking that was cut short.
     await settings.record({ syncEnabled: false, lastSyncAt: null });
     store.setState({ lastResult: null, lastReport: EMPTY_REPORT });
-  }
-
-  async function refresh(): Promise<void> {
-    try {
-      const { database, key } = session.vault();
-      store.setState(
-        await database.read((sql) => readOverview(sql, { key, meta: session.meta() })),
-      );
-    } catch {
-      // Locked meanwhile, or the disk failed. The status stays as it was until the next run.
-    }
-  }
-
-  async function note(changes: Partial<SyncNotices>): Promise<void> {
-    await vault.change(({ sql }) => updateSyncState(sql, changes));
-    await refresh();
   }
 
   return {
@@ -249,8 +223,5 @@ export function createSyncStore(
     cancelDownload: fileSync.stop,
     stop,
     unlink,
-    refresh,
-    note,
-    setRescueCode: (rescueCode) => store.setState({ rescueCode }),
   };
 }

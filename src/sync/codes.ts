@@ -44,6 +44,7 @@ export interface CodeKeys {
 }
 
 export function keysOfCode(code: string): CodeKeys {
+  // The protocol calls the invitation of a link code a pairing.
   const name = isRescueCode(code) ? 'rescue' : 'pairing';
   const derive = (info: string): Uint8Array =>
     hkdf(sha256, base32crockford.decode(code), undefined, utf8ToBytes(info), KEY_BYTES);

@@ -3,10 +3,9 @@ import * as v from 'valibot';
 
 import { isRefusal, requireStored, SyncUnavailableError, type Connection } from './connection';
 import { sendToSpace, SpaceErasedError } from './space';
+import { withTries } from './tries';
 import { fileListSchema, type WireFile } from './wire';
 import type { ApiRequest, ApiResponse } from '../services/api';
-
-const TRIES = 3;
 
 export class NoRoomForFilesError extends Error {
   override name = 'NoRoomForFilesError';
@@ -31,15 +30,11 @@ export function openFileSpace(
   vaultId: string,
   signal: AbortSignal,
 ): FileSpace {
-  /** A file takes many requests, and one lost answer must not end them all. */
-  async function send(request: ApiRequest): Promise<ApiResponse> {
-    for (let tries = 1; ; tries += 1) {
-      try {
-        return await sendToSpace(connection.send, vaultId, { ...request, signal });
-      } catch (error) {
-        if (tries === TRIES || error instanceof SpaceErasedError) throw error;
-      }
-    }
+  function send(request: ApiRequest): Promise<ApiResponse> {
+    return withTries(
+      () => sendToSpace(connection.send, vaultId, { ...request, signal }),
+      (error) => error instanceof SpaceErasedError,
+    );
   }
 
   async function list(): Promise<Listing | null> {

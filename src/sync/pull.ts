@@ -11,12 +11,11 @@ import {
   type ServerBlob,
 } from './syncRows';
 import { readSyncState, updateSyncState, type SyncState } from './syncState';
+import { withTries } from './tries';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
 import type { Sql } from '../services/storage';
 import type { VaultTransaction } from '../vault/storage/transaction';
-
-const TRIES_FOR_A_PAGE = 3;
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
 export type Extent = 'changes' | 'all';
@@ -26,7 +25,7 @@ export type OnReceived = (count: number) => void;
 
 /**
  * Each page is stored together with its cursor, so a pull can be cut off anywhere. Throws
- * `OutOfStepError` when this device still differs from it afterwards.
+ * `OutOfStepError` when this device still differs from the server afterwards.
  */
 export async function pull(client: SyncClient, extent: Extent): Promise<{ hasChanged: boolean }> {
   const state = await client.read(readSyncState);
@@ -69,7 +68,7 @@ export async function pullAllThatIsLeft(client: SyncClient): Promise<void> {
 }
 
 /** The whole space as one page, for a device that stores all of it or nothing. */
-export async function download(space: Space, onReceived?: OnReceived): Promise<Page> {
+export async function readWholeSpace(space: Space, onReceived?: OnReceived): Promise<Page> {
   const blobs: WireBlob[] = [];
   let cursor: string | null = null;
   for (;;) {
@@ -81,15 +80,10 @@ export async function download(space: Space, onReceived?: OnReceived): Promise<P
   }
 }
 
-/** One lost answer must not throw away all the pages before it. */
-async function readPagePatiently(space: Space, cursor: string | null): Promise<Page> {
-  for (let tries = 1; ; tries += 1) {
-    try {
-      return await space.readPage(cursor);
-    } catch (error) {
-      if (cursor === null || tries === TRIES_FOR_A_PAGE) throw error;
-    }
-  }
+/** At the first page there is nothing to waste, so a failure is reported at once. */
+function readPagePatiently(space: Space, cursor: string | null): Promise<Page> {
+  const isFirstPage = (): boolean => cursor === null;
+  return withTries(() => space.readPage(cursor), isFirstPage);
 }
 
 export async function storePage(transaction: VaultTransaction, page: Page): Promise<void> {

@@ -60,6 +60,7 @@ const ciphertextSchema = v.pipe(
   v.check((text) => text.length % 4 === 0),
 );
 
+/** The body of `PUT /pairings/{id}`. A pairing is the sealed invitation that a link code fetches. */
 export const pairingSchema = v.strictObject({ nonce: nonceSchema, ciphertext: ciphertextSchema });
 export type WirePairing = v.InferOutput<typeof pairingSchema>;
 

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 
-import { fingerprintOf } from './fingerprint';
 import type { Ledger, WrittenBackup } from './ledger';
 import { nextName } from './names';
 import { withBackupKey, type Series } from './setUp';
@@ -11,8 +10,10 @@ import { findNamed, FolderError, type Folder, type FolderFile } from '../../serv
 import type { StoredFiles } from '../../vault/files/storedFiles';
 import { filesNamedBy } from '../../vault/model/fileRef';
 import type { BackupContents } from '../backupFile';
-import { FILES_FOLDER, filesByName } from '../backupFolder';
+import { filesByName } from '../backupFolder';
 import { tryEachFile, type LackingFile } from '../carriedFiles';
+import { fingerprintOf } from '../fingerprint';
+import { FILES_FOLDER } from '../layout';
 
 const DAYS_BETWEEN_REREADS = 30;
 

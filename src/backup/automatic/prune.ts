@@ -2,7 +2,7 @@ import type { Ledger, WrittenBackup } from './ledger';
 import { dateInName } from './names';
 import { forEachInSlices } from '../../lib/slices';
 import { findNamed, type Folder, type FolderFile } from '../../services/folders';
-import { FILES_FOLDER } from '../backupFolder';
+import { FILES_FOLDER } from '../layout';
 
 /** Removes all that the ledger lists and the kept backups do not need. Gives what then stands. */
 export async function prune(

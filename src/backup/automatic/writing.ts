@@ -15,7 +15,7 @@ import {
   type BackupContents,
   type BackupKey,
 } from '../backupFile';
-import { decryptCarried, passParts } from '../carriedFiles';
+import { isCarriedWhole, passParts } from '../carriedFiles';
 
 export async function writeJson(
   crypto: Crypto,
@@ -53,7 +53,7 @@ export async function copyFile(
   onPart: OnProgress,
 ): Promise<boolean> {
   const isSound = (copy: FolderFile): Promise<boolean> =>
-    decryptCarried(crypto, { open: () => copy.open() }, file, (plain) => plain.fill(0));
+    isCarriedWhole(crypto, { open: () => copy.open() }, file);
   if (earlierCopy && (await isSound(earlierCopy))) return true;
 
   const parts: Uint8Array[] = [];

@@ -1,8 +1,8 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/webcrypto.js';
 
-import { toJsonBytes } from '../../lib/json';
-import type { BackupContents } from '../backupFile';
+import type { BackupContents } from './backupFile';
+import { toJsonBytes } from '../lib/json';
 
 /** Differs after any change. Unlike a flag that is set after a change, no kill can lose it. */
 export async function fingerprintOf({
