@@ -1,7 +1,5 @@
 import {
-  checkFilesFully,
-  damageOnServer,
-  detach,
+  afterAttachingOver,
   except,
   fileRequestsDuring,
   fileStatusOf,
@@ -28,19 +26,10 @@ import {
   syncInTurn,
 } from '../devices';
 import { pinEntry } from '../entries';
-import { attach, damagePart, makeContent, opensAs } from '../files';
+import { attach, makeContent, opensAs } from '../files';
 import { save } from '../history';
 
 const MINUTE = 60_000;
-
-/** A phone that has tried to send the photo over this network. */
-async function afterAttachingOver(carry) {
-  const { server, phone, tablet } = await linkedPair([passport]);
-  phone.line.carry = carry;
-  const field = await attach(phone, passport, photo);
-  await phone.sync.whenIdle();
-  return { server, phone, tablet, field, file: field.file };
-}
 
 it.each([0, 131_072, 300_000])('brings a file of %d bytes to the other device', async (size) => {
   const { phone, tablet } = await linkedPair([passport]);
@@ -216,167 +205,4 @@ describe('"Up to date"', () => {
 
     expect(arrivals).toEqual(new Set([3]));
   });
-});
-
-describe.each([
-  ['a full space', 'noRoom', except(/PUT \/files/, refusing(507))],
-  ['a server of the first release', 'unsupported', except(/\/files/, refusing(404))],
-  ['a spent budget', 'failed', except(/PUT \/files/, refusing(429, { 'retry-after': '3600' }))],
-  ['a captive portal', 'failed', except(/PUT \/files/, refusing(200))],
-])('when a file meets %s', (_, problem, carry) => {
-  it('says so', async () => {
-    const { phone, file } = await afterAttachingOver(carry);
-
-    expect(fileStatusOf(phone)).toMatchObject({ problems: [problem], unsentIds: [file.id] });
-  });
-
-  it('still syncs entries', async () => {
-    const { phone, tablet } = await afterAttachingOver(carry);
-
-    await edit(phone, passport.id, { title: 'Edited' });
-    await syncInTurn(tablet);
-
-    expect(sortedTitles(tablet)).toEqual(['Edited']);
-  });
-});
-
-describe('a file that found no room', () => {
-  async function withRoomForOne() {
-    const { server, phone, field } = await pairWithPhoto();
-    const put = jest.fn((_, deliver) =>
-      server.files().has(field.file.id) ? refusing(507)() : deliver(),
-    );
-    phone.line.carry = except(/PUT \/files/, put);
-    await attach(phone, passport);
-    await phone.sync.whenIdle();
-    return { phone, field, put };
-  }
-
-  it('is not sent again at every sync', async () => {
-    const { phone, put } = await withRoomForOne();
-
-    await syncFully(phone, phone);
-
-    expect(put).toHaveBeenCalledTimes(1);
-  });
-
-  it('goes up once another is removed', async () => {
-    const { phone, field } = await withRoomForOne();
-
-    await detach(phone, passport, field);
-    await phone.sync.whenIdle();
-
-    expect(headlineOn(phone)).toBe('upToDate');
-  });
-});
-
-describe('a disk with no room for a file', () => {
-  async function fullTablet() {
-    const pair = await pairWithPhoto();
-    const { faults } = pair.tablet.phone;
-    pair.tablet.line.carry = except(/GET \/files\//, (_, deliver) =>
-      deliver().finally(faults.fillDisk),
-    );
-    await syncFully(pair.tablet);
-    faults.freeDisk();
-    return pair;
-  }
-
-  it('is named as the cause', async () => {
-    const { tablet, file } = await fullTablet();
-
-    expect(fileStatusOf(tablet)).toMatchObject({ problems: ['diskFull'], missingIds: [file.id] });
-  });
-
-  it('does not fail the sync of entries', async () => {
-    const { phone, tablet } = await fullTablet();
-    await edit(phone, passport.id, { title: 'Edited' });
-
-    await syncFully(tablet);
-
-    expect(sortedTitles(tablet)).toEqual(['Edited']);
-    expect(tablet.sync.getState().lastResult).toBe('succeeded');
-  });
-
-  it('gets the file once there is room', async () => {
-    const { tablet } = await fullTablet();
-    tablet.line.carry = NETWORKS.online;
-
-    await syncFully(tablet);
-
-    expect(headlineOn(tablet)).toBe('upToDate');
-  });
-});
-
-describe('a part that is damaged on a device', () => {
-  it('heals at the next sync once a read has met it', async () => {
-    const { phone, file } = await pairWithPhoto();
-    await damagePart(phone.phone, file, 1);
-    await phone.files.open(file);
-
-    await syncFully(phone);
-
-    expect(await opensAs(phone, file, photo)).toBe(true);
-  });
-
-  it('heals on "Check all files" although nothing has read it', async () => {
-    const { phone, file } = await pairWithPhoto();
-    await damagePart(phone.phone, file, 1);
-
-    await checkFilesFully(phone);
-
-    expect(await opensAs(phone, file, photo)).toBe(true);
-  });
-
-  it('is left out of an upload, which another device completes', async () => {
-    const { server, phone, tablet, file } = await pairWithPhoto();
-    await syncFully(tablet);
-    await damagePart(phone.phone, file, 0);
-    await damagePart(tablet.phone, file, 2);
-    server.files().clear();
-
-    await checkFilesFully(phone);
-    await checkFilesFully(tablet);
-    await syncFully(phone);
-
-    expect(await opensAs(phone, file, photo)).toBe(true);
-    expect(await opensAs(tablet, file, photo)).toBe(true);
-  });
-});
-
-describe('a part that is damaged on the server', () => {
-  it('counts as not arrived', async () => {
-    const { server, tablet, file } = await pairWithPhoto();
-    damageOnServer(server, file, 1);
-
-    await syncFully(tablet);
-
-    expect(fileStatusOf(tablet)).toMatchObject({ missingIds: [file.id], strandedIds: [file.id] });
-  });
-
-  it('heals on "Check all files" on a device that has the file', async () => {
-    const { server, phone, tablet, file } = await pairWithPhoto();
-    damageOnServer(server, file, 1);
-    await syncFully(tablet);
-
-    await checkFilesFully(phone);
-    await syncFully(tablet);
-
-    expect(await opensAs(tablet, file, photo)).toBe(true);
-  });
-});
-
-it.each([
-  ['a whole file', (files) => files.clear()],
-  ['its first part', (files, { id }) => files.get(id).delete(0)],
-  ['the end of a part', (files, { id }) => files.get(id).set(1, Buffer.alloc(100))],
-])('notices within minutes that the server has lost %s, and sends it again', async (_, lose) => {
-  const { server, phone, tablet, file } = await pairWithPhoto();
-  lose(server.files(), file);
-
-  phone.phone.timers.pass(10 * MINUTE);
-  await phone.sync.whenIdle();
-  await syncFully(tablet);
-
-  expect(await opensAs(tablet, file, photo)).toBe(true);
 });

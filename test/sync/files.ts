@@ -17,6 +17,15 @@ export async function pairWithPhoto() {
   return { ...pair, field, file: field.file };
 }
 
+/** A phone that has tried to send the photo over this network. */
+export async function afterAttachingOver(carry) {
+  const { server, phone, tablet } = await linkedPair([passport]);
+  phone.line.carry = carry;
+  const field = await attach(phone, passport, photo);
+  await phone.sync.whenIdle();
+  return { server, phone, tablet, field, file: field.file };
+}
+
 /** Like `syncInTurn`, but it waits for the files too. */
 export async function syncFully(...devices) {
   for (const { sync } of devices) await sync.request().then(sync.whenIdle);
