@@ -14,6 +14,8 @@ export type FieldContent = Pick<Field, 'label' | 'kind' | 'value' | 'hidden' | '
 const ONE_TIME_CODE_KEY = /^(?:login)?t?otp(?:auth|secret|ur[il])?$/;
 /** What a spreadsheet's number format makes of a card number: 4,000,056,655,665,556. */
 const IN_THOUSANDS = /^\d{1,3}(?:[,.\s]\d{3}){4,}$/;
+/** Or 4000056655665556.0. */
+const WITH_DECIMALS = /^(\d{12,})[.,]0+$/;
 const LONGEST_DATE = 40;
 
 /** Gives an item its template, and its values their roles, kinds and labels. */
@@ -106,10 +108,14 @@ function typedValue(kind: FieldKind, value: string): Pick<Field, 'kind' | 'value
     return date ? { kind, value: date } : { kind: 'text', value };
   }
   if (kind === 'pin' || kind === 'number') {
-    const typed = toAsciiDigits(value.trim());
-    const digits = IN_THOUSANDS.test(typed) ? typed.replace(/\D/g, '') : typed;
+    const digits = withoutNumberFormat(toAsciiDigits(value.trim()));
     const fits = kind === 'pin' ? /^\d+$/.test(digits) : /^[\d -]+$/.test(digits);
     return fits ? { kind, value: digits } : { kind: 'text', value };
   }
   return { kind, value };
+}
+
+function withoutNumberFormat(number: string): string {
+  if (IN_THOUSANDS.test(number)) return number.replace(/\D/g, '');
+  return number.replace(WITH_DECIMALS, '$1');
 }

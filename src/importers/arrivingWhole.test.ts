@@ -164,3 +164,8 @@ it.each([',', '.', '\u00a0'])(
     );
   },
 );
+
+it('reads a card number that was saved with decimals', async () => {
+  const card = await entryOf('Title;Card number\nVisa;4000056655665556.00');
+  expect(templateOf(card).cardNumber).toBe('4000056655665556');
+});
