@@ -97,8 +97,9 @@ describe('the limits of a file', () => {
     expect(await refusalOf(tooMuch)).toBe('tooLarge');
   });
 
-  it('refuses a ZIP that unpacks to over 64 MiB', async () => {
-    expect(await refusalOf(zipOf({ 'export.data': tooMuch }, { level: 1 }))).toBe('tooLarge');
+  it('refuses a ZIP whose directory lists over 64 MiB, before it unpacks any', async () => {
+    const zip = claimingSize(tooMuch.length, zipOf({ 'export.data': '{}' }));
+    expect(await refusalOf(zip)).toBe('tooLarge');
   });
 
   it.each([20, 5000])('refuses a ZIP that wrongly claims to hold %d bytes', async (size) => {
