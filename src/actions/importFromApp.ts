@@ -2,7 +2,6 @@ import type { App } from './app';
 import { pickFile, type NamedBytes } from './pickFile';
 import { fitsInBackup } from '../backup/backupFile';
 import { countParts } from '../backup/carriedFiles';
-import { applyPlan, planAdding } from '../backup/importPlan';
 import type { Attachments } from '../importers/attachments';
 import { ImportError } from '../importers/importError';
 import { newEntries, offerOf, type Offer } from '../importers/newEntries';
@@ -18,6 +17,7 @@ import { forEachInSlices, pause, type OnProgress } from '../lib/slices';
 import { requireRoomInVault } from '../vault/files/room';
 import type { Entry } from '../vault/model/entry';
 import { filesNamedBy, totalBytes, type FileRef } from '../vault/model/fileRef';
+import { forEachBatch } from '../vault/storage/batches';
 
 /** The vault would no longer fit in a backup. */
 export class VaultTooLargeError extends Error {
@@ -104,7 +104,7 @@ export async function importFromApp(
       const added = chosen.filter((entry) => stillNew.has(entry));
       vault.requireRoomFor(added.length);
       if (!(await fitsInBackup(held.concat(added)))) throw new VaultTooLargeError();
-      await applyPlan(transaction, planAdding(added), onEntries);
+      await forEachBatch(added, (batch) => transaction.saveBatch(batch), onEntries);
       return added.length;
     });
   });

@@ -1,5 +1,5 @@
 import type { App } from './app';
-import { forEachInSlices, type OnProgress } from '../lib/slices';
+import type { OnProgress } from '../lib/slices';
 import { randomId } from '../security/randomId';
 import {
   changedTags,
@@ -9,6 +9,7 @@ import {
   type TagChanges,
 } from '../vault/list/retag';
 import type { Entry } from '../vault/model/entry';
+import { forEachBatch } from '../vault/storage/batches';
 import type { VaultTransaction } from '../vault/storage/transaction';
 import { findTag, tagsOf, tagUses } from '../vault/tags';
 
@@ -64,11 +65,5 @@ function changeEach(
   change: (entry: Entry) => Entry,
   onProgress?: OnProgress,
 ): Promise<void> {
-  async function changeOne(id: string): Promise<void> {
-    const entry = (await transaction.read(id))?.entry;
-    if (!entry || entry.deleted) return;
-    const changed = change(entry);
-    if (changed !== entry) await transaction.save(changed);
-  }
-  return forEachInSlices(ids, changeOne, onProgress);
+  return forEachBatch(ids, (batch) => transaction.changeBatch(batch, change), onProgress);
 }

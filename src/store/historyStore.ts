@@ -9,7 +9,7 @@ import { eraseDeletions, sweepDeletions } from '../vault/history/deletions';
 import { readHistory, type EntryHistory } from '../vault/history/history';
 import { restoreVersion } from '../vault/history/restore';
 import { timeSurelyPassed } from '../vault/history/timePassed';
-import { eraseKeptVersion, type KeptHeader } from '../vault/storage/keptVersions';
+import { eraseKeptVersions, type KeptHeader } from '../vault/storage/keptVersions';
 
 export interface HistoryState {
   /** Goes up whenever the kept versions may have changed, so that lists read them again. */
@@ -57,7 +57,7 @@ export function createHistoryStore(
   }
 
   async function eraseVersion({ number }: KeptHeader): Promise<void> {
-    await session.vault().database.write((sql) => eraseKeptVersion(sql, number));
+    await session.vault().database.write((sql) => eraseKeptVersions(sql, [number]));
     countChange();
   }
 

@@ -9,6 +9,8 @@ import type { KeptVersion } from '../vault/storage/keptVersions';
 export interface RecentlyDeletedState {
   /** Newest first. They are all there only once `status` is `loaded`. */
   deletions: KeptVersion[];
+  /** Of all of them. It is known before any is decrypted. */
+  count: number;
   status: 'loading' | 'loaded' | 'failed';
 }
 
@@ -20,7 +22,7 @@ export interface RecentlyDeletedStore extends ReadableStore<RecentlyDeletedState
   refresh(): Promise<void>;
 }
 
-const EMPTY: RecentlyDeletedState = { deletions: [], status: 'loading' };
+const EMPTY: RecentlyDeletedState = { deletions: [], count: 0, status: 'loading' };
 
 export function createRecentlyDeletedStore({
   history,
@@ -39,16 +41,16 @@ export function createRecentlyDeletedStore({
     const opened = new Map(store.getState().deletions.map((version) => [version.number, version]));
 
     function show(added: KeptVersion[]): void {
+      if (signal.aborted) return;
       for (const version of added) opened.set(version.number, version);
       const deletions = headers.flatMap(({ number }) => opened.get(number) ?? []);
       const status = deletions.length === headers.length ? 'loaded' : 'loading';
-      store.setState({ deletions, status });
+      store.setState({ deletions, count: headers.length, status });
     }
 
-    if (signal.aborted) return;
     show([]);
     const unopened = headers.filter(({ number }) => !opened.has(number));
-    await openDeletions(vault, unopened, show, signal);
+    if (unopened.length > 0) await openDeletions(vault, unopened, show, signal);
   }
 
   async function refresh(): Promise<void> {

@@ -49,6 +49,16 @@ describe('loading', () => {
     expect(await app.vault.whenLoaded()).toHaveLength(61);
   });
 
+  it('keeps the newest first when an old entry is starred before it has loaded', async () => {
+    const oldest = makeEntry({ title: 'Oldest', updatedAt: '2020-01-01T00:00:00.000Z' });
+    const app = await startLoading([oldest, ...manyEntries(160)]);
+
+    await app.vault.mark(oldest.id, (entry) => ({ ...entry, favorite: true }));
+    await app.vault.whenLoaded();
+
+    expect(titlesOf(app).at(-1)).toBe('Oldest');
+  });
+
   it('stops, and holds nothing, when the vault locks', async () => {
     const app = await startLoading(manyEntries(60));
     const loaded = app.vault.whenLoaded();

@@ -10,7 +10,7 @@ import type { Edits } from '../vault/merge/edits';
 import type { Entry } from '../vault/model/entry';
 import { FREE_PLAN_ENTRIES } from '../vault/model/limits';
 import { PlanLimitError } from '../vault/plan';
-import { loadEntries, newestFirst, type Batch } from '../vault/storage/load';
+import { loadEntries, mergeNewestFirst, newestFirst, type LoadedRow } from '../vault/storage/load';
 import type { EntryVersion } from '../vault/storage/sealedEntry';
 import { VaultTransaction } from '../vault/storage/transaction';
 
@@ -77,8 +77,8 @@ export function createVaultStore(
     const vault = session.vault();
     editsById.clear();
     store.setState(EMPTY);
-    const load: Promise<void> = loadEntries(vault, (batch) => {
-      if (load === loading) addBatch(batch);
+    const load: Promise<void> = loadEntries(vault, (rows) => {
+      if (load === loading) addLoaded(rows);
     });
     loading = load;
     load.then(
@@ -91,13 +91,16 @@ export function createVaultStore(
     );
   }
 
-  function addBatch(batch: Batch): void {
+  function addLoaded(rows: LoadedRow[]): void {
     // The loader may hold an older row of an entry that was written after it was read.
-    const added = batch.versions.filter(({ entry }) => !editsById.has(entry.id));
-    for (const { entry, edits } of added) editsById.set(entry.id, edits);
+    const unseen = rows.filter(({ id }) => !editsById.has(id));
+    const versions = unseen.flatMap(({ version }) => version ?? []);
+    const added = versions.map(({ entry }) => entry);
+    const damaged = unseen.filter(({ version }) => !version).map(({ id }) => id);
+    for (const { entry, edits } of versions) editsById.set(entry.id, edits);
     store.setState(({ entries, damagedIds }) => ({
-      entries: entries.concat(added.map(({ entry }) => entry)),
-      damagedIds: damagedIds.concat(batch.damagedIds),
+      entries: mergeNewestFirst(entries, added),
+      damagedIds: damagedIds.concat(damaged),
       status: 'loading',
     }));
   }
@@ -129,10 +132,10 @@ export function createVaultStore(
     const changed = Array.from(written.values(), ({ entry }) => entry);
     for (const [id, { edits }] of written) editsById.set(id, edits);
     store.setState(({ entries, damagedIds }) => ({
-      entries: changed
-        .filter((entry) => !entry.deleted)
-        .concat(entries.filter(({ id }) => !written.has(id)))
-        .sort(newestFirst),
+      entries: mergeNewestFirst(
+        changed.filter(({ deleted }) => !deleted).sort(newestFirst),
+        entries.filter(({ id }) => !written.has(id)),
+      ),
       damagedIds: damagedIds.filter((id) => !written.has(id)),
     }));
     for (const listener of listeners) listener({ written: changed, origin });
@@ -149,10 +152,7 @@ export function createVaultStore(
   }
 
   function mark(id: string, marked: (entry: Entry) => Entry): Promise<void> {
-    return change(async (transaction) => {
-      const entry = (await transaction.read(id))?.entry;
-      if (entry && !entry.deleted) await transaction.save(marked(entry));
-    });
+    return change((transaction) => transaction.changeBatch([id], marked));
   }
 
   async function remove(ids: string | string[], onProgress?: OnProgress): Promise<Removal> {

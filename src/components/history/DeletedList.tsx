@@ -2,12 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DayHeading } from './DayHeading';
 import { DeletedRow } from './DeletedRow';
 import { EraseAllButton } from './EraseAllButton';
 import { EraseDeletedDialog } from './EraseDeletedDialog';
 import { useRestore } from './useRestore';
+import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { deletionsOf, entriesOf, withDayHeadings } from '../../vault/history/deletedList';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
@@ -40,7 +42,8 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
     () => (isSearching ? deletionsOf(found, deletions) : withDayHeadings(deletions)),
     [deletions, found, isSearching],
   );
-  const count = isSearching ? found.length : deletions.length;
+  const total = useStore(useApp().recentlyDeleted, (state) => state.count);
+  const count = isSearching ? found.length : total;
 
   const [toErase, setToErase] = useState<KeptVersion | null>(null);
   const closeDialog = (): void => setToErase(null);
@@ -64,7 +67,7 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
       />
       <Row wrap justify="space-between">
         <Text variant="label" tone="muted">
-          {isLoading ? t('common.loading') : t('list.count', { count })}
+          {isLoading && isSearching ? t('common.loading') : t('list.count', { count })}
         </Text>
         <EraseAllButton deletions={deletions} disabled={isLoading || isSearching} />
       </Row>

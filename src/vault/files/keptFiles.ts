@@ -1,7 +1,7 @@
 import { pause } from '../../lib/slices';
 import { filesNamedBy, type FileRef } from '../model/fileRef';
 import { selectSealed } from '../storage/entryRows';
-import { openKeptRow, readKeptRows, type KeptRow } from '../storage/keptVersions';
+import { openKeptRows, readKeptRows, type KeptRow } from '../storage/keptVersions';
 import type { OpenVault } from '../storage/transaction';
 
 const PAGE = 100;
@@ -24,7 +24,7 @@ export async function findKeptFiles(
   const found: KeptFile[] = [];
 
   async function lookIn(rows: KeptRow[]): Promise<void> {
-    for (const { entry, number } of await Promise.all(rows.map((row) => openKeptRow(key, row)))) {
+    for (const { entry, number } of await openKeptRows(key, rows)) {
       for (const file of filesNamedBy(entry ? [entry] : [])) {
         if (sought.delete(file.id)) found.push({ ...file, number });
       }

@@ -2,14 +2,16 @@ import dayjs, { type Dayjs } from 'dayjs';
 
 import { chunk } from '../../lib/chunk';
 import { pause } from '../../lib/slices';
+import { JSON_LIST } from '../storage/batches';
 import type { Database } from '../storage/database';
 import {
   KEPT_DAYS_AFTER_DELETE,
-  openKeptRow,
+  openKeptRows,
   readKeptRows,
   type KeptHeader,
   type KeptVersion,
 } from '../storage/keptVersions';
+import { loadInPages, type Page } from '../storage/load';
 import type { OpenVault } from '../storage/transaction';
 
 /** Few enough that a save never waits long behind one batch. */
@@ -70,7 +72,7 @@ export async function eraseDeletions(database: Database, deletions: KeptHeader[]
   const statement = `
     DELETE FROM keptVersions WHERE id IN (
       SELECT id FROM (${DELETIONS})
-      WHERE id IN (SELECT value FROM json_each(?)) AND number IN (SELECT value FROM json_each(?)))`;
+      WHERE id IN ${JSON_LIST} AND number IN ${JSON_LIST})`;
   for (const batch of chunk(deletions, BATCH)) {
     const ids = JSON.stringify(batch.map(({ id }) => id));
     const numbers = JSON.stringify(batch.map(({ number }) => number));
@@ -79,21 +81,22 @@ export async function eraseDeletions(database: Database, deletions: KeptHeader[]
   }
 }
 
-/** Decrypts the deleted entries, and hands them over a batch at a time. */
-export async function openDeletions(
+/** Decrypts the deleted entries, one screenful first. */
+export function openDeletions(
   { database, key }: OpenVault,
   deletions: KeptHeader[],
-  onBatch: (versions: KeptVersion[]) => void,
+  deliver: (versions: KeptVersion[]) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  for (const batch of chunk(deletions, BATCH)) {
-    const numbers = batch.map(({ number }) => number);
+  const left = deletions.map(({ number }) => number);
+
+  async function nextPage(limit: number): Promise<Page<KeptVersion>> {
+    const numbers = left.splice(0, limit);
     const rows = await database.read((sql) => readKeptRows(sql, numbers));
-    const versions = await Promise.all(rows.map((row) => openKeptRow(key, row)));
-    if (signal.aborted) return;
-    onBatch(versions);
-    await pause();
+    return { items: await openKeptRows(key, rows), isLast: left.length === 0 || signal.aborted };
   }
+
+  return loadInPages(nextPage, deliver);
 }
 
 function expiryLine(now: Date): string {

@@ -3,7 +3,7 @@ import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 import { hiddenLike, type Entry } from '../model/entry';
 import { readEntryRow } from '../storage/entryRows';
-import { openKeptRow, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
+import { openKeptRows, readKeptRowsOf, type KeptVersion } from '../storage/keptVersions';
 import { openEntry } from '../storage/sealedEntry';
 
 export interface EarlierVersion extends KeptVersion {
@@ -20,8 +20,7 @@ export interface EntryHistory {
 
 export async function readHistory(sql: Sql, key: VaultKey, id: string): Promise<EntryHistory> {
   const storedRow = await readEntryRow(sql, id);
-  const keptRows = await readKeptRowsOf(sql, id);
-  const versions = await Promise.all(keptRows.map((row) => openKeptRow(key, row)));
+  const versions = await openKeptRows(key, await readKeptRowsOf(sql, id));
 
   if (storedRow?.deleted) {
     const [deletion = null, ...older] = versions;

@@ -1,6 +1,7 @@
-import { forEachInSlices, type OnProgress } from '../../lib/slices';
+import type { OnProgress } from '../../lib/slices';
 import type { Sql } from '../../services/storage';
-import { eraseKeptVersion, openKeptRow, readKeptRowsOf } from '../storage/keptVersions';
+import { forEachBatch } from '../storage/batches';
+import { eraseKeptVersions, openKeptRows, readNewestKeptRows } from '../storage/keptVersions';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** What it takes to undo the deleting of some entries. It holds nothing secret. */
@@ -16,7 +17,7 @@ export async function removeEntries(
   onProgress?: OnProgress,
 ): Promise<Removal> {
   const countBefore = await countEntries(transaction.sql);
-  await forEachInSlices(ids, (id) => transaction.remove(id), onProgress);
+  await forEachBatch(ids, (batch) => transaction.removeBatch(batch), onProgress);
   return { ids: ids.filter((id) => transaction.written.has(id)), countBefore };
 }
 
@@ -29,21 +30,22 @@ export async function undoRemoval(
   { ids, countBefore }: Removal,
   requireRoom: (count: number) => void,
 ): Promise<void> {
-  await forEachInSlices(ids, (id) => bringBack(transaction, id));
+  await forEachBatch(ids, (batch) => bringBack(transaction, batch));
   if ((await countEntries(transaction.sql)) > countBefore) requireRoom(transaction.written.size);
 }
 
 /** An entry that came back in another way, as by sync, stays as it is now. */
-async function bringBack(transaction: VaultTransaction, id: string): Promise<void> {
+async function bringBack(transaction: VaultTransaction, ids: string[]): Promise<void> {
   const { sql, vault } = transaction;
-  const present = await transaction.read(id);
-  if (present && !present.entry.deleted) return;
+  const present = await transaction.readBatch(ids);
+  const goneIds = ids.filter((_, index) => present[index]?.entry.deleted ?? true);
 
-  const [row] = await readKeptRowsOf(sql, id);
-  const deletion = row && (await openKeptRow(vault.key, row));
-  if (!deletion?.entry) throw new Error('The deleted entry is gone or damaged');
-  await transaction.save(deletion.entry);
-  await eraseKeptVersion(sql, deletion.number);
+  const deletions = await openKeptRows(vault.key, await readNewestKeptRows(sql, goneIds));
+  const entries = deletions.flatMap(({ entry }) => entry ?? []);
+  if (entries.length < goneIds.length) throw new Error('A deleted entry is gone or damaged');
+  await transaction.saveBatch(entries);
+  const numbers = deletions.map(({ number }) => number);
+  await eraseKeptVersions(sql, numbers);
 }
 
 /** On disk, since the list may still be loading. */

@@ -2,7 +2,7 @@ import { readHistory } from './history';
 import { withMarksOf } from '../merge/marks';
 import { hasSameContent } from '../model/content';
 import type { Entry, Field } from '../model/entry';
-import { eraseKeptVersion, type KeptHeader } from '../storage/keptVersions';
+import { eraseKeptVersions, type KeptHeader } from '../storage/keptVersions';
 import type { VaultTransaction } from '../storage/transaction';
 
 /** Makes a kept version the present one. `requireRoom` may refuse to bring a deleted entry back. */
@@ -23,7 +23,7 @@ export async function restoreVersion(
     requireRoom();
     await transaction.save({ ...kept, updatedAt });
     // Undoing a deletion would otherwise leave the entry among its own earlier versions.
-    if (number === deletion?.number) await eraseKeptVersion(sql, number);
+    if (number === deletion?.number) await eraseKeptVersions(sql, [number]);
   } else if (!hasSameContent(present, kept)) {
     await transaction.save({ ...withContentOf(kept, present), updatedAt });
   }

@@ -10,6 +10,7 @@ import type { Sql } from '../../services/storage';
 import { contentOf } from '../model/content';
 import type { Entry, Field } from '../model/entry';
 import { tickedKeysOf } from '../notes/checkboxes';
+import { placeholdersFor } from '../storage/batches';
 import type { EntryVersion } from '../storage/sealedEntry';
 import { tagsOf, withoutTags } from '../tags';
 
@@ -57,17 +58,21 @@ export function hadTick({ tickDigests = [] }: Ancestor, fieldId: string, tick: s
   return tickDigests.includes(digestOf([fieldId, tick]));
 }
 
-export async function keepAncestor(
-  sql: Sql,
-  key: VaultKey,
-  { entry, edits }: EntryVersion,
-): Promise<void> {
-  const sealed = await key.seal(
-    toJsonBytes(ancestorOf(entry)),
-    associatedDataOf(entry.id, textOf(edits)),
+export function keepAncestor(sql: Sql, key: VaultKey, version: EntryVersion): Promise<void> {
+  return keepAncestors(sql, key, [version]);
+}
+
+export async function keepAncestors(sql: Sql, key: VaultKey, batch: EntryVersion[]): Promise<void> {
+  if (batch.length === 0) return;
+  const rows = await Promise.all(
+    batch.map(async ({ entry, edits }) => {
+      const plaintext = toJsonBytes(ancestorOf(entry));
+      const sealed = await key.seal(plaintext, associatedDataOf(entry.id, textOf(edits)));
+      return [entry.id, textOf(edits), joinSealed(sealed)];
+    }),
   );
-  const statement = 'INSERT OR REPLACE INTO ancestors (id, edits, sealed) VALUES (?, ?, ?)';
-  return sql.run(statement, [entry.id, textOf(edits), joinSealed(sealed)]);
+  const statement = `INSERT OR REPLACE INTO ancestors (id, edits, sealed) VALUES ${placeholdersFor(rows)}`;
+  await sql.run(statement, rows.flat());
 }
 
 export function forgetAncestors(sql: Sql, id: string): Promise<void> {

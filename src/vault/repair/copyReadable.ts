@@ -2,7 +2,8 @@ import { forEachInSlices } from '../../lib/slices';
 import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 import { tombstoneOf, type Entry } from '../model/entry';
-import { selectSealed, writeEntryRow } from '../storage/entryRows';
+import { forEachBatch } from '../storage/batches';
+import { selectSealed, writeEntryRows } from '../storage/entryRows';
 import { writeKeptRow, type KeptRow } from '../storage/keptVersions';
 import { openEntry, sealEntry } from '../storage/sealedEntry';
 
@@ -17,10 +18,11 @@ export async function copyReadable(
   mayHaveBeenLive: (id: string) => boolean,
 ): Promise<Entry[]> {
   const copiedIds = new Set<string>();
-  await forEachInSlices(await selectSealed(from, 'SELECT * FROM entries'), async (row) => {
-    if (!(await openEntry(key, row))) return;
-    await writeEntryRow(to, row);
-    copiedIds.add(row.id);
+  await forEachBatch(await selectSealed(from, 'SELECT * FROM entries'), async (rows) => {
+    const versions = await Promise.all(rows.map((row) => openEntry(key, row)));
+    const readable = rows.filter((_, index) => versions[index]);
+    await writeEntryRows(to, readable);
+    for (const { id } of readable) copiedIds.add(id);
   });
 
   const refilled: Entry[] = [];
@@ -32,13 +34,11 @@ export async function copyReadable(
 
     copiedIds.add(row.id);
     if (mayHaveBeenLive(row.id)) {
-      await writeEntryRow(to, row);
+      await writeEntryRows(to, [row]);
       refilled.push(version.entry);
     } else {
-      await writeEntryRow(
-        to,
-        await sealEntry(key, { ...version, entry: tombstoneOf(version.entry) }),
-      );
+      const tombstone = await sealEntry(key, { ...version, entry: tombstoneOf(version.entry) });
+      await writeEntryRows(to, [tombstone]);
       await writeKeptRow(to, row);
     }
   });

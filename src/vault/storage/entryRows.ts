@@ -1,3 +1,4 @@
+import { JSON_LIST, placeholdersFor } from './batches';
 import type { SealedEntry } from './sealedEntry';
 import type { Sql, SqlValue } from '../../services/storage';
 
@@ -24,9 +25,33 @@ export async function readEntryRow(sql: Sql, id: string): Promise<SealedEntry | 
   return row ?? null;
 }
 
-export async function listLiveIdsAt(sql: Sql, updatedAt: string): Promise<string[]> {
+/** The rows that are there, by ID. */
+export async function readEntryRows(sql: Sql, ids: string[]): Promise<Map<string, SealedEntry>> {
+  if (ids.length === 0) return new Map();
+  const query = `SELECT ${SEALED_COLUMNS} FROM entries WHERE id IN ${JSON_LIST}`;
+  const rows = await selectSealed(sql, query, [JSON.stringify(ids)]);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function listLiveIdsAt(sql: Sql, updatedAt: string): Promise<string[]> {
   const query = 'SELECT id FROM entries WHERE deleted = 0 AND updatedAt = ? ORDER BY id';
-  return (await sql.all<{ id: string }>(query, [updatedAt])).map(({ id }) => id);
+  return selectIds(sql, query, updatedAt);
+}
+
+/** Those of the entries whose stored version the server holds. */
+export async function listSyncedIds(sql: Sql, ids: string[]): Promise<string[]> {
+  const query = `SELECT id FROM entries WHERE id IN ${JSON_LIST} AND isSynced = 1`;
+  return ids.length > 0 ? selectIds(sql, query, JSON.stringify(ids)) : [];
+}
+
+/** Those of the entries that the server was seen to hold in any version. */
+export async function listIdsOnServer(sql: Sql, ids: string[]): Promise<string[]> {
+  const query = `SELECT id FROM serverBlobs WHERE id IN ${JSON_LIST}`;
+  return ids.length > 0 ? selectIds(sql, query, JSON.stringify(ids)) : [];
+}
+
+async function selectIds(sql: Sql, query: string, parameter: string): Promise<string[]> {
+  return (await sql.all<{ id: string }>(query, [parameter])).map(({ id }) => id);
 }
 
 /** A page of live entries, newest first, that goes on from the row `after`. */
@@ -44,13 +69,15 @@ export function readNewestRows(
   );
 }
 
-export function writeEntryRow(
+export async function writeEntryRows(
   sql: Sql,
-  sealed: SealedEntry,
+  batch: SealedEntry[],
   { isSynced = false } = {},
 ): Promise<void> {
-  return sql.run(
-    `INSERT OR REPLACE INTO entries (${SEALED_COLUMNS}, isSynced) VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [...sealedValues(sealed), Number(isSynced)],
+  if (batch.length === 0) return;
+  const rows = batch.map((sealed) => [...sealedValues(sealed), Number(isSynced)]);
+  await sql.run(
+    `INSERT OR REPLACE INTO entries (${SEALED_COLUMNS}, isSynced) VALUES ${placeholdersFor(rows)}`,
+    rows.flat(),
   );
 }

@@ -1,3 +1,4 @@
+import { JSON_LIST } from './batches';
 import { SEALED_COLUMNS, sealedValues, selectSealed } from './entryRows';
 import { openEntry, type SealedEntry } from './sealedEntry';
 import type { VaultKey } from '../../security/vaultKey';
@@ -23,23 +24,29 @@ export interface KeptVersion extends KeptHeader {
 
 export type KeptRow = KeptHeader & SealedEntry;
 
-/** Sets the entry's stored version aside, still sealed, before this one replaces it. */
-export async function keepStoredVersion(
-  sql: Sql,
-  { id, deleted }: Entry,
-  now: Date,
-): Promise<void> {
-  // A deleted entry is kept too, and must not push out the oldest of its own earlier versions.
-  const limit = deleted ? KEPT_VERSIONS + 1 : KEPT_VERSIONS;
+/** Sets the stored versions aside, still sealed and in this order, before these replace them. */
+export async function keepStoredVersions(sql: Sql, entries: Entry[], now: Date): Promise<void> {
+  if (entries.length === 0) return;
   await sql.run(
     `INSERT INTO keptVersions (replacedAt, ${SEALED_COLUMNS})
-     SELECT ?, ${SEALED_COLUMNS} FROM entries WHERE id = ? AND deleted = 0`,
-    [now.toISOString(), id],
+     SELECT ?, ${SEALED_COLUMNS}
+     FROM (SELECT key AS place, value AS id FROM json_each(?)) CROSS JOIN entries USING (id)
+     WHERE deleted = 0 ORDER BY place`,
+    [now.toISOString(), JSON.stringify(entries.map(({ id }) => id))],
   );
+  const edited = entries.filter(({ deleted }) => !deleted);
+  const removed = entries.filter(({ deleted }) => deleted);
+  await keepOnlyNewest(sql, edited, KEPT_VERSIONS);
+  // A deleted entry is kept too, and must not push out the oldest of its own earlier versions.
+  await keepOnlyNewest(sql, removed, KEPT_VERSIONS + 1);
+}
+
+async function keepOnlyNewest(sql: Sql, entries: Entry[], limit: number): Promise<void> {
+  if (entries.length === 0) return;
   await sql.run(
-    `DELETE FROM keptVersions WHERE id = ?1 AND number NOT IN
-       (SELECT number FROM keptVersions WHERE id = ?1 ORDER BY number DESC LIMIT ?2)`,
-    [id, limit],
+    `DELETE FROM keptVersions AS kept WHERE id IN ${JSON_LIST} AND number NOT IN
+       (SELECT number FROM keptVersions WHERE id = kept.id ORDER BY number DESC LIMIT ?)`,
+    [JSON.stringify(entries.map(({ id }) => id)), limit],
   );
 }
 
@@ -55,16 +62,28 @@ export function readKeptRowsOf(sql: Sql, id: string): Promise<KeptRow[]> {
   return selectSealed(sql, 'SELECT * FROM keptVersions WHERE id = ? ORDER BY number DESC', [id]);
 }
 
+/** The newest kept row of each of these entries that has any. */
+export function readNewestKeptRows(sql: Sql, ids: string[]): Promise<KeptRow[]> {
+  const query = `SELECT * FROM keptVersions WHERE number IN
+    (SELECT MAX(number) FROM keptVersions WHERE id IN ${JSON_LIST} GROUP BY id)`;
+  return selectSealed(sql, query, [JSON.stringify(ids)]);
+}
+
 export function readKeptRows(sql: Sql, numbers: number[]): Promise<KeptRow[]> {
-  const query = 'SELECT * FROM keptVersions WHERE number IN (SELECT value FROM json_each(?))';
+  const query = `SELECT * FROM keptVersions WHERE number IN ${JSON_LIST}`;
   return selectSealed(sql, query, [JSON.stringify(numbers)]);
 }
 
-export async function openKeptRow(key: VaultKey, row: KeptRow): Promise<KeptVersion> {
-  const { number, id, replacedAt } = row;
-  return { number, id, replacedAt, entry: (await openEntry(key, row))?.entry ?? null };
+export function openKeptRows(key: VaultKey, rows: KeptRow[]): Promise<KeptVersion[]> {
+  return Promise.all(
+    rows.map(async (row) => {
+      const { number, id, replacedAt } = row;
+      return { number, id, replacedAt, entry: (await openEntry(key, row))?.entry ?? null };
+    }),
+  );
 }
 
-export function eraseKeptVersion(sql: Sql, number: number): Promise<void> {
-  return sql.run('DELETE FROM keptVersions WHERE number = ?', [number]);
+export function eraseKeptVersions(sql: Sql, numbers: number[]): Promise<void> {
+  const statement = `DELETE FROM keptVersions WHERE number IN ${JSON_LIST}`;
+  return sql.run(statement, [JSON.stringify(numbers)]);
 }

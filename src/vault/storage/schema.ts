@@ -56,6 +56,10 @@ const MIGRATIONS = [
   -- Entries of an unknown category are readable now, so they are pulled again.
   DELETE FROM serverBlobs WHERE problem = 'unreadable';
   `,
+  `
+  -- Recently deleted finds the tombstones without reading every entry.
+  CREATE INDEX tombstones ON entries (id) WHERE deleted = 1;
+  `,
 ];
 
 /** The statements that bring the database up to this release's version. Null when it is there. */
