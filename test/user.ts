@@ -43,3 +43,19 @@ export async function type(label: Name, text: string) {
 export function openTab(name: string) {
   return tap(name, 'tab');
 }
+
+/** Goes from any tab to the place in Settings that shows the row with this title. */
+export async function showSetting(title: string) {
+  await openTab('Settings');
+  await screen.findAllByText(title);
+}
+
+export async function openSetting(title: string, role = 'button') {
+  await showSetting(title);
+  await tap(title, role);
+}
+
+/** Goes from a row in Settings to the Vault tab, whose name depends on the language. */
+export function leaveSettings(vaultTab = 'Vault') {
+  return openTab(vaultTab);
+}

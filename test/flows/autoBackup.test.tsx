@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createRestoredVault, openSetting } from './backupSteps';
+import { createRestoredVault, } from './backupSteps';
 import { changePassword } from '../../src/actions/changePassword';
 import { dateInName } from '../../src/backup/automatic/names';
 import { formatDateTime } from '../../src/i18n/formatDates';
@@ -11,7 +11,7 @@ import { pinEntry } from '../entries';
 import { attach, damagePart, storedFileIds } from '../files';
 import { quickCrypto as crypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
-import { tap, type } from '../user';
+import { openSetting, showSetting, tap, type } from '../user';
 
 beforeEach(() => jest.useRealTimers());
 
@@ -87,7 +87,7 @@ describe('a folder that is gone', () => {
 
   it('shows in Settings', async () => {
     await launchWithoutFolder();
-    await tap('Settings', 'tab');
+    await showSetting('Automatic backups');
     expect(screen.getByRole('button', { name: 'Automatic backups' })).toHaveAccessibilityValue({
       text: 'Stopped',
     });
@@ -122,7 +122,7 @@ it('leads from a backup that lacks a damaged file to the way to bring it back', 
   const vault = await backedUpVault();
   await damagePart(vault.app.phone, (await attach(vault.app, vault.safe)).file);
   await launch(vault);
-  await tap('Settings', 'tab');
+  await showSetting('Backup');
   await screen.findByText(/may lack some entries or files/);
 
   await tap('Backup');

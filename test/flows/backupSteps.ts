@@ -2,12 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { BACKUP_PASSWORD } from '../backups';
 import { PASSWORD } from '../stores';
-import { openTab, tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
-export async function openSetting(name: string) {
-  await openTab('Settings');
-  await tap(name);
-}
+export { openSetting };
 
 /** Ends where the written file is offered. */
 export async function exportWithMasterPassword() {

@@ -5,14 +5,13 @@ import {
   createRestoredVault,
   exportWithMasterPassword,
   openBackupFile,
-  openSetting,
 } from './backupSteps';
 import { installApp, launchApp, openApp, stayAway, unlock } from '../app';
 import { exportedPhotos, zippedWithout } from '../backupZips';
 import { damagePart, storedFileIds } from '../files';
 import { quickCrypto as crypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
-import { settle, tap, type } from '../user';
+import { openSetting, settle, tap, type } from '../user';
 
 let photos;
 beforeEach(async () => {

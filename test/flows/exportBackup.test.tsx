@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { exportWithMasterPassword, openBackupFile, openSetting } from './backupSteps';
+import { exportWithMasterPassword, openBackupFile } from './backupSteps';
 import { launchApp, openApp, phoneWithVault, unlock } from '../app';
 import { BACKUP_PASSWORD, damage, EXPORTED_AT } from '../backups';
 import { pinEntry } from '../entries';
 import { PASSWORD } from '../stores';
-import { openTab, tap, type } from '../user';
+import { openSetting, showSetting, tap, type } from '../user';
 
 const bike = pinEntry('Bike lock', '0042');
 const overdue = {
@@ -50,7 +50,7 @@ describe('exporting', () => {
     phone.files.queuePick(name, bytes);
     await tap('Back');
 
-    await tap('Import backup');
+    await openSetting('Import backup');
     await openBackupFile();
 
     expect(screen.getByText('1 entry')).toBeVisible();
@@ -93,7 +93,7 @@ describe('backup health', () => {
   it('shows the last backup and the changes since', async () => {
     await openApp({ settings: overdue });
 
-    await openTab('Settings');
+    await showSetting('Backup');
 
     expect(screen.getByText(/Last backup: March 1\d, 2026\s3 changes aren’t/)).toBeVisible();
   });

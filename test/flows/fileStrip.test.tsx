@@ -10,7 +10,7 @@ import { attach, damagePart, makeContent } from '../files';
 import { decodePicture } from '../phone/pictures';
 import { detach } from '../sync/files';
 import { openAppOn } from '../sync/screens';
-import { hold, openTab, tap, type } from '../user';
+import { hold, openSetting, tap, type } from '../user';
 
 async function openPassport(contents = [front, visa], prepare = undefined) {
   const phone = await openAppWithFiles(contents, prepare);
@@ -215,8 +215,7 @@ describe('elsewhere', () => {
 
   it('a deleted entry shows its files', async () => {
     await openAppWithFiles([visa], deletePassport);
-    await openTab('Settings');
-    await tap('Recently deleted');
+    await openSetting('Recently deleted');
 
     await tap(passport.title);
 
@@ -236,8 +235,7 @@ describe('elsewhere', () => {
   describe('the storage screen', () => {
     async function openStorage(contents, prepare = undefined) {
       await openAppWithFiles(contents, prepare);
-      await openTab('Settings');
-      await tap('Photos and files');
+      await openSetting('Photos and files');
     }
 
     it('adds up what is used', async () => {

@@ -1,17 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createRestoredVault,
-  exportWithMasterPassword,
-  openBackupFile,
-  openSetting,
-} from './backupSteps';
+import { createRestoredVault, exportWithMasterPassword, openBackupFile } from './backupSteps';
 import { launchApp, openApp, phoneWithVault, stayAway, unlock } from '../app';
 import { queueBackup } from '../backups';
 import { makeEntry, makeField, manyEntries, pinEntry } from '../entries';
 import { createPhone } from '../phone';
 import { PASSWORD } from '../stores';
-import { tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
 const bike = pinEntry('Bike lock', '0042');
 const safe = pinEntry('Safe', '7310');

@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { openSetting } from './backupSteps';
 import { openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
 import { fixture, zipOf } from '../importing';
-import { tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
 const SHEET = 'Title,PIN,Username,Password\nBike lock,0042,,\nSafe,7310,,\nShop,,mira,hunter2';
 

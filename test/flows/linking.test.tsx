@@ -9,7 +9,7 @@ import { deviceWithVault, newDevice, syncedPhone } from '../devices';
 import { pinEntry } from '../entries';
 import { PASSWORD } from '../stores';
 import { openAppOn, openSyncScreen } from '../sync/screens';
-import { openTab, tap, type, wait } from '../user';
+import { leaveSettings, tap, type, wait } from '../user';
 
 beforeEach(() => jest.useRealTimers());
 
@@ -98,7 +98,7 @@ it('merges a vault in from the Sync screen', async () => {
   await tap('Done');
   await screen.findByText('Up to date');
   await tap('Back');
-  await openTab('Vault');
+  await leaveSettings();
 
   expect(screen.getByText('Safe')).toBeVisible();
   expect(screen.getByText('Bike')).toBeVisible();

@@ -4,15 +4,14 @@ import { chooseInMenu } from './entrySteps';
 import { openApp, openEntry } from '../app';
 import { manyEntries, pinEntry } from '../entries';
 import { damageKeptVersion, DAY, deleted, withValue } from '../history';
-import { openTab, tap, type } from '../user';
+import { leaveSettings, openSetting, tap, type } from '../user';
 
 const safe = pinEntry('Safe', '1111');
 const bike = pinEntry('Bike', '2222');
 const bothDeleted = [...deleted(safe), ...deleted(bike)];
 
 async function openList() {
-  await openTab('Settings');
-  await tap('Recently deleted');
+  await openSetting('Recently deleted');
 }
 
 async function openListOf(entries) {
@@ -50,7 +49,7 @@ it('moves a restored entry from the list to the vault', async () => {
 
   expect(screen.getByText('Nothing deleted lately')).toBeVisible();
   await tap('Back');
-  await openTab('Vault');
+  await leaveSettings();
   expect(screen.getByText('Safe')).toBeVisible();
 });
 

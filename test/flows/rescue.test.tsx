@@ -9,7 +9,7 @@ import { pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { PASSWORD } from '../stores';
 import { openAppOn, openSyncScreen } from '../sync/screens';
-import { openTab, tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
 const safe = pinEntry('Safe', '4821');
 const WHAT_LOSING_MEANS = /If you lose this device and have no other/;
@@ -31,8 +31,7 @@ async function enterCode(code) {
 describe('turning sync on in Settings', () => {
   async function turnOn() {
     const phone = await openApp({ api: createFakeSyncServer().api, isPro: true });
-    await openTab('Settings');
-    await tap('Sync this vault', 'switch');
+    await openSetting('Sync this vault', 'switch');
     await tap('No, this is the first');
     return phone;
   }
@@ -135,8 +134,7 @@ it('cuts off other devices, and shows the new code', async () => {
 
 it('offers to cut them off with a change of password', async () => {
   await openAppOn((await syncedPhone()).phone);
-  await openTab('Settings');
-  await tap('Change master password');
+  await openSetting('Change master password');
   await type('Current password', PASSWORD);
   await type('New password', 'copper meadow violin');
   await type('Confirm password', 'copper meadow violin');

@@ -5,7 +5,7 @@ import de from '../../src/i18n/locales/de.json';
 import { openApp, unlock } from '../app';
 import { makeEntry, manyEntries, pinEntry, roleField } from '../entries';
 import { DAY, deleted } from '../history';
-import { openTab, settle, tap, type, wait } from '../user';
+import { leaveSettings, openSetting, settle, tap, type, wait } from '../user';
 
 const INSIDE = 'Search inside notes and hidden values';
 
@@ -31,9 +31,8 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('the last four digits', () => {
   async function turnThemOn() {
-    await openTab('Settings');
-    await tap('Last four digits', 'switch');
-    await openTab('Vault');
+    await openSetting('Last four digits', 'switch');
+    await leaveSettings();
   }
 
   it('show in the row once they are turned on', async () => {
@@ -57,10 +56,9 @@ describe('the last four digits', () => {
 
 it('finds a date in the language that was just chosen', async () => {
   await openApp({ entries: [permitUntil('2099-10-04')] });
-  await openTab('Settings');
-  await tap('Language');
+  await openSetting('Language');
   await tap('Deutsch', 'radio');
-  await openTab(de.tabs.vault);
+  await leaveSettings(de.tabs.vault);
 
   await searchFor('4. Oktober 2099', de.list.search);
 
@@ -149,8 +147,7 @@ describe('searching inside notes and hidden values', () => {
 describe('in Recently deleted', () => {
   async function searchDeleted(query) {
     await openApp({ entries: [card, pinEntry('Gym locker', '5590')].flatMap(deleted) });
-    await openTab('Settings');
-    await tap('Recently deleted');
+    await openSetting('Recently deleted');
     await searchFor(query, 'Search deleted entries');
   }
 

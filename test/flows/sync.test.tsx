@@ -9,7 +9,7 @@ import { pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { PASSWORD } from '../stores';
 import { openAppOn, openSyncScreen } from '../sync/screens';
-import { openTab, tap, type } from '../user';
+import { openSetting, showSetting, tap, type } from '../user';
 
 const safe = pinEntry('Safe', '4821');
 
@@ -18,7 +18,7 @@ beforeEach(() => jest.useRealTimers());
 it('says so when the build has no sync server', async () => {
   await openApp();
 
-  await openTab('Settings');
+  await showSetting('Sync');
 
   expect(screen.getByText('This build has no sync server')).toBeVisible();
 });
@@ -96,7 +96,7 @@ it('reads "Paused" in Settings on a lapsed plan', async () => {
   phone.phone.billing.lapse();
   await openAppOn(phone);
 
-  await openTab('Settings');
+  await showSetting('Sync this vault');
 
   expect(screen.getByText(/^Paused\s+Last sync/)).toBeVisible();
 });
@@ -168,8 +168,7 @@ it('says why sync is off after another device erased the synced copy', async () 
 describe('deleting the vault along with its synced copy', () => {
   async function deleteBoth(phone) {
     await openAppOn(phone);
-    await openTab('Settings');
-    await tap('Delete vault');
+    await openSetting('Delete vault');
     await type('Master password', PASSWORD);
     await tap('Also erase the synced copy', 'checkbox');
     await tap('Delete');

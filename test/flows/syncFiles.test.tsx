@@ -11,7 +11,7 @@ import {
   syncWithoutFiles,
 } from '../sync/files';
 import { openAppOn, openSyncScreen } from '../sync/screens';
-import { openTab, tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
 const WARNING = /1 file has not arrived\s+A file that hasn’t synced may exist in only one place/;
 
@@ -66,9 +66,8 @@ describe('with a photo on its way', () => {
 
   it('warns before the vault is deleted', async () => {
     await openWithPhotoOnItsWay();
-    await openTab('Settings');
 
-    await tap('Delete vault');
+    await openSetting('Delete vault');
 
     expect(screen.getByText(WARNING)).toBeVisible();
   });
