@@ -3,7 +3,7 @@ import { requireContext } from 'expo-router/internal/testing';
 import { resolve } from 'node:path';
 
 import { createPhone, type Phone, type PhoneOptions } from './phone';
-import { nodeCrypto } from './phone/crypto';
+import { quickCrypto } from './phone/crypto';
 import { openVault, PASSWORD, type VaultOptions } from './stores';
 import { settle, tap, type } from './user';
 import { Root } from '../src/Root';
@@ -31,13 +31,13 @@ export async function mountApp(phone: Phone) {
 
 /** A new install, on its Welcome screen. */
 export function installApp(options: PhoneOptions = {}) {
-  return launchApp(createPhone({ crypto: nodeCrypto, ...options }));
+  return launchApp(createPhone({ crypto: quickCrypto, ...options }));
 }
 
 /** A phone that holds a vault, with the app not running. */
 export async function phoneWithVault(options: VaultOptions = {}) {
   jest.useRealTimers();
-  const { phone } = await openVault({ crypto: nodeCrypto, ...options });
+  const { phone } = await openVault(options);
   phone.kill();
   return phone;
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createRestoredVault, } from './backupSteps';
+import { createRestoredVault } from './backupSteps';
 import { changePassword } from '../../src/actions/changePassword';
 import { dateInName } from '../../src/backup/automatic/names';
 import { formatDateTime } from '../../src/i18n/formatDates';
@@ -9,7 +9,6 @@ import { addAndWait, backedUpPhotos, backedUpVault, DAY, jsonPaths, soon } from 
 import { BACKUP_PASSWORD } from '../backups';
 import { pinEntry } from '../entries';
 import { attach, damagePart, storedFileIds } from '../files';
-import { quickCrypto as crypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
 import { openSetting, showSetting, tap, type } from '../user';
 
@@ -33,13 +32,13 @@ async function launch({ app }, password = PASSWORD) {
 
 describe('setting up', () => {
   async function atPasswordStep() {
-    const phone = await openApp({ crypto, entries: [pinEntry('Safe', '4821')] });
+    const phone = await openApp({ entries: [pinEntry('Safe', '4821')] });
     await openSetting('Automatic backups');
     return chooseFolder(phone);
   }
 
   it('says that a folder on the phone is lost with it', async () => {
-    await openApp({ crypto });
+    await openApp();
     await openSetting('Automatic backups');
     expect(await screen.findByText(/is lost with the device/)).toBeVisible();
   });
@@ -169,7 +168,7 @@ describe('restoring from a folder', () => {
   }
 
   async function startRestore(folder?) {
-    const phone = await installApp({ crypto });
+    const phone = await installApp();
     await tap('Restore from backup');
     await chooseFolder(phone, folder);
     return phone;
@@ -219,7 +218,7 @@ describe('restoring from a folder', () => {
 
   it('also merges into a vault', async () => {
     const { folder } = await backedUpPhotos();
-    const phone = await openApp({ crypto });
+    const phone = await openApp();
     await openSetting('Import backup');
     await chooseFolder(phone, folder);
     await openBackup(jsonPaths(folder)[0]);

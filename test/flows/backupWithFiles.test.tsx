@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
-import {
-  createRestoredVault,
-  exportWithMasterPassword,
-  openBackupFile,
-} from './backupSteps';
+import { createRestoredVault, exportWithMasterPassword, openBackupFile } from './backupSteps';
 import { installApp, launchApp, openApp, stayAway, unlock } from '../app';
 import { exportedPhotos, zippedWithout } from '../backupZips';
 import { damagePart, storedFileIds } from '../files';
-import { quickCrypto as crypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
 import { openSetting, settle, tap, type } from '../user';
 
@@ -106,7 +101,7 @@ describe('exporting', () => {
 
 describe('importing', () => {
   async function openPreviewOf(bytes) {
-    const phone = await openApp({ crypto });
+    const phone = await openApp();
     phone.files.queuePick('backup', bytes);
     await openSetting('Import backup');
     await openBackupFile();
@@ -159,7 +154,7 @@ describe('importing', () => {
 
 describe('restoring a backup that lacks a file', () => {
   async function startRestore() {
-    const phone = await installApp({ crypto });
+    const phone = await installApp();
     phone.files.queuePick('backup', zippedWithout(photos.zip, photos.front));
     await tap('Restore from backup');
     await openBackupFile();

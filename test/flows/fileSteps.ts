@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, unlock } from '../app';
 import { makeEntry, roleField } from '../entries';
 import { attach, makeContent } from '../files';
-import { nodeCrypto } from '../phone/crypto';
 import { pictureContent } from '../phone/pictures';
 import { openVault } from '../stores';
 
@@ -18,7 +17,7 @@ export const visa = makeContent('visa.pdf', 300_000, 'application/pdf');
 /** The app on its list, with these files in the passport. `prepare` gets the stores and the fields. */
 export async function openAppWithFiles(contents, prepare = async (app, fields) => {}) {
   jest.useRealTimers();
-  const app = await openVault({ crypto: nodeCrypto, entries: [passport] });
+  const app = await openVault({ entries: [passport] });
   const fields = [];
   for (const content of contents) fields.push(await attach(app, passport, content));
   await prepare(app, fields);
