@@ -15,7 +15,25 @@ const ES_MODULE_PACKAGES = [
   'saxen',
 ];
 
+// In Jest's sandbox, each use of a global is a slow call. These become local to every module.
+// Symbol cannot, because react-native-svg declares a class of that name.
+const BUSY_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Promise',
+  'Set',
+  'String',
+  'Uint8Array',
+  'WeakMap',
+];
+
 const shared = {
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFiles: ['<rootDir>/test/setUpAes.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

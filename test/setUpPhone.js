@@ -22,3 +22,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `innerpocket://${path}`,
 }));
+
+// React records a stack for every element that it makes. Jest's depth of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
