@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
+import type { Clock } from './day';
 import { answerError } from './errors';
 import { dropForwardedPorts } from './forwardedFor';
 import { logRequest } from './logging';
@@ -15,12 +16,11 @@ import { getRescueRoute, putRescueRoute } from './routes/rescues';
 import type { Store } from './store';
 import { limitUploads } from './uploads';
 import { requireVaultId } from './visit';
-import type { Clock } from '../../src/services/system';
 import { HEADERS } from '../../src/sync/wire';
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   store: Store;
-  clock: Pick<Clock, 'now'>;
+  clock: Clock;
   /** Each limit is for one address. */
   rateLimitPerMinute: number;
   newSpacesPerDay: number;
@@ -43,6 +43,9 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
 
   app.addHook('onRequest', dropForwardedPorts);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.addHook('onResponse', logRequest);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

@@ -1,8 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 
-import { type Day, dayOf, secondsUntilNextDay } from './day';
+import { type Clock, type Day, dayOf, secondsUntilNextDay } from './day';
 import { Refusal } from './refusal';
-import type { Clock } from '../../src/services/system';
 
 /** Bounds the memory to about 100 MB. Reaching it starts every address's count again. */
 const MAX_ADDRESSES = 1_000_000;
@@ -13,11 +12,7 @@ export interface DailyBudget {
   spend(ip: string, amount: number): void;
 }
 
-export function createDailyBudget(
-  limit: number,
-  refusal: string,
-  clock: Pick<Clock, 'now'>,
-): DailyBudget {
+export function createDailyBudget(limit: number, refusal: string, clock: Clock): DailyBudget {
   const spentBy = new Map<string, number>();
   let countedDay: Day | undefined;
 

@@ -1,6 +1,10 @@
 /** A day in UTC, as `YYYY-MM-DD`. */
 export type Day = string;
 
+export interface Clock {
+  now(): Date;
+}
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function dayOf(time: Date): Day {

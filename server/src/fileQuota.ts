@@ -5,7 +5,7 @@ export interface FileUsage {
   partBytes: number;
 }
 
-/** `storedBytes` is the size of the part that this one replaces. A full space can still be healed. */
+/** `storedBytes` is the size of the part that this one replaces, so a full space can mend a part. */
 export function hasRoomForPart(
   { partCount, partBytes }: FileUsage,
   storedBytes: number | undefined,

@@ -10,6 +10,11 @@ export function rescueKeyOf(rescueId: string): RescueKey {
   return sha256(rescueId);
 }
 
+/** A key as the database's columns hold it. */
+export function keyBytes(key: SpaceKey | RescueKey): Buffer {
+  return Buffer.from(key, 'hex');
+}
+
 function sha256(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }

@@ -1,16 +1,12 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { createDailyBudget } from './dailyBudget';
-import type { Clock } from '../../src/services/system';
+import type { Clock } from './day';
 
 const OVER_BUDGET = 'This address has uploaded too much today.';
 
 /** Every route that stores something takes a body, so counting all bodies leaves none out. */
-export function limitUploads(
-  app: FastifyInstance,
-  clock: Pick<Clock, 'now'>,
-  mibPerDay: number,
-): void {
+export function limitUploads(app: FastifyInstance, clock: Clock, mibPerDay: number): void {
   const limit = mibPerDay * 1024 * 1024;
   // Files are counted apart, so that a day of them cannot keep an entry out.
   const forFiles = createDailyBudget(limit, OVER_BUDGET, clock);

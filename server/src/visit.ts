@@ -2,9 +2,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { authenticate } from './bearer';
 import { createDailyBudget } from './dailyBudget';
-import { dayOf } from './day';
+import { type Clock, dayOf } from './day';
 import type { Visit } from './store';
-import type { Clock } from '../../src/services/system';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,14 +17,13 @@ const OVER_BUDGET = 'This address has made too many spaces today.';
 /** Makes every route of this scope take a vault ID, and gives its requests their `visit`. */
 export function requireVaultId(
   scope: FastifyInstance,
-  clock: Pick<Clock, 'now'>,
+  clock: Clock,
   newSpacesPerDay: number,
 ): void {
   const newSpaces = createDailyBudget(newSpacesPerDay, OVER_BUDGET, clock);
   scope.decorateRequest('visit');
   // After the rate limit has counted the request, and before its body is read.
-  scope.addHook('preParsing', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  scope.addHook('preParsing', async (request) => {
     request.visit = {
       space: authenticate(request),
       day: dayOf(clock.now()),

@@ -1,4 +1,5 @@
 import type { Database, Query } from './database';
+import { keyBytes } from '../keys';
 import { deleteBatchOfParts } from './partBatches';
 import { lockSpace, markUsed } from './spaces';
 import type { WireFile } from '../../../src/sync/wire';
@@ -11,7 +12,11 @@ const LIST_FILES = `
   SELECT file AS id, count(*)::integer AS parts, sum(octet_length(sealed))::integer AS bytes
   FROM file_parts WHERE space = $1 GROUP BY file`;
 
-const THE_PART = 'FROM file_parts WHERE space = $1 AND file = $2 AND index = $3';
+const READ_PART = 'SELECT sealed FROM file_parts WHERE space = $1 AND file = $2 AND index = $3';
+
+const READ_PART_SIZE = `
+  SELECT octet_length(sealed) AS bytes
+  FROM file_parts WHERE space = $1 AND file = $2 AND index = $3`;
 
 /** The trigger `tally_part` keeps up the space's usage. */
 const WRITE_PART = `
@@ -29,12 +34,11 @@ export function putPart(
   { id, index }: PartPlace,
   sealed: Buffer,
 ): Promise<PartOutcome> {
-  const place = [Buffer.from(visit.space, 'hex'), id, index];
+  const place = [keyBytes(visit.space), id, index];
   return database.transaction(async (query) => {
     const space = await lockSpace(query, visit);
     if (space.erased) return 'erased';
-    const readSize = `SELECT octet_length(sealed) AS bytes ${THE_PART}`;
-    const [stored] = await query<{ bytes: number }>(readSize, place);
+    const [stored] = await query<{ bytes: number }>(READ_PART_SIZE, place);
     if (!hasRoomForPart(space, stored?.bytes, sealed.length)) return 'full';
     await query(WRITE_PART, [...place, sealed]);
     return 'written';
@@ -47,7 +51,7 @@ export function readPart(
   { id, index }: PartPlace,
 ): Promise<Buffer | null | 'erased'> {
   return unlessErased(database, visit, async (query, key) => {
-    const [part] = await query<{ sealed: Buffer }>(`SELECT sealed ${THE_PART}`, [key, id, index]);
+    const [part] = await query<{ sealed: Buffer }>(READ_PART, [key, id, index]);
     return part?.sealed ?? null;
   });
 }
@@ -65,7 +69,7 @@ export async function deleteFile(
     const outcome = await unlessErased(database, visit, async (query, key) => {
       // A PUT locks the space before the part. The other order could deadlock with it.
       await query('SELECT FROM spaces WHERE key = $1 FOR UPDATE', [key]);
-      return (await deleteBatchOfParts(query, key, id)) ? 'deleted' : 'unfinished';
+      return deleteBatchOfParts(query, key, id);
     });
     if (outcome !== 'unfinished') return outcome;
   }
@@ -89,7 +93,7 @@ function unlessErased<Result>(
   { space, day }: Visit,
   work: (query: Query, key: Buffer) => Promise<Result>,
 ): Promise<Result | 'erased'> {
-  const key = Buffer.from(space, 'hex');
+  const key = keyBytes(space);
   return database.transaction(async (query) => {
     const [row] = await query<{ erased: boolean; isFirstUseToday: boolean }>(READ_SPACE, [
       key,

@@ -21,11 +21,12 @@ export async function removeSpacesUnusedSince(database: Database, day: Day): Pro
   }
 }
 
+/** False when no space is due. */
 async function removeOne(query: Query, day: Day): Promise<boolean> {
   const [space] = await query<{ key: Buffer }>(LOCK_IDLE_SPACE, [day]);
   if (!space) return false;
   // A space with many parts takes several turns.
-  if (!(await deleteBatchOfParts(query, space.key))) return true;
+  if ((await deleteBatchOfParts(query, space.key)) === 'unfinished') return true;
   await query('DELETE FROM blobs WHERE space = $1', [space.key]);
   await query(REMOVE_SPACE, [space.key]);
   return true;

@@ -8,12 +8,12 @@ const DELETE_BATCH = `
     SELECT ctid FROM file_parts WHERE space = $1 AND ($2::text IS NULL OR file = $2) LIMIT $3
   )) RETURNING 1`;
 
-/** Deletes some parts of a locked space, or of one file in it. True when none is left. */
+/** Deletes some parts of a locked space, or of one file in it. */
 export async function deleteBatchOfParts(
   query: Query,
   key: Buffer,
   fileId: string | null = null,
-): Promise<boolean> {
+): Promise<'deleted' | 'unfinished'> {
   const deleted = await query(DELETE_BATCH, [key, fileId, PARTS_A_BATCH]);
-  return deleted.length < PARTS_A_BATCH;
+  return deleted.length < PARTS_A_BATCH ? 'deleted' : 'unfinished';
 }

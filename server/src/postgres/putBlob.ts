@@ -1,5 +1,6 @@
 import { type BlobRow, toBlob } from './blobRow';
 import type { Database, Query } from './database';
+import { keyBytes } from '../keys';
 import { lockSpace } from './spaces';
 import type { WireBlob } from '../../../src/sync/wire';
 import { judgePut, type PutOutcome, type PutRequest } from '../putRules';
@@ -29,7 +30,7 @@ export function putBlob(
   visit: Visit,
   request: PutRequest,
 ): Promise<PutOutcome> {
-  const key = Buffer.from(visit.space, 'hex');
+  const key = keyBytes(visit.space);
   return database.transaction(async (query) => {
     const state = await lockSpace(query, visit);
     const [stored] = await query<BlobRow>(READ_BLOB, [key, request.blob.id]);

@@ -1,5 +1,6 @@
 import { type BlobRow, toBlob } from './blobRow';
 import type { Database } from './database';
+import { keyBytes } from '../keys';
 import { markUsed } from './spaces';
 import { MAX_PAGE_BLOBS } from '../../../src/sync/wire';
 import type { PageRequest, SpacePage, Visit } from '../store';
@@ -43,7 +44,7 @@ export function readPage(
   { space, day }: Visit,
   { afterPosition, maxCiphertextBytes }: PageRequest,
 ): Promise<SpacePage> {
-  const key = Buffer.from(space, 'hex');
+  const key = keyBytes(space);
   return database.transaction(async (query) => {
     const values = [key, afterPosition, MAX_PAGE_BLOBS, maxCiphertextBytes, day];
     const rows = await query<PageRow>(READ_PAGE, values);

@@ -1,6 +1,7 @@
 import { DatabaseError } from 'pg';
 
 import type { Database } from './database';
+import { keyBytes } from '../keys';
 import { lockSpace, markUsed } from './spaces';
 import type { WireRescueRecord } from '../../../src/sync/wire';
 import type { Day } from '../day';
@@ -20,7 +21,7 @@ export async function putRescue(
     return await database.transaction(async (query) => {
       const { erased } = await lockSpace(query, visit);
       if (erased) return 'erased';
-      await query(WRITE_RESCUE, [Buffer.from(visit.space, 'hex'), Buffer.from(key, 'hex'), record]);
+      await query(WRITE_RESCUE, [keyBytes(visit.space), keyBytes(key), record]);
       return 'written';
     });
   } catch (error) {
@@ -39,7 +40,7 @@ export function readRescue(
   return database.transaction(async (query) => {
     const [row] = await query<{ space: Buffer; body: WireRescueRecord }>(
       'SELECT space, body FROM rescues WHERE key = $1',
-      [Buffer.from(key, 'hex')],
+      [keyBytes(key)],
     );
     if (!row) return null;
     await markUsed(query, row.space, day);

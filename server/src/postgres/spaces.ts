@@ -1,4 +1,5 @@
 import type { Database, Query } from './database';
+import { keyBytes } from '../keys';
 import { deleteBatchOfParts } from './partBatches';
 import type { Day } from '../day';
 import type { FileUsage } from '../fileQuota';
@@ -14,7 +15,7 @@ const LOCK_SPACE = `
          used_on < $2 AS "isFirstUseToday"
   FROM spaces WHERE key = $1 FOR UPDATE`;
 
-/** Apart from the lock, so that it sees the start position left by a removal that the lock met. */
+/** A statement of its own, so that it sees the start position of a removal that the lock waited for. */
 const CREATE_SPACE = `
   INSERT INTO spaces (key, used_on, start_position, counter)
   SELECT $1, $2, start_position, start_position FROM new_spaces
@@ -29,7 +30,7 @@ const MARK_ERASED = `
 
 /** Makes the space if need be, notes its use, and locks its row until the commit. */
 export async function lockSpace(query: Query, visit: Visit): Promise<SpaceState & FileUsage> {
-  const key = Buffer.from(visit.space, 'hex');
+  const key = keyBytes(visit.space);
   let [space] = await query<LockedSpace>(LOCK_SPACE, [key, visit.day]);
   if (!space) {
     const created = await query(CREATE_SPACE, [key, visit.day]);
@@ -49,13 +50,13 @@ export async function markUsed(query: Query, key: Buffer, day: Day): Promise<voi
 }
 
 export function eraseSpace(database: Database, visit: Visit): Promise<boolean> {
-  const key = Buffer.from(visit.space, 'hex');
+  const key = keyBytes(visit.space);
   return database.transaction(async (query) => {
     const { erased } = await lockSpace(query, visit);
     if (erased) return false;
     await query(MARK_ERASED, [key]);
     await query('DELETE FROM blobs WHERE space = $1', [key]);
-    // Nobody can read the rest, which `deletePartsOfErasedSpaces` takes.
+    // Any further parts can no longer be read, and `deletePartsOfErasedSpaces` deletes them.
     await deleteBatchOfParts(query, key);
     return true;
   });

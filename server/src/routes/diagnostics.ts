@@ -1,14 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 
 import { reportSchema } from '../../../src/diagnostics/report';
-import type { Clock } from '../../../src/services/system';
-import { dayOf } from '../day';
+import { type Clock, dayOf } from '../day';
 import { parsePart } from '../refusal';
 import type { Store } from '../store';
 
 export async function diagnosticsRoutes(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
+  { store, clock }: { store: Store; clock: Clock },
 ): Promise<void> {
   app.post('/diagnostics', async (request, reply) => {
     const report = parsePart('body', reportSchema, request.body);

@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
-import type { Clock } from '../../../src/services/system';
 import {
   ciphertextBytes,
   MAX_PAIRING_BYTES,
@@ -9,6 +8,7 @@ import {
   pairingIdSchema,
   pairingSchema,
 } from '../../../src/sync/wire';
+import type { Clock } from '../day';
 import { parsePart, Refusal } from '../refusal';
 import type { Store } from '../store';
 
@@ -16,7 +16,7 @@ const pathSchema = v.object({ id: pairingIdSchema });
 
 export async function pairingRoutes(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
+  { store, clock }: { store: Store; clock: Clock },
 ): Promise<void> {
   app.put('/pairings/:id', async (request, reply) => {
     const { id } = parsePart('path', pathSchema, request.params);

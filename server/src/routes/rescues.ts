@@ -1,14 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
-import type { Clock } from '../../../src/services/system';
 import {
   ciphertextBytes,
   MAX_RESCUE_BYTES,
   rescueIdSchema,
   rescueSchema,
 } from '../../../src/sync/wire';
-import { dayOf } from '../day';
+import { type Clock, dayOf } from '../day';
 import { rescueKeyOf } from '../keys';
 import { ERASED, parsePart, Refusal } from '../refusal';
 import type { Store } from '../store';
@@ -34,10 +33,9 @@ export async function putRescueRoute(
 /** It takes no vault ID, since that is what the caller has lost. */
 export async function getRescueRoute(
   app: FastifyInstance,
-  { store, clock }: { store: Store; clock: Pick<Clock, 'now'> },
+  { store, clock }: { store: Store; clock: Clock },
 ): Promise<void> {
-  app.get('/rescues/:id', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  app.get('/rescues/:id', async (request) => {
     const { id } = parsePart('path', pathSchema, request.params);
     const record = await store.readRescue(rescueKeyOf(id), dayOf(clock.now()));
     if (!record) throw new Refusal(404, 'There is no rescue record with this ID.');

@@ -11,7 +11,7 @@ import { describePulling } from './pulling';
 import { describePutting } from './putting';
 import { describeRescues } from './rescues';
 
-/** What the API must do, whichever store is behind it. `setFileUsage` spares really filling a space. */
+/** What the API must do with any store. `setFileUsage` makes a space count as full of files. */
 export function describeContract(store, { setFileUsage }) {
   describeAccess(store);
   describePutting(store);

@@ -35,6 +35,12 @@ export function describePairings(store) {
       expect((await ask()).body).toEqual({ isWaiting: false });
     });
 
+    it('keeps the answer that it is waiting out of caches', async () => {
+      const { headers } = await api.send({ method: 'GET', path: `/pairings/${id}` });
+
+      expect(headers['cache-control']).toBe('no-store');
+    });
+
     it('is not found under another ID', async () => {
       expect((await claimPairing(api, newPairingId())).status).toBe(404);
     });
