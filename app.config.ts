@@ -50,6 +50,58 @@ function withoutGoogleReports(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** The camera permission implies that both are required, which would hide the app from some tablets. */
+function withOptionalCamera(config: ExpoConfig): ExpoConfig {
+  const features = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
+  return withAndroidManifest(config, (manifest) => {
+    const root = manifest.modResults.manifest;
+    const others = root['uses-feature']?.filter(({ $ }) => !features.includes($['android:name']));
+    const optional = features.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' as const },
+    }));
+    root['uses-feature'] = [...(others ?? []), ...optional];
+    return manifest;
+  });
+}
+
+/** Apple's codes for why the app and its libraries call each kind of API. */
+const API_REASONS = {
+  // To see whether a file fits before it is written.
+  DiskSpace: ['E174.1'],
+  // For the app's own files, and for those that the user picks.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // To measure time that has passed, as the auto-lock does.
+  SystemBootTime: ['35F9.1'],
+  // For settings that only this app reads.
+  UserDefaults: ['CA92.1'],
+};
+
+/** All that reaches the server. docs/releasing.md gives the same answers for the stores' forms. */
+const COLLECTED_DATA = [
+  // Diagnostics carry no identifier. One of their events says how a purchase ended.
+  { type: 'CrashData', purpose: 'AppFunctionality', isLinked: false },
+  { type: 'ProductInteraction', purpose: 'Analytics', isLinked: false },
+  { type: 'PurchaseHistory', purpose: 'Analytics', isLinked: false },
+  // Sync keeps sealed entries and files under a random vault ID, which Apple counts as a link.
+  { type: 'OtherUserContent', purpose: 'AppFunctionality', isLinked: true },
+  { type: 'UserID', purpose: 'AppFunctionality', isLinked: true },
+];
+
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyTrackingDomains: [],
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(({ type, purpose, isLinked }) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: isLinked,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: [`NSPrivacyCollectedDataTypePurpose${purpose}`],
+  })),
+};
+
 const config: ExpoConfig = {
   name: 'Innerpocket',
   slug: 'innerpocket',
@@ -64,6 +116,9 @@ const config: ExpoConfig = {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,
     infoPlist: { ...iosPermissionTexts('en'), CFBundleAllowMixedLocalizations: true },
+    privacyManifests,
+    // The app brings its own AES, from OpenSSL, and does not rely on the system's alone.
+    config: { usesNonExemptEncryption: true },
   },
   android: {
     package: IDENTIFIER,
@@ -114,4 +169,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withoutGoogleReports(withoutPushEntitlement(config));
+export default withOptionalCamera(withoutGoogleReports(withoutPushEntitlement(config)));

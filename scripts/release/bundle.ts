@@ -13,11 +13,6 @@ interface ExportedFiles {
   assets: { path: string }[];
 }
 
-/** Takes paths as a source map has them: from the project's root, with a leading slash. */
-function developmentFiles(sources: string[]): string[] {
-  return sources.filter((path) => DEVELOPMENT_FOLDERS.some((folder) => path.startsWith(folder)));
-}
-
 function readJson<Content>(folder: string, file: string): Content {
   return JSON.parse(readFileSync(join(folder, file), 'utf8'));
 }
@@ -34,8 +29,8 @@ function megabytes(folder: string, files: string[]): string {
   return `${(bytes / 1e6).toFixed(2)} MB`;
 }
 
-/** Exports the release, prints its size and returns what is wrong with it. */
-export function checkBundle(platform: Platform): string[] {
+/** Exports the release and prints its size. Each path is from the project's root, like `/index.ts`. */
+export function bundledFiles(platform: Platform): string[] {
   const folder = mkdtempSync(join(tmpdir(), 'innerpocket-export-'));
   const hadExpoFolder = existsSync('.expo');
   try {
@@ -45,12 +40,19 @@ export function checkBundle(platform: Platform): string[] {
     console.log(`${platform}: ${megabytes(folder, [bundle])} of ${format}, ${assetSize} of assets`);
 
     const { sources } = readJson<{ sources: string[] }>(folder, `${bundle}.map`);
-    // Were the paths ever written another way, no development file would be recognised.
-    if (!sources.includes('/index.ts')) return [`The ${platform} source map lacks /index.ts.`];
-    return developmentFiles(sources).map((path) => `The ${platform} bundle holds ${path}.`);
+    // Were the paths ever written another way, no file would be recognised.
+    if (!sources.includes('/index.ts'))
+      throw new Error(`The ${platform} source map lacks /index.ts.`);
+    return sources;
   } finally {
     rmSync(folder, { recursive: true, force: true });
     // An export always writes its log there.
     if (!hadExpoFolder) rmSync('.expo', { recursive: true, force: true });
   }
+}
+
+export function checkDevelopmentFiles(bundled: string[]): string[] {
+  return [...new Set(bundled)]
+    .filter((path) => DEVELOPMENT_FOLDERS.some((folder) => path.startsWith(folder)))
+    .map((path) => `A bundle holds ${path}.`);
 }

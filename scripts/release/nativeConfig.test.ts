@@ -42,6 +42,18 @@ it('refuses a build without the scene life cycle', () => {
   expect(problems).toEqual([expect.stringContaining('scene life cycle is off')]);
 });
 
+it('refuses a build that does not declare its encryption', () => {
+  const problems = problemsAfter(({ infoPlist }) => delete infoPlist.ITSAppUsesNonExemptEncryption);
+  expect(problems).toEqual([expect.stringContaining('its own encryption')]);
+});
+
+it('refuses a manifest that leaves the camera and its autofocus required', () => {
+  expect(problemsAfter(({ manifest }) => delete manifest['uses-feature'])).toEqual([
+    'Android requires android.hardware.camera.',
+    'Android requires android.hardware.camera.autofocus.',
+  ]);
+});
+
 it('refuses a manifest that blocks no permission', () => {
   const problems = problemsAfter(({ manifest }) => delete manifest['uses-permission']);
   expect(problems).toContain('Android does not block RECORD_AUDIO.');

@@ -19,6 +19,9 @@ const UNWANTED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** The camera permission makes each of these required, unless the manifest says otherwise. */
+const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
+
 /** Expo's class, which opens the window and starts React Native in it. */
 const SCENE_DELEGATE = 'EXExpoAppSceneDelegate';
 
@@ -59,6 +62,9 @@ export function checkIosConfig({ ios, locales, infoPlist, entitlements }: Native
   if ('NSMicrophoneUsageDescription' in infoPlist) problems.push('iOS asks for the microphone.');
   if ('aps-environment' in entitlements) problems.push('iOS has the push entitlement.');
   if (!ios?.supportsTablet) problems.push('iPad support is off.');
+  if (infoPlist.ITSAppUsesNonExemptEncryption !== true) {
+    problems.push('iOS does not declare that the app brings its own encryption.');
+  }
   if (sceneDelegateOf(infoPlist.UIApplicationSceneManifest) !== SCENE_DELEGATE) {
     problems.push('The scene life cycle is off, so a build for iOS 27 would stop at launch.');
   }
@@ -75,8 +81,15 @@ export function checkAndroidConfig({ manifest }: NativeConfig): string[] {
     (manifest['uses-permission'] ?? []).some(
       ({ $ }) => $['android:name'] === `android.permission.${name}` && $['tools:node'] === 'remove',
     );
+  const isOptional = (name: string): boolean =>
+    (manifest['uses-feature'] ?? []).some(
+      ({ $ }) => $['android:name'] === name && $['android:required'] === 'false',
+    );
 
   const problems = [];
+  for (const name of CAMERA_FEATURES) {
+    if (!isOptional(name)) problems.push(`Android requires ${name}.`);
+  }
   for (const name of UNWANTED_PERMISSIONS) {
     if (!isBlocked(name)) problems.push(`Android does not block ${name}.`);
   }

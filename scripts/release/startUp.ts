@@ -18,7 +18,7 @@ const DEFERRED = [
   /^node_modules\/papaparse\//,
   /^node_modules\/react-native-zoom-toolkit\//,
   /^node_modules\/saxen\//,
-  /^src\/components\/about\/licences\.json$/,
+  /^src\/components\/licences\//,
   /^src\/i18n\/locales\/(?!en\.json)/,
   /^src\/importers\//,
 ];
