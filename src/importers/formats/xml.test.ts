@@ -55,12 +55,13 @@ describe('parseXml', () => {
     expect((await parseRows(xml)).rows).toHaveLength(1);
   });
 
-  describe('with settings that nobody reads', () => {
-    const parse = (xml) => parseXml(xml, { name: 'row', take: () => {}, unread: ['Icon'] });
+  describe('with elements that nobody reads', () => {
+    const parse = (xml) =>
+      parseXml(xml, { name: 'row', take: () => {}, unread: /<Icon>\d<\/Icon>/g });
 
     it('leaves them out', async () => {
-      const top = await parse('<top><Icon>7</Icon><IconName>a</IconName><Icon /></top>');
-      expect(top.children).toMatchObject([{ name: 'IconName' }]);
+      const top = await parse('<top><Icon>7</Icon><Name>a</Name><Icon>8</Icon></top>');
+      expect(top.children).toMatchObject([{ name: 'Name' }]);
     });
 
     it('keeps text that only looks like one', async () => {

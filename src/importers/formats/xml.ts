@@ -17,8 +17,8 @@ export interface Records {
   take(record: XmlElement, parent: XmlElement): void;
   /** Sees each element that has this attribute, in the file's order and before its record. */
   marked?: { attribute: string; take: Records['take'] };
-  /** The names of settings that nobody reads. Parsing them can be a third of the work. */
-  unread?: string[];
+  /** A global pattern for whole elements that nobody reads. They are dropped to save parsing them. */
+  unread?: RegExp;
 }
 
 const PIECE_LENGTH = 32_768;
@@ -44,9 +44,8 @@ const STANDARD_ENTITIES: Record<string, string> = {
 export async function parseXml(xml: string, records?: Records): Promise<XmlElement> {
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
   const parser = createTreeBuilder(document, records);
-  const withoutUnread = settingsRemover(records?.unread ?? []);
   await forEachInSlices(piecesOf(xml), (piece) => {
-    parser.write(withoutUnread(withLineFeeds(piece)));
+    parser.write(withoutUnread(withLineFeeds(piece), records?.unread));
   });
   parser.end();
 
@@ -119,11 +118,9 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
   return parser;
 }
 
-/** Only an element that holds one word or nothing is removed. In CDATA, it is the user's text. */
-function settingsRemover(names: string[]): (piece: string) => string {
-  const setting = new RegExp(`<(${names.join('|')})(?: ?/>|>[\\w#+/:=-]*</\\1>)\\s*`, 'g');
-  return (piece) =>
-    names.length === 0 || piece.includes('<![CDATA[') ? piece : piece.replace(setting, '');
+/** What looks like an element in a CDATA section is the user's text. */
+function withoutUnread(piece: string, unread?: RegExp): string {
+  return unread && !piece.includes('<![CDATA[') ? piece.replace(unread, '') : piece;
 }
 
 /** Cuts only before a "<". saxen misreads an attribute that is cut after a ">" in its value. */

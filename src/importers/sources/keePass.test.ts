@@ -65,6 +65,7 @@ describe('a KeePass export', () => {
     ['  ', '  '],
     [' a &lt;b&gt; &amp;amp; ', ' a <b> &amp; '],
     ['a> ', 'a> '],
+    ['<![CDATA[a<Tags/>b]]>', 'a<Tags/>b'],
   ])('reads the value "%s" as "%s"', async (written, meant) => {
     const entry = await readEntry(file.replace('tide pool', written), 'Mail');
     expect(templateOf(entry).password).toBe(meant);

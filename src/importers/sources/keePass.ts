@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 
 import { bytesIn, fileOf, readFilePool } from './keePassFiles';
 import { referenceResolver, type KeePassItem } from './keePassReferences';
+import { UNREAD_ELEMENTS } from './keePassUnread';
 import { decodeBase64 } from '../../lib/base64';
 import { littleEndian } from '../../lib/byteReader';
 import type { Crypto } from '../../services/crypto';
@@ -12,7 +13,6 @@ import { ImportError, orDamaged } from '../importError';
 import {
   checkItemCount,
   isFilled,
-  keys,
   sourceField,
   type Export,
   type Skipped,
@@ -27,8 +27,6 @@ const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 const PASSKEY_PREFIX = 'KPEX_PASSKEY_';
 const EIGHT_BYTES_IN_BASE64 = /^[A-Za-z\d+/]{10}A=$/;
 const SECONDS_FROM_YEAR_1_TO_1970 = 62_135_596_800;
-const SETTINGS = keys(`IconID CustomIconUUID ForegroundColor BackgroundColor QualityCheck
-  LastAccessTime UsageCount LocationChanged PreviousParentGroup Enabled DataTransferObfuscation`);
 
 /** What the XML inside a database needs from around it. */
 export interface Envelope {
@@ -58,7 +56,7 @@ export async function readKeePass(
       attribute: 'Protected',
       take: (element, parent) => unprotect(element, parent, crypto, envelope),
     },
-    unread: SETTINGS,
+    unread: UNREAD_ELEMENTS,
   });
   if (file.name !== 'KeePassFile') throw new ImportError('unknownFile');
   const meta = childNamed(file, 'Meta');
