@@ -1,8 +1,10 @@
+import { createI18n } from './i18n';
+import { LANGUAGES } from './languages';
 import { matchLanguage } from './matchLanguage';
 
+const NodePluralRules = Intl.PluralRules;
 // As on the phone, whose engine has none.
 delete Intl.PluralRules;
-const { createI18n } = jest.requireActual('./i18n');
 
 function formFor(tag, count) {
   const i18n = createI18n();
@@ -18,8 +20,19 @@ it.each([
   ['ar', 2, 'two'],
   ['ar', 7, 'few'],
   ['ar', 11, 'many'],
+  ['ar', 1003, 'few'],
+  ['ar', 1011, 'many'],
+  ['fr', 1_000_000, 'many'],
   ['pt-PT', 0, 'other'],
   ['ja', 1, 'other'],
 ])('in %s, %i takes the form "%s"', (tag, count, form) => {
   expect(formFor(tag, count)).toBe(`list.count_${form}`);
+});
+
+it.each(LANGUAGES)("agrees with Node's own rules for $tag, up to 1,200", ({ tag }) => {
+  createI18n();
+  const counts = Array.from({ length: 1201 }, (_, count) => count);
+  const [ours, nodes] = [new Intl.PluralRules(tag), new NodePluralRules(tag)];
+
+  expect(counts.filter((count) => ours.select(count) !== nodes.select(count))).toEqual([]);
 });

@@ -1,8 +1,7 @@
-// Hermes has no Intl.PluralRules, and without it i18next picks wrong plural forms in silence.
-import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import english from './locales/en.json';
+import { providePluralRules } from './pluralRules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,6 +11,7 @@ declare module 'i18next' {
 
 /** Starts in English. Another language's strings are loaded when it is chosen. */
 export function createI18n(): I18n {
+  providePluralRules();
   const i18n = createInstance();
   void i18n.init({
     lng: 'en',
