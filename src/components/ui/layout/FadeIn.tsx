@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import type { View, ViewProps } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
@@ -10,19 +10,26 @@ interface FadeInProps extends ViewProps {
 
 export function FadeIn({ motion = 'rise', style, ...props }: FadeInProps): ReactNode {
   const reducedMotion = useReducedMotion();
-  return <Animated.View style={[style, !reducedMotion && entrances[motion]]} {...props} />;
+  // Reanimated starts the animation only after the first commit, which would show the view whole
+  // for a frame. From the second commit on, it puts in the animation's own opacity.
+  const [hasStarted, setStarted] = useState(false);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must last exactly one render
+  useLayoutEffect(() => setStarted(true), []);
+
+  const entrance = [styles.entrance, styles[motion], !hasStarted && styles.unseen];
+  return <Animated.View style={[style, !reducedMotion && entrance]} {...props} />;
 }
 
-const entrances = css.create({
+const styles = css.create({
+  unseen: { opacity: 0 },
+  entrance: { animationFillMode: 'backwards', animationTimingFunction: 'ease-out' },
   rise: {
     animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY: 12 }] } }),
     animationDuration: 250,
-    animationTimingFunction: 'ease-out',
   },
   grow: {
     animationName: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.94 }] } }),
     animationDuration: 180,
-    animationTimingFunction: 'ease-out',
   },
   still: {
     animationName: css.keyframes({ from: { opacity: 0 } }),
