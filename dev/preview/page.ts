@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import type { Network } from '../../src/services/api';
 import type { Mail, Review } from '../../src/services/support';
@@ -36,8 +36,9 @@ export function keepCoveredScreensLaidOut(): void {
 
 /** Makes up for what react-native-web does differently, so that the app need not know of it. */
 export function imitatePhoneViews(): void {
-  // react-native-web lacks this method.
+  // react-native-web lacks these methods.
   AccessibilityInfo.sendAccessibilityEvent = () => {};
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
   addStyles(`
     /* A sheet that slides in from below the screen does not make the page longer. */

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,9 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '../../../constants/layout';
+import { NotePressContext } from '../overlays/Layer';
+
+type Handler<Event> = (event: Event) => void;
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -16,11 +19,36 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed or disabled. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  onLongPress,
+  onAccessibilityAction,
+  ref,
+  ...props
+}: TouchableProps): ReactNode {
+  const view = useRef<View>(null);
+  const notePress = use(NotePressContext);
+  useImperativeHandle(ref, () => view.current as View, []);
+
+  /** Any of the three may open a dialog, which gives a screen reader's focus back as it closes. */
+  function noted<Event>(handler?: Handler<Event> | null): Handler<Event> | undefined {
+    if (!handler) return undefined;
+    return (event) => {
+      notePress?.(view);
+      handler(event);
+    };
+  }
+
   return (
     <Pressable
+      ref={view}
       role="button"
       disabled={disabled}
+      onPress={noted(onPress)}
+      onLongPress={noted(onLongPress)}
+      onAccessibilityAction={noted(onAccessibilityAction)}
       style={({ pressed }) => [
         styles.target,
         disabled && styles.disabled,

@@ -1,6 +1,8 @@
 import { createContext, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Layer } from './Layer';
 
 interface Layers {
   /** A new layer goes on top. A known one keeps its place. */
@@ -24,22 +26,16 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
     [],
   );
 
-  // Without `collapsable`, hiding a view would rebuild the native tree under it.
   return (
     <LayersContext value={layers}>
       <GestureHandlerRootView style={styles.fill}>
-        <View aria-hidden={contents.size > 0} collapsable={false} style={styles.fill}>
+        <Layer isCovered={contents.size > 0} style={styles.fill}>
           {children}
-        </View>
+        </Layer>
         {[...contents].map(([id, content], index) => (
-          <View
-            key={id}
-            aria-hidden={index < contents.size - 1}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-          >
+          <Layer key={id} isCovered={index < contents.size - 1} style={StyleSheet.absoluteFill}>
             {content}
-          </View>
+          </Layer>
         ))}
       </GestureHandlerRootView>
     </LayersContext>
