@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { leftToRightGuard } from '../../../modules/left-to-right-guard';
 import type { ScreenGuard } from '../system';
 
 const STRONGEST_BLUR = 1;
@@ -17,6 +18,7 @@ export const screenGuard: ScreenGuard = {
     // size. The library ignores a key that it has seen, so each window gets its own.
     windowCount += 1;
     await preventScreenCaptureAsync(`window-${windowCount}`);
+    if (Platform.OS === 'ios') await leftToRightGuard().apply();
   },
 
   keepAwakeDuring(work) {

@@ -23,8 +23,8 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 /**
- * Keeps the keyboard and autofill from learning, storing or correcting what is typed. iOS's smart
- * quotes and dashes have no prop, so modules/plain-punctuation turns them off.
+ * Keeps the keyboard and autofill from learning, storing or correcting what is typed. What has no
+ * prop is set in modules/plain-punctuation for iOS, and in modules/private-keyboard for Android.
  */
 const PRIVATE_TYPING: TextInputProps = {
   autoCapitalize: 'none',
