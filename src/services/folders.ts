@@ -46,7 +46,10 @@ export interface PickedFolder extends Folder {
   copyIn(name: string, type: string, source: ByteSource): Promise<FolderFile>;
 }
 
-/** Folders that the user picks in the system's picker. Work in one throws `FolderError`. */
+/**
+ * Folders that the user picks in the system's picker. Work in one throws `FolderError`, and one
+ * that does not answer in time counts as refusing.
+ */
 export interface Folders {
   /** Null when the user cancels. */
   pick(): Promise<PickedFolder | null>;

@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { pause } from '../../lib/slices';
 import { UNKNOWN_TYPE, type Files, type OutgoingFile, type PickedFile } from '../files';
-import { append } from './append';
 import { fileSource } from './fileSource';
-import { copyInto, pickDirectory } from './folders';
+import { folders } from './folders';
 import { LIBRARY_FOLDERS, removeLibraryFolder } from './libraryFolders';
 
 const OUTGOING_FOLDER = 'Outgoing';
@@ -45,26 +44,41 @@ async function pick(): Promise<PickedFile | null> {
 }
 
 async function saveToFolder(file: File, type: string): Promise<boolean> {
-  const folder = await pickDirectory();
+  const folder = await folders.pick();
   if (!folder) return false;
   if (!file.exists) throw new Error('A lock swept the file away while the picker was open');
 
   // Android numbers the new file when its name is taken, so no older backup is overwritten.
-  await copyInto(folder.createFile(file.name, type), fileSource(file));
+  await folder.copyIn(file.name, type, fileSource(file));
   return true;
+}
+
+async function waitForReceivers(): Promise<void> {
+  if (Platform.OS === 'android') await pause(ANDROID_READING_MILLISECONDS);
 }
 
 function share(file: File, type: string): Promise<void> {
   const { name } = file.parentDirectory;
   const sharing = shareAsync(file.uri, { mimeType: type });
-  const reading = Promise.allSettled([sharing])
-    .then(() => (Platform.OS === 'android' ? pause(ANDROID_READING_MILLISECONDS) : undefined))
-    .then(() => {
+  // A sheet that failed to open has given the file to nobody, but an earlier one may have.
+  const reading = Promise.allSettled([beingRead.get(name), sharing.then(waitForReceivers)]).then(
+    () => {
       // It may have been shared again meanwhile.
       if (beingRead.get(name) === reading) beingRead.delete(name);
-    });
+    },
+  );
   beingRead.set(name, reading);
   return sharing;
+}
+
+/** On a full disk, iOS's `write` with `append` raises an Objective-C exception. A handle throws. */
+function append(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
 }
 
 async function create(name: string, type: string): Promise<OutgoingFile> {

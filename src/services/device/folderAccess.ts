@@ -1,8 +1,12 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { append } from './append';
 import { pickedFolders } from '../../../modules/picked-folders';
+import { withDeadline } from '../../lib/deadline';
+
+const CALL_DEADLINE_MS = 60_000;
+/** A cloud folder may have to fetch a whole file over a slow connection. */
+const DOWNLOAD_DEADLINE_MS = 10 * 60_000;
 
 /** All that differs between the two platforms in a picked folder. */
 interface FolderAccess {
@@ -12,21 +16,34 @@ interface FolderAccess {
   nameOf(item: Directory | File): Promise<string>;
   list(directory: Directory): Promise<(Directory | File)[]>;
   readable(file: File): Promise<File>;
-  append(file: File, bytes: Uint8Array): void;
+  /** When the name is taken, Android numbers the new item and iOS refuses. */
+  createDirectory(parent: Directory, name: string): Promise<Directory>;
+  createFile(parent: Directory, name: string, type: string): Promise<File>;
+  /** The offset is always the file's end. */
+  write(file: File, piece: Uint8Array, offset: number): Promise<void>;
+  remove(item: Directory | File): Promise<void>;
+}
+
+/** The folder may be another app's, which need never answer. */
+function inTime<Answer>(answer: Promise<Answer>): Promise<Answer> {
+  return withDeadline(answer, CALL_DEADLINE_MS);
 }
 
 /** The picker has made the permission last, so the tree's URI is all that has to be kept. */
 const android: FolderAccess = {
   bookmark: async ({ uri }) => uri,
   resolve: async (uri) => uri,
-  nameOf: async (item) => (await pickedFolders().nameOf(item.uri)) ?? item.name,
+  nameOf: async (item) => (await inTime(pickedFolders().nameOf(item.uri))) ?? item.name,
   async list(directory) {
-    const items = await pickedFolders().list(directory.uri);
+    const items = await inTime(pickedFolders().list(directory.uri));
     return items.map(({ uri, isDirectory }) => (isDirectory ? new Directory(uri) : new File(uri)));
   },
   readable: async (file) => file,
-  // A handle in a picked folder may close by itself.
-  append: (file, bytes) => file.write(bytes, { append: true }),
+  createDirectory: async (parent, name) => parent.createDirectory(name),
+  createFile: async (parent, name, type) => parent.createFile(name, type),
+  // A handle in a picked folder may close by itself, and not every folder takes an append.
+  write: async (file, piece, offset) => file.write(piece, { append: offset > 0 }),
+  remove: async (item) => item.delete(),
 };
 
 /** A file that has yet to be downloaded is listed as `.name.icloud`. */
@@ -38,23 +55,34 @@ function realName({ name }: Directory | File): string {
 const TRASH_FOLDERS = ['.Trash', '.Trashes'];
 
 const ios: FolderAccess = {
-  bookmark: ({ uri }) => pickedFolders().bookmark(uri),
+  bookmark: ({ uri }) => inTime(pickedFolders().bookmark(uri)),
   async resolve(bookmark) {
-    const uri = await pickedFolders().resolve(bookmark);
+    const uri = await inTime(pickedFolders().resolve(bookmark));
     // A bookmark follows its folder into Recently Deleted, which the system empties by itself.
     return uri.split('/').some((name) => TRASH_FOLDERS.includes(name)) ? null : uri;
   },
   nameOf: async (item) => realName(item),
   async list(directory) {
-    await pickedFolders().download(directory.uri);
+    await inTime(pickedFolders().download(directory.uri));
     return directory.list();
   },
   async readable(listed) {
     const file = new File(listed.parentDirectory, realName(listed));
-    await pickedFolders().download(file.uri);
+    await withDeadline(pickedFolders().download(file.uri), DOWNLOAD_DEADLINE_MS);
     return file;
   },
-  append,
+  async createDirectory(parent, name) {
+    const directory = new Directory(parent, name);
+    await inTime(pickedFolders().createFolder(directory.uri));
+    return directory;
+  },
+  async createFile(parent, name) {
+    const file = new File(parent, name);
+    await inTime(pickedFolders().createFile(file.uri));
+    return file;
+  },
+  write: (file, piece) => inTime(pickedFolders().append(file.uri, piece)),
+  remove: ({ uri }) => inTime(pickedFolders().remove(uri)),
 };
 
 export const folderAccess = Platform.OS === 'android' ? android : ios;

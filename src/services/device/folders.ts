@@ -19,38 +19,13 @@ const CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const COPY_PIECE_BYTES = 4 * 1024 * 1024;
 
 /** Null when the user cancels. */
-export async function pickDirectory(): Promise<Directory | null> {
+async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
     if (CANCELLED_CODES.some((code) => hasErrorCode(error, code))) return null;
     throw error;
   }
-}
-
-/** Deletes a new file that cannot be filled, because half a file must not pass for a backup. */
-async function fillOrDelete(file: File, fill: () => unknown): Promise<void> {
-  try {
-    await fill();
-  } catch (error) {
-    if (file.exists) file.delete();
-    throw error;
-  }
-}
-
-/**
- * In a picked folder, `copy` cannot write to a file that exists and gives no way to delete one that
- * it left half written.
- */
-export function copyInto(file: File, source: ByteSource): Promise<void> {
-  return fillOrDelete(file, async () => {
-    const size = source.size();
-    await forEachPiece(source, COPY_PIECE_BYTES, (piece, offset) =>
-      offset === 0 ? file.write(piece) : folderAccess.append(file, piece),
-    );
-    // The folder may be another app's, which is free to take an append for an overwrite.
-    if (size > COPY_PIECE_BYTES && file.size !== size) throw new Error('The copy is incomplete');
-  });
 }
 
 /** Neither platform has a code for a full disk, and only Android names it in its message. */
@@ -67,7 +42,7 @@ async function toFolderFile(file: File): Promise<FolderFile> {
   return {
     name: await folderAccess.nameOf(file),
     open: () => explained(async () => fileSource(await folderAccess.readable(file))),
-    remove: () => explained(async () => file.delete()),
+    remove: () => explained(() => folderAccess.remove(file)),
   };
 }
 
@@ -80,16 +55,28 @@ async function list(directory: Directory): Promise<Listing> {
 }
 
 async function createFolder(parent: Directory, name: string): Promise<Folder> {
-  const directory = parent.createDirectory(name);
+  const directory = await folderAccess.createDirectory(parent, name);
   const folder = await toFolder(directory);
   if (folder.name === name) return folder;
   // Android has numbered it, because the name is taken.
-  if (folder.name.startsWith(`${name} (`)) directory.delete();
+  if (folder.name.startsWith(`${name} (`)) await folderAccess.remove(directory);
   throw new FolderError('refused');
 }
 
-async function fill(file: File, bytes: Uint8Array): Promise<FolderFile> {
-  await fillOrDelete(file, () => file.write(bytes));
+/** Deletes a new file that cannot be filled, because half a file must not pass for a backup. */
+async function createFilled(
+  parent: Directory,
+  name: string,
+  type: string,
+  fill: (file: File) => Promise<void>,
+): Promise<FolderFile> {
+  const file = await folderAccess.createFile(parent, name, type);
+  try {
+    await fill(file);
+  } catch (error) {
+    if (file.exists) await folderAccess.remove(file);
+    throw error;
+  }
   return toFolderFile(file);
 }
 
@@ -98,24 +85,41 @@ async function toFolder(directory: Directory): Promise<Folder> {
     name: await folderAccess.nameOf(directory),
     list: () => explained(() => list(directory)),
     createFolder: (name) => explained(() => createFolder(directory, name)),
-    write: (name, type, bytes) =>
-      explained(() => fill(directory.createFile(name, type), bytes), bytes.length),
+    write(name, type, bytes) {
+      const fill = (file: File): Promise<void> => folderAccess.write(file, bytes, 0);
+      return explained(() => createFilled(directory, name, type, fill), bytes.length);
+    },
   };
 }
 
-async function fillFrom(file: File, source: ByteSource): Promise<FolderFile> {
-  await copyInto(file, source);
-  return toFolderFile(file);
+/**
+ * In a picked folder, `copy` cannot write to a file that exists and gives no way to delete one that
+ * it left half written.
+ */
+async function copyInto(file: File, source: ByteSource): Promise<void> {
+  const size = source.size();
+  await forEachPiece(source, COPY_PIECE_BYTES, (piece, offset) =>
+    folderAccess.write(file, piece, offset),
+  );
+  // The folder may be another app's, which is free to take an append for an overwrite.
+  if (size > COPY_PIECE_BYTES && file.size !== size) throw new Error('The copy is incomplete');
+}
+
+async function toPickedFolder(directory: Directory): Promise<PickedFolder> {
+  return {
+    ...(await toFolder(directory)),
+    bookmark: () => explained(() => folderAccess.bookmark(directory)),
+    copyIn(name, type, source) {
+      const fill = (file: File): Promise<void> => copyInto(file, source);
+      return explained(() => createFilled(directory, name, type, fill), source.size());
+    },
+  };
 }
 
 export const folders: Folders = {
   async pick() {
     const directory = await pickDirectory();
-    if (!directory) return null;
-    const bookmark = (): Promise<string> => explained(() => folderAccess.bookmark(directory));
-    const copyIn: PickedFolder['copyIn'] = (name, type, source) =>
-      explained(() => fillFrom(directory.createFile(name, type), source), source.size());
-    return { ...(await toFolder(directory)), bookmark, copyIn };
+    return directory && explained(() => toPickedFolder(directory));
   },
 
   async reopen(bookmark) {
@@ -123,6 +127,6 @@ export const folders: Folders = {
     const directory = uri === null ? null : new Directory(uri);
     // A folder whose permission was taken back looks the same.
     if (!directory?.exists) throw new FolderError('gone');
-    return toFolder(directory);
+    return explained(() => toFolder(directory));
   },
 };
