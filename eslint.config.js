@@ -27,6 +27,53 @@ const WHOLE_SETS = [
   'lucide-react-native',
 ].map((name) => ({ name, allowTypeImports: true, message: 'Import one icon or font at a time.' }));
 
+/** What the app uses of the globals that React Native and Expo add to the language's own. */
+const PHONE_GLOBALS = [
+  'AbortController',
+  'clearInterval',
+  'clearTimeout',
+  'fetch',
+  'performance',
+  'requestAnimationFrame',
+  'require',
+  'Response',
+  'setInterval',
+  'setTimeout',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+const LACKING_GLOBALS = [
+  ...Object.keys({ ...globals.browser, ...globals.node }),
+  'Atomics',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+]
+  .filter((name) => !PHONE_GLOBALS.includes(name))
+  .map((name) => ({ name, message: 'If both phones have this, add it to PHONE_GLOBALS.' }));
+
+const MATH_RANDOM = { object: 'Math', property: 'random' };
+
+/** The types refuse whatever is later than ES2023. */
+const LACKING_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { property: 'formatRange' },
+  { property: 'formatRangeToParts' },
+  { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+  // Arrays have these two, but typed arrays do not.
+  { property: 'toReversed' },
+  { property: 'with' },
+].map((rule) => ({ ...rule, message: 'A phone may lack this.' }));
+
+const DATE_PARSE = {
+  object: 'Date',
+  property: 'parse',
+  message: 'Hermes refuses forms that Node takes. For text from outside, use parseTime.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', 'coverage', 'test-results', '**/.expo']),
   expo,
@@ -82,7 +129,8 @@ module.exports = defineConfig([
         },
       ],
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__'],
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', '__DEV__', ...LACKING_GLOBALS],
       'no-restricted-imports': [
         'error',
         ...WHOLE_SETS,
@@ -92,7 +140,7 @@ module.exports = defineConfig([
           message: 'These escape the app-switcher cover. Use Dialog or Sheet.',
         },
       ],
-      'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
+      'no-restricted-properties': ['error', MATH_RANDOM, DATE_PARSE, ...LACKING_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         {
@@ -105,7 +153,30 @@ module.exports = defineConfig([
             'JSXAttribute Property[key.name="label"] > Literal, CallExpression[callee.name="showSnackbar"] > Literal:first-child',
           message: 'Take this text from the language files.',
         },
+        {
+          selector:
+            'NewExpression[callee.name="Date"] > :matches(Literal[value=type(string)], TemplateLiteral)',
+          message: DATE_PARSE.message,
+        },
       ],
+    },
+  },
+  {
+    name: 'These parse only times whose form has been checked',
+    files: [
+      'src/analysis/**',
+      'src/importers/formats/times.ts',
+      'src/vault/{history,merge,model}/**',
+    ],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', MATH_RANDOM, ...LACKING_PROPERTIES] },
+  },
+  {
+    name: "The sandbox's pages run in a web view",
+    files: ['src/sandbox/**'],
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'process'],
+      'no-restricted-properties': ['error', MATH_RANDOM],
     },
   },
   {

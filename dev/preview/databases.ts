@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAddress from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { itemsIn } from './itemsIn';
 import { IN_MEMORY, type Databases } from '../../src/services/storage';
 import { sqlOn } from '../standIns/sqlJs';
 
@@ -18,8 +19,8 @@ function databasesIn(openFolder: () => Promise<FileSystemDirectoryHandle>): Data
   }
 
   async function list(): Promise<string[]> {
-    const folder = await openFolder();
-    return Array.fromAsync(folder.keys());
+    const items = await itemsIn(await openFolder());
+    return items.map(({ name }) => name);
   }
 
   async function read(name: string): Promise<Uint8Array> {

@@ -1,5 +1,7 @@
+import { itemsIn } from './itemsIn';
 import { readAll, sourceOf } from '../../src/lib/byteSource';
 import {
+  findNamed,
   FolderError,
   type Folder,
   type FolderFile,
@@ -26,13 +28,13 @@ function fileOf(parent: FileSystemDirectoryHandle, handle: FileSystemFileHandle)
 function folderOf(handle: FileSystemDirectoryHandle): Folder {
   async function allowNew(name: string): Promise<void> {
     if (folders.outcome !== 'works') throw new FolderError(folders.outcome);
-    if ((await Array.fromAsync(handle.keys())).includes(name)) throw new FolderError('refused');
+    if (findNamed(await itemsIn(handle), name)) throw new FolderError('refused');
   }
 
   return {
     name: handle.name,
     async list() {
-      const items = await Array.fromAsync(handle.values());
+      const items = await itemsIn(handle);
       const files = items.filter((item) => item instanceof FileSystemFileHandle);
       return {
         files: files.map((file) => fileOf(handle, file)),
@@ -73,7 +75,7 @@ export const folders: PreviewFolders = {
   reopen: open,
   async losePhone() {
     const root = await navigator.storage.getDirectory();
-    for (const name of await Array.fromAsync(root.keys())) {
+    for (const { name } of await itemsIn(root)) {
       if (name !== NAME) await root.removeEntry(name, { recursive: true });
     }
     localStorage.clear();
