@@ -27,13 +27,18 @@ const WHOLE_SETS = [
   'lucide-react-native',
 ].map((name) => ({ name, allowTypeImports: true, message: 'Import one icon or font at a time.' }));
 
-/** What the app uses of the globals that React Native and Expo add to the language's own. */
+/** Those of a browser's and Node's globals that the app may use, because the phone has them too. */
 const PHONE_GLOBALS = [
   'AbortController',
+  'AbortSignal',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
   'clearInterval',
   'clearTimeout',
   'fetch',
   'performance',
+  'queueMicrotask',
   'requestAnimationFrame',
   'require',
   'Response',

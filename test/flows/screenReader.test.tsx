@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { openApp } from '../app';
-import { openTab } from '../user';
+import { pinEntry } from '../entries';
+import { readerMoves } from '../phone/screenReader';
+import { openTab, tap } from '../user';
 
 it("puts a tab's role into words only for VoiceOver", async () => {
   await openApp();
@@ -18,4 +20,14 @@ it('reads the strength meter and its rating as one', async () => {
   await openTab('Generator');
 
   expect(screen.getByLabelText(/strength: Strong$/i)).toBeVisible();
+});
+
+it('returns to the button that opened a sheet', async () => {
+  await openApp({ entries: [pinEntry('Bike lock', '7310'), pinEntry('Safe', '4821')] });
+  await tap('Sort');
+  await readerMoves();
+
+  await tap('Close');
+
+  expect(await readerMoves()).toEqual(['Sort']);
 });

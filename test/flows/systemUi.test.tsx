@@ -9,7 +9,6 @@ import { shareAsync } from 'expo-sharing';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { openSetting } from './backupSteps';
 import { passport, tileLabels, visa } from './fileSteps';
 import { billing } from '../../src/services/device/billing';
 import { camera } from '../../src/services/device/camera';
@@ -25,7 +24,7 @@ import { quickCrypto } from '../phone/crypto';
 import { FOLDER_PICKER_CANCELLED, spyOnListing, userPicksAFolder } from '../phone/pickedFolders';
 import { NEW_PASSWORD } from '../startingAgain';
 import { openVault } from '../stores';
-import { settle, tap, type, wait } from '../user';
+import { openSetting, settle, tap, type, wait } from '../user';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker');

@@ -3,7 +3,12 @@ import { Platform } from 'react-native';
 
 import { folders } from './folders';
 import { codedError, noAnswer } from '../../../test/phone/answers';
-import { FOLDER_PICKER_CANCELLED, pickedFolders, spyOnListing, userPicksAFolder } from '../../../test/phone/pickedFolders';
+import {
+  FOLDER_PICKER_CANCELLED,
+  pickedFolders,
+  spyOnListing,
+  userPicksAFolder,
+} from '../../../test/phone/pickedFolders';
 import { readAll, sourceOf } from '../../lib/byteSource';
 
 // expo-file-system ships its own mock, which keeps files in memory.

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '../../../constants/layout';
-import { NotePressContext } from '../overlays/Layer';
+import { useNotePress } from '../overlays/Layer';
 
 type Handler<Event> = (event: Event) => void;
 
@@ -29,14 +29,14 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const view = useRef<View>(null);
-  const notePress = use(NotePressContext);
+  const notePress = useNotePress(view);
   useImperativeHandle(ref, () => view.current as View, []);
 
   /** Any of the three may open a dialog, which gives a screen reader's focus back as it closes. */
   function noted<Event>(handler?: Handler<Event> | null): Handler<Event> | undefined {
     if (!handler) return undefined;
     return (event) => {
-      notePress?.(view);
+      notePress();
       handler(event);
     };
   }

@@ -1,12 +1,24 @@
-import { createContext, type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use, useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { moveReaderTo } from './moveReaderTo';
 
 type Control = RefObject<View | null>;
 
-/** A control tells its layer that it was pressed. */
-export const NotePressContext = createContext<((control: Control) => void) | null>(null);
+const NotePressContext = createContext<((control: Control) => void) | null>(null);
+
+/** A control calls the result to tell its layer that it was pressed. */
+export function useNotePress(control: Control): () => void {
+  const notePress = use(NotePressContext);
+  return () => notePress?.(control);
+}
 
 interface LayerProps {
   isCovered: boolean;
