@@ -2,7 +2,8 @@ import {
   createContext,
   type ReactNode,
   type RefObject,
-  use, useCallback,
+  use,
+  useCallback,
   useEffect,
   useRef,
 } from 'react';
