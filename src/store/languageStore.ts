@@ -37,7 +37,10 @@ export function createLanguageStore(
   async function apply(): Promise<void> {
     const { language: tag, restartedForDirection } = settings.getState();
     const language = languageFor(tag);
-    i18n.addResourceBundle(language.tag, 'translation', language.strings());
+    // By default i18next copies every string, which would delay each start.
+    i18n.addResourceBundle(language.tag, 'translation', language.strings(), false, false, {
+      skipCopy: true,
+    });
     dayjs.locale(language.relativeTimes());
     // Dates are formatted in `i18n.language`, and i18next finds en-GB's strings under en.
     await i18n.changeLanguage(regionalTag(language.tag, locale.region()));
