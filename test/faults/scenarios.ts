@@ -1,3 +1,4 @@
+import { twinOf } from './twin';
 import { acceptBiometricsOffer } from '../../src/actions/biometrics';
 import { changePassword, changePasswordAndCutOff } from '../../src/actions/changePassword';
 import { createVault } from '../../src/actions/createVault';
@@ -17,16 +18,7 @@ import { openBackupToRestore, restoreBackup } from '../../src/actions/restoreBac
 import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
 import { unlockWithBiometrics, unlockWithPassword } from '../../src/actions/unlock';
 import { BACKUP_PASSWORD, backupOf, damage, queueBackup } from '../backups';
-import {
-  deviceWithVault,
-  edit,
-  invite,
-  linkTo,
-  NETWORKS,
-  newDevice,
-  reopenDevice,
-  whileOffline,
-} from '../devices';
+import { deviceWithVault, edit, invite, linkTo, newDevice, whileOffline } from '../devices';
 import { manyEntries, pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { attach, makeContent, onEntry } from '../files';
@@ -86,17 +78,6 @@ const phoneLeftBehind = once(async () => {
   await other.sync.whenIdle();
   return app.phone;
 });
-
-/** An unlocked twin of a linked phone, which has not synced yet. */
-async function twinOf({ database, preferences }) {
-  const twin = await newDevice(server);
-  twin.phone.database.replaceWith(database.bytes());
-  await twin.phone.preferences.set('settings', await preferences.get('settings'));
-  twin.line.carry = NETWORKS.offline;
-  const app = await reopenDevice(twin);
-  app.line.carry = NETWORKS.online;
-  return app;
-}
 
 function inVault(action, entries = [bike, safe]): Scenario {
   return async () => {
@@ -185,7 +166,7 @@ export const CHANGES: Record<string, Scenario> = {
     linking(await deviceWithVault(server, { entries: [bike, changedBike], withBiometrics: true })),
 
   async 'syncing a new entry, a deletion and a conflict'() {
-    const app = await twinOf(await phoneLeftBehind());
+    const app = await twinOf(await phoneLeftBehind(), server);
     return { app, act: app.sync.request };
   },
 

@@ -1,4 +1,5 @@
 import { duringEachCall, failingEachWrite, stallingEachCall } from './drivers';
+import { twinOf } from './twin';
 import { cutOffOtherDevices } from '../../src/actions/cutOff';
 import { link } from '../../src/actions/link';
 import { eraseSyncedCopy, turnOnSync } from '../../src/actions/sync';
@@ -6,15 +7,7 @@ import { unlockWithPassword } from '../../src/actions/unlock';
 import { readVaultId } from '../../src/sync/syncState';
 import { PART_BYTES, partCount } from '../../src/vault/files/parts';
 import { filesNamedBy } from '../../src/vault/model/fileRef';
-import {
-  deviceWithVault,
-  invite,
-  linkTo,
-  NETWORKS,
-  newDevice,
-  reopenDevice,
-  whileOffline,
-} from '../devices';
+import { deviceWithVault, invite, linkTo, newDevice, reopenDevice, whileOffline } from '../devices';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { attach, makeContent, opensAs } from '../files';
 import { PASSWORD } from '../stores';
@@ -49,24 +42,15 @@ beforeAll(async () => {
   prepared = { sender, receiver, invitation: await invite(host, host), dump: server.snapshot() };
 });
 
-function newDeviceOnFreshServer() {
+function resetServer() {
   server.restore(prepared.dump);
   server.requests.length = 0;
-  return newDevice(server);
 }
 
 function onTwinOf(name, action) {
   return async () => {
-    const { phone } = prepared[name];
-    const twin = await newDeviceOnFreshServer();
-    for (const folder of ['databases', 'fileDatabases']) {
-      for (const file of await phone[folder].list())
-        twin.phone[folder].fileNamed(file).replaceWith(await phone[folder].read(file));
-    }
-    await twin.phone.preferences.set('settings', await phone.preferences.get('settings'));
-    twin.line.carry = NETWORKS.offline;
-    const app = await reopenDevice(twin);
-    app.line.carry = NETWORKS.online;
+    resetServer();
+    const app = await twinOf(prepared[name].phone, server);
     return { app, act: () => action(app) };
   };
 }
@@ -79,7 +63,8 @@ const SCENARIOS = {
     eraseSyncedCopy(app, { password: PASSWORD }),
   ),
   async 'linking to a vault with a file'() {
-    const app = await newDeviceOnFreshServer();
+    resetServer();
+    const app = await newDevice(server);
     return { app, act: () => link(app, prepared.invitation, PASSWORD) };
   },
 };

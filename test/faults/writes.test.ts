@@ -7,9 +7,12 @@ import { restart } from '../stores';
 const kill = ({ phone }) => phone.kill();
 
 describe.each(Object.entries(CHANGES))('%s', (_, scenario) => {
-  it('leaves a vault that is wholly old or wholly new, and shows it, whichever write fails', async () => {
-    const wholeStates = await wholeStatesOf(scenario);
+  let wholeStates;
+  beforeAll(async () => {
+    wholeStates = await wholeStatesOf(scenario);
+  });
 
+  it('leaves a vault that is wholly old or wholly new, and shows it, whichever write fails', async () => {
     for await (const { app } of failingEachWrite(scenario)) {
       const shown = await stateOf(app);
 
@@ -19,8 +22,6 @@ describe.each(Object.entries(CHANGES))('%s', (_, scenario) => {
   });
 
   it('leaves a vault that is wholly old or wholly new, wherever the app is killed', async () => {
-    const wholeStates = await wholeStatesOf(scenario);
-
     for await (const { app } of duringEachCall(scenario, kill)) {
       expect(wholeStates).toContainEqual(await stateAfterRestart(app));
     }
