@@ -8,7 +8,6 @@ import { FILE_LOOKS } from './fileLooks';
 import { Picture } from './Picture';
 import { Tile } from './Tile';
 import { useFromFile } from './useFromFile';
-import { useWhyAbsent } from './useWhyAbsent';
 import type { App } from '../../actions/app';
 import { wash } from '../../constants/colors';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
@@ -45,8 +44,7 @@ export function FileTile({ field, isCovered, onPress, onOptions }: FileTileProps
   const styles = useStyles();
   const { file, label } = field;
   const thumbnail = useFromFile(file, openThumbnail, { isPaused: isCovered });
-  const whyAbsent = useWhyAbsent(file);
-  const problem = thumbnail === 'absent' ? whyAbsent : undefined;
+  const problem = thumbnail === 'notArrived' || thumbnail === 'damaged' ? thumbnail : undefined;
   const { icon, hue } = problem ? PROBLEM_LOOKS[problem] : FILE_LOOKS[kindOf(file)];
 
   return (

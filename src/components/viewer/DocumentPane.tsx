@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FileProblem } from './FileProblem';
 import { PdfView } from './PdfView';
 import { TextView } from './TextView';
-import type { WholeFile } from './useWholeFile';
 import { useTheme } from '../../contexts/ThemeContext';
 import { kindOf } from '../../vault/files/kinds';
 import type { FileRef } from '../../vault/model/fileRef';
+import type { Loaded } from '../files/useFromFile';
 import { Loading } from '../ui/feedback/Loading';
 import { Column } from '../ui/layout/Column';
 
@@ -17,7 +17,7 @@ const SWIPE_DISTANCE = 50;
 
 interface DocumentPaneProps {
   file: FileRef;
-  content: WholeFile | 'undecodable';
+  content: Loaded | 'undecodable';
   onStep: (by: -1 | 1) => void;
 }
 
