@@ -1,6 +1,6 @@
 import Dices from 'lucide-react-native/icons/dices';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -17,24 +17,20 @@ import { Column } from '../ui/layout/Column';
 import { Sheet } from '../ui/overlays/Sheet';
 
 /** One field of the draft, with the sheets that its buttons open. */
-export function FieldEditor({ id }: { id: string }): ReactNode {
+export const FieldEditor = memo(function FieldEditor({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const field = useStore(editor, ({ draft }) => draft?.fields.find((it) => it.id === id));
-  const dates = useRegionalDates();
+
   const [sheet, setSheet] = useState<'menu' | 'options' | 'generator' | null>(null);
   if (!field) return null;
 
-  const { label, role, value } = field;
+  const { label } = field;
   const close = (): void => setSheet(null);
 
   function change(changes: Partial<DraftField>): void {
     editor.changeField(id, changes);
     close();
-  }
-
-  function changeOptions(options: FieldOptions): void {
-    change({ ...options, value: options.kind === 'date' ? dates.read(value, role) : value });
   }
 
   return (
@@ -63,18 +59,32 @@ export function FieldEditor({ id }: { id: string }): ReactNode {
           onClose={close}
         />
       )}
-      {sheet === 'options' && (
-        <Sheet title={t('editor.change')} onClose={close}>
-          <FieldOptionsForm
-            initial={field}
-            submitLabel={t('common.done')}
-            onSubmit={changeOptions}
-          />
-        </Sheet>
-      )}
+      {sheet === 'options' && <OptionsSheet field={field} onChange={change} onClose={close} />}
       {sheet === 'generator' && (
         <GeneratorSheet field={field} onInsert={(value) => change({ value })} onClose={close} />
       )}
     </Column>
+  );
+});
+
+interface OptionsSheetProps {
+  field: DraftField;
+  onChange: (changes: Partial<DraftField>) => void;
+  onClose: () => void;
+}
+
+function OptionsSheet({ field, onChange, onClose }: OptionsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useRegionalDates();
+  const { role, value } = field;
+
+  function submit(options: FieldOptions): void {
+    onChange({ ...options, value: options.kind === 'date' ? dates.read(value, role) : value });
+  }
+
+  return (
+    <Sheet title={t('editor.change')} onClose={onClose}>
+      <FieldOptionsForm initial={field} submitLabel={t('common.done')} onSubmit={submit} />
+    </Sheet>
   );
 }
