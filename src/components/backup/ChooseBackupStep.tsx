@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { chooseBackup, type PickedBackup } from '../../actions/importBackup';
 import type { FoundBackup } from '../../backup/backupFolder';
 import { useApp } from '../../contexts/AppContext';
-import { useTask } from '../../hooks/useTask';
 import { formatDate, formatDateTime } from '../../i18n/formatDates';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Badge } from '../ui/feedback/Badge';
 import { Notice } from '../ui/feedback/Notice';
 import { Column } from '../ui/layout/Column';
@@ -22,20 +23,20 @@ interface ChooseBackupStepProps extends StepPlace {
 export function ChooseBackupStep({
   backups,
   onChosen,
+  onBack,
   ...place
 }: ChooseBackupStepProps): ReactNode {
   const { t, i18n } = useTranslation();
   const app = useApp();
   const [tried, setTried] = useState<FoundBackup | null>(null);
-  const [hasFailed, setFailed] = useState(false);
 
   async function read(backup: FoundBackup): Promise<void> {
     setTried(backup);
-    setFailed(false);
+
     onChosen(await chooseBackup(app, backup, backups));
   }
 
-  const { run, busy } = useTask(read, () => setFailed(true));
+  const { run, busy, problem } = useTaskWithProblem(read, () => t('backupFolder.damaged'));
 
   function titleOf({ date, file }: FoundBackup): string {
     if (date === null) return file.name;
@@ -43,8 +44,14 @@ export function ChooseBackupStep({
     return format(date, i18n.language);
   }
 
+  // Back gives up the whole import while a backup is read, or its next step would come up afterwards.
   return (
-    <StepScreen {...place} title={t('backupFolder.title')} message={t('backupFolder.message')}>
+    <StepScreen
+      {...place}
+      onBack={busy ? router.back : onBack}
+      title={t('backupFolder.title')}
+      message={t('backupFolder.message')}
+    >
       <Column>
         {backups.map((backup, index) => (
           <Column key={index}>
@@ -55,9 +62,7 @@ export function ChooseBackupStep({
               badge={backup === tried && busy && <Badge label={t('import.reading')} />}
               onPress={() => run(backup)}
             />
-            {backup === tried && hasFailed && (
-              <Notice tone="danger" message={t('backupFolder.damaged')} />
-            )}
+            {backup === tried && problem && <Notice tone="danger" message={problem} />}
           </Column>
         ))}
       </Column>

@@ -7,7 +7,7 @@ import { exportBackup, isTooLarge, type ExportedBackup } from '../../actions/exp
 import { useApp } from '../../contexts/AppContext';
 import { useCancellableProgress } from '../../hooks/useCancellableProgress';
 
-export interface ExportFormState extends BackupPassword {
+interface ExportFormState extends BackupPassword {
   bar: ReactNode;
 }
 

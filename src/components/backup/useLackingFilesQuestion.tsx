@@ -1,19 +1,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LackingFiles } from './LackingFiles';
 import type { LackingFile } from '../../backup/carriedFiles';
 import { CancelledError } from '../../lib/progress';
+import { useQuestion } from '../tasks/useQuestion';
 import { Dialog } from '../ui/overlays/Dialog';
 
-interface Question {
-  files: LackingFile[];
-  accept(): void;
-  decline(): void;
-}
-
-export interface LackingFilesQuestion {
+interface LackingFilesQuestion {
   dialog: ReactNode;
   /** Rejects with `CancelledError` unless the user agrees to restore without these files. */
   ask(files: LackingFile[]): Promise<void>;
@@ -21,28 +16,24 @@ export interface LackingFilesQuestion {
 
 export function useLackingFilesQuestion(): LackingFilesQuestion {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const question = useQuestion<LackingFile[]>();
+  const { open } = question;
 
-  // A screen that closes unanswered must not leave the restore waiting.
-  useEffect(() => question?.decline, [question]);
-
-  function ask(files: LackingFile[]): Promise<void> {
-    return new Promise<void>((accept, reject) =>
-      setQuestion({ files, accept, decline: () => reject(new CancelledError()) }),
-    ).finally(() => setQuestion(null));
+  async function ask(files: LackingFile[]): Promise<void> {
+    if (!(await question.ask(files))) throw new CancelledError();
   }
 
-  const dialog = question && (
+  const dialog = open && (
     <Dialog
       icon={FileX}
       tone="warning"
       title={t('importBackup.lackingTitle')}
       message={t('importBackup.lackingFiles')}
       confirmLabel={t('importBackup.restoreRest')}
-      onConfirm={question.accept}
-      onCancel={question.decline}
+      onConfirm={() => open.answer(true)}
+      onCancel={() => open.answer(false)}
     >
-      <LackingFiles files={question.files} />
+      <LackingFiles files={open.subject} />
     </Dialog>
   );
   return { dialog, ask };

@@ -45,11 +45,17 @@ export function CompareTwins({ twins }: { twins: Twins }): ReactNode {
 
   const footer = (
     <>
-      <Button label={t('compare.combine')} busy={combining.busy} onPress={combining.run} />
+      <Button
+        label={t('compare.combine')}
+        busy={combining.busy}
+        disabled={keeping.busy}
+        onPress={combining.run}
+      />
       <Button
         label={t('compare.keepBoth')}
         variant="secondary"
         busy={keeping.busy}
+        disabled={combining.busy}
         onPress={keeping.run}
       />
     </>

@@ -6,9 +6,10 @@ import { useStore } from 'zustand';
 import { DateSheet } from './DateSheet';
 import { ValueInput, type ValueInputProps } from './ValueInput';
 import { useApp } from '../../contexts/AppContext';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { useRegionalDates } from '../../hooks/useRegionalDates';
-import { formatDate, formatMonth } from '../../i18n/formatDates';
-import { isFullDate, parseDate } from '../../vault/values/dates';
+import { dateInWords } from '../../vault/rowWords';
+import { parseDate } from '../../vault/values/dates';
 import { joinDateParts } from '../../vault/values/typedDates';
 import { IconButton } from '../ui/inputs/IconButton';
 
@@ -22,6 +23,10 @@ export function DateInput({ field, children, ...props }: ValueInputProps): React
   // The text stays as it was typed for as long as the draft holds the value made from it.
   const [typed, setTyped] = useState<{ text: string; value: string } | null>(null);
   const [isPicking, setPicking] = useState(false);
+  // The calendar shows the date, so it goes when a hidden value is masked again.
+  useOnLeave(() => {
+    if (field.hidden) setPicking(false);
+  });
 
   const shownText = typed?.value === value ? typed.text : dates.write(value);
   const isCardExpiry = isCard && role === 'expiry';
@@ -31,7 +36,7 @@ export function DateInput({ field, children, ...props }: ValueInputProps): React
 
   function hint(): string | undefined {
     if (date === null) return value === '' ? undefined : pattern;
-    return isFullDate(date) ? formatDate(date, i18n.language) : formatMonth(date, i18n.language);
+    return dateInWords(date, i18n.language);
   }
 
   function type(text: string): void {

@@ -1,36 +1,37 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useTask } from '../../hooks/useTask';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 
 /** The Save button, what stands in its way, and the step to the saved entry. */
-export function SaveBar(): ReactNode {
+export function SaveBar({ onRefused }: { onRefused?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { editor } = useApp();
   const showSnackbar = useSnackbar();
   const hasProblems = useStore(editor, ({ problems }) => problems !== null);
   const sizeProblem = useStore(editor, ({ problems }) => problems?.entry);
-  const [hasFailed, setFailed] = useState(false);
+
   useLeaveOnceSaved();
 
-  const save = useTask(
+  const save = useTaskWithProblem(
     async () => {
-      setFailed(false);
-      if ((await editor.save()) === 'conflict') showSnackbar(t('editor.conflict'), 'warning');
+      const outcome = await editor.save();
+      if (outcome === 'invalid') onRefused?.();
+      if (outcome === 'conflict') showSnackbar(t('editor.conflict'), 'warning');
     },
-    () => setFailed(true),
+    () => t('common.notSaved'),
   );
 
   return (
     <>
-      {hasFailed && <Notice tone="danger" message={t('common.notSaved')} />}
+      {save.problem && <Notice tone="danger" message={save.problem} />}
       {hasProblems && (
         <Notice
           tone="danger"

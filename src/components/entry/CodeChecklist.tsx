@@ -6,6 +6,7 @@ import { FieldValue } from './FieldValue';
 import { FieldView } from './FieldView';
 import { useRecoveryCodes } from './useRecoveryCodes';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useTask } from '../../hooks/useTask';
 import type { Field } from '../../vault/model/entry';
 import { codeSupplyOf, holdsMoreThan } from '../../vault/values/recoveryCodes';
 import { Meter } from '../ui/feedback/Meter';
@@ -47,11 +48,10 @@ export function CodeChecklist({ entryId, field }: { entryId: string; field: Fiel
     <FieldView field={field} summary={summary} entryId={hasNext ? entryId : undefined}>
       <Column>
         {codes.map((code) => (
-          <Checkbox
+          <CodeCheckbox
             key={code}
-            secret
-            label={code}
-            checked={!remaining.includes(code)}
+            code={code}
+            isUsed={!remaining.includes(code)}
             onChange={(isUsed) => setUsed(code, isUsed)}
           />
         ))}
@@ -63,4 +63,16 @@ export function CodeChecklist({ entryId, field }: { entryId: string; field: Fiel
       </Column>
     </FieldView>
   );
+}
+
+interface CodeCheckboxProps {
+  code: string;
+  isUsed: boolean;
+  onChange: (isUsed: boolean) => Promise<void>;
+}
+
+/** Each has a task of its own, so that a tap counts while another code is still being saved. */
+function CodeCheckbox({ code, isUsed, onChange }: CodeCheckboxProps): ReactNode {
+  const change = useTask(onChange);
+  return <Checkbox secret label={code} checked={isUsed} onChange={change.run} />;
 }

@@ -6,10 +6,10 @@ import { useRevealedIds } from './RevealedFields';
 import { looksOf } from './templateLooks';
 import { wash, washOver } from '../../constants/colors';
 import { useTheme } from '../../contexts/ThemeContext';
-import { formatDate, formatMonth } from '../../i18n/formatDates';
 import type { Entry } from '../../vault/model/entry';
 import { templateOf } from '../../vault/model/templates';
 import { templateLabel } from '../../vault/model/templateWords';
+import { dateInWords } from '../../vault/rowWords';
 import { isFullDate } from '../../vault/values/dates';
 import { documentFaceOf } from '../../vault/values/faces';
 import { Card } from '../ui/layout/Card';
@@ -27,9 +27,10 @@ export function DocumentFace({ entry }: { entry: Entry }): ReactNode {
   const tint = { backgroundColor: washOver(hues[hue], colors.page), borderColor: wash(hues[hue]) };
 
   function validity(date: string): string {
+    const words = dateInWords(date, i18n.language);
     return isFullDate(date)
-      ? t('entry.validUntilDay', { date: formatDate(date, i18n.language) })
-      : t('entry.validUntilMonth', { month: formatMonth(date, i18n.language) });
+      ? t('entry.validUntilDay', { date: words })
+      : t('entry.validUntilMonth', { month: words });
   }
 
   return (

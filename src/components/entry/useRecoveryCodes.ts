@@ -16,6 +16,7 @@ interface RecoveryCodes {
   remaining: string[];
   /** Such as "7 of 10 left". */
   tally: string;
+  /** Rejects when it is not saved. */
   setUsed: (code: string, isUsed: boolean) => Promise<void>;
   /** Also ticks the code, once the clipboard has taken it. */
   copyNext: () => Promise<void>;
@@ -39,11 +40,10 @@ export function useRecoveryCodes(entryId: string, field: Field): RecoveryCodes {
     }));
   }
 
-  const tick = useTask(setUsed);
   const copyNext = useTask(async () => {
     if (nextCode && (await copy(nextCode))) await setUsed(nextCode, true);
     await pause(REST_MILLISECONDS);
   });
 
-  return { codes, remaining, tally, setUsed: tick.run, copyNext: copyNext.run };
+  return { codes, remaining, tally, setUsed, copyNext: copyNext.run };
 }

@@ -48,6 +48,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
   const [frame, setFrame] = useState(usualFrame(category));
   const [shot, setShot] = useState<Uint8Array>();
   const [hasAdded, setHasAdded] = useState(false);
+  const isKeeping = busy && shot !== undefined;
   const subject = nextSubject(t, frame, labels);
   const label = labelFor(t, subject, labels);
 
@@ -61,6 +62,11 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
     setHasAdded(true);
     const hasSequel = subject === 'front' || subject === 'page';
     if (!hasSequel || placesLeft(app, owner) === 0) onClose();
+  }
+
+  // Or the editor could be saved without the photo that is on its way.
+  function close(): void {
+    if (!isKeeping) onClose();
   }
 
   const aiming = (
@@ -97,7 +103,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
   );
 
   return (
-    <Overlay onDismiss={onClose}>
+    <Overlay onDismiss={close}>
       <Screen
         title={t('files.fromCamera')}
         scroll={false}
@@ -106,6 +112,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
             variant="secondary"
             size="small"
             label={t(hasAdded && !shot ? 'common.done' : 'common.cancel')}
+            disabled={isKeeping}
             onPress={onClose}
           />
         }

@@ -1,8 +1,8 @@
 import type { i18n as I18n } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTask, type Task } from '../../hooks/useTask';
+import { type Task } from '../../hooks/useTask';
 import { formatBytes } from '../../i18n/formatBytes';
 import { UnreadablePictureError } from '../../services/pictures';
 import { FileLimitError } from '../../vault/files/room';
@@ -11,6 +11,7 @@ import {
   MAX_FILE_BYTES_PER_VAULT,
   MAX_FILES_PER_ENTRY,
 } from '../../vault/model/limits';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Notice } from '../ui/feedback/Notice';
 
 type Work = () => Promise<unknown>;
@@ -23,16 +24,12 @@ interface FileTask extends Task<[work: Work]> {
 /** Runs whatever a sheet or the camera does with files, one thing at a time. */
 export function useFileTask(): FileTask {
   const { i18n } = useTranslation();
-  const [failure, setFailure] = useState<string | null>(null);
-  const task = useTask(
-    (work: Work) => {
-      setFailure(null);
-      return work();
-    },
-    (error) => setFailure(describe(error, i18n)),
+  const { problem, ...task } = useTaskWithProblem(
+    (work: Work) => work(),
+    (error) => describe(error, i18n),
   );
 
-  return { ...task, notice: failure !== null && <Notice tone="danger" message={failure} /> };
+  return { ...task, notice: problem !== null && <Notice tone="danger" message={problem} /> };
 }
 
 function describe(error: unknown, i18n: I18n): string {

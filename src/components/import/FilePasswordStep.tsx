@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,7 @@ interface FilePasswordStepProps {
 export function FilePasswordStep({
   fileName,
   label,
+  onBack,
   onOpen,
   children,
   ...step
@@ -42,8 +44,9 @@ export function FilePasswordStep({
       <Button label={t('import.open')} size="large" busy={busy} onPress={run} />
     </>
   );
+  // Back gives up the whole import while the file opens, or its preview would come up afterwards.
   return (
-    <StepScreen {...step} footer={footer}>
+    <StepScreen {...step} onBack={busy ? router.back : onBack} footer={footer}>
       <FileName name={fileName} />
       <TypedPasswordField
         label={label}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from '../steps/StepScreen';
-import { Button } from '../ui/inputs/Button';
+import { GuardedButton } from '../tasks/GuardedButton';
 
 interface ImportFinishedProps {
   steps: number;
@@ -20,7 +20,11 @@ export function ImportFinished({ steps, children }: ImportFinishedProps): ReactN
       steps={steps}
       title={t('import.done')}
       footer={
-        <Button label={t('receipt.open')} size="large" onPress={() => router.dismissTo('/')} />
+        <GuardedButton
+          label={t('receipt.open')}
+          size="large"
+          onPress={() => router.dismissTo('/')}
+        />
       }
     >
       {children}

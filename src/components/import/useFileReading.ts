@@ -1,14 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupError, isWrongPassword } from '../../backup/backupFile';
 import { useProgress } from '../../hooks/useProgress';
-import { useTask, type Task } from '../../hooks/useTask';
+import { type Task } from '../../hooks/useTask';
 import { ImportError } from '../../importers/importError';
 import type { OnProgress } from '../../lib/slices';
 import { FolderError } from '../../services/folders';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 
-export interface FileReading<Args extends unknown[]> extends Task<Args> {
+interface FileReading<Args extends unknown[]> extends Task<Args> {
   bar: ReactNode;
   /** Why the last run failed, in words for the user. */
   problem: string | null;
@@ -22,22 +24,20 @@ export function useFileReading<Args extends unknown[] = []>(
 ): FileReading<Args> {
   const { t } = useTranslation();
   const { bar, track } = useProgress(t('import.reading'));
-  const [problem, setProblem] = useState<string | null>(null);
-  const [advice, setAdvice] = useState<string | null>(null);
+  const { problem, ...task } = useTaskWithProblem(
+    (...args: Args) => track((onProgress) => read(onProgress, ...args)),
+    (error) => ({
+      words: describe(error, t),
+      advice: isWrongPassword(error) ? t('backup.mayBeDamaged') : null,
+    }),
+  );
 
-  function start(...args: Args): Promise<void> {
-    setProblem(null);
-    setAdvice(null);
-    return track((onProgress) => read(onProgress, ...args));
-  }
+  return { ...task, bar, problem: problem?.words ?? null, advice: problem?.advice ?? null };
+}
 
-  function explain(error: unknown): void {
-    if (isWrongPassword(error)) setAdvice(t('backup.mayBeDamaged'));
-    if (error instanceof BackupError) setProblem(t(`backupErrors.${error.reason}`));
-    else if (error instanceof ImportError) setProblem(t(`importErrors.${error.reason}`));
-    else if (error instanceof FolderError) setProblem(t('backupFolder.unreadable'));
-    else setProblem(t('import.unreadable'));
-  }
-
-  return { ...useTask(start, explain), bar, problem, advice };
+function describe(error: unknown, t: TFunction): string {
+  if (error instanceof BackupError) return t(`backupErrors.${error.reason}`);
+  if (error instanceof ImportError) return t(`importErrors.${error.reason}`);
+  if (error instanceof FolderError) return t('backupFolder.unreadable');
+  return t('import.unreadable');
 }

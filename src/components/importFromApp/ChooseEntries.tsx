@@ -1,5 +1,4 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FreePlanRoom } from './FreePlanRoom';
@@ -8,10 +7,11 @@ import { useTicks } from './useTicks';
 import { importFromApp, VaultTooLargeError, type ImportPreview } from '../../actions/importFromApp';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
-import { useTask } from '../../hooks/useTask';
 import { FileLimitError } from '../../vault/files/room';
+import { GuardedButton } from '../tasks/GuardedButton';
+import { useStepBack } from '../tasks/useStepBack';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Notice } from '../ui/feedback/Notice';
-import { Button } from '../ui/inputs/Button';
 import { Screen } from '../ui/layout/Screen';
 
 interface ChooseEntriesProps {
@@ -25,33 +25,29 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
   const app = useApp();
   const ticks = useTicks(preview);
   const { bar, track } = useProgress(t('import.saving'));
-  const [problem, setProblem] = useState<string | null>(null);
+
   const count = ticks.ticked.size;
   const hasOffer = preview.offered.length > 0;
 
-  function explain(error: unknown): void {
-    if (error instanceof VaultTooLargeError) setProblem(t('importFromApp.vaultTooLarge'));
-    else if (error instanceof FileLimitError) setProblem(t('importFromApp.noRoomForFiles'));
-    else setProblem(t('common.notSaved'));
+  function explain(error: unknown): string {
+    if (error instanceof VaultTooLargeError) return t('importFromApp.vaultTooLarge');
+    if (error instanceof FileLimitError) return t('importFromApp.noRoomForFiles');
+    return t('common.notSaved');
   }
 
-  const add = useTask(async () => {
-    setProblem(null);
-    onAdded(await track((onProgress) => importFromApp(app, preview, ticks.ticked, onProgress)));
-  }, explain);
-
-  function goBack(): void {
-    if (!add.busy) onBack();
-  }
-  // Android's back and iOS's swipe go one step back too, and so keep the choice of columns.
-  usePreventRemove(true, goBack);
+  const add = useTaskWithProblem(
+    () =>
+      track((onProgress) => importFromApp(app, preview, ticks.ticked, onProgress)).then(onAdded),
+    explain,
+  );
+  const goBack = useStepBack(onBack, add.busy);
 
   const footer = (
     <>
-      {problem !== null && <Notice tone="danger" message={problem} />}
+      {add.problem && <Notice tone="danger" message={add.problem} />}
       <FreePlanRoom wanted={count} />
       {bar}
-      <Button
+      <GuardedButton
         label={hasOffer ? t('importFromApp.submit', { count }) : t('common.continue')}
         size="large"
         disabled={hasOffer && count === 0}

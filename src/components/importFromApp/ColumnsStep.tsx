@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,9 @@ import type { TablePlan } from '../../importers/tables/tablePlan';
 import type { OnProgress } from '../../lib/slices';
 import { useFileReading } from '../import/useFileReading';
 import { StepScreen } from '../steps/StepScreen';
+import { GuardedButton } from '../tasks/GuardedButton';
+import { useStepBack } from '../tasks/useStepBack';
 import { Notice } from '../ui/feedback/Notice';
-import { Button } from '../ui/inputs/Button';
 import { Checkbox } from '../ui/inputs/Checkbox';
 
 interface ColumnsStepProps {
@@ -32,22 +32,19 @@ export function ColumnsStep({
 }: ColumnsStepProps): ReactNode {
   const { t } = useTranslation();
   const { run, busy, bar, problem } = useFileReading(onContinue);
+  const goBack = useStepBack(onBack, busy);
   const isOneOfSeveral = place.total > 1;
 
   // While the tables are being read, a change would not reach the preview.
   function change(changed: TablePlan): void {
     if (!busy) onChange(changed);
   }
-  function goBack(): void {
-    if (!busy) onBack();
-  }
-  usePreventRemove(true, goBack);
 
   const footer = (
     <>
       {problem !== null && <Notice tone="danger" message={problem} />}
       {bar}
-      <Button label={t('common.continue')} size="large" busy={busy} onPress={run} />
+      <GuardedButton label={t('common.continue')} size="large" busy={busy} onPress={run} />
     </>
   );
   return (

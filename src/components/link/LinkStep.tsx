@@ -3,26 +3,32 @@ import { useTranslation } from 'react-i18next';
 
 import { link } from '../../actions/link';
 import { useApp } from '../../contexts/AppContext';
-import { useStayWhile } from '../../hooks/useStayWhile';
 import type { Claim } from '../../sync/invitation';
 import { SpaceErasedError } from '../../sync/space';
 import { MasterPasswordField } from '../passwords/MasterPasswordField';
 import { usePasswordInput } from '../passwords/usePasswordInput';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
 import { useSyncFailure } from '../sync/useSyncFailure';
+import { useStepBack } from '../tasks/useStepBack';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 import { Text } from '../ui/text/Text';
 
-interface LinkStepProps extends StepPlace {
+interface LinkStepProps extends Required<StepPlace> {
   claim: Claim;
   ownPassword?: string;
   onLinked?: () => void;
 }
 
 /** Takes the synced vault's master password, and counts the entries as they arrive. */
-export function LinkStep({ claim, ownPassword, onLinked, ...place }: LinkStepProps): ReactNode {
+export function LinkStep({
+  claim,
+  ownPassword,
+  onLinked,
+  onBack,
+  ...place
+}: LinkStepProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const showSnackbar = useSnackbar();
@@ -46,11 +52,12 @@ export function LinkStep({ claim, ownPassword, onLinked, ...place }: LinkStepPro
   }
 
   const input = usePasswordInput(tryLinking, fail);
-  useStayWhile(input.button.busy);
+  const goBack = useStepBack(onBack, input.button.busy);
 
   return (
     <StepScreen
       {...place}
+      onBack={goBack}
       title={t('link.passwordTitle')}
       message={t('link.passwordMessage')}
       footer={

@@ -28,7 +28,15 @@ export function NoteEntryEditor({ title, noteId, children }: NoteEntryEditorProp
     editor,
     ({ draft }) => !!draft?.fields.find(({ id }) => id === noteId)?.hidden,
   );
-  const [page, setPage] = usePage(noteId);
+  const [page, setPage] = useState<Page>('note');
+
+  function turnToFaultyField(): void {
+    const problems = editor.getState().problems?.fields ?? {};
+    if (problems[noteId]) setPage('note');
+    else if (Object.values(problems).some(Boolean)) setPage('details');
+  }
+
+  const saveBar = <SaveBar onRefused={turnToFaultyField} />;
 
   const turnPage = (
     <Button
@@ -41,19 +49,13 @@ export function NoteEntryEditor({ title, noteId, children }: NoteEntryEditorProp
 
   if (page === 'note') {
     return (
-      <NoteWriter
-        withTitleInput
-        noteId={noteId}
-        title={title}
-        actions={turnPage}
-        finish={<SaveBar />}
-      >
+      <NoteWriter withTitleInput noteId={noteId} title={title} actions={turnPage} finish={saveBar}>
         {children}
       </NoteWriter>
     );
   }
   return (
-    <Screen title={title} onBack={router.back} actions={turnPage} footer={<SaveBar />}>
+    <Screen title={title} onBack={router.back} actions={turnPage} footer={saveBar}>
       <EntryForm without={noteId} />
       <SettingSwitch
         title={t('notes.keepHidden')}
@@ -63,20 +65,4 @@ export function NoteEntryEditor({ title, noteId, children }: NoteEntryEditorProp
       />
     </Screen>
   );
-}
-
-/** Turns by itself to the page with a field that stands in the way of saving. */
-function usePage(noteId: string): [Page, (page: Page) => void] {
-  const faultyPage = useStore(useApp().editor, ({ problems }): Page | null => {
-    if (problems?.fields[noteId]) return 'note';
-    return Object.values(problems?.fields ?? {}).some(Boolean) ? 'details' : null;
-  });
-  const [page, setPage] = useState<Page>('note');
-  const [lastFaultyPage, setLastFaultyPage] = useState<Page | null>(null);
-
-  if (faultyPage !== lastFaultyPage) {
-    setLastFaultyPage(faultyPage);
-    if (faultyPage) setPage(faultyPage);
-  }
-  return [page, setPage];
 }

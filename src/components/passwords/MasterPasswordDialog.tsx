@@ -4,10 +4,7 @@ import { MasterPasswordField } from './MasterPasswordField';
 import type { PasswordInput } from './usePasswordInput';
 import { Dialog, type DialogProps } from '../ui/overlays/Dialog';
 
-interface MasterPasswordDialogProps extends Omit<
-  DialogProps,
-  'busy' | 'confirmDisabled' | 'onConfirm'
-> {
+interface MasterPasswordDialogProps extends Omit<DialogProps, 'confirmDisabled' | 'onConfirm'> {
   input: PasswordInput;
   fieldLabel?: string;
 }
@@ -22,7 +19,12 @@ export function MasterPasswordDialog({
   const { busy, disabled } = input.button;
 
   return (
-    <Dialog {...dialog} busy={busy} confirmDisabled={disabled} onConfirm={input.submit}>
+    <Dialog
+      {...dialog}
+      busy={busy || dialog.busy}
+      confirmDisabled={disabled}
+      onConfirm={input.submit}
+    >
       <MasterPasswordField input={input} label={fieldLabel} />
       {children}
     </Dialog>

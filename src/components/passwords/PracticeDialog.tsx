@@ -2,14 +2,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MasterPasswordField } from './MasterPasswordField';
+import { MasterPasswordDialog } from './MasterPasswordDialog';
 import { usePasswordInput } from './usePasswordInput';
 import { checkPassword } from '../../actions/checkPassword';
 import { useApp } from '../../contexts/AppContext';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
-import { Column } from '../ui/layout/Column';
-import { Dialog } from '../ui/overlays/Dialog';
 
 export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -23,21 +21,16 @@ export function PracticeDialog({ onForgotten }: { onForgotten: () => void }): Re
   });
 
   return (
-    <Dialog
+    <MasterPasswordDialog
       icon={KeyRound}
       title={t('practice.title')}
       message={t('practice.message')}
       confirmLabel={t('practice.check')}
       cancelLabel={t('common.later')}
-      confirmDisabled={input.button.disabled}
-      busy={input.button.busy}
-      onConfirm={input.submit}
+      input={input}
       onCancel={app.practice.postpone}
     >
-      <Column gap="sm">
-        <MasterPasswordField input={input} />
-        <Button label={t('unlock.forgot')} variant="text" size="small" onPress={onForgotten} />
-      </Column>
-    </Dialog>
+      <Button label={t('unlock.forgot')} variant="text" size="small" onPress={onForgotten} />
+    </MasterPasswordDialog>
   );
 }

@@ -8,6 +8,7 @@ import { useApp } from '../../contexts/AppContext';
 import { useTask } from '../../hooks/useTask';
 import { CodeCard } from '../link/CodeCard';
 import { StepScreen, type StepPlace } from '../steps/StepScreen';
+import { GuardedButton } from '../tasks/GuardedButton';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 
@@ -35,7 +36,7 @@ export function KeepCodeStep({ code, onKept, ...place }: KeepCodeStepProps): Rea
         busy={print.busy}
         onPress={print.run}
       />
-      <Button label={t('rescue.kept')} busy={keep.busy} onPress={keep.run} />
+      <GuardedButton label={t('rescue.kept')} busy={keep.busy} onPress={keep.run} />
     </>
   );
   return (

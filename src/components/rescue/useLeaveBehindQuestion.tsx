@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -7,12 +7,9 @@ import type { LeftBehind } from '../../actions/cutOff';
 import { useApp } from '../../contexts/AppContext';
 import { fileFields } from '../../vault/model/entry';
 import { LastDownloadSheet } from '../sync/LastDownloadSheet';
+import { useQuestion, type OpenQuestion } from '../tasks/useQuestion';
 import { Notice } from '../ui/feedback/Notice';
 import { Dialog } from '../ui/overlays/Dialog';
-
-interface Asked extends LeftBehind {
-  answer(mayLeave: boolean): void;
-}
 
 interface LeaveBehindQuestion {
   ask(what: LeftBehind): Promise<boolean>;
@@ -21,19 +18,13 @@ interface LeaveBehindQuestion {
 
 /** Shows a cut-off's download, names what it could not take along, and asks whether to go on. */
 export function useLeaveBehindQuestion(): LeaveBehindQuestion {
-  const [asked, setAsked] = useState<Asked | null>(null);
-  // A lock takes the screen away, which counts as a no.
-  useEffect(() => () => asked?.answer(false), [asked]);
-
-  return {
-    ask: (what) =>
-      new Promise<boolean>((answer) => setAsked({ ...what, answer })).finally(() => setAsked(null)),
-    dialog: asked ? <LeaveBehindDialog {...asked} /> : <LastDownloadSheet />,
-  };
+  const { ask, open } = useQuestion<LeftBehind>();
+  return { ask, dialog: open ? <LeaveBehindDialog {...open} /> : <LastDownloadSheet /> };
 }
 
-function LeaveBehindDialog({ entryIds, files, answer }: Asked): ReactNode {
+function LeaveBehindDialog({ subject, answer }: OpenQuestion<LeftBehind>): ReactNode {
   const { t } = useTranslation();
+  const { entryIds, files } = subject;
   const entries = useStore(useApp().vault, (state) => state.entries);
   const titles = entries.filter(({ id }) => entryIds.includes(id)).map(({ title }) => `\n${title}`);
   const fileIds = new Set(files.map(({ id }) => id));

@@ -14,18 +14,18 @@ import { LackingFiles } from '../backup/LackingFiles';
 import { FileName } from '../import/FileName';
 import { SetAsideNotice } from '../repair/SetAsideNotice';
 import { StepScreen } from '../steps/StepScreen';
+import { useStepBack } from '../tasks/useStepBack';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
 import { Dialog } from '../ui/overlays/Dialog';
 
-export function EraseStep({
-  saved,
-  onBack,
-}: {
+interface EraseStepProps {
   saved: SavedBackup;
   onBack: () => void;
-}): ReactNode {
+}
+
+export function EraseStep({ saved, onBack }: EraseStepProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const showSnackbar = useSnackbar();
@@ -45,6 +45,7 @@ export function EraseStep({
   }
 
   const replace = useTask(() => eraseAndRestore(app, saved), explain);
+  const goBack = useStepBack(onBack, replace.busy);
 
   return (
     <StepScreen
@@ -52,7 +53,7 @@ export function EraseStep({
       steps={START_AGAIN_STEPS}
       title={t('startAgain.savedTitle')}
       message={t('startAgain.savedMessage', { folder: saved.folderName })}
-      onBack={onBack}
+      onBack={goBack}
       footer={
         <Button
           label={t('startAgain.replace')}

@@ -49,6 +49,7 @@ export function EraseSyncedDialog({ onClose }: { onClose: () => void }): ReactNo
         title={t('eraseSynced.title')}
         message={t('eraseSynced.message')}
         confirmLabel={t('eraseSynced.confirm')}
+        busy={withBiometrics.busy}
         onCancel={onClose}
         input={input}
       >
@@ -59,6 +60,7 @@ export function EraseSyncedDialog({ onClose }: { onClose: () => void }): ReactNo
             variant="text"
             size="small"
             busy={withBiometrics.busy}
+            disabled={input.button.busy}
             onPress={withBiometrics.run}
           />
         )}

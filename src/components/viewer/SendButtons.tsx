@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { saveCopyToFolder, shareCopy } from '../../actions/sendCopy';
 import { useApp } from '../../contexts/AppContext';
-import { useTask } from '../../hooks/useTask';
 import type { FileContent } from '../../vault/files/storedFiles';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 import { Button } from '../ui/inputs/Button';
@@ -25,10 +25,10 @@ export function SendButtons({ label, disabled, makeCopy, onSaved }: SendButtonsP
   const { t } = useTranslation();
   const app = useApp();
   const showSnackbar = useSnackbar();
-  const [attempt, setAttempt] = useState<Way | 'failed'>();
+  const [lastWay, setLastWay] = useState<Way>();
 
   async function send(way: Way): Promise<void> {
-    setAttempt(way);
+    setLastWay(way);
     const copy = await makeCopy();
     if (!copy) return;
     if (way === 'share') {
@@ -38,16 +38,16 @@ export function SendButtons({ label, disabled, makeCopy, onSaved }: SendButtonsP
       onSaved();
     }
   }
-  const { run, busy } = useTask(send, () => setAttempt('failed'));
+  const { run, busy, problem } = useTaskWithProblem(send, () => t('send.failed'));
 
   return (
     <>
-      {attempt === 'failed' && <Notice tone="danger" message={t('send.failed')} />}
+      {problem && <Notice tone="danger" message={problem} />}
       <Button
         label={t('exportBackup.share')}
         icon={Share}
         disabled={disabled}
-        busy={busy && attempt === 'share'}
+        busy={busy && lastWay === 'share'}
         onPress={() => run('share')}
       />
       {app.services.files.offersSaveToFolder && (
@@ -57,7 +57,7 @@ export function SendButtons({ label, disabled, makeCopy, onSaved }: SendButtonsP
           variant="secondary"
           submits
           disabled={disabled}
-          busy={busy && attempt === 'folder'}
+          busy={busy && lastWay === 'folder'}
           onPress={() => run('folder')}
         />
       )}
