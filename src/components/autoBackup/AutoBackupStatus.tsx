@@ -51,7 +51,7 @@ export function AutoBackupStatus({ onChangeFolder }: { onChangeFolder: () => voi
         <SettingRow
           icon={FolderOpen}
           title={t('autoBackup.changeFolder')}
-          description={t('autoBackup.elsewhere')}
+
           onPress={onChangeFolder}
         />
         <TurnOffSetting />

@@ -17,9 +17,9 @@ export function EntryForm({ without }: { without?: string }): ReactNode {
     <InputsContext value={inputs}>
       <TemplateRow />
       <TitleInput isFirst={!without} />
-      <ColorPicker />
       <FieldInputs without={without} />
       <AddField />
+      <ColorPicker />
       <DraftFiles />
       <TagsInput />
     </InputsContext>

@@ -38,9 +38,9 @@ export function CodeChecklist({ entryId, field }: { entryId: string; field: Fiel
           },
         ]}
       />
+      {hasNext && <Button label={t('codes.copyNext')} icon={Copy} onPress={copyNext} />}
       {status === 'runningOut' && <Notice tone="warning" message={t('codes.few')} />}
       {status === 'allUsed' && <Notice tone="warning" message={t('analysis.advice.codes')} />}
-      <Button label={t('codes.copyNext')} icon={Copy} disabled={!hasNext} onPress={copyNext} />
     </Column>
   );
 

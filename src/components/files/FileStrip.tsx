@@ -19,6 +19,9 @@ import { FileViewer } from '../viewer/FileViewer';
 /** With the Add tile, these fill two rows. More would push an entry's fields off the screen. */
 const MAX_UNFOLDED = 5;
 
+/** Any larger, and a long word would be wider than its tile. */
+const PROMPT_GROWTH_LIMIT = 1.5;
+
 interface FileStripProps {
   files: LabelledFile[];
   /** Without one, the files can only be opened. */
@@ -100,7 +103,12 @@ function Prompt({ icon, label }: { icon: IconComponent; label: string }): ReactN
   return (
     <>
       <Icon icon={icon} color={colors.accent} />
-      <Text variant="label" tone="accent" align="center">
+      <Text
+        variant="label"
+        tone="accent"
+        align="center"
+        maxFontSizeMultiplier={PROMPT_GROWTH_LIMIT}
+      >
         {label}
       </Text>
     </>

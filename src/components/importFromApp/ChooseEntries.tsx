@@ -1,10 +1,10 @@
-import { type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FreePlanRoom } from './FreePlanRoom';
 import { PreviewList } from './PreviewList';
 import { useTicks } from './useTicks';
-import { importFromApp, VaultTooLargeError, type ImportPreview } from '../../actions/importFromApp';
+import { importFromApp, splitOffer, VaultTooLargeError, type ImportPreview } from '../../actions/importFromApp';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { FileLimitError } from '../../vault/files/room';
@@ -27,7 +27,9 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
   const { bar, track } = useProgress(t('import.saving'));
 
   const count = ticks.ticked.size;
-  const hasOffer = preview.offered.length > 0;
+  // A file that holds nothing new leads on to its receipt with nothing ticked.
+  const hasNewEntries = useMemo(() => splitOffer(preview).sure.length > 0, [preview]);
+  const isImporting = hasNewEntries || count > 0;
 
   function explain(error: unknown): string {
     if (error instanceof VaultTooLargeError) return t('importFromApp.vaultTooLarge');
@@ -48,9 +50,9 @@ export function ChooseEntries({ preview, onBack, onAdded }: ChooseEntriesProps):
       <FreePlanRoom wanted={count} />
       {bar}
       <GuardedButton
-        label={hasOffer ? t('importFromApp.submit', { count }) : t('common.continue')}
+        label={isImporting ? t('importFromApp.submit', { count }) : t('common.continue')}
         size="large"
-        disabled={hasOffer && count === 0}
+        disabled={hasNewEntries && count === 0}
         busy={add.busy}
         onPress={add.run}
       />

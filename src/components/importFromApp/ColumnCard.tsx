@@ -6,7 +6,6 @@ import { ColumnUseSheet } from './ColumnUseSheet';
 import { excerpt, labelOfUse } from './columnWords';
 import { makeStyles, useTheme } from '../../contexts/ThemeContext';
 import type { ColumnUse } from '../../importers/tables/columnUses';
-import { Mask } from '../entry/Mask';
 import { Touchable } from '../ui/inputs/Touchable';
 import { Card } from '../ui/layout/Card';
 import { Column } from '../ui/layout/Column';
@@ -53,17 +52,15 @@ export function ColumnCard({ name, use, cells, isRevealed, onChange }: ColumnCar
         </Row>
         <Icon icon={ChevronDown} color={colors[tone]} />
       </Touchable>
-      <Column align="flex-start" style={styles.values}>
-        {isRevealed ? (
-          cells.map((cell, index) => (
+      {isRevealed && (
+        <Column align="flex-start" style={styles.values}>
+          {cells.map((cell, index) => (
             <SecretText key={index} numberOfLines={1} tone="secondary" style={styles.value}>
               {excerpt(cell)}
             </SecretText>
-          ))
-        ) : (
-          <Mask />
-        )}
-      </Column>
+          ))}
+        </Column>
+      )}
       {isOpen && (
         <ColumnUseSheet name={name} use={use} onChoose={choose} onClose={() => setOpen(false)} />
       )}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { useIsCodeSpent } from './useIsCodeSpent';
 import type { LinkOffer } from '../../actions/offerLink';
 import { useNow } from '../../hooks/useNow';
 import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/inputs/Button';
 import { Text } from '../ui/text/Text';
 
 /** The one-time code, for as long as it works. */
@@ -13,7 +15,14 @@ export function LinkCodeCard({ code, expiresAt }: LinkOffer): ReactNode {
   const { t } = useTranslation();
   const secondsLeft = Math.floor((expiresAt.getTime() - useNow(1).getTime()) / 1000);
   const isSpent = useIsCodeSpent(code, secondsLeft > 0);
-  if (isSpent) return <Notice announced tone="success" message={t('linkCode.used')} />;
+  if (isSpent) {
+    return (
+      <>
+        <Notice announced tone="success" message={t('linkCode.used')} />
+        <Button label={t('common.done')} onPress={router.back} />
+      </>
+    );
+  }
   if (secondsLeft <= 0) return <Notice announced tone="warning" message={t('linkCode.expired')} />;
 
   return (

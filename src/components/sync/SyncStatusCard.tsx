@@ -13,6 +13,8 @@ import { useSyncSummary } from './useSyncSummary';
 import { useWaitingFiles } from './useWaitingFiles';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { StoreNotice } from '../plan/StoreNotice';
+import { useCheckout } from '../plan/useCheckout';
 import { Badge } from '../ui/feedback/Badge';
 import { useAnnouncement } from '../ui/feedback/useAnnouncement';
 import { Button } from '../ui/inputs/Button';
@@ -60,13 +62,30 @@ export function SyncStatusCard(): ReactNode {
       <FileProgress />
       {headline === 'unavailable' && <Text tone="secondary">{t('sync.unavailableMessage')}</Text>}
       {headline === 'paused' ? (
-        <>
-          <Text tone="secondary">{t('sync.pausedMessage')}</Text>
-          <Button label={t('list.upgrade')} onPress={() => router.navigate('/paywall')} />
-        </>
+        <WaysToResume />
       ) : (
         <Button label={t('sync.now')} busy={isBusy} onPress={sync.syncNow} />
       )}
     </Card>
+  );
+}
+
+/** A newly linked device is paused too, until it restores the purchase made on the other. */
+function WaysToResume(): ReactNode {
+  const { t } = useTranslation();
+  const checkout = useCheckout(undefined);
+
+  return (
+    <>
+      <Text tone="secondary">{t('sync.pausedMessage')}</Text>
+      <Button label={t('list.upgrade')} onPress={() => router.navigate('/paywall')} />
+      <Button
+        label={t('plan.restore')}
+        variant="secondary"
+        busy={checkout.pending !== null}
+        onPress={() => checkout.send('restore')}
+      />
+      {checkout.result && <StoreNotice result={checkout.result} onRetry={checkout.retry} />}
+    </>
   );
 }
