@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openBackupFile, openSetting } from './backupSteps';
+import { openBackupFile } from './backupSteps';
 import { passport, tileLabels } from './fileSteps';
 import { offerLink } from '../../src/actions/offerLink';
 import { launchApp, openApp, openEntry, phoneWithVault, unlock } from '../app';
@@ -10,7 +10,7 @@ import { makeEntry, pinEntry, roleField } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { PASSWORD } from '../stores';
 import { openSyncScreen } from '../sync/screens';
-import { openTab, settle, tap, type, wait } from '../user';
+import { openSetting, settle, tap, type, wait } from '../user';
 
 const safe = pinEntry('Safe', '4821');
 
@@ -51,8 +51,7 @@ describe('the second half of a double tap', () => {
 
   it('does not say that the rescue code was kept', async () => {
     await openApp({ api: createFakeSyncServer().api, isPro: true });
-    await openTab('Settings');
-    await tap('Sync this vault', 'switch');
+    await openSetting('Sync this vault', 'switch');
     await tap('No, this is the first');
 
     await tapAtOnce('I have kept it');

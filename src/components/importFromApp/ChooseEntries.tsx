@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FreePlanRoom } from './FreePlanRoom';
 import { PreviewList } from './PreviewList';
 import { useTicks } from './useTicks';
-import { importFromApp, splitOffer, VaultTooLargeError, type ImportPreview } from '../../actions/importFromApp';
+import {
+  importFromApp,
+  splitOffer,
+  VaultTooLargeError,
+  type ImportPreview,
+} from '../../actions/importFromApp';
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
 import { FileLimitError } from '../../vault/files/room';
