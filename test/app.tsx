@@ -13,10 +13,18 @@ const routes = requireContext(resolve('src/app'));
 // Loading every screen takes a while, which should not count against the first test's time.
 routes.keys().forEach((route) => routes(route));
 
+export const LOCKS_AT_ONCE = { settings: { autoLockSeconds: 0 } } satisfies VaultOptions;
+
 /** Starts the whole app on a phone, after killing any earlier run on it. */
 export function launchApp(phone: Phone) {
   phone.kill();
   return mountApp(phone);
+}
+
+export async function launchAndUnlock(phone: Phone, password = PASSWORD) {
+  await launchApp(phone);
+  await unlock(password);
+  return phone;
 }
 
 /** Builds the screens anew, in the process that is running. */
@@ -59,6 +67,13 @@ export async function openApp(options: VaultOptions = {}) {
 export async function openEntry(entry: Entry, options: VaultOptions = {}) {
   const phone = await openApp({ entries: [entry], ...options });
   await tap(entry.title);
+  return phone;
+}
+
+/** The app in the editor of its only entry. */
+export async function openEditor(entry: Entry, options: VaultOptions = {}) {
+  const phone = await openEntry(entry, options);
+  await tap('Edit');
   return phone;
 }
 

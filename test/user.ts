@@ -21,6 +21,10 @@ export async function tap(name: Name, role = 'button') {
   await settle();
 }
 
+export async function tapInTurn(...names: Name[]) {
+  for (const name of names) await tap(name);
+}
+
 export async function doubleTap(name: Name) {
   const button = await screen.findByRole('button', { name });
   act(() => {

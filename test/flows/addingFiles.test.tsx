@@ -4,14 +4,13 @@ import { Linking } from 'react-native';
 import { chooseInMenu } from './entrySteps';
 import { findTile, openAppWithFiles, passport, tileLabels, visa } from './fileSteps';
 import { MAX_FILE_BYTES, MAX_FILES_PER_ENTRY } from '../../src/vault/model/limits';
-import { openApp, openEntry, stayAway, unlock } from '../app';
+import { LOCKS_AT_ONCE, openApp, openEditor, openEntry, stayAway, unlock } from '../app';
 import { makeEntry, pinEntry, roleField } from '../entries';
 import { makeContent, storedFileIds } from '../files';
 import { encodePicture } from '../phone/pictures';
 import { tap, type } from '../user';
 
 const note = makeEntry({ title: 'Will', category: 'note', fields: [roleField('note', 'Loft')] });
-const locksAtOnce = { settings: { autoLockSeconds: 0 } };
 
 async function addFrom(source) {
   await tap('Add a photo or file');
@@ -101,7 +100,7 @@ describe('the camera', () => {
   });
 
   it('asks for permission without tripping the auto-lock', async () => {
-    await openEntry(passport, locksAtOnce);
+    await openEntry(passport, LOCKS_AT_ONCE);
 
     await addFrom('Take a photo');
 
@@ -190,12 +189,6 @@ describe('picking', () => {
 });
 
 describe('in the editor', () => {
-  async function openEditor() {
-    const phone = await openEntry(passport, locksAtOnce);
-    await tap('Edit');
-    return phone;
-  }
-
   it('saves a file with a new note', async () => {
     const phone = await openApp({ entries: [passport] });
     await tap('Add entry');
@@ -211,7 +204,7 @@ describe('in the editor', () => {
   });
 
   it('erases the file when the edit is discarded', async () => {
-    const phone = await openEditor();
+    const phone = await openEditor(passport, LOCKS_AT_ONCE);
     await addVisa(phone);
 
     await tap('Back');
@@ -221,7 +214,7 @@ describe('in the editor', () => {
   });
 
   it('keeps an unsaved file through a lock', async () => {
-    const phone = await openEditor();
+    const phone = await openEditor(passport, LOCKS_AT_ONCE);
     await addVisa(phone);
 
     await stayAway(phone);
@@ -232,7 +225,7 @@ describe('in the editor', () => {
   });
 
   it('keeps the front, and drops a photo not yet accepted, at a lock with the camera open', async () => {
-    const phone = await openEditor();
+    const phone = await openEditor(passport, LOCKS_AT_ONCE);
     await addFrom('Take a photo');
     await shootAndKeep();
     await tap('Take the photo');

@@ -4,7 +4,7 @@ import { createRestoredVault } from './backupSteps';
 import { changePassword } from '../../src/actions/changePassword';
 import { dateInName } from '../../src/backup/automatic/names';
 import { formatDateTime } from '../../src/i18n/formatDates';
-import { installApp, launchApp, openApp, unlock } from '../app';
+import { installApp, launchAndUnlock, openApp } from '../app';
 import { addAndWait, backedUpPhotos, backedUpVault, DAY, jsonPaths, soon } from '../autoBackups';
 import { BACKUP_PASSWORD } from '../backups';
 import { pinEntry } from '../entries';
@@ -23,11 +23,6 @@ async function chooseFolder(phone, folder?) {
 async function confirm(password = PASSWORD) {
   await type('Master password', password);
   await tap('Turn on');
-}
-
-async function launch({ app }, password = PASSWORD) {
-  await launchApp(app.phone);
-  await unlock(password);
 }
 
 describe('setting up', () => {
@@ -79,7 +74,7 @@ describe('a folder that is gone', () => {
   async function launchWithoutFolder() {
     const vault = await backedUpVault();
     vault.folder.problem = 'gone';
-    await launch(vault);
+    await launchAndUnlock(vault.app.phone);
     await screen.findByText(/can’t be found/);
     return vault.app.phone;
   }
@@ -108,7 +103,7 @@ describe('a folder that is gone', () => {
 it('backs up on request', async () => {
   const vault = await backedUpVault();
   const before = jsonPaths(vault.folder);
-  await launch(vault);
+  await launchAndUnlock(vault.app.phone);
   await openSetting('Automatic backups');
 
   await tap('Back up now');
@@ -120,7 +115,7 @@ it('backs up on request', async () => {
 it('leads from a backup that lacks a damaged file to the way to bring it back', async () => {
   const vault = await backedUpVault();
   await damagePart(vault.app.phone, (await attach(vault.app, vault.safe)).file);
-  await launch(vault);
+  await launchAndUnlock(vault.app.phone);
   await showSetting('Backup');
   await screen.findByText(/may lack some entries or files/);
 
@@ -130,7 +125,7 @@ it('leads from a backup that lacks a damaged file to the way to bring it back', 
 });
 
 it('turns off after a question', async () => {
-  await launch(await backedUpVault());
+  await launchAndUnlock((await backedUpVault()).app.phone);
   await openSetting('Automatic backups');
   await tap('Turn off automatic backups');
   await tap('Turn off');
@@ -145,7 +140,7 @@ it('offers to delete the backups that open with an earlier password', async () =
   await changePassword(vault.app, PASSWORD, BACKUP_PASSWORD);
   await soon(vault.app);
   const [old] = jsonPaths(vault.folder);
-  await launch(vault, BACKUP_PASSWORD);
+  await launchAndUnlock(vault.app.phone, BACKUP_PASSWORD);
   await openSetting('Automatic backups');
 
   await tap('Delete older backups');

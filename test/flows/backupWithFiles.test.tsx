@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
 import { createRestoredVault, exportWithMasterPassword, openBackupFile } from './backupSteps';
-import { installApp, launchApp, openApp, stayAway, unlock } from '../app';
+import { installApp, launchAndUnlock, openApp, stayAway } from '../app';
 import { exportedPhotos, zippedWithout } from '../backupZips';
 import { damagePart, storedFileIds } from '../files';
 import { PASSWORD } from '../stores';
-import { openSetting, settle, tap, type } from '../user';
+import { openSetting, settle, tap, tapInTurn, type } from '../user';
 
 let photos;
 beforeEach(async () => {
@@ -30,21 +30,15 @@ async function startAndHold(phone, button, call) {
 }
 
 describe('exporting', () => {
-  async function openVaultWithPhotos() {
-    const phone = await launchApp(photos.app.phone);
-    await unlock();
-    return phone;
-  }
-
   async function startExport() {
-    const phone = await openVaultWithPhotos();
+    const phone = await launchAndUnlock(photos.app.phone);
     await openSetting('Export backup');
     await type('Master password', PASSWORD);
     return { phone, goOn: await startAndHold(phone, 'Export', 'file.append') };
   }
 
   it('shares a ZIP', async () => {
-    const phone = await openVaultWithPhotos();
+    const phone = await launchAndUnlock(photos.app.phone);
     await exportWithMasterPassword();
 
     await tap('Share or save');
@@ -53,7 +47,7 @@ describe('exporting', () => {
   });
 
   it('names a damaged file that is left out', async () => {
-    await damagePart(await openVaultWithPhotos(), photos.front.file);
+    await damagePart(await launchAndUnlock(photos.app.phone), photos.front.file);
 
     await exportWithMasterPassword();
 
@@ -90,7 +84,7 @@ describe('exporting', () => {
   });
 
   it('deletes the file when its screen is left', async () => {
-    const phone = await openVaultWithPhotos();
+    const phone = await launchAndUnlock(photos.app.phone);
     await exportWithMasterPassword();
 
     await tap('Back');
@@ -146,7 +140,7 @@ describe('importing', () => {
   ])('deletes the picker’s copy when %s', async (_, buttons) => {
     const phone = await openPreviewOf(photos.zip);
 
-    for (const button of buttons) await tap(button);
+    await tapInTurn(...buttons);
 
     expect(phone.files.cache.size).toBe(0);
   });

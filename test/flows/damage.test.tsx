@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, phoneWithVault, unlock } from '../app';
+import { launchAndUnlock, launchApp, phoneWithVault } from '../app';
 import { zeroRootPage } from '../damage';
 import { pinEntry } from '../entries';
 import { withValue } from '../history';
@@ -9,12 +9,20 @@ import { tap } from '../user';
 const safe = pinEntry('Safe', '1111');
 const entries = [safe, withValue(safe, '2222'), pinEntry('Bike', '0042')];
 
-it('counts the damaged entries, and repairs the vault from the list', async () => {
+async function openWithDamaged(tableOrIndex) {
   const phone = await phoneWithVault({ entries });
-  await zeroRootPage(phone, 'entries');
-  await launchApp(phone);
-  await unlock();
+  await zeroRootPage(phone, tableOrIndex);
+  await launchAndUnlock(phone);
+}
+
+it('counts the damaged entries', async () => {
+  await openWithDamaged('entries');
+
   expect(await screen.findByText(/2 entries are damaged/)).toBeVisible();
+});
+
+it('repairs the vault from the list', async () => {
+  await openWithDamaged('entries');
 
   await tap('Repair');
   await tap('Repair');
@@ -25,10 +33,7 @@ it('counts the damaged entries, and repairs the vault from the list', async () =
 });
 
 it('leads to the repair when a damaged vault is to be changed', async () => {
-  const phone = await phoneWithVault({ entries });
-  await zeroRootPage(phone, 'liveEntriesByTime');
-  await launchApp(phone);
-  await unlock();
+  await openWithDamaged('liveEntriesByTime');
   await tap('Safe');
 
   await tap('Add to favourites');
@@ -64,9 +69,7 @@ it('sets a file that will not open aside on request', async () => {
 it('says what to turn on again when the settings were lost', async () => {
   const phone = await phoneWithVault();
   phone.preferences.values.clear();
-  await launchApp(phone);
-
-  await unlock();
+  await launchAndUnlock(phone);
 
   expect(await screen.findByText(/Your settings were lost/)).toBeVisible();
 });

@@ -1,14 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { launchApp, openEntry, stayAway, unlock } from '../app';
+import { launchAndUnlock, openEditor, openEntry, stayAway } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
-import { tap, type } from '../user';
+import { tap, tapInTurn, type } from '../user';
 
-async function editDate(value, { languages = ['en-GB'], role = 'expiry' } = {}) {
+function editDate(value, { languages = ['en-GB'], role = 'expiry' } = {}) {
   const fields = [roleField(role, value, { label: 'Date' })];
-  const phone = await openEntry(makeEntry({ category: 'idDocument', fields }), { languages });
-  await tap('Edit');
-  return phone;
+  return openEditor(makeEntry({ category: 'idDocument', fields }), { languages });
 }
 
 it.each([
@@ -76,8 +74,7 @@ it('keeps the day of a draft that was set aside in another region', async () => 
   await stayAway(phone);
 
   languages[0] = 'en-US';
-  await launchApp(phone);
-  await unlock();
+  await launchAndUnlock(phone);
 
   expect(await screen.findByDisplayValue('03/04/2029')).toBeOnTheScreen();
   expect(screen.getByText('March 4, 2029')).toBeOnTheScreen();
@@ -105,11 +102,9 @@ it('changes nothing when the calendar is closed', async () => {
 
 it("reads text in the region's order when its field becomes a date", async () => {
   const field = makeField({ label: 'Renewal', value: '04/03/2028', hidden: false });
-  await openEntry(makeEntry({ fields: [field] }), { languages: ['en-GB'] });
-  await tap('Edit');
+  await openEditor(makeEntry({ fields: [field] }), { languages: ['en-GB'] });
 
-  for (const name of ['Options for Renewal', 'Change label or kind', 'Date', 'Done'])
-    await tap(name);
+  await tapInTurn('Options for Renewal', 'Change label or kind', 'Date', 'Done');
 
   expect(screen.getByText('4 March 2028')).toBeOnTheScreen();
 });

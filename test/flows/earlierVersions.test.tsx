@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { chooseInMenu } from './entrySteps';
-import { openApp, openEntry, stayAway } from '../app';
+import { openApp, openEditor, openEntry, stayAway } from '../app';
 import { makeField, manyEntries, pinEntry } from '../entries';
 import { damageKeptVersion, withValue } from '../history';
 import { tap, type } from '../user';
@@ -26,8 +26,7 @@ it('says so when an entry has no earlier versions', async () => {
 });
 
 it('lists the version that an edit replaced, by what changed', async () => {
-  await openEntry(safe);
-  await tap('Edit');
+  await openEditor(safe);
   await type('Title', 'Hotel safe');
   await tap('Save');
 

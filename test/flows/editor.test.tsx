@@ -1,7 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { launchApp, mountApp, openApp, openEntry, stayAway, unlock } from '../app';
+import {
+  launchAndUnlock,
+  LOCKS_AT_ONCE,
+  mountApp,
+  openApp,
+  openEditor,
+  stayAway,
+  unlock,
+} from '../app';
 import { pinEntry } from '../entries';
 import { doubleTap, tap, type } from '../user';
 
@@ -29,8 +37,7 @@ describe('saving', () => {
   });
 
   it('shows an edit in the list', async () => {
-    await openEntry(bike);
-    await tap('Edit');
+    await openEditor(bike);
     await type('Title', 'Tandem');
 
     await tap('Save');
@@ -61,8 +68,7 @@ describe('saving', () => {
 
 describe('on a full disk', () => {
   async function failToSaveEdit() {
-    const phone = await openEntry(bike);
-    await tap('Edit');
+    const phone = await openEditor(bike);
     await type('Title', 'Tandem');
     phone.faults.fillDisk();
     await tap('Save');
@@ -116,7 +122,7 @@ describe('leaving', () => {
 
 describe('an unsaved edit', () => {
   it('does not hold off the auto-lock', async () => {
-    const phone = await startPinEntry({ settings: { autoLockSeconds: 0 } });
+    const phone = await startPinEntry(LOCKS_AT_ONCE);
 
     await stayAway(phone);
 
@@ -124,7 +130,7 @@ describe('an unsaved edit', () => {
   });
 
   it('is back after the auto-lock', async () => {
-    const phone = await startPinEntry({ settings: { autoLockSeconds: 0 } });
+    const phone = await startPinEntry(LOCKS_AT_ONCE);
     await stayAway(phone);
 
     await unlock();
@@ -145,8 +151,7 @@ describe('an unsaved edit', () => {
   it('can be saved after the app was killed', async () => {
     const phone = await startPinEntry();
     await stayAway(phone);
-    await launchApp(phone);
-    await unlock();
+    await launchAndUnlock(phone);
 
     await tap('Save');
     await tap('Back');
@@ -171,8 +176,7 @@ it('inserts a generated value', async () => {
 });
 
 it('unmasks a stored PIN for editing, so that iOS does not empty it', async () => {
-  await openEntry(bike);
-  await tap('Edit');
+  await openEditor(bike);
 
   fireEvent(pinInput(), 'focus');
 

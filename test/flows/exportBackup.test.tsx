@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { exportWithMasterPassword, openBackupFile } from './backupSteps';
-import { launchApp, openApp, phoneWithVault, unlock } from '../app';
+import { launchAndUnlock, LOCKS_AT_ONCE, openApp, phoneWithVault } from '../app';
 import { BACKUP_PASSWORD, damage, EXPORTED_AT } from '../backups';
 import { pinEntry } from '../entries';
 import { PASSWORD } from '../stores';
@@ -69,8 +69,7 @@ describe('exporting', () => {
   it('says that a damaged entry is not in the file', async () => {
     const phone = await phoneWithVault({ entries: [bike] });
     await damage(phone, bike);
-    await launchApp(phone);
-    await unlock();
+    await launchAndUnlock(phone);
 
     await exportWithMasterPassword();
 
@@ -152,7 +151,7 @@ describe('the emergency sheet', () => {
   });
 
   it('does not lock the vault under the print dialog', async () => {
-    await printFrom({ settings: { autoLockSeconds: 0 } });
+    await printFrom(LOCKS_AT_ONCE);
     expect(screen.getByRole('button', { name: 'Print' })).toBeVisible();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { chooseInMenu } from './entrySteps';
 import { CARD_FACES } from '../../src/constants/colors';
-import { openEntry, stayAway } from '../app';
+import { openEditor, openEntry, stayAway } from '../app';
 import { makeEntry, pinEntry, roleField } from '../entries';
 import { tap } from '../user';
 
@@ -96,9 +96,7 @@ describe('a colour', () => {
   });
 
   it('is the checked one in the editor', async () => {
-    await openEntry({ ...card, color: 'teal' });
-
-    await tap('Edit');
+    await openEditor({ ...card, color: 'teal' });
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Teal');
   });
@@ -114,9 +112,7 @@ describe('a colour', () => {
   });
 
   it('is offered only for a card', async () => {
-    await openEntry(pinEntry('Bike', '0742'));
-
-    await tap('Edit');
+    await openEditor(pinEntry('Bike', '0742'));
 
     expect(screen.queryByText('Colour')).toBeNull();
   });

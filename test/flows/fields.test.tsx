@@ -1,18 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openEntry } from '../app';
+import { openEditor } from '../app';
 import { makeEntry, makeField } from '../entries';
-import { tap, type } from '../user';
+import { tap, tapInTurn, type } from '../user';
 
 const entry = makeEntry({
   fields: [makeField({ label: 'First' }), makeField({ label: 'Second' })],
 });
-
-async function openEditor() {
-  await openEntry(entry);
-  await tap('Edit');
-}
 
 async function savedLabels() {
   await tap('Save');
@@ -20,7 +15,7 @@ async function savedLabels() {
 }
 
 it('adds a custom field', async () => {
-  await openEditor();
+  await openEditor(entry);
 
   await tap('Your own field');
   await type('Label', 'Third');
@@ -31,7 +26,7 @@ it('adds a custom field', async () => {
 });
 
 it('needs a label for a custom field', async () => {
-  await openEditor();
+  await openEditor(entry);
   await tap('Your own field');
 
   await tap('Add');
@@ -40,7 +35,7 @@ it('needs a label for a custom field', async () => {
 });
 
 it('moves a field', async () => {
-  await openEditor();
+  await openEditor(entry);
 
   await tap('Options for Second');
   await tap('Move up');
@@ -49,7 +44,7 @@ it('moves a field', async () => {
 });
 
 it('removes a filled field once that is confirmed', async () => {
-  await openEditor();
+  await openEditor(entry);
 
   await tap('Options for First');
   await tap('Remove field');
@@ -59,7 +54,7 @@ it('removes a filled field once that is confirmed', async () => {
 });
 
 it('keeps a filled field when its removal is cancelled', async () => {
-  await openEditor();
+  await openEditor(entry);
   await tap('Options for First');
   await tap('Remove field');
 
@@ -69,7 +64,7 @@ it('keeps a filled field when its removal is cancelled', async () => {
 });
 
 it('removes an empty field without asking', async () => {
-  await openEditor();
+  await openEditor(entry);
   await type('First', '');
 
   await tap('Options for First');
@@ -79,7 +74,7 @@ it('removes an empty field without asking', async () => {
 });
 
 it('stops hiding a field', async () => {
-  await openEditor();
+  await openEditor(entry);
   await tap('Options for First');
   await tap('Change label or kind');
 
@@ -92,11 +87,9 @@ it('stops hiding a field', async () => {
 
 it('keeps lines apart when their field becomes a one-line kind', async () => {
   const field = makeField({ label: 'Address', kind: 'multiline', hidden: false, value: '12\n34' });
-  await openEntry(makeEntry({ fields: [field] }));
-  await tap('Edit');
+  await openEditor(makeEntry({ fields: [field] }));
 
-  for (const name of ['Options for Address', 'Change label or kind', 'Text', 'Done'])
-    await tap(name);
+  await tapInTurn('Options for Address', 'Change label or kind', 'Text', 'Done');
 
   expect(screen.getByLabelText('Address').props).toMatchObject({
     multiline: true,
@@ -105,7 +98,7 @@ it('keeps lines apart when their field becomes a one-line kind', async () => {
 });
 
 it('renders no other input while one is typed in', async () => {
-  await openEditor();
+  await openEditor(entry);
   const otherProps = () => ['Title', 'Second'].map((label) => screen.getByLabelText(label).props);
   const [title, second] = otherProps();
 
@@ -120,8 +113,7 @@ describe('the keyboard of a hidden field', () => {
 
   async function editHidden(kind) {
     const field = makeField({ label: 'Secret', kind, hidden: true, value: '2031' });
-    await openEntry(makeEntry({ fields: [field] }));
-    await tap('Edit');
+    await openEditor(makeEntry({ fields: [field] }));
   }
 
   async function changeKind(name) {

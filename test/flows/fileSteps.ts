@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, unlock } from '../app';
+import { launchAndUnlock } from '../app';
 import { makeEntry, roleField } from '../entries';
 import { attach, makeContent } from '../files';
 import { pictureContent } from '../phone/pictures';
@@ -21,8 +21,7 @@ export async function openAppWithFiles(contents, prepare = async (app, fields) =
   const fields = [];
   for (const content of contents) fields.push(await attach(app, passport, content));
   await prepare(app, fields);
-  await launchApp(app.phone);
-  await unlock();
+  await launchAndUnlock(app.phone);
   await screen.findByRole('tab', { name: 'Vault' });
   return app.phone;
 }

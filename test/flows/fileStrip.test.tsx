@@ -42,14 +42,22 @@ describe('the strip', () => {
     await expectPictures([{ width: 128 }, { width: 4000 }]);
   });
 
-  it('drops its pictures at a lock, from the image cache too', async () => {
+  it('drops its pictures at a lock', async () => {
+    const phone = await openPassport();
+    await expectPictures([{ shows: 'the front' }]);
+
+    await stayAway(phone, 600);
+
+    expect(shownPictures()).toEqual([]);
+  });
+
+  it('empties the image cache at a lock', async () => {
     const phone = await openPassport();
     await expectPictures([{ shows: 'the front' }]);
     const callsBefore = phone.faults.calls.length;
 
     await stayAway(phone, 600);
 
-    expect(shownPictures()).toEqual([]);
     // The second time is after the screens have gone.
     const calls = phone.faults.calls.slice(callsBefore);
     expect(calls.filter((call) => call === 'pictures.forgetShown')).toHaveLength(2);

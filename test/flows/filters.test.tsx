@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openApp, unlock } from '../app';
+import { launchAndUnlock, openApp } from '../app';
 import { makeEntry, roleField } from '../entries';
 import { countOn, FAMILY, listedTitles } from '../listing';
 import { hold, tap, type } from '../user';
@@ -81,8 +81,7 @@ describe('sorting', () => {
     const phone = await openFamily();
     await sort('By title');
 
-    await launchApp(phone);
-    await unlock();
+    await launchAndUnlock(phone);
 
     expect(listedTitles()[0]).toBe('Bike');
   });

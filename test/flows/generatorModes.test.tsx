@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { installApp, launchApp, openApp, stayAway, unlock } from '../app';
+import { installApp, launchAndUnlock, openApp, stayAway } from '../app';
 import { openTab, tap, type } from '../user';
 
 const SIX_WORDS = /^[a-z]+( [a-z]+){5}$/;
@@ -54,8 +54,7 @@ it('creates a vault that opens with the suggested words', async () => {
   await tap('Create vault');
   await tap('Not now');
 
-  await launchApp(phone);
-  await unlock(words);
+  await launchAndUnlock(phone, words);
 
   expect(await screen.findByRole('tab', { name: 'Vault' })).toBeOnTheScreen();
 });

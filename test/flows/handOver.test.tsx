@@ -171,12 +171,17 @@ it('does not let a guest turn "Lock on close" off', async () => {
   expect(screen.getByRole('switch', { name: 'Lock on close' })).toBeDisabled();
 });
 
-it('keeps "Lock on close" on, and the vault open, when the phone is turned', async () => {
-  await openEntry(wifi);
-  await tap('Show QR code');
-  await tap('Lock on close', 'switch');
+describe('when the phone is turned', () => {
+  const upright = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: upright })));
 
-  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+  it('"Lock on close" stays on, and the vault open', async () => {
+    await openEntry(wifi);
+    await tap('Show QR code');
+    await tap('Lock on close', 'switch');
 
-  expect(screen.getByRole('switch', { name: 'Lock on close' })).toBeChecked();
+    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+
+    expect(screen.getByRole('switch', { name: 'Lock on close' })).toBeChecked();
+  });
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRestoredVault, exportWithMasterPassword, openBackupFile } from './backupSteps';
-import { launchApp, openApp, phoneWithVault, stayAway, unlock } from '../app';
+import { launchAndUnlock, launchApp, openApp, phoneWithVault, stayAway } from '../app';
 import { queueBackup } from '../backups';
 import { makeEntry, makeField, manyEntries, pinEntry } from '../entries';
 import { createPhone } from '../phone';
+import { quickCrypto } from '../phone/crypto';
 import { PASSWORD } from '../stores';
 import { openSetting, tap, type } from '../user';
 
@@ -15,8 +16,7 @@ const safe = pinEntry('Safe', '7310');
 async function startImport({ inVault = [], inBackup = [] }) {
   const phone = await phoneWithVault({ entries: inVault });
   await queueBackup(phone, inBackup);
-  await launchApp(phone);
-  await unlock();
+  await launchAndUnlock(phone);
   await openSetting('Import backup');
   return phone;
 }
@@ -30,7 +30,7 @@ async function shareAndQueue(phone) {
 }
 
 async function deleteVault() {
-  await tap('Delete vault');
+  await openSetting('Delete vault');
   await type('Master password', PASSWORD);
   await tap('Delete');
 }
@@ -85,7 +85,7 @@ it('exports and imports on Android with auto-lock on "immediately"', async () =>
   await tap('Share or save');
   await tap('Done');
   phone.files.queuePick('backup.json', phone.files.saved[0].bytes);
-  await tap('Import backup');
+  await openSetting('Import backup');
   await openBackupFile(PASSWORD);
   await tap('Merge');
 
@@ -170,7 +170,7 @@ it('leaves only the backup’s entries once Replace is confirmed', async () => {
 
 it('asks for the backup’s password again when a restore was left for a minute', async () => {
   jest.useRealTimers();
-  const phone = createPhone();
+  const phone = createPhone({ crypto: quickCrypto });
   await queueBackup(phone, [bike]);
   await launchApp(phone);
   await tap('Restore from backup');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { openApp, stayAway } from '../app';
+import { LOCKS_AT_ONCE, openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
 import { fixture, zipOf } from '../importing';
 import { openSetting, tap, type } from '../user';
@@ -25,7 +25,7 @@ async function choose(name, option) {
 }
 
 it('leads from the empty list to a filled one, with auto-lock on "immediately"', async () => {
-  const phone = await openApp({ settings: { autoLockSeconds: 0 } });
+  const phone = await openApp(LOCKS_AT_ONCE);
   phone.files.queuePick('secrets.csv', SHEET);
 
   await tap('Import from another app');
@@ -204,13 +204,16 @@ describe("the columns of a person's own table", () => {
   });
 
   it('leave the screen when the vault locks', async () => {
-    const phone = await openApp({ settings: { autoLockSeconds: 0 } });
+    const phone = await openApp(LOCKS_AT_ONCE);
     await pick(phone);
     await tap('Show first values');
+    const shown = () =>
+      screen.queryAllByText(/^(Check the columns|hunter2)$/, { includeHiddenElements: true });
+    expect(shown()).toHaveLength(2);
 
     await stayAway(phone);
 
-    expect(screen.queryByText('Check the columns', { includeHiddenElements: true })).toBeNull();
+    expect(shown()).toEqual([]);
   });
 });
 

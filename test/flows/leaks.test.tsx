@@ -10,7 +10,7 @@ import { findSecrets } from '../faults/findSecrets';
 import { BAD_DAY, createVault, DAILY_USE, SECRETS, syncAndOfferLink } from '../faults/markedTour';
 import { createPhone } from '../phone';
 import { quickCrypto } from '../phone/crypto';
-import { tap, type } from '../user';
+import { tap, tapInTurn, type } from '../user';
 
 const IN_FULL = { depth: null, maxArrayLength: null, maxStringLength: null };
 
@@ -97,10 +97,10 @@ it('keeps the search, the tag and the open entry only sealed while it is locked'
   const app = await installWatchedApp();
   const [title, tag] = [`${SECRETS.title} ${SECRETS.search}`, SECRETS.label];
   async function addTaggedEntry() {
-    for (const name of ['Add entry', 'PIN']) await tap(name);
+    await tapInTurn('Add entry', 'PIN');
     await type('Title', title);
     await type('New tag', tag);
-    for (const name of ['Save', 'Back']) await tap(name);
+    await tapInTurn('Save', 'Back');
   }
   async function findItAndLeave(phone) {
     await tap(`Tag: ${tag}`);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { enterCode, shownCode } from './codeSteps';
 import { offerLink } from '../../src/actions/offerLink';
-import { QrCode } from '../../src/components/ui/text/QrCode';
 import { claimInvitation } from '../../src/sync/invitation';
 import { PAIRING_LIFETIME_MS } from '../../src/sync/wire';
 import { launchApp } from '../app';
@@ -23,11 +23,6 @@ async function startLinking() {
   const tablet = await launchApp((await newDevice(server)).phone);
   await tap('Get my vault with a code');
   return { tablet, code };
-}
-
-async function enterCode(text) {
-  await type('Link code or rescue code', text);
-  await tap('Continue');
 }
 
 async function enterPassword(password) {
@@ -130,7 +125,7 @@ describe('the code on the first device', () => {
 
     const shown = screen.getByText(/^\w{4}-/).props.children;
 
-    expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(shown.replace(/\W/g, ''));
+    expect(shownCode()).toBe(shown.replace(/\W/g, ''));
   });
 
   it('counts down', async () => {
@@ -171,7 +166,7 @@ it('says on the first device when its code was used', async () => {
   await tap('Add another device');
   await screen.findByText(/Works once/);
 
-  void claimInvitation(phone.line, screen.UNSAFE_getByType(QrCode).props.value);
+  void claimInvitation(phone.line, shownCode());
   await wait(7);
 
   expect(await screen.findByText(/Another device has used this code/)).toBeVisible();

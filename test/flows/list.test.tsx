@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { launchApp, openApp, phoneWithVault, unlock } from '../app';
+import { launchAndUnlock, openApp, phoneWithVault } from '../app';
 import { makeEntry, pinEntry, roleField } from '../entries';
 import { hold, tap, type } from '../user';
 
@@ -99,8 +99,7 @@ it('reports a damaged entry beside the others', async () => {
   const phone = await phoneWithVault({ entries });
   await phone.database.run('UPDATE entries SET revision = 9 WHERE id = ?', [card.id]);
 
-  await launchApp(phone);
-  await unlock();
+  await launchAndUnlock(phone);
 
   expect(screen.getByText(/^1 entry is damaged/)).toBeVisible();
   expect(listedTitles()).toEqual(['Flat in Łódź']);

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openApp, stayAway, unlock } from '../app';
+import { LOCKS_AT_ONCE, openApp, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { hold, tap, type } from '../user';
 
 const entries = [pinEntry('Bike lock', '0742')];
-const immediately = { entries, settings: { autoLockSeconds: 0 } };
+const immediately = { entries, ...LOCKS_AT_ONCE };
 const unlockScreen = () => screen.queryByRole('heading', { name: 'Unlock your vault' });
 
 it('acceptance check 6: with auto-lock on immediately, returning shows the Unlock screen', async () => {

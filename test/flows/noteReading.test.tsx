@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { launchApp, openApp, openEntry, stayAway, unlock } from '../app';
+import { launchAndUnlock, openApp, openEntry, stayAway } from '../app';
 import { makeEntry, pinEntry, roleField } from '../entries';
-import { openTab, tap, wait } from '../user';
+import { openTab, tap, tapInTurn, wait } from '../user';
 
 const letter = roleField('note', '# The house\nAlarm 73*10*#\n7. Deeds\n- [ ] Move the car');
 const away = makeEntry({ title: 'If I am away', category: 'note', fields: [letter] });
@@ -40,10 +40,7 @@ it('shows the further fields of a Note entry', async () => {
 it('deletes a Note entry from its options', async () => {
   await openEntry(away);
 
-  for (const name of ['More options', 'Delete entry', 'Delete', 'Yes, delete']) {
-    await wait(1);
-    await tap(name);
-  }
+  await tapInTurn('More options', 'Delete entry', 'Delete', 'Yes, delete');
 
   expect(screen.getByRole('tab', { name: 'Vault' })).toBeVisible();
   expect(screen.queryByText('If I am away')).toBeNull();
@@ -64,8 +61,7 @@ describe('a tick', () => {
     const phone = await openRevealed();
     await tap('Move the car', 'checkbox');
 
-    await launchApp(phone);
-    await unlock();
+    await launchAndUnlock(phone);
     await tap(away.title);
     await tap('Show Note');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openApp, openEntry, stayAway, unlock } from '../app';
+import { LOCKS_AT_ONCE, openApp, openEditor, openEntry, stayAway, unlock } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
-import { tap, type } from '../user';
+import { tap, tapInTurn, type } from '../user';
 
 const note = roleField('note', 'Milk');
 const away = makeEntry({ title: 'If I am away', category: 'note', fields: [note] });
@@ -15,7 +15,7 @@ const safe = makeEntry({
 const input = () => screen.getAllByLabelText('Note').find(({ props }) => props.multiline);
 
 async function edit(entry = away) {
-  const phone = await openEntry(entry, { settings: { autoLockSeconds: 0 } });
+  const phone = await openEntry(entry, LOCKS_AT_ONCE);
   await tap('Show Note');
   await tap('Edit');
   return phone;
@@ -50,8 +50,7 @@ it('keeps a revealed note revealed, into the editor and out again', async () => 
 });
 
 it('does not render a hidden note in the editor until it is revealed', async () => {
-  await openEntry(away);
-  await tap('Edit');
+  await openEditor(away);
   expect(screen.queryByDisplayValue('Milk')).toBeNull();
 
   await tap('Show Note');
@@ -150,9 +149,8 @@ describe.each([
   [
     'a note among other fields',
     async () => {
-      const phone = await openEntry(safe, { settings: { autoLockSeconds: 0 } });
-      for (const name of ['Note', 'Open Note on the whole screen', 'Show Note', 'Edit'])
-        await tap(name);
+      const phone = await openEntry(safe, LOCKS_AT_ONCE);
+      await tapInTurn('Note', 'Open Note on the whole screen', 'Show Note', 'Edit');
       return phone;
     },
     () => tap('Done'),

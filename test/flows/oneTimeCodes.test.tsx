@@ -1,16 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openApp, openEntry } from '../app';
+import { openApp, openEditor, openEntry } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { hold, tap, wait } from '../user';
 
 const entryWith = (...fields) => makeEntry({ fields });
-
-async function edit(...fields) {
-  const phone = await openEntry(entryWith(...fields));
-  await tap('Edit');
-  return phone;
-}
 
 const KEY = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
 const login = entryWith(roleField('oneTimeKey', KEY));
@@ -79,7 +73,7 @@ it('says so when its codes cannot be worked out', async () => {
 
 describe('in front of the camera', () => {
   async function scan(text) {
-    const phone = await edit(roleField('oneTimeKey', ''));
+    const phone = await openEditor(entryWith(roleField('oneTimeKey', '')));
     await tap('Scan QR code');
     await screen.findByRole('button', { name: 'Close camera' });
     act(() => phone.scanner.scan(text));

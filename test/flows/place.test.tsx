@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openApp, stayAway, unlock } from '../app';
+import { launchAndUnlock, openApp, stayAway, unlock } from '../app';
 import { FAMILY, listedTitles } from '../listing';
-import { hold, tap, type } from '../user';
+import { hold, tap, tapInTurn, type } from '../user';
 
 const offer = () => screen.queryByRole('button', { name: /^Continue with/ });
 
@@ -64,8 +64,7 @@ it('offers the entry after the system has killed the app', async () => {
   const phone = await openPassport();
   await stayAway(phone, 120);
 
-  await launchApp(phone);
-  await unlock();
+  await launchAndUnlock(phone);
 
   expect(offer()).toBeVisible();
 });
@@ -85,7 +84,7 @@ it.each([
 ])('drops the offer once it is %s', async (_, buttons) => {
   await comeBackAfterAutoLock(await openPassport());
 
-  for (const name of buttons) await tap(name);
+  await tapInTurn(...buttons);
 
   expect(offer()).toBeNull();
 });
@@ -94,14 +93,14 @@ it('does not offer an entry that has been deleted', async () => {
   await comeBackAfterAutoLock(await openPassport());
 
   await hold('Tom’s passport');
-  for (const name of ['Delete entry', 'Delete', 'Yes, delete']) await tap(name);
+  await tapInTurn('Delete entry', 'Delete', 'Yes, delete');
 
   expect(offer()).toBeNull();
 });
 
 it('opens an unsaved edit over the narrowed list', async () => {
   const phone = await openApp({ entries: FAMILY });
-  for (const name of ['Tag: House', /Garage/, 'Edit']) await tap(name);
+  await tapInTurn('Tag: House', /Garage/, 'Edit');
   await type('New tag', 'Car');
   await comeBackAfterAutoLock(phone);
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { QrCode } from '../../src/components/ui/text/QrCode';
+import { openBackupFile } from './backupSteps';
+import { enterCode, shownCode } from './codeSteps';
 import { formatCode } from '../../src/sync/codes';
 import { launchApp, openApp } from '../app';
-import { BACKUP_PASSWORD, queueBackup } from '../backups';
+import { queueBackup } from '../backups';
 import { edit, newDevice, rescueCodeOn, syncedPhone } from '../devices';
 import { pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
@@ -14,18 +15,11 @@ import { openSetting, tap, type } from '../user';
 const safe = pinEntry('Safe', '4821');
 const WHAT_LOSING_MEANS = /If you lose this device and have no other/;
 
-const shownCode = () => screen.UNSAFE_getByType(QrCode).props.value;
-
 beforeEach(() => jest.useRealTimers());
 
 async function confirmWith(button) {
   await type('Master password', PASSWORD);
   await tap(button);
-}
-
-async function enterCode(code) {
-  await type('Link code or rescue code', code);
-  await tap('Continue');
 }
 
 describe('turning sync on in Settings', () => {
@@ -67,17 +61,25 @@ describe('on a new phone', () => {
     return { code, next: (await newDevice(server)).phone };
   }
 
-  it('brings the vault back, and asks about cutting off the lost one', async () => {
+  async function openRescuedVault() {
     const { code, next } = await afterLosingThePhone();
     await launchApp(next);
     await tap('Get my vault with a code');
-
     await enterCode(formatCode(code).toLowerCase());
     await confirmWith('Link this device');
     await tap('Not now');
     await tap('Open vault');
+  }
+
+  it('brings the vault back', async () => {
+    await openRescuedVault();
 
     expect(screen.getByText('New safe')).toBeVisible();
+  });
+
+  it('asks about cutting off the lost one', async () => {
+    await openRescuedVault();
+
     expect(screen.getByText(/Cut off other devices\?/)).toBeVisible();
   });
 
@@ -98,9 +100,7 @@ describe('on a new phone', () => {
     await queueBackup(next, [safe]);
     await launchApp(next);
     await tap('Restore from backup');
-    await tap('Choose file');
-    await type('Backup password', BACKUP_PASSWORD);
-    await tap('Open file');
+    await openBackupFile();
     await tap('Continue');
     await type('Confirm password', PASSWORD);
     await tap(/I understand/, 'checkbox');

@@ -4,7 +4,6 @@ import { createRestoredVault, openBackupFile } from './backupSteps';
 import { launchApp, phoneWithVault, unlock } from '../app';
 import { damage } from '../backups';
 import { pinEntry } from '../entries';
-import { quickCrypto } from '../phone/crypto';
 import { NEW_PASSWORD } from '../startingAgain';
 import { tap, type } from '../user';
 
@@ -14,12 +13,7 @@ const safe = pinEntry('Hotel safe', '4821');
 afterEach(() => jest.restoreAllMocks());
 
 function forgottenPhone(options = {}) {
-  return phoneWithVault({
-    crypto: quickCrypto,
-    entries: [bike, safe],
-    withBiometrics: true,
-    ...options,
-  });
+  return phoneWithVault({ entries: [bike, safe], withBiometrics: true, ...options });
 }
 
 /** Ends on the Unlock screen, and gives the folder that the user will pick. */

@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { openLargeType } from './entrySteps';
-import { openApp, openEntry, stayAway } from '../app';
+import { openApp, openEditor, openEntry, stayAway } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { hold, tap, type } from '../user';
 
 const entryWith = (...fields) => makeEntry({ fields });
-
-async function edit(...fields) {
-  const phone = await openEntry(entryWith(...fields));
-  await tap('Edit');
-  return phone;
-}
 
 describe('an IBAN', () => {
   const LABEL = 'IBAN or account number';
@@ -25,7 +19,7 @@ describe('an IBAN', () => {
   });
 
   it('gets its hint while it is typed under the mask', async () => {
-    await edit(roleField('accountNumber', ''));
+    await openEditor(entryWith(roleField('accountNumber', '')));
 
     await type(LABEL, MISTYPED);
 
@@ -33,7 +27,7 @@ describe('an IBAN', () => {
   });
 
   it('loses that hint when the user leaves the app', async () => {
-    const phone = await edit(roleField('accountNumber', ''));
+    const phone = await openEditor(entryWith(roleField('accountNumber', '')));
     await type(LABEL, MISTYPED);
 
     await stayAway(phone);
@@ -43,13 +37,13 @@ describe('an IBAN', () => {
   });
 
   it('gives no hint while it stays hidden', async () => {
-    await edit(roleField('accountNumber', MISTYPED));
+    await openEditor(entryWith(roleField('accountNumber', MISTYPED)));
 
     expect(screen.queryByText(HINT, { includeHiddenElements: true })).toBeNull();
   });
 
   it('is saved in spite of the hint', async () => {
-    const phone = await edit(roleField('accountNumber', ''));
+    const phone = await openEditor(entryWith(roleField('accountNumber', '')));
     await type(LABEL, MISTYPED);
 
     await tap('Save');
@@ -98,7 +92,7 @@ describe('a network', () => {
     ['wifiSecurity', 'WEP'],
     ['wifiHidden', 'Yes'],
   ] as const)('takes its %s with a tap', async (role, choice) => {
-    await edit(roleField('wifiName', 'Attic'), roleField(role, ''));
+    await openEditor(entryWith(roleField('wifiName', 'Attic'), roleField(role, '')));
 
     await tap(choice);
     await tap('Save');
@@ -125,7 +119,7 @@ describe('recovery codes', () => {
     ['Two groups each', '4410 2873 9051 6624 0387 1195 7762 3048 5529 8106', '5 of 5 left'],
     ['Leave line 1 out', 'user: jsmith84\nk3vq8mzt\n7d2cx9fa', '2 of 2 left'],
   ])('are settled by "%s"', async (choice, text, tally) => {
-    await edit(roleField('recoveryCodes', text));
+    await openEditor(entryWith(roleField('recoveryCodes', text)));
     await tap('Show Recovery codes');
 
     await tap(choice);

@@ -1,19 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openEntry, stayAway, unlock } from '../app';
+import { launchAndUnlock, LOCKS_AT_ONCE, openEditor, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { tap, type, wait } from '../user';
 
 const bike = pinEntry('Bike lock', '0042');
 
-async function openEditor() {
-  const phone = await openEntry(bike, { settings: { autoLockSeconds: 0 } });
-  await tap('Edit');
-  return phone;
-}
-
 it('does not bring back an editor in which nothing was changed', async () => {
-  await stayAway(await openEditor());
+  await stayAway(await openEditor(bike, LOCKS_AT_ONCE));
 
   await unlock();
 
@@ -22,7 +16,7 @@ it('does not bring back an editor in which nothing was changed', async () => {
 });
 
 it('leads to the entry when an edit that came back is saved', async () => {
-  const phone = await openEditor();
+  const phone = await openEditor(bike, LOCKS_AT_ONCE);
   await type('Title', 'Tandem');
   await stayAway(phone);
   await unlock();
@@ -34,12 +28,11 @@ it('leads to the entry when an edit that came back is saved', async () => {
 });
 
 it('brings the edit back after the phone died in the middle of it', async () => {
-  const phone = await openEditor();
+  const phone = await openEditor(bike, LOCKS_AT_ONCE);
   await type('Title', 'Tandem');
   await wait(2);
 
-  await launchApp(phone);
-  await unlock();
+  await launchAndUnlock(phone);
 
   expect(await screen.findByDisplayValue('Tandem')).toBeVisible();
 });
