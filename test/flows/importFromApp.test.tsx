@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { LOCKS_AT_ONCE, openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
 import { fixture, zipOf } from '../importing';
+import { nodeCrypto } from '../phone/crypto';
 import { openSetting, tap, type } from '../user';
 
 const SHEET = 'Title,PIN,Username,Password\nBike lock,0042,,\nSafe,7310,,\nShop,,mira,hunter2';
@@ -17,6 +18,11 @@ async function pick(phone, text = SHEET) {
 async function preview(phone, text = SHEET) {
   await pick(phone, text);
   await tap('Continue');
+}
+
+/** Another app derived this file's key, so only the real derivation opens it. */
+async function pickProtectedExport() {
+  await pick(await openApp({ crypto: nodeCrypto }), fixture('bitwardenProtected.json'));
 }
 
 async function choose(name, option) {
@@ -101,7 +107,7 @@ it('leaves an item unticked whose values the vault holds under another title', a
 });
 
 it('opens a protected export with its password', async () => {
-  await pick(await openApp(), fixture('bitwardenProtected.json'));
+  await pickProtectedExport();
 
   await type('File password', 'file password');
   await tap('Open file');
@@ -110,7 +116,7 @@ it('opens a protected export with its password', async () => {
 });
 
 it('names a wrong file password', async () => {
-  await pick(await openApp(), fixture('bitwardenProtected.json'));
+  await pickProtectedExport();
 
   await type('File password', 'another');
   await tap('Open file');
