@@ -18,8 +18,8 @@ export function EntryForm({ without }: { without?: string }): ReactNode {
       <TemplateRow />
       <TitleInput isFirst={!without} />
       <FieldInputs without={without} />
-      <AddField />
       <ColorPicker />
+      <AddField />
       <DraftFiles />
       <TagsInput />
     </InputsContext>
