@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { openApp } from '../app';
-import { openTab, tap } from '../user';
+import { openSetting, tap } from '../user';
 
 async function openLicences() {
   await openApp();
-  await openTab('Settings');
-  await tap('Licences');
+  await openSetting('Licences');
 }
 
 it("opens a library's full licence from the list", async () => {
