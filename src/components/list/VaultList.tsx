@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -23,6 +24,7 @@ import { isNarrowed } from '../../vault/list/place';
 import { LIST_ORDERS } from '../../vault/list/sorter';
 import { CATEGORIES } from '../../vault/model/entry';
 import { Loading } from '../ui/feedback/Loading';
+import { useSnackbarAboveAddButton } from '../ui/feedback/Snackbar';
 import { AddButton } from '../ui/inputs/AddButton';
 import { IconButton } from '../ui/inputs/IconButton';
 import { SearchField } from '../ui/inputs/SearchField';
@@ -47,6 +49,7 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
   const isLoading = status === 'opening' || status === 'loading';
   const isSelecting = selection.tickedIds !== null;
   const showsAll = !isNarrowed({ query, filter });
+  useSnackbarAboveAddButton(useIsFocused() && !isSelecting);
 
   function add(): void {
     addEntry({ adding: CATEGORIES.find((category) => category === filter.group) ?? 'anything' });

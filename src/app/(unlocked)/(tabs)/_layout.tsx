@@ -36,7 +36,9 @@ function RouterTabBar({ state, descriptors, navigation }: BottomTabBarProps): Re
     label: t(label),
     icon,
     selected: current?.name === route,
-    onPress: () => navigation.navigate(route),
+    // Without its parameters, the list on a tablet would close the entry beside it.
+    onPress: () =>
+      navigation.navigate(route, state.routes.find(({ name }) => name === route)?.params),
   }));
   return <TabBar tabs={tabs} />;
 }

@@ -50,10 +50,12 @@ interface Snack {
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 const WithdrawActionContext = createContext<(() => void) | null>(null);
+const AddButtonContext = createContext<((isInView: boolean) => void) | null>(null);
 
 /** Goes around the OverlayHost, so that a sheet can show a snackbar and does not cover it. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [snack, setSnack] = useState<Snack | null>(null);
+  const [hasAddButton, setHasAddButton] = useState(false);
   const lastId = useRef(0);
 
   const show = useCallback<ShowSnackbar>((message, status = 'success', action) => {
@@ -68,8 +70,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <SnackbarContext value={show}>
-      <WithdrawActionContext value={withdrawAction}>{children}</WithdrawActionContext>
-      {snack && <Snackbar key={snack.id} {...snack} />}
+      <WithdrawActionContext value={withdrawAction}>
+        <AddButtonContext value={setHasAddButton}>{children}</AddButtonContext>
+      </WithdrawActionContext>
+      {snack && <Snackbar key={snack.id} {...snack} hasAddButton={hasAddButton} />}
     </SnackbarContext>
   );
 }
@@ -86,11 +90,26 @@ export function useWithdrawSnackbarAction(): void {
   useEffect(() => withdraw?.(), [withdraw]);
 }
 
-function Snackbar({ message, status, action, close }: Snack): ReactNode {
+/** For the screen that has the add button, which a snackbar must not cover. */
+export function useSnackbarAboveAddButton(isInView: boolean): void {
+  const setHasAddButton = use(AddButtonContext);
+  useEffect(() => {
+    setHasAddButton?.(isInView);
+    return () => setHasAddButton?.(false);
+  }, [isInView, setHasAddButton]);
+}
+
+function Snackbar({
+  message,
+  status,
+  action,
+  close,
+  hasAddButton,
+}: Snack & { hasAddButton: boolean }): ReactNode {
   const { inverse, space } = useTheme();
   const styles = useStyles();
-  // An action must not take the place of the add button.
-  const bottom = useTabBarClearance() + (action ? ADD_BUTTON_SIZE + space.sm : 0);
+  // An action outlasts its screen, and must not move under the finger when the list comes back.
+  const bottom = useTabBarClearance() + (action || hasAddButton ? ADD_BUTTON_SIZE + space.sm : 0);
   const { icon, tone } = STATUSES[status];
   const words = useRef<NativeText>(null);
   const guard = useTapGuard({ startsUp: !!action });
