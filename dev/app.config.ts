@@ -12,6 +12,8 @@ const config: ExpoConfig = {
     feedbackAddress: 'feedback@example.com',
     appStorePage: 'https://example.com/app-store/innerpocket',
     playStorePage: 'https://example.com/play-store/innerpocket',
+    privacyPolicyPage: 'https://example.com/privacy',
+    termsPage: 'https://example.com/terms',
   },
 };
 

@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-
 import { createFakeBilling } from './fakeBilling';
 import { BrowserCalendar } from './preview/BrowserCalendar';
 import { clipboard } from './preview/clipboard';
@@ -28,7 +26,7 @@ import { createLocale } from './standIns/locale';
 import { createNotifications } from './standIns/notifications';
 import { createPermission } from './standIns/permission';
 import { storedSlot } from './storedSlot';
-import { version } from '../package.json';
+import { readAppConfig } from '../src/services/device/config';
 import { preferences } from '../src/services/device/preferences';
 import { timers } from '../src/services/device/timers';
 import type { Services } from '../src/services/services';
@@ -66,7 +64,6 @@ export async function createSetup(): Promise<DevSetup> {
   const billing = createFakeBilling({ clock, purchase: await storedSlot('purchase') });
   const cameraPermission = createPermission(lifecycle);
   const locale = createLocale(navigator.languages, await storedSlot('direction'));
-  const { feedbackAddress, appStorePage } = Constants.expoConfig?.extra ?? {};
 
   followPageVisibility(lifecycle);
   keepCoveredScreensLaidOut();
@@ -79,7 +76,7 @@ export async function createSetup(): Promise<DevSetup> {
     camera: { requestPermission: cameraPermission.request, Viewfinder: SpecimenViewfinder },
     clipboard,
     clock,
-    config: { version, platform: PLATFORM, feedbackAddress, storePage: appStorePage },
+    config: { ...readAppConfig(), platform: PLATFORM },
     crypto: webCrypto,
     databases,
     datePicker: { Calendar: BrowserCalendar },

@@ -66,7 +66,10 @@ export function createApp(services: Services): App {
   const { t } = i18n;
   const connection = createConnection(services.api, services.clock);
   const settings = createSettingsStore(services);
-  const diagnostics = createDiagnostics(services, () => settings.getState().diagnosticsEnabled);
+  const diagnostics = createDiagnostics(
+    services,
+    () => settings.getState().diagnosticsEnabled === true,
+  );
   const session = createSessionStore(services, { settings });
   const presence = createPresenceStore(services, { settings });
   const plan = createPlanStore(services, { diagnostics, presence, settings });

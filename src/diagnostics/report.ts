@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+/** How long the server keeps a report. The app's privacy page states it. */
+export const REPORT_KEPT_DAYS = 90;
+
 export const MAX_STACK_FRAMES = 30;
 
 /** A class or function name. It has no room for a sentence, a path or a bare number. */

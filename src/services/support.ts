@@ -5,6 +5,8 @@ export interface AppConfig {
   feedbackAddress: string | null;
   /** The app's page in this platform's store. */
   storePage: string | null;
+  privacyPolicyPage: string | null;
+  termsPage: string | null;
 }
 
 export interface MailDraft {

@@ -88,7 +88,8 @@ const settingsSchema = v.object({
   listOrder: v.fallback(v.picklist(LIST_ORDERS), 'changed'),
   /** The direction that the app last restarted for, so that it never restarts in a loop. */
   restartedForDirection: textOrNull,
-  diagnosticsEnabled: v.fallback(v.boolean(), true),
+  /** Null until the user has seen the switch during set-up. Nothing is sent before that. */
+  diagnosticsEnabled: v.fallback(v.nullable(v.boolean()), null),
   entitlement: v.fallback(v.nullable(entitlementSchema), null),
   /** Set from just before a vault with a forgotten password is erased, until the receipt. */
   startingAgain: v.fallback(v.nullable(startingAgainSchema), null),

@@ -12,7 +12,7 @@ test('a lost phone’s last change and its photo come back from the backup folde
 }) => {
   const user = userOf(page);
   await user.openDemo();
-  await user.openTab('tabs.settings');
+  await user.openSettingsPage('settings.backups');
   await user.tap('autoBackup.title');
   await user.tap('backupFolder.pick');
   await confirmBackups(user);
@@ -21,6 +21,7 @@ test('a lost phone’s last change and its photo come back from the backup folde
     .locator('visible=true')
     .textContent();
   await user.tap('common.done');
+  await user.tap('common.back');
   await user.tap('common.back');
 
   await user.openTab('tabs.vault');

@@ -156,13 +156,14 @@ export const FROM_SETTINGS = {
   },
   'export with a separate password': {
     async open(user) {
+      await user.tap('settings.backups');
       await user.tap('exportBackup.title');
       await user.press(user.t('exportBackup.separate'), 'switch');
       await typeNewPassword(user, 'backup.password');
     },
     submit: 'exportBackup.submit',
     ...MISSING_PASSWORD,
-    leave: ['common.back'],
+    leave: ['common.back', 'common.back'],
   },
   'dialog that turns biometrics on': {
     open: ({ press, t }) => press(t('biometrics.title'), 'switch'),

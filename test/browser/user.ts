@@ -65,6 +65,12 @@ export function userOf(page: Page, tag = 'en') {
       await user.tap('common.back');
     },
 
+    /** Opens one of the pages under Settings, such as `settings.backups`. */
+    async openSettingsPage(key) {
+      await user.openTab('tabs.settings');
+      await user.tap(key);
+    },
+
     async turnOnBiometrics() {
       await user.press(t('biometrics.title'), 'switch');
       await user.type('masterPassword.label', DEMO_PASSWORD);

@@ -5,9 +5,9 @@ import { confirmBackups, losePhone } from '../browser/autoBackups';
 import { pressDevControl } from '../browser/preview';
 
 tour('auto-backup', async (user) => {
-  const { page, openDemo, openTab, tap, type, see, shot, unlock } = user;
+  const { page, openDemo, openSettingsPage, openTab, tap, type, see, shot, unlock } = user;
   await openDemo();
-  await openTab('tabs.settings');
+  await openSettingsPage('settings.backups');
   await tap('autoBackup.title');
   await shot('folder');
   await tap('backupFolder.pick');
@@ -23,6 +23,7 @@ tour('auto-backup', async (user) => {
   await type('changePassword.new', BACKUP_PASSWORD);
   await type('masterPassword.repeat', BACKUP_PASSWORD);
   await tap('changePassword.submit');
+  await tap('settings.backups');
   await tap('autoBackup.title');
   await see('autoBackup.removeOld');
   await shot('status');
@@ -33,6 +34,7 @@ tour('auto-backup', async (user) => {
   await shot('gone');
   await tap('common.back');
   await shot('settings');
+  await tap('common.back');
   await openTab('tabs.vault');
   await shot('list');
 

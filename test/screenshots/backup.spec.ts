@@ -69,6 +69,7 @@ tour('export', async ({ t, openDemo, openTab, press, tap, type, see, shot, turnO
   await openDemo();
   await openTab('tabs.settings');
   await turnOnBiometrics();
+  await tap('settings.backups');
   await tap('exportBackup.title');
   await shot('form');
   await press(t('exportBackup.separate'), 'switch');
@@ -89,9 +90,9 @@ tour('export', async ({ t, openDemo, openTab, press, tap, type, see, shot, turnO
 });
 
 tour('import', async (user) => {
-  const { page, openDemo, openTab, unlock, tap, see, shot } = user;
+  const { page, openDemo, openSettingsPage, unlock, tap, see, shot } = user;
   await openDemo();
-  await openTab('tabs.settings');
+  await openSettingsPage('settings.backups');
   await tap('importBackup.title');
   await chooseFile(user, 'notes.txt', 'Buy milk');
   await see('backupErrors.invalid');
@@ -128,9 +129,9 @@ tour('restore', async (user) => {
 });
 
 tour('backup-files', async (user) => {
-  const { page, openDemo, openTab, tap, type, see, shot } = user;
+  const { page, openDemo, openSettingsPage, tap, type, see, shot } = user;
   await openDemo();
-  await openTab('tabs.settings');
+  await openSettingsPage('settings.backups');
   await tap('importBackup.title');
   const json = await openZipThatLacksFiles(user);
   await whileReadsWait(page, async () => {
@@ -142,7 +143,7 @@ tour('backup-files', async (user) => {
   await shot('merged');
 
   await tap('receipt.open');
-  await openTab('tabs.settings');
+  await openSettingsPage('settings.backups');
   await tap('exportBackup.title');
   await type('masterPassword.label', DEMO_PASSWORD);
   await tap('exportBackup.submit');

@@ -7,6 +7,7 @@ tour(
     await openDemo();
     await openTab('tabs.settings');
     await turnOnBiometrics();
+    await tap('settings.preferences');
     await press(t('reminders.title'), 'switch');
     await shot('reminders');
 

@@ -5,9 +5,9 @@ import { tour } from './tour';
 import { pickWith } from '../browser/photos';
 import { fixture, zipOf } from '../importing';
 
-async function openMoveIn({ openDemo, openTab, tap }, plan) {
+async function openMoveIn({ openDemo, openSettingsPage, tap }, plan) {
   await openDemo(plan);
-  await openTab('tabs.settings');
+  await openSettingsPage('settings.backups');
   await tap('list.importFromApp');
 }
 

@@ -30,11 +30,13 @@ tour('plan', async ({ page, openDemo, openTab, tap, see, shot }) => {
   await shot('paid');
 });
 
-tour('about', async ({ page, t, openDemo, openTab, tap, see, shot }) => {
+tour('about', async ({ page, openDemo, openSettingsPage, tap, see, shot }) => {
   await openDemo();
-  await openTab('tabs.settings');
-  await page.getByRole('button', { name: t('about.licences') }).scrollIntoViewIfNeeded();
-  await shot('settings');
+  await openSettingsPage('privacy.title');
+  await shot('privacy');
+  await tap('common.back');
+  await tap('about.section');
+  await shot('page');
   await tap('about.licences');
   await shot('licences');
 

@@ -16,6 +16,7 @@ tour('safety', async (user) => {
   await shot('sheet');
   await tap('emergencySheet.confirmKept');
 
+  await tap('settings.backups');
   await tap('checkBackup.title');
   const backup = backupOf([pinEntry('Old locker', '7310')]);
   await chooseFile(user, 'backup.json', await writeBackup(nodeCrypto, backup, BACKUP_PASSWORD));

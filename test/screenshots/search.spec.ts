@@ -1,23 +1,26 @@
 import { tour } from './tour';
 
-tour('search', async ({ page, t, openDemo, openTab, changeEntry, press, shot }) => {
-  const searchFor = (query) => page.getByRole('searchbox').fill(query);
-  await openDemo();
-  // September makes the widest badge.
-  await changeEntry('Residence permit', 'roles.expiry', '2024-09-28');
-  await openTab('tabs.settings');
-  await press(t('lastFour.title'), 'switch');
-  await shot('setting');
-  await openTab('tabs.vault');
-  await shot('rows');
+tour(
+  'search',
+  async ({ page, t, openDemo, openSettingsPage, openTab, changeEntry, press, tap, shot }) => {
+    const searchFor = (query) => page.getByRole('searchbox').fill(query);
+    await openDemo();
+    // September makes the widest badge.
+    await changeEntry('Residence permit', 'roles.expiry', '2024-09-28');
+    await openSettingsPage('settings.preferences');
+    await press(t('lastFour.title'), 'switch');
+    await tap('common.back');
+    await openTab('tabs.vault');
+    await shot('rows');
 
-  await searchFor(t('expiry.expired'));
-  await shot('expired');
-  await searchFor('woodshed');
-  await shot('nothing');
-  await press(t('search.inside'), 'checkbox');
-  await shot('inside');
-});
+    await searchFor(t('expiry.expired'));
+    await shot('expired');
+    await searchFor('woodshed');
+    await shot('nothing');
+    await press(t('search.inside'), 'checkbox');
+    await shot('inside');
+  },
+);
 
 tour('deleting', async ({ page, openDemo, openTab, row, tap, shot }) => {
   await openDemo();

@@ -24,7 +24,7 @@ async function importValues(user) {
     );
     return makeEntry({ title, favorite: true, fields });
   });
-  await user.openTab('tabs.settings');
+  await user.openSettingsPage('settings.backups');
   await user.tap('importBackup.title');
   await chooseFile(
     user,

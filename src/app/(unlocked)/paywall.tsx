@@ -9,6 +9,7 @@ import { PlanChoice } from '../../components/plan/PlanChoice';
 import { StoreNotice } from '../../components/plan/StoreNotice';
 import { useCheckout } from '../../components/plan/useCheckout';
 import { useOffers } from '../../components/plan/useOffers';
+import { LegalLinks } from '../../components/privacy/LegalLinks';
 import { Notice } from '../../components/ui/feedback/Notice';
 import { useSnackbar } from '../../components/ui/feedback/Snackbar';
 import { Button } from '../../components/ui/inputs/Button';
@@ -65,6 +66,7 @@ export default function PaywallScreen(): ReactNode {
         <PageBody footer={<Button label={t('common.done')} size="large" onPress={router.back} />}>
           <Pitch title={t('paywall.paidTitle')}>
             <Notice message={t('paywall.manage')} />
+            <LegalLinks />
           </Pitch>
         </PageBody>
       ) : (
@@ -80,6 +82,7 @@ export default function PaywallScreen(): ReactNode {
             {checkout.result && checkout.result !== offers.failure && (
               <StoreNotice result={checkout.result} onRetry={checkout.retry} />
             )}
+            <LegalLinks />
           </Pitch>
         </PageBody>
       )}

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ONBOARDING_STEPS, OnboardingStep } from './OnboardingStep';
-import { useApp, useServices } from '../../contexts/AppContext';
+import { finishSetUp } from '../../actions/createVault';
+import { useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
+import { DiagnosticsSetting } from '../privacy/DiagnosticsSetting';
 import { ReceiptRow } from '../steps/ReceiptRow';
 import { FileProgress } from '../sync/FileProgress';
 import { Notice } from '../ui/feedback/Notice';
@@ -12,19 +14,34 @@ import { Button } from '../ui/inputs/Button';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useApp();
+  const app = useApp();
+  const hasServer = app.services.api !== null;
   const biometricEnabled = useSetting('biometricEnabled');
   const isLinked = useSetting('syncEnabled');
   const autoLockSeconds = useSetting('autoLockSeconds');
   const isRestored = useSetting('lastExportAt') !== null;
-  const offersCatchUp = useServices().api !== null && isRestored && !isLinked;
+  const offersCatchUp = hasServer && isRestored && !isLinked;
 
   return (
     <OnboardingStep
       step={ONBOARDING_STEPS.finish}
       title={t('receipt.title')}
       message={t(isLinked ? 'link.receipt' : 'receipt.message')}
-      footer={<Button label={t('receipt.open')} size="large" onPress={session.finishSetUp} />}
+      footer={
+        <>
+          {/* In the footer, so that nobody opens the vault without having seen it. */}
+          {hasServer && <DiagnosticsSetting />}
+          <Button label={t('receipt.open')} size="large" onPress={() => finishSetUp(app)} />
+          {hasServer && (
+            <Button
+              label={t('privacy.whatIsSent')}
+              variant="text"
+              size="small"
+              onPress={() => router.navigate('/privacy')}
+            />
+          )}
+        </>
+      }
     >
       {offersCatchUp && (
         <Notice

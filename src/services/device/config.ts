@@ -8,6 +8,11 @@ function setting(name: string): string | null {
   return Constants.expoConfig?.extra?.[name]?.trim() || null;
 }
 
+function httpsSetting(name: string): string | null {
+  const address = setting(name);
+  return address?.toLowerCase().startsWith('https://') ? address : null;
+}
+
 export function readAppConfig(): AppConfig {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   return {
@@ -15,11 +20,12 @@ export function readAppConfig(): AppConfig {
     platform,
     feedbackAddress: setting('feedbackAddress'),
     storePage: setting(platform === 'ios' ? 'appStorePage' : 'playStorePage'),
+    privacyPolicyPage: httpsSetting('privacyPolicyPage'),
+    termsPage: httpsSetting('termsPage'),
   };
 }
 
 /** Null unless it is HTTPS: requests carry the vault ID, which is enough to erase synced data. */
 export function readApiUrl(): string | null {
-  const address = setting('apiUrl');
-  return address?.toLowerCase().startsWith('https://') ? address : null;
+  return httpsSetting('apiUrl');
 }

@@ -1,23 +1,19 @@
 import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AboutSection } from '../../../components/about/AboutSection';
-import { DiagnosticsSetting } from '../../../components/about/DiagnosticsSetting';
-import { AutoBackupSetting } from '../../../components/autoBackup/AutoBackupSetting';
-import { BackupSettings } from '../../../components/backup/BackupSettings';
 import { BiometricSetting } from '../../../components/biometrics/BiometricSetting';
 import { StorageSetting } from '../../../components/files/StorageSetting';
 import { RecentlyDeletedSetting } from '../../../components/history/RecentlyDeletedSetting';
-import { PlanSection } from '../../../components/plan/PlanSection';
+import { PlanSettings } from '../../../components/plan/PlanSettings';
 import { SafetyCard } from '../../../components/safety/SafetyCard';
 import { AutoLockSetting } from '../../../components/settings/AutoLockSetting';
 import { DeleteVaultSetting } from '../../../components/settings/DeleteVaultSetting';
-import { LanguageSetting } from '../../../components/settings/LanguageSetting';
-import { LastFourSetting } from '../../../components/settings/LastFourSetting';
-import { RemindersSetting } from '../../../components/settings/RemindersSetting';
-import { ThemeSetting } from '../../../components/settings/ThemeSetting';
 import { SyncSetting } from '../../../components/sync/SyncSetting';
 import { Section } from '../../../components/ui/layout/Section';
 import { SettingRow } from '../../../components/ui/layout/SettingRow';
@@ -46,20 +42,40 @@ export default function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t('settings.data')}>
         <SyncSetting />
-        <AutoBackupSetting />
-        <BackupSettings />
+        <SettingRow
+          icon={FileLock}
+          hue="green"
+          title={t('settings.backups')}
+          description={t('settings.backupsDescription')}
+          onPress={() => router.navigate('/backups')}
+        />
         <StorageSetting />
         <RecentlyDeletedSetting />
       </Section>
-      <Section title={t('settings.preferences')}>
-        <ThemeSetting />
-        <LanguageSetting />
-        <LastFourSetting />
-        <RemindersSetting />
-        <DiagnosticsSetting />
+      <Section title={t('settings.app')}>
+        <SettingRow
+          icon={SlidersHorizontal}
+          hue="violet"
+          title={t('settings.preferences')}
+          description={t('settings.preferencesDescription')}
+          onPress={() => router.navigate('/preferences')}
+        />
+        <SettingRow
+          icon={EyeOff}
+          hue="teal"
+          title={t('privacy.title')}
+          description={t('privacy.description')}
+          onPress={() => router.navigate('/privacy')}
+        />
+        <PlanSettings />
+        <SettingRow
+          icon={Info}
+          hue="slate"
+          title={t('about.section')}
+          description={t('about.description')}
+          onPress={() => router.navigate('/about')}
+        />
       </Section>
-      <PlanSection />
-      <AboutSection />
       <Section title={t('settings.danger')}>
         <DeleteVaultSetting />
       </Section>

@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useServices, useApp } from '../../contexts/AppContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -10,8 +11,9 @@ import { SettingSwitch } from '../ui/inputs/SettingSwitch';
 export function DiagnosticsSetting(): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
-  const { settings } = useApp();
-  const isEnabled = useSetting('diagnosticsEnabled');
+  const { session, settings } = useApp();
+  const isSettingUp = useStore(session, ({ isNew }) => isNew);
+  const isEnabled = useSetting('diagnosticsEnabled') ?? isSettingUp;
   const choose = useTask((diagnosticsEnabled: boolean) => settings.update({ diagnosticsEnabled }));
 
   return (

@@ -10,10 +10,9 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { useTask } from '../../hooks/useTask';
 import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
 import { useSnackbar } from '../ui/feedback/Snackbar';
-import { Section } from '../ui/layout/Section';
 import { SettingRow } from '../ui/layout/SettingRow';
 
-export function PlanSection(): ReactNode {
+export function PlanSettings(): ReactNode {
   const { t } = useTranslation();
   const { plan } = useApp();
   const isPro = useIsPro();
@@ -25,7 +24,7 @@ export function PlanSection(): ReactNode {
   });
 
   return (
-    <Section title={t('plan.section')}>
+    <>
       <SettingRow
         icon={Gem}
         hue="violet"
@@ -38,13 +37,15 @@ export function PlanSection(): ReactNode {
         value={t(isPro ? 'plan.active' : 'list.upgrade')}
         onPress={() => router.navigate('/paywall')}
       />
-      <SettingRow
-        icon={ReceiptText}
-        hue="teal"
-        title={t('plan.restore')}
-        description={t(restore.busy ? 'plan.waiting' : 'plan.restoreDescription')}
-        onPress={restore.run}
-      />
-    </Section>
+      {!isPro && (
+        <SettingRow
+          icon={ReceiptText}
+          hue="teal"
+          title={t('plan.restore')}
+          description={t(restore.busy ? 'plan.waiting' : 'plan.restoreDescription')}
+          onPress={restore.run}
+        />
+      )}
+    </>
   );
 }
