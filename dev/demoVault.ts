@@ -21,6 +21,7 @@ export async function loadDemoVault(services: Services): Promise<void> {
   await emptyDatabase(services);
   const app = createApp(services);
   await startApp(app);
+  await app.settings.update({ diagnosticsEnabled: true });
 
   const now = services.clock.now();
   await createVault(app, DEMO_PASSWORD, async ({ sql, vault }) => {

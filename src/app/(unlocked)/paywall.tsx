@@ -77,7 +77,7 @@ export default function PaywallScreen(): ReactNode {
             </CheckoutBar>
           }
         >
-          <Pitch title={t('paywall.title')}>
+          <Pitch title={t(adding ? 'paywall.fullTitle' : 'paywall.title')}>
             {hasLargeText && plans}
             {checkout.result && checkout.result !== offers.failure && (
               <StoreNotice result={checkout.result} onRetry={checkout.retry} />

@@ -35,7 +35,6 @@ export default function SyncScreen(): ReactNode {
       <SyncStatusCard />
       <SyncNotices />
       {isOn && <SyncProblems />}
-      {isOn && isPro && <CheckFilesSetting />}
       <Section title={t('sync.devices')}>
         {hasSpace && (
           <SettingRow
@@ -63,6 +62,7 @@ export default function SyncScreen(): ReactNode {
           onPress={() => router.navigate('/link-and-merge')}
         />
       </Section>
+      {isOn && isPro && <CheckFilesSetting />}
       {hasSpace && (
         <Section title={t('settings.danger')}>
           <SettingRow

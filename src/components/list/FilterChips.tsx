@@ -16,23 +16,29 @@ const TAGS_AT_A_TIME = 20;
 
 interface FilterChipsProps {
   choices: FilterChoices;
+  /** The counts leave the search text out of account, so they would mislead during a search. */
+  showsCounts: boolean;
   onChange: (changes: Partial<Filter>) => void;
 }
 
 export const FilterChips = memo(function FilterChips({
   choices: { groups, unusedGroups, tags },
+  showsCounts,
   onChange,
 }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const isSideways = useIsSideways();
   const [tagLimit, setTagLimit] = useState(TAGS_AT_A_TIME);
 
+  const inFigures = (count: number): string | undefined =>
+    showsCounts ? t('common.number', { number: count }) : undefined;
+
   const groupChip = ({ name, count, isChosen }: Choice<Group>): ReactNode => (
     <Chip
       key={name}
       icon={name === 'favorites' ? Star : undefined}
       label={t(name === 'all' || name === 'favorites' ? `list.${name}` : `categories.${name}`)}
-      detail={t('common.number', { number: count })}
+      detail={inFigures(count)}
       selected={isChosen}
       onPress={() => onChange({ group: isChosen ? 'all' : name })}
     />
@@ -44,7 +50,7 @@ export const FilterChips = memo(function FilterChips({
       icon={Tag}
       label={shortTag(name)}
       spokenLabel={t('tags.spoken', { tag: name })}
-      detail={t('common.number', { number: count })}
+      detail={inFigures(count)}
       selected={isChosen}
       onPress={() => onChange({ tag: isChosen ? null : name })}
     />

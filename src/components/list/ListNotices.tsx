@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { FreePlanCounter } from './FreePlanCounter';
 import { ReadFailure } from './ReadFailure';
+import { useIsShort } from './useIsShort';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
@@ -10,6 +11,7 @@ import { AutoBackupNotice } from '../autoBackup/AutoBackupNotice';
 import { BackupReminder } from '../backup/BackupReminder';
 import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
+import { useOwesRescueCode } from '../rescue/useOwesRescueCode';
 import { SettingsNotice } from '../settings/SettingsNotice';
 import { SyncLine } from '../sync/SyncLine';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -20,6 +22,8 @@ export function ListNotices(): ReactNode {
   const { space } = useTheme();
   const { vault } = useApp();
   const isPro = useIsPro();
+  const isShort = useIsShort();
+  const owesRescueCode = useOwesRescueCode();
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
   return (
@@ -30,9 +34,10 @@ export function ListNotices(): ReactNode {
       <PasswordChangeNotice />
       <AutoBackupNotice />
       <SyncNotices />
-      <BackupReminder />
+      {/* One reminder at a time leaves room for the entries. */}
+      {!owesRescueCode && <BackupReminder />}
       <SyncLine />
-      {!isPro && <FreePlanCounter />}
+      {!isPro && !isShort && <FreePlanCounter />}
     </Column>
   );
 }

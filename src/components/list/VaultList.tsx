@@ -20,9 +20,11 @@ import { useShownEntries } from './useShownEntries';
 import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useAddEntry } from '../../hooks/useAddEntry';
+import { useIsPro } from '../../hooks/useIsPro';
 import { isNarrowed } from '../../vault/list/place';
 import { LIST_ORDERS } from '../../vault/list/sorter';
 import { CATEGORIES } from '../../vault/model/entry';
+import { FREE_PLAN_ENTRIES } from '../../vault/model/limits';
 import { Loading } from '../ui/feedback/Loading';
 import { useSnackbarAboveAddButton } from '../ui/feedback/Snackbar';
 import { AddButton } from '../ui/inputs/AddButton';
@@ -36,8 +38,10 @@ import { LockButton } from '../unlock/LockButton';
 export function VaultList({ openId }: { openId?: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // In a short window, the search and the chips scroll away with the list.
-  const pinsControls = !useIsShort();
+  // A short window scrolls the search and the chips with the list, and counts the free plan's
+  // entries in the header.
+  const isShort = useIsShort();
+  const isPro = useIsPro();
   const { place, vault } = useApp();
   const addEntry = useAddEntry().add;
   const { entries, status } = useStore(vault);
@@ -47,6 +51,7 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
   const selection = useSelection(shown);
 
   const isLoading = status === 'opening' || status === 'loading';
+  const isEmpty = !isLoading && entries.length === 0;
   const isSelecting = selection.tickedIds !== null;
   const showsAll = !isNarrowed({ query, filter });
   useSnackbarAboveAddButton(useIsFocused() && !isSelecting);
@@ -58,14 +63,15 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
   function tally(): string {
     const count = entries.length;
     if (isLoading) return t('common.loading');
-    if (count === 0) return t('app.tagline');
-    return showsAll ? t('list.count', { count }) : t('list.shown', { shown: shown.length, count });
+    if (!showsAll) return t('list.shown', { shown: shown.length, count });
+    if (isPro || !isShort) return t('list.count', { count });
+    return `${t('list.freePlan')} · ${t('list.used', { used: count, limit: FREE_PLAN_ENTRIES })}`;
   }
 
   function whenEmpty(): ReactNode {
     if (isLoading) return <Loading />;
     if (status === 'failed') return null;
-    if (entries.length === 0) return <EmptyVault onAdd={add} />;
+    if (isEmpty) return <EmptyVault onAdd={add} />;
     const message = query === '' ? t('list.emptyFilter') : undefined;
     return <NoMatches message={message} onShowAll={place.showAll} />;
   }
@@ -96,8 +102,8 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
     actions: <SelectAll isTicked={selection.hasAll} onToggle={selection.toggleAll} />,
   };
 
-  const controls = (
-    <Column gap="xs" style={pinsControls ? styles.pinned : styles.scrolling}>
+  const controls = !isEmpty && (
+    <Column gap="xs" style={isShort ? styles.scrolling : styles.pinned}>
       <SearchField
         label={t('list.search')}
         clearLabel={t('list.clearSearch')}
@@ -105,13 +111,18 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
         onChangeText={place.setQuery}
       />
       {/* Loading reorders the chips. Mounted anew, they scroll to the chosen ones. */}
-      <FilterChips key={status} choices={choices} onChange={place.changeFilter} />
+      <FilterChips
+        key={status}
+        choices={choices}
+        showsCounts={query.trim() === ''}
+        onChange={place.changeFilter}
+      />
     </Column>
   );
 
   return (
     <TabScreen {...(isSelecting ? selectionHeader : usualHeader)} subtitle={tally()} scroll={false}>
-      {pinsControls && controls}
+      {!isShort && controls}
       <EntryList
         entries={shown}
         openId={openId}
@@ -119,10 +130,10 @@ export function VaultList({ openId }: { openId?: string }): ReactNode {
         scrollResetKey={JSON.stringify([query, filter, order])}
         header={
           <>
-            {!pinsControls && controls}
+            {isShort && controls}
             <ContinueRow />
             {filter.tag !== null && <RenameTagButton tag={filter.tag} />}
-            {(showsAll || status === 'failed') && <ListNotices />}
+            {((showsAll && !isSelecting) || status === 'failed') && <ListNotices />}
           </>
         }
         footer={searchFooter}

@@ -14,8 +14,12 @@ export function useRowSubtitle(entry: Entry): string {
   const kind = templateLabel(t, templateOf(entry));
   const detail = rowDetailOf(entry, { t, showsLastFour });
 
-  if (detail === '' || entry.title.endsWith(` ${detail}`)) return kind;
-  return `${kind} · ${isRtl ? isolated(detail) : detail}`;
+  // A suggested title, such as "Passport, Tom Reed", already says both.
+  const saysKind = entry.title.startsWith(kind);
+  const saysDetail = detail === '' || entry.title.endsWith(` ${detail}`);
+  const parts = saysKind ? [] : [kind];
+  if (!saysDetail) parts.push(isRtl ? isolated(detail) : detail);
+  return parts.join(' · ');
 }
 
 /** Keeps a text in its own order, and apart from Latin words in the line around it. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { StepProgress } from './StepProgress';
+import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { BrandRow } from '../brand/BrandRow';
 import { useAnnouncement } from '../ui/feedback/useAnnouncement';
@@ -35,8 +36,13 @@ export function StepScreen({
   footer,
   children,
 }: StepScreenProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
+  // Only the way into the app introduces it. A task inside needs the room.
+  const isInsideApp = useStore(
+    useApp().session,
+    ({ phase, isNew }) => phase === 'unlocked' && !isNew,
+  );
+  const progress = <StepProgress step={step} steps={steps} />;
   useAnnouncement(title);
 
   // The key starts each step scrolled to the top, and fades it in.
@@ -45,22 +51,11 @@ export function StepScreen({
       <PageBody key={step} footer={footer}>
         <Row gap="xs" style={onBack && styles.withBack}>
           {onBack && <BackButton onPress={onBack} />}
-          <Column grow>
-            <BrandRow />
-          </Column>
+          <Column grow>{isInsideApp ? progress : <BrandRow />}</Column>
         </Row>
-        <Column gap="sm" style={styles.progress}>
-          <Row gap="xs">
-            {Array.from({ length: steps }, (_, index) => (
-              <View key={index} style={[styles.segment, index < step && styles.reached]} />
-            ))}
-          </Row>
-          <Text variant="mono" tone="muted">
-            {t('common.step', { step, steps })}
-          </Text>
-        </Column>
+        {!isInsideApp && progress}
         <Column gap="sm">
-          <Text variant="display">{title}</Text>
+          <Text variant={isInsideApp ? 'title' : 'display'}>{title}</Text>
           {!!message && <Text tone="secondary">{message}</Text>}
         </Column>
         {children}
@@ -69,10 +64,7 @@ export function StepScreen({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space }) => ({
   // Puts the chevron itself on the gutter.
   withBack: { marginStart: -space.md },
-  progress: { paddingTop: space.xs },
-  segment: { flex: 1, height: 3, borderRadius: radius.round, backgroundColor: colors.divider },
-  reached: { backgroundColor: colors.primary },
 }));
