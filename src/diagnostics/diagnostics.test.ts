@@ -13,6 +13,7 @@ function setUp() {
 it('sends an event with the version and platform, and no identifier', async () => {
   const { diagnostics, settings, sent } = setUp();
   await settings.load();
+  await settings.update({ diagnosticsEnabled: true });
 
   diagnostics.record({ name: 'save' });
 

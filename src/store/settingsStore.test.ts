@@ -10,10 +10,10 @@ async function loadSettings(stored, phone = createPhone()) {
   return settings;
 }
 
-it('starts with a one-minute auto-lock, diagnostics on, and sync and biometrics off', async () => {
+it('starts with a one-minute auto-lock, diagnostics unanswered, and sync and biometrics off', async () => {
   expect((await loadSettings()).getState()).toMatchObject({
     autoLockSeconds: 60,
-    diagnosticsEnabled: true,
+    diagnosticsEnabled: null,
     syncEnabled: false,
     biometricEnabled: false,
   });

@@ -5,7 +5,7 @@ import { launchApp, openApp, unlock } from '../app';
 import { pinEntry } from '../entries';
 import { createFakeSyncServer } from '../fakeSyncServer';
 import { nodeCrypto } from '../phone/crypto';
-import { openTab, settle, tap, type } from '../user';
+import { openSetting, settle, tap, type } from '../user';
 
 const SECRET = 'hunter2';
 
@@ -40,8 +40,7 @@ afterEach(() => jest.restoreAllMocks());
 it('acceptance check 11: sends no report of a crash with diagnostics off', async () => {
   const server = createFakeSyncServer();
   const phone = await openApp({ api: server.api });
-  await openTab('Settings');
-  await tap('Anonymous diagnostics', 'switch');
+  await openSetting('Anonymous diagnostics', 'switch');
   const sentBefore = server.requests.length;
 
   await crash(phone);

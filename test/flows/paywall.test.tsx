@@ -5,7 +5,7 @@ import { openApp, stayAway } from '../app';
 import { manyEntries } from '../entries';
 import { doubleTap, hold, openTab, settle, tap, wait } from '../user';
 
-const HEADLINE = 'Room for everything.';
+const HEADLINE = 'Your free vault is full.';
 
 /** Taps + on a full free vault. `store` overrides parts of the fake store. */
 async function openPaywall(store = {}, options = {}) {

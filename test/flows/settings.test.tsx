@@ -45,11 +45,12 @@ it('applies a longer auto-lock', async () => {
 
 it('applies a theme at once', async () => {
   await openSettings();
+  await tap('Preferences');
   await tap('Theme');
 
   await tap('Dark', 'radio');
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+  expect(screen.getByRole('heading', { name: 'Preferences' })).toHaveStyle({
     color: PALETTES.dark.text,
   });
 });

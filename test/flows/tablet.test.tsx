@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { openApp, stayAway, unlock } from '../app';
 import { pinEntry } from '../entries';
-import { tap, type } from '../user';
+import { openTab, tap, type } from '../user';
 
 const WIDE = 1080;
 const NARROW = 500;
@@ -26,6 +26,25 @@ it('shows the open entry beside the list', async () => {
 
   expect(screen.getByRole('heading', { name: 'Bike lock' })).toBeVisible();
   expect(screen.getByRole('button', { name: /Garage/ })).toBeVisible();
+});
+
+it('keeps the open entry across a visit to another tab', async () => {
+  await openOnTablet();
+  await tap(/Bike lock/);
+
+  await openTab('Generator');
+  await openTab('Vault');
+
+  expect(screen.getByRole('heading', { name: 'Bike lock' })).toBeVisible();
+});
+
+it('keeps the open entry when the window narrows', async () => {
+  await openOnTablet();
+  await tap(/Bike lock/);
+
+  resizeTo(NARROW);
+
+  expect(await screen.findByRole('heading', { name: 'Bike lock' })).toBeVisible();
 });
 
 it('does not carry a reveal over to the next entry', async () => {

@@ -28,10 +28,10 @@ export default function WifiCodeScreen(): ReactNode {
         <Notice tone="warning" message={t('wifi.noPassword')} />
       )}
       <Column grow gap="lg" align="center" justify="center">
+        <QrCode value={code} label={t('wifi.title')} />
         <SecretText size="large" align="center">
           {networkName}
         </SecretText>
-        <QrCode value={code} label={t('wifi.title')} />
         <Text tone="muted" align="center">
           {t('wifi.hint')}
         </Text>

@@ -7,11 +7,11 @@ import { useIsShort } from './useIsShort';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
+import { useSetting } from '../../hooks/useSetting';
 import { AutoBackupNotice } from '../autoBackup/AutoBackupNotice';
 import { BackupReminder } from '../backup/BackupReminder';
 import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
-import { useOwesRescueCode } from '../rescue/useOwesRescueCode';
 import { SettingsNotice } from '../settings/SettingsNotice';
 import { SyncLine } from '../sync/SyncLine';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -20,10 +20,15 @@ import { Column } from '../ui/layout/Column';
 /** What stands above the entries: anything that needs attention, and the free plan's counter. */
 export function ListNotices(): ReactNode {
   const { space } = useTheme();
-  const { vault } = useApp();
+  const { sync, vault } = useApp();
   const isPro = useIsPro();
   const isShort = useIsShort();
-  const owesRescueCode = useOwesRescueCode();
+  const isSyncOn = useSetting('syncEnabled');
+  const asksAboutSync = useStore(
+    sync,
+    (status) =>
+      status.suggestedCutOff !== null || (isSyncOn && status.hasSpace && !status.isRescueCodeKept),
+  );
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
   return (
@@ -35,7 +40,7 @@ export function ListNotices(): ReactNode {
       <AutoBackupNotice />
       <SyncNotices />
       {/* One reminder at a time leaves room for the entries. */}
-      {!owesRescueCode && <BackupReminder />}
+      {!asksAboutSync && <BackupReminder />}
       <SyncLine />
       {!isPro && !isShort && <FreePlanCounter />}
     </Column>

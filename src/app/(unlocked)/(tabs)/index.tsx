@@ -6,6 +6,7 @@ import { VaultList } from '../../../components/list/VaultList';
 import { Column } from '../../../components/ui/layout/Column';
 import { Row } from '../../../components/ui/layout/Row';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
+import { useKeepOpenWhenNarrow } from '../../../hooks/useKeepOpenWhenNarrow';
 import { useKeepPlace } from '../../../hooks/useKeepPlace';
 
 const LIST_WIDTH = 400;
@@ -16,6 +17,7 @@ export default function VaultScreen(): ReactNode {
   const { entryId } = useLocalSearchParams<{ entryId?: string }>();
   const openId = isWide ? entryId : undefined;
   useKeepPlace(openId);
+  useKeepOpenWhenNarrow(entryId);
 
   // The list keeps its place in the tree at every width, so rotating loses no selection.
   return (

@@ -13,6 +13,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
+import { useHasLargeText } from '../text/useHasLargeText';
 
 interface NoticeProps {
   tone?: Status;
@@ -40,6 +41,7 @@ export function Notice({
   const { colors, washes } = useTheme();
   const styles = useStyles();
   const { icon, tone } = STATUSES[status];
+  const hasLargeText = useHasLargeText();
   const isUrgent = status === 'danger';
   const view = useProblem(isProblem ? message : null);
   useAnnouncement(isUrgent || announced ? message : null);
@@ -50,9 +52,9 @@ export function Notice({
       align="flex-start"
       style={[styles.notice, { backgroundColor: washes[tone], borderColor: wash(colors[tone]) }]}
     >
-      <Row grow gap="md" align="flex-start" style={styles.body}>
+      <Row grow wrap gap="md" align="flex-start" style={styles.body}>
         <Icon icon={icon} color={colors[tone]} />
-        <Column grow>
+        <Column style={hasLargeText ? styles.underIcon : styles.besideIcon}>
           <Text role={isUrgent ? 'alert' : undefined}>{message}</Text>
           {action && <Button {...action} variant="text" size="small" style={styles.action} />}
         </Column>
@@ -72,6 +74,8 @@ export function Notice({
 const useStyles = makeStyles(({ space, radius }) => ({
   notice: { borderRadius: radius.tile, borderWidth: 1 },
   body: { padding: space.md },
+  besideIcon: { flex: 1 },
+  underIcon: { width: '100%' },
   // The button's own padding is taken back, so that its label lines up with the message.
   action: {
     alignSelf: 'flex-start',

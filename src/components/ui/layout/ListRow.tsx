@@ -9,6 +9,7 @@ import { Touchable } from '../inputs/Touchable';
 import type { IconComponent } from '../text/Icon';
 import { IconTile } from '../text/IconTile';
 import { Text } from '../text/Text';
+import { useHasLargeText } from '../text/useHasLargeText';
 
 interface ListRowProps {
   icon: IconComponent;
@@ -41,11 +42,12 @@ export function ListRow({
   longPressLabel,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isCheckbox = checked !== undefined;
   const content = (
     <>
       {isCheckbox && <TickBox checked={checked} />}
-      <IconTile icon={icon} hue={hue} />
+      {!hasLargeText && <IconTile icon={icon} hue={hue} />}
       <Row grow wrap gap="xs">
         <Column style={styles.words}>
           <Text variant="subtitle">{title}</Text>

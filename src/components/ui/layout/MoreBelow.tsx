@@ -6,7 +6,7 @@ import { ICON_SIZE } from '../../../constants/layout';
 import { makeStyles } from '../../../contexts/ThemeContext';
 import { Icon } from '../text/Icon';
 
-const HEIGHT = 18;
+const HEIGHT = ICON_SIZE.small;
 
 /** A rule with a chevron, for an edge that content continues under. It takes no room. */
 export function MoreBelow(): ReactNode {
@@ -18,7 +18,6 @@ export function MoreBelow(): ReactNode {
       <View style={styles.pill}>
         <Icon icon={ChevronDown} size={ICON_SIZE.small} />
       </View>
-      <View style={styles.rule} />
     </View>
   );
 }
@@ -35,7 +34,8 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   pill: {
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    // In the gutter, where it covers no words.
+    marginEnd: space.xxs,
     borderRadius: radius.round,
     backgroundColor: colors.divider,
   },
