@@ -2,7 +2,10 @@ import { type Platform, runExpo } from './expo';
 import { packageFolders } from './packages';
 
 const ON_BOTH = ['ExpiringClipboardModule', 'PickedFoldersModule', 'SteadyClockModule'];
-const CLASSES = { android: ON_BOTH, ios: [...ON_BOTH, 'PlainPunctuationSubscriber'] };
+const CLASSES = {
+  android: [...ON_BOTH, 'PrivateKeyboardPackage'],
+  ios: [...ON_BOTH, 'LeftToRightGuardModule', 'PlainPunctuationSubscriber'],
+};
 
 /** Autolinking files Expo's own modules for iOS under this name. */
 const EXPO_PLATFORMS = { android: 'android', ios: 'apple' };
