@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 export interface ViewfinderProps {
   /** May be called many times while a code is in view. */
   onScan(text: string): void;
+  /** The camera did not start. */
+  onFailure(): void;
 }
 
 /** Reads QR codes with the camera. */

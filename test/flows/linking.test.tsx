@@ -50,6 +50,15 @@ it('takes a scanned code', async () => {
   expect(await screen.findByText('Enter its master password')).toBeVisible();
 });
 
+it('says so when the camera does not start', async () => {
+  const { tablet } = await startLinking();
+  await tap('Scan QR code');
+
+  act(() => tablet.scanner.fail());
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/camera didn’t start/);
+});
+
 it('leaves typing when the camera is refused', async () => {
   const { tablet } = await startLinking();
   tablet.scanner.permission.allowed = false;

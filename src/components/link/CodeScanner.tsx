@@ -14,7 +14,7 @@ export function CodeScanner({ onScan }: { onScan: (text: string) => void }): Rea
   const { scanner } = useServices();
   const { presence } = useApp();
   const styles = useStyles();
-  const [camera, setCamera] = useState<'closed' | 'open' | 'refused'>('closed');
+  const [camera, setCamera] = useState<'closed' | 'open' | 'refused' | 'failed'>('closed');
 
   async function open(): Promise<void> {
     Keyboard.dismiss();
@@ -31,7 +31,7 @@ export function CodeScanner({ onScan }: { onScan: (text: string) => void }): Rea
     return (
       <>
         <View style={styles.viewfinder}>
-          <scanner.Viewfinder onScan={finish} />
+          <scanner.Viewfinder onScan={finish} onFailure={() => setCamera('failed')} />
         </View>
         <Button label={t('link.stopScanning')} variant="text" onPress={() => setCamera('closed')} />
       </>
@@ -42,6 +42,7 @@ export function CodeScanner({ onScan }: { onScan: (text: string) => void }): Rea
     <>
       <Button icon={ScanLine} label={t('link.scan')} variant="secondary" onPress={open} />
       {camera === 'refused' && <Notice announced message={t('link.noCamera')} />}
+      {camera === 'failed' && <Notice tone="danger" message={t('camera.failed')} />}
     </>
   );
 }

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Scanner, ViewfinderProps } from '../scanner';
 
-function Viewfinder({ onScan }: ViewfinderProps): ReactElement {
+function Viewfinder({ onScan, onFailure }: ViewfinderProps): ReactElement {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onFailure}
     />
   );
 }
