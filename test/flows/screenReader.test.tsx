@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openApp } from '../app';
+import { passport } from './fileSteps';
+import { openApp, openEntry } from '../app';
 import { pinEntry } from '../entries';
 import { readerMoves } from '../phone/screenReader';
 import { openTab, tap } from '../user';
@@ -30,4 +31,14 @@ it('returns to the button that opened a sheet', async () => {
   await tap('Close');
 
   expect(await readerMoves()).toEqual(['Sort']);
+});
+
+it('moves into an overlay that fills the screen', async () => {
+  await openEntry(passport);
+  await tap('Add a photo or file');
+  await readerMoves();
+
+  await tap('Take a photo');
+
+  expect(await readerMoves()).toEqual(['Take a photo']);
 });

@@ -105,6 +105,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
   return (
     <Overlay onDismiss={close}>
       <Screen
+        inOverlay
         title={t('files.fromCamera')}
         scroll={false}
         actions={

@@ -48,7 +48,7 @@ export function StampForm({ label, picture, onClose }: StampFormProps): ReactNod
   // The screen keeps clear of the keyboard by itself, so it must not shrink with the overlay too.
   return (
     <Column role="dialog" aria-modal aria-label={t('send.title')} style={StyleSheet.absoluteFill}>
-      <Screen title={t('send.title')} onBack={onClose} footer={footer}>
+      <Screen inOverlay title={t('send.title')} onBack={onClose} footer={footer}>
         <Notice tone="warning" message={t('send.notEncrypted')} />
         {status === 'failed' ? (
           <Notice

@@ -7,24 +7,29 @@ import { PageBody, type PageBodyProps } from './PageBody';
 import { Row } from './Row';
 import { BAR_GROWTH_LIMIT } from '../../../constants/typography';
 import { BackButton } from '../inputs/BackButton';
+import { OverlayTitle } from '../overlays/OverlayTitle';
 import { Text } from '../text/Text';
 
 interface ScreenProps extends PageBodyProps {
   title: string;
+  /** For a screen in an `Overlay`, whose title must take a screen reader's focus. */
+  inOverlay?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
 }
 
 /** A screen that opens on top of the tabs. */
-export function Screen({ title, onBack, actions, ...body }: ScreenProps): ReactNode {
+export function Screen({ title, inOverlay, onBack, actions, ...body }: ScreenProps): ReactNode {
+  const Title = inOverlay ? OverlayTitle : Text;
+
   return (
     <Page>
       <Header gap="md">
         {onBack && <BackButton washed onPress={onBack} />}
         <Column grow>
-          <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
+          <Title variant="heading" numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH_LIMIT}>
             {title}
-          </Text>
+          </Title>
         </Column>
         {!!actions && <Row>{actions}</Row>}
       </Header>
