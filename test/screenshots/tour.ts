@@ -12,8 +12,8 @@ const SIZES = {
   phone: { width: 390, height: 844 },
 };
 
-/** Lets a sheet or a fade come to rest. */
-const SETTLE_MILLISECONDS = 400;
+/** Lets a sheet or a fade come to rest, and the guard against a double tap end. */
+const SETTLE_MILLISECONDS = 600;
 const HIDE_DEV_CONTROLS =
   '[aria-label="Dev controls"], .__expo_fast_refresh { visibility: hidden }';
 

@@ -55,6 +55,7 @@ export default function PaywallScreen(): ReactNode {
             label={t('plan.restore')}
             variant="text"
             size="small"
+            inBar
             busy={checkout.pending === 'restore'}
             disabled={checkout.pending === 'buy'}
             onPress={() => checkout.send('restore')}

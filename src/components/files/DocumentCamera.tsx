@@ -112,6 +112,7 @@ export function DocumentCamera({ owner, onClose }: DocumentCameraProps): ReactNo
           <Button
             variant="secondary"
             size="small"
+            inBar
             label={t(hasAdded && !shot ? 'common.done' : 'common.cancel')}
             disabled={isKeeping}
             onPress={onClose}

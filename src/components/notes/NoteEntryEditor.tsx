@@ -42,6 +42,7 @@ export function NoteEntryEditor({ title, noteId, children }: NoteEntryEditorProp
     <Button
       variant="secondary"
       size="small"
+      inBar
       label={t(page === 'note' ? 'notes.details' : 'categories.note')}
       onPress={() => setPage(page === 'note' ? 'details' : 'note')}
     />

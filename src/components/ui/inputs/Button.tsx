@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { Touchable } from './Touchable';
 import { wash } from '../../../constants/colors';
 import { ICON_SIZE } from '../../../constants/layout';
+import { BAR_GROWTH_LIMIT } from '../../../constants/typography';
 import { makeStyles, useTheme } from '../../../contexts/ThemeContext';
 import { FormContext } from '../forms/useForm';
 import { Column } from '../layout/Column';
@@ -26,6 +27,8 @@ interface ButtonProps extends ButtonAction {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** In a top bar, where its label grows no more than the title does. */
+  inBar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,6 +49,7 @@ export function Button({
   submits = variant === 'primary' || variant === 'danger',
   busy = false,
   disabled = false,
+  inBar = false,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -74,7 +78,12 @@ export function Button({
         <Icon icon={icon} color={color} size={isSmall ? ICON_SIZE.small : ICON_SIZE.medium} />
       )}
       <Column style={styles.words}>
-        <Text variant={isSmall ? 'label' : 'subtitle'} align="center" style={{ color }}>
+        <Text
+          variant={isSmall ? 'label' : 'subtitle'}
+          align="center"
+          maxFontSizeMultiplier={inBar ? BAR_GROWTH_LIMIT : undefined}
+          style={{ color }}
+        >
           {label}
         </Text>
         {!!detail && (
