@@ -114,6 +114,8 @@ export function createPhone(options: PhoneOptions = {}): Phone {
     platform,
     feedbackAddress: null,
     storePage: null,
+    privacyPolicyPage: null,
+    termsPage: null,
     ...options.config,
   };
   const standIns = createStandIns(platform);

@@ -34,7 +34,7 @@ export async function openVault(options: VaultOptions = {}): Promise<Running> {
   if (options.isPro) phone.billing.subscribe();
   const app = await launchStores(phone);
   await app.plan.refresh();
-  await app.settings.update(options.settings ?? {});
+  await app.settings.update({ diagnosticsEnabled: true, ...options.settings });
   await createVault(app, PASSWORD, async (transaction) => {
     for (const entry of options.entries ?? []) await transaction.save(entry);
   });

@@ -48,9 +48,24 @@ export function openTab(name: string) {
   return tap(name, 'tab');
 }
 
-/** Goes from any tab to the place in Settings that shows the row with this title. */
+/** The pages under Settings, and their rows. */
+const SETTINGS_PAGES = {
+  'Backups and import': ['Automatic backups', 'Export backup', 'Check a backup', 'Import backup', 'Import from another app'],
+  Preferences: ['Theme', 'Language', 'Expiry reminders', 'Last four digits'],
+  Privacy: ['Anonymous diagnostics'],
+  About: ['Rate the app', 'Send feedback', 'Licences'],
+};
+
+async function leaveSettingsPage(back = 'Back') {
+  if (screen.queryByRole('button', { name: back })) await tap(back);
+}
+
+/** Goes from any tab, or from a page under Settings, to where the row with this title is. */
 export async function showSetting(title: string) {
+  await leaveSettingsPage();
   await openTab('Settings');
+  const [page] = Object.entries(SETTINGS_PAGES).find(([, rows]) => rows.includes(title)) ?? [];
+  if (page) await tap(page);
   await screen.findAllByText(title);
 }
 
@@ -59,7 +74,8 @@ export async function openSetting(title: string, role = 'button') {
   await tap(title, role);
 }
 
-/** Goes from a row in Settings to the Vault tab, whose name depends on the language. */
-export function leaveSettings(vaultTab = 'Vault') {
-  return openTab(vaultTab);
+/** Goes from a row in Settings to the Vault tab. The names depend on the language. */
+export async function leaveSettings({ back = 'Back', vaultTab = 'Vault' } = {}) {
+  await leaveSettingsPage(back);
+  await openTab(vaultTab);
 }

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { stayAway, unlock } from '../app';
-import { openBackupFile, openSetting } from '../flows/backupSteps';
+import { openBackupFile } from '../flows/backupSteps';
 import { encodePicture } from '../phone/pictures';
-import { openTab, settle, tap, type } from '../user';
+import { openSetting, openTab, settle, tap, tapInTurn, type } from '../user';
 
 export const SECRETS = {
   title: 'Quokka-title',
@@ -19,10 +19,6 @@ export const SECRETS = {
   newPassword: 'Ibex-master-password',
   backupPassword: 'Dugong-backup-password',
 };
-
-async function tapInTurn(...names: (string | RegExp)[]) {
-  for (const name of names) await tap(name);
-}
 
 async function setUpVault() {
   await type('Master password', SECRETS.masterPassword);
@@ -92,7 +88,8 @@ async function deleteAndRestore() {
 async function importFromOtherApp(phone) {
   const sheet = `Title,Network name,Wi-Fi password\nHome,Birch,${SECRETS.movedInValue}`;
   phone.files.queuePick('networks.csv', sheet);
-  await tapInTurn('Import from another app', 'Choose file', 'Continue');
+  await openSetting('Import from another app');
+  await tapInTurn('Choose file', 'Continue');
   await tapInTurn('Import 1 entry', 'Open vault');
   await tapInTurn(/Home/, 'Show Wi-Fi password', 'Show QR code', 'Back', 'Back');
 }
@@ -113,13 +110,15 @@ async function turnOnAutomaticBackups(phone) {
 }
 
 async function goThroughSettings() {
-  await openTab('Settings');
-  await tap('Biometric unlock', 'switch');
+  await openSetting('Biometric unlock', 'switch');
   await type('Master password', SECRETS.masterPassword);
   await tap('Turn on');
-  await tap('Expiry reminders', 'switch');
-  await tapInTurn('Emergency sheet', 'Print', 'I have filled it in and put it away');
-  await tapInTurn('Send feedback', 'Rate the app', 'Change master password');
+  await openSetting('Expiry reminders', 'switch');
+  await openSetting('Emergency sheet');
+  await tapInTurn('Print', 'I have filled it in and put it away');
+  await openSetting('Send feedback');
+  await tap('Rate the app');
+  await openSetting('Change master password');
   await type('Current password', SECRETS.masterPassword);
   await type('New password', SECRETS.newPassword);
   await type('Confirm password', SECRETS.newPassword);
@@ -132,7 +131,7 @@ async function pickSharedBackup({ files }) {
 }
 
 async function exportAndImport(phone) {
-  await tap('Export backup');
+  await openSetting('Export backup');
   await tap('Use a separate password', 'switch');
   await type('Backup password', SECRETS.backupPassword);
   await type('Confirm password', SECRETS.backupPassword);

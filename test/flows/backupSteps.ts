@@ -4,8 +4,6 @@ import { BACKUP_PASSWORD } from '../backups';
 import { PASSWORD } from '../stores';
 import { openSetting, tap, type } from '../user';
 
-export { openSetting };
-
 /** Ends where the written file is offered. */
 export async function exportWithMasterPassword() {
   await openSetting('Export backup');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openBackupFile, openSetting } from './backupSteps';
+import { openBackupFile } from './backupSteps';
 import { launchApp, openApp, unlock } from '../app';
 import { turnOn } from '../autoBackups';
 import { EXPORTED_AT, queueBackup } from '../backups';
@@ -9,7 +9,7 @@ import { manyEntries, pinEntry } from '../entries';
 import { makeFolder } from '../phone/folders';
 import { openVault, PASSWORD } from '../stores';
 import { openAppOn } from '../sync/screens';
-import { openTab, tap, type } from '../user';
+import { openSetting, openTab, tap, type } from '../user';
 
 const bike = pinEntry('Bike lock', '7310');
 const row = (name) => screen.getByRole('button', { name });

@@ -58,7 +58,7 @@ it('finds a date in the language that was just chosen', async () => {
   await openApp({ entries: [permitUntil('2099-10-04')] });
   await openSetting('Language');
   await tap('Deutsch', 'radio');
-  await leaveSettings(de.tabs.vault);
+  await leaveSettings({ back: de.common.back, vaultTab: de.tabs.vault });
 
   await searchFor('4. Oktober 2099', de.list.search);
 

@@ -1,5 +1,5 @@
 import { launchApp, unlock } from '../app';
-import { openTab, tap } from '../user';
+import { openSetting } from '../user';
 
 /** Starts the whole app on a device that was set up through its stores, and unlocks it. */
 export async function openAppOn(device) {
@@ -8,6 +8,5 @@ export async function openAppOn(device) {
 }
 
 export async function openSyncScreen() {
-  await openTab('Settings');
-  await tap('Devices and rescue code');
+  await openSetting('Devices and rescue code');
 }
