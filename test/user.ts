@@ -50,7 +50,13 @@ export function openTab(name: string) {
 
 /** The pages under Settings, and their rows. */
 const SETTINGS_PAGES = {
-  'Backups and import': ['Automatic backups', 'Export backup', 'Check a backup', 'Import backup', 'Import from another app'],
+  'Backups and import': [
+    'Automatic backups',
+    'Export backup',
+    'Check a backup',
+    'Import backup',
+    'Import from another app',
+  ],
   Preferences: ['Theme', 'Language', 'Expiry reminders', 'Last four digits'],
   Privacy: ['Anonymous diagnostics'],
   About: ['Rate the app', 'Send feedback', 'Licences'],

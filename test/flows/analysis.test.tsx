@@ -158,7 +158,7 @@ describe('a PIN that a thief would try', () => {
     await openAnalysis(entries);
 
     expect(screen.getByRole('heading', { name: 'PINs a thief would try' })).toBeVisible();
-    expect(screen.getByText(/^Change the PIN where it is used/)).toBeVisible();
+    expect(screen.getByText(/^Change the PIN with your bank/)).toBeVisible();
   });
 
   it('gives an onlooker neither its digits nor where they come from', async () => {
@@ -209,7 +209,7 @@ it.each([
 ])('says %j of what is running out', async (words, entry) => {
   await openAnalysis([entry]);
 
-  expect(screen.getByRole('heading', { name: 'Running out' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'To renew' })).toBeVisible();
   expect(screen.getByText(words)).toBeVisible();
 });
 
@@ -247,7 +247,7 @@ describe('dismissing', () => {
     await tap('Dismissed');
 
     await tap('Options for Bank');
-    await tap('Bring back');
+    await tap('Show again');
 
     expect(listedTitles().sort()).toEqual(['Bank', 'Mail']);
   });

@@ -104,7 +104,7 @@ it("reads text in the region's order when its field becomes a date", async () =>
   const field = makeField({ label: 'Renewal', value: '04/03/2028', hidden: false });
   await openEditor(makeEntry({ fields: [field] }), { languages: ['en-GB'] });
 
-  await tapInTurn('Options for Renewal', 'Change label or kind', 'Date', 'Done');
+  await tapInTurn('Options for Renewal', 'Rename or change type', 'Date', 'Done');
 
   expect(screen.getByText('4 March 2028')).toBeOnTheScreen();
 });

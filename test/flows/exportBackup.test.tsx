@@ -107,6 +107,7 @@ describe('backup health', () => {
 
     await tap(answer);
     await tap('Back');
+    await showSetting('Backup');
 
     expect(screen.getByText(health)).toBeVisible();
   });

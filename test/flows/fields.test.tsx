@@ -76,7 +76,7 @@ it('removes an empty field without asking', async () => {
 it('stops hiding a field', async () => {
   await openEditor(entry);
   await tap('Options for First');
-  await tap('Change label or kind');
+  await tap('Rename or change type');
 
   await tap('Hidden', 'switch');
   await tap('Done');
@@ -89,7 +89,7 @@ it('keeps lines apart when their field becomes a one-line kind', async () => {
   const field = makeField({ label: 'Address', kind: 'multiline', hidden: false, value: '12\n34' });
   await openEditor(makeEntry({ fields: [field] }));
 
-  await tapInTurn('Options for Address', 'Change label or kind', 'Text', 'Done');
+  await tapInTurn('Options for Address', 'Rename or change type', 'Text', 'Done');
 
   expect(screen.getByLabelText('Address').props).toMatchObject({
     multiline: true,
@@ -118,7 +118,7 @@ describe('the keyboard of a hidden field', () => {
 
   async function changeKind(name) {
     await tap('Options for Secret');
-    await tap('Change label or kind');
+    await tap('Rename or change type');
     await tap(name);
     await tap('Done');
   }

@@ -79,7 +79,7 @@ it('keeps the ticks through a visit to the paywall', async () => {
 it('lists what is left behind, with the reason', async () => {
   await pick(await openApp(), fixture('bitwarden.json'));
 
-  await tap('See what is left behind');
+  await tap('See what can’t be imported');
 
   expect(screen.getByText('In the other app’s trash')).toBeVisible();
 });

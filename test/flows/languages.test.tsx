@@ -5,12 +5,11 @@ import de from '../../src/i18n/locales/de.json';
 import { openApp, openLockedApp } from '../app';
 import { makeEntry, makeField, roleField } from '../entries';
 import { PASSWORD } from '../stores';
-import { openTab, tap, type } from '../user';
+import { openSetting, tap, type } from '../user';
 
 async function chooseLanguage(name) {
   const phone = await openApp();
-  await openTab('Settings');
-  await tap('Language');
+  await openSetting('Language');
   await tap(name, 'radio');
   return phone;
 }
@@ -25,7 +24,7 @@ async function openInArabic(entry) {
 it('switches language at once', async () => {
   await chooseLanguage('Deutsch');
 
-  expect(screen.getByRole('heading', { name: de.tabs.settings })).toBeVisible();
+  expect(screen.getByRole('heading', { name: de.settings.preferences })).toBeVisible();
 });
 
 it('restarts for Arabic only once the user agrees', async () => {

@@ -47,7 +47,7 @@ it('takes a scanned code', async () => {
 
   act(() => tablet.scanner.scan(code));
 
-  expect(await screen.findByText('Enter its master password')).toBeVisible();
+  expect(await screen.findByText('Enter your master password')).toBeVisible();
 });
 
 it('says so when the camera does not start', async () => {
@@ -165,7 +165,7 @@ it('does not waste the code on Back, even all the way to Welcome', async () => {
   await tap('Get my vault with a code');
   await tap('Continue');
 
-  expect(screen.getByText('Enter its master password')).toBeVisible();
+  expect(screen.getByText('Enter your master password')).toBeVisible();
 });
 
 it('says on the first device when its code was used', async () => {

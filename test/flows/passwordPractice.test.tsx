@@ -60,5 +60,5 @@ it('leads someone who has forgotten it to start again with a new one', async () 
 
   await tap('Forgot password?');
 
-  expect(screen.getByRole('heading', { name: 'Start again with a new password' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Set a new password' })).toBeVisible();
 });

@@ -118,7 +118,7 @@ describe('while earlier work is still running', () => {
 
     await tap('Back');
 
-    expect(screen.getByText('Enter its master password')).toBeVisible();
+    expect(screen.getByText('Enter your master password')).toBeVisible();
   });
 
   it('erasing the synced copy offers no Cancel that would not stop it', async () => {

@@ -3,7 +3,7 @@ import { Dimensions, Linking } from 'react-native';
 
 import { launchApp, openApp, unlock } from '../app';
 import { makeEntry, roleField } from '../entries';
-import { openTab, tap, type } from '../user';
+import { leaveSettings, openSetting, showSetting, tap, type } from '../user';
 
 const card = makeEntry({
   title: 'Visa',
@@ -14,15 +14,14 @@ const card = makeEntry({
 async function turnOnReminders({ allowed = true } = {}) {
   const phone = await openApp({ entries: [card] });
   phone.notifications.permission.allowed = allowed;
-  await openTab('Settings');
-  await tap('Expiry reminders', 'switch');
+  await openSetting('Expiry reminders', 'switch');
   return phone;
 }
 
 it('asks for no permission until the switch is turned on', async () => {
   const phone = await openApp({ entries: [card] });
 
-  await openTab('Settings');
+  await showSetting('Expiry reminders');
 
   expect(phone.notifications.permission.wasAsked).toBe(false);
 });
@@ -44,7 +43,7 @@ it('cancels them when the switch is turned off', async () => {
 
 it('moves them when the expiry date is edited', async () => {
   const phone = await turnOnReminders();
-  await openTab('Vault');
+  await leaveSettings();
   await tap('Visa');
   await tap('Edit');
 
@@ -151,7 +150,7 @@ describe('the offer of reminders', () => {
 
   it('is not made while reminders are on', async () => {
     await turnOnReminders();
-    await openTab('Vault');
+    await leaveSettings();
 
     await addCard('2078-03');
 
@@ -161,7 +160,7 @@ describe('the offer of reminders', () => {
   it('is not made to someone who has turned them off', async () => {
     await turnOnReminders();
     await tap('Expiry reminders', 'switch');
-    await openTab('Vault');
+    await leaveSettings();
 
     await addCard('2078-03');
 

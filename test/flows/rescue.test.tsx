@@ -13,7 +13,7 @@ import { openAppOn, openSyncScreen } from '../sync/screens';
 import { openSetting, tap, type } from '../user';
 
 const safe = pinEntry('Safe', '4821');
-const WHAT_LOSING_MEANS = /If you lose this device and have no other/;
+const WHAT_LOSING_MEANS = /If you lose all your devices/;
 
 beforeEach(() => jest.useRealTimers());
 

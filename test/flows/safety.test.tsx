@@ -67,7 +67,7 @@ describe('"Am I safe?"', () => {
     await tap('Change password');
 
     await screen.findByText('Am I safe?');
-    expect(row('Emergency sheet')).toHaveTextContent(/has changed since/);
+    expect(row('Emergency sheet')).toHaveTextContent(/master password has changed/);
   });
 });
 

@@ -20,7 +20,7 @@ it('says so when the build has no sync server', async () => {
 
   await showSetting('Sync');
 
-  expect(screen.getByText('This build has no sync server')).toBeVisible();
+  expect(screen.getByText('This version of the app has no sync server')).toBeVisible();
 });
 
 it('leads to the paywall on the free plan', async () => {

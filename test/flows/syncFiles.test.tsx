@@ -109,11 +109,32 @@ it('mends a file on the server at "Check all files", and states the size first',
   damageOnServer(server, file, 2);
   await openAppOn(phone);
   await openSyncScreen();
-  expect(screen.getByText(/Downloads \d+.*B to find and mend/)).toBeVisible();
+  expect(screen.getByText(/Downloads \d+.*B to find and repair/)).toBeVisible();
 
   await tap('Check all files');
 
   await waitFor(() => expect(Buffer.compare(server.files().get(file.id).get(2), sound)).toBe(0));
+});
+
+it('says when "Check all files" is done', async () => {
+  const { phone } = await pairWithPhoto();
+  await openAppOn(phone);
+  await openSyncScreen();
+
+  await tap('Check all files');
+
+  expect(await screen.findByText('All files were checked.')).toBeVisible();
+});
+
+it('says when "Check all files" could not reach the files', async () => {
+  const { phone } = await pairWithPhoto();
+  await openAppOn(phone);
+  await openSyncScreen();
+  phone.line.carry = except(/GET \/files/, refusing(500));
+
+  await tap('Check all files');
+
+  expect(await screen.findByText(/^The check didn’t finish/)).toBeVisible();
 });
 
 it('says that the synced copy has no room for a file', async () => {

@@ -49,7 +49,7 @@ describe('the title', () => {
     await start('Passport');
     await type('Surname', 'Reed');
     await tap('Options for Surname');
-    await tap('Change label or kind');
+    await tap('Rename or change type');
     await tap('Hidden', 'switch');
 
     await tap('Done');

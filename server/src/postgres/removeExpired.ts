@@ -1,9 +1,8 @@
 import type { Database } from './database';
 import { deletePartsOfErasedSpaces } from './files';
 import { removeSpacesUnusedSince } from './idleSpaces';
+import { REPORT_KEPT_DAYS } from '../../../src/diagnostics/report';
 import { daysBefore } from '../day';
-
-const DIAGNOSTICS_DAYS = 90;
 
 /** A whole day of reports expires at once, which one statement might not finish in time. */
 const BATCH_ROWS = 5000;
@@ -27,7 +26,7 @@ export async function removeExpired(
          WHERE day < ($1::timestamptz AT TIME ZONE 'UTC')::date - $2::integer
          LIMIT $3 FOR UPDATE SKIP LOCKED
        )) RETURNING 1`,
-      [now, DIAGNOSTICS_DAYS, BATCH_ROWS],
+      [now, REPORT_KEPT_DAYS, BATCH_ROWS],
     );
   } while (removed.length === BATCH_ROWS);
 

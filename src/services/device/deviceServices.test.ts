@@ -34,18 +34,30 @@ it.each(['http://sync.example', 'sync.example', '', undefined])(
   },
 );
 
-it("reads the version, the feedback address and this platform's store page", () => {
+it("reads the version, the addresses and this platform's store page", () => {
   const { config } = builtWith({
     feedbackAddress: 'hello@maker.example',
     appStorePage: 'https://ios.example',
     playStorePage: 'https://android.example',
+    privacyPolicyPage: 'https://maker.example/privacy',
+    termsPage: 'https://maker.example/terms',
   });
   expect(config).toEqual({
     version: '1.2.3',
     platform: Platform.OS,
     feedbackAddress: 'hello@maker.example',
     storePage: `https://${Platform.OS}.example`,
+    privacyPolicyPage: 'https://maker.example/privacy',
+    termsPage: 'https://maker.example/terms',
   });
+});
+
+it('takes a page that is not HTTPS for a missing one', () => {
+  const { config } = builtWith({
+    privacyPolicyPage: 'maker.example',
+    termsPage: 'http://a.example',
+  });
+  expect(config).toMatchObject({ privacyPolicyPage: null, termsPage: null });
 });
 
 it('takes a blank setting for a missing one', () => {
