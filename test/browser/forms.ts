@@ -5,6 +5,7 @@
 //   error    what that control then says
 //   leave    the buttons that lead back to that screen
 // `hasFooter: false` marks a form whose button scrolls with the rest.
+import { protectedPdf } from './pdfs';
 import { pickWith } from './photos';
 import { writeBackup } from '../../src/backup/backupFile';
 import { WIDE_MIN_WIDTH } from '../../src/constants/layout';
@@ -17,6 +18,13 @@ const PASSWORD = 'walnut harbour lantern';
 async function typeNewPassword({ type }, field, repeated = PASSWORD) {
   await type(field, PASSWORD);
   await type('masterPassword.repeat', repeated);
+}
+
+async function addToNewEntry(user, file) {
+  await user.startEntry('pin');
+  await user.tap('files.add');
+  await pickWith(user, 'files.fromFiles', file);
+  await user.tap('common.done');
 }
 
 export const FROM_WELCOME = {
@@ -125,11 +133,8 @@ export const FROM_VAULT = {
   },
   'dialog that renames a file': {
     async open(user) {
-      await user.startEntry('pin');
-      await user.tap('files.add');
       const file = { name: 'key.txt', mimeType: 'text/plain', buffer: Buffer.from('4821') };
-      await pickWith(user, 'files.fromFiles', file);
-      await user.tap('common.done');
+      await addToNewEntry(user, file);
       await user.holdFile(file.name);
       await user.tap('files.rename');
       await user.type('files.name', '');
@@ -138,6 +143,20 @@ export const FROM_VAULT = {
     field: 'files.name',
     error: 'files.nameInvalid',
     leave: ['common.cancel', 'common.back', 'editor.discard'],
+    hasFooter: false,
+  },
+  'password of a PDF': {
+    async open(user) {
+      const buffer = Buffer.from(protectedPdf('19840612'));
+      const file = { name: 'bank.pdf', mimeType: 'application/pdf', buffer };
+      await addToNewEntry(user, file);
+      await user.tap('files.open', { label: file.name });
+      await user.type('viewer.pdf.password', 'not the password');
+    },
+    submit: 'import.open',
+    field: 'viewer.pdf.password',
+    error: 'viewer.pdf.wrongPassword',
+    leave: ['common.close', 'common.back', 'editor.discard'],
     hasFooter: false,
   },
 };

@@ -7,11 +7,11 @@ import { useIsShort } from './useIsShort';
 import { useApp } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsPro } from '../../hooks/useIsPro';
-import { useSetting } from '../../hooks/useSetting';
 import { AutoBackupNotice } from '../autoBackup/AutoBackupNotice';
 import { BackupReminder } from '../backup/BackupReminder';
 import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
+import { useOwesRescueCode } from '../rescue/useOwesRescueCode';
 import { SettingsNotice } from '../settings/SettingsNotice';
 import { SyncLine } from '../sync/SyncLine';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -23,12 +23,8 @@ export function ListNotices(): ReactNode {
   const { sync, vault } = useApp();
   const isPro = useIsPro();
   const isShort = useIsShort();
-  const isSyncOn = useSetting('syncEnabled');
-  const asksAboutSync = useStore(
-    sync,
-    (status) =>
-      status.suggestedCutOff !== null || (isSyncOn && status.hasSpace && !status.isRescueCodeKept),
-  );
+  const owesRescueCode = useOwesRescueCode();
+  const asksAboutCutOff = useStore(sync, ({ suggestedCutOff }) => suggestedCutOff !== null);
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
   return (
@@ -40,7 +36,7 @@ export function ListNotices(): ReactNode {
       <AutoBackupNotice />
       <SyncNotices />
       {/* One reminder at a time leaves room for the entries. */}
-      {!asksAboutSync && <BackupReminder />}
+      {!owesRescueCode && !asksAboutCutOff && <BackupReminder />}
       <SyncLine />
       {!isPro && !isShort && <FreePlanCounter />}
     </Column>
