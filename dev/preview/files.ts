@@ -34,6 +34,7 @@ function inMemory(file: () => File): Omit<PickedFile, 'name' | 'type'> {
 /** A download stands for the share sheet. Files stay in memory, so there is nothing to sweep. */
 export const files: Files = {
   offersSaveToFolder: false,
+  freeBytes: () => Infinity,
   async pick() {
     const [file] = await chooseFiles();
     if (!file) return null;

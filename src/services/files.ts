@@ -26,6 +26,8 @@ export interface OutgoingFile extends ByteSource {
 export interface Files {
   /** True on Android, whose share sheet may offer no way to save. */
   offersSaveToFolder: boolean;
+  /** How much room the phone's disk has left. */
+  freeBytes(): number;
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
   /** An empty file. The name must be a plain one, with no path in it. */

@@ -50,9 +50,10 @@ interface Dependencies extends TallyDependencies {
 }
 
 export function createFileSync(
-  { api, clock, screenGuard }: Pick<Services, 'api' | 'clock' | 'screenGuard'>,
+  services: Pick<Services, 'api' | 'clock' | 'files' | 'screenGuard'>,
   dependencies: Dependencies,
 ): FileSync {
+  const { api, clock, screenGuard } = services;
   const { afterRound, betweenRuns, files, session, status, vault } = dependencies;
   // Its own, so that a wait that the server asks of files does not hold entries back.
   const connection = createConnection(api, clock);
@@ -183,6 +184,7 @@ export function createFileSync(
       betweenRuns,
       entries,
       fileSpace: fileSpaceOf(client.vaultId),
+      freeBytes: services.files.freeBytes,
       isEveryRowReadable,
       keptAmong,
       oldFileSpaces: async () => (await oldVaultIds()).map(fileSpaceOf),

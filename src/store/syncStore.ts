@@ -65,7 +65,7 @@ interface Dependencies {
 }
 
 export function createSyncStore(
-  services: Pick<Services, 'api' | 'clock' | 'screenGuard' | 'timers'>,
+  services: Pick<Services, 'api' | 'clock' | 'files' | 'screenGuard' | 'timers'>,
   { connection, diagnostics, files, plan, session, settings, vault }: Dependencies,
 ): SyncStore {
   const { clock, timers } = services;

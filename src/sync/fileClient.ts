@@ -11,6 +11,8 @@ export interface FileClient extends SyncClient {
   /** The spaces that a cut-off has left, and that are not erased yet. */
   oldFileSpaces(): Promise<FileSpace[]>;
   stored: StoredFiles;
+  /** How much room this device's disk has left. */
+  freeBytes(): number;
   /** All the live entries, as they are at this moment. */
   entries(): Entry[];
   /** Those of these files that an earlier version or a deleted entry names. */

@@ -6,6 +6,9 @@ import type { OnProgress } from '../lib/slices';
 import { openPiece, partCount, partIndexes, sealedSize } from '../vault/files/parts';
 import type { FileRef } from '../vault/model/fileRef';
 
+/** Downloads leave this much of the disk free, so that entries can still be saved. */
+export const RESERVED_BYTES = 32 * 1024 * 1024;
+
 export class FileNotSavedError extends Error {
   override name = 'FileNotSavedError';
 }
@@ -124,6 +127,7 @@ async function downloadPart(client: FileClient, file: FileRef, index: number): P
   if (!sealed) return false;
   // The vault may have been deleted meanwhile.
   client.key.assertUnlocked();
+  if (client.freeBytes() < RESERVED_BYTES) throw new FileNotSavedError();
   try {
     return await client.stored.storeParts(file, [index], async () => sealed);
   } catch {

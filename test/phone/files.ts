@@ -17,6 +17,8 @@ export interface TestFiles extends Files {
   shared: TestFile[];
   saved: TestFile[];
   cancelFolderPicker: boolean;
+  /** What `freeBytes` answers. No write fails for it. */
+  roomOnDisk: number;
   /** The file that the user picks next. With none queued, the user cancels. */
   queuePick(name: string, contents: string | Uint8Array, type?: string): void;
 }
@@ -48,6 +50,8 @@ export function createFiles(
 
   const files: TestFiles = {
     offersSaveToFolder: platform === 'android',
+    freeBytes: () => files.roomOnDisk,
+    roomOnDisk: Infinity,
     cache: new Set(),
     beingRead: new Set(),
     shared: [],

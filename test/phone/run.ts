@@ -150,6 +150,7 @@ export function startRun(device: Services, gate: Gate): Run {
     fileDatabases: gatedDatabases(device.fileDatabases),
     files: {
       offersSaveToFolder: files.offersSaveToFolder,
+      freeBytes: files.freeBytes,
       ...gated('files', files, ['pick', 'create', 'sweep']),
     },
     folders: gated('folders', folders, ['pick', 'reopen']),

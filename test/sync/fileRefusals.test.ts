@@ -9,6 +9,7 @@ import {
   refusing,
   syncFully,
 } from './files';
+import { RESERVED_BYTES } from '../../src/sync/fileTransfers';
 import { edit, NETWORKS, sortedTitles, syncInTurn } from '../devices';
 import { attach } from '../files';
 
@@ -62,6 +63,15 @@ describe('a file that found no room', () => {
 
     expect(headlineOn(phone)).toBe('upToDate');
   });
+});
+
+it('stops downloading while the disk still has room for entries', async () => {
+  const { tablet, file } = await pairWithPhoto();
+  tablet.phone.files.roomOnDisk = RESERVED_BYTES - 1;
+
+  await syncFully(tablet);
+
+  expect(fileStatusOf(tablet)).toMatchObject({ problems: ['diskFull'], missingIds: [file.id] });
 });
 
 describe('a disk with no room for a file', () => {

@@ -119,4 +119,10 @@ async function sweep(): Promise<void> {
   ]);
 }
 
-export const files: Files = { offersSaveToFolder: Platform.OS === 'android', pick, create, sweep };
+export const files: Files = {
+  offersSaveToFolder: Platform.OS === 'android',
+  freeBytes: () => Paths.availableDiskSpace,
+  pick,
+  create,
+  sweep,
+};
