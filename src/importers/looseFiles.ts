@@ -10,13 +10,13 @@ import { recognizeCsv } from './recognizeCsv';
 import { checkItemCount, isFilled, type Export, type Reading } from './sourceItem';
 import { isSafariCards, readSafariCards } from './sources/safariCards';
 import { checkCellCount } from './tables/table';
+import { isBackupJson } from '../backup/layout';
 import { forEachInSlices } from '../lib/slices';
 
 /** Null leaves the file untaken, so that it is listed. */
 type FileReader = (text: string, path: string) => Export | null | Promise<Export>;
 
 const CSV_FILE = /\.csv$/i;
-const OWN_BACKUP = /(?:^|\/)backup\.json$/;
 const EDITOR_SETTINGS = /(?:^|\/)\.(?:obsidian|git)\//;
 const MAX_TABLES = 20;
 
@@ -75,7 +75,7 @@ function readJson(text: string, path: string, archive: Archive): Export | null {
     takeKeepCopies(archive, path);
     return readKeepNote(json, { archive, folder: folderOf(path) });
   }
-  if (OWN_BACKUP.test(path)) throw new ImportError('ownBackup');
+  if (isBackupJson(path)) throw new ImportError('ownBackup');
   return isNode(json) && isSafariCards(json) ? readSafariCards(json) : null;
 }
 
