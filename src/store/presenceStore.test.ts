@@ -98,6 +98,16 @@ it('locks on Android when a picker is left open for long', async () => {
   expect(isLocked(app)).toBe(true);
 });
 
+it('locks at once again on Android when a picker has not answered for two minutes', async () => {
+  const app = await openVault({ platform: 'android', settings: { autoLockSeconds: 0 } });
+  void app.presence.withSystemUi(() => new Promise(() => {}));
+  app.phone.clock.advance(120_000);
+
+  app.phone.lifecycle.leave();
+
+  expect(isLocked(app)).toBe(true);
+});
+
 it('locks on iOS when the user leaves while a picker is open', async () => {
   const app = await openVault({ platform: 'ios', settings: { autoLockSeconds: 0 } });
 

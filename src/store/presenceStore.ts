@@ -7,6 +7,8 @@ import type { Services } from '../services/services';
 import type { AppPresence } from '../services/system';
 
 const SYSTEM_UI_OPENS_WITHIN_MS = 5000;
+/** A task that never ends must not ease the lock for good. */
+const TASK_OPENS_SYSTEM_UI_WITHIN_MS = 120_000;
 
 export interface PresenceState {
   /** While this is false the screen is covered. */
@@ -40,14 +42,15 @@ export function createPresenceStore(
     isPasswordFresh: false,
   }));
   let absence: Absence | null = null;
-  let systemUiTasks = 0;
+  const systemUiTasks = new Set<{ until: number }>();
   let systemUiExpectedUntil = 0;
 
   function leave(presence: AppPresence): void {
     store.setState({ isActive: false });
     // Face ID and the notification shade only make the app inactive, which is not leaving it.
     if (presence !== 'background') return;
-    const expectsSystemUi = systemUiTasks > 0 || clock.uptime() < systemUiExpectedUntil;
+    const ends = [systemUiExpectedUntil, ...Array.from(systemUiTasks, ({ until }) => until)];
+    const expectsSystemUi = clock.uptime() < Math.max(...ends);
     const isUnderSystemUi = lifecycle.systemUiCausesBackground && expectsSystemUi;
     systemUiExpectedUntil = 0;
     if (!isUnderSystemUi)
@@ -68,11 +71,12 @@ export function createPresenceStore(
   }
 
   async function withSystemUi<Result>(task: () => Promise<Result>): Promise<Result> {
-    systemUiTasks += 1;
+    const running = { until: clock.uptime() + TASK_OPENS_SYSTEM_UI_WITHIN_MS };
+    systemUiTasks.add(running);
     try {
       return await task();
     } finally {
-      systemUiTasks -= 1;
+      systemUiTasks.delete(running);
     }
   }
 
