@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { crashEventOf } from './crashEvent';
+import { crashEventOf, eraseMessage } from './crashEvent';
 import { MAX_STACK_FRAMES } from './report';
 import { PlanLimitError } from '../vault/plan';
 
@@ -66,6 +66,14 @@ it.each(['Another message', 'Bad', ''])('trusts no frame once the message is "%s
 it('does not take prose for a frame when the message was cut to its first line', () => {
   const error = errorWith([FRAME], 'Bad note\n    at home (safe:48:21)');
   error.message = 'Bad note';
+
+  expect(framesOf(error)).toEqual([PARSED]);
+});
+
+it('keeps the frames of an error whose message was erased', () => {
+  const error = errorWith([FRAME], `Bad note\n${FALSE_FRAME}`);
+
+  eraseMessage(error);
 
   expect(framesOf(error)).toEqual([PARSED]);
 });

@@ -26,6 +26,15 @@ export function crashEventOf(thrown: unknown): CrashEvent {
   };
 }
 
+/** Takes the message, which may quote a secret, out of the error itself. Its frames stay. */
+export function eraseMessage(thrown: unknown): void {
+  if (!(thrown instanceof Error)) return;
+  const stack = `Error${linesAfterMessage(thrown).join('\n')}`;
+  // Unlike an assignment, this cannot throw for an error whose message is read-only.
+  Reflect.defineProperty(thrown, 'stack', { value: stack });
+  Reflect.defineProperty(thrown, 'message', { value: '' });
+}
+
 /**
  * A stack opens with the message, whose lines may look like frames. If the message was changed
  * later, nothing shows where the first one ended, so no line is trusted.

@@ -74,6 +74,15 @@ it('reports the class and frames of an error in a render', async () => {
   expect(crashesAt(server)[0].frames).not.toEqual([]);
 });
 
+it('logs an error in a render without its message', async () => {
+  const phone = await startEdit();
+
+  await crashEditorWhileRendering(phone);
+
+  const logged = console.error.mock.calls.flat().find((item) => item instanceof RangeError);
+  expect(logged.message + logged.stack).not.toContain(SECRET);
+});
+
 it('reports only the first of several errors', async () => {
   const server = createFakeSyncServer();
   const phone = await openApp({ api: server.api });

@@ -4,6 +4,7 @@ import { CrashScreen } from './CrashScreen';
 import type { App } from '../../actions/app';
 import { onCrash } from '../../actions/lifecycle';
 import { useApp } from '../../contexts/AppContext';
+import { eraseMessage } from '../../diagnostics/crashEvent';
 import type { Unsubscribe } from '../../services/system';
 
 /** After an error in a render, or one that nothing caught, it locks and offers a restart. */
@@ -25,7 +26,9 @@ class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   private stopListening?: Unsubscribe;
   private editWritten?: Promise<unknown>;
 
-  static getDerivedStateFromError(): CrashBoundaryState {
+  static getDerivedStateFromError(thrown: unknown): CrashBoundaryState {
+    // React Native is about to write this error to the phone's log, and has no way to prevent that.
+    eraseMessage(thrown);
     return { hasCrashed: true };
   }
 
