@@ -67,6 +67,12 @@ describe('parseXml', () => {
     it('keeps text that only looks like one', async () => {
       expect((await parse('<top><![CDATA[<Icon>7</Icon>]]></top>')).text).toBe('<Icon>7</Icon>');
     });
+
+    it('keeps such text where its CDATA section starts at the very end of a piece', async () => {
+      const { text } = await parse(`<top>${'a'.repeat(32_760)}<![CDATA[<Icon>7</Icon>]]></top>`);
+
+      expect(text.slice(32_760)).toBe('<Icon>7</Icon>');
+    });
   });
 
   it('reads every record of a long file alike, wherever the file is cut into pieces', async () => {

@@ -44,8 +44,11 @@ const STANDARD_ENTITIES: Record<string, string> = {
 export async function parseXml(xml: string, records?: Records): Promise<XmlElement> {
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
   const parser = createTreeBuilder(document, records);
+  // What looks like an element in a CDATA section is the user's text.
+  const unread = xml.includes('<![CDATA[') ? undefined : records?.unread;
   await forEachInSlices(piecesOf(xml), (piece) => {
-    parser.write(withoutUnread(withLineFeeds(piece), records?.unread));
+    const text = withLineFeeds(piece);
+    parser.write(unread ? text.replace(unread, '') : text);
   });
   parser.end();
 
@@ -116,11 +119,6 @@ function createTreeBuilder(document: XmlElement, records?: Records): Parser {
   parser.on('warn', damaged);
   parser.on('error', damaged);
   return parser;
-}
-
-/** What looks like an element in a CDATA section is the user's text. */
-function withoutUnread(piece: string, unread?: RegExp): string {
-  return unread && !piece.includes('<![CDATA[') ? piece.replace(unread, '') : piece;
 }
 
 /** Cuts only before a "<". saxen misreads an attribute that is cut after a ">" in its value. */
