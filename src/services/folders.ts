@@ -46,9 +46,14 @@ export interface PickedFolder extends Folder {
   copyIn(name: string, type: string, source: ByteSource): Promise<FolderFile>;
 }
 
+export const CALL_DEADLINE_MS = 60_000;
+/** A cloud folder may have to move a whole file over a slow connection. */
+export const TRANSFER_DEADLINE_MS = 10 * 60_000;
+
 /**
  * Folders that the user picks in the system's picker. Work in one throws `FolderError`, and one
- * that does not answer in time counts as refusing.
+ * that does not answer in time counts as refusing. Reads, and on Android writes too, are
+ * synchronous in expo-file-system, so no deadline can end those.
  */
 export interface Folders {
   /** Null when the user cancels. */

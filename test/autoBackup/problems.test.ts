@@ -7,7 +7,7 @@ import {
   pickBackupFolder,
 } from '../../src/actions/importBackup';
 import { unlockWithPassword } from '../../src/actions/unlock';
-import { CALL_DEADLINE_MS } from '../../src/backup/automatic/boundedFolder';
+import { CALL_DEADLINE_MS } from '../../src/services/folders';
 import {
   addAndWait,
   backedUpPhotos,

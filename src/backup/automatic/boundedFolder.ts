@@ -1,10 +1,12 @@
 import { VaultLockedError } from '../../security/vaultKey';
-import { FolderError, type Folder, type FolderFile } from '../../services/folders';
+import {
+  CALL_DEADLINE_MS,
+  FolderError,
+  TRANSFER_DEADLINE_MS,
+  type Folder,
+  type FolderFile,
+} from '../../services/folders';
 import type { Timers } from '../../services/system';
-
-export const CALL_DEADLINE_MS = 60_000;
-/** A cloud folder may have to move a whole file over a slow connection. */
-const TRANSFER_DEADLINE_MS = 10 * 60_000;
 
 /** Makes a call, and gives up waiting for it. The work behind it is not stopped. */
 type Bound = <Answer>(call: () => Promise<Answer>, milliseconds?: number) => Promise<Answer>;

@@ -3,10 +3,7 @@ import { Platform } from 'react-native';
 
 import { pickedFolders } from '../../../modules/picked-folders';
 import { withDeadline } from '../../lib/deadline';
-
-const CALL_DEADLINE_MS = 60_000;
-/** A cloud folder may have to fetch a whole file over a slow connection. */
-const DOWNLOAD_DEADLINE_MS = 10 * 60_000;
+import { CALL_DEADLINE_MS, TRANSFER_DEADLINE_MS } from '../folders';
 
 /** All that differs between the two platforms in a picked folder. */
 interface FolderAccess {
@@ -57,9 +54,13 @@ const TRASH_FOLDERS = ['.Trash', '.Trashes'];
 const ios: FolderAccess = {
   bookmark: ({ uri }) => inTime(pickedFolders().bookmark(uri)),
   async resolve(bookmark) {
-    const uri = await inTime(pickedFolders().resolve(bookmark));
+    const uri = await inTime(
+      pickedFolders()
+        .resolve(bookmark)
+        .catch(() => null),
+    );
     // A bookmark follows its folder into Recently Deleted, which the system empties by itself.
-    return uri.split('/').some((name) => TRASH_FOLDERS.includes(name)) ? null : uri;
+    return uri?.split('/').some((name) => TRASH_FOLDERS.includes(name)) ? null : uri;
   },
   nameOf: async (item) => realName(item),
   async list(directory) {
@@ -68,7 +69,7 @@ const ios: FolderAccess = {
   },
   async readable(listed) {
     const file = new File(listed.parentDirectory, realName(listed));
-    await withDeadline(pickedFolders().download(file.uri), DOWNLOAD_DEADLINE_MS);
+    await withDeadline(pickedFolders().download(file.uri), TRANSFER_DEADLINE_MS);
     return file;
   },
   async createDirectory(parent, name) {
@@ -81,7 +82,8 @@ const ios: FolderAccess = {
     await inTime(pickedFolders().createFile(file.uri));
     return file;
   },
-  write: (file, piece) => inTime(pickedFolders().append(file.uri, piece)),
+  write: (file, piece) =>
+    withDeadline(pickedFolders().append(file.uri, piece), TRANSFER_DEADLINE_MS),
   remove: ({ uri }) => inTime(pickedFolders().remove(uri)),
 };
 

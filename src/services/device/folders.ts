@@ -123,7 +123,7 @@ export const folders: Folders = {
   },
 
   async reopen(bookmark) {
-    const uri = await folderAccess.resolve(bookmark).catch(() => null);
+    const uri = await explained(() => folderAccess.resolve(bookmark));
     const directory = uri === null ? null : new Directory(uri);
     // A folder whose permission was taken back looks the same.
     if (!directory?.exists) throw new FolderError('gone');

@@ -37,7 +37,7 @@ const settle = () => new Promise(setImmediate);
 
 beforeEach(() => mockAwakeFor.clear());
 
-it('secures the window of a right-to-left phone, and leaves it in its place', async () => {
+it('secures the window, and only then puts it back in its place', async () => {
   openWindow();
   await screenGuard.protect();
   expect(window).toMatchObject({ isSecure: true, isShifted: false });
