@@ -84,6 +84,7 @@ const COLLECTED_DATA = [
   { type: 'PurchaseHistory', purpose: 'Analytics', isLinked: false },
   // Sync keeps sealed entries and files under a random vault ID, which Apple counts as a link.
   { type: 'OtherUserContent', purpose: 'AppFunctionality', isLinked: true },
+  { type: 'PhotosorVideos', purpose: 'AppFunctionality', isLinked: true },
   { type: 'UserID', purpose: 'AppFunctionality', isLinked: true },
 ];
 
