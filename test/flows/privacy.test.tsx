@@ -73,6 +73,18 @@ describe('during set-up', () => {
     expect(server.requests).toEqual([]);
   });
 
+  it('keeps to a refusal that is still being stored', async () => {
+    const { phone, server } = await setUpToLastStep();
+    const finishStoring = phone.faults.hold('preferences.set');
+
+    await tap(SWITCH, 'switch');
+    await tap('Open vault');
+    finishStoring();
+    await settle();
+
+    expect(server.requests).toEqual([]);
+  });
+
   it('leaves diagnostics off when the app is closed before the last step ends', async () => {
     const { phone, server } = await setUpToLastStep();
 

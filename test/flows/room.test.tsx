@@ -64,3 +64,9 @@ it('does not repeat under a title the template that it starts with', async () =>
   expect(screen.getByText(title)).toBeVisible();
   expect(screen.queryByText('Passport')).toBeNull();
 });
+
+it('names the category under a title that only starts with its letters', async () => {
+  await openApp({ entries: [makeEntry({ title: 'Cardiff account', category: 'card' })] });
+
+  expect(screen.getByRole('button', { name: /Cardiff account/ })).toHaveTextContent(/Card$/);
+});

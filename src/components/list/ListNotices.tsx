@@ -11,7 +11,6 @@ import { AutoBackupNotice } from '../autoBackup/AutoBackupNotice';
 import { BackupReminder } from '../backup/BackupReminder';
 import { PasswordChangeNotice } from '../passwords/PasswordChangeNotice';
 import { DamageNotice } from '../repair/DamageNotice';
-import { useOwesRescueCode } from '../rescue/useOwesRescueCode';
 import { SettingsNotice } from '../settings/SettingsNotice';
 import { SyncLine } from '../sync/SyncLine';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -23,7 +22,6 @@ export function ListNotices(): ReactNode {
   const { sync, vault } = useApp();
   const isPro = useIsPro();
   const isShort = useIsShort();
-  const owesRescueCode = useOwesRescueCode();
   const asksAboutCutOff = useStore(sync, ({ suggestedCutOff }) => suggestedCutOff !== null);
   const hasFailed = useStore(vault, ({ status }) => status === 'failed');
 
@@ -35,8 +33,8 @@ export function ListNotices(): ReactNode {
       <PasswordChangeNotice />
       <AutoBackupNotice />
       <SyncNotices />
-      {/* One reminder at a time leaves room for the entries. */}
-      {!owesRescueCode && !asksAboutCutOff && <BackupReminder />}
+      {/* It waits for that answer, so that a rescued vault's entries are in sight. */}
+      {!asksAboutCutOff && <BackupReminder />}
       <SyncLine />
       {!isPro && !isShort && <FreePlanCounter />}
     </Column>

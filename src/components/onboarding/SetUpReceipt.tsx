@@ -11,6 +11,7 @@ import { ReceiptRow } from '../steps/ReceiptRow';
 import { FileProgress } from '../sync/FileProgress';
 import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/inputs/Button';
+import { useHasLargeText } from '../ui/text/useHasLargeText';
 
 export function SetUpReceipt(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,9 @@ export function SetUpReceipt(): ReactNode {
   const autoLockSeconds = useSetting('autoLockSeconds');
   const isRestored = useSetting('lastExportAt') !== null;
   const offersCatchUp = hasServer && isRestored && !isLinked;
+  // The switch must be seen, so it stands over the button unless large text would push that away.
+  const hasLargeText = useHasLargeText();
+  const diagnostics = hasServer && <DiagnosticsSetting />;
 
   return (
     <OnboardingStep
@@ -29,8 +33,7 @@ export function SetUpReceipt(): ReactNode {
       message={t(isLinked ? 'link.receipt' : 'receipt.message')}
       footer={
         <>
-          {/* In the footer, so that nobody opens the vault without having seen it. */}
-          {hasServer && <DiagnosticsSetting />}
+          {!hasLargeText && diagnostics}
           <Button label={t('receipt.open')} size="large" onPress={() => finishSetUp(app)} />
           {hasServer && (
             <Button
@@ -43,6 +46,7 @@ export function SetUpReceipt(): ReactNode {
         </>
       }
     >
+      {hasLargeText && diagnostics}
       {offersCatchUp && (
         <Notice
           message={t('link.catchUpMessage')}

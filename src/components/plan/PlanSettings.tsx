@@ -37,15 +37,13 @@ export function PlanSettings(): ReactNode {
         value={t(isPro ? 'plan.active' : 'list.upgrade')}
         onPress={() => router.navigate('/paywall')}
       />
-      {!isPro && (
-        <SettingRow
-          icon={ReceiptText}
-          hue="teal"
-          title={t('plan.restore')}
-          description={t(restore.busy ? 'plan.waiting' : 'plan.restoreDescription')}
-          onPress={restore.run}
-        />
-      )}
+      <SettingRow
+        icon={ReceiptText}
+        hue="teal"
+        title={t('plan.restore')}
+        description={t(restore.busy ? 'plan.waiting' : 'plan.restoreDescription')}
+        onPress={restore.run}
+      />
     </>
   );
 }

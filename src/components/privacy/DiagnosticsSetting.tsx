@@ -14,7 +14,9 @@ export function DiagnosticsSetting(): ReactNode {
   const { session, settings } = useApp();
   const isSettingUp = useStore(session, ({ isNew }) => isNew);
   const isEnabled = useSetting('diagnosticsEnabled') ?? isSettingUp;
-  const choose = useTask((diagnosticsEnabled: boolean) => settings.update({ diagnosticsEnabled }));
+  // During set-up the choice must hold at once, because the next tap starts the reports.
+  const store = isSettingUp ? settings.record : settings.update;
+  const choose = useTask((diagnosticsEnabled: boolean) => store({ diagnosticsEnabled }));
 
   return (
     <SettingSwitch

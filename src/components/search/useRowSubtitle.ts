@@ -7,6 +7,8 @@ import { templateOf } from '../../vault/model/templates';
 import { templateLabel } from '../../vault/model/templateWords';
 import { rowDetailOf } from '../../vault/rowWords';
 
+const LETTER = /\p{L}/u;
+
 export function useRowSubtitle(entry: Entry): string {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
@@ -15,7 +17,7 @@ export function useRowSubtitle(entry: Entry): string {
   const detail = rowDetailOf(entry, { t, showsLastFour });
 
   // A suggested title, such as "Passport, Tom Reed", already says both.
-  const saysKind = entry.title.startsWith(kind);
+  const saysKind = entry.title.startsWith(kind) && !LETTER.test(entry.title.charAt(kind.length));
   const saysDetail = detail === '' || entry.title.endsWith(` ${detail}`);
   const parts = saysKind ? [] : [kind];
   if (!saysDetail) parts.push(isRtl ? isolated(detail) : detail);
