@@ -1,6 +1,7 @@
 import type { BackupContents } from './backupFile';
-import { forEachInSlices, type OnProgress } from '../lib/slices';
+import type { OnProgress } from '../lib/slices';
 import { unknownEdits } from '../vault/merge/supersedes';
+import { forEachBatch } from '../vault/storage/batches';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** Fills a new vault. That is no edit, so a device with later versions replaces these silently. */
@@ -11,5 +12,5 @@ export function fillFromBackup(
 ): Promise<void> {
   const unknown = unknownEdits(transaction.vault.crypto);
   const versions = entries.map((entry) => ({ entry, edits: edits?.[entry.id] ?? unknown }));
-  return forEachInSlices(versions, (version) => transaction.put(version), onProgress);
+  return forEachBatch(versions, (batch) => transaction.putBatch(batch), onProgress);
 }

@@ -1,4 +1,5 @@
 import type { Comparison } from './compare';
+import { twoStages } from '../lib/progress';
 import { forEachInSlices, type OnProgress } from '../lib/slices';
 import { randomId } from '../security/randomId';
 import type { VaultKey } from '../security/vaultKey';
@@ -7,6 +8,7 @@ import { hasSameMarks } from '../vault/merge/marks';
 import { merge } from '../vault/merge/merge';
 import { contentOf, hasSameContent } from '../vault/model/content';
 import type { Entry } from '../vault/model/entry';
+import { forEachBatch } from '../vault/storage/batches';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** What an import does to the vault. */
@@ -17,10 +19,6 @@ export interface ImportPlan {
   /** The losers of conflicts, as entries of their own. */
   copies: Entry[];
   removed: Entry[];
-}
-
-export function planAdding(added: Entry[]): ImportPlan {
-  return { added, overwritten: [], copies: [], removed: [] };
 }
 
 export async function planMerge(comparison: Comparison, key: VaultKey): Promise<ImportPlan> {
@@ -63,15 +61,17 @@ export function countChanges({ added, overwritten, copies, removed }: ImportPlan
   return added.length + overwritten.length + copies.length + removed.length;
 }
 
-export function applyPlan(
+export async function applyPlan(
   transaction: VaultTransaction,
-  { added, overwritten, copies, removed }: ImportPlan,
+  plan: ImportPlan,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const saves = [...added, ...overwritten].map((entry) => () => transaction.save(entry));
-  const newCopies = copies.map((copy) => () => addCopyAnew(transaction, copy));
-  const removals = removed.map((entry) => () => transaction.remove(entry.id));
-  return forEachInSlices([...saves, ...newCopies, ...removals], (write) => write(), onProgress);
+  const saved = [...plan.added, ...plan.overwritten];
+  const removedIds = plan.removed.map(({ id }) => id);
+  const [onSaved, onRemoved] = twoStages(onProgress, saved.length, removedIds.length);
+  await forEachBatch(saved, (batch) => transaction.saveBatch(batch), onSaved);
+  await forEachInSlices(plan.copies, (copy) => addCopyAnew(transaction, copy));
+  await forEachBatch(removedIds, (batch) => transaction.removeBatch(batch), onRemoved);
 }
 
 /** Merging brings back what was deleted, so a copy that is gone or changed is made again. */

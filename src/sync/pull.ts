@@ -1,7 +1,7 @@
 import { fromBlob } from './blobs';
 import type { SyncClient } from './client';
 import { receiveMeta } from './metaBlob';
-import { receiveEntry } from './receiveEntry';
+import { receiveEntry, receiveNewEntries } from './receiveEntry';
 import { OutOfStepError, SpaceErasedError, type Page, type Space } from './space';
 import {
   forgetServerBlobs,
@@ -15,6 +15,7 @@ import { withTries } from './tries';
 import { VAULT_META_BLOB_ID, type WireBlob } from './wire';
 import { forEachInSlices } from '../lib/slices';
 import type { Sql } from '../services/storage';
+import { forEachBatch } from '../vault/storage/batches';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /** `changes` goes on from the stored cursor. `all` starts over, and finds what the server lacks. */
@@ -89,19 +90,26 @@ function readPagePatiently(space: Space, cursor: string | null): Promise<Page> {
 export async function storePage(transaction: VaultTransaction, page: Page): Promise<void> {
   if (page.isFirst) await startPullingAll(transaction.sql);
   const seen: ServerBlob[] = [];
-  await forEachInSlices(page.blobs, async (blob) => seen.push(await receive(transaction, blob)));
+  await forEachBatch(page.blobs, async (batch) =>
+    seen.push(...(await receive(transaction, batch))),
+  );
   await noteServerBlobs(transaction.sql, seen);
   await updateSyncState(transaction.sql, { cursor: page.cursor });
   if (!page.hasMore) await finishPulling(transaction.sql);
 }
 
-async function receive(transaction: VaultTransaction, blob: WireBlob): Promise<ServerBlob> {
-  const sealed = fromBlob(transaction.vault.crypto, blob);
-  const problem =
-    blob.id === VAULT_META_BLOB_ID
-      ? await receiveMeta(transaction, sealed)
-      : await receiveEntry(transaction, sealed);
-  return { id: blob.id, nonce: blob.nonce, problem };
+async function receive(transaction: VaultTransaction, blobs: WireBlob[]): Promise<ServerBlob[]> {
+  const pulled = blobs.map((blob) => ({ blob, sealed: fromBlob(transaction.vault.crypto, blob) }));
+  const entries = pulled.map(({ sealed }) => sealed).filter(({ id }) => id !== VAULT_META_BLOB_ID);
+  const stored = await receiveNewEntries(transaction, entries);
+
+  const seen: ServerBlob[] = [];
+  await forEachInSlices(pulled, async ({ blob: { id, nonce }, sealed }) => {
+    const receiveOne = id === VAULT_META_BLOB_ID ? receiveMeta : receiveEntry;
+    const problem = stored.includes(sealed) ? null : await receiveOne(transaction, sealed);
+    seen.push({ id, nonce, problem });
+  });
+  return seen;
 }
 
 async function startPullingAll(sql: Sql): Promise<void> {

@@ -12,9 +12,36 @@ import { joinEdits } from '../vault/merge/edits';
 import { merge } from '../vault/merge/merge';
 import { supersedes } from '../vault/merge/supersedes';
 import type { Entry } from '../vault/model/entry';
-import { readEntryRow } from '../vault/storage/entryRows';
+import { readEntryRow, readEntryRows } from '../vault/storage/entryRows';
 import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
+
+/**
+ * Stores together those of a batch that need no decision: sound entries that this device has never
+ * had, and that are no conflict copies. Gives them, so that the rest can go to `receiveEntry`.
+ */
+export async function receiveNewEntries(
+  transaction: VaultTransaction,
+  batch: SealedEntry[],
+): Promise<SealedEntry[]> {
+  const { sql, vault } = transaction;
+  const ids = batch.map(({ id }) => id);
+  const held = await readEntryRows(sql, ids);
+  // An entry that changed between two pages comes twice.
+  const unheld = batch.filter(({ id }, index) => !held.has(id) && ids.indexOf(id) === index);
+  const opened = await Promise.all(
+    unheld.map(async (sealed) => {
+      const version = await openPulledEntry(vault.key, sealed);
+      return typeof version === 'string' || isConflictCopy(version.entry)
+        ? []
+        : { sealed, version };
+    }),
+  );
+  const versions = opened.flat().map(({ version }) => version);
+  const stored = opened.flat().map(({ sealed }) => sealed);
+  await transaction.putBatch(versions, stored);
+  return stored;
+}
 
 /** Applies one pulled entry. A row that this leaves unsynced goes out with the next push. */
 export async function receiveEntry(

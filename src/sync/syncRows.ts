@@ -108,11 +108,6 @@ export function forgetRefusals(sql: Sql): Promise<void> {
   return sql.run('UPDATE entries SET refusal = NULL WHERE isSynced = 0 AND refusal IS NOT NULL');
 }
 
-export async function isRowSynced(sql: Sql, id: string): Promise<boolean> {
-  const rows = await sql.all('SELECT id FROM entries WHERE id = ? AND isSynced = 1', [id]);
-  return rows.length > 0;
-}
-
 /** The server holds this sealed version. A row that has changed since stays unsynced. */
 export async function markSynced(sql: Sql, { id, nonce }: SealedEntry): Promise<void> {
   await sql.run('UPDATE entries SET isSynced = 1, refusal = NULL WHERE id = ? AND nonce = ?', [
