@@ -1,11 +1,18 @@
 import type { App } from './app';
 import { randomId } from '../security/randomId';
-import { draftOf, withoutField, type Draft, type DraftField } from '../vault/editing/draft';
+import {
+  draftOf,
+  withFieldsAdded,
+  withoutField,
+  type Draft,
+  type DraftField,
+} from '../vault/editing/draft';
 import { fileField } from '../vault/editing/draftFiles';
 import { saveDraft } from '../vault/editing/saveDraft';
 import { placesForFiles, requireRoomForFiles } from '../vault/files/room';
 import { newFileRef, type FileContent } from '../vault/files/storedFiles';
-import { isFileField } from '../vault/model/fileRef';
+import { leaveWaiting, sealWaitingFiles } from '../vault/files/waitingFiles';
+import { isFileField, type FileRef } from '../vault/model/fileRef';
 
 /** The draft in the editor, or a stored entry, on which each change is saved at once. */
 export interface FileOwner {
@@ -16,6 +23,11 @@ export interface FileOwner {
 export interface NewFile {
   content: FileContent;
   label: string;
+}
+
+interface AddedFile {
+  field: DraftField & { file: FileRef };
+  bytes: Uint8Array;
 }
 
 /** Renames, moves or removes a file. */
@@ -59,18 +71,18 @@ export function addFile(
 
 /** Adds them in one change. Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
 export async function addFiles(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
-  if (owner.isDraft) await addToDraft(app, owner, files);
-  else await app.files.betweenSweeps(() => addToEntry(app, owner, files));
-}
-
-/** The draft names the files first. Storing them needs no vault key, so a lock cannot lose them. */
-async function addToDraft(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
   const { crypto } = app.services;
-  await requireRoomForAll(app, owner, files);
   const added = files.map(({ content, label }) => ({
     field: fileField(randomId(crypto), label, newFileRef(crypto, content)),
     bytes: content.bytes,
   }));
+  const entries = await app.vault.whenLoaded();
+  requireRoomForFiles(sizesOf(added), draftFor(app, owner), entries);
+  await (owner.isDraft ? addToDraft(app, owner, added) : addToEntry(app, owner, added));
+}
+
+/** The draft names the files first. Storing them needs no vault key, so a lock cannot lose them. */
+async function addToDraft(app: App, owner: FileOwner, added: AddedFile[]): Promise<void> {
   const fields = added.map(({ field }) => field);
 
   // All start at once, so that a tile's first read waits behind its file's write.
@@ -88,22 +100,32 @@ async function addToDraft(app: App, owner: FileOwner, files: NewFile[]): Promise
   }
 }
 
-/** The files come first, because a saved entry syncs and must never name what a full disk refused. */
-async function addToEntry(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
-  await requireRoomForAll(app, owner, files);
-  const fields: DraftField[] = [];
-  for (const { content, label } of files) fields.push(await storeAsField(app, content, label));
-  await editFiles(app, owner, (draft) => withFieldsAdded(draft, fields));
+/**
+ * The files come first, because a saved entry syncs and must never name what a full disk refused.
+ * If the vault locks meanwhile, they are left waiting for the sweep that follows the next unlock.
+ */
+async function addToEntry(app: App, owner: FileOwner, added: AddedFile[]): Promise<void> {
+  const vault = app.session.vault();
+  const fields = added.map(({ field }) => field);
+  const waiting = await sealWaitingFiles(vault, { entryId: owner.entryId, fields });
+
+  await app.files.betweenSweeps(async () => {
+    for (const { field, bytes } of added) await app.files.stored.addAs(field.file, bytes);
+    try {
+      await editFiles(app, owner, (draft) => {
+        // Other files may have taken the room while these were stored.
+        requireRoomForFiles(sizesOf(added), draft, app.vault.getState().entries);
+        return withFieldsAdded(draft, fields);
+      });
+    } catch (error) {
+      if (!vault.key.isUnlocked()) await leaveWaiting(vault.database, waiting);
+      throw error;
+    }
+  });
 }
 
-async function requireRoomForAll(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
-  const entries = await app.vault.whenLoaded();
-  const sizes = files.map(({ content }) => content.bytes.length);
-  requireRoomForFiles(sizes, draftFor(app, owner), entries);
-}
-
-function withFieldsAdded(draft: Draft, fields: DraftField[]): Draft {
-  return { ...draft, fields: [...draft.fields, ...fields] };
+function sizesOf(added: AddedFile[]): number[] {
+  return added.map(({ bytes }) => bytes.length);
 }
 
 /** Puts new content, such as a rotated photo, in a file's place and under its label. */
@@ -116,16 +138,13 @@ export async function replaceFile(
   await app.files.betweenSweeps(async () => {
     const entries = await app.vault.whenLoaded();
     requireRoomForFiles([content.bytes.length], withoutField(draftFor(app, owner), id), entries);
-    const added = await storeAsField(app, content, label);
+    const file = await app.files.stored.add(content);
+    const added = fileField(randomId(app.services.crypto), label, file);
     await editFiles(app, owner, (draft) => ({
       ...draft,
       fields: draft.fields.map((field) => (field.id === id ? added : field)),
     }));
   });
-}
-
-async function storeAsField(app: App, content: FileContent, label: string): Promise<DraftField> {
-  return fileField(randomId(app.services.crypto), label, await app.files.stored.add(content));
 }
 
 function draftFor({ editor, session, vault }: App, { entryId, isDraft }: FileOwner): Draft {

@@ -15,6 +15,7 @@ import {
   hasUnsavedChanges,
   withFieldChanged,
   withFieldMoved,
+  withFieldsAdded,
   withoutField,
   type Draft,
   type DraftField,
@@ -103,7 +104,7 @@ export function createEditorStore(
   const blankField = blankFieldMaker(t, newId);
 
   function addFields(fields: DraftField[]): void {
-    edit((draft) => ({ ...draft, fields: [...draft.fields, ...fields] }));
+    edit((draft) => withFieldsAdded(draft, fields));
     store.setState({ addedId: fields[0]?.id ?? null });
   }
 

@@ -9,6 +9,7 @@ import { createFileFolder } from '../vault/files/fileFolder';
 import { findKeptFiles, type KeptFile } from '../vault/files/keptFiles';
 import { spareForSetAside } from '../vault/files/sparedFiles';
 import { createStoredFiles, type StoredFiles } from '../vault/files/storedFiles';
+import { addWaitingFiles, hasWaitingFiles } from '../vault/files/waitingFiles';
 import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
 
 export interface FilesState {
@@ -23,7 +24,10 @@ export interface FilesStore extends ReadableStore<FilesState> {
   stored: StoredFiles;
   /** Null when the file is missing or damaged. Rejects if the vault locks first. */
   open(file: FileRef): Promise<Uint8Array | null>;
-  /** Erases what no entry, kept version, unsaved edit or set-aside vault needs. Never rejects. */
+  /**
+   * Adds the files that a lock left waiting to their entries, and erases what no entry, kept
+   * version, unsaved edit or set-aside vault needs. Never rejects.
+   */
   sweep(): Promise<void>;
   /** Runs a job that stores files before an entry names them, and sweeps up what it leaves. */
   betweenSweeps: Queue;
@@ -76,6 +80,10 @@ export function createFilesStore(
 
     // Usually the entries name every file, and then a sweep need not read the database.
     const others = without(filesNamedBy(entries), ids);
+    if (others.length > 0 && (await hasWaitingFiles(opened.database))) {
+      await vault.change(addWaitingFiles);
+      return eraseUnnamed();
+    }
     const drafts = others.length > 0 ? await editor.unsavedDrafts() : [];
     const candidates = without(filesNamedBy(drafts), others);
     const kept = await findKeptFiles(opened, candidates, store.getState().kept);

@@ -30,8 +30,9 @@ export async function stateOf(app) {
   const opensWithBiometrics = await unlockWithBiometrics(app);
   const passwords = await tryPasswords(app);
   expect(passwords).toHaveLength(1);
-  const entries = await app.vault.whenLoaded();
+  await app.vault.whenLoaded();
   await untilIdle(app);
+  const { entries } = app.vault.getState();
   const kept = await keptVersionsOf(app);
   return {
     passwords,

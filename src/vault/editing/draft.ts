@@ -73,6 +73,10 @@ export function missingRoles(draft: Draft): Role[] {
   );
 }
 
+export function withFieldsAdded(draft: Draft, fields: DraftField[]): Draft {
+  return { ...draft, fields: [...draft.fields, ...fields] };
+}
+
 export function withoutField(draft: Draft, id: string): Draft {
   return { ...draft, fields: draft.fields.filter((field) => field.id !== id) };
 }

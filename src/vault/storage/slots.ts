@@ -6,7 +6,7 @@ import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 
 /** The single values that the database holds beside the entries. */
-type PlainSlot = 'meta' | 'deviceId' | 'syncState' | 'hasNewKeys' | 'sparedFiles';
+type PlainSlot = 'meta' | 'deviceId' | 'syncState' | 'hasNewKeys' | 'sparedFiles' | 'waitingFiles';
 const SEALED_SLOTS = [
   'draft',
   'vaultId',
