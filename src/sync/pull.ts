@@ -1,7 +1,7 @@
 import { fromBlob } from './blobs';
 import type { SyncClient } from './client';
 import { receiveMeta } from './metaBlob';
-import { receiveEntry, receiveNewEntries } from './receiveEntry';
+import { receiveEntry, receiveUndisputed } from './receiveEntry';
 import { OutOfStepError, SpaceErasedError, type Page, type Space } from './space';
 import {
   forgetServerBlobs,
@@ -101,12 +101,12 @@ export async function storePage(transaction: VaultTransaction, page: Page): Prom
 async function receive(transaction: VaultTransaction, blobs: WireBlob[]): Promise<ServerBlob[]> {
   const pulled = blobs.map((blob) => ({ blob, sealed: fromBlob(transaction.vault.crypto, blob) }));
   const entries = pulled.map(({ sealed }) => sealed).filter(({ id }) => id !== VAULT_META_BLOB_ID);
-  const stored = await receiveNewEntries(transaction, entries);
+  const received = await receiveUndisputed(transaction, entries);
 
   const seen: ServerBlob[] = [];
   await forEachInSlices(pulled, async ({ blob: { id, nonce }, sealed }) => {
     const receiveOne = id === VAULT_META_BLOB_ID ? receiveMeta : receiveEntry;
-    const problem = stored.includes(sealed) ? null : await receiveOne(transaction, sealed);
+    const problem = received.includes(sealed) ? null : await receiveOne(transaction, sealed);
     seen.push({ id, nonce, problem });
   });
   return seen;

@@ -9,7 +9,7 @@ import {
   type UnsyncedRow,
 } from './syncRows';
 import type { WireBlob } from './wire';
-import { keepAncestor } from '../vault/merge/ancestors';
+import { keepAncestors } from '../vault/merge/ancestors';
 import { openEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
@@ -58,14 +58,12 @@ async function prepareToSend(
   { sql, vault }: VaultTransaction,
   rows: UnsyncedRow[],
 ): Promise<Outgoing[]> {
-  const sound: Outgoing[] = [];
-  for (const row of rows) {
-    const version = await openEntry(vault.key, row);
-    if (!version) continue;
-    await keepAncestor(sql, vault.key, version);
-    sound.push({ row, blob: toBlob(vault.crypto, row) });
-  }
-  return sound;
+  const versions = await Promise.all(rows.map((row) => openEntry(vault.key, row)));
+  const sound = versions.filter((version) => version !== null);
+  await keepAncestors(sql, vault.key, sound);
+  return rows
+    .filter((_, index) => versions[index])
+    .map((row) => ({ row, blob: toBlob(vault.crypto, row) }));
 }
 
 async function send({ change, space }: SyncClient, batch: UnsyncedRow[]): Promise<number> {
@@ -79,15 +77,15 @@ async function send({ change, space }: SyncClient, batch: UnsyncedRow[]): Promis
   await Promise.allSettled(requests);
   const answers = await Promise.all(requests);
 
+  const stored = answers.filter(({ outcome }) => outcome === 'stored');
+  const storedBlobs = stored.map(({ blob }) => blob);
+  const storedRows = stored.map(({ row }) => row);
   await change(async ({ sql }) => {
-    for (const { row, blob, outcome } of answers) {
-      if (outcome === 'stored') {
-        await noteServerBlobs(sql, [blob]);
-        await markSynced(sql, row);
-      } else {
-        await markRefused(sql, row, outcome);
-      }
+    await noteServerBlobs(sql, storedBlobs);
+    await markSynced(sql, storedRows);
+    for (const { row, outcome } of answers) {
+      if (outcome !== 'stored') await markRefused(sql, row, outcome);
     }
   });
-  return answers.filter(({ outcome }) => outcome === 'stored').length;
+  return stored.length;
 }

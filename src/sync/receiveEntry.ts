@@ -17,21 +17,35 @@ import type { EntryVersion, SealedEntry } from '../vault/storage/sealedEntry';
 import type { VaultTransaction } from '../vault/storage/transaction';
 
 /**
- * Stores together those of a batch that need no decision: sound entries that this device has never
- * had, and that are no conflict copies. Gives them, so that the rest can go to `receiveEntry`.
+ * Takes in together those of a batch that need no decision: this device's own rows coming back, and
+ * entries that it has never had. Gives them, so that only the rest go to `receiveEntry`.
  */
-export async function receiveNewEntries(
+export async function receiveUndisputed(
   transaction: VaultTransaction,
   batch: SealedEntry[],
 ): Promise<SealedEntry[]> {
-  const { sql, vault } = transaction;
   const ids = batch.map(({ id }) => id);
-  const held = await readEntryRows(sql, ids);
   // An entry that changed between two pages comes twice.
-  const unheld = batch.filter(({ id }, index) => !held.has(id) && ids.indexOf(id) === index);
+  const firsts = batch.filter(({ id }, index) => ids.indexOf(id) === index);
+  const rows = await readEntryRows(transaction.sql, ids);
+
+  const own = firsts.filter((sealed) => {
+    const row = rows.get(sealed.id);
+    return row && isSameSealedEntry(row, sealed);
+  });
+  await markSynced(transaction.sql, own);
+  const unknown = firsts.filter(({ id }) => !rows.has(id));
+  return own.concat(await storeNew(transaction, unknown));
+}
+
+/** Leaves out what does not open, and conflict copies, which may repeat one that is here. */
+async function storeNew(
+  transaction: VaultTransaction,
+  batch: SealedEntry[],
+): Promise<SealedEntry[]> {
   const opened = await Promise.all(
-    unheld.map(async (sealed) => {
-      const version = await openPulledEntry(vault.key, sealed);
+    batch.map(async (sealed) => {
+      const version = await openPulledEntry(transaction.vault.key, sealed);
       return typeof version === 'string' || isConflictCopy(version.entry)
         ? []
         : { sealed, version };
@@ -51,7 +65,7 @@ export async function receiveEntry(
   const { sql, vault } = transaction;
   const row = await readEntryRow(sql, sealed.id);
   if (row && isSameSealedEntry(row, sealed)) {
-    await markSynced(sql, sealed);
+    await markSynced(sql, [sealed]);
     return null;
   }
 

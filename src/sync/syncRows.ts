@@ -1,6 +1,7 @@
 import type { Refusal } from './space';
 import { checksumOf, VAULT_META_BLOB_ID } from './wire';
 import type { Sql } from '../services/storage';
+import { JSON_LIST, placeholdersFor } from '../vault/storage/batches';
 import { selectSealed } from '../vault/storage/entryRows';
 import type { SealedEntry } from '../vault/storage/sealedEntry';
 
@@ -108,15 +109,19 @@ export function forgetRefusals(sql: Sql): Promise<void> {
   return sql.run('UPDATE entries SET refusal = NULL WHERE isSynced = 0 AND refusal IS NOT NULL');
 }
 
-/** The server holds this sealed version. A row that has changed since stays unsynced. */
-export async function markSynced(sql: Sql, { id, nonce }: SealedEntry): Promise<void> {
-  await sql.run('UPDATE entries SET isSynced = 1, refusal = NULL WHERE id = ? AND nonce = ?', [
-    id,
-    nonce,
-  ]);
+/** The server holds these sealed versions. A row that has changed since stays unsynced. */
+export async function markSynced(sql: Sql, batch: SealedEntry[]): Promise<void> {
+  if (batch.length === 0) return;
+  const ids = JSON.stringify(batch.map(({ id }) => id));
+  const nonces = batch.map(({ nonce }) => nonce);
   await sql.run(
-    'DELETE FROM ancestors WHERE id IN (SELECT id FROM entries WHERE id = ? AND isSynced = 1)',
-    [id],
+    `UPDATE entries SET isSynced = 1, refusal = NULL
+     WHERE id IN ${JSON_LIST} AND nonce IN ${placeholdersFor([nonces])}`,
+    [ids, ...nonces],
+  );
+  await sql.run(
+    `DELETE FROM ancestors WHERE id IN (SELECT id FROM entries WHERE id IN ${JSON_LIST} AND isSynced = 1)`,
+    [ids],
   );
 }
 
