@@ -8,7 +8,6 @@ import { DayHeading } from './DayHeading';
 import { DeletedRow } from './DeletedRow';
 import { EraseAllButton } from './EraseAllButton';
 import { EraseDeletedDialog } from './EraseDeletedDialog';
-import { useRestore } from './useRestore';
 import { useApp } from '../../contexts/AppContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { deletionsOf, entriesOf, withDayHeadings } from '../../vault/history/deletedList';
@@ -50,7 +49,6 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
 
   // When a row goes, the next one slides under the finger.
   const guard = useTapGuard({ startsUp: false });
-  const restore = useRestore(t('recentlyDeleted.restored'), guard.raise);
 
   function onErased(): void {
     closeDialog();
@@ -88,7 +86,7 @@ export function DeletedList({ deletions, isLoading }: DeletedListProps): ReactNo
               <DeletedRow
                 deletion={item}
                 disabled={guard.isUp}
-                onRestore={restore.run}
+                onRestored={guard.raise}
                 onErase={setToErase}
               />
             )}

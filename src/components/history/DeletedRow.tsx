@@ -1,10 +1,11 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KeptRow } from './KeptRow';
 import { titleOf } from './titleOf';
+import { useRestore } from './useRestore';
 import { useServices } from '../../contexts/AppContext';
 import { daysLeft } from '../../vault/history/deletions';
 import type { KeptVersion } from '../../vault/storage/keptVersions';
@@ -14,14 +15,20 @@ interface DeletedRowProps {
   deletion: KeptVersion;
   /** For its two buttons. */
   disabled: boolean;
-  onRestore: (deletion: KeptVersion) => void;
+  onRestored: () => void;
   onErase: (deletion: KeptVersion) => void;
 }
 
-export function DeletedRow({ deletion, disabled, onRestore, onErase }: DeletedRowProps): ReactNode {
+export const DeletedRow = memo(function DeletedRow({
+  deletion,
+  disabled,
+  onRestored,
+  onErase,
+}: DeletedRowProps): ReactNode {
   const { t } = useTranslation();
   const count = daysLeft(deletion, useServices().clock.now());
   const title = titleOf(deletion, t);
+  const restore = useRestore(t('recentlyDeleted.restored'), onRestored);
 
   return (
     <KeptRow version={deletion} title={title} subtitle={t('recentlyDeleted.daysLeft', { count })}>
@@ -31,7 +38,7 @@ export function DeletedRow({ deletion, disabled, onRestore, onErase }: DeletedRo
         tone="accent"
         label={t('recentlyDeleted.restoreNamed', { title })}
         disabled={disabled || !deletion.entry}
-        onPress={() => onRestore(deletion)}
+        onPress={() => restore.run(deletion)}
       />
       <IconButton
         washed
@@ -43,4 +50,4 @@ export function DeletedRow({ deletion, disabled, onRestore, onErase }: DeletedRo
       />
     </KeptRow>
   );
-}
+});

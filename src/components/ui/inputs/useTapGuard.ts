@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /** Longer than the gap in a double tap, and shorter than it takes to read a question. */
 export const TAP_GUARD_MILLISECONDS = 500;
@@ -19,5 +19,6 @@ export function useTapGuard({ startsUp }: { startsUp: boolean }): TapGuard {
     return () => clearTimeout(timer);
   }, [isUp]);
 
-  return { isUp, raise: () => setUp(true) };
+  const raise = useCallback(() => setUp(true), []);
+  return { isUp, raise };
 }
