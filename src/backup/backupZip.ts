@@ -27,7 +27,7 @@ export async function writeBackupZip(
   onProgress?: OnProgress,
 ): Promise<LackingFile[]> {
   function addFile(file: FileRef, onPart: OnProgress): Promise<boolean> {
-    const readPart = (index: number): Promise<Uint8Array | null> => stored.readPart(file, index);
+    const readPart = stored.partReader(file);
     // The writer goes through the file twice.
     const passes = twoStages(onPart, partCount(file), partCount(file));
     return zip.add(`${FILES_FOLDER}/${file.id}`, (take) =>

@@ -57,7 +57,7 @@ export async function copyFile(
   if (earlierCopy && (await isSound(earlierCopy))) return true;
 
   const parts: Uint8Array[] = [];
-  const readPart = (index: number): Promise<Uint8Array | null> => stored.readPart(file, index);
+  const readPart = stored.partReader(file);
   if (!(await passParts(file, readPart, (part) => parts.push(part), onPart))) return false;
 
   await earlierCopy?.remove();

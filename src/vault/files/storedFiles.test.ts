@@ -117,3 +117,42 @@ it('keeps a thumbnail sealed', async () => {
   expect(Buffer.from(await stored.openThumbnail(file)).toString()).toBe('a small picture');
   expect(Buffer.from(databaseOf(phone, file).bytes()).includes('small picture')).toBe(false);
 });
+
+describe('going through a whole file', () => {
+  const indexes = Array.from({ length: 10 }, (_, index) => index);
+
+  async function readInTurn(read) {
+    const parts = [];
+    for (const index of indexes) parts.push(await read(index));
+    return parts;
+  }
+
+  const withLargeFile = () => deviceWithFile(makeContent('scan.bin', 10 * PART_BYTES));
+
+  it('gives the same parts as reading each alone', async () => {
+    const { stored, file } = await withLargeFile();
+
+    const parts = await readInTurn(stored.partReader(file));
+
+    const alone = await readInTurn((index) => stored.readPart(file, index));
+    expect(Buffer.concat(parts).equals(Buffer.concat(alone))).toBe(true);
+  });
+
+  it('opens its database once for every eight parts', async () => {
+    const { phone, stored, file } = await withLargeFile();
+    phone.faults.calls.length = 0;
+
+    await readInTurn(stored.partReader(file));
+
+    expect(phone.faults.calls.filter((call) => call === 'databases.open')).toHaveLength(2);
+  });
+
+  it('withholds only the damaged part', async () => {
+    const { phone, stored, file } = await withLargeFile();
+    await damagePart(phone, file, 3);
+
+    const parts = await readInTurn(stored.partReader(file));
+
+    expect(indexes.filter((index) => parts[index] === null)).toEqual([3]);
+  });
+});

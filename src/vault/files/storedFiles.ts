@@ -8,9 +8,12 @@ import { randomId } from '../../security/randomId';
 import type { Crypto } from '../../services/crypto';
 import type { Sql } from '../../services/storage';
 import type { FileRef } from '../model/fileRef';
+import { JSON_LIST } from '../storage/batches';
 import { isCorruption } from '../storage/connect';
 
 const ABSENT = 'absent' as const;
+/** One mebibyte, which is a whole photo. */
+const PARTS_AHEAD = 8;
 
 export interface FileContent {
   name: string;
@@ -18,7 +21,7 @@ export interface FileContent {
   bytes: Uint8Array;
 }
 
-/** Gives a sealed part from a backup or the server. Null when it is not there. */
+/** Gives a sealed part from this device, a backup or the server. Null when it is not there. */
 export type PartSource = (index: number) => Promise<Uint8Array | null>;
 
 /** The sealed files on this device. A part is checked whenever it is stored or read. */
@@ -31,6 +34,8 @@ export interface StoredFiles {
   open(file: FileRef): Promise<Uint8Array | null>;
   /** Still sealed, for a backup or the server. Null when it is missing or damaged. */
   readPart(file: FileRef, index: number): Promise<Uint8Array | null>;
+  /** Like `readPart`, for going through a whole file. It opens the file's database less often. */
+  partReader(file: FileRef): PartSource;
   /** Quick, because it decrypts nothing unless a read of this file has failed. */
   lackingParts(file: FileRef): Promise<number[]>;
   /** Decrypts every part, and gives those that are missing or damaged. */
@@ -71,8 +76,8 @@ export function createStoredFiles(
   }
 
   async function openStored(sql: Sql, file: FileRef, piece: Piece): Promise<Uint8Array | null> {
-    const sealed = await readPiece(sql, piece);
-    return sealed && openPiece(crypto, file, piece, sealed);
+    const sealed = (await readPieces(sql, [piece])).get(piece);
+    return sealed ? openPiece(crypto, file, piece, sealed) : null;
   }
 
   /** A read error costs this file alone, and only until a read succeeds. Nothing is erased for it. */
@@ -112,12 +117,26 @@ export function createStoredFiles(
     return null;
   }
 
-  async function readPart(file: FileRef, index: number): Promise<Uint8Array | null> {
-    const sealed = await read(file, async (sql) => (await readPiece(sql, index)) ?? ABSENT);
-    const isAbsent = sealed === ABSENT;
-    if (sealed && !isAbsent && (await openPiece(crypto, file, index, sealed))) return sealed;
-    noteFailure(file, { isAbsent });
-    return null;
+  /** Those of the parts that are there and sound, still sealed. */
+  async function readParts(file: FileRef, indexes: number[]): Promise<Map<Piece, Uint8Array>> {
+    const present = await read(file, (sql) => readPieces(sql, indexes));
+    const sound = new Map<Piece, Uint8Array>();
+    for (const index of indexes) {
+      const sealed = present?.get(index);
+      if (sealed && (await openPiece(crypto, file, index, sealed))) sound.set(index, sealed);
+      else noteFailure(file, { isAbsent: present !== null && !sealed });
+    }
+    return sound;
+  }
+
+  function partReader(file: FileRef): PartSource {
+    let ahead = new Map<Piece, Uint8Array>();
+    return async (index) => {
+      if (!ahead.has(index)) {
+        ahead = await readParts(file, partIndexes(file).slice(index, index + PARTS_AHEAD));
+      }
+      return ahead.get(index) ?? null;
+    };
   }
 
   async function lackingParts(file: FileRef): Promise<number[]> {
@@ -190,7 +209,8 @@ export function createStoredFiles(
     add: (content) => addAs(newFileRef(crypto, content), content.bytes),
     addAs,
     open,
-    readPart,
+    readPart: async (file, index) => (await readParts(file, [index])).get(index) ?? null,
+    partReader,
     lackingParts,
     checkParts,
     isUnreadable: ({ id }) => unreadableIds.has(id),
@@ -208,11 +228,13 @@ async function listPieces(sql: Sql): Promise<Piece[]> {
   return rows.map(({ piece }) => piece);
 }
 
-async function readPiece(sql: Sql, piece: Piece): Promise<Uint8Array | null> {
+async function readPieces(sql: Sql, pieces: Piece[]): Promise<Map<Piece, Uint8Array>> {
   // Damage can change a value's type.
-  const query = 'SELECT CAST(sealed AS BLOB) AS sealed FROM pieces WHERE piece = ?';
-  const [row] = await sql.all<{ sealed: Uint8Array | null }>(query, [piece]);
-  return row?.sealed ?? null;
+  const rows = await sql.all<{ piece: Piece; sealed: Uint8Array | null }>(
+    `SELECT piece, CAST(sealed AS BLOB) AS sealed FROM pieces WHERE piece IN ${JSON_LIST}`,
+    [JSON.stringify(pieces)],
+  );
+  return new Map(rows.flatMap(({ piece, sealed }) => (sealed ? [[piece, sealed]] : [])));
 }
 
 function writePiece(sql: Sql, piece: Piece, sealed: Uint8Array): Promise<void> {
