@@ -10,6 +10,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/browser' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'pictures', testDir: 'test/pictures' },
   ],
   testMatch: '*.spec.ts',
   forbidOnly: isCi,

@@ -13,7 +13,7 @@ const SIZES = {
 };
 
 /** Lets a sheet or a fade come to rest, and the guard against a double tap end. */
-const SETTLE_MILLISECONDS = 600;
+export const SETTLE_MILLISECONDS = 600;
 const HIDE_DEV_CONTROLS =
   '[aria-label="Dev controls"], .__expo_fast_refresh { visibility: hidden }';
 
@@ -22,15 +22,18 @@ function untilIdle() {
   return new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
 }
 
+export async function takeShot(page, path?) {
+  await page.evaluate(untilIdle);
+  return page.screenshot({ path, style: HIDE_DEV_CONTROLS, animations: 'disabled' });
+}
+
 async function drawEveryWay(page, language, name) {
   await page.waitForTimeout(SETTLE_MILLISECONDS);
   for (const [size, viewport] of Object.entries(SIZES)) {
     await page.setViewportSize(viewport);
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(untilIdle);
-      const path = `screenshots/${language}/${size}-${colorScheme}/${name}.png`;
-      await page.screenshot({ path, style: HIDE_DEV_CONTROLS, animations: 'disabled' });
+      await takeShot(page, `screenshots/${language}/${size}-${colorScheme}/${name}.png`);
     }
   }
 }
