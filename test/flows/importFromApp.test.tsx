@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { LOCKS_AT_ONCE, openApp, stayAway } from '../app';
@@ -196,6 +196,16 @@ describe("the columns of a person's own table", () => {
     await tap('Import 3 entries');
 
     expect(screen.getByText(/^Not everything in “secrets.csv” was imported/)).toBeVisible();
+  });
+
+  it('end with the number of entries that were unticked', async () => {
+    await pick(await openApp());
+    await tap('Continue');
+
+    fireEvent.press(screen.getAllByRole('checkbox', { checked: true }).at(-1));
+    await tap('Import 2 entries');
+
+    expect(screen.getByText('Not imported')).toBeVisible();
   });
 
   it('are asked about table by table, and a table can be left out', async () => {

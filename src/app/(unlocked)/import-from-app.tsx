@@ -20,10 +20,12 @@ export default function ImportFromAppScreen(): ReactNode {
 
   const steps = preview.tables.length > 0 ? STEPS_WITH_COLUMNS : STEPS;
   if (added !== null) {
+    const unticked = preview.offered.length - added;
     const advice = hasArrivedWhole(preview, added) ? 'deleteOriginal' : 'keepOriginal';
     return (
       <ImportFinished steps={steps}>
         <CountRow label={t('import.added')} count={added} />
+        {unticked > 0 && <CountRow label={t('importFromApp.skipped')} count={unticked} />}
         <Notice tone="warning" message={t(`importFromApp.${advice}`, { name: preview.fileName })} />
       </ImportFinished>
     );
