@@ -135,8 +135,18 @@ it('sends the server no code, title or wrapped key', async () => {
   expect(secrets.filter((secret) => sent.includes(secret))).toEqual([]);
 });
 
-it('reports the link', async () => {
-  const { server } = await linkedPair();
+it('reports the link from a device that has agreed to diagnostics', async () => {
+  const { server, phone } = await syncedPhone();
+  const tablet = await newDevice(server);
+  await tablet.settings.update({ diagnosticsEnabled: true });
+
+  await linkTo(phone, tablet);
 
   expect(eventsSent(server, 'link')).toHaveLength(1);
+});
+
+it('does not report the link from a device that has yet to be asked', async () => {
+  const { server } = await linkedPair();
+
+  expect(eventsSent(server, 'link')).toEqual([]);
 });

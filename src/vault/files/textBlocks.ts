@@ -1,4 +1,4 @@
-import { decodeUtf16 } from '../../lib/utf16';
+import { markedUtf16Order, decodeUtf16 } from '../../lib/utf16';
 
 /** Short enough for one text view, and for decoding between two frames. */
 const BLOCK_UNITS = 2048;
@@ -47,8 +47,8 @@ export function textBlocksOf(bytes: Uint8Array): TextBlocks {
 }
 
 function unitsOf(bytes: Uint8Array): Units {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return utf16(bytes.subarray(2), true);
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return utf16(bytes.subarray(2), false);
+  const order = markedUtf16Order(bytes);
+  if (order) return utf16(bytes.subarray(2), order === 'littleEndian');
   return {
     length: bytes.length,
     at: (index) => bytes[index] ?? 0,
