@@ -111,7 +111,9 @@ async function findTransfers(
 /** A file that this device can neither read nor save must not be erased with an old space. */
 function findRelays(client: FileClient, listing: Listing, oldSpaces: FileSpace[]): Transfer[] {
   const unsent = namedFiles(client).filter((file) => !isWholeIn(listing.get(file.id), file));
-  return oldSpaces.flatMap((oldSpace) => unsent.map((file) => relay(client, file, oldSpace)));
+  return oldSpaces.flatMap((oldSpace) =>
+    unsent.map((file) => relay(client, file, listing.get(file.id)?.parts ?? 0, oldSpace)),
+  );
 }
 
 /** A full space or a full disk stops one kind of transfer, and the others go on. */

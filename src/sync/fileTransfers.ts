@@ -4,6 +4,7 @@ import { SpaceErasedError } from './space';
 import type { WireFile } from './wire';
 import type { OnProgress } from '../lib/slices';
 import { openPiece, partCount, partIndexes, sealedSize } from '../vault/files/parts';
+import type { PartSource } from '../vault/files/storedFiles';
 import type { FileRef } from '../vault/model/fileRef';
 
 /** Downloads leave this much of the disk free, so that entries can still be saved. */
@@ -51,7 +52,12 @@ export function download(client: FileClient, file: FileRef, lacking: number[]): 
  * A listing counts parts and does not say which. They go up in order, so the gap most likely starts
  * after that many, but each is asked for before it is sent.
  */
-export function upload(client: FileClient, file: FileRef, listedParts: number): Transfer {
+export function upload(
+  client: FileClient,
+  file: FileRef,
+  listedParts: number,
+  readPart: PartSource = (index) => client.stored.readPart(file, index),
+): Transfer {
   const indexes = partIndexes(file);
   const parts = indexes.length - listedParts;
 
@@ -60,7 +66,9 @@ export function upload(client: FileClient, file: FileRef, listedParts: number): 
     let areAllThere = true;
     for (const index of [...indexes.slice(listedParts), ...indexes.slice(0, listedParts)]) {
       if (listedParts > 0 && (await client.fileSpace.getPart(file.id, index))) continue;
-      if (!(await uploadPart(client, file, index))) areAllThere = false;
+      const sealed = await readPart(index);
+      if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
+      else areAllThere = false;
       onPart();
       gapsFound += 1;
       if (gapsFound === parts) break;
@@ -71,18 +79,16 @@ export function upload(client: FileClient, file: FileRef, listedParts: number): 
 }
 
 /** Sends a file from a space that a cut-off has left, without storing it on this device. */
-export function relay(client: FileClient, file: FileRef, oldSpace: FileSpace): Transfer {
-  async function run(onPart: () => void): Promise<boolean> {
-    let areAllThere = true;
-    for (const index of partIndexes(file)) {
-      const sealed = await fetchSoundPart(client, oldSpace, file, index).catch(nullIfErased);
-      if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
-      else areAllThere = false;
-      onPart();
-    }
-    return areAllThere;
-  }
-  return { kind: 'upload', file, parts: partCount(file), run };
+export function relay(
+  client: FileClient,
+  file: FileRef,
+  listedParts: number,
+  oldSpace: FileSpace,
+): Transfer {
+  const readPart: PartSource = (index) =>
+    fetchSoundPart(client, oldSpace, file, index).catch(nullIfErased);
+  // A file that has all its parts and still is not whole is sent again.
+  return upload(client, file, listedParts < partCount(file) ? listedParts : 0, readPart);
 }
 
 function nullIfErased(error: unknown): null {
@@ -133,10 +139,4 @@ async function downloadPart(client: FileClient, file: FileRef, index: number): P
   } catch {
     throw new FileNotSavedError();
   }
-}
-
-async function uploadPart(client: FileClient, file: FileRef, index: number): Promise<boolean> {
-  const sealed = await client.stored.readPart(file, index);
-  if (sealed) await client.fileSpace.putPart(file.id, index, sealed);
-  return sealed !== null;
 }

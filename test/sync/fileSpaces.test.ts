@@ -1,6 +1,7 @@
 import {
   damageOnServer,
   except,
+  fileRequestsDuring,
   holdRequests,
   leaveNoRoomForFiles,
   pairWithPhoto,
@@ -188,7 +189,7 @@ describe('a cut-off', () => {
     expect(phone.sync.getState().wasUnlinked).toBe(true);
   });
 
-  it('asks about a file that it has no room for, and finishes without it', async () => {
+  it('asks about a file that it has no room for, and finishes', async () => {
     const { phone, tablet, file } = await pairWithPhoto();
     leaveNoRoomForFiles(tablet);
     const mayLeaveBehind = jest.fn(async () => true);
@@ -255,6 +256,15 @@ describe('a cut-off', () => {
       await syncFully(phone, phone);
 
       expect(await opensAs(await rescuedFrom(server, phone), file, photo)).toBe(true);
+    });
+
+    it('passes on only that part, if the disk refuses the file meanwhile', async () => {
+      const { server, phone, file } = await unfinished();
+      refuseReads(phone.phone, file);
+
+      const requests = await fileRequestsDuring(server, () => syncFully(phone, phone));
+
+      expect(requests.filter((request) => request.startsWith('PUT'))).toHaveLength(1);
     });
 
     it('passes the file on from the old space if the disk refuses it meanwhile', async () => {
