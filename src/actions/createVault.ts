@@ -16,6 +16,7 @@ export function finishSetUp({ diagnostics, services, session, settings }: App): 
   if (services.api && settings.getState().diagnosticsEnabled === null) {
     void settings.record({ diagnosticsEnabled: true });
   }
-  diagnostics.record({ name: 'createVault' });
+  // A device that was linked during set-up made no vault.
+  if (!settings.getState().syncEnabled) diagnostics.record({ name: 'createVault' });
   session.finishSetUp();
 }
