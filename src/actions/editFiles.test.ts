@@ -1,9 +1,12 @@
 import { addFile, editFiles, replaceFile } from './editFiles';
+import { repairVault } from './repair';
+import { damage } from '../../test/backups';
 import { entryIn } from '../../test/editing';
 import { makeEntry, makeField, pinEntry } from '../../test/entries';
 import { attach, makeContent, onEntry, opensAs, storedFileIds } from '../../test/files';
-import { openVault, reopen } from '../../test/stores';
+import { openVault, PASSWORD, reopen } from '../../test/stores';
 import { pause } from '../lib/slices';
+import { createVaultKeys } from '../security/vaultMeta';
 import { withFieldChanged, withoutField } from '../vault/editing/draft';
 import { withFileMoved } from '../vault/editing/draftFiles';
 import { fileFields, shownFields } from '../vault/model/entry';
@@ -184,7 +187,48 @@ describe('a lock while a file is being written for a stored entry', () => {
   it('stores no label in the clear', async () => {
     const { phone } = await lockWhileAdding([small('MARKED')]);
 
-    expect(Buffer.from(phone.database.bytes()).includes('MARKED')).toBe(false);
+    const disk = Buffer.from(phone.database.bytes());
+    expect(disk.includes('waitingFiles')).toBe(true);
+    expect(disk.includes('MARKED') || disk.includes(Buffer.from('MARKED').toString('hex'))).toBe(
+      false,
+    );
+  });
+
+  describe('and then a full disk at the first sweep', () => {
+    async function stillWaiting() {
+      const locked = await lockWhileAdding([small('Front')]);
+      locked.phone.faults.fillDisk();
+      const app = await reopenAndSweep(locked);
+      locked.phone.faults.freeDisk();
+      return app;
+    }
+
+    it('keeps the file through a repair', async () => {
+      const app = await stillWaiting();
+
+      await repairVault(app);
+
+      expect(labelsIn(await reopenAndSweep(app))).toEqual(['Front']);
+    });
+
+    it('keeps the file through a change of the vault key', async () => {
+      const app = await stillWaiting();
+      const keys = await createVaultKeys(app.services.crypto, PASSWORD, app.services.clock.now());
+
+      await app.vault.change((transaction) => app.session.replaceKeys(transaction, keys));
+
+      expect(labelsIn(await reopenAndSweep(app))).toEqual(['Front']);
+    });
+  });
+
+  it('adds the file to a damaged entry once that has healed', async () => {
+    const locked = await lockWhileAdding([small('Front')]);
+    await damage(locked.phone, safe);
+    const app = await reopenAndSweep(locked);
+
+    await app.vault.change((transaction) => transaction.save(safe));
+
+    expect(labelsIn(await reopenAndSweep(app))).toEqual(['Front']);
   });
 });
 

@@ -69,7 +69,7 @@ export function addFile(
   return addFiles(app, owner, [{ content, label }]);
 }
 
-/** Adds them in one change. Throws `FileLimitError` past a limit. A failure leaves nothing behind. */
+/** Adds them in one change. Throws `FileLimitError` past a limit. A refusal leaves nothing behind. */
 export async function addFiles(app: App, owner: FileOwner, files: NewFile[]): Promise<void> {
   const { crypto } = app.services;
   const added = files.map(({ content, label }) => ({
@@ -107,7 +107,7 @@ async function addToDraft(app: App, owner: FileOwner, added: AddedFile[]): Promi
 async function addToEntry(app: App, owner: FileOwner, added: AddedFile[]): Promise<void> {
   const vault = app.session.vault();
   const fields = added.map(({ field }) => field);
-  const waiting = await sealWaitingFiles(vault, { entryId: owner.entryId, fields });
+  const waiting = await sealWaitingFiles(vault.key, { entryId: owner.entryId, fields });
 
   await app.files.betweenSweeps(async () => {
     for (const { field, bytes } of added) await app.files.stored.addAs(field.file, bytes);

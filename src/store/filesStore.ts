@@ -9,7 +9,7 @@ import { createFileFolder } from '../vault/files/fileFolder';
 import { findKeptFiles, type KeptFile } from '../vault/files/keptFiles';
 import { spareForSetAside } from '../vault/files/sparedFiles';
 import { createStoredFiles, type StoredFiles } from '../vault/files/storedFiles';
-import { addWaitingFiles, hasWaitingFiles } from '../vault/files/waitingFiles';
+import { addWaitingFiles, readWaitingFiles, type WaitingFiles } from '../vault/files/waitingFiles';
 import { filesNamedBy, type FileRef } from '../vault/model/fileRef';
 
 export interface FilesState {
@@ -71,6 +71,15 @@ export function createFilesStore(
     return nextSweep;
   }
 
+  /** Gives what was waiting, which this sweep must spare whether or not it could be added. */
+  async function addWhatIsWaiting(): Promise<WaitingFiles[]> {
+    const { database, key } = session.vault();
+    const waiting = await database.read((sql) => readWaitingFiles(sql, key));
+    // On a full disk the sweep goes on, since it may be what makes room.
+    if (waiting.length > 0) await vault.change(addWaitingFiles).catch(() => undefined);
+    return waiting;
+  }
+
   async function eraseUnnamed(): Promise<void> {
     const opened = session.vault();
     const entries = await vault.whenLoaded();
@@ -80,12 +89,9 @@ export function createFilesStore(
 
     // Usually the entries name every file, and then a sweep need not read the database.
     const others = without(filesNamedBy(entries), ids);
-    if (others.length > 0 && (await hasWaitingFiles(opened.database))) {
-      await vault.change(addWaitingFiles);
-      return eraseUnnamed();
-    }
+    const waiting = others.length > 0 ? await addWhatIsWaiting() : [];
     const drafts = others.length > 0 ? await editor.unsavedDrafts() : [];
-    const candidates = without(filesNamedBy(drafts), others);
+    const candidates = without(filesNamedBy([...waiting, ...drafts]), others);
     const kept = await findKeptFiles(opened, candidates, store.getState().kept);
     store.setState({ kept });
     const unnamed = without(kept, candidates);

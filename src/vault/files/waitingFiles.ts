@@ -1,57 +1,52 @@
-import * as v from 'valibot';
-
-import { fromJsonBytes, toJsonBytes } from '../../lib/json';
-import { joinSealed, splitSealed } from '../../security/aes';
+import type { VaultKey } from '../../security/vaultKey';
 import type { Sql } from '../../services/storage';
 import { draftOf, withFieldsAdded, type DraftField } from '../editing/draft';
 import { saveDraft } from '../editing/saveDraft';
 import type { Database } from '../storage/database';
-import { clearSlot, readSlot, writeSlot } from '../storage/slots';
-import type { OpenVault, VaultTransaction } from '../storage/transaction';
-
-const ASSOCIATED_DATA = 'waitingFiles|1';
+import {
+  addToSealedList,
+  readSealedList,
+  sealValue,
+  writeSealedList,
+  type SealedValue,
+} from '../storage/slots';
+import type { VaultTransaction } from '../storage/transaction';
 
 /** Files that were stored for an entry, but that a lock kept from being added to it. */
-interface WaitingFiles {
+export interface WaitingFiles {
   entryId: string;
   fields: DraftField[];
 }
 
 /** For sealing before the files are stored, while there still is a key. */
-export async function sealWaitingFiles(
-  { crypto, key }: OpenVault,
+export function sealWaitingFiles(
+  key: VaultKey,
   waiting: WaitingFiles,
-): Promise<string> {
-  return crypto.toBase64(joinSealed(await key.seal(toJsonBytes(waiting), ASSOCIATED_DATA)));
+): Promise<SealedValue<'waitingFiles'>> {
+  return sealValue(key, 'waitingFiles', waiting);
 }
 
 /** Needs no key. */
-export function leaveWaiting(database: Database, sealed: string): Promise<void> {
-  return database.write(async (sql) =>
-    writeSlot(sql, 'waitingFiles', [...(await readSealed(sql)), sealed]),
-  );
+export function leaveWaiting(
+  database: Database,
+  sealed: SealedValue<'waitingFiles'>,
+): Promise<void> {
+  return database.write((sql) => addToSealedList(sql, sealed));
 }
 
-export async function hasWaitingFiles(database: Database): Promise<boolean> {
-  return (await database.read(readSealed)).length > 0;
+export async function readWaitingFiles(sql: Sql, key: VaultKey): Promise<WaitingFiles[]> {
+  return (await readSealedList(sql, key, 'waitingFiles')) as WaitingFiles[];
 }
 
-/** Adds each to its entry, unless that was deleted meanwhile. */
+/** Adds each to its entry, unless that was deleted. Those of a damaged entry wait for it to heal. */
 export async function addWaitingFiles(transaction: VaultTransaction): Promise<void> {
   const { sql, vault } = transaction;
-  for (const sealed of await readSealed(sql)) {
-    const bytes = splitSealed(vault.crypto.fromBase64(sealed));
-    const plaintext = await vault.key.open(bytes, ASSOCIATED_DATA);
-    if (!plaintext) continue;
-
-    const { entryId, fields } = fromJsonBytes(plaintext) as WaitingFiles;
-    const entry = (await transaction.read(entryId))?.entry;
-    if (!entry || entry.deleted) continue;
-    await saveDraft(transaction, withFieldsAdded(draftOf(entry), fields));
+  const stillWaiting: WaitingFiles[] = [];
+  for (const waiting of await readWaitingFiles(sql, vault.key)) {
+    const entry = (await transaction.read(waiting.entryId))?.entry;
+    if (!entry) stillWaiting.push(waiting);
+    else if (!entry.deleted)
+      await saveDraft(transaction, withFieldsAdded(draftOf(entry), waiting.fields));
   }
-  await clearSlot(sql, 'waitingFiles');
-}
-
-async function readSealed(sql: Sql): Promise<string[]> {
-  return (await readSlot(sql, 'waitingFiles', v.array(v.pipe(v.string(), v.base64())))) ?? [];
+  await writeSealedList(sql, vault.key, 'waitingFiles', stillWaiting);
 }
