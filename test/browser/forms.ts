@@ -6,7 +6,7 @@
 //   leave    the buttons that lead back to that screen
 // `hasFooter: false` marks a form whose button scrolls with the rest.
 import { protectedPdf } from './pdfs';
-import { pickWith } from './photos';
+import { makePhoto, pickWith } from './photos';
 import { writeBackup } from '../../src/backup/backupFile';
 import { WIDE_MIN_WIDTH } from '../../src/constants/layout';
 import { BACKUP_PASSWORD, backupOf } from '../backups';
@@ -144,6 +144,19 @@ export const FROM_VAULT = {
     error: 'files.nameInvalid',
     leave: ['common.cancel', 'common.back', 'editor.discard'],
     hasFooter: false,
+  },
+  'stamp on a copy': {
+    async open(user) {
+      const file = await makePhoto(user.page);
+      await addToNewEntry(user, file);
+      await user.tap('files.open', { label: file.name });
+      await user.tap('send.title');
+      await user.type('send.recipient', 'Hotel Aurora '.repeat(8));
+    },
+    submit: 'exportBackup.share',
+    field: 'send.recipient',
+    error: 'send.tooLong',
+    leave: ['common.back', 'common.close', 'common.back', 'editor.discard'],
   },
   'password of a PDF': {
     async open(user) {
