@@ -41,7 +41,7 @@ it('numbers each character in large type, and says what kind it is', async () =>
   expect(cellNames()).toEqual([
     'Position 1, capital: O',
     'Position 2, digit: 0',
-    'Position 3, lower case: l',
+    'Position 3, lowercase: l',
     'Position 4, symbol: *',
   ]);
 });
@@ -55,7 +55,7 @@ it('shows a chosen position without the rest', async () => {
   expect(cellNames()).toEqual([
     'Position 1',
     'Position 2',
-    'Position 3, lower case: l',
+    'Position 3, lowercase: l',
     'Position 4',
   ]);
 });
@@ -115,7 +115,7 @@ describe.each([
 });
 
 describe('large type that was handed over with one position showing', () => {
-  const AS_HANDED_OVER = ['Position 1', 'Position 2', 'Position 3, lower case: l', 'Position 4'];
+  const AS_HANDED_OVER = ['Position 1', 'Position 2', 'Position 3, lowercase: l', 'Position 4'];
 
   async function handOver() {
     const phone = await openEntry(wifi);
