@@ -17,7 +17,6 @@ import { turnOffSync } from '../../src/actions/sync';
 import { expectedFrom } from '../../src/sync/status';
 import {
   blobOf,
-  edit,
   linkedPair,
   NETWORKS,
   reopenDevice,
