@@ -12,7 +12,10 @@ const END_PADDING = 20;
 const LIMITS = { min: MIN_PASSWORD_LENGTH, limit: MAX_RECIPIENT_LENGTH };
 
 async function checkSignOfMore({ page }, field) {
-  const sign = page.getByTestId('more-below').locator('visible=true');
+  // A form in an overlay lies over a screen that may have a sign of its own.
+  const overlay = page.getByRole('dialog').filter({ has: field }).last();
+  const form = (await overlay.count()) > 0 ? overlay : page;
+  const sign = form.getByTestId('more-below').locator('visible=true');
 
   const hiddenHeight = await scrollAround(field, 'start');
   if (hiddenHeight > END_PADDING) await expect(sign).toBeInViewport();
