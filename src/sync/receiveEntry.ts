@@ -51,8 +51,9 @@ async function storeNew(
         : { sealed, version };
     }),
   );
-  const versions = opened.flat().map(({ version }) => version);
-  const stored = opened.flat().map(({ sealed }) => sealed);
+  const kept = opened.flat();
+  const versions = kept.map(({ version }) => version);
+  const stored = kept.map(({ sealed }) => sealed);
   await transaction.putBatch(versions, stored);
   return stored;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BACKUP_PASSWORD } from '../backups';
+import { NEW_PASSWORD } from '../startingAgain';
 import { PASSWORD } from '../stores';
 import { openSetting, tap, type } from '../user';
 
@@ -26,4 +27,14 @@ export async function createRestoredVault() {
   await type('Confirm password', 'a new master password');
   await tap(/I understand/, 'checkbox');
   await tap('Create vault');
+}
+
+/** From the Unlock screen: the first step of Start again. */
+export async function saveUnderNewPassword() {
+  await tap('Forgot password?');
+  await tap(/^Unlock with/);
+  await type('New password', NEW_PASSWORD);
+  await type('Confirm password', NEW_PASSWORD);
+  await tap(/I understand/, 'checkbox');
+  await tap('Save to folder');
 }

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createRestoredVault, openBackupFile } from './backupSteps';
+import { createRestoredVault, openBackupFile, saveUnderNewPassword } from './backupSteps';
 import { launchApp, phoneWithVault, unlock } from '../app';
 import { damage } from '../backups';
 import { pinEntry } from '../entries';
 import { NEW_PASSWORD } from '../startingAgain';
-import { tap, type } from '../user';
+import { tap } from '../user';
 
 const bike = pinEntry('Bike lock', '7310');
 const safe = pinEntry('Hotel safe', '4821');
@@ -22,15 +22,6 @@ async function launchLocked(phone) {
   await launchApp(phone);
   phone.biometrics.outcome = 'success';
   return phone.folders.queuePick();
-}
-
-async function saveUnderNewPassword() {
-  await tap('Forgot password?');
-  await tap(/^Unlock with/);
-  await type('New password', NEW_PASSWORD);
-  await type('Confirm password', NEW_PASSWORD);
-  await tap(/I understand/, 'checkbox');
-  await tap('Save to folder');
 }
 
 async function reachReceipt(options?) {

@@ -9,6 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 
+import { saveUnderNewPassword } from './backupSteps';
 import { passport, tileLabels, visa } from './fileSteps';
 import { billing } from '../../src/services/device/billing';
 import { camera } from '../../src/services/device/camera';
@@ -22,9 +23,8 @@ import { attach } from '../files';
 import { codedError, noAnswer } from '../phone/answers';
 import { quickCrypto } from '../phone/crypto';
 import { FOLDER_PICKER_CANCELLED, spyOnListing, userPicksAFolder } from '../phone/pickedFolders';
-import { NEW_PASSWORD } from '../startingAgain';
 import { openVault } from '../stores';
-import { openSetting, settle, tap, type, wait } from '../user';
+import { openSetting, settle, tap, wait } from '../user';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker');
@@ -229,12 +229,7 @@ describe('a folder', () => {
     const listing = spyOnListing().mockImplementation(noAnswer);
     await launch({ withBiometrics: true });
     phone.biometrics.outcome = 'success';
-    await tap('Forgot password?');
-    await tap(/^Unlock with/);
-    await type('New password', NEW_PASSWORD);
-    await type('Confirm password', NEW_PASSWORD);
-    await tap(/I understand/, 'checkbox');
-    await tap('Save to folder');
+    await saveUnderNewPassword();
     await waitFor(() => expect(listing).toHaveBeenCalled());
 
     await wait(60);

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '../../contexts/AppContext';
 import { useProgress } from '../../hooks/useProgress';
-import { useTask, type Task } from '../../hooks/useTask';
+import type { Task } from '../../hooks/useTask';
 import type { OnProgress } from '../../lib/slices';
 import { EntryFullError } from '../../vault/list/retag';
+import { useTaskWithProblem } from '../tasks/useTaskWithProblem';
 import { Notice } from '../ui/feedback/Notice';
 import { useSnackbar } from '../ui/feedback/Snackbar';
 
@@ -22,7 +23,6 @@ export function useRetagging(onSaved: () => void): Retagging {
   const { vault } = useApp();
   const showSnackbar = useSnackbar();
   const progress = useProgress(t('tags.saving'));
-  const [failure, setFailure] = useState<string | null>(null);
 
   function describe(error: unknown): string {
     if (!(error instanceof EntryFullError)) return t('common.notSaved');
@@ -30,15 +30,11 @@ export function useRetagging(onSaved: () => void): Retagging {
     return t('tags.noRoom', { title, reason: t(`problems.${error.limit}`) });
   }
 
-  const task = useTask(
-    async (work: Work) => {
-      setFailure(null);
-      await progress.track(work);
-      showSnackbar(t('tags.saved'));
-      onSaved();
-    },
-    (error) => setFailure(describe(error)),
-  );
+  const { problem, ...task } = useTaskWithProblem(async (work: Work) => {
+    await progress.track(work);
+    showSnackbar(t('tags.saved'));
+    onSaved();
+  }, describe);
 
-  return { ...task, status: failure ? <Notice tone="danger" message={failure} /> : progress.bar };
+  return { ...task, status: problem ? <Notice tone="danger" message={problem} /> : progress.bar };
 }
